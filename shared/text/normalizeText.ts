@@ -1,0 +1,21 @@
+const COMBINING_AND_INVISIBLE_CHARACTERS = /[\u0300-\u036f\u00ad\u200b-\u200d\u2060\ufeff]/g;
+
+/** Returns `text` in lower case, without accents or invisible characters, with single spaces. */
+export function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_AND_INVISIBLE_CHARACTERS, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns the normalized runs of letters and digits in `text`. */
+export function splitWords(text: string): string[] {
+  return normalizeText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Returns `text` with its first character in upper case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
