@@ -1,1 +1,5 @@
 export * from './localDate';
+export * from './calendarNames';
+export * from './parseClockTime';
+export * from './parseDate';
+export * from './parseDuration';
