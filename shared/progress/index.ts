@@ -1,1 +1,3 @@
+export * from './matching';
 export * from './progressSchema';
+export * from './streaks';

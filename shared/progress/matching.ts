@@ -1,0 +1,95 @@
+import type { EntryFields, Role } from '@shared/entry';
+import type { MilestoneRules } from '@shared/milestone';
+import { normalizeText, splitWords } from '@shared/text';
+
+export type MilestoneTags = Pick<EntryFields, 'milestoneIds' | 'excludedMilestoneIds'>;
+export type MatchableEntry = Pick<EntryFields, 'procedure' | 'role'> & Partial<MilestoneTags>;
+export type MatchableMilestone = Pick<MilestoneRules, 'keywords' | 'roles'> &
+  Partial<MilestoneRules & { id: string }>;
+
+/** An entry in the form in which both kinds of keyword match by substring search. */
+export interface NormalizedEntry extends MilestoneTags {
+  role: Role;
+  procedureKey: string;
+  /** The procedure's words, with a space before and after each. */
+  procedureWords: string;
+}
+
+export interface NormalizedRules {
+  milestoneId: string | null;
+  roles: Role[];
+  matchesAnyProcedure: boolean;
+  /** Substrings of `procedureKey`. */
+  keyPatterns: string[];
+  /** Substrings of `procedureWords`. */
+  wordPatterns: string[];
+}
+
+function delimitWords(text: string): string {
+  return ` ${splitWords(text).join(' ')} `;
+}
+
+function isNonBlank(pattern: string): boolean {
+  return pattern.trim() !== '';
+}
+
+export function normalizeEntry(entry: MatchableEntry): NormalizedEntry {
+  return {
+    role: entry.role,
+    procedureKey: normalizeText(entry.procedure),
+    procedureWords: delimitWords(entry.procedure),
+    milestoneIds: entry.milestoneIds ?? [],
+    excludedMilestoneIds: entry.excludedMilestoneIds ?? [],
+  };
+}
+
+export function normalizeRules(milestone: MatchableMilestone): NormalizedRules {
+  return {
+    milestoneId: milestone.id ?? null,
+    roles: milestone.roles,
+    matchesAnyProcedure: milestone.matchesAnyProcedure ?? false,
+    keyPatterns: milestone.keywords.map(normalizeText).filter(isNonBlank),
+    wordPatterns: (milestone.wholeWordKeywords ?? []).map(delimitWords).filter(isNonBlank),
+  };
+}
+
+/** `matchesMilestone` for callers that normalize once and compare many pairs. */
+export function matchesNormalizedRules(entry: NormalizedEntry, rules: NormalizedRules): boolean {
+  if (rules.milestoneId !== null) {
+    if (entry.milestoneIds.includes(rules.milestoneId)) return true;
+    if (entry.excludedMilestoneIds.includes(rules.milestoneId)) return false;
+  }
+  return (
+    rules.roles.includes(entry.role) &&
+    (rules.matchesAnyProcedure ||
+      rules.keyPatterns.some((pattern) => entry.procedureKey.includes(pattern)) ||
+      rules.wordPatterns.some((pattern) => entry.procedureWords.includes(pattern)))
+  );
+}
+
+/** Returns whether `entry` counts toward `milestone`, by a manual tag or by its rules. */
+export function matchesMilestone(entry: MatchableEntry, milestone: MatchableMilestone): boolean {
+  return matchesNormalizedRules(normalizeEntry(entry), normalizeRules(milestone));
+}
+
+/**
+ * Returns the tags with which `matchesMilestone(entry, milestone)` equals `shouldCount`. A tag or
+ * an exclusion is present only where the rules give the opposite result.
+ */
+export function calculateMilestoneTags(
+  entry: MatchableEntry,
+  milestone: MatchableMilestone & { id: string },
+  shouldCount: boolean,
+): MilestoneTags {
+  const matchesRules = matchesMilestone(
+    { procedure: entry.procedure, role: entry.role },
+    milestone,
+  );
+  const milestoneIds = (entry.milestoneIds ?? []).filter((id) => id !== milestone.id);
+  const excludedMilestoneIds = (entry.excludedMilestoneIds ?? []).filter(
+    (id) => id !== milestone.id,
+  );
+  if (shouldCount && !matchesRules) milestoneIds.push(milestone.id);
+  if (!shouldCount && matchesRules) excludedMilestoneIds.push(milestone.id);
+  return { milestoneIds, excludedMilestoneIds };
+}
