@@ -36,7 +36,7 @@ export const durationSchema = z
   .min(1, 'invalid_duration')
   .max(MAX_DURATION_MIN, 'invalid_duration');
 
-const milestoneIdsSchema = z.array(idSchema).max(MAX_MILESTONE_ID_COUNT, 'too_many');
+const milestoneIdsSchema = z.array(idSchema).max(MAX_MILESTONE_ID_COUNT, 'too_many_items');
 
 /** The fields that the user edits. New input also needs `createEntryDateSchema`. */
 export const entryFieldsSchema = z.object({

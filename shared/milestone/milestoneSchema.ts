@@ -16,7 +16,7 @@ export const MAX_KEYWORD_COUNT = 100;
 
 const keywordsSchema = z
   .array(createRequiredTextSchema(TEXT_LIMITS.procedure))
-  .max(MAX_KEYWORD_COUNT, 'too_many');
+  .max(MAX_KEYWORD_COUNT, 'too_many_items');
 
 /** The fields that decide which entries match. */
 export const milestoneRulesSchema = z.object({
@@ -25,7 +25,7 @@ export const milestoneRulesSchema = z.object({
   /** Match only at word boundaries: `OS` must not match "laparoskopie". */
   wholeWordKeywords: keywordsSchema,
   matchesAnyProcedure: z.boolean(),
-  roles: z.array(roleSchema).min(1, 'role_required').max(ROLES.length, 'too_many'),
+  roles: z.array(roleSchema).min(1, 'role_required').max(ROLES.length, 'too_many_items'),
 });
 export type MilestoneRules = z.infer<typeof milestoneRulesSchema>;
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const VALIDATION_CODES = [
   'required',
   'too_long',
-  'too_many',
+  'too_many_items',
   'invalid_date',
   'date_in_future',
   'date_too_early',

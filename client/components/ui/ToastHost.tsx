@@ -1,0 +1,75 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { hideToast, useToastStore, type ToastOptions } from '@/stores/toastStore';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { FadeIn } from './FadeIn';
+import { IconCircle } from './Icon';
+import { Row, Stack } from './Stack';
+
+const VISIBLE_DURATION_MS = 4000;
+const TONE_ICONS = { success: Check, error: CircleAlert, warning: CircleAlert, info: Info };
+
+function Toast({
+  title,
+  message,
+  tone = 'success',
+  icon,
+  accessory,
+  content,
+}: ToastOptions): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
+    const timer = setTimeout(hideToast, VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [title, message]);
+
+  return (
+    <FadeIn offsetY={-16} style={styles.toast}>
+      <Card role="status" style={styles.card} testID="toast">
+        <Row gap="md">
+          <IconCircle icon={icon ?? TONE_ICONS[tone]} color={tone} size={32} />
+          <Stack isFlexible>
+            <AppText variant="bodyStrong">{title}</AppText>
+            {message ? (
+              <AppText variant="small" color="textSecondary">
+                {message}
+              </AppText>
+            ) : null}
+          </Stack>
+          {accessory}
+        </Row>
+        {content}
+      </Card>
+    </FadeIn>
+  );
+}
+
+/** Renders the toast requested with `showToast`. Touches pass through it. */
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { toast, sequenceNumber } = useToastStore();
+  if (!toast) return null;
+  return (
+    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
+      <Toast key={sequenceNumber} {...toast} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  card: { padding: SPACING.md, boxShadow: FLOATING_SHADOW },
+});
