@@ -1,0 +1,87 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { createAuthenticationError, findOrCreateAccount } from '@server/account/accounts';
+import { decryptAccountState, toUser } from '@server/account/accountState';
+import { createAccountCipher } from '@server/crypto/accountCipher';
+import { sessions } from '@server/db/schema';
+import type { AppDependencies } from '@server/dependencies';
+import { ApiError } from '@server/http/errors';
+import type { SignInReply, TokenPair } from '@shared/api';
+import { getTokenExpiry, signToken, verifyToken } from './tokens';
+
+const DIGEST_SCOPE = 'refresh-token';
+
+function matchSession(accountId: string, sessionId: string): SQL | undefined {
+  return and(eq(sessions.accountId, accountId), eq(sessions.id, sessionId));
+}
+
+async function issueTokens(
+  { tokenKey, getNow }: AppDependencies,
+  accountId: string,
+  sessionId: string,
+  parentDigest: string | null,
+): Promise<TokenPair> {
+  const refreshClaims = { sub: accountId, jti: randomUUID(), sessionId, parentDigest };
+  return {
+    accessToken: await signToken(tokenKey, 'access', { sub: accountId }, getNow()),
+    refreshToken: await signToken(tokenKey, 'refresh', refreshClaims, getNow()),
+  };
+}
+
+/** Signs in the verified owner of `email`, creating the account on the first sign-in. */
+export async function createSession(
+  dependencies: AppDependencies,
+  email: string,
+): Promise<SignInReply> {
+  const { database, keyring, getNow } = dependencies;
+  const account = await findOrCreateAccount(dependencies, email, getNow());
+  const state = decryptAccountState(createAccountCipher(keyring.masterKeys, account), account);
+  const sessionId = randomUUID();
+  const tokens = await issueTokens(dependencies, account.id, sessionId, null);
+  await database.insert(sessions).values({
+    accountId: account.id,
+    id: sessionId,
+    tokenDigest: keyring.createDigest(DIGEST_SCOPE, tokens.refreshToken),
+    expiresAt: getTokenExpiry('refresh', getNow()),
+  });
+  return { ...tokens, user: toUser(account, state) };
+}
+
+/**
+ * Accepts the token used last (its reply was lost) and any of its successors, which then becomes
+ * the token used last. Every other token of the session is a reuse and revokes the session.
+ */
+export async function refreshSession(
+  dependencies: AppDependencies,
+  refreshToken: string,
+): Promise<TokenPair> {
+  const { database, keyring, tokenKey, getNow } = dependencies;
+  const token = await verifyToken(tokenKey, 'refresh', refreshToken, getNow());
+  if (!token) throw new ApiError('unauthorized', 'The refresh token is invalid.');
+  const { sub: accountId, sessionId, parentDigest } = token.claims;
+  if (token.isExpired) {
+    throw await createAuthenticationError(database, accountId, 'The refresh token has expired.');
+  }
+
+  const tokenDigest = keyring.createDigest(DIGEST_SCOPE, refreshToken);
+  const validDigests = [tokenDigest, ...(parentDigest ? [Buffer.from(parentDigest, 'hex')] : [])];
+  const { rowCount } = await database
+    .update(sessions)
+    .set({ tokenDigest, expiresAt: getTokenExpiry('refresh', getNow()) })
+    .where(and(matchSession(accountId, sessionId), inArray(sessions.tokenDigest, validDigests)));
+  if (rowCount === 0) {
+    await database.delete(sessions).where(matchSession(accountId, sessionId));
+    throw await createAuthenticationError(database, accountId, 'The session was revoked.');
+  }
+  return issueTokens(dependencies, accountId, sessionId, tokenDigest.toString('hex'));
+}
+
+/** Does nothing when `refreshToken` belongs to no session, so that a logout can be repeated. */
+export async function revokeSession(
+  { database, tokenKey, getNow }: AppDependencies,
+  refreshToken: string,
+): Promise<void> {
+  const token = await verifyToken(tokenKey, 'refresh', refreshToken, getNow());
+  if (!token) return;
+  await database.delete(sessions).where(matchSession(token.claims.sub, token.claims.sessionId));
+}

@@ -1,0 +1,14 @@
+import type { Logger } from 'pino';
+import type { Mailer } from './auth/mailer';
+import type { TokenKey } from './auth/tokens';
+import type { Storage } from './storage';
+
+/** Everything that differs between the release, dev and test servers. */
+export interface AppDependencies extends Storage {
+  tokenKey: TokenKey;
+  mailer: Mailer;
+  logger: Logger;
+  getNow: () => Date;
+  /** Addresses or subnets of the proxies whose X-Forwarded-For header is trusted. */
+  trustedProxies: string[];
+}

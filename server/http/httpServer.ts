@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+/** Above the idle timeout of common load balancers, which would otherwise reuse a closed socket. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** Long enough for the slowest request, a dictation. */
+const SHUTDOWN_TIMEOUT_MS = 60_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export interface HttpServer {
+  port: number;
+  /** Stops accepting connections and resolves once the requests in flight are answered. */
+  close: () => Promise<void>;
+}
+
+export async function startHttpServer(
+  listener: RequestListener,
+  host: string,
+  port: number,
+): Promise<HttpServer> {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  await once(server.listen(port, host), 'listening');
+  return {
+    port: (server.address() as AddressInfo).port,
+    close: async () => {
+      server.prependListener('request', (_request, response) => {
+        response.setHeader('Connection', 'close');
+      });
+      const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(server.close(), 'close');
+      clearInterval(idleTimer);
+      clearTimeout(deadlineTimer);
+    },
+  };
+}
