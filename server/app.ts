@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { createAccountRouter } from './account/routes';
 import { createAuthRouter } from './auth/routes';
 import { createBillingRouter } from './billing/routes';
 import type { AppDependencies } from './dependencies';
 import { createErrorHandler } from './http/errorHandler';
 import { ApiError } from './http/errors';
 import { createRequestLogger } from './http/logger';
+import { createSyncRouter } from './sync/routes';
 
 /** Each router parses its own bodies, after authentication and with its own size limit. */
 export function createApp(dependencies: AppDependencies): Express {
@@ -23,7 +25,9 @@ export function createApp(dependencies: AppDependencies): Express {
     await database.execute(sql`SELECT 1`);
     response.status(204).end();
   });
+  app.use(createSyncRouter(dependencies));
   app.use(createAuthRouter(dependencies));
+  app.use(createAccountRouter(dependencies));
   app.use(createBillingRouter(dependencies));
 
   app.use(() => {

@@ -82,17 +82,25 @@ export type ProfilePatch = z.infer<typeof profilePatchSchema>;
 // The elements are validated one by one, so that an invalid record is rejected alone.
 const unvalidatedRecordsSchema = z.array(z.unknown()).max(MAX_SYNC_RECORD_COUNT).default([]);
 
-export const syncEnvelopeSchema = z.object({
-  deviceId: idSchema,
-  cursor: countSchema,
-  syncEpoch: idSchema.nullish(),
-  entries: unvalidatedRecordsSchema,
-  milestones: unvalidatedRecordsSchema,
-  badges: unvalidatedRecordsSchema,
-  resolvedConflictIds: z.array(idSchema).max(MAX_SYNC_RECORD_COUNT).default([]),
-  profile: profilePatchSchema.default({}),
-  progress: progressSchema.partial().default({}),
-});
+export const syncEnvelopeSchema = z
+  .object({
+    deviceId: idSchema,
+    cursor: countSchema,
+    syncEpoch: idSchema.nullish(),
+    entries: unvalidatedRecordsSchema,
+    milestones: unvalidatedRecordsSchema,
+    badges: unvalidatedRecordsSchema,
+    resolvedConflictIds: z.array(idSchema).max(MAX_SYNC_RECORD_COUNT).default([]),
+    profile: profilePatchSchema.default({}),
+    progress: progressSchema.partial().default({}),
+  })
+  .refine(
+    ({ entries, milestones }) => entries.length + milestones.length <= MAX_SYNC_RECORD_COUNT,
+    {
+      path: ['entries'],
+      error: `Too big: expected entries and milestones to have <=${MAX_SYNC_RECORD_COUNT} items together`,
+    },
+  );
 export type SyncEnvelope = z.infer<typeof syncEnvelopeSchema>;
 
 export interface SyncRequest extends z.input<typeof syncEnvelopeSchema> {

@@ -1,0 +1,26 @@
+import { Router, json } from 'express';
+import { getAccountId, limitAccountRate, requireAccessToken } from '@server/auth/authentication';
+import type { AppDependencies } from '@server/dependencies';
+import { parseRequest } from '@server/http/errors';
+import type { RateLimit } from '@server/http/rateLimit';
+import { syncEnvelopeSchema } from '@shared/api';
+import { createSyncService } from './syncService';
+
+const RATE_LIMIT: RateLimit = { name: 'sync', maxRequestCount: 1200, windowSeconds: 60 };
+
+/** Fits 500 entries with every text at its limit, even as six-byte JSON escapes. */
+const MAX_BODY_BYTES = 20 * 1024 * 1024;
+
+export function createSyncRouter(dependencies: AppDependencies): Router {
+  const { syncAccount } = createSyncService(dependencies);
+  return Router().post(
+    '/sync',
+    requireAccessToken(dependencies),
+    limitAccountRate(dependencies, RATE_LIMIT),
+    json({ limit: MAX_BODY_BYTES }),
+    async (request, response) => {
+      const envelope = parseRequest(syncEnvelopeSchema, request.body);
+      response.json(await syncAccount(getAccountId(response), envelope));
+    },
+  );
+}

@@ -1,0 +1,137 @@
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { createAuthenticationError } from '@server/account/accounts';
+import type { Queryable } from '@server/db/database';
+import { accounts, monthlyUsage, records, type AccountRow } from '@server/db/schema';
+import { MAX_SYNC_RECORD_COUNT } from '@shared/api';
+import type { Usage } from '@shared/billing';
+import type { RecordRow } from './storedRecords';
+
+/** The statements of a sync. Each is prepared and takes one round trip. */
+export interface SyncStore {
+  getAccount: (
+    accountId: string,
+    usageMonth: string,
+  ) => Promise<{ account: AccountRow; usage: Usage }>;
+  findRecords: (accountId: string, ids: string[]) => Promise<RecordRow[]>;
+  /** Returns at most one page of the records after `cursor`, up to `account.revision`. */
+  listRecordsAfter: (account: AccountRow, cursor: number) => Promise<RecordRow[]>;
+  /**
+   * Stores `account` and `rows` atomically, under the lock of the account's row. Stores nothing
+   * and returns false when the row no longer has `account.lockVersion`.
+   */
+  saveChanges: (account: AccountRow, rows: RecordRow[]) => Promise<boolean>;
+}
+
+const { placeholder } = sql;
+const RECORD_COLUMNS = {
+  type: records.type,
+  id: records.id,
+  revision: records.revision,
+  ciphertext: records.ciphertext,
+};
+
+function prepareGetAccount(database: Queryable): SyncStore['getAccount'] {
+  const statement = database
+    .select({ account: accounts, scans: monthlyUsage.scans, voice: monthlyUsage.voice })
+    .from(accounts)
+    .leftJoin(
+      monthlyUsage,
+      and(eq(monthlyUsage.accountId, accounts.id), eq(monthlyUsage.month, placeholder('month'))),
+    )
+    .where(eq(accounts.id, placeholder('accountId')))
+    .prepare('sync_get_account');
+  return async (accountId, month) => {
+    const [row] = await statement.execute({ accountId, month });
+    if (!row) throw await createAuthenticationError(database, accountId);
+    return { account: row.account, usage: { month, scans: row.scans ?? 0, voice: row.voice ?? 0 } };
+  };
+}
+
+function prepareFindRecords(database: Queryable): SyncStore['findRecords'] {
+  const statement = database
+    .select(RECORD_COLUMNS)
+    .from(records)
+    .where(
+      and(
+        eq(records.accountId, placeholder('accountId')),
+        sql`${records.id} = ANY(${placeholder('ids')})`,
+      ),
+    )
+    .prepare('sync_find_records');
+  return async (accountId, ids) => (ids.length > 0 ? statement.execute({ accountId, ids }) : []);
+}
+
+function prepareListRecordsAfter(database: Queryable): SyncStore['listRecordsAfter'] {
+  const statement = database
+    .select(RECORD_COLUMNS)
+    .from(records)
+    .where(
+      and(
+        eq(records.accountId, placeholder('accountId')),
+        gt(records.revision, placeholder('cursor')),
+        lte(records.revision, placeholder('revision')),
+      ),
+    )
+    .orderBy(records.revision)
+    .limit(MAX_SYNC_RECORD_COUNT)
+    .prepare('sync_list_records_after');
+  return async ({ id: accountId, revision }, cursor) =>
+    cursor < revision ? statement.execute({ accountId, cursor, revision }) : [];
+}
+
+function prepareSaveChanges(database: Queryable): SyncStore['saveChanges'] {
+  const updatedAccount = database.$with('updated_account').as(
+    database
+      .update(accounts)
+      .set({
+        ciphertext: sql`${placeholder('ciphertext')}`,
+        revision: sql`${placeholder('revision')}`,
+        syncEpoch: sql`${placeholder('syncEpoch')}`,
+        lockVersion: sql`${accounts.lockVersion} + 1`,
+      })
+      .where(
+        and(
+          eq(accounts.id, placeholder('id')),
+          eq(accounts.lockVersion, placeholder('lockVersion')),
+        ),
+      )
+      .returning({ id: accounts.id }),
+  );
+  const upsertedRecords = database.$with('upserted_records').as(
+    database
+      .insert(records)
+      .select(
+        sql`SELECT * FROM ${updatedAccount}, unnest(
+          ${placeholder('ids')}::uuid[], ${placeholder('types')}::text[],
+          ${placeholder('revisions')}::bigint[], ${placeholder('ciphertexts')}::bytea[])`,
+      )
+      .onConflictDoUpdate({
+        target: [records.accountId, records.id, records.type],
+        set: { revision: sql`excluded.revision`, ciphertext: sql`excluded.ciphertext` },
+      }),
+  );
+  const statement = database
+    .with(updatedAccount, upsertedRecords)
+    .select()
+    .from(updatedAccount)
+    .prepare('sync_save_changes');
+  return async (account, rows) => {
+    const updatedAccounts = await statement.execute({
+      ...account,
+      ids: rows.map(({ id }) => id),
+      types: rows.map(({ type }) => type),
+      revisions: rows.map(({ revision }) => revision),
+      ciphertexts: rows.map(({ ciphertext }) => ciphertext),
+    });
+    return updatedAccounts.length > 0;
+  };
+}
+
+export function createSyncStore(database: Queryable): SyncStore {
+  return {
+    getAccount: prepareGetAccount(database),
+    findRecords: prepareFindRecords(database),
+    listRecordsAfter: prepareListRecordsAfter(database),
+    saveChanges: prepareSaveChanges(database),
+  };
+}
