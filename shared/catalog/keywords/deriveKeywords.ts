@@ -1,0 +1,71 @@
+import { createLazyGetter } from '../createLazyGetter';
+import { listNames, listProcedures, listTerms, listWithVariants } from '../procedures';
+import type { Procedure } from '../types';
+import { hasAbbreviationShape, listInflectedForms, removeEnding } from '../wordForms';
+import {
+  createKeywordMatcher,
+  normalizeTerm,
+  removeRedundantKeywords,
+  toKeywordList,
+  type Keyword,
+} from './keywordSets';
+
+type KeywordPredicate = (keyword: Keyword) => boolean;
+
+const getNormalizedTerms = createLazyGetter(() =>
+  listProcedures().map((procedure) => ({
+    procedure,
+    terms: listTerms(procedure).map(normalizeTerm),
+    // One search in the joined terms rules out most procedures.
+    joinedTerms: normalizeTerm(listTerms(procedure).join(' ')),
+  })),
+);
+
+/** Returns a predicate that accepts a keyword only if it matches no procedure outside `included`. */
+function createSpecificityCheck(included: Set<Procedure>): KeywordPredicate {
+  const others = getNormalizedTerms().filter(({ procedure }) => !included.has(procedure));
+  return (keyword) => {
+    const matchesTerm = createKeywordMatcher(keyword);
+    return !others.some(
+      ({ terms, joinedTerms }) => matchesTerm(joinedTerms) && terms.some(matchesTerm),
+    );
+  };
+}
+
+/** Returns `name` in lower case, except for its abbreviations. */
+function toKeywordCase(name: string): string {
+  return name.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) => initial.toLowerCase());
+}
+
+/**
+ * Returns the stem of `name`, which covers its inflected and Latin forms. Where the stem is part
+ * of another procedure ("thyroidectom" of "parathyroidectomy"), returns whole-word forms instead.
+ */
+function deriveNameKeywords(name: string, isSpecific: KeywordPredicate): Keyword[] {
+  const text = toKeywordCase(name);
+  const lastWordIndex = text.lastIndexOf(' ') + 1;
+  const lastWord = text.slice(lastWordIndex);
+  const stem = { text: text.slice(0, lastWordIndex) + removeEnding(lastWord), isWholeWord: false };
+  if (!hasAbbreviationShape(lastWord) && isSpecific(stem)) return [stem];
+  const forms = lastWordIndex === 0 ? listInflectedForms(text) : [text];
+  return forms.map((form) => ({ text: form, isWholeWord: true })).filter(isSpecific);
+}
+
+function listAbbreviationKeywords({ abbreviations, ambiguousAbbreviations }: Procedure): Keyword[] {
+  return abbreviations
+    .filter((abbreviation) => !ambiguousAbbreviations.includes(abbreviation))
+    .map((text) => ({ text, isWholeWord: true }));
+}
+
+/** Returns keywords that count `procedures` and their variants, and no other catalog procedure. */
+export function deriveKeywords(procedures: Procedure[]): Keyword[] {
+  const included = new Set(procedures.flatMap(listWithVariants));
+  const isSpecific = createSpecificityCheck(included);
+  return removeRedundantKeywords(
+    [...included].flatMap((procedure) => [
+      ...listNames(procedure).flatMap((name) => deriveNameKeywords(name, isSpecific)),
+      ...listAbbreviationKeywords(procedure).filter(isSpecific),
+      ...toKeywordList(procedure.extraKeywords).filter(isSpecific),
+    ]),
+  );
+}

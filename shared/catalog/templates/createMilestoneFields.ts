@@ -1,0 +1,37 @@
+import type { MilestoneFields } from '@shared/milestone';
+import type { Locale } from '@shared/profile';
+import { deriveKeywords } from '../keywords/deriveKeywords';
+import { removeRedundantKeywords, toKeywordList, toKeywordSet } from '../keywords/keywordSets';
+import { parseKeywordList } from '../parseProcedureTable';
+import { getProcedure } from '../procedures';
+import type { TemplateRow } from './types';
+
+/** Returns a curriculum milestone named in `locale`. Its keywords cover every language. */
+export function createTemplateMilestone(row: TemplateRow, locale: Locale): MilestoneFields {
+  const { names, targetCount, roles, procedureIds = [], keywordList = '' } = row;
+  const keywords = removeRedundantKeywords([
+    ...toKeywordList(parseKeywordList(keywordList)),
+    ...deriveKeywords(procedureIds.map(getProcedure)),
+  ]);
+  return {
+    ...toKeywordSet(keywords),
+    name: names[locale],
+    type: 'curriculum',
+    targetCount,
+    roles: [...roles],
+    matchesAnyProcedure: false,
+    initialCount: 0,
+    dueDate: null,
+  };
+}
+
+/** Returns a milestone for performing a catalog procedure `targetCount` times as operator. */
+export function createProcedureMilestone(
+  procedureId: string,
+  targetCount: number,
+  locale: Locale,
+): MilestoneFields {
+  const { id, names } = getProcedure(procedureId);
+  const row: TemplateRow = { id, names, targetCount, roles: ['operator'], procedureIds: [id] };
+  return { ...createTemplateMilestone(row, locale), type: 'requirement' };
+}
