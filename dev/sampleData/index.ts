@@ -1,0 +1,2 @@
+export { generateEntries } from './generateEntries';
+export { generateMilestones } from './generateMilestones';
