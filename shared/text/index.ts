@@ -1,1 +1,2 @@
 export * from './normalizeText';
+export * from './ocrConfusions';

@@ -1,0 +1,46 @@
+import { findLatestYear, isMonthName, readDate } from '../parsing/dates';
+import { isQuantity } from '../parsing/digits';
+import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
+import { countDigits, markTokens, takeTokens, type Token } from '../parsing/tokens';
+import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';
+
+const MAX_SPOKEN_TOKEN_COUNT = 9;
+
+/** An unlabeled date this much older than the newest one is taken for a date of birth. */
+const MIN_UNLABELED_AGE_YEARS = 15;
+
+function isDatePart(token: Token): boolean {
+  return token.type === 'number' || NUMBER_WORDS.hasWord(token) || isMonthName(token);
+}
+
+/** Reads a year alone, a date in words, or a date whose separators OCR has lost. */
+function readIrregularDate(first: Token): Token[] {
+  const parts = takeTokens(first, MAX_SPOKEN_TOKEN_COUNT, (token, index) => {
+    const followsYear = countDigits(token.previous?.text ?? '') >= 4 && token.gap !== '.';
+    if (index > 0 && (token.isCellStart || followsYear)) return false;
+    const part = DATE_CONNECTORS.hasWord(token) ? token.next : token;
+    return part !== undefined && isDatePart(part) && !isQuantity(part);
+  });
+  const isBirthNumber = countDigits(first.text) === 6 && first.next?.gap.includes('/');
+  const isDate = parts.length > 2 || parts.some(({ text }) => countDigits(text) >= 4);
+  return isDate && !isBirthNumber ? parts : [];
+}
+
+export function markBirthDates(tokens: Token[]): void {
+  const latestYear = findLatestYear(tokens);
+  for (const valueStart of findValueStarts(tokens, 'birthDate')) {
+    const first = takeTokens(valueStart, 3, LABEL_SUFFIXES.hasWord).at(-1)?.next ?? valueStart;
+    markTokens(readDate(first)?.tokens ?? readIrregularDate(first), 'birthDate');
+  }
+  for (const token of tokens) {
+    const date = readDate(token);
+    if (!date || hasNonPatientLabel(token)) continue;
+    const hasBirthSign = /\* ?$/.test(token.gap) && !token.isLineStart;
+    const hasFullYear = date.tokens.some(
+      ({ type, text }) => type === 'number' && text.length === 4,
+    );
+    if (hasBirthSign || (hasFullYear && date.year <= latestYear - MIN_UNLABELED_AGE_YEARS)) {
+      markTokens(date.tokens, 'birthDate');
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import { readDate } from '../parsing/dates';
+import { isQuantity, readCode, readDigitGroups, repairDigits } from '../parsing/digits';
+import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
+import { joinTokens, markTokens, matchTokens, takeTokens, type Token } from '../parsing/tokens';
+import { LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';
+
+const MIN_LABELED_DIGIT_COUNT = { id: 4, phone: 6 };
+const MIN_SPOKEN_WORD_COUNT = 4;
+const MAX_SPOKEN_WORD_COUNT = 16;
+
+const BIRTH_NUMBER = /^[a-zč]{0,2}(\d ?){5,7}\/ ?\d{3,4}\b|^\d\d[0-35-8]\d[0-3]\d[ –-]?\d{3,4}\b/i;
+
+/** Formats that identify without a label. The first match decides. */
+const NUMBER_FORMATS = [
+  { kind: 'phone', pattern: /^0\d{1,4}([ /)-]{0,3}\d){7,10}\b/ }, // national, with a trunk prefix
+  { kind: 'id', pattern: /^\d{3} \d{3} \d{4}\b/ }, // NHS number
+  { kind: 'id', pattern: /^\d{3}-\d\d-\d{4}\b/ }, // Social Security number
+  { kind: 'phone', pattern: /^\d{3}(\) ?|[ .-])\d{3}[ .-]\d{3,4}\b/ }, // Czech, North American
+  { kind: 'id', pattern: /^([A-Z]{1,4}\d{6,}|\d{7,})[A-Z]?([/-]\d+)?\b/ }, // record number
+] as const;
+
+function readLabeledNumber(valueStart: Token, minDigitCount: number): Token[] {
+  const first = takeTokens(valueStart, 2, LABEL_SUFFIXES.hasWord).at(-1)?.next ?? valueStart;
+  if (readDate(first) && first.next?.gap !== ' ') return [];
+  const words = takeTokens(
+    first,
+    MAX_SPOKEN_WORD_COUNT,
+    (token) => NUMBER_WORDS.hasWord(token) && !isQuantity(token),
+  );
+  return words.length >= MIN_SPOKEN_WORD_COUNT ? words : readCode(first, minDigitCount);
+}
+
+function markFormattedNumber(first: Token): void {
+  const groups = readDigitGroups(first);
+  if (groups.length === 0) return;
+  const text = repairDigits(joinTokens(groups));
+  if (first.gap.endsWith('+')) {
+    markTokens(matchTokens(groups, /^\d([ ()/-]{0,2}\d){9,13}\b/, text), 'phone');
+  }
+  markTokens(matchTokens(groups, BIRTH_NUMBER, text), 'id');
+  if (hasNonPatientLabel(first) || /^[0-2]\d[0-5]\d[ –-][0-2]\d[0-5]\d\b/.test(text)) return;
+  if (readDate(first) || (/^[./:-]$/.test(first.gap) && first.previous?.type === 'number')) return;
+  const format = NUMBER_FORMATS.find(({ pattern }) => pattern.test(text));
+  if (format) markTokens(matchTokens(groups, format.pattern, text), format.kind);
+}
+
+/** Marks birth, insurance, hospital and phone numbers, by their label or their format. */
+export function markNumbers(tokens: Token[]): void {
+  for (const kind of ['phone', 'id'] as const) {
+    for (const valueStart of findValueStarts(tokens, kind)) {
+      markTokens(readLabeledNumber(valueStart, MIN_LABELED_DIGIT_COUNT[kind]), kind);
+    }
+  }
+  tokens.forEach(markFormattedNumber);
+}

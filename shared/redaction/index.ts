@@ -1,0 +1,3 @@
+export { hasBirthNumber, removeBirthNumbers } from './birthNumber';
+export { PLACEHOLDERS } from './placeholders';
+export { redactPatientIdentifiers, type RedactionResult } from './redactPatientIdentifiers';

@@ -1,0 +1,33 @@
+import type { Token } from '../parsing/tokens';
+import { parseKeys } from '../parsing/vocabulary';
+import { ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES } from '../vocabulary/givenNames';
+
+const NOUN_ENDINGS = ['', ...parseKeys('a, e, i, o, u, y, ou, om, em, ovi')];
+const SURNAME_ENDINGS = [
+  ...NOUN_ENDINGS,
+  ...parseKeys('ého, ému, ým, ej, ho, mu, m, ov, ův, ová, ovej, ové, ovú, ovou, ovo, ovho, ovy, s'),
+];
+
+/** Returns `key` without its ending, and without the vowel that drops out in Pavel, Pavla. */
+function listStems(key: string): string[] {
+  const stem = key.replace(/(?<=...)(ov(a|ej|e|u|ou|i)|eho|emu|ej|ou|[aeouy])$/, '');
+  return [key, stem, stem.replace(/(?<=..)[eo]([ckir])$/, '$1')];
+}
+
+function listForms(key: string, endings: string[]): string[] {
+  return listStems(key).flatMap((stem) => endings.map((ending) => stem + ending));
+}
+
+/** Returns the keys of the Slovak and Czech case forms of a name, among some impossible ones. */
+export function listNameForms(key: string): string[] {
+  return listForms(key, SURNAME_ENDINGS);
+}
+
+const GIVEN_NAME_FORMS = new Set([
+  ...parseKeys(ENGLISH_GIVEN_NAMES),
+  ...parseKeys(SLAVIC_GIVEN_NAMES).flatMap((key) => listForms(key, NOUN_ENDINGS)),
+]);
+
+export function isGivenName(token: Token | undefined): boolean {
+  return token !== undefined && GIVEN_NAME_FORMS.has(token.key);
+}

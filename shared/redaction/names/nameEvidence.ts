@@ -1,0 +1,159 @@
+import { readDate } from '../parsing/dates';
+import { findAdjacentIdentifier } from '../parsing/neighbors';
+import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
+import { EPONYMS, EPONYM_NOUNS, EPONYM_PREFIXES, INSTITUTIONS } from '../vocabulary/eponyms';
+import { AGE_UNITS, DEMOGRAPHIC_WORDS, NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
+import {
+  AUXILIARY_WORDS,
+  COURTESY_TITLES,
+  MEDICAL_TITLES,
+  NAMING_PHRASES,
+  PATIENT_PREDICATES,
+  PATIENT_PREFIXES,
+  PATIENT_WORDS,
+  STAFF_QUALIFICATIONS,
+  STAFF_ROLES,
+  STAFF_VERBS,
+  SURNAME_SHAPES,
+} from '../vocabulary/people';
+import { isGivenName } from './inflection';
+import { isInitial, type NameCandidate } from './nameCandidates';
+
+const MAX_AUXILIARY_COUNT = 4;
+
+function startsSentence({ gap, previous, isCellStart, isCapitalized }: Token): boolean {
+  const isAfterStop = /[.!?;]/.test(gap) && (previous?.text.length ?? 0) > 4;
+  return isAfterStop || (isCellStart && isCapitalized && previous?.isCapitalized !== false);
+}
+
+/** Returns the nearest token of the same sentence that is not an auxiliary word. */
+function findContentWord(token: Token, direction: 'next' | 'previous'): Token | undefined {
+  return takeTokens(
+    token[direction],
+    MAX_AUXILIARY_COUNT + 1,
+    (word) => !startsSentence(direction === 'next' ? word : (word.next ?? word)),
+    direction,
+  ).find((word) => !AUXILIARY_WORDS.hasWord(word));
+}
+
+export function hasNameShape({ tokens }: NameCandidate): boolean {
+  return tokens.some((token) => isGivenName(token) || SURNAME_SHAPES.hasWord(token));
+}
+
+export function isFullName({ tokens }: NameCandidate): boolean {
+  return tokens.filter((token) => !isInitial(token)).length > 1 && tokens.some(isGivenName);
+}
+
+/** `PATIENT TOLERATED …` also starts with a label, so upper case needs more evidence. */
+export function isNameFieldValue(name: NameCandidate): boolean {
+  const { field, previous, gap, isCellStart } = name.start;
+  if (field?.kind !== 'name') return false;
+  if (previous?.field === field)
+    return isFollowedByColon(field.last) && name.titles.length === 0 && hasNameShape(name);
+  return gap.includes(':') || isCellStart || !name.tokens.every(isUpperCase) || hasNameShape(name);
+}
+
+export function hasStaffTitle({ titles, last: { next } }: NameCandidate): boolean {
+  return (
+    titles.some(MEDICAL_TITLES.hasWord) ||
+    (!next?.isLineStart && STAFF_QUALIFICATIONS.hasWord(next))
+  );
+}
+
+export function followsPatientCue(name: NameCandidate): boolean {
+  const { start, titles, tokens } = name;
+  if (startsSentence(start)) return false;
+  if (PATIENT_PREFIXES.hasPhraseEndingAt(start.previous)) {
+    return titles.length > 0 || isFullName(name);
+  }
+  const hasCue =
+    PATIENT_WORDS.hasWord(start.previous) || NAMING_PHRASES.hasPhraseEndingAt(start.previous);
+  const isDirect =
+    /^\.?\s$/.test(start.gap) && !tokens.every((token) => isUpperCase(token) || isInitial(token));
+  return hasCue && (isDirect || titles.length > 0 || hasNameShape(name));
+}
+
+export function followsStaffCue({ start }: NameCandidate): boolean {
+  const word = findContentWord(start, 'previous');
+  return STAFF_ROLES.hasWord(word) || STAFF_VERBS.hasWord(word);
+}
+
+/** A role or a verb after a name describes it, unless it introduces the next person. */
+export function precedesStaffCue({ last }: NameCandidate): boolean {
+  const word = findContentWord(last, 'next');
+  if (STAFF_VERBS.hasWord(word)) return word?.next?.key !== 'by';
+  const signature = takeTokens(
+    last.next,
+    3,
+    (token) => token.isCapitalized && !isFollowedByColon(token),
+  );
+  const role = [word, ...signature].find(STAFF_ROLES.hasWord);
+  if (!role || isFollowedByColon(role)) return false;
+  const subject = findContentWord(role, 'next');
+  return !(
+    MEDICAL_TITLES.hasWord(subject) ||
+    COURTESY_TITLES.hasWord(subject) ||
+    isGivenName(subject)
+  );
+}
+
+/** Matches `, 67 rokov`, `is a 54-year-old`, `(54)`, `, female` and `was admitted`. */
+export function precedesPatientCue({ last }: NameCandidate): boolean {
+  const word = last.next?.isLineStart ? undefined : (findContentWord(last, 'next') ?? last.next);
+  if (!word) return false;
+  if (PATIENT_PREDICATES.hasPhraseStartingAt(word) || /^\d{1,3}(y|yo|r|M|F)$/.test(word.text))
+    return true;
+  if (DEMOGRAPHIC_WORDS.hasWord(word) && word.text.length > 2) return !startsSentence(word);
+  const number = takeTokens(
+    word,
+    2,
+    (token) => /^\d{1,3}$/.test(token.text) || NUMBER_WORDS.hasWord(token),
+  );
+  const unit = number.at(-1)?.next;
+  if (!unit) return AGE_UNITS.hasWord(word) && word.text.length > 6;
+  const isEnclosed = /[,(]/.test(word.gap) && /^(, |\))/.test(unit.gap) && !UNITS.hasWord(unit);
+  return AGE_UNITS.hasWord(unit) || isEnclosed;
+}
+
+function isPersonalIdentifier(token: Token | undefined): boolean {
+  return token?.identifier === 'id' || token?.identifier === 'birthDate';
+}
+
+/** A phone number or an address is weaker evidence than the others: a letterhead has them too. */
+export function precedesIdentifier(name: NameCandidate): boolean {
+  const { start, last, tokens, titles } = name;
+  if (isFollowedByColon(last)) return false;
+  const neighbor = findAdjacentIdentifier(last, 'next', 0);
+  const date = last.next?.isLineStart === false ? readDate(last.next) : undefined;
+  const isPersonal = isPersonalIdentifier(neighbor) || (date !== undefined && date.year < 2000);
+  if (hasNameShape(name) || titles.length > 0) return isPersonal || neighbor !== undefined;
+  return isPersonal && (tokens.length > 1 || (start.isCellStart && start.text.length > 3));
+}
+
+/** Matches a name after an identifier, or alone in its cell on the line above or below one. */
+export function isNearIdentifier({ start, last, tokens }: NameCandidate): boolean {
+  if (tokens.length < 2 || isFollowedByColon(last)) return false;
+  const maxLineBreakCount = start.isCellStart && last.next?.gap !== ' ' ? 1 : 0;
+  return (
+    isPersonalIdentifier(findAdjacentIdentifier(last, 'next', maxLineBreakCount)) ||
+    isPersonalIdentifier(findAdjacentIdentifier(start, 'previous', maxLineBreakCount))
+  );
+}
+
+/** Matches `podľa Lichtensteina`, `Hartmann's procedure` and `Ivor Lewis oesophagectomy`. */
+export function isEponymUse(first: Token, last: Token): boolean {
+  if (EPONYM_PREFIXES.hasWord(first.previous)) return true;
+  const isPossessive = last.next?.key === 's' && /['’]/.test(last.next.gap);
+  const noun = isPossessive ? last.next?.next : last.next;
+  const hasNoun = noun?.gap === ' ' && EPONYM_NOUNS.hasWord(noun);
+  if (!EPONYMS.hasWord(last)) return hasNoun && (!isPossessive || first.field?.kind === 'clinical');
+  return hasNoun || first.field?.kind === 'clinical' || first.gap === '-' || noun?.gap === '-';
+}
+
+/** Matches `Nemocnica Jána Reimana` and `John Radcliffe Hospital`. */
+export function isInstitutionName({ start, last: { next } }: NameCandidate): boolean {
+  return (
+    (/^\.? $/.test(start.gap) && INSTITUTIONS.hasWord(start.previous)) ||
+    (next?.gap === ' ' && INSTITUTIONS.hasWord(next) && next.label?.kind !== 'id')
+  );
+}

@@ -1,0 +1,124 @@
+import { takeTokens, type Token } from '../parsing/tokens';
+import { EPONYMS } from '../vocabulary/eponyms';
+import {
+  HONORIFICS,
+  NAME_CONJUNCTIONS,
+  STAFF_PREPOSITIONS,
+  SURGEON_HONORIFICS,
+} from '../vocabulary/people';
+import { isInitial, type NameCandidate } from './nameCandidates';
+import {
+  followsPatientCue,
+  followsStaffCue,
+  hasNameShape,
+  hasStaffTitle,
+  isEponymUse,
+  isFullName,
+  isInstitutionName,
+  isNameFieldValue,
+  isNearIdentifier,
+  precedesIdentifier,
+  precedesPatientCue,
+  precedesStaffCue,
+} from './nameEvidence';
+
+/** An `unknown` name stays, unless it turns out to be a mention of the patient. */
+type NameRole = 'patient' | 'staff' | 'unknown';
+
+/** What the names earlier in the text have established. */
+interface KnownNames {
+  patientTokens: Token[];
+  staffTokens: Set<Token>;
+  staffKeys: Set<string>;
+}
+
+type NamePredicate = (name: NameCandidate, known: KnownNames) => boolean;
+
+function hasHonorific({ titles }: NameCandidate): boolean {
+  return titles.some(HONORIFICS.hasWord);
+}
+
+/** British surgeons are Mr or Miss, whereas a bare `pán` or `paní` is never a doctor. */
+function hasLayHonorific(name: NameCandidate): boolean {
+  return hasHonorific(name) && !name.titles.some(SURGEON_HONORIFICS.hasWord);
+}
+
+function isPerson(name: NameCandidate): boolean {
+  return hasHonorific(name) || isFullName(name);
+}
+
+/** The patient can be a doctor, but a later `Name: Dr …` belongs to a signature. */
+function isLabeledPatient(name: NameCandidate, { patientTokens }: KnownNames): boolean {
+  return isNameFieldValue(name) && (!hasStaffTitle(name) || patientTokens.length === 0);
+}
+
+function isNonPerson(name: NameCandidate): boolean {
+  if (name.titles.length > 0) return false;
+  return isEponymUse(name.first, name.last) || isInstitutionName(name);
+}
+
+function isClinicalTerm({ titles, first, tokens }: NameCandidate): boolean {
+  return titles.length === 0 && (first.field?.kind === 'clinical' || tokens.every(EPONYMS.hasWord));
+}
+
+function isOnPatientSticker(name: NameCandidate, { patientTokens }: KnownNames): boolean {
+  if (isClinicalTerm(name)) return false;
+  const isPlausible = patientTokens.length === 0 || hasNameShape(name);
+  return precedesIdentifier(name) || (isPlausible && isNearIdentifier(name));
+}
+
+/** Matches the second name of `Mr Grant and Miss Lee` and of `Mr Dawson, no, sorry, Mr Rahman`. */
+function continuesStaffList({ start }: NameCandidate, { staffKeys }: KnownNames): boolean {
+  const isStaffName = ({ key }: Token): boolean => staffKeys.has(key);
+  const words = takeTokens(
+    start.previous,
+    5,
+    (token) => isStaffName(token) || NAME_CONJUNCTIONS.hasWord(token),
+    'previous',
+  );
+  const isJoined = words.some(NAME_CONJUNCTIONS.hasWord) || /^ ?[,/&+] ?$/.test(start.gap);
+  return isJoined && words.some(isStaffName);
+}
+
+function isProbablyStaff({ start, first, last }: NameCandidate, known: KnownNames): boolean {
+  const hasUnknownLabel = start.gap.includes(':') && !start.field;
+  return (
+    (hasUnknownLabel && known.patientTokens.length > 0) ||
+    STAFF_PREPOSITIONS.hasWord(start.previous) ||
+    isInitial(first) ||
+    known.staffKeys.has(last.key)
+  );
+}
+
+/** Ordered from the strongest evidence to the weakest. The first rule that applies decides. */
+const ROLE_RULES: [NamePredicate, NameRole][] = [
+  [isLabeledPatient, 'patient'],
+  [hasStaffTitle, 'staff'],
+  [followsPatientCue, 'patient'],
+  [({ first }) => first.field?.kind === 'staff', 'staff'],
+  [hasLayHonorific, 'patient'],
+  [isNonPerson, 'unknown'],
+  [followsStaffCue, 'staff'],
+  [isOnPatientSticker, 'patient'],
+  [(name) => (isPerson(name) || hasNameShape(name)) && precedesPatientCue(name), 'patient'],
+  [isClinicalTerm, 'unknown'],
+  [(name) => name.tokens.length === 2 && precedesPatientCue(name), 'patient'],
+  [(name) => isPerson(name) && precedesStaffCue(name), 'staff'],
+  [continuesStaffList, 'staff'],
+  [isProbablyStaff, 'unknown'],
+  [isPerson, 'patient'],
+];
+
+export function classifyNames(candidates: NameCandidate[]): Omit<KnownNames, 'staffKeys'> {
+  const known: KnownNames = { patientTokens: [], staffTokens: new Set(), staffKeys: new Set() };
+  for (const name of candidates) {
+    const role = ROLE_RULES.find(([applies]) => applies(name, known))?.[1];
+    if (role === 'patient') known.patientTokens.push(...name.tokens);
+    if (role !== 'staff') continue;
+    for (const token of name.tokens) {
+      known.staffTokens.add(token);
+      if (!isInitial(token)) known.staffKeys.add(token.key);
+    }
+  }
+  return known;
+}

@@ -1,0 +1,40 @@
+import { UNITS } from '../vocabulary/numbers';
+import { countDigits, isUnredacted, takeTokens, type Token } from './tokens';
+
+const MAX_GROUP_COUNT = 12;
+
+/** Replaces the letters that OCR returns for digits. The length of `text` is preserved. */
+export function repairDigits(text: string): string {
+  return text.replace(/[OoQ]/g, '0').replace(/[lIi]/g, '1').replace(/S/g, '5').replace(/B/g, '8');
+}
+
+/** Returns true for a number that starts a clock time or has a unit: `9:20`, `45 minút`. */
+export function isQuantity({ next, text }: Token): boolean {
+  if (!next || next.isCellStart || countDigits(text) > 3) return false;
+  return (next.gap === ':' && next.type === 'number') || UNITS.hasWord(next);
+}
+
+/** Reads the digit groups of one number, such as `999 418 2207` or `2026/04417`. */
+export function readDigitGroups(first: Token | undefined): Token[] {
+  return takeTokens(first, MAX_GROUP_COUNT, (token, index) => {
+    const isNumeric = token.type === 'number' || /^(?=.*\d)[\dOolISB]+$/.test(token.text);
+    if (!isNumeric || !isUnredacted(token)) return false;
+    if (index === 0 || /^( ?\/ ?|[.–-]|\) ?| \()$/.test(token.gap)) return true;
+    const startsDate = token.text.length <= 2 && /^[./] ?$/.test(token.next?.gap ?? '');
+    return (
+      /^[ \u00a0]$/.test(token.gap) &&
+      !isQuantity(token) &&
+      !(startsDate && token.next?.type === 'number')
+    );
+  });
+}
+
+/** Reads digit groups with their optional letter prefix, as in `CH-308845` or `RXK 204466`. */
+export function readCode(first: Token, minDigitCount: number): Token[] {
+  const isPrefix = first.type === 'word' && /^([A-Z]{1,4}|[a-z]|\w*\d\w*)$/.test(first.text);
+  const groups =
+    isPrefix && first.next?.isCellStart ? [] : readDigitGroups(isPrefix ? first.next : first);
+  const code = isPrefix ? [first, ...groups] : groups;
+  const digitCount = code.reduce((sum, { text }) => sum + countDigits(text), 0);
+  return digitCount >= minDigitCount ? code : [];
+}

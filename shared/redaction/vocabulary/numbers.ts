@@ -1,0 +1,30 @@
+import { createVocabulary } from '../parsing/vocabulary';
+
+/** Cardinal and ordinal numbers. Their values do not matter here. */
+export const NUMBER_WORDS = createVocabulary(`
+  nula, jeden*, jedna*, dva*, dve, dvesto*, tri, trin*, trid*, tric*, trist*, štyri*, štrn*, štvrt*,
+  päť, pätn*, päťd*, päťs*, piat*, šesť*, šiest*, sedem*, siedm*, osem*, ôsm*, deväť*, deviat*,
+  desať*, desiat*, sto, set, tisíc*, prvého, druhého, tretieho, lomeno, lomka, lomítko,
+  čtyři*, čtrn*, čtvrt*, pět, pátého, padesát*, šedesát*, sedm*, devět*, deset, prvního, třetího,
+  zero, oh, double, one, two, three, four*, five, six*, seven*, eight*, nine*, ten, tenth, eleven*,
+  twelve, twelfth, thirt*, fift*, twent*, forty, hundred, thousand, first, second, third, ninth`);
+
+export const UNITS = createVocabulary(`
+  min, mins, minút*, hod, hodin*, hour*, hrs, ml, mg, kg, mm, cm, mmHg, IU, Fr, rok*, let, year*`);
+
+export const AGE_UNITS = createVocabulary(`
+  r., rok, roky, rokov, roků, let, *ročný, *ročná, *ročného, *ročnej, *ročnú, *letý, *letá,
+  *letého, *leté, *letou, y, yo, yr, yrs, year, years, old`);
+
+/** Sex, age and filler words that are printed between a patient's identifiers. */
+export const DEMOGRAPHIC_WORDS = createVocabulary(`
+  muž, žena, M, Ž, F, vek, pohlavie, pohlaví, č., male, female, sex, age, aged, no, of`);
+
+export const NUMBER_NOUNS = createVocabulary('č., číslo, no, nr, num, number');
+
+/** Words between a label and its value: "NHS number is …", "born on the …". */
+export const LABEL_SUFFIXES = createVocabulary(`
+  je, má, dňa, dne, v, roku, roce, pacienta, pacientky, dieťaťa, dítěte, matky, vek,
+  is, was, on, in, the, age`);
+
+export const DATE_CONNECTORS = createVocabulary('of, the, and, roku');

@@ -1,0 +1,98 @@
+import { createVocabulary } from '../parsing/vocabulary';
+
+const SURGEON_HONORIFIC_TABLE = 'Mr, Mrs, Ms, Miss, Mx, mister, missus';
+const LAY_HONORIFIC_TABLE = `pán, pána, pánovi, pánom, panu, panem, pane, pani, slečna, slečny,
+  slečne, slečnu, slečnou, master, madam`;
+const DEGREE_TABLE = 'Ing, Mgr, Bc, JUDr, PhDr, RNDr, PaedDr, PharmDr, MVDr, ThDr, Rev, Sir, Dame';
+
+export const SURGEON_HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE);
+export const HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE, LAY_HONORIFIC_TABLE);
+
+/** Titles that do not tell staff from patients. */
+export const COURTESY_TITLES = createVocabulary(
+  SURGEON_HONORIFIC_TABLE,
+  LAY_HONORIFIC_TABLE,
+  DEGREE_TABLE,
+);
+
+export const MEDICAL_TITLES = createVocabulary(`
+  MUDr, MUD, MUDI, MDDr, Dr, Drs, doc, prof, prim, doktor*, docent*, profesor*, primár, primára,
+  primárovi, primárom, primáře, primáři, primářem, primárk*, prednost*, kolega, kolegom, kolegovi,
+  kolegou, kolegyn*, medik, medička, medičkou, sestra, sestrou, sestričk*, inštrumentárk*,
+  doctor, professor, nurse, sister, midwife`);
+
+export const STAFF_QUALIFICATIONS = createVocabulary(`
+  PhD, CSc, DrSc, MPH, MHA, DiS, MD, MBBS, MBChB, FRC*, MRCS, MRCP, MRCOG, FACS, FACC, FACOG,
+  FRACS, FEBO, FEBU, FEBS, DDS, DPM, RN, CRNA, ODP, SHO, SpR, PGY*, ST3, ST4, ST5, ST6, ST7, ST8,
+  CT1, CT2, FY1, FY2`);
+
+/** Roles, and the Slovak and Czech verbs that stand before their subject as a role does. */
+export const STAFF_ROLES = createVocabulary(`
+  operatér*, operoval*, operuj*, asist*, anestéziológ*, lekár*, chirurg, chirurgom, chirurgem,
+  školiteľ*, dohľad*, dohled*, dozor*, vedením, supervíz*, vykonal*, provedl*, provádě*, robil,
+  robila, dělal, dělala, viedol, viedla, vedl, vedla, uspával*, inštrument*, zapísal*, zapsal*,
+  podpis*, schválil*, vypracoval*, sanitár*, pozdravom, pozdravem, vedúci, vedoucí, sekundár*,
+  surgeon*, operator*, assistant*, assist, consultant*, registrar*, resident, attending, fellow,
+  trainee, trainer, supervisor, supervision, student, intern, boss, physician, clinician,
+  practitioner, director, secretary, lead, scrub, circulator, technician, radiographer, *ologist,
+  *thetist, *scopist, perfusionist, obstetrician, GP, sincerely, faithfully, regards`);
+
+export const STAFF_VERBS = createVocabulary(`
+  operated, operating, performed, performing, assisted, assisting, supervised, supervising,
+  scrubbed, unscrubbed, helped, helping, watched, watching, observed, observing, shadowed, did, do,
+  doing, done, led, leading, carried, undertook, undertaken, dictated, signed, verified,
+  authorised, closed, gassing, proctored, taught`);
+
+/** Before an English honorific these more often introduce a colleague than a patient. */
+export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside, s, so, se');
+
+export const PATIENT_WORDS = createVocabulary(`
+  pacient*, pac., chorý, chorá, chorého, chorej, nemocný, nemocná, nemocného, nemocné, nemocnou,
+  klient*, rodičk*, dieťa*, dítě*, chlapec, chlapc*, chlapč*, dievča*, dívk*, holčičk*, kluk*,
+  novorodenc*, novorozenc*, muž, muža, muže, žena, ženy, ženu, matka, matky, matke, matkou, otec,
+  otca, otce, otcom, otcem, syn, syna, synom, synem, dcéra, dcéry, dcére, dcérou, manžel*, rod.,
+  rodená, rozená, roz.,
+  patient, pt, client, child, baby, infant, boy, girl, lad, man, woman, lady, gentleman, chap,
+  mother, mum, father, dad, wife, husband, partner, son, daughter, brother, guardian, née`);
+
+export const NAMING_PHRASES = createVocabulary(`
+  menom, jménem, sa volá, volá sa, sa volal, sa volala, volal sa, volala sa, se jmenuje,
+  jmenuje se, jmenoval se, jmenovala se, meno pacienta, meno pacientky, jméno pacienta,
+  jméno pacientky, named, patient called, lady called, man called, woman called, boy called,
+  girl called, chap called, gentleman called, lad called, patient name, his name is, her name is,
+  his name was, her name was, patient name is`);
+
+/** Phrases whose object is the patient. */
+export const PATIENT_PREFIXES = createVocabulary(`
+  u, som operoval, som operovala, operoval som, operovala som, sme operovali, operovali sme,
+  jsem operoval, jsem operovala, operoval jsem, operovala jsem, jsme operovali, operovali jsme,
+  on, re, regarding, consented, admitted, reviewed, referring, explained to, consent from,
+  obtained from, patient was, patient is`);
+
+/** Phrases whose subject is the patient. */
+export const PATIENT_PREDICATES = createVocabulary(`
+  prijat*, hospitalizov*, podstúpil*, podstoupil*, prichádza, přichází, prepusten*, propuštěn*,
+  bytom, bytem, nar., naroden*, narozen*, ročník,
+  underwent, presented, presents, admitted, discharged, tolerated, consented, complains, brought,
+  born, aged`);
+
+/** Words that can stand between a name and the word that tells its role. */
+export const AUXILIARY_WORDS = createVocabulary(`
+  som, sme, jsem, jsme, mi, nám, ho, ju, ji, to, bol, bola, byl, byla, je, mal, mala, měl, měla,
+  is, was, were, been, has, a, an, the, my, our, me, as, by, of, for, from, out, who, then, kindly`);
+
+export const NAME_CONJUNCTIONS = createVocabulary(`
+  a, nie, ne, teda, pardon, oprava, vlastne, and, or, no, not, sorry, actually, wait, I, mean, it, was`);
+
+export const NAME_PARTICLES = createVocabulary(
+  'van, von, der, den, de, del, di, da, la, al, el, bin',
+);
+
+/** Typical endings of surnames, and frequent surnames that have none. */
+export const SURNAME_SHAPES = createVocabulary(`
+  *ová, *ovej, *ovú, *ovou, *ovi, *ský, *ská, *ského, *skej, *ski, *ák, *áka, *ček, *čka, *čík,
+  *nek, *šek, *lík, *ník, *rík, *vič, *son, *ton, *ley, *ford, *wood, *field, *worth, *mann,
+  Horváth, Kováč, Varga, Tóth, Nagy, Baláž, Szabó, Molnár, Svoboda, Novotný, Černý, Procházka,
+  Kučera, Veselý, Němec, Pokorný, Pospíšil, Král, Beneš, Fiala, Navrátil, Urban,
+  Smith, Jones, Taylor, Brown, Williams, Davies, Davis, Evans, Roberts, Walker, Wright, Hughes,
+  Edwards, Harris, Clark, Clarke, Miller, Baker, Murphy, Patel, Khan, Singh, Garcia, Nguyen`);
