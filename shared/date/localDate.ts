@@ -41,6 +41,11 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
   return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
 }
 
+/** Returns the signed, fractional number of calendar months from `startDate` to `endDate`. */
+export function countMonthsBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'month', true);
+}
+
 /** Returns 0 for Monday through 6 for Sunday. */
 export function getWeekdayIndex(date: LocalDate): number {
   return (dayjs.utc(date).day() + 6) % 7;

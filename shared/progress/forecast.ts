@@ -1,9 +1,8 @@
-import { addDays, countDaysBetween, type LocalDate } from '@shared/date';
+import { addDays, countDaysBetween, countMonthsBetween, type LocalDate } from '@shared/date';
 
 export const PACE_DAY_COUNT = 90;
 const MIN_PACE_DAY_COUNT = 14;
 const MIN_PACE_ENTRY_COUNT = 3;
-const DAYS_PER_MONTH = 365.25 / 12;
 
 /** From the most urgent to the least. */
 const MILESTONE_STATUSES = ['overdue', 'behind', 'on_track', 'no_due_date', 'completed'] as const;
@@ -70,7 +69,7 @@ export function calculateForecast(
     return { status, remainingCount, forecastDate, requiredMonthlyCount: null };
   }
   // Within the last month the requirement is the remainder itself, never more.
-  const monthCount = Math.max(1, (countDaysBetween(today, dueDate) + 1) / DAYS_PER_MONTH);
+  const monthCount = Math.max(1, countMonthsBetween(today, addDays(dueDate, 1)));
   return {
     status: forecastDate !== null && forecastDate <= dueDate ? 'on_track' : 'behind',
     remainingCount,

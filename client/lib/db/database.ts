@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import type { SqlConnection } from '@/services/types';
+import { awardBadges } from './progress/badges';
 import { migrateDatabase } from './schema/migrations';
 import { runTransaction } from './sql';
 
@@ -34,7 +35,12 @@ const CONNECTION_SETUP = `
   PRAGMA secure_delete = ON;
   PRAGMA cache_size = -16000;
   PRAGMA temp_store = MEMORY;
-  CREATE TEMP TABLE IF NOT EXISTS undoable_records (id TEXT PRIMARY KEY) WITHOUT ROWID;
+  CREATE TEMP TABLE IF NOT EXISTS undoable_records (
+    id TEXT NOT NULL,
+    record_table TEXT NOT NULL,
+    replaced_tombstone TEXT,
+    PRIMARY KEY (id, record_table)
+  ) WITHOUT ROWID;
 `;
 
 function notifyListeners(listeners: ReadonlySet<ChangeListener>, topic: ChangeTopic): void {
@@ -51,6 +57,8 @@ function notifyListeners(listeners: ReadonlySet<ChangeListener>, topic: ChangeTo
 export async function openLocalDatabase(connection: SqlConnection): Promise<LocalDatabase> {
   await connection.executeScript(CONNECTION_SETUP);
   await migrateDatabase(connection);
+  // Awards the badges of an import that was still undoable when the previous process ended.
+  await runTransaction(connection, awardBadges);
 
   const mutex = new Mutex();
   const listeners = new Set<ChangeListener>();

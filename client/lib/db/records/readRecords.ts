@@ -11,6 +11,7 @@ import {
 export interface StoredRecord<Table extends RecordTable> {
   version: RecordVersion<Table>;
   revision: number;
+  isPending: boolean;
   /** The highest `updatedAt` that this device has stored for the record, in epoch milliseconds. */
   maxUpdatedTime: number;
 }
@@ -19,6 +20,7 @@ interface RecordRow {
   id: string;
   record: string;
   revision: number;
+  isPending: 0 | 1;
   maxUpdatedTime: number;
 }
 
@@ -30,14 +32,18 @@ export async function getStoredRecords<Table extends RecordTable>(
 ): Promise<Map<string, StoredRecord<Table>>> {
   const condition = createInCondition(`${table}.id`, ids);
   const rows = await connection.queryRows<RecordRow>(
-    `SELECT id, record, revision, max_updated_time AS maxUpdatedTime
+    `SELECT id, record, revision, is_pending AS isPending, max_updated_time AS maxUpdatedTime
      FROM ${table} WHERE ${condition.sql}`,
     condition.parameters,
   );
   return new Map(
     rows.map(({ id, record, ...row }) => [
       id,
-      { ...row, version: parseRecord<RecordVersion<Table>>(record) },
+      {
+        ...row,
+        isPending: row.isPending === 1,
+        version: parseRecord<RecordVersion<Table>>(record),
+      },
     ]),
   );
 }
