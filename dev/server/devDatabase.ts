@@ -1,6 +1,6 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { explainConnectionError } from '@server/storage';
+import { runWithConnection } from '@server/db/database';
 
 const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432/sutura_dev';
 const UNKNOWN_DATABASE_CODE = '3D000';
@@ -24,18 +24,13 @@ function getQuotedDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
-  await client.connect();
-  try {
-    await client.query(statement);
-  } finally {
-    await client.end();
-  }
+function executeStatement(databaseUrl: string, statement: string): Promise<void> {
+  return runWithConnection(databaseUrl, (client) => client.query(statement));
 }
 
 function hasSqlState(error: unknown, codes: string[]): boolean {
-  return error instanceof pg.DatabaseError && codes.includes(error.code ?? '');
+  if (error instanceof pg.DatabaseError) return codes.includes(error.code ?? '');
+  return error instanceof Error && hasSqlState(error.cause, codes);
 }
 
 async function createDatabase(databaseUrl: string): Promise<void> {
@@ -51,7 +46,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   try {
     await executeStatement(databaseUrl, 'SELECT 1');
   } catch (error) {
-    if (!hasSqlState(error, [UNKNOWN_DATABASE_CODE])) throw explainConnectionError(error);
+    if (!hasSqlState(error, [UNKNOWN_DATABASE_CODE])) throw error;
     await createDatabase(databaseUrl);
   }
 }

@@ -44,16 +44,16 @@ function renderHtml(code: string, locale: Locale): string {
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${subject}</title>
 </head>
-<body style="margin:0;padding:32px 16px;background:#f4f7f7">
-  <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:440px;font-family:-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;color:#10201f">
-    <tr><td style="padding:0 4px 16px;font-size:22px;font-weight:700;color:#0b7a6e">Sutura</td></tr>
-    <tr><td style="padding:28px 24px;background:#fff;border:1px solid #dbe4e3;border-radius:16px">
+<body style="margin:0;padding:32px 16px;background:#f5f7f8">
+  <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width:100%;max-width:440px;font-family:-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;color:#14202a">
+    <tr><td style="padding:0 4px 16px;font-size:22px;font-weight:700;color:#096b61">Sutura</td></tr>
+    <tr><td style="padding:28px 24px;background:#fff;border:1px solid #d5dde2;border-radius:16px">
       <h1 style="margin:0 0 8px;font-size:22px;line-height:28px">${heading}</h1>
       <p style="margin:0;font-size:16px;line-height:24px">${instruction}</p>
-      <p style="margin:24px 0;padding:16px 0 16px 8px;border:2px dashed #0b7a6e;border-radius:12px;background:#eaf6f4;text-align:center;font-size:34px;font-weight:700;letter-spacing:8px">${code}</p>
-      <p style="margin:0;font-size:14px;line-height:20px;color:#4d605e">${warning}</p>
+      <p style="margin:24px 0;padding:16px 0 16px 8px;border:2px dashed #096b61;border-radius:12px;background:#eaf6f4;text-align:center;font-size:34px;font-weight:700;letter-spacing:8px">${code}</p>
+      <p style="margin:0;font-size:14px;line-height:20px;color:#52616c">${warning}</p>
     </td></tr>
-    <tr><td style="padding:16px 4px 0;font-size:13px;color:#4d605e">${tagline}</td></tr>
+    <tr><td style="padding:16px 4px 0;font-size:13px;color:#52616c">${tagline}</td></tr>
   </table>
 </body>
 </html>`;

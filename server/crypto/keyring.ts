@@ -3,7 +3,13 @@ import { CommandError } from '@server/command';
 import type { Queryable } from '@server/db/database';
 import { accounts, digestKey } from '@server/db/schema';
 import { generateKey } from './cipher';
-import { unwrapKey, wrapKey, type MasterKeys, type WrappedKey } from './masterKeys';
+import {
+  getNewestVersion,
+  unwrapKey,
+  wrapKey,
+  type MasterKeys,
+  type WrappedKey,
+} from './masterKeys';
 
 export const DIGEST_KEY_OWNER_ID = 'digest-key';
 
@@ -39,7 +45,7 @@ function unwrapKeyAtStartup(masterKeys: MasterKeys, row: WrappedKey, ownerId: st
 
 /** Initializes a new database, and refuses one that needs a key missing from `masterKeys`. */
 export async function openKeyring(database: Queryable, masterKeys: MasterKeys): Promise<Keyring> {
-  const newestVersion = Math.max(...masterKeys.keys());
+  const newestVersion = getNewestVersion(masterKeys);
   await database
     .insert(digestKey)
     .values(wrapKey(masterKeys, newestVersion, generateKey(), DIGEST_KEY_OWNER_ID))

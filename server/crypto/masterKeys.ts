@@ -14,6 +14,10 @@ function getMasterKey(masterKeys: MasterKeys, version: number): Buffer {
   return masterKey;
 }
 
+export function getNewestVersion(masterKeys: MasterKeys): number {
+  return Math.max(...masterKeys.keys());
+}
+
 export function wrapKey(
   masterKeys: MasterKeys,
   masterKeyVersion: number,

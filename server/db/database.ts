@@ -3,13 +3,14 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { CommandError } from '@server/command';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 
 /** The pool or a transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
-const CONNECTION_TIMEOUT_MS = 5_000;
+const CONNECTION_TIMEOUT_MS = 10_000;
 /** Below the app's request timeout, so that the app gets a 503 when the database hangs. */
 const QUERY_TIMEOUT_MS = 12_000;
 const MIGRATION_LOCK_ID = 7_887_872;
@@ -51,17 +52,32 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Applies `migrations/` of the working directory. Concurrent callers wait for one another. */
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
+/** Runs start-up work on a connection of its own, which has no query timeout. */
+export async function runWithConnection(
+  databaseUrl: string,
+  operation: (client: pg.Client) => Promise<unknown>,
+): Promise<void> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await client.connect();
+  await client.connect().catch((cause: NodeJS.ErrnoException) => {
+    const reason = cause.message || cause.code;
+    throw new CommandError(`Cannot connect to PostgreSQL (${reason}). Check DATABASE_URL.`, {
+      cause,
+    });
+  });
   try {
-    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
-    await migrate(drizzle(client), { migrationsFolder: 'migrations' });
+    await operation(client);
   } finally {
     await client.end();
   }
+}
+
+/** Applies `migrations/` of the working directory. Concurrent callers wait for one another. */
+export function migrateDatabase(databaseUrl: string): Promise<void> {
+  return runWithConnection(databaseUrl, async (client) => {
+    await client.query('SELECT pg_advisory_lock($1)', [MIGRATION_LOCK_ID]);
+    await migrate(drizzle(client), { migrationsFolder: 'migrations' });
+  });
 }

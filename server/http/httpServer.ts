@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { CommandError } from '@server/command';
 
 /** Above the idle timeout of common load balancers, which would otherwise reuse a closed socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -20,7 +21,9 @@ export async function startHttpServer(
   port: number,
 ): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+    throw new CommandError(`Cannot listen on ${host}:${port} (${code}). Set PORT to a free port.`);
+  });
   return {
     port: (server.address() as AddressInfo).port,
     close: async () => {

@@ -1,0 +1,34 @@
+import { createApp } from './app';
+import { createSmtpMailer, parseSmtpUrl } from './auth/mailer';
+import { importTokenKey } from './auth/tokens';
+import { registerShutdown, runCommand } from './command';
+import { scheduleCleanup } from './db/expiredRows';
+import type { AppDependencies } from './dependencies';
+import { parseEnv, serverEnvSchema } from './env';
+import { startHttpServer } from './http/httpServer';
+import { createLogger } from './http/logger';
+import { closeStorage, openStorage } from './storage';
+
+runCommand(async () => {
+  const env = parseEnv(serverEnvSchema);
+  const logger = createLogger(env.LOG_LEVEL);
+  const storage = await openStorage(env.DATABASE_URL, env.MASTER_KEYS, logger);
+  const dependencies: AppDependencies = {
+    ...storage,
+    tokenKey: await importTokenKey(env.TOKEN_SECRET),
+    mailer: createSmtpMailer(parseSmtpUrl(env.SMTP_URL), env.MAIL_FROM),
+    logger,
+    getNow: () => new Date(),
+    trustedProxies: env.TRUSTED_PROXIES,
+  };
+  const httpServer = await startHttpServer(createApp(dependencies), env.HOST, env.PORT);
+  const stopCleanup = scheduleCleanup(dependencies);
+
+  registerShutdown(async () => {
+    logger.info('Shutting down');
+    stopCleanup();
+    await httpServer.close();
+    await closeStorage(storage);
+  });
+  logger.info({ region: env.DATA_REGION }, `Listening on http://${env.HOST}:${httpServer.port}`);
+});
