@@ -1,0 +1,42 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+import type { FileExporter } from '../types';
+import { EXPORT_DIRECTORY_NAME, deleteIfExists } from './fileSystem';
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+/** On Android the share sheet can return before the receiving app has read the file. */
+export const ANDROID_DELETION_DELAY_MS = 5 * 60_000;
+
+async function shareFile(
+  fileName: string,
+  mimeType: string,
+  writeFile: (file: File) => void | Promise<void>,
+): Promise<void> {
+  // A directory per export, so that a delayed deletion never hits a later file of the same name.
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, createUuid());
+  const deleteDirectory = (): void => deleteIfExists(directory);
+  directory.create({ intermediates: true });
+  try {
+    const file = new File(directory, fileName);
+    await writeFile(file);
+    await shareAsync(file.uri, { mimeType });
+  } finally {
+    if (Platform.OS === 'android') setTimeout(deleteDirectory, ANDROID_DELETION_DELAY_MS);
+    else deleteDirectory();
+  }
+}
+
+export const fileExporter: FileExporter = {
+  shareTextFile: ({ fileName, mimeType, text }) =>
+    shareFile(fileName, mimeType, (file) => file.write(text)),
+
+  sharePdf: ({ fileName, html }) =>
+    shareFile(fileName, 'application/pdf', async (file) => {
+      const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, textZoom: 100 });
+      await new File(uri).move(file);
+    }),
+};
