@@ -47,6 +47,8 @@ export async function createOcrEngine(assetPaths: OcrAssetPaths): Promise<OcrEng
   await worker.setParameters({
     tessedit_pageseg_mode: PSM.SINGLE_COLUMN,
     thresholding_method: SAUVOLA_THRESHOLDING,
+    // A path in the worker's virtual file system. Diagnostics would otherwise go to the console.
+    debug_file: '/dev/null',
   });
   return {
     async recognizeWords(image) {

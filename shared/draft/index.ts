@@ -1,1 +1,2 @@
 export * from './draftSchema';
+export * from './resolveRole';

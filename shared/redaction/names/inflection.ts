@@ -28,6 +28,6 @@ const GIVEN_NAME_FORMS = new Set([
   ...parseKeys(SLAVIC_GIVEN_NAMES).flatMap((key) => listForms(key, NOUN_ENDINGS)),
 ]);
 
-export function isGivenName(token: Token | undefined): boolean {
+export function isGivenName(token: Pick<Token, 'key'> | undefined): boolean {
   return token !== undefined && GIVEN_NAME_FORMS.has(token.key);
 }

@@ -1,0 +1,2 @@
+export { isReadablePage } from './readability';
+export { rebuildPageText } from './pageText';

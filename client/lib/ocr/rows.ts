@@ -1,0 +1,80 @@
+import type { WordBox } from '@/services/types';
+import { calculateMedian } from '@shared/statistics';
+import { alignWords, type AlignedWord } from './skew';
+
+/** How far a word's center can be from its row's, in text heights. */
+const MAX_ROW_DISTANCE = 0.65;
+
+/** The share of a new word in its row's position, which lets a row follow a curled page. */
+const NEW_WORD_WEIGHT = 0.4;
+
+export interface TextRow {
+  /** From left to right. */
+  words: AlignedWord[];
+  left: number;
+  right: number;
+  centerY: number;
+}
+
+function findNearestRow(
+  rows: TextRow[],
+  word: AlignedWord,
+  maxDistance: number,
+): TextRow | undefined {
+  const getDistance = (row: TextRow): number => Math.abs(row.centerY - word.centerY);
+  return rows
+    .filter((row) => getDistance(row) <= maxDistance)
+    .sort((first, second) => getDistance(first) - getDistance(second))[0];
+}
+
+function groupUprightWords(words: readonly WordBox[]): TextRow[] {
+  const alignedWords = alignWords(words).sort((first, second) => first.left - second.left);
+  const textHeight = calculateMedian(alignedWords.map(({ height }) => height));
+  const rows: TextRow[] = [];
+  for (const word of alignedWords) {
+    const row = findNearestRow(rows, word, MAX_ROW_DISTANCE * textHeight);
+    if (!row) {
+      rows.push({ words: [word], left: word.left, right: word.right, centerY: word.centerY });
+      continue;
+    }
+    row.words.push(word);
+    row.right = word.right;
+    const isPunctuation = word.height < textHeight / 2;
+    if (!isPunctuation) row.centerY += NEW_WORD_WEIGHT * (word.centerY - row.centerY);
+  }
+  return rows.sort((first, second) => first.centerY - second.centerY);
+}
+
+function isSideways(words: readonly WordBox[]): boolean {
+  const longWords = words.filter(({ text }) => text.length >= 4);
+  return longWords.filter(({ width, height }) => height > width).length > longWords.length / 2;
+}
+
+/** Turns a box by a quarter turn: clockwise for a `direction` of 1. */
+function rotateWord({ text, left, top, width, height }: WordBox, direction: 1 | -1): WordBox {
+  return {
+    text,
+    left: -direction * (top + height / 2) - height / 2,
+    top: direction * (left + width / 2) - width / 2,
+    width: height,
+    height: width,
+  };
+}
+
+function measureMarginDeviation(rows: TextRow[]): number {
+  const margin = calculateMedian(rows.map(({ left }) => left));
+  return rows.reduce((sum, { left }) => sum + Math.abs(left - margin), 0);
+}
+
+/**
+ * Groups `words`, which must not be empty, into rows from top to bottom. A phone held flat cannot
+ * tell portrait from landscape, so a sideways page is turned to have its straight margin on the left.
+ */
+export function groupRows(words: readonly WordBox[]): TextRow[] {
+  if (!isSideways(words)) return groupUprightWords(words);
+  const clockwise = groupUprightWords(words.map((word) => rotateWord(word, 1)));
+  const counterclockwise = groupUprightWords(words.map((word) => rotateWord(word, -1)));
+  return measureMarginDeviation(clockwise) <= measureMarginDeviation(counterclockwise)
+    ? clockwise
+    : counterclockwise;
+}
