@@ -21,8 +21,14 @@ type DatabaseOperation<T> = (connection: SqlConnection) => Promise<T>;
  */
 export interface LocalDatabase {
   read<T>(operation: DatabaseOperation<T>): Promise<T>;
-  /** Runs `operation` in one transaction, and notifies the listeners after the commit. */
-  write<T>(topic: ChangeTopic, operation: DatabaseOperation<T>): Promise<T>;
+  /**
+   * Runs `operation` in one transaction, and notifies the listeners after the commit. `topic` can
+   * be a function of the result.
+   */
+  write<T>(
+    topic: ChangeTopic | ((result: T) => ChangeTopic),
+    operation: DatabaseOperation<T>,
+  ): Promise<T>;
   /** Returns a function that removes `listener`. */
   subscribe(listener: ChangeListener): () => void;
   /** Waits for the queued operations. Later operations reject. */
@@ -75,7 +81,7 @@ export async function openLocalDatabase(connection: SqlConnection): Promise<Loca
     read: runExclusive,
     async write(topic, operation) {
       const result = await runExclusive(() => runTransaction(connection, operation));
-      notifyListeners(listeners, topic);
+      notifyListeners(listeners, typeof topic === 'function' ? topic(result) : topic);
       return result;
     },
     subscribe(listener) {

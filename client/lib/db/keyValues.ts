@@ -23,6 +23,8 @@ export interface KeyValues {
   isPullIncomplete: boolean;
   lastSyncedAt: string | null;
   profile: StoredProfile;
+  /** False while `profile` holds defaults and not the account's values. */
+  hasProfile: boolean;
   entitlement: Entitlement;
   usage: Usage | null;
   /** The unfinished entry form. Its reader validates it. */
@@ -37,6 +39,7 @@ const DEFAULT_VALUES: Omit<KeyValues, 'deviceId'> = {
   isPullIncomplete: false,
   lastSyncedAt: null,
   profile: { values: PROFILE_DEFAULTS, changedAt: {}, pendingFields: [] },
+  hasProfile: false,
   entitlement: FREE_ENTITLEMENT,
   usage: null,
   formAutosave: null,

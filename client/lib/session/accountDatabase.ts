@@ -1,0 +1,71 @@
+import {
+  getValue,
+  openLocalDatabase,
+  querySingleRow,
+  setValues,
+  type Account,
+  type LocalDatabase,
+} from '@/lib/db';
+import { countUnsyncedRecords } from '@/lib/sync';
+import type { SessionContext } from './sessionContext';
+import type { UnsyncedCounts } from './types';
+
+const KEY_BYTE_COUNT = 32;
+
+function generateKeyHex(): string {
+  const bytes = crypto.getRandomValues(new Uint8Array(KEY_BYTE_COUNT));
+  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+}
+
+/** A failed read of the key rejects and erases nothing; only an absent key is replaced. */
+async function getOrCreateKey({ secretStore, databaseOpener }: SessionContext): Promise<string> {
+  const storedKey = await secretStore.getSecret('databaseKey');
+  if (storedKey !== null) return storedKey;
+  // A database restored from a device backup without its key can never be read again.
+  await databaseOpener.deleteDatabase();
+  const keyHex = generateKeyHex();
+  await secretStore.setSecret('databaseKey', keyHex);
+  return keyHex;
+}
+
+/** Returns `context.database`, after opening or creating it when necessary. */
+export async function openAccountDatabase(context: SessionContext): Promise<LocalDatabase> {
+  if (context.database) return context.database;
+  const connection = await context.databaseOpener.openDatabase(await getOrCreateKey(context));
+  try {
+    context.database = await openLocalDatabase(connection);
+    return context.database;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+}
+
+export function readOwner(database: LocalDatabase): Promise<Account | null> {
+  return database.read((connection) => getValue(connection, 'account'));
+}
+
+/** Makes `account` the owner of `database`, which has then pulled nothing of that account yet. */
+export async function assignOwner(database: LocalDatabase, account: Account): Promise<void> {
+  if ((await readOwner(database))?.id === account.id) return;
+  const values = { account, isPullIncomplete: true };
+  await database.write('internal', (connection) => setValues(connection, values));
+}
+
+/** An unfinished entry form counts as a draft. */
+export function countUnsyncedData(database: LocalDatabase): Promise<UnsyncedCounts> {
+  return database.read(async (connection) => {
+    const { captureCount, draftCount } = await querySingleRow<Omit<UnsyncedCounts, 'recordCount'>>(
+      connection,
+      `SELECT count(draft) AS draftCount,
+         count(*) FILTER (WHERE redacted_text IS NOT NULL OR audio IS NOT NULL) AS captureCount
+       FROM captures`,
+    );
+    const hasUnfinishedForm = (await getValue(connection, 'formAutosave')) !== null;
+    return {
+      recordCount: await countUnsyncedRecords(connection),
+      captureCount,
+      draftCount: draftCount + Number(hasUnfinishedForm),
+    };
+  });
+}

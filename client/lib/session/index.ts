@@ -1,0 +1,3 @@
+export { createSessionManager } from './sessionManager';
+export type { ErasureReason } from './storedSession';
+export type * from './types';

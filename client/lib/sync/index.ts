@@ -1,0 +1,5 @@
+export * from './conflicts';
+export { storeSignInProfile } from './profileSync';
+export { countUnsyncedRecords } from './recordSync';
+export { resetSyncHistory } from './resetSyncHistory';
+export { createSyncEngine, type SyncEngine, type SyncStatus } from './SyncEngine';
