@@ -1,10 +1,17 @@
 import { createContext, use } from 'react';
-import type { AppServices } from '@/services/types';
+import type { SessionManager } from '@/lib/session';
+import type { AppServices, BillingService } from '@/services/types';
 
-export const ServicesContext = createContext<AppServices | null>(null);
+/** The entry point's services, and the objects that App builds from them once. */
+export interface AppRuntime extends AppServices {
+  sessionManager: SessionManager;
+  billingService: BillingService;
+}
 
-export function useServices(): AppServices {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices requires a ServicesContext provider.');
-  return services;
+export const ServicesContext = createContext<AppRuntime | null>(null);
+
+export function useServices(): AppRuntime {
+  const runtime = use(ServicesContext);
+  if (!runtime) throw new Error('useServices requires a ServicesContext provider.');
+  return runtime;
 }

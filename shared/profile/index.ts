@@ -1,1 +1,2 @@
 export * from './profileSchema';
+export * from './setupSteps';

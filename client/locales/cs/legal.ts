@@ -1,1 +1,1 @@
-export const legal = {};
+export const legal = { readFullNotice: 'Přečíst celé upozornění' };

@@ -1,0 +1,32 @@
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { SqlConnection } from '@/services/types';
+import { useSession } from './useSession';
+
+interface DatabaseQueryOptions {
+  isEnabled?: boolean;
+  /** Keeps the data of the previous `queryKey` while the next one loads. */
+  keepsPreviousData?: boolean;
+}
+
+/**
+ * Reads from the local database, and again after each change. `queryKey` must hold every input of
+ * `readData`. A query that reads the capture queue must start its key with `'captures'`.
+ */
+export function useDatabaseQuery<Data>(
+  queryKey: QueryKey,
+  readData: (connection: SqlConnection) => Promise<Data>,
+  { isEnabled = true, keepsPreviousData = false }: DatabaseQueryOptions = {},
+): UseQueryResult<Data> {
+  const { database } = useSession();
+  return useQuery({
+    queryKey,
+    queryFn: () => database.read(readData),
+    enabled: isEnabled,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+  });
+}

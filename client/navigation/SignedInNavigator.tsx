@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useProfile } from '@/hooks/useProfile';
+import { useSyncStatus } from '@/hooks/useSession';
+import { DictateScreen } from '@/screens/capture/DictateScreen';
+import { ReviewScreen } from '@/screens/capture/ReviewScreen';
+import { ScanScreen } from '@/screens/capture/ScanScreen';
+import { EntryDetailScreen } from '@/screens/logbook/EntryDetailScreen';
+import { EntryFormScreen } from '@/screens/logbook/EntryFormScreen';
+import { LegalScreen } from '@/screens/onboarding/LegalScreen';
+import { SetupScreen } from '@/screens/onboarding/SetupScreen';
+import { ConflictScreen } from '@/screens/profile/ConflictScreen';
+import { DeleteAccountScreen } from '@/screens/profile/DeleteAccountScreen';
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
+import { ExportScreen } from '@/screens/profile/ExportScreen';
+import { ImportScreen } from '@/screens/profile/ImportScreen';
+import { PaywallScreen } from '@/screens/profile/PaywallScreen';
+import { SyncScreen } from '@/screens/profile/SyncScreen';
+import { AchievementsScreen } from '@/screens/progress/AchievementsScreen';
+import { MilestoneDetailScreen } from '@/screens/progress/MilestoneDetailScreen';
+import { MilestoneFormScreen } from '@/screens/progress/MilestoneFormScreen';
+import { MilestoneTemplateScreen } from '@/screens/progress/MilestoneTemplateScreen';
+import { MilestoneTemplatesScreen } from '@/screens/progress/MilestoneTemplatesScreen';
+import { PeriodEntriesScreen } from '@/screens/progress/PeriodEntriesScreen';
+import { TagEntriesScreen } from '@/screens/progress/TagEntriesScreen';
+import { findOpenSetupStep } from '@shared/profile';
+import { AppStack, Route, RouteGroup, TASK_OPTIONS } from './AppStack';
+import { TabNavigator } from './TabNavigator';
+
+export function SignedInNavigator(): ReactNode {
+  const profile = useProfile();
+  const hasProfile = useSyncStatus((status) => status.hasProfile);
+
+  if (hasProfile && findOpenSetupStep(profile)) {
+    return (
+      <AppStack key="setup">
+        <Route name="Setup" component={SetupScreen} />
+        <Route name="Legal" component={LegalScreen} />
+      </AppStack>
+    );
+  }
+  return (
+    <AppStack>
+      <Route name="Tabs" component={TabNavigator} />
+      <Route name="EntryDetail" component={EntryDetailScreen} />
+      <Route name="PeriodEntries" component={PeriodEntriesScreen} />
+      <Route name="Achievements" component={AchievementsScreen} />
+      <Route name="MilestoneDetail" component={MilestoneDetailScreen} />
+      <Route name="MilestoneTemplates" component={MilestoneTemplatesScreen} />
+      <Route name="MilestoneTemplate" component={MilestoneTemplateScreen} />
+      <Route name="EditProfile" component={EditProfileScreen} />
+      <Route name="Sync" component={SyncScreen} />
+      <Route name="Conflict" component={ConflictScreen} />
+      <Route name="Export" component={ExportScreen} />
+      <Route name="Import" component={ImportScreen} />
+      <Route name="DeleteAccount" component={DeleteAccountScreen} />
+      <Route name="Legal" component={LegalScreen} />
+      <RouteGroup screenOptions={TASK_OPTIONS}>
+        <Route name="EntryForm" component={EntryFormScreen} />
+        <Route name="Scan" component={ScanScreen} />
+        <Route name="Dictate" component={DictateScreen} />
+        <Route name="Review" component={ReviewScreen} />
+        <Route name="MilestoneForm" component={MilestoneFormScreen} />
+        <Route name="TagEntries" component={TagEntriesScreen} />
+        <Route name="Paywall" component={PaywallScreen} />
+      </RouteGroup>
+    </AppStack>
+  );
+}

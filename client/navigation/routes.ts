@@ -1,0 +1,62 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { LocalDate } from '@shared/date';
+import type { MilestoneFields } from '@shared/milestone';
+
+export type LegalDocument = 'notice' | 'terms' | 'privacy';
+
+/** The limit that opened the Paywall, or `upgrade` when the user opened it. */
+export type PaywallReason = 'scans' | 'voice' | 'milestones' | 'export' | 'upgrade';
+
+export type TabRoutes = {
+  Logbook: undefined;
+  Progress: undefined;
+  Profile: undefined;
+};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  SignInCode: { email: string };
+  Setup: undefined;
+  Legal: { document: LegalDocument };
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  /** `entryId` edits an entry; `copiedEntryId` logs it again. */
+  EntryForm: { entryId?: string; copiedEntryId?: string } | undefined;
+  EntryDetail: { entryId: string };
+
+  Scan: undefined;
+  Dictate: undefined;
+  Review: { captureId: string };
+
+  PeriodEntries: { title: string; startDate: LocalDate; endDate: LocalDate };
+  Achievements: undefined;
+
+  MilestoneDetail: { milestoneId: string };
+  TagEntries: { milestoneId: string };
+
+  MilestoneForm: { milestoneId?: string; initialFields?: Partial<MilestoneFields> } | undefined;
+  MilestoneTemplates: undefined;
+  MilestoneTemplate: { templateId: string };
+
+  EditProfile: undefined;
+  Paywall: { reason: PaywallReason };
+  DeleteAccount: undefined;
+
+  Sync: undefined;
+  Conflict: { conflictId: string };
+
+  Export: undefined;
+
+  Import: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackRoutes {}
+  }
+}
