@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './account/routes';
+import { createAiRouter } from './ai/routes';
 import { createAuthRouter } from './auth/routes';
 import { createBillingRouter } from './billing/routes';
 import type { AppDependencies } from './dependencies';
@@ -26,6 +27,7 @@ export function createApp(dependencies: AppDependencies): Express {
     response.status(204).end();
   });
   app.use(createSyncRouter(dependencies));
+  app.use(createAiRouter(dependencies));
   app.use(createAuthRouter(dependencies));
   app.use(createAccountRouter(dependencies));
   app.use(createBillingRouter(dependencies));

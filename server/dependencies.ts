@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { DraftGenerator } from './ai/draftGenerator';
 import type { Mailer } from './auth/mailer';
 import type { TokenKey } from './auth/tokens';
 import type { Storage } from './storage';
@@ -7,6 +8,7 @@ import type { Storage } from './storage';
 export interface AppDependencies extends Storage {
   tokenKey: TokenKey;
   mailer: Mailer;
+  draftGenerator: DraftGenerator;
   logger: Logger;
   getNow: () => Date;
   /** Addresses or subnets of the proxies whose X-Forwarded-For header is trusted. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageModelEnvSchema, transcriptionEnvSchema } from './ai/env';
 import { CommandError } from './command';
 import { KEY_BYTE_COUNT } from './crypto/cipher';
 import type { MasterKeys } from './crypto/masterKeys';
@@ -65,6 +66,8 @@ export const serverEnvSchema = storageEnvSchema.extend({
     .string()
     .transform((list) => (list === 'none' ? [] : splitList(list)))
     .pipe(z.array(proxySchema)),
+  ...transcriptionEnvSchema.shape,
+  ...languageModelEnvSchema.shape,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['error', 'warn', 'info']).default('info'),

@@ -1,3 +1,5 @@
+import { createDraftGenerator } from './ai/draftGenerator';
+import { configureLanguageModel, configureTranscriber } from './ai/env';
 import { createApp } from './app';
 import { createSmtpMailer, parseSmtpUrl } from './auth/mailer';
 import { importTokenKey } from './auth/tokens';
@@ -17,6 +19,11 @@ runCommand(async () => {
     ...storage,
     tokenKey: await importTokenKey(env.TOKEN_SECRET),
     mailer: createSmtpMailer(parseSmtpUrl(env.SMTP_URL), env.MAIL_FROM),
+    draftGenerator: createDraftGenerator({
+      transcriber: configureTranscriber(env),
+      languageModel: configureLanguageModel(env),
+      logger,
+    }),
     logger,
     getNow: () => new Date(),
     trustedProxies: env.TRUSTED_PROXIES,

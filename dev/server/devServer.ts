@@ -9,6 +9,8 @@ import { createErrorHandler } from '@server/http/errorHandler';
 import { startHttpServer } from '@server/http/httpServer';
 import { createLogger } from '@server/http/logger';
 import { closeStorage, openStorage } from '@server/storage';
+import { createAiStub, type AiStub } from './ai/aiStub';
+import { createAiStubRouter } from './ai/aiStubRoutes';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './devDatabase';
 import { createDevRouter } from './devRoutes';
 import { DEV_MASTER_KEYS, DEV_TOKEN_SECRET } from './devSecrets';
@@ -24,6 +26,8 @@ export interface DevServerOptions {
   /** Defaults to `DATABASE_URL`, then to `sutura_dev`. A missing database is created. */
   databaseUrl?: string;
   masterKeys?: MasterKeys;
+  /** The `TRANSCRIPTION_*` and `LLM_*` variables. Defaults to those of the process. */
+  aiEnv?: Record<string, string>;
   onSignInCode?: SignInCodeListener;
   overrides?: Partial<AppDependencies>;
 }
@@ -41,10 +45,11 @@ export function printSignInCode(email: string, code: string): void {
   console.log(`Sign-in code for ${email}: ${code}`);
 }
 
-function createDevApp(dependencies: AppDependencies, smtpSink: SmtpSink): Express {
+function createDevApp(dependencies: AppDependencies, smtpSink: SmtpSink, aiStub: AiStub): Express {
   return express()
     .use(cors({ origin: LOOPBACK_ORIGIN, exposedHeaders: ['Retry-After'], maxAge: 600 }))
     .use(createDevRouter(dependencies, smtpSink))
+    .use(createAiStubRouter(dependencies, aiStub))
     .use(createApp(dependencies))
     .use(createErrorHandler(dependencies.logger));
 }
@@ -56,16 +61,22 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   await createDatabaseIfMissing(databaseUrl);
   const storage = await openStorage(databaseUrl, options.masterKeys ?? DEV_MASTER_KEYS, logger);
   const smtpSink = await startSmtpSink(options.onSignInCode);
+  const aiStub = createAiStub(options.aiEnv ?? process.env, logger);
   const dependencies: AppDependencies = {
     ...storage,
     tokenKey: await importTokenKey(DEV_TOKEN_SECRET),
     mailer: createSmtpMailer(parseSmtpUrl(smtpSink.url), 'Sutura <sign-in@sutura.test>'),
+    draftGenerator: aiStub,
     logger,
     getNow: () => new Date(),
     trustedProxies: [],
     ...overrides,
   };
-  const httpServer = await startHttpServer(createDevApp(dependencies, smtpSink), host, port);
+  const httpServer = await startHttpServer(
+    createDevApp(dependencies, smtpSink, aiStub),
+    host,
+    port,
+  );
   return {
     url: `http://127.0.0.1:${httpServer.port}`,
     port: httpServer.port,

@@ -27,6 +27,7 @@ export async function startTestServer(
   const getBaseTime = options.overrides?.getNow ?? (() => new Date());
   let clockOffsetMs = 0;
   const server = await startDevServer({
+    aiEnv: {},
     ...options,
     databaseUrl: database.url,
     overrides: {
