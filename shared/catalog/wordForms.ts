@@ -14,12 +14,13 @@ const AMERICAN_SPELLINGS: Record<string, string> = {
 };
 const BRITISH_SPELLING = new RegExp(Object.keys(AMERICAN_SPELLINGS).join('|'), 'gi');
 
-const INFLECTIONAL_ENDING = /(?:iou|ies|iae|i[aeiuí]|ou|[aeiouyáéíúýěů]|s)$/i;
+const INFLECTIONAL_ENDING = /(?:iou|ies|iae|i[aeiuí]|ou|[aeiouyáéíúýěů]|is|s)$/i;
 const MIN_STEM_LENGTH = 4;
 
 /** Endings of the noun classes that procedure names belong to; the first matching row applies. */
 const DECLENSIONS = [
-  { pattern: /i[ae]$/, endings: ['ia', 'ie', 'ii', 'iu', 'iou'] },
+  { pattern: /ctomia$/, endings: ['ctomia'] },
+  { pattern: /i[ae]$/, endings: ['ia', 'ie', 'ii', 'iu'] },
   { pattern: /a$/, endings: ['a', 'y', 'e', 'u', 'ou'] },
   { pattern: /y$/, endings: ['y', 'ies', 'ia'] },
 ];

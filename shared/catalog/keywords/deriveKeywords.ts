@@ -4,6 +4,7 @@ import type { Procedure } from '../types';
 import { hasAbbreviationShape, listInflectedForms, removeEnding } from '../wordForms';
 import {
   createKeywordMatcher,
+  joinTerms,
   normalizeTerm,
   removeRedundantKeywords,
   toKeywordList,
@@ -12,27 +13,21 @@ import {
 
 type KeywordPredicate = (keyword: Keyword) => boolean;
 
-const getNormalizedTerms = createLazyGetter(() =>
+const getTermIndex = createLazyGetter(() =>
   listProcedures().map((procedure) => ({
     procedure,
-    terms: listTerms(procedure).map(normalizeTerm),
-    // One search in the joined terms rules out most procedures.
-    joinedTerms: normalizeTerm(listTerms(procedure).join(' ')),
+    joinedTerms: joinTerms(listTerms(procedure).map(normalizeTerm)),
   })),
 );
 
 /** Returns a predicate that accepts a keyword only if it matches no procedure outside `included`. */
 function createSpecificityCheck(included: Set<Procedure>): KeywordPredicate {
-  const others = getNormalizedTerms().filter(({ procedure }) => !included.has(procedure));
-  return (keyword) => {
-    const matchesTerm = createKeywordMatcher(keyword);
-    return !others.some(
-      ({ terms, joinedTerms }) => matchesTerm(joinedTerms) && terms.some(matchesTerm),
-    );
-  };
+  const others = getTermIndex().filter(({ procedure }) => !included.has(procedure));
+  const otherTerms = joinTerms(others.map(({ joinedTerms }) => joinedTerms));
+  return (keyword) => !createKeywordMatcher(keyword)(otherTerms);
 }
 
-/** Returns `name` in lower case, except for its abbreviations. */
+/** Returns `name` with a lower-case initial, unless it starts with an abbreviation. */
 function toKeywordCase(name: string): string {
   return name.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) => initial.toLowerCase());
 }
@@ -59,6 +54,7 @@ function listAbbreviationKeywords({ abbreviations, ambiguousAbbreviations }: Pro
 
 /** Returns keywords that count `procedures` and their variants, and no other catalog procedure. */
 export function deriveKeywords(procedures: Procedure[]): Keyword[] {
+  if (procedures.length === 0) return [];
   const included = new Set(procedures.flatMap(listWithVariants));
   const isSpecific = createSpecificityCheck(included);
   return removeRedundantKeywords(

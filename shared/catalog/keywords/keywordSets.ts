@@ -30,6 +30,15 @@ export function normalizeTerm(term: string): NormalizedEntry {
   return normalizeEntry({ procedure: term, role: 'operator' });
 }
 
+/** Returns one term that matches when any of `terms` does. No keyword spans a line break. */
+export function joinTerms(terms: NormalizedEntry[]): NormalizedEntry {
+  return {
+    ...normalizeTerm(''),
+    procedureKey: terms.map(({ procedureKey }) => procedureKey).join('\n'),
+    procedureWords: terms.map(({ procedureWords }) => procedureWords).join('\n'),
+  };
+}
+
 /** Returns a predicate that tells whether a milestone with `keyword` would count a term. */
 export function createKeywordMatcher(keyword: Keyword): (term: NormalizedEntry) => boolean {
   const rules = normalizeRules({ ...toKeywordSet([keyword]), roles: ['operator'] });

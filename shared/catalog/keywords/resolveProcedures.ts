@@ -49,5 +49,9 @@ function resolveTerm(term: string): Procedure[] {
 export function resolveProcedures(text: string): Procedure[] {
   const procedures = resolveTerm(text);
   if (procedures.length > 0) return procedures;
-  return normalizeText(text).split(LIST_SEPARATOR).flatMap(resolveTerm);
+  const proceduresByItem = normalizeText(text)
+    .split(LIST_SEPARATOR)
+    .filter((item) => toStemKey(item) !== '')
+    .map(resolveTerm);
+  return proceduresByItem.every(({ length }) => length > 0) ? proceduresByItem.flat() : [];
 }

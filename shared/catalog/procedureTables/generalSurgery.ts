@@ -5,7 +5,7 @@ Appendectomy* | Apendektómia | Apendektomie | Appendicectomy; Appendektomie; Ap
 Cholecystectomy* | Cholecystektómia | Cholecystektomie | Cholecystectomia; Odstránenie žlčníka; Odstranění žlučníku | CHE; CHCE
   Laparoscopic cholecystectomy* | Laparoskopická cholecystektómia | Laparoskopická cholecystektomie | Cholecystectomia laparoscopica; Cholecystektomie laparoskopicky; Cholecystektómia laparoskopicky; Lap cholecystectomy | LCHE; LCHCE; LSK CHE; laparoskopická CHE; laparoskopická CHCE; lap chole
   Open cholecystectomy | Klasická cholecystektómia | Klasická cholecystektomie | Otvorená cholecystektómia; Otevřená cholecystektomie
-Hernia repair* | Hernioplastika | Hernioplastika | Hernioplasty; Herniorrhaphy; Plastica herniae; Plastika kýly; Operace kýly; Plastika prietrže | | kýla; kýly; kýle; kýlu; prietrž-; herniorafi-; incarcerated hernia; strangulated hernia
+Hernia repair* | Hernioplastika | Hernioplastika | Hernioplasty; Herniorrhaphy; Plastica herniae; Plastika kýly; Operace kýly; Plastika prietrže | | kýla; kýly; kýle; kýlu; prietrž-; herniorafi-; hernia; herniae; hernie; plastika hernie; operácia hernie
   Inguinal hernia repair* | Plastika inguinálnej hernie | Plastika tříselné kýly | Inguinal hernioplasty; Inguinálna hernioplastika; Inguinální hernioplastika; Hernioplastica inguinalis; Plastika slabinovej prietrže | | inguinal herni-; tříselné kýl-; tříselná kýl-; inguinální herni-; inguinálnej herni-; herniae inguinalis
     Lichtenstein hernia repair | Hernioplastika podľa Lichtensteina | Plastika tříselné kýly dle Lichtensteina | | | Lichtenstein-
     TAPP hernia repair | Laparoskopická hernioplastika TAPP | Laparoskopická plastika tříselné kýly TAPP | Transabdominal preperitoneal repair | TAPP
@@ -28,10 +28,20 @@ Wound exploration | Revízia rany | Revize rány
 Negative pressure wound therapy | Podtlaková terapia rany | Podtlaková terapie rány | | NPWT; VAC
 Chest drain insertion*
 Central venous catheter insertion*
-Diagnostic laparoscopy* | Diagnostická laparoskopia | Diagnostická laparoskopie | Exploratory laparoscopy; Staging laparoscopy; Laparoscopia diagnostica | diagnostická LSK
-Exploratory laparotomy* | Exploratívna laparotómia | Explorativní laparotomie | Laparotomia explorativa; Probatorní laparotomie; Probatórna laparotómia
-Relaparotomy | Relaparotómia | Relaparotomie
-Trauma laparotomy | Laparotómia pre úraz | Laparotomie pro trauma | Damage control laparotomy
+Laparoscopy | Laparoskopia | Laparoskopie | Laparoscopic procedure; Laparoskopický výkon | LSK; LPSK
+  Diagnostic laparoscopy* | Diagnostická laparoskopia | Diagnostická laparoskopie | Exploratory laparoscopy; Staging laparoscopy; Laparoscopia diagnostica | diagnostická LSK
+  Laparoscopic appendectomy
+  Laparoscopic cholecystectomy
+  TAPP hernia repair
+  Laparoscopic hysterectomy
+  Laparoscopically assisted vaginal hysterectomy
+  Laparoscopic salpingectomy
+  Laparoscopic salpingo-oophorectomy
+  Laparoscopic sterilisation
+Laparotomy | Laparotómia | Laparotomie
+  Exploratory laparotomy* | Exploratívna laparotómia | Explorativní laparotomie | Laparotomia explorativa; Probatorní laparotomie; Probatórna laparotómia
+  Relaparotomy | Relaparotómia | Relaparotomie
+  Trauma laparotomy | Laparotómia pre úraz | Laparotomie pro trauma | Damage control laparotomy
 Adhesiolysis | Adheziolýza | Adheziolýza | Lysis of adhesions; Division of adhesions; Rozrušení srůstů; Adhesiolýza
 Colectomy* | Kolektómia | Kolektomie | Colon resection; Resekcia hrubého čreva; Resekce tlustého střeva
   Hemicolectomy | Hemikolektómia | Hemikolektomie
@@ -48,9 +58,9 @@ Rectal resection | Resekcia rekta | Resekce rekta | Proctectomy; Resectio recti 
   Abdominoperineal resection | Abdominoperineálna amputácia rekta | Abdominoperineální amputace rekta | Milesova operace; Milesova operácia | APR; APER
 Transanal endoscopic microsurgery | Transanálna endoskopická mikrochirurgia | Transanální endoskopická mikrochirurgie | | TEM; TAMIS
 Stoma formation* | Založenie stómie | Založení stomie | Stoma creation
-  Colostomy formation | Založenie kolostómie | Založení kolostomie | Loop colostomy; End colostomy; Axiální sigmoideostomie; Axiálna sigmoideostómia; Terminální kolostomie; Terminálna kolostómia
-  Ileostomy formation | Založenie ileostómie | Založení ileostomie | Loop ileostomy; End ileostomy; Protektivní ileostomie; Protektívna ileostómia
-Stoma closure | Zrušenie stómie | Zrušení stomie | Stoma reversal; Ileostomy closure; Colostomy closure; Ileostomy reversal; Okluze ileostomie; Oklúzia ileostómie; Zanoření stomie; Zrušení kolostomie
+  Colostomy formation | Založenie kolostómie | Založení kolostomie | Formation of colostomy; Založení sigmoideostomie; Axiální sigmoideostomie; Axiálna sigmoideostómia; Terminální kolostomie; Terminálna kolostómia
+  Ileostomy formation | Založenie ileostómie | Založení ileostomie | Formation of ileostomy; Založení protektivní ileostomie; Protektívna ileostómia
+Stoma closure | Zrušenie stómie | Zrušení stomie | Stoma reversal; Ileostomy closure; Colostomy closure; Ileostomy reversal; Okluze ileostomie; Oklúzia ileostómie; Zanoření stomie; Zrušení kolostomie; Closure of loop ileostomy; Closure of loop colostomy; Reversal of end colostomy; Zrušení protektivní ileostomie
 Bowel repair | Sutúra čreva | Sutura střeva | Enterorrhaphy; Sutura tenkého střeva; Sutúra tenkého čreva
 Perforated ulcer repair | Sutúra perforovaného vredu | Sutura perforovaného vředu | Omental patch repair; Graham patch; Sutura ulceris
 Gastrectomy | Gastrektómia | Gastrektomie | Resekcia žalúdka; Resekce žaludku; Gastric resection

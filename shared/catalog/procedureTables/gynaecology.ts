@@ -1,6 +1,6 @@
 export const GYNAECOLOGY = `
-Caesarean section* | Cisársky rez | Císařský řez | Sectio caesarea; Caesarean delivery | SC; LSCS; C-section | císařsk-; cisársk-
-Spontaneous vaginal delivery* | Spontánny pôrod | Spontánní porod | Normal vaginal delivery; Normal delivery; Spontaneous delivery; Partus spontaneus; Vedení spontánního porodu; Vedenie spontánneho pôrodu; Spontánní vaginální porod; Spontánny vaginálny pôrod | SVD; NVD | spontánního vaginálního porod-; spontánneho vaginálneho pôrod-
+Caesarean section* | Cisársky rez | Císařský řez | Sectio caesarea; Caesarean delivery | SC; LSCS; C-section | císařského řez-; císařským řez-; při císařském řez-; cisárskeho rez-; cisárskym rez-; pri cisárskom rez-; elective caesarean; emergency caesarean
+Spontaneous vaginal delivery* | Spontánny pôrod | Spontánní porod | Normal vaginal delivery; Normal delivery; Spontaneous delivery; Partus spontaneus; Vedení spontánního porodu; Vedenie spontánneho pôrodu; Spontánní vaginální porod; Spontánny vaginálny pôrod | SVD; NVD | spontánního vaginálního porod-; spontánneho vaginálneho pôrod-; vaginal delivery
 Operative vaginal delivery* | Vaginálna extrakčná operácia | Vaginální extrakční operace | Instrumental delivery; Assisted vaginal delivery; Operativní vaginální porod
   Vacuum extraction | Vákuumextrakcia | Vakuumextrakce | Ventouse delivery; Vacuum-assisted delivery | VEX | ventouse
   Forceps delivery | Kliešťový pôrod | Klešťový porod | Partus per forcipem; Porod per forcipem
@@ -34,7 +34,8 @@ Oophorectomy | Ovarektómia | Ovarektomie | Ooforektomie; Ovariectomy
   Salpingo-oophorectomy* | Adnexektómia | Adnexektomie | Adnexectomy | BSO
     Laparoscopic salpingo-oophorectomy | Laparoskopická adnexektómia | Laparoskopická adnexektomie
 Ovarian cystectomy* | Enukleácia cysty ovária | Enukleace cysty ovaria | Cystektomie ovaria; Cystektómia ovária; Exstirpace ovariální cysty
-Tubal sterilisation | Tubárna sterilizácia | Tubární sterilizace | Tubal ligation; Laparoscopic sterilisation; Laparoskopická sterilizace
+Tubal sterilisation | Tubárna sterilizácia | Tubární sterilizace | Tubal ligation
+  Laparoscopic sterilisation | Laparoskopická sterilizácia | Laparoskopická sterilizace
 Cervical conisation* | Konizácia krčka maternice | Konizace děložního čípku | Cone biopsy; Conisatio | LLETZ; LEEP | konizac-; conization
 Colposcopy* | Kolposkopia | Kolposkopie
 Colporrhaphy | Pošvová plastika | Poševní plastika | Kolporafie; Vaginal wall repair

@@ -34,7 +34,8 @@ import { VASCULAR_SURGERY } from './vascularSurgery';
  * - `?` after an abbreviation marks one that also means something outside the catalog (`AT`).
  *   It serves search and never becomes a keyword. Collisions inside the catalog need no mark.
  * - Extra keywords identify the procedure without being its name. One that ends in `-` matches
- *   as a substring (`Lichtenstein-`), any other as whole words.
+ *   as a substring (`Lichtenstein-`), any other as whole words. One that also matches another
+ *   procedure (`amputation`) only serves to recognize a milestone's name.
  */
 export const PROCEDURE_TABLES = {
   generalSurgery: GENERAL_SURGERY,

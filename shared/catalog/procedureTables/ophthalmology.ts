@@ -1,5 +1,5 @@
 export const OPHTHALMOLOGY = `
-Cataract surgery* | Operácia katarakty | Operace katarakty | Cataract extraction; Operace šedého zákalu; Operácia sivého zákalu; Extrakce katarakty; Extrakcia katarakty | ECCE
+Cataract surgery* | Operácia katarakty | Operace katarakty | Cataract extraction; Operace šedého zákalu; Operácia sivého zákalu; Extrakce katarakty; Extrakcia katarakty | ECCE | cataract
   Phacoemulsification* | Fakoemulzifikácia | Fakoemulzifikace | Fakoemulsifikace | PHACO; FAKO
 Secondary lens implantation | Sekundárna implantácia šošovky | Sekundární implantace čočky
 Laser capsulotomy* | YAG kapsulotómia | YAG kapsulotomie | YAG capsulotomy

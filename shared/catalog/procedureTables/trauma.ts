@@ -1,15 +1,19 @@
 export const TRAUMA = `
 Osteosynthesis* | Osteosyntéza | Osteosyntéza | Internal fixation; Fracture fixation; Osteosynthesa | OS; CRIF; MIPO
   Open reduction and internal fixation | Otvorená repozícia a osteosyntéza | Otevřená repozice a osteosyntéza | | ORIF
-  Plate osteosynthesis | Dlahová osteosyntéza | Dlahová osteosyntéza | Plate fixation | LCP; dlahová OS
+    Distal radius ORIF
+    Ankle ORIF
+  Plate osteosynthesis | Dlahová osteosyntéza | Dlahová osteosyntéza | Plate fixation | LCP?; dlahová OS
   Intramedullary nailing* | Vnútrodreňové klincovanie | Nitrodřeňové hřebování | | IMN | nailing; hřebování; klincovani-
     Proximal femoral nailing | Osteosyntéza proximálnym femorálnym klincom | Osteosyntéza proximálním femorálním hřebem | Gamma nailing | PFN; PFNA
     Tibial nailing | Klincovanie tíbie | Hřebování tibie
   Dynamic hip screw fixation | Osteosyntéza DHS | Osteosyntéza DHS | Dynamic hip screw | DHS
   Kirschner wire fixation | Osteosyntéza Kirschnerovými drôtmi | Osteosyntéza Kirschnerovými dráty | K-wire fixation; Percutaneous pinning; Transfixace K-dráty
   Tension band wiring | Ťahová serkláž | Tahová cerkláž | | TBW
-  Distal radius fixation* | Osteosyntéza distálneho rádia | Osteosyntéza distálního radia | ORIF distal radius | OS distálního radia; OS distálneho rádia
-  Ankle fracture fixation* | Osteosyntéza členka | Osteosyntéza hlezna | ORIF ankle; Ankle ORIF | OS hlezna; OS členka
+  Distal radius fixation* | Osteosyntéza distálneho rádia | Osteosyntéza distálního radia | | OS distálního radia; OS distálneho rádia
+    Distal radius ORIF | ORIF distálneho rádia | ORIF distálního radia | ORIF distal radius
+  Ankle fracture fixation* | Osteosyntéza členka | Osteosyntéza hlezna | | OS hlezna; OS členka
+    Ankle ORIF | ORIF členka | ORIF hlezna | ORIF ankle
   Clavicle fixation | Osteosyntéza kľúčnej kosti | Osteosyntéza klíční kosti | Osteosyntéza klavikuly | OS klíčku; OS klavikuly
   Humerus fixation | Osteosyntéza humeru | Osteosyntéza humeru | Osteosyntéza proximálního humeru; Osteosyntéza proximálneho humeru | OS humeru
   Forearm fracture fixation | Osteosyntéza predlaktia | Osteosyntéza předloktí | | OS předloktí; OS predlaktia

@@ -22,7 +22,7 @@ Arteriovenous fistula creation* | Založenie artériovenóznej fistuly | Založe
 Arterial repair | Sutúra tepny | Sutura tepny | Arteriorrhaphy
 Profundoplasty | Profundoplastika | Profundoplastika | Profundaplasty
 Pseudoaneurysm repair | Resekcia pseudoaneuryzmy | Resekce pseudoaneuryzmatu
-Limb amputation* | Amputácia končatiny | Amputace končetiny | Leg amputation; Amputace dolní končetiny; Amputácia dolnej končatiny | | amputace DK; amputace PDK; amputace LDK; amputácia DK; amputácia PDK; amputácia ĽDK
+Limb amputation* | Amputácia končatiny | Amputace končetiny | Leg amputation; Amputace dolní končetiny; Amputácia dolnej končatiny | | amputace DK; amputace PDK; amputace LDK; amputácia DK; amputácia PDK; amputácia ĽDK; amputation; amputace; amputácia
   Above-knee amputation | Amputácia v stehne | Amputace ve stehně | Above knee amputation; Transfemoral amputation; Stehenní amputace; Transfemorální amputace; Amputatio femoris | AKA?
   Below-knee amputation | Amputácia v predkolení | Amputace v bérci | Below knee amputation; Transtibial amputation; Bércová amputace; Amputatio cruris | BKA
   Transmetatarsal amputation | Transmetatarzálna amputácia | Transmetatarzální amputace | Forefoot amputation | TMA?
