@@ -17,7 +17,11 @@ interface MilestoneGeneratorOptions {
 
 const MAX_COUNT = 40;
 const TARGET_COUNTS = [5, 10, 25, 50, 100, 250, 1000];
-const ROLE_SETS: (readonly Role[])[] = [['operator'], ['operator', 'first_assist'], ROLES];
+const ROLE_SETS: (readonly Role[])[] = [
+  ['operator', 'first_assist'],
+  ['first_assist', 'assist'],
+  ROLES,
+];
 
 /** Returns `count` distinct milestones (at most 40) that entries of `generateEntries` match. */
 export function generateMilestones(options: MilestoneGeneratorOptions): Milestone[] {
