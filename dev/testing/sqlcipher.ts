@@ -3,7 +3,7 @@ import { Database } from '@signalapp/sqlcipher';
 import { openLocalDatabase, type LocalDatabase } from '@/lib/db';
 import type { DatabaseOpener, SqlConnection } from '@/services/types';
 
-export const TEST_DATABASE_KEY = 'ab'.repeat(32);
+const TEST_DATABASE_KEY = 'ab'.repeat(32);
 
 type Statement = ReturnType<Database['prepare']>;
 type StatementParameters = Parameters<Statement['run']>[0];
@@ -37,11 +37,8 @@ export function createSqlcipherOpener(filePath: string): DatabaseOpener {
   return {
     hasDatabase: async () => existsSync(filePath),
     async openDatabase(keyHex) {
-      const isNewFile = !existsSync(filePath);
       const database = new Database(filePath);
       database.exec(`PRAGMA key = "x'${keyHex}'"`);
-      // The mode persists in the file. Setting it again would detect a wrong key too early.
-      if (isNewFile) database.exec('PRAGMA journal_mode = WAL');
       return createConnection(database);
     },
     async deleteDatabase() {
@@ -50,13 +47,8 @@ export function createSqlcipherOpener(filePath: string): DatabaseOpener {
   };
 }
 
-/** Returns a connection to a new in-memory database without tables. */
-export function openMemoryConnection(): SqlConnection {
-  return createConnection(new Database());
-}
-
 /** Opens a migrated database: encrypted at `filePath`, or in memory when it is omitted. */
 export async function openTestDatabase(filePath?: string): Promise<LocalDatabase> {
-  if (filePath === undefined) return openLocalDatabase(openMemoryConnection());
+  if (filePath === undefined) return openLocalDatabase(createConnection(new Database()));
   return openLocalDatabase(await createSqlcipherOpener(filePath).openDatabase(TEST_DATABASE_KEY));
 }

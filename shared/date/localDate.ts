@@ -12,6 +12,7 @@ export type LocalDate = string;
 export type YearMonth = string;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
+const MS_PER_DAY = 86_400_000;
 
 /** Returns the calendar day of `instant` in the time zone of this process. */
 export function toLocalDate(instant: Date): LocalDate {
@@ -38,7 +39,8 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** Returns the signed number of days from `startDate` to `endDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return dayjs.utc(endDate).diff(dayjs.utc(startDate), 'day');
+  // A date-only string parses as midnight UTC.
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 /** Returns the signed, fractional number of calendar months from `startDate` to `endDate`. */

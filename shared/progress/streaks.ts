@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@shared/date';
+import { addDays, countDaysBetween, type LocalDate } from '@shared/date';
 
 export interface Streaks {
   currentStreak: number;
@@ -22,7 +22,7 @@ export function calculateStreakDays(
   const days: StreakDay[] = [];
   for (const date of [...new Set(localDates)].sort()) {
     const lastDay = days.at(-1) ?? previousDay;
-    const isConsecutive = lastDay !== undefined && addDays(lastDay.date, 1) === date;
+    const isConsecutive = lastDay !== undefined && countDaysBetween(lastDay.date, date) === 1;
     days.push({ date, streakLength: isConsecutive ? lastDay.streakLength + 1 : 1 });
   }
   return days;

@@ -33,7 +33,7 @@ export interface CurvePoint {
   count: number;
 }
 
-export function sumEntryTotals(items: readonly EntryTotals[]): EntryTotals {
+function sumEntryTotals(items: readonly EntryTotals[]): EntryTotals {
   const roleCounts = { operator: 0, first_assist: 0, assist: 0, observer: 0 };
   const totals = { entryCount: 0, roleCounts, durationMin: 0 };
   for (const item of items) {

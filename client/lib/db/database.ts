@@ -38,6 +38,8 @@ export interface LocalDatabase {
 // `undoable_records` holds the ids of an import while it can be undone. It is a temporary table,
 // so that this state ends with the process.
 const CONNECTION_SETUP = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;
   PRAGMA cache_size = -16000;
   PRAGMA temp_store = MEMORY;
@@ -46,7 +48,7 @@ const CONNECTION_SETUP = `
     record_table TEXT NOT NULL,
     replaced_tombstone TEXT,
     PRIMARY KEY (id, record_table)
-  ) WITHOUT ROWID;
+  );
 `;
 
 function notifyListeners(listeners: ReadonlySet<ChangeListener>, topic: ChangeTopic): void {

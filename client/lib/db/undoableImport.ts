@@ -61,7 +61,8 @@ async function removeUndoableRecords(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const rows = await connection.queryRows<{ id: string; tombstone: string | null }>(
-    'SELECT id, replaced_tombstone AS tombstone FROM undoable_records WHERE record_table = ?',
+    `SELECT id, replaced_tombstone AS tombstone FROM undoable_records
+     WHERE record_table = ? ORDER BY rowid DESC`,
     [table],
   );
   const deletedAt = now.toISOString();

@@ -116,17 +116,21 @@ export async function countEntries(
 ): Promise<EntryCounts> {
   const conditions = createFilterConditions(filter);
   const condition = joinConditions(conditions, 'AND');
-  const rows = await connection.queryRows<{ month: YearMonth; entryCount: number }>(
+  const monthsSql =
     conditions.length === 0
-      ? `SELECT month, ${ROLES.join(' + ')} AS entryCount FROM month_totals`
-      : `SELECT substr(date, 1, 7) AS month, count(*) AS entryCount
-         FROM ${getFilterSource(filter)} WHERE ${condition.sql} GROUP BY month`,
+      ? `SELECT month, ${ROLES.join(' + ')} AS entry_count FROM month_totals`
+      : `SELECT substr(date, 1, 7) AS month, count(*) AS entry_count
+         FROM ${getFilterSource(filter)} WHERE ${condition.sql} GROUP BY month`;
+  const { entryCount, monthsJson } = await querySingleRow<{
+    entryCount: number;
+    monthsJson: string;
+  }>(
+    connection,
+    `SELECT total(entry_count) AS entryCount, json_group_object(month, entry_count) AS monthsJson
+     FROM (${monthsSql})`,
     condition.parameters,
   );
-  return {
-    entryCount: rows.reduce((sum, { entryCount }) => sum + entryCount, 0),
-    countsByMonth: Object.fromEntries(rows.map(({ month, entryCount }) => [month, entryCount])),
-  };
+  return { entryCount, countsByMonth: JSON.parse(monthsJson) as Record<YearMonth, number> };
 }
 
 /** Counts the entries other than `id` with this date and procedure, ignoring case and accents. */
