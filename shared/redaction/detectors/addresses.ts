@@ -21,6 +21,7 @@ const POSTCODE_FORMATS = [
   /\b[A-Z]{1,2}[\dOl][A-Z\d]? [\dOl](?!ST|ND|RD|TH|FR)[ABD-HJLNP-UW-Z]{2}\b/, // United Kingdom
   /, [A-Z]{2} \d{5}\b/, // United States
 ];
+const BRITISH_POSTCODE_END = /^\d[A-Z]{2}$/;
 const STREET_WITH_NUMBER =
   /^(\d{1,2}\. ?)?\p{L}[\p{L}\d .-]{2,40} \d[\dOl]{0,3}(\/\w{1,4}|[a-z])?(,|$| \p{Lu}| \d{3})/u;
 const NUMBER_WITH_STREET = /^\d{1,5}[a-z]?,? \p{Lu}\S+ \p{Lu}/u;
@@ -32,6 +33,7 @@ function endsSentence({ gap, previous }: Token): boolean {
 
 function isAddressPart(token: Token): boolean {
   if (token.type === 'number') return !isQuantity(token) && !readDate(token);
+  if (BRITISH_POSTCODE_END.test(token.text)) return true;
   if (STREET_PREFIXES.hasWord(token) || STREET_SUFFIXES.hasWord(token)) return true;
   if (ADDRESS_CONNECTORS.hasWord(token)) {
     return token.next?.isCapitalized === true || /^[cp]$/.test(token.key);
@@ -119,9 +121,12 @@ export function markAddresses(tokens: Token[]): void {
     const isClauseStart = token.isCellStart || token.gap.includes(',');
     if (!isClauseStart && token.type !== 'number' && !STREET_PREFIXES.hasWord(token)) continue;
     const parts = readAddressParts(token);
+    if (!parts.some(({ type }) => type === 'word')) continue;
     // A leading clause without a number is the addressee, which the name detector needs unmarked.
     const commaIndex = parts.findIndex(({ gap }, index) => index > 0 && gap.includes(','));
     if (commaIndex > 1 && !hasNumber(parts.slice(0, commaIndex))) continue;
-    if (hasPostcode(parts) || hasStreetWord(parts)) markAddress(parts);
+    const isAbovePostcode =
+      hasNumber(parts) && readContinuation(readStreetAddress(token)).length > 0;
+    if (hasPostcode(parts) || hasStreetWord(parts) || isAbovePostcode) markAddress(parts);
   }
 }

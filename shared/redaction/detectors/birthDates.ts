@@ -1,4 +1,4 @@
-import { findLatestYear, isMonthName, readDate } from '../parsing/dates';
+import { estimateDocumentYear, isMonthName, readDate } from '../parsing/dates';
 import { isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { countDigits, markTokens, takeTokens, type Token } from '../parsing/tokens';
@@ -6,7 +6,7 @@ import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/num
 
 const MAX_SPOKEN_TOKEN_COUNT = 9;
 
-/** An unlabeled date this much older than the newest one is taken for a date of birth. */
+/** An unlabeled date this much older than the document is taken for a date of birth. */
 const MIN_UNLABELED_AGE_YEARS = 15;
 
 function isDatePart(token: Token): boolean {
@@ -16,7 +16,7 @@ function isDatePart(token: Token): boolean {
 /** Reads a year alone, a date in words, or a date whose separators OCR has lost. */
 function readIrregularDate(first: Token): Token[] {
   const parts = takeTokens(first, MAX_SPOKEN_TOKEN_COUNT, (token, index) => {
-    const followsYear = countDigits(token.previous?.text ?? '') >= 4 && token.gap !== '.';
+    const followsYear = countDigits(token.previous?.text ?? '') >= 4 && /\s/.test(token.gap);
     if (index > 0 && (token.isCellStart || followsYear)) return false;
     const part = DATE_CONNECTORS.hasWord(token) ? token.next : token;
     return part !== undefined && isDatePart(part) && !isQuantity(part);
@@ -27,19 +27,20 @@ function readIrregularDate(first: Token): Token[] {
 }
 
 export function markBirthDates(tokens: Token[]): void {
-  const latestYear = findLatestYear(tokens);
+  const maxBirthYear = estimateDocumentYear(tokens) - MIN_UNLABELED_AGE_YEARS;
   for (const valueStart of findValueStarts(tokens, 'birthDate')) {
     const first = takeTokens(valueStart, 3, LABEL_SUFFIXES.hasWord).at(-1)?.next ?? valueStart;
     markTokens(readDate(first)?.tokens ?? readIrregularDate(first), 'birthDate');
   }
   for (const token of tokens) {
+    const hasBirthSign = /\* ?$/.test(token.gap) && !token.isLineStart;
+    if (hasBirthSign && /^(19|20)\d\d$/.test(token.text)) markTokens([token], 'birthDate');
     const date = readDate(token);
     if (!date || hasNonPatientLabel(token)) continue;
-    const hasBirthSign = /\* ?$/.test(token.gap) && !token.isLineStart;
     const hasFullYear = date.tokens.some(
       ({ type, text }) => type === 'number' && text.length === 4,
     );
-    if (hasBirthSign || (hasFullYear && date.year <= latestYear - MIN_UNLABELED_AGE_YEARS)) {
+    if (hasBirthSign || (hasFullYear && date.year <= maxBirthYear)) {
       markTokens(date.tokens, 'birthDate');
     }
   }

@@ -1,10 +1,18 @@
 import { readDate } from '../parsing/dates';
 import { isQuantity, readCode, readDigitGroups, repairDigits } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
-import { joinTokens, markTokens, matchTokens, takeTokens, type Token } from '../parsing/tokens';
-import { LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';
+import {
+  countDigits,
+  joinTokens,
+  markTokens,
+  matchTokens,
+  takeTokens,
+  type Token,
+} from '../parsing/tokens';
+import { LABEL_SUFFIXES, NUMBER_WORDS, SPOKEN_SEPARATORS } from '../vocabulary/numbers';
 
 const MIN_LABELED_DIGIT_COUNT = { id: 4, phone: 6 };
+const MAX_SEGMENT_COUNT = 5;
 const MIN_SPOKEN_WORD_COUNT = 4;
 const MAX_SPOKEN_WORD_COUNT = 16;
 
@@ -21,13 +29,26 @@ const NUMBER_FORMATS = [
 
 function readLabeledNumber(valueStart: Token, minDigitCount: number): Token[] {
   const first = takeTokens(valueStart, 2, LABEL_SUFFIXES.hasWord).at(-1)?.next ?? valueStart;
-  if (readDate(first) && first.next?.gap !== ' ') return [];
+  if (readDate(first) && first.next?.gap.includes('.')) return [];
   const words = takeTokens(
     first,
     MAX_SPOKEN_WORD_COUNT,
     (token) => NUMBER_WORDS.hasWord(token) && !isQuantity(token),
   );
-  return words.length >= MIN_SPOKEN_WORD_COUNT ? words : readCode(first, minDigitCount);
+  if (words.length >= MIN_SPOKEN_WORD_COUNT) return words;
+  const code = readCode(first, minDigitCount);
+  const separator = code.at(-1)?.next;
+  if (separator && SPOKEN_SEPARATORS.hasWord(separator)) {
+    return [...code, separator, ...readDigitGroups(separator.next)];
+  }
+  const segments = takeTokens(
+    first,
+    MAX_SEGMENT_COUNT,
+    ({ gap }, index) => index === 0 || /^[/_-]$/.test(gap),
+  );
+  const isSegmented =
+    segments.length > code.length && countDigits(joinTokens(segments)) >= minDigitCount;
+  return isSegmented ? segments : code;
 }
 
 function markFormattedNumber(first: Token): void {

@@ -1,3 +1,4 @@
+import { createLazyGetter } from '@shared/catalog/createLazyGetter';
 import type { Token } from '../parsing/tokens';
 import { parseKeys } from '../parsing/vocabulary';
 import { ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES } from '../vocabulary/givenNames';
@@ -23,11 +24,14 @@ export function listNameForms(key: string): string[] {
   return listForms(key, SURNAME_ENDINGS);
 }
 
-const GIVEN_NAME_FORMS = new Set([
-  ...parseKeys(ENGLISH_GIVEN_NAMES),
-  ...parseKeys(SLAVIC_GIVEN_NAMES).flatMap((key) => listForms(key, NOUN_ENDINGS)),
-]);
+const getGivenNameForms = createLazyGetter(
+  () =>
+    new Set([
+      ...parseKeys(ENGLISH_GIVEN_NAMES),
+      ...parseKeys(SLAVIC_GIVEN_NAMES).flatMap((key) => listForms(key, NOUN_ENDINGS)),
+    ]),
+);
 
 export function isGivenName(token: Pick<Token, 'key'> | undefined): boolean {
-  return token !== undefined && GIVEN_NAME_FORMS.has(token.key);
+  return token !== undefined && getGivenNameForms().has(token.key);
 }

@@ -18,7 +18,7 @@ function isOrdinaryUse(token: Token): boolean {
   if (HONORIFICS.hasWord(token.previous)) return false;
   if (token.label || COMMON_WORDS.hasWord(token) || isEponymUse(token, token)) return true;
   const isCapitalizedByPosition =
-    token.gap !== ' ' || token.previous?.type !== 'word' || isUpperCase(token);
+    !/^(,| [–-])? $/.test(token.gap) || token.previous?.type !== 'word' || isUpperCase(token);
   if (token.isCapitalized && !isCapitalizedByPosition) return false;
   const modifiesNextWord = WORD_SURNAMES.hasWord(token) && token.next?.gap === ' ';
   return modifiesNextWord || token.field?.kind === 'clinical';
@@ -38,10 +38,10 @@ export function findMentions(tokens: Token[], nameTokens: Token[]): Token[] {
     (token.isCapitalized || !isCaseSignificant) &&
     (forms.has(token.key) || listFuzzyKeys(token.key).some((key) => fuzzyKeys.has(key)));
 
-  if (keys.length === 0) return [];
+  const endsFullName = (token: Token | undefined): boolean =>
+    token?.isCellStart === false && matchesName(token) && matchesName(token.previous);
+
   return tokens
     .filter(matchesName)
-    .filter(
-      (token) => matchesName(token.previous) || matchesName(token.next) || !isOrdinaryUse(token),
-    );
+    .filter((token) => endsFullName(token) || endsFullName(token.next) || !isOrdinaryUse(token));
 }

@@ -1,7 +1,10 @@
+import { isAbbreviation } from '@shared/catalog';
 import { startsField } from '../parsing/fields';
+import { findAdjacentIdentifier } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
-import { COMMON_WORDS } from '../vocabulary/commonWords';
+import { CLINICAL_WORDS, COMMON_WORDS } from '../vocabulary/commonWords';
 import {
+  ACTIVITY_VERBS,
   COURTESY_TITLES,
   HONORIFICS,
   MEDICAL_TITLES,
@@ -19,6 +22,7 @@ const MAX_NAME_TOKEN_COUNT = 6;
 const MAX_TITLE_COUNT = 4;
 
 const NON_NAME_VOCABULARIES = [
+  ACTIVITY_VERBS,
   COMMON_WORDS,
   PATIENT_WORDS,
   STAFF_QUALIFICATIONS,
@@ -37,7 +41,10 @@ export interface NameCandidate {
   start: Token;
 }
 
-function isTitle(token: Token): boolean {
+export function isTitle(token: Token): boolean {
+  const isSurname =
+    token.field?.kind === 'name' && token.next?.isCellStart && token.text.length > 4;
+  if (isSurname) return false;
   return COURTESY_TITLES.hasWord(token) || MEDICAL_TITLES.hasWord(token);
 }
 
@@ -55,8 +62,21 @@ function isVocabularyWord(token: Token): boolean {
   return NON_NAME_VOCABULARIES.some((vocabulary) => vocabulary.hasWord(token));
 }
 
+/** Between a given name and an identifier, any word is a surname: `Ján Lekár, 550312/6148`. */
+function isEnclosedSurname(token: Token): boolean {
+  return (
+    token.isCapitalized &&
+    token.gap === ' ' &&
+    isGivenName(token.previous) &&
+    findAdjacentIdentifier(token, 'next', 0) !== undefined
+  );
+}
+
 function isNameWord(token: Token): boolean {
   if (!isFreeWord(token)) return false;
+  if (isEnclosedSurname(token)) return true;
+  const followsMixedCase = token.gap === ' ' && token.previous && !isUpperCase(token.previous);
+  if (followsMixedCase && isUpperCase(token) && isAbbreviation(token.text)) return false;
   if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isVocabularyWord(token);
   if (NAME_PARTICLES.hasWord(token) && token.next?.isCapitalized) return true;
   return token.isCapitalized && !isVocabularyWord(token);
@@ -72,7 +92,10 @@ function continuesName(token: Token, index: number): boolean {
   const followsSurname = index === 1 || previous.gap === '-' || isUpperCase(previous);
   if (!followsSurname) return false;
   if (/^, ?$/.test(gap)) {
-    return isGivenName(token) || isUpperCase(previous) || previous.isCellStart || !!previous.field;
+    const startsValue = previous.isCellStart || previous.gap.includes(':');
+    return (
+      startsValue || isGivenName(token) || isUpperCase(previous) || token.next?.isCellStart === true
+    );
   }
   return index === 1 && /^[ \t|]+$/.test(gap) && isGivenName(token) && !token.field;
 }
@@ -93,7 +116,9 @@ function readShortValue(first: Token): Token[] {
     4,
     (token, index) => isFreeWord(token) && continuesName(token, index) && !isFollowedByColon(token),
   );
-  const isName = words.every((word) => word.isCapitalized || !isVocabularyWord(word));
+  const isName = words.every(
+    (word, index) => (index < 2 && word.isCapitalized) || !isVocabularyWord(word),
+  );
   return words.length <= 3 && isName && !words.every(isVocabularyWord) ? words : [];
 }
 
@@ -109,7 +134,8 @@ function readLowerCaseName(first: Token, titles: Token[]): Token[] {
       (token.gap === ' ' || (index === 0 && !isAnnounced)) &&
       token.text.length > 2 &&
       isFreeWord(token) &&
-      !isVocabularyWord(token),
+      !isVocabularyWord(token) &&
+      (isGivenName(token) || !CLINICAL_WORDS.hasWord(token)),
   );
   if (!isAnnounced && !followsPatientWord) return SURNAME_SHAPES.hasWord(words[1]) ? words : [];
   if (words.some(isGivenName)) return words;

@@ -1,9 +1,12 @@
 import { readDate } from '../parsing/dates';
 import { findAdjacentIdentifier } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
+import { CLINICAL_WORDS } from '../vocabulary/commonWords';
 import { EPONYMS, EPONYM_NOUNS, EPONYM_PREFIXES, INSTITUTIONS } from '../vocabulary/eponyms';
 import { AGE_UNITS, DEMOGRAPHIC_WORDS, NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
 import {
+  ABBREVIATIONS,
+  ACTIVITY_VERBS,
   AUXILIARY_WORDS,
   COURTESY_TITLES,
   MEDICAL_TITLES,
@@ -11,18 +14,21 @@ import {
   PATIENT_PREDICATES,
   PATIENT_PREFIXES,
   PATIENT_WORDS,
+  SPEAKER_CONJUNCTIONS,
   STAFF_QUALIFICATIONS,
   STAFF_ROLES,
   STAFF_VERBS,
   SURNAME_SHAPES,
 } from '../vocabulary/people';
 import { isGivenName } from './inflection';
-import { isInitial, type NameCandidate } from './nameCandidates';
+import { isInitial, isTitle, type NameCandidate } from './nameCandidates';
 
 const MAX_AUXILIARY_COUNT = 4;
 
 function startsSentence({ gap, previous, isCellStart, isCapitalized }: Token): boolean {
-  const isAfterStop = /[.!?;]/.test(gap) && (previous?.text.length ?? 0) > 4;
+  const isAbbreviated =
+    previous && (isTitle(previous) || isInitial(previous) || ABBREVIATIONS.hasWord(previous));
+  const isAfterStop = /[.!?;]/.test(gap) && !gap.includes(':') && !isAbbreviated;
   return isAfterStop || (isCellStart && isCapitalized && previous?.isCapitalized !== false);
 }
 
@@ -42,6 +48,16 @@ export function hasNameShape({ tokens }: NameCandidate): boolean {
 
 export function isFullName({ tokens }: NameCandidate): boolean {
   return tokens.filter((token) => !isInitial(token)).length > 1 && tokens.some(isGivenName);
+}
+
+/** Matches a cell such as `HRAŠKOVÁ Svetlana`, whose given name is not in the tables. */
+export function isStandaloneName(name: NameCandidate): boolean {
+  const { tokens, start, first, last } = name;
+  if (tokens.length !== 2 || !start.isCellStart || last.next?.gap === ' ') return false;
+  if (isFollowedByColon(last) || tokens.some(CLINICAL_WORDS.hasWord)) return false;
+  const hasUpperCaseSurname =
+    isUpperCase(first) !== isUpperCase(last) && tokens.every(({ text }) => text.length > 4);
+  return hasUpperCaseSurname || hasNameShape(name) || last.next?.identifier === 'address';
 }
 
 /** `PATIENT TOLERATED …` also starts with a label, so upper case needs more evidence. */
@@ -69,7 +85,8 @@ export function followsPatientCue(name: NameCandidate): boolean {
   const hasCue =
     PATIENT_WORDS.hasWord(start.previous) || NAMING_PHRASES.hasPhraseEndingAt(start.previous);
   const isDirect =
-    /^\.?\s$/.test(start.gap) && !tokens.every((token) => isUpperCase(token) || isInitial(token));
+    (/^\.?\s$/.test(start.gap) || tokens.length === 2) &&
+    !tokens.every((token) => isUpperCase(token) || isInitial(token));
   return hasCue && (isDirect || titles.length > 0 || hasNameShape(name));
 }
 
@@ -78,10 +95,18 @@ export function followsStaffCue({ start }: NameCandidate): boolean {
   return STAFF_ROLES.hasWord(word) || STAFF_VERBS.hasWord(word);
 }
 
+export function adjoinsActivityVerb({ start, last }: NameCandidate): boolean {
+  return [findContentWord(start, 'previous'), findContentWord(last, 'next')].some(
+    ACTIVITY_VERBS.hasWord,
+  );
+}
+
 /** A role or a verb after a name describes it, unless it introduces the next person. */
 export function precedesStaffCue({ last }: NameCandidate): boolean {
   const word = findContentWord(last, 'next');
-  if (STAFF_VERBS.hasWord(word)) return word?.next?.key !== 'by';
+  if (SPEAKER_CONJUNCTIONS.hasPhraseStartingAt(last.next)) return true;
+  if (STAFF_VERBS.hasWord(word))
+    return word?.next?.key !== 'by' && !PATIENT_PREDICATES.hasPhraseStartingAt(last.next);
   const signature = takeTokens(
     last.next,
     3,
@@ -101,6 +126,7 @@ export function precedesStaffCue({ last }: NameCandidate): boolean {
 export function precedesPatientCue({ last }: NameCandidate): boolean {
   const word = last.next?.isLineStart ? undefined : (findContentWord(last, 'next') ?? last.next);
   if (!word) return false;
+  if (PATIENT_WORDS.hasWord(word)) return word.gap.includes('(');
   if (PATIENT_PREDICATES.hasPhraseStartingAt(word) || /^\d{1,3}(y|yo|r|M|F)$/.test(word.text))
     return true;
   if (DEMOGRAPHIC_WORDS.hasWord(word) && word.text.length > 2) return !startsSentence(word);

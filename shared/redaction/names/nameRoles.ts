@@ -8,6 +8,7 @@ import {
 } from '../vocabulary/people';
 import { isInitial, type NameCandidate } from './nameCandidates';
 import {
+  adjoinsActivityVerb,
   followsPatientCue,
   followsStaffCue,
   hasNameShape,
@@ -17,16 +18,19 @@ import {
   isInstitutionName,
   isNameFieldValue,
   isNearIdentifier,
+  isStandaloneName,
   precedesIdentifier,
   precedesPatientCue,
   precedesStaffCue,
 } from './nameEvidence';
 
 /** An `unknown` name stays, unless it turns out to be a mention of the patient. */
-type NameRole = 'patient' | 'staff' | 'unknown';
+type NameRole = 'patient' | 'probablePatient' | 'staff' | 'unknown';
 
 /** What the names earlier in the text have established. */
 interface KnownNames {
+  /** Once the patient is certain, a name without other evidence is more likely a colleague's. */
+  isPatientFound: boolean;
   patientTokens: Token[];
   staffTokens: Set<Token>;
   staffKeys: Set<string>;
@@ -48,8 +52,13 @@ function isPerson(name: NameCandidate): boolean {
 }
 
 /** The patient can be a doctor, but a later `Name: Dr …` belongs to a signature. */
-function isLabeledPatient(name: NameCandidate, { patientTokens }: KnownNames): boolean {
-  return isNameFieldValue(name) && (!hasStaffTitle(name) || patientTokens.length === 0);
+function isLabeledPatient(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
+  return isNameFieldValue(name) && (!hasStaffTitle(name) || !isPatientFound);
+}
+
+/** Outranks a title or an empty label at the end of the line above. */
+function startsPatientLine(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
+  return !isPatientFound && name.first.isLineStart && precedesIdentifier(name);
 }
 
 function isNonPerson(name: NameCandidate): boolean {
@@ -61,9 +70,9 @@ function isClinicalTerm({ titles, first, tokens }: NameCandidate): boolean {
   return titles.length === 0 && (first.field?.kind === 'clinical' || tokens.every(EPONYMS.hasWord));
 }
 
-function isOnPatientSticker(name: NameCandidate, { patientTokens }: KnownNames): boolean {
+function isOnPatientSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
   if (isClinicalTerm(name)) return false;
-  const isPlausible = patientTokens.length === 0 || hasNameShape(name);
+  const isPlausible = !isPatientFound || hasNameShape(name);
   return precedesIdentifier(name) || (isPlausible && isNearIdentifier(name));
 }
 
@@ -80,40 +89,60 @@ function continuesStaffList({ start }: NameCandidate, { staffKeys }: KnownNames)
   return isJoined && words.some(isStaffName);
 }
 
-function isProbablyStaff({ start, first, last }: NameCandidate, known: KnownNames): boolean {
-  const hasUnknownLabel = start.gap.includes(':') && !start.field;
+function isProbablyStaff(
+  { start, first, last, titles }: NameCandidate,
+  known: KnownNames,
+): boolean {
+  const couldBeSignature = !start.field && (start.isCellStart || start.gap.includes(':'));
   return (
-    (hasUnknownLabel && known.patientTokens.length > 0) ||
+    (known.isPatientFound && (couldBeSignature || titles.length > 0)) ||
     STAFF_PREPOSITIONS.hasWord(start.previous) ||
     isInitial(first) ||
     known.staffKeys.has(last.key)
   );
 }
 
+/** Matches `Xiaoming Zhao is a 54-year-old`, in which neither word is a known name. */
+function isDescribedAsPatient(name: NameCandidate): boolean {
+  const isSubject = !isClinicalTerm(name) || name.last.next?.key === 'is';
+  const couldBePerson =
+    hasHonorific(name) || hasNameShape(name) || (name.tokens.length === 2 && isSubject);
+  return couldBePerson && precedesPatientCue(name);
+}
+
 /** Ordered from the strongest evidence to the weakest. The first rule that applies decides. */
 const ROLE_RULES: [NamePredicate, NameRole][] = [
   [isLabeledPatient, 'patient'],
+  [startsPatientLine, 'patient'],
   [hasStaffTitle, 'staff'],
-  [followsPatientCue, 'patient'],
+  [followsPatientCue, 'probablePatient'],
   [({ first }) => first.field?.kind === 'staff', 'staff'],
-  [hasLayHonorific, 'patient'],
+  [hasLayHonorific, 'probablePatient'],
   [isNonPerson, 'unknown'],
-  [followsStaffCue, 'staff'],
   [isOnPatientSticker, 'patient'],
-  [(name) => (isPerson(name) || hasNameShape(name)) && precedesPatientCue(name), 'patient'],
+  [followsStaffCue, 'staff'],
+  [(name) => hasHonorific(name) && adjoinsActivityVerb(name), 'unknown'],
+  [isDescribedAsPatient, 'probablePatient'],
   [isClinicalTerm, 'unknown'],
-  [(name) => name.tokens.length === 2 && precedesPatientCue(name), 'patient'],
   [(name) => isPerson(name) && precedesStaffCue(name), 'staff'],
   [continuesStaffList, 'staff'],
-  [isProbablyStaff, 'unknown'],
-  [isPerson, 'patient'],
+  [(name, known) => adjoinsActivityVerb(name) || isProbablyStaff(name, known), 'unknown'],
+  [isPerson, 'probablePatient'],
+  [isStandaloneName, 'probablePatient'],
 ];
 
-export function classifyNames(candidates: NameCandidate[]): Omit<KnownNames, 'staffKeys'> {
-  const known: KnownNames = { patientTokens: [], staffTokens: new Set(), staffKeys: new Set() };
+/** `isPatientFound` is true when an earlier redaction has already replaced the patient's name. */
+export function classifyNames(candidates: NameCandidate[], isPatientFound: boolean): KnownNames {
+  const known: KnownNames = {
+    isPatientFound,
+    patientTokens: [],
+    staffTokens: new Set(),
+    staffKeys: new Set(),
+  };
   for (const name of candidates) {
     const role = ROLE_RULES.find(([applies]) => applies(name, known))?.[1];
-    if (role === 'patient') known.patientTokens.push(...name.tokens);
+    if (role === 'patient') known.isPatientFound = true;
+    if (role === 'patient' || role === 'probablePatient') known.patientTokens.push(...name.tokens);
     if (role !== 'staff') continue;
     for (const token of name.tokens) {
       known.staffTokens.add(token);

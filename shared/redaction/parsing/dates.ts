@@ -6,6 +6,9 @@ import { isUnredacted, takeTokens, type Token } from './tokens';
 /** A two-digit year below this is in the 2000s. A constant keeps redaction free of the clock. */
 const CENTURY_PIVOT = 36;
 
+/** Applies when the only date in a text is the date of birth. */
+const MIN_DOCUMENT_YEAR = 2010;
+
 export interface DateMatch {
   tokens: Token[];
   year: number;
@@ -42,13 +45,13 @@ export function readDate(first: Token): DateMatch | undefined {
   return year && isDayOrMonth(isYearFirst ? last : first) ? { tokens, year } : undefined;
 }
 
-/** Returns the year of the newest plausible date, which approximates the year of the document. */
-export function findLatestYear(tokens: Token[]): number {
+/** Returns the year of the newest plausible date. */
+export function estimateDocumentYear(tokens: Token[]): number {
   return tokens.reduce((latestYear, token) => {
     const date = readDate(token);
     const hasFullYear = date?.tokens.some(({ text }) => text === String(date.year));
     const isCompact = date?.tokens.slice(1).every(({ gap }) => gap === token.next?.gap.trim());
     const isReliable = date && (hasFullYear || isCompact) && date.year < 2000 + CENTURY_PIVOT;
     return isReliable ? Math.max(latestYear, date.year) : latestYear;
-  }, 0);
+  }, MIN_DOCUMENT_YEAR);
 }

@@ -1,28 +1,37 @@
-import { LABELS } from '../vocabulary/labels';
+import { DOCUMENT_NOUNS, LABELS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
+import { createLazyGetter } from '@shared/catalog/createLazyGetter';
 import { isFollowedByColon, takeTokens, type FieldKind, type Label, type Token } from './tokens';
 import { listDeletions, parseKeys } from './vocabulary';
 
 const MAX_LABEL_TOKEN_COUNT = 4;
 const MIN_FUZZY_LENGTH_WITH_COLON = 6;
 const MIN_FUZZY_LENGTH = 10;
+const MAX_FUZZY_LENGTH = 24;
 
-const LABEL_ENTRIES = (Object.keys(LABELS) as FieldKind[]).flatMap((kind) =>
-  parseKeys(LABELS[kind]).map((key) => [key, kind] as const),
+const getKindByKey = createLazyGetter(
+  () =>
+    new Map(
+      (Object.keys(LABELS) as FieldKind[]).flatMap((kind) =>
+        parseKeys(LABELS[kind]).map((key) => [key, kind] as const),
+      ),
+    ),
 );
-const MAX_KEY_LENGTH = Math.max(...LABEL_ENTRIES.map(([key]) => key.length));
-const KIND_BY_KEY = new Map(LABEL_ENTRIES);
-const KIND_BY_DELETION = new Map(
-  LABEL_ENTRIES.filter(([key]) => key.length >= MIN_FUZZY_LENGTH_WITH_COLON).flatMap(
-    ([key, kind]) => listDeletions(key).map((deletion) => [deletion, kind] as const),
-  ),
+
+const getKindByDeletion = createLazyGetter(
+  () =>
+    new Map(
+      [...getKindByKey()]
+        .filter(([key]) => key.length >= MIN_FUZZY_LENGTH_WITH_COLON)
+        .flatMap(([key, kind]) => listDeletions(key).map((deletion) => [deletion, kind] as const)),
+    ),
 );
 
 function findFuzzyKind(key: string, last: Token): FieldKind | undefined {
   const minLength = isFollowedByColon(last) ? MIN_FUZZY_LENGTH_WITH_COLON : MIN_FUZZY_LENGTH;
-  if (key.length < minLength || key.length > MAX_KEY_LENGTH) return undefined;
+  if (key.length < minLength || key.length > MAX_FUZZY_LENGTH) return undefined;
   return listDeletions(key)
-    .map((deletion) => KIND_BY_DELETION.get(deletion))
+    .map((deletion) => getKindByDeletion().get(deletion))
     .find(Boolean);
 }
 
@@ -47,7 +56,7 @@ function readLabel(first: Token): Label | undefined {
   for (const last of words) {
     key += last.key;
     const isFuzzy = allowsFuzzyMatch && last.key.length > 1;
-    const kind = KIND_BY_KEY.get(key) ?? (isFuzzy ? findFuzzyKind(key, last) : undefined);
+    const kind = getKindByKey().get(key) ?? (isFuzzy ? findFuzzyKind(key, last) : undefined);
     if (kind) label = { kind, first, last };
     else if (label && label.last === last.previous && isNumberLabelEnd(label, last))
       label.last = last;
@@ -55,19 +64,34 @@ function readLabel(first: Token): Label | undefined {
   return label;
 }
 
-/** Joins pairs such as `Surgeon name` and `Patient address`. The more specific part decides. */
+/** Joins pairs such as `DOB/Age`, `Surgeon name` and `Patient address`. */
 function readCompoundLabel(first: Token): Label | undefined {
   const head = readLabel(first);
   const next = head?.last.next;
   const tail = next && canContinueLabel(next) ? readLabel(next) : undefined;
-  if (!head || !tail || (head.kind !== 'name' && tail.kind !== 'name')) return head;
+  if (!head || !tail) return head;
+  if (tail.first.gap.trim() === '/') return { ...head, last: tail.last };
+  if (head.kind !== 'name' && tail.kind !== 'name') return head;
   const isComplete = isFollowedByColon(tail.last) || tail.last.next?.isCellStart;
   if (!isComplete && head.kind !== tail.kind) return head;
   return { kind: head.kind === 'name' ? tail.kind : head.kind, first, last: tail.last };
 }
 
+/** Extends a label over a qualifier before its colon: `Name (last, first):`. */
+function includeQualifier(label: Label): Label {
+  const { next } = label.last;
+  if (!label.first.isCellStart || !next || !/^\.? ?[,(/] ?$/.test(next.gap)) return label;
+  const last = takeTokens(
+    next,
+    MAX_LABEL_TOKEN_COUNT,
+    (token) => token.type === 'word' && canContinueLabel(token),
+  ).at(-1);
+  return last && isFollowedByColon(last) ? { ...label, last } : label;
+}
+
 /** Words such as `patient`, `name` and `operation` are labels only where a form would put one. */
 function isInLabelPosition({ kind, first, last }: Label): boolean {
+  if (kind === 'clinical' && DOCUMENT_NOUNS.hasWord(last.next)) return false;
   if (!['name', 'staff', 'clinical'].includes(kind) || first.isCellStart) return true;
   const followsWord = first.gap === ' ' && first.previous?.type === 'word';
   if (kind === 'name') return isFollowedByColon(last) && (first.isCapitalized || !followsWord);
@@ -76,8 +100,9 @@ function isInLabelPosition({ kind, first, last }: Label): boolean {
 
 export function assignLabels(tokens: Token[]): void {
   for (const token of tokens) {
-    const label = token.label ? undefined : readCompoundLabel(token);
-    if (!label || !isInLabelPosition(label)) continue;
+    const baseLabel = token.label ? undefined : readCompoundLabel(token);
+    if (!baseLabel || !isInLabelPosition(baseLabel)) continue;
+    const label = includeQualifier(baseLabel);
     for (const part of takeTokens(token, Infinity, ({ previous }) => previous !== label.last)) {
       part.label = label;
     }

@@ -1,3 +1,4 @@
+import { createLazyGetter } from '@shared/catalog/createLazyGetter';
 import { createKey, takeTokens, type Token } from './tokens';
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
@@ -18,24 +19,30 @@ export function listDeletions(key: string): string[] {
   return [key, ...Array.from(key, (_, index) => key.slice(0, index) + key.slice(index + 1))];
 }
 
-/** `stem*` in a table matches any ending of a word, and `*suffix` any beginning. */
-export function createVocabulary(...tables: string[]): Vocabulary {
-  const entries = tables.flatMap(parseKeys);
-  const keys = new Set(entries);
+function indexEntries(entries: string[]): { keys: Set<string>; affixPattern: RegExp } {
   const stems = entries.filter((key) => key.endsWith('*')).map((key) => key.slice(0, -1));
   const suffixes = entries.filter((key) => key.startsWith('*')).map((key) => key.slice(1));
+  const formatGroup = (affixes: string[]): string => `(?:${affixes.join('|') || '(?!)'})`;
+  return {
+    keys: new Set(entries),
+    affixPattern: new RegExp(`^${formatGroup(stems)}|${formatGroup(suffixes)}$`),
+  };
+}
 
-  const hasWord = (token: Token | undefined): boolean =>
-    token?.type === 'word' &&
-    (keys.has(token.key) ||
-      stems.some((stem) => token.key.startsWith(stem)) ||
-      suffixes.some((suffix) => token.key.endsWith(suffix)));
+/** `stem*` in a table matches any ending of a word, and `*suffix` any beginning. */
+export function createVocabulary(...tables: string[]): Vocabulary {
+  const getIndex = createLazyGetter(() => indexEntries(tables.flatMap(parseKeys)));
+
+  const hasWord = (token: Token | undefined): boolean => {
+    const { keys, affixPattern } = getIndex();
+    return token?.type === 'word' && (keys.has(token.key) || affixPattern.test(token.key));
+  };
 
   const hasPhrase = (token: Token | undefined, direction: 'next' | 'previous'): boolean => {
     let phrase = '';
     return takeTokens(token, MAX_PHRASE_TOKEN_COUNT, () => true, direction).some(({ key }) => {
       phrase = direction === 'next' ? phrase + key : key + phrase;
-      return keys.has(phrase);
+      return getIndex().keys.has(phrase);
     });
   };
 

@@ -42,7 +42,7 @@ const ENGLISH_DOCUMENT_WORDS = `hospital*, infirmary, clinic*, department, dept,
   surgical, operati*, procedur*, report, record*, note, notes, summary, sheet, form, checklist,
   details, information, demographics, identification, label, sticker, copy, confidential, consent*,
   history, diagnos*, indication*, finding*, plan, position*, status, condition, safety, category,
-  type, class, location, number, date, time, name, age, aged, sex, male, female, unknown, nil,
+  type, role, grade, class, location, number, date, time, name, age, aged, sex, male, female, unknown, nil,
   allerg*, NKDA, admi*, discharg*, inpatient, outpatient, elective, emergency, urgent, routine, acute,
   chronic, left, right, bilateral, open, total, partial, supine, prone, lateral, stable, awake,
   placed, prepped, draped, taken, brought, tolerated, transferred, identified, underwent, presented,
@@ -59,6 +59,20 @@ export const COMMON_WORDS = createVocabulary(
   SLAVIC_DOCUMENT_WORDS,
   ENGLISH_DOCUMENT_WORDS,
 );
+
+/** Anatomy and diseases. Unlike `COMMON_WORDS`, these count as names when the evidence is strong. */
+export const CLINICAL_WORDS = createVocabulary(`
+  slabin*, třísel*, třísl*, ingvin*, pupoč*, pupeč*, pupk*, brušn*, břišn*, žlč*, žluč*, črev*,
+  střev*, žalúd*, pečeň*, jater*, oblič*, ledvin*, močov*, mechúr*, měchýř*, prostat*, pľúc*, plic*,
+  srdc*, srdeč*, hrudn*, ciev*, cévn*, žiln*, žilov*, tepn*, kŕčov*, křečov*, mozg*, mozk*, nervov*,
+  bedr*, kyčel*, kyčl*, kolenn*, koleno, kolena, ramen*, členk*, kotník*, kĺb*, kloub*, kostn*, kožn*,
+  šľach*, svalov*, štítn*, prsn*, matern*, dělo*, nosn*, nosov*, ušn*, očn*, tlakov*, tukov*, šedý,
+  sivý, slepé, ľav*, lev*, prav*, obojstran*, oboustran*, prietrž*, kýl*, apend*, chole*, absces*,
+  ileus, zápal*, zánět*, krvác*, bolest*, úraz*, vred*, cyst*, polyp*, varix*, recidiv*, diabet*,
+  obézn*, polymorbid*, *ický, *ická, *ické, *ickú, *ickou, *óza, *ózu, *ózou, *óm,
+  abdom*, ankle, append*, arter*, bladder, bowel, breast, cancer, carpal, cataract, chest, colon,
+  femoral, gall*, inguinal, kidney, liver, lumbar, lung, renal, shoulder, thyroid, umbilical, vein*,
+  varicose, wrist, abscess`);
 
 /** Names that are also words of an operative report. */
 export const WORD_SURNAMES = createVocabulary(`

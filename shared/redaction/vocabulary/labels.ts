@@ -1,4 +1,8 @@
 import type { FieldKind } from '../parsing/tokens';
+import { createVocabulary } from '../parsing/vocabulary';
+
+/** These turn a label into a title: `Operation note`. */
+export const DOCUMENT_NOUNS = createVocabulary('note, notes, record, report, summary, sheet');
 
 /** Slovak, Czech and English labels. Case, accents, punctuation and spaces are ignored. */
 export const LABELS: Record<FieldKind, string> = {
@@ -6,6 +10,7 @@ export const LABELS: Record<FieldKind, string> = {
     priezvisko a meno, meno pacienta, meno pacientky, meno a priezvisko pacienta, krstné meno,
     priezvisko a meno pacienta, meno dieťaťa, rodné priezvisko, chorý, chorá, klient, klientka,
     poistenec, poistenka, rodička, dieťa, novorodenec, vyšetrený, vyšetrená, vyšetrovaný, štítok,
+    operovaný, operovaná, ošetrený, ošetrená, zranený, zranená, hospitalizovaný, hospitalizovaná,
     zákonný zástupca, kontaktná osoba, matka, otec, manžel, manželka, príbuzný, sprievod, darca,
     údaje o pacientovi, identifikácia pacienta, osobné údaje, vec,
     jméno, příjmení, jméno a příjmení, příjmení a jméno, jméno pacienta, jméno pacientky,
@@ -20,7 +25,7 @@ export const LABELS: Record<FieldKind, string> = {
     chorobopis, chorobopisu, č. chor., číslo pacienta, č. pacienta, ID pacienta, kód pacienta,
     číslo hospitalizácie, č. hospitalizácie, č. hosp., hosp. č., číslo prípadu, číslo karty,
     evidenčné číslo, ev. č., identifikačné číslo, príjmové číslo, číslo dokumentácie, číslo OP,
-    číslo pasu, číslo preukazu, číslo záznamu, osobné číslo, BIČ,
+    číslo pasu, číslo preukazu, číslo záznamu, osobné číslo, BIČ, pacient č., pacientka č., protokol č.,
     číslo pojištěnce, č. pojištěnce, č. poj., číslo poj., číslo pojištění, číslo hospitalizace,
     č. hospitalizace, číslo případu, evidenční číslo, identifikační číslo, číslo dokumentace,
     ID, PID, MRN, MR, URN, UR, CRN, CSN, FIN, SSN, NHS, CHI, NHI, PPS, EHIC, H&C, hospital number,
@@ -28,7 +33,8 @@ export const LABELS: Record<FieldKind, string> = {
     medical record, chart, case no, case number, case note, case notes, patient number,
     patient no, account, acct, encounter, episode, admission no, admission number, visit no,
     visit number, insurance number, insurance no, policy, member no, medicare, passport,
-    social security, birth number, personal number, accession, identifier, our ref, your ref`,
+    social security, birth number, personal number, accession, identifier, our ref, your ref,
+    med rec, NI, national insurance, reg no, registration no, file no, PAS`,
   birthDate: `dátum narodenia, dát. nar., dátum nar., dát. narodenia, d. nar., nar., narodený,
     narodená, narodeného, narodenej, narodenú, narodenie, narodený/á, rok narodenia, ročník, roč.,
     datum narození, dat. narození, narozen, narozena, narozený, narozeného, narozené, narozenou,
@@ -48,7 +54,7 @@ export const LABELS: Record<FieldKind, string> = {
     vykonala, vyšetril, vyšetrila, vyšetrujúci, zapísal, zapísala, dozor, dohľad, školiteľ,
     operačný tím, tím, podpis, schválil, ošetrujúci lekár, odosielajúci lekár, chirurg,
     asistence, instrumentářka, lékař, lékaře, provedl, provedla, zapsal, zapsala, operační tým,
-    tým, ošetřující lékař, pôrodník, endoskopista,
+    tým, ošetřující lékař, pôrodník, sanitár, endoskopista,
     surgeon, surgeons, surgeon's name, lead surgeon, primary surgeon, operating surgeon,
     attending surgeon, name of surgeon, operator, operators, assistant, assistants,
     first assistant, second assistant, anaesthetist, anesthetist, anesthesiologist, consultant,

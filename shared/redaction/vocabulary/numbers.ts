@@ -1,13 +1,19 @@
 import { createVocabulary } from '../parsing/vocabulary';
 
+const SEPARATOR_TABLE = 'lomeno, lomené, lomka, lomítko, pomlčka, slash, dash';
+
+export const SPOKEN_SEPARATORS = createVocabulary(SEPARATOR_TABLE);
+
 /** Cardinal and ordinal numbers. Their values do not matter here. */
-export const NUMBER_WORDS = createVocabulary(`
-  nula, jeden*, jedna*, dva*, dve, dvesto*, tri, trin*, trid*, tric*, trist*, štyri*, štrn*, štvrt*,
+export const NUMBER_WORDS = createVocabulary(
+  SEPARATOR_TABLE,
+  `nula, jeden*, jedna*, dva*, dve, dvesto*, tri, trin*, trid*, tric*, trist*, štyri*, štrn*, štvrt*,
   päť, pätn*, päťd*, päťs*, piat*, šesť*, šiest*, sedem*, siedm*, osem*, ôsm*, deväť*, deviat*,
-  desať*, desiat*, sto, set, tisíc*, prvého, druhého, tretieho, lomeno, lomka, lomítko,
-  čtyři*, čtrn*, čtvrt*, pět, pátého, padesát*, šedesát*, sedm*, devět*, deset, prvního, třetího,
+  desať*, desiat*, sto, set, tisíc*, prvého, druhého, tretieho,
+  čtyři*, čtrn*, čtvrt*, pět, pátého, padesát*, šedesát*, sedm*, devět*, devadesát*, deset, prvního, třetího,
   zero, oh, double, one, two, three, four*, five, six*, seven*, eight*, nine*, ten, tenth, eleven*,
-  twelve, twelfth, thirt*, fift*, twent*, forty, hundred, thousand, first, second, third, ninth`);
+  twelve, twelfth, thirt*, fift*, twent*, forty, hundred, thousand, first, second, third, ninth`,
+);
 
 export const UNITS = createVocabulary(`
   min, mins, minút*, hod, hodin*, hour*, hrs, ml, mg, kg, mm, cm, mmHg, IU, Fr, rok*, let, year*`);

@@ -39,9 +39,12 @@ export const STAFF_ROLES = createVocabulary(`
 
 export const STAFF_VERBS = createVocabulary(`
   operated, operating, performed, performing, assisted, assisting, supervised, supervising,
-  scrubbed, unscrubbed, helped, helping, watched, watching, observed, observing, shadowed, did, do,
-  doing, done, led, leading, carried, undertook, undertaken, dictated, signed, verified,
-  authorised, closed, gassing, proctored, taught`);
+  scrubbed, unscrubbed, carried, undertook, undertaken, dictated, proctored, gassing, *thetising`);
+
+/** Verbs that usually have a colleague as their subject or object, but can have the patient. */
+export const ACTIVITY_VERBS = createVocabulary(`
+  helped, helping, watched, watching, observed, observing, shadowed, did, doing, done, led,
+  leading, signed, verified, authorised, closed, taught, took, talked, showed, perform, operate`);
 
 /** Before an English honorific these more often introduce a colleague than a patient. */
 export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside, s, so, se');
@@ -66,7 +69,7 @@ export const NAMING_PHRASES = createVocabulary(`
 export const PATIENT_PREFIXES = createVocabulary(`
   u, som operoval, som operovala, operoval som, operovala som, sme operovali, operovali sme,
   jsem operoval, jsem operovala, operoval jsem, operovala jsem, jsme operovali, operovali jsme,
-  on, re, regarding, consented, admitted, reviewed, referring, explained to, consent from,
+  on, did, do, doing, done, re, regarding, consented, admitted, reviewed, referring, explained to, consent from,
   obtained from, patient was, patient is`);
 
 /** Phrases whose subject is the patient. */
@@ -74,15 +77,21 @@ export const PATIENT_PREDICATES = createVocabulary(`
   prijat*, hospitalizov*, podstúpil*, podstoupil*, prichádza, přichází, prepusten*, propuštěn*,
   bytom, bytem, nar., naroden*, narozen*, ročník,
   underwent, presented, presents, admitted, discharged, tolerated, consented, complains, brought,
-  born, aged`);
+  born, aged, placed, positioned, transferred, referred, attended, listed, was operated`);
 
 /** Words that can stand between a name and the word that tells its role. */
 export const AUXILIARY_WORDS = createVocabulary(`
   som, sme, jsem, jsme, mi, nám, ho, ju, ji, to, bol, bola, byl, byla, je, mal, mala, měl, měla,
-  is, was, were, been, has, a, an, the, my, our, me, as, by, of, for, from, out, who, then, kindly`);
+  is, was, were, been, has, a, an, the, my, our, me, as, by, of, for, from, out, who, then, kindly,
+  very, pleasant, fit, healthy`);
 
 export const NAME_CONJUNCTIONS = createVocabulary(`
   a, nie, ne, teda, pardon, oprava, vlastne, and, or, no, not, sorry, actually, wait, I, mean, it, was`);
+
+export const SPEAKER_CONJUNCTIONS = createVocabulary('a ja, and I, and me, and myself');
+
+/** A full stop after these, or after a title or an initial, does not end a sentence. */
+export const ABBREVIATIONS = createVocabulary('pac, pt, rod, roz, asist, oper, inštr, anest');
 
 export const NAME_PARTICLES = createVocabulary(
   'van, von, der, den, de, del, di, da, la, al, el, bin',

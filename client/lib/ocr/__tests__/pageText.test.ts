@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { isReadablePage, rebuildPageText } from '..';
+
+const PAGE = `Nemocnica Javorová Dolina, chirurgická klinika
+
+Pacient: Tomáš Vrbovský                      Rodné číslo: 880314/7265
+Dátum: 12. 5. 2026                           Trvanie: 45 min
+Operatér:                                    MUDr. Kováčová
+Výkon: Laparoskopická apendektómia a
+          drenáž malej panvy
+
+V celkovej anestézii zakladáme kapnoperitoneum a zavádzame tri porty.
+Apendix je zhrubnutý, s fibrínovým náletom, bez známok perforácie.
+Strana 1`;
+const EXPECTED_TEXT = PAGE.replace(/ {2,}/g, '    ');
+
+function createWordBoxes(text, { degrees = 0, perspective = 0 } = {}) {
+  const [sine, cosine] = [Math.sin, Math.cos].map((ratio) => ratio((degrees * Math.PI) / 180));
+  const transformPoint = (x, y) => {
+    const scale = 1 / (1 + perspective * x);
+    return [(x * cosine - y * sine) * scale, (x * sine + y * cosine) * scale];
+  };
+  return text.split('\n').flatMap((line, lineIndex) =>
+    [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      const corners = [index, index + word.length].flatMap((column) =>
+        [0, 22].map((offset) => transformPoint(column * 12, lineIndex * 38 + offset)),
+      );
+      const [xs, ys] = [0, 1].map((axis) => corners.map((corner) => corner[axis]));
+      const [left, top] = [Math.min(...xs), Math.min(...ys)];
+      return {
+        text: word,
+        left,
+        top,
+        width: Math.max(...xs) - left,
+        height: Math.max(...ys) - top,
+      };
+    }),
+  );
+}
+
+describe('rebuildPageText', () => {
+  it.each([0, 2, -5, 9, -14, 88, -93])('restores a page turned by %d°', (degrees) => {
+    const words = createWordBoxes(PAGE, { degrees }).sort((a, b) => a.text.length - b.text.length);
+    expect(rebuildPageText(words)).toBe(EXPECTED_TEXT);
+  });
+
+  it.each([0.0002, -0.0002])('restores a page with a perspective of %d', (perspective) => {
+    expect(rebuildPageText(createWordBoxes(PAGE, { degrees: 4, perspective }))).toBe(EXPECTED_TEXT);
+  });
+
+  it('turns table borders into column gaps', () => {
+    expect(rebuildPageText(createWordBoxes('| Dátum | Sála |'))).toBe('Dátum    Sála');
+  });
+
+  it('keeps each word exactly once, whatever the boxes', () => {
+    const size = fc.nat(2000);
+    const word = fc.record({
+      text: fc.stringMatching(/^[a-z]{1,9}$/),
+      left: size,
+      top: size,
+      width: size,
+      height: size,
+    });
+    fc.assert(
+      fc.property(fc.array(word), (words) => {
+        const outputWords = rebuildPageText(words).match(/\S+/g) ?? [];
+        expect(outputWords.sort()).toEqual(words.map(({ text }) => text).sort());
+      }),
+      { seed: 20260512 },
+    );
+  });
+});
+
+describe('isReadablePage', () => {
+  it.each([PAGE, '12.5.2026 Appendectomy Dr Novak'])('accepts text %#', (text) => {
+    expect(isReadablePage(createWordBoxes(text))).toBe(true);
+  });
+
+  it.each([
+    '',
+    'Strana 1',
+    'NOONE pn MO o eo RR RR IR Rn RD eeee sRRa ae vr ve oken —- sene i oo nasa',
+  ])('rejects %j', (text) => {
+    expect(isReadablePage(createWordBoxes(text))).toBe(false);
+  });
+});
