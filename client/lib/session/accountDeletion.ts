@@ -4,17 +4,19 @@ import { eraseAndSignOut, isCurrentClient, runTransition } from './sessionLifecy
 import type { DeletionOutcome, SignedInState } from './types';
 
 /** A gateway sends these after it may have forwarded the request. */
-const GATEWAY_FAILURE_STATUSES: (number | null)[] = [502, 504];
+const GATEWAY_FAILURE_STATUSES = [502, 504];
 
 function isUnanswered(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
-  return error.code === 'timeout' || GATEWAY_FAILURE_STATUSES.includes(error.status);
+  return error.status === null || GATEWAY_FAILURE_STATUSES.includes(error.status);
 }
 
 export async function deleteAccount(
   context: SessionContext,
   { api, syncEngine }: SignedInState,
 ): Promise<DeletionOutcome> {
+  // A network error does not tell whether a request arrived. Here it certainly deleted nothing.
+  await context.publicApi.checkHealth();
   try {
     await api.deleteAccount();
   } catch (error) {

@@ -14,7 +14,7 @@ const erasureReasonSchema = z.enum(['none', 'account_deleted']);
 export type ErasureReason = z.infer<typeof erasureReasonSchema>;
 
 const storedSessionSchema = z.discriminatedUnion('status', [
-  // An expired session keeps its tokens, because they still reveal a deletion of the account.
+  // An expired session keeps one of its token pairs, which still reveals a deletion of the account.
   z.object({
     status: z.enum(['active', 'expired']),
     user: accountSchema,

@@ -62,7 +62,7 @@ export interface SessionManager {
   countUnsyncedData(): Promise<UnsyncedCounts>;
   /** Erases the database, its key and the tokens, also offline and after a storage error. */
   signOut(): Promise<void>;
-  /** Erases the server, then the device. Rejects with an ApiError when offline or refused. */
+  /** Erases the server, then the device. A rejection (offline or refused) has erased nothing. */
   deleteAccount(): Promise<DeletionOutcome>;
   /** Sends a request as the account that is signed in at the time of the call. */
   requestApi: ApiRequester;
