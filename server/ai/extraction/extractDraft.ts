@@ -1,35 +1,16 @@
-import { getUnambiguousDate, parseDate, type LocalDate } from '@shared/date';
-import type { CaptureKind, StructuredDraft } from '@shared/draft';
-import { TEXT_LIMITS } from '@shared/entry';
-import type { Locale } from '@shared/profile';
-import { normalizeText } from '@shared/text';
+import type { StructuredDraft } from '@shared/draft';
+import { collectCandidates, type FieldCandidates } from './candidates/collectCandidates';
+import { normalizeInput } from './normalize/normalizeInput';
+import { findPairs } from './pairs/findPairs';
+import { rankCandidates } from './rankCandidates';
+import type { ExtractionInput } from './types';
 
-export interface ExtractionInput {
-  /** The output of `redactPatientIdentifiers`. */
-  text: string;
-  kind: CaptureKind;
-  locale: Locale;
-  referenceDate: LocalDate;
+/** Returns every value that the text may state for each field. A score of 0 rules a value out. */
+export function findCandidates(input: ExtractionInput): FieldCandidates {
+  return collectCandidates(findPairs(normalizeInput(input)));
 }
 
-const LABELS = [
-  ['date', /^(datum|date)( operac\w+| vykonu| of surgery)?$/],
-  ['procedure', /^(operacn. )?(vykon|operacia|operace|procedure|operation)$/],
-  ['diagnosis', /diagnoza|diagnosis|^dg/],
-  ['operator', /^(operater|operoval|surgeon)$/],
-] as const;
-
-export function extractDraft({ text, referenceDate }: ExtractionInput): StructuredDraft {
-  const draft: StructuredDraft = { confidence: {} };
-  for (const line of text.split('\n')) {
-    const [label = '', content = ''] = line.split(':');
-    const field = LABELS.find(([, pattern]) => pattern.test(normalizeText(label)))?.[0];
-    const date = parseDate(content);
-    const value = field === 'date' ? date && getUnambiguousDate(date) : content.trim();
-    if (!field || !value || value.includes('[')) continue;
-    if (field === 'date' && value > referenceDate) continue;
-    draft[field] = value.slice(0, TEXT_LIMITS.name);
-    draft.confidence[field] = 0.9;
-  }
-  return draft;
+/** Returns the draft that a report or a transcript states, in time linear in its length. */
+export function extractDraft(input: ExtractionInput): StructuredDraft {
+  return rankCandidates(findCandidates(input));
 }

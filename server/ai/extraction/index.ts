@@ -1,1 +1,2 @@
-export * from './extractDraft';
+export { extractDraft, findCandidates } from './extractDraft';
+export type { ExtractionInput } from './types';

@@ -1,0 +1,48 @@
+import { MIN_CONFIDENCE, type DraftField, type DraftValues } from '@shared/draft';
+import { findMentions } from '../mentions/findMentions';
+import { isProcedureHead } from '../mentions/phraseBounds';
+import type { SourceDocument } from '../pairs/findPairs';
+import { selectBest } from '../rankCandidates';
+import { hasType, sliceSpan } from '../token';
+import type { Candidate } from '../types';
+import { collectDates } from './date';
+import { collectDiagnoses } from './diagnosis';
+import { collectDurations } from './duration';
+import { findLabelledStaff } from './labelledStaff';
+import { collectProcedures } from './procedure';
+import { isProcedureRecord } from './procedureRecord';
+import { collectRoles } from './role';
+import { collectAssistants, collectOperators } from './staff';
+import { findStatedDuties } from './statedDuties';
+
+export type FieldCandidates = { [Field in DraftField]?: Candidate<DraftValues[Field]>[] };
+
+/** Returns the candidates of each field, or none when the text records no procedure. */
+export function collectCandidates(document: SourceDocument): FieldCandidates {
+  const mentions = findMentions(document);
+  const procedures = collectProcedures(document, mentions);
+  const procedure = selectBest(procedures.filter(({ score }) => score >= MIN_CONFIDENCE));
+  const assignments = [
+    ...(document.kind === 'scan' ? findLabelledStaff(document) : []),
+    ...findStatedDuties(document, mentions),
+  ];
+  const roles = collectRoles(document, assignments);
+  const role = selectBest(roles)?.value;
+  if (!isProcedureRecord(document, procedure !== undefined || role !== undefined)) return {};
+
+  const head =
+    procedure &&
+    sliceSpan(document.tokens, procedure).find(
+      (token) => isProcedureHead(token) && !hasType(token, 'procedure'),
+    );
+  const isAnaesthetic = hasType(head, 'anaestheticProcedure');
+  return {
+    date: collectDates(document, mentions, procedure),
+    procedure: procedures,
+    diagnosis: collectDiagnoses(document, mentions),
+    operator: collectOperators(document, mentions, { assignments, role, procedure, isAnaesthetic }),
+    assistants: collectAssistants(assignments),
+    durationMin: collectDurations(document, mentions),
+    role: roles,
+  };
+}

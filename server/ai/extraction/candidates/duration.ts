@@ -1,0 +1,120 @@
+import { parseDuration } from '@shared/date';
+import { MIN_CONFIDENCE } from '@shared/draft';
+import type { DurationMention } from '../mentions/durations';
+import type { Mentions } from '../mentions/findMentions';
+import type { SourceDocument } from '../pairs/findPairs';
+import { selectBest } from '../rankCandidates';
+import { hasType, isUnknownWord, skipBackward, sliceSpan } from '../token';
+import type { Candidate } from '../types';
+import { getContext, isOtherEvent, type Context } from './context';
+import { applyCorrections } from './corrections';
+import { collectIntervals } from './timeIntervals';
+
+const SCORES = {
+  procedureDuration: 0.95,
+  duration: 0.85,
+  spokenMention: 0.7,
+  otherDuration: 0.3,
+  none: 0,
+};
+const MAX_DISAGREEMENT_MINUTES = 2;
+
+function scoreContext(context: Context, isSpeech: boolean): number {
+  if (isOtherEvent(context)) return SCORES.none;
+  const namesProcedure = hasType(context, 'procedure', 'method', 'procedureName');
+  const isQuantity = hasType(context, 'duration', 'time');
+  if (namesProcedure && isQuantity) return SCORES.procedureDuration;
+  const isSpecific = isSpeech || !context.hasUnknownWord;
+  if (isSpecific && (isQuantity || hasType(context, 'procedure'))) return SCORES.duration;
+  return isSpeech ? SCORES.spokenMention : SCORES.otherDuration;
+}
+
+/** "after 30 minutes", "six hours of pain", "dvě hodiny ležel". */
+function measuresOtherEvent({ tokens }: SourceDocument, mention: DurationMention): boolean {
+  const previous =
+    tokens[
+      skipBackward(tokens, mention.start, 2, (token) => hasType(token, 'article', 'stopWord')) - 1
+    ];
+  const [next, second, third] = tokens.slice(mention.end, mention.end + 3);
+  if (
+    hasType(previous, 'offset') ||
+    (hasType(previous, 'negation') && !hasType(previous, 'weakCorrection'))
+  )
+    return true;
+  if (!next || next.startsCell) return false;
+  if (next.key === 'of') return !hasType(second, 'procedure', 'duration');
+  const hasOwnValue = [second, third].some(
+    (token) => token?.kind === 'number' || hasType(token, 'oneHour', 'duration', 'planned'),
+  );
+  return (
+    hasType(next, 'otherOccasion') ||
+    (hasType(next, 'otherEvent') && !hasOwnValue && !isUnknownWord(second))
+  );
+}
+
+function scoreMention(
+  document: SourceDocument,
+  mentions: Mentions,
+  mention: DurationMention,
+): number {
+  if (measuresOtherEvent(document, mention)) return SCORES.none;
+  const context = getContext(document, mentions, mention);
+  const score = scoreContext(context, document.kind === 'voice');
+  // "110 minutes in total"
+  const [next, second] = document.tokens.slice(mention.end, mention.end + 2);
+  const isTotal = hasType(next, 'duration') && !next?.startsCell && second?.kind !== 'number';
+  return isTotal && document.kind === 'voice' && score > 0
+    ? Math.max(score, SCORES.duration)
+    : score;
+}
+
+/** Returns the values without a unit under a label: "Trvanie (min): 45", "Skin to skin 3:40". */
+function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[] {
+  return pairs.flatMap(({ label, valueSpans: [span] }) => {
+    const [number, ...others] = span ? sliceSpan(tokens, span) : [];
+    if (!span || number?.kind !== 'number' || hasType(label, 'date', 'start', 'end')) return [];
+    const isClockNotation = number.key.includes(':');
+    const [next, second] = others.filter(
+      (token) => !(isClockNotation && hasType(token, 'hourUnit')),
+    );
+    if (
+      next &&
+      (isClockNotation
+        ? [next, second].some((token) => token?.kind === 'number')
+        : !next.startsCell)
+    )
+      return [];
+    // "Čas operácie: 10:25" is a time of day, and "Výkon: 8612" is a code.
+    const isPlausible = isClockNotation
+      ? hasType(label, 'time') && hasType(label, 'procedure') && /^[0-5]:/.test(number.key)
+      : hasType(label, 'procedure') &&
+        /^[1-9]\d\d?$/.test(number.key) &&
+        (hasType(label, 'time') || span.start > label.end);
+    const value = parseDuration(number.key);
+    if (value === null || !(isPlausible || hasType(label, 'duration'))) return [];
+    return [{ ...span, value, score: scoreContext({ ...label, isLabelled: true }, false) }];
+  });
+}
+
+/** When the stated duration and the times disagree, every candidate is unreliable. */
+export function collectDurations(
+  document: SourceDocument,
+  mentions: Mentions,
+): Candidate<number>[] {
+  const withUnit = mentions.durations.map((mention) => ({
+    start: mention.start,
+    end: mention.end,
+    value: Math.round(mention.minutes),
+    score: scoreMention(document, mentions, mention),
+  }));
+  const stated = [...applyCorrections(document, withUnit), ...collectUnitless(document)];
+  const intervals = collectIntervals(document, mentions);
+  const [duration, interval] = [stated, intervals].map((candidates) =>
+    selectBest(candidates.filter(({ score }) => score >= MIN_CONFIDENCE)),
+  );
+  const disagree =
+    duration && interval && Math.abs(duration.value - interval.value) > MAX_DISAGREEMENT_MINUTES;
+  return [...stated, ...intervals].map((candidate) =>
+    disagree ? { ...candidate, isUnreliable: true } : candidate,
+  );
+}

@@ -1,0 +1,42 @@
+import { hasType, type Span, type Token } from '../token';
+import type { TermType } from '../vocabulary/types';
+
+/** In order of precedence: an "assistant surgeon" assists, and a "nurse assisting" is other staff. */
+const DUTIES = [
+  'otherStaff',
+  'supervisor',
+  'observer',
+  'assistedBy',
+  'anaesthetist',
+  'assistant',
+  'operator',
+  'performed',
+  'team',
+  'seniorDoctor',
+  'doctor',
+  'signature',
+  'documentEvent',
+] as const satisfies TermType[];
+
+export type Duty = Exclude<(typeof DUTIES)[number], 'assistedBy'>;
+
+/** A statement that someone had a duty in the procedure. */
+export interface Assignment extends Span {
+  duty: Duty;
+  name?: string;
+  /** 1 for the first assistant or surgeon, 2 for the second. */
+  rank?: number;
+  source: 'label' | 'sentence';
+  /** Set when the duty is the speaker's. It is implied when the sentence has no subject. */
+  speaker?: 'stated' | 'implied';
+}
+
+export function getDuty(subject: Pick<Token, 'types'> | undefined): Duty | undefined {
+  const duty = DUTIES.find((type) => hasType(subject, type));
+  return duty === 'assistedBy' ? 'assistant' : duty;
+}
+
+export function getRank(token: Token | undefined): number | undefined {
+  const rank = /^I{1,3}\.$/.test(token?.text ?? '') ? token?.key.length : token?.value;
+  return rank !== undefined && [1, 2, 3].includes(rank) ? rank : undefined;
+}

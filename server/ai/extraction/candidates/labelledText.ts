@@ -1,0 +1,36 @@
+import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
+import { isListMarker, splitItems } from '../pairs/valueItems';
+import { hasType, type Token } from '../token';
+
+function isClinicalTerm(token: Token): boolean {
+  return hasType(token, 'procedureName', 'condition');
+}
+
+/** Returns whether the value of `pair` only says "same", "idem" or "as planned". */
+export function refersToPrecedingValue({ tokens }: SourceDocument, pair: Pair): boolean {
+  const words = getValueTokens(tokens, pair).filter((token) => token.kind === 'word');
+  return hasType(words[0], 'sameValue');
+}
+
+/**
+ * Returns the items of the procedure or diagnosis in the value of `pair`. Outside a list, a
+ * further sentence is an item only when it has a token for which `isHead` holds.
+ */
+export function readClinicalItems(
+  { tokens }: SourceDocument,
+  pair: Pair,
+  isHead: (token: Token) => boolean,
+): Token[][] {
+  const value = getValueTokens(tokens, pair);
+  const items = splitItems(value);
+  const [first = []] = items;
+  const isDenied =
+    hasType(first[0], 'negation') ||
+    (hasType(first[0], 'emptyValue') && !first.some(isClinicalTerm));
+  if (isDenied || !first.some((token) => /^\p{L}[\p{L}\d]/u.test(token.key))) return [];
+  if (isListMarker(value, 0) || isListMarker(value, 1)) return items;
+  const remarkIndex = items.findIndex(
+    (item, index) => index > 0 && (!item.some(isHead) || hasType(item[0], 'negation', 'planned')),
+  );
+  return remarkIndex === -1 ? items : items.slice(0, remarkIndex);
+}

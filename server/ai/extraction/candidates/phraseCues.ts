@@ -1,0 +1,77 @@
+import type { Mentions } from '../mentions/findMentions';
+import type { SourceDocument } from '../pairs/findPairs';
+import {
+  hasType,
+  isClauseSeparator,
+  skipBackward,
+  skipForward,
+  type Span,
+  type Token,
+} from '../token';
+import { findSentence } from './context';
+
+const MAX_CUE_DISTANCE = 6;
+
+/** Returns the word that introduces `span`, past articles and hedges: "for a nice big ...". */
+export function findIntroducer(tokens: Token[], span: Span): Token | undefined {
+  const isSkipped = (token: Token): boolean =>
+    token.key === ':' ||
+    (hasType(token, 'article', 'stopWord', 'copula') && !hasType(token, 'presentation'));
+  return tokens[skipBackward(tokens, span.start, 3, isSkipped) - 1];
+}
+
+/** Returns the words before `span` in its clause, back to the preceding procedure or condition. */
+export function listPrecedingWords(
+  { tokens }: SourceDocument,
+  mentions: Mentions,
+  span: Span,
+): Token[] {
+  const maxCount = Math.min(MAX_CUE_DISTANCE, span.start - findSentence(tokens, span).start);
+  const start = skipBackward(
+    tokens,
+    span.start,
+    maxCount,
+    (token, index) =>
+      !isClauseSeparator(token) && !('wording' in (mentions.reservedIndexes.get(index) ?? {})),
+  );
+  return tokens.slice(start, span.start);
+}
+
+/** Returns whether the text gives the phrase at `span` as denied, planned or past. */
+export function isNonCurrent(document: SourceDocument, mentions: Mentions, span: Span): boolean {
+  const { tokens, labelsByIndex } = document;
+  const introducer = findIntroducer(tokens, span);
+  if (hasType(introducer, 'negation', 'offset')) return true;
+  // A transcript may have no sentence boundaries.
+  const words =
+    document.kind === 'voice'
+      ? listPrecedingWords(document, mentions, span)
+      : tokens.slice(findSentence(tokens, span).start, span.start);
+  if (hasType(words[0], 'past') && document.kind === 'scan') return true;
+  const cue = words.findLast((word) =>
+    hasType(
+      word,
+      'planned',
+      'past',
+      'performed',
+      'conversion',
+      'operator',
+      'assistant',
+      'today',
+      'yesterday',
+    ),
+  );
+  if (hasType(cue ?? labelsByIndex.get(span.start)?.label, 'planned', 'past')) return true;
+  const nextIndex = skipForward(
+    tokens,
+    span.end,
+    2,
+    (token) =>
+      token.key === '(' ||
+      hasType(token, 'preposition', 'copula', 'firstPersonAuxiliary') ||
+      /^j?sme$/.test(token.key),
+  );
+  if (tokens[nextIndex]?.startsLine) return false;
+  const isYear = /^(?:19|20)\d\d$/.test(tokens[nextIndex]?.key ?? '');
+  return isYear || hasType(tokens[nextIndex], 'otherOccasion');
+}

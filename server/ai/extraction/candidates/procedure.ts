@@ -1,0 +1,162 @@
+import { TEXT_LIMITS } from '@shared/entry';
+import { capitalizeText } from '@shared/text';
+import type { PhraseMention } from '../mentions/clinicalPhrases';
+import type { Mentions } from '../mentions/findMentions';
+import { isProcedureHead } from '../mentions/phraseBounds';
+import type { Pair, SourceDocument } from '../pairs/findPairs';
+import type { Label } from '../pairs/label';
+import { isNarrative, joinItems } from '../pairs/valueItems';
+import { hasType, sliceSpan, type Span, type Token } from '../token';
+import type { Candidate } from '../types';
+import { containsSpan, findSentence } from './context';
+import { applyCorrections } from './corrections';
+import { readClinicalItems, refersToPrecedingValue } from './labelledText';
+import { findIntroducer, isNonCurrent, listPrecedingWords } from './phraseCues';
+
+const SCORES = {
+  performedLabel: 0.97,
+  label: 0.95,
+  conversion: 0.9,
+  spokenLabel: 0.88,
+  performedVerb: 0.82,
+  unknownNameUnderLabel: 0.8,
+  otherLabel: 0.78,
+  title: 0.76,
+  performedSentence: 0.72,
+  spokenMention: 0.7,
+  narrativeMention: 0.45,
+  none: 0,
+};
+/** Subtracted from the score of a phrase that is less likely than others to be the main one. */
+const PENALTIES = { ancillary: 0.18, reason: 0.06, generic: 0.04, anaesthetic: 0.02 };
+const MAX_TITLE_LINE_COUNT = 14;
+const MAX_TITLE_EXTRA_WORD_COUNT = 2;
+
+function scoreLabel(label: Label, value: Token[]): number {
+  if (hasType(label, 'planned', 'past')) return SCORES.none;
+  const isProcedureLabel = label.category === 'procedure' && hasType(label, 'procedure');
+  const isExact =
+    isProcedureLabel && !label.hasUnknownWord && !hasType(label, 'secondary', 'otherEvent');
+  if (!value.some(isProcedureHead)) {
+    const isName = value.some(
+      (token) =>
+        token.kind === 'word' &&
+        token.key.length > 2 &&
+        !hasType(token, 'urgency', 'hourUnit', 'minuteUnit', 'start', 'end'),
+    );
+    const isQuantity = value[0]?.kind === 'number' || hasType(value[0], 'title', 'from');
+    return isExact && label.isDelimited && isName && !isQuantity
+      ? SCORES.unknownNameUnderLabel
+      : SCORES.none;
+  }
+  if (!isExact) return SCORES.otherLabel;
+  return hasType(label, 'performed') ? SCORES.performedLabel : SCORES.label;
+}
+
+function canHoldProcedure({ label }: Pair): boolean {
+  return (
+    label.category === 'procedure' ||
+    (label.types.every((type) => type === 'performed') && label.types.length > 0)
+  );
+}
+
+/** A sentence with a long first clause under "Procedure" or "Technique" describes; it does not name. */
+function isDescription(item: Token[]): boolean {
+  return (
+    hasType(item[0], 'preposition', 'offset', 'stopWord') &&
+    !hasType(item[0], 'modifier') &&
+    !item.slice(0, 3).some(isProcedureHead)
+  );
+}
+
+function collectLabelled(document: SourceDocument): Candidate<string>[] {
+  const pairs = document.pairs.filter(canHoldProcedure);
+  return pairs.flatMap((pair, index) => {
+    const source = refersToPrecedingValue(document, pair) ? pairs[index - 1] : pair;
+    const items = source ? readClinicalItems(document, source, isProcedureHead) : [];
+    const [first] = items;
+    if (!first || isDescription(first)) return [];
+    const { start, end } = pair.label;
+    const value = capitalizeText(joinItems(items, TEXT_LIMITS.procedure));
+    return [
+      { start, end: pair.valueSpans[0]?.end ?? end, value, score: scoreLabel(pair.label, first) },
+    ];
+  });
+}
+
+/** Returns whether `phrase` is a heading near the top of the page: "COLONOSCOPY REPORT". */
+function isTitle({ tokens, lines, labelsByIndex }: SourceDocument, phrase: Span): boolean {
+  const line = lines.slice(0, MAX_TITLE_LINE_COUNT).find(({ end }) => phrase.start < end);
+  const cell = line?.cells.slice(0, MAX_TITLE_LINE_COUNT).find(({ end }) => phrase.start < end);
+  const label = labelsByIndex.get(phrase.start)?.label;
+  if (
+    !cell ||
+    cell.end - cell.start > 30 ||
+    (label && !hasType(label, 'document') && !containsSpan(label, phrase))
+  )
+    return false;
+  const words = sliceSpan(tokens, cell);
+  if (isNarrative(words) || words.some((word) => hasType(word, 'institution') || word.key === '.'))
+    return false;
+  const otherWords = [
+    ...tokens.slice(cell.start, phrase.start),
+    ...tokens.slice(phrase.end, cell.end),
+  ];
+  return (
+    otherWords.filter((word) => word.kind === 'word' && word.types.length === 0).length <=
+    MAX_TITLE_EXTRA_WORD_COUNT
+  );
+}
+
+function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
+  if (isTitle(document, phrase)) return SCORES.title;
+  const sentenceEnd = findSentence(document.tokens, phrase).end;
+  const preceding = listPrecedingWords(document, mentions, phrase);
+  const following = document.tokens.slice(phrase.end, Math.min(sentenceEnd, phrase.end + 3));
+  const isPerformed =
+    preceding.some((word) => hasType(word, 'performed', 'operator', 'start')) ||
+    following.some((word) => hasType(word, 'performed'));
+  return isPerformed ? SCORES.performedSentence : SCORES.narrativeMention;
+}
+
+function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
+  const words = listPrecedingWords(document, mentions, phrase);
+  if (words.some((word) => hasType(word, 'conversion'))) return SCORES.conversion;
+  if (hasType(findIntroducer(document.tokens, phrase), 'procedure')) return SCORES.spokenLabel;
+  const hasVerb = words.some((word) =>
+    hasType(word, 'performed', 'operator', 'assistant', 'observer'),
+  );
+  // Speakers name the procedure first, and its steps afterwards.
+  return hasVerb || phrase === mentions.procedures[0] ? SCORES.performedVerb : SCORES.spokenMention;
+}
+
+function calculatePenalty({ tokens }: SourceDocument, phrase: Span): number {
+  const heads = sliceSpan(tokens, phrase).filter(isProcedureHead);
+  const isTimingWord =
+    phrase.end - phrase.start === 1 && hasType(heads[0], 'start', 'end', 'otherEvent');
+  if (isTimingWord || heads.every((head) => hasType(head, 'ancillary'))) return PENALTIES.ancillary;
+  if (hasType(findIntroducer(tokens, phrase), 'reason')) return PENALTIES.reason;
+  if (hasType(heads[0], 'anaestheticProcedure')) return PENALTIES.anaesthetic;
+  return heads.some((head) => hasType(head, 'procedureName')) ? 0 : PENALTIES.generic;
+}
+
+function scorePhrase(document: SourceDocument, mentions: Mentions, phrase: PhraseMention): number {
+  const isInDiagnosis = document.labelsByIndex.get(phrase.start)?.label.category === 'diagnosis';
+  if (isNonCurrent(document, mentions, phrase)) return SCORES.none;
+  const scoreEvidence = document.kind === 'voice' ? scoreSpokenPhrase : scorePrintedPhrase;
+  const score = scoreEvidence(document, mentions, phrase) - calculatePenalty(document, phrase);
+  return isInDiagnosis ? score - PENALTIES.reason : score;
+}
+
+export function collectProcedures(
+  document: SourceDocument,
+  mentions: Mentions,
+): Candidate<string>[] {
+  const phrases = mentions.procedures.map((phrase) => ({
+    start: phrase.start,
+    end: phrase.end,
+    value: phrase.wording,
+    score: scorePhrase(document, mentions, phrase),
+  }));
+  return [...collectLabelled(document), ...applyCorrections(document, phrases)];
+}

@@ -1,0 +1,135 @@
+import type { Role } from '@shared/entry';
+import type { Mentions } from '../mentions/findMentions';
+import type { PersonMention } from '../mentions/people';
+import type { SourceDocument } from '../pairs/findPairs';
+import { hasType, skipBackward, type Span } from '../token';
+import type { Candidate } from '../types';
+import { containsSpan, findSentence, isLetter } from './context';
+import { applyCorrections } from './corrections';
+import type { Assignment, Duty } from './duty';
+
+/** What the other fields say about who operated. */
+export interface OperatorEvidence {
+  assignments: Assignment[];
+  role: Role | undefined;
+  procedure: Span | undefined;
+  isAnaesthetic: boolean;
+}
+
+const DUTY_SCORES: Record<Assignment['source'], Partial<Record<Duty, number>>> = {
+  label: { operator: 0.95, performed: 0.9, doctor: 0.74, team: 0.7, signature: 0.64 },
+  sentence: { operator: 0.85, performed: 0.8 },
+};
+/** The surgeon who is named on the record of a nerve block did not perform the block. */
+const ANAESTHETIC_DUTY_SCORES: Partial<Record<Duty, number>> = {
+  anaesthetist: 0.78,
+  operator: 0.76,
+};
+const SCORES = {
+  assistants: 0.85,
+  ownName: 0.8,
+  companion: 0.72,
+  procedureSentence: 0.68,
+  otherPerson: 0.4,
+};
+const MAX_ASSISTANT_COUNT = 8;
+
+function toCandidate({ start, end, name }: PersonMention, score: number): Candidate<string> {
+  return { start, end, value: name, score };
+}
+
+/** "Tu doktorka Jurčová", "surgeon myself, Dr Lindgren". */
+function isSpeakerName({ tokens }: SourceDocument, person: PersonMention): boolean {
+  const index = skipBackward(tokens, person.start, 1, (token) => token.key === ',') - 1;
+  return (
+    hasType(tokens[index], 'selfIntroduction', 'firstPerson') || tokens[person.end]?.key === 'here'
+  );
+}
+
+function scorePersonWithoutDuty(
+  document: SourceDocument,
+  person: PersonMention,
+  role: Role | undefined,
+  sentence: Span | undefined,
+): number {
+  const { tokens, kind, labelsByIndex } = document;
+  const introducer =
+    tokens[
+      skipBackward(tokens, person.start, 3, (token) =>
+        hasType(token, 'copula', 'firstPersonAuxiliary'),
+      ) - 1
+    ];
+  const isIntroduced =
+    hasType(introducer, 'companion', 'assistant', 'observer', 'agentMarker') ||
+    hasType(tokens[person.start - 2], 'assistant');
+  // Without such a word, "Mrs Hargreaves" may be the patient.
+  if (hasType(tokens[person.start], 'civilTitle') && !isIntroduced) return 0;
+  if (kind === 'scan') {
+    const isListed = labelsByIndex.get(person.start)?.label.category === 'staff';
+    return containsSpan(sentence, person) && !isListed ? SCORES.procedureSentence : 0;
+  }
+  if (!role || isSpeakerName(document, person)) return SCORES.otherPerson;
+  return isIntroduced || person.isOblique ? SCORES.companion : SCORES.procedureSentence;
+}
+
+/** A signature names the operator only when it is the only one, on a form with no such field. */
+function canUseSignature(document: SourceDocument, assignments: Assignment[]): boolean {
+  const names = new Set(
+    assignments.filter(({ duty }) => duty === 'signature').map(({ name }) => name),
+  );
+  const hasOperatorField = document.pairs.some(
+    ({ label }) =>
+      label.category === 'staff' &&
+      hasType(label, 'operator') &&
+      document.tokens[label.end - 1]?.key === ':',
+  );
+  return names.size === 1 && !hasOperatorField && !isLetter(document);
+}
+
+export function collectOperators(
+  document: SourceDocument,
+  mentions: Mentions,
+  evidence: OperatorEvidence,
+): Candidate<string>[] {
+  const { assignments, role, procedure, isAnaesthetic } = evidence;
+  const assignedNames = new Set(assignments.map(({ name }) => name));
+  const people = mentions.people.filter(({ name }) => !assignedNames.has(name));
+  if (role === 'operator') {
+    return people
+      .filter((person) => isSpeakerName(document, person))
+      .map((person) => toCandidate(person, SCORES.ownName));
+  }
+  const allowsSignature = canUseSignature(document, assignments);
+  const assigned = assignments.flatMap(({ start, end, name, duty, source }) => {
+    const score =
+      (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
+    return name && score && (duty !== 'signature' || allowsSignature)
+      ? [{ start, end, value: name, score }]
+      : [];
+  });
+  const sentence = procedure && findSentence(document.tokens, procedure);
+  const unassigned = people.map((person) =>
+    toCandidate(person, scorePersonWithoutDuty(document, person, role, sentence)),
+  );
+  return [...applyCorrections(document, assigned), ...applyCorrections(document, unassigned)];
+}
+
+/** Returns one candidate: the named assistants by rank, then in the order of the text. */
+export function collectAssistants(assignments: Assignment[]): Candidate<string[]>[] {
+  const assistants = assignments
+    .filter(({ duty, name }) => duty === 'assistant' && name)
+    .toSorted((first, second) => (first.rank ?? 1) - (second.rank ?? 1));
+  const [first] = assistants;
+  if (!first) return [];
+  const names = new Set(
+    assistants.filter(({ source }) => source === first.source).flatMap(({ name }) => name ?? []),
+  );
+  return [
+    {
+      start: first.start,
+      end: first.end,
+      value: [...names].slice(0, MAX_ASSISTANT_COUNT),
+      score: SCORES.assistants,
+    },
+  ];
+}

@@ -1,0 +1,170 @@
+import type { Mentions } from '../mentions/findMentions';
+import { MINUTES_PER_HALF_DAY, type TimeMention } from '../mentions/times';
+import type { SourceDocument } from '../pairs/findPairs';
+import { hasType, isClauseSeparator, skipForward } from '../token';
+import type { Candidate } from '../types';
+import { getContext, isOtherEvent, type Context } from './context';
+import { isCorrection } from './corrections';
+
+interface TimedEvent extends TimeMention {
+  context: Context;
+}
+
+const SCORES = { procedureTimes: 0.9, genericTimes: 0.8, bareRange: 0.7, none: 0 };
+const MAX_RANGE_GAP = 4;
+const MAX_EXPLANATION_LENGTH = 4;
+/** A longer interval that passes midnight or noon more probably comes from a misread time. */
+const MAX_WRAPPED_MINUTES = 10 * 60;
+
+function createInterval(start: TimedEvent, end: TimedEvent, score: number): Candidate<number> {
+  const minutesPerDay = 2 * MINUTES_PER_HALF_DAY;
+  const period = start.isTwelveHour || end.isTwelveHour ? MINUTES_PER_HALF_DAY : minutesPerDay;
+  const difference = end.minutes - start.minutes;
+  const value = (difference + 2 * minutesPerDay) % period;
+  return {
+    start: start.start,
+    end: end.end,
+    value,
+    score,
+    isUnreliable: difference < 0 && value > MAX_WRAPPED_MINUTES,
+  };
+}
+
+function getBoundary({ context }: TimedEvent): 'start' | 'end' | undefined {
+  const type =
+    context.types.findLast((candidate) => candidate === 'start' || candidate === 'end') ??
+    (context.isLabelled
+      ? context.types.findLast((candidate) => candidate === 'from' || candidate === 'until')
+      : undefined);
+  if (!type) return undefined;
+  return type === 'start' || type === 'from' ? 'start' : 'end';
+}
+
+/** "8:10 - 9:30", "od 8 do 10", or two adjacent cells in the row of one label. */
+function isRange(
+  { tokens, labelsByIndex }: SourceDocument,
+  mentions: Mentions,
+  first: TimedEvent,
+  second: TimedEvent,
+): boolean {
+  if (second.start - first.end > MAX_RANGE_GAP) return false;
+  const [link, ...others] = tokens
+    .slice(first.end, second.start)
+    .filter(
+      (token, offset) =>
+        token.key !== ':' &&
+        !('readings' in (mentions.reservedIndexes.get(first.end + offset) ?? {})),
+    );
+  if (!link)
+    return (
+      first.context.isLabelled && labelsByIndex.get(first.start) === labelsByIndex.get(second.start)
+    );
+  const isBetween = hasType(link, 'conjunction') && hasType(first.context, 'from');
+  return (
+    others.every((token) => hasType(token, 'until', 'stopWord')) &&
+    (link.key === '-' || hasType(link, 'until') || isBetween)
+  );
+}
+
+function scoreRange({ kind }: SourceDocument, { context }: TimedEvent): number {
+  if (isOtherEvent(context)) return SCORES.none;
+  if (hasType(context, 'procedure', 'start', 'duration', 'performed')) return SCORES.procedureTimes;
+  if (kind === 'voice') return SCORES.genericTimes;
+  if (context.hasUnknownWord && !hasType(context, 'procedureName')) return SCORES.none;
+  if (hasType(context, 'otherLabel')) return SCORES.none;
+  return hasType(context, 'time', 'date', 'from') ? SCORES.genericTimes : SCORES.bareRange;
+}
+
+/** A time that opens its clause is explained by what follows: "09:48 knife to skin". */
+function getTimeContext(document: SourceDocument, mentions: Mentions, time: TimeMention): Context {
+  const { tokens } = document;
+  const context = getContext(document, mentions, time);
+  const start = hasType(tokens[time.start - 1], 'at') ? time.start - 1 : time.start;
+  const opensClause = tokens[start]?.startsBlock || isClauseSeparator(tokens[start - 1]);
+  if (!opensClause || hasType(context, 'start', 'end', 'otherEvent', 'from', 'until'))
+    return context;
+  const end = skipForward(
+    tokens,
+    time.end,
+    MAX_EXPLANATION_LENGTH,
+    (token) => token.kind !== 'number' && !token.startsLine && !isClauseSeparator(token),
+  );
+  const words = tokens.slice(time.end, end);
+  if (words.some(({ key }, index) => key === ':' && index > 0)) return context;
+  return { ...context, types: [...context.types, ...words.flatMap((word) => word.types)] };
+}
+
+function listEvents(document: SourceDocument, mentions: Mentions): TimedEvent[] {
+  const events: TimedEvent[] = [];
+  for (const time of mentions.times) {
+    const key = document.tokens[time.start]?.key ?? '';
+    const context = getTimeContext(document, mentions, time);
+    // In print, "at 12 o'clock" is a position, and "2019" is a year unless a label says otherwise.
+    const isBareHour = time.isTwelveHour && !/\d[:.]?\d\d/.test(key);
+    const isBareNumber = /^\d+$/.test(key) && time.end - time.start === 1;
+    const isTimed =
+      key.length === 4 &&
+      hasType(context, 'time', 'start', 'end', 'at', 'from', 'until', 'procedure');
+    if (document.kind === 'scan' && (isBareHour || (isBareNumber && !isTimed))) continue;
+    const previous = events.at(-1);
+    const isReplacement =
+      previous &&
+      !hasType(context, 'start', 'end', 'until') &&
+      isCorrection(document, previous, time);
+    if (isReplacement)
+      events.splice(-1, 1, { ...time, start: previous.start, context: previous.context });
+    else events.push({ ...time, context });
+  }
+  return events;
+}
+
+/** "Anaesthesia: start 8:00, end 9:30": the bare "end" belongs to the start before it. */
+function selectProcedureEvents({ tokens }: SourceDocument, events: TimedEvent[]): TimedEvent[] {
+  return events.filter((event, index) => {
+    const previous = events[index - 1];
+    const continuesOtherEvent =
+      previous !== undefined &&
+      isOtherEvent(previous.context) &&
+      getBoundary(previous) === 'start' &&
+      getBoundary(event) === 'end' &&
+      !hasType(event.context, 'procedure') &&
+      tokens[previous.start]?.lineIndex === tokens[event.start]?.lineIndex;
+    return !isOtherEvent(event.context) && !continuesOtherEvent;
+  });
+}
+
+/** Returns the events of the most specific kind: those that name the procedure, or nothing else. */
+function selectMostSpecific(events: TimedEvent[]): TimedEvent[] {
+  const tiers = [
+    events.filter(({ context }) => hasType(context, 'procedure')),
+    events.filter(({ context }) => !context.hasUnknownWord),
+    events.filter(({ context }) => !context.isLabelled || hasType(context, 'otherLabel')),
+  ];
+  return tiers.find((tier) => tier.length > 0) ?? [];
+}
+
+/** Returns the minutes between the times at which the procedure started and ended. */
+export function collectIntervals(
+  document: SourceDocument,
+  mentions: Mentions,
+): Candidate<number>[] {
+  const events = listEvents(document, mentions);
+  const rangeEvents = new Set<TimedEvent>();
+  const ranges = events.flatMap((event, index) => {
+    const next = events[index + 1];
+    if (!next || rangeEvents.has(event) || !isRange(document, mentions, event, next)) return [];
+    rangeEvents.add(event).add(next);
+    return [createInterval(event, next, scoreRange(document, event))];
+  });
+  const singleEvents = selectProcedureEvents(
+    document,
+    events.filter((event) => !rangeEvents.has(event)),
+  );
+  const start = selectMostSpecific(
+    singleEvents.filter((event) => getBoundary(event) === 'start'),
+  ).at(0);
+  const end = selectMostSpecific(singleEvents.filter((event) => getBoundary(event) === 'end')).at(
+    -1,
+  );
+  return start && end ? [...ranges, createInterval(start, end, SCORES.procedureTimes)] : ranges;
+}

@@ -1,0 +1,96 @@
+import { listProcedures } from '@shared/catalog';
+import type { Locale } from '@shared/profile';
+import { listNounForms } from '../morphology/declension';
+import { cs } from '../vocabulary/cs';
+import { en } from '../vocabulary/en';
+import { latinAbbreviations, latinTerms } from '../vocabulary/latin';
+import { sk } from '../vocabulary/sk';
+import type { TermTable, TermType, Vocabulary } from '../vocabulary/types';
+import { indexNumberWords, type NumberWord } from './numberWords';
+import { splitKeys, splitPhraseList, toKey } from './phraseList';
+import { PhraseTrie } from './PhraseTrie';
+
+/** The vocabulary tables and the catalog, compiled for look-up. */
+export interface Lexicon {
+  phrases: PhraseTrie;
+  /** The label words that are spelled out in full, for correcting OCR damage. */
+  labelWords: Map<string, TermType[]>;
+  numberWords: Map<string, NumberWord>;
+  abbreviations: Set<string>;
+  procedureAcronyms: Set<string>;
+}
+
+export const VOCABULARIES: Record<Locale, Vocabulary> = { sk, cs, en };
+
+const MIN_INFLECTED_WORD_LENGTH = 5;
+
+export function listTerms(table: TermTable): [phrase: string, type: TermType][] {
+  return Object.entries(table).flatMap(([type, list]) =>
+    splitPhraseList(list).map((phrase): [string, TermType] => [phrase, type as TermType]),
+  );
+}
+
+/** Returns a phrase that matches the Slovak or Czech `name` in any case. */
+function toInflectedPhrase(name: string): string {
+  return splitKeys(name)
+    .map((key) => (key.length < MIN_INFLECTED_WORD_LENGTH ? key : key.replace(/[aeiy]$/, '*')))
+    .join(' ');
+}
+
+function addCatalog(phrases: PhraseTrie): void {
+  for (const { names, synonyms, abbreviations } of listProcedures()) {
+    const inflectedNames = [names.sk, names.cs].flatMap((name) =>
+      name.includes(' ') ? toInflectedPhrase(name) : listNounForms(name).map(({ key }) => key),
+    );
+    const compounds = abbreviations.filter((abbreviation) => /[ -]/.test(abbreviation));
+    for (const name of [names.en, ...inflectedNames, ...synonyms, ...compounds]) {
+      phrases.addPhrase(name, 'procedureName');
+    }
+  }
+}
+
+/** Grammar and nouns come from `ownVocabularies`; labels and medical terms also from English. */
+function createLexicon(ownVocabularies: Vocabulary[]): Lexicon {
+  const vocabularies = [...new Set([...ownVocabularies, en])];
+  const labelTerms = vocabularies.flatMap(({ labels }) => listTerms(labels));
+  const nounTerms = ownVocabularies.flatMap(({ nouns }) => listTerms(nouns ?? {}));
+  const otherTerms = [
+    ...ownVocabularies.map(({ grammar }) => grammar),
+    ...vocabularies.map(({ medical }) => medical),
+    latinTerms,
+  ].flatMap(listTerms);
+
+  const phrases = new PhraseTrie();
+  addCatalog(phrases);
+  for (const [phrase, type] of [...labelTerms, ...otherTerms]) phrases.addPhrase(phrase, type);
+  for (const [lemma, type] of nounTerms) {
+    for (const { key } of listNounForms(lemma)) phrases.addPhrase(key, type);
+  }
+
+  const labelWords = new Map<string, TermType[]>();
+  for (const [phrase, type] of labelTerms) {
+    const key = toKey(phrase);
+    if (/^[a-z]+$/.test(key)) labelWords.set(key, [...(labelWords.get(key) ?? []), type]);
+  }
+
+  const abbreviations = [latinAbbreviations, ...vocabularies.map((table) => table.abbreviations)];
+  const acronyms = listProcedures().flatMap((procedure) =>
+    procedure.abbreviations.filter((name) => !procedure.ambiguousAbbreviations.includes(name)),
+  );
+  return {
+    phrases,
+    labelWords,
+    numberWords: indexNumberWords(ownVocabularies.map(({ numbers }) => numbers)),
+    abbreviations: new Set(abbreviations.flatMap(splitPhraseList).map(toKey)),
+    procedureAcronyms: new Set(acronyms.map(toKey)),
+  };
+}
+
+// Slovak and Czech share one lexicon, because doctors and speech models mix the two.
+const SLAVIC_LEXICON = createLexicon([sk, cs]);
+
+export const LEXICONS: Record<Locale, Lexicon> = {
+  sk: SLAVIC_LEXICON,
+  cs: SLAVIC_LEXICON,
+  en: createLexicon([en]),
+};

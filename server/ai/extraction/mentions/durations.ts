@@ -1,0 +1,77 @@
+import { parseDuration } from '@shared/date';
+import {
+  hasType,
+  isClauseSeparator,
+  scanSpans,
+  skipForward,
+  type Span,
+  type Token,
+} from '../token';
+
+export interface DurationMention extends Span {
+  minutes: number;
+}
+
+function isMinuteUnit(token: Token | undefined): boolean {
+  return hasType(token, 'minuteUnit') || (token?.key === "'" && token.separator === '');
+}
+
+/** Parses what follows the hours: "a pol", "and a quarter", "35 minutes", "dvacet". */
+function parseRemainder(tokens: Token[], start: number): DurationMention | undefined {
+  const index = skipForward(
+    tokens,
+    start,
+    2,
+    (token) => hasType(token, 'conjunction', 'article') || isClauseSeparator(token),
+  );
+  const [amount, unit] = [tokens[index], tokens[index + 1]];
+  if (amount?.value === undefined || amount.value >= 60 || amount.startsCell) return undefined;
+  if (isMinuteUnit(unit) || unit?.key === 'm')
+    return { start, end: index + 2, minutes: amount.value };
+  const isOrdinalWord = amount.isOrdinal && !/^\d+$/.test(amount.key);
+  if (isClauseSeparator(tokens[start]) || isOrdinalWord) return undefined;
+  if (amount.value < 1) return { start, end: index + 1, minutes: amount.value * 60 };
+  return amount.value >= 5 ? { start, end: index + 1, minutes: amount.value } : undefined;
+}
+
+/** "2,5 hodiny", "half an hour", "three quarters of an hour", "hodinu". */
+function parseHours(tokens: Token[], start: number): DurationMention | undefined {
+  const first = tokens[start];
+  if (hasType(first, 'oneHour')) return { start, end: start + 1, minutes: 60 };
+  if (first?.value === undefined || first.isOrdinal) return undefined;
+  const maxFillerCount = first.value < 1 ? 2 : 0;
+  const unitIndex = skipForward(
+    tokens,
+    start + 1,
+    maxFillerCount,
+    (token) => hasType(token, 'article') || token.key === 'of',
+  );
+  if (!hasType(tokens[unitIndex], 'hourUnit')) return undefined;
+  const minutes = /^[\d.,]+$/.test(first.key) ? parseDuration(`${first.key} h`) : first.value * 60;
+  return minutes === null ? undefined : { start, end: unitIndex + 1, minutes };
+}
+
+function parseDurationAt(tokens: Token[], start: number): DurationMention | undefined {
+  const first = tokens[start];
+  if (hasType(first, 'halfHour')) return { start, end: start + 1, minutes: 30 };
+  if (hasType(first, 'quarterHour')) return { start, end: start + 1, minutes: 15 };
+  const unitIndex = tokens[start + 1]?.key === '-' ? start + 2 : start + 1;
+  if (first?.value !== undefined && isMinuteUnit(tokens[unitIndex])) {
+    return { start, end: unitIndex + 1, minutes: first.value };
+  }
+  const hours = parseHours(tokens, start);
+  const remainder = hours && parseRemainder(tokens, hours.end);
+  return remainder
+    ? { start, end: remainder.end, minutes: hours.minutes + remainder.minutes }
+    : hours;
+}
+
+/** Returns the durations with a unit that start outside `reservedIndexes`. */
+export function findDurations(
+  tokens: Token[],
+  reservedIndexes: Map<number, Span>,
+): DurationMention[] {
+  return scanSpans(tokens, (start) =>
+    reservedIndexes.has(start) ? undefined : parseDurationAt(tokens, start),
+  );
+}

@@ -1,0 +1,123 @@
+import { capitalizeText } from '@shared/text';
+import { toNominativeName, type NameAgreement } from '../morphology/personalNames';
+import {
+  hasType,
+  isCapitalized,
+  isUnknownWord,
+  isUpperCase,
+  joinTokens,
+  scanSpans,
+  skipForward,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
+import type { NormalizedText } from '../types';
+import type { TermType } from '../vocabulary/types';
+
+export interface PersonMention extends Span {
+  /** In the nominative, with its written titles. */
+  name: string;
+  /** The name is in a case other than the nominative, so it is not the subject of a verb. */
+  isOblique: boolean;
+}
+
+const MAX_TITLE_COUNT = 4;
+const MAX_NAME_LENGTH = 4;
+const STAFF_TYPES: TermType[] = [
+  'title',
+  'spokenTitle',
+  'operator',
+  'assistant',
+  'anaesthetist',
+  'supervisor',
+  'otherStaff',
+  'doctor',
+  'seniorDoctor',
+];
+const FUNCTION_WORD_TYPES: TermType[] = [
+  'firstPerson',
+  'thirdPerson',
+  'narrative',
+  'stopWord',
+  'copula',
+  'preposition',
+  'conjunction',
+];
+
+/** Returns whether the capitalized `token` can be a part of a name. Surnames are often words. */
+export function isNameWord(token: Token): boolean {
+  if (token.kind !== 'word' || /\d/.test(token.key)) return false;
+  if (hasType(token, 'nameParticle')) return true;
+  return isCapitalized(token) && !hasType(token, 'degree', ...STAFF_TYPES);
+}
+
+export function isTitle(token: Token | undefined): boolean {
+  return hasType(token, 'title', 'spokenTitle');
+}
+
+function getAgreement(titles: Token[]): NameAgreement {
+  const title = titles.findLast((token) => hasType(token, 'spokenTitle'));
+  if (!title) return 'unknown';
+  if (hasType(title, 'nominativeTitle')) return 'nominative';
+  return /(?:k[eouy]|kou|ce|yn\w+)$/.test(title.key) ? 'obliqueFeminine' : 'obliqueMasculine';
+}
+
+/** `span` holds any titles, then the name. */
+export function createPerson({ tokens, language }: NormalizedText, span: Span): PersonMention {
+  const titles = sliceSpan(tokens, span).filter(isTitle);
+  const nameTokens = tokens.slice(span.start + titles.length, span.end);
+  const written = joinTokens(
+    nameTokens.map((token) => ({ ...token, text: capitalizeText(token.text) })),
+  );
+  const agreement = language === 'en' ? 'nominative' : getAgreement(titles);
+  const name = toNominativeName(written.replace(/'s$/, '').split(' '), agreement).join(' ');
+  const writtenTitles = titles.filter((token) => hasType(token, 'title'));
+  return {
+    ...span,
+    name: [...writtenTitles.map((token) => capitalizeText(token.text)), name].join(' '),
+    isOblique: agreement.startsWith('oblique') || name !== written,
+  };
+}
+
+function startsName(token: Token | undefined): boolean {
+  if (token?.kind !== 'word') return token?.kind === 'number' && isCapitalized(token);
+  if (isCapitalized(token)) return isNameWord(token) && token.text !== 'I';
+  const isOrdinaryWord = token.types.every(
+    (type) => type === 'modifier' || type === 'nameParticle',
+  );
+  return (
+    isOrdinaryWord ||
+    (token.key.includes('ov') &&
+      !hasType(token, ...STAFF_TYPES, ...FUNCTION_WORD_TYPES, 'performed'))
+  );
+}
+
+function continuesName(token: Token, previous: Token | undefined): boolean {
+  if (token.startsBlock || token.kind !== 'word') return false;
+  if (token.separator === '-' || hasType(previous, 'nameParticle')) return true;
+  if (!isNameWord(token)) return false;
+  if (/^\p{Lu}\.$/u.test(token.text) || previous?.key.length === 1) return true;
+  const isAcronym = isUpperCase(token) && !isUpperCase(previous);
+  return isUnknownWord(token) ? !isAcronym : hasType(token, 'nameParticle', 'modifier');
+}
+
+/** Returns the names that follow a title and start outside `reservedIndexes`. */
+export function findPeople(
+  text: NormalizedText,
+  reservedIndexes: Map<number, Span>,
+): PersonMention[] {
+  const { tokens } = text;
+  return scanSpans(tokens, (start) => {
+    const nameStart = skipForward(tokens, start, MAX_TITLE_COUNT, isTitle);
+    if (nameStart === start || reservedIndexes.has(nameStart) || !startsName(tokens[nameStart]))
+      return undefined;
+    const end = skipForward(
+      tokens,
+      nameStart + 1,
+      MAX_NAME_LENGTH - 1,
+      (token, index) => !reservedIndexes.has(index) && continuesName(token, tokens[index - 1]),
+    );
+    return createPerson(text, { start, end });
+  });
+}

@@ -1,0 +1,190 @@
+import { isAdjective, isObliqueNoun } from '../morphology/nominative';
+import {
+  hasType,
+  isCapitalized,
+  isSentenceStart,
+  isUnknownWord,
+  isUpperCase,
+  skipBackward,
+  type Span,
+  type Token,
+} from '../token';
+import type { NormalizedText } from '../types';
+import type { TermType } from '../vocabulary/types';
+
+export interface PhraseContext extends NormalizedText {
+  /** Tokens that belong to a date, a time, a duration, a person, a label or another phrase. */
+  reservedIndexes: Map<number, Span>;
+}
+
+const MAX_PREMODIFIER_COUNT = 7;
+const MAX_PHRASE_LENGTH = 24;
+const MAX_PATIENT_NAME_LENGTH = 2;
+const DESCRIPTIVE_TYPES: TermType[] = ['modifier', 'laterality', 'urgency'];
+/** Types that do not end a noun phrase when a word has no other. */
+const NEUTRAL_TYPES: TermType[] = [
+  'labelFiller',
+  'secondary',
+  'postoperative',
+  'nameParticle',
+  'americanUsage',
+  'britishUsage',
+  'ancillary',
+  'suspicion',
+];
+
+export function isProcedureHead(token: Token | undefined): boolean {
+  return (
+    hasType(token, 'procedureName', 'procedureAction', 'anaestheticProcedure') &&
+    !hasType(token, 'stopWord')
+  );
+}
+
+export function isConditionHead(token: Token | undefined): boolean {
+  return hasType(token, 'condition');
+}
+
+/** Returns whether the unknown word at `index` may be a patient's name that redaction missed. */
+function isPossibleName(
+  { tokens }: PhraseContext,
+  index: number,
+  head: Token | undefined,
+): boolean {
+  const token = tokens[index];
+  if (!token || !isUnknownWord(token)) return false;
+  const nameStart = skipBackward(tokens, index, MAX_PATIENT_NAME_LENGTH - 1, isUnknownWord);
+  const isDescriptive = /(?:ic|al|ed|ous|ive|ick\w+|[ln]n[aeiuy])$/.test(token.key);
+  if (hasType(tokens[nameStart - 1], 'patient') && !isDescriptive) return true;
+  if (!isCapitalized(token) || isUpperCase(token) || isSentenceStart(tokens, index)) return false;
+  const isTitleCase =
+    head !== undefined && isCapitalized(head) && !isUpperCase(head) && !head.startsLine;
+  const isEponym =
+    /(?:'s|ho|ov[aoue]j?u?)$/.test(token.text) ||
+    ['podla', 'podle', 'dle', 'sec'].includes(tokens[index - 1]?.key ?? '');
+  return (
+    !isEponym &&
+    !(isTitleCase && isCapitalized(tokens[index - 1]) && isCapitalized(tokens[index + 1]))
+  );
+}
+
+/** Returns whether the token at `index` can describe the `head` of a noun phrase. */
+function isDescriptor(context: PhraseContext, index: number, head: Token | undefined): boolean {
+  const { tokens, reservedIndexes } = context;
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!token || reservedIndexes.has(index) || token.kind === 'placeholder') return false;
+  // "L5/S1", "3-vessel"
+  if (token.kind === 'punctuation')
+    return ['/', '-'].includes(token.key) && token.separator === '' && next?.separator === '';
+  if (hasType(token, 'stopWord', 'narrative', 'diagnosis', 'title')) return false;
+  if (token.separator === '-' || next?.separator === '-' || hasType(token, ...DESCRIPTIVE_TYPES))
+    return true;
+  if (token.kind === 'number')
+    return token.separator === '' || isUnknownWord(next) || hasType(next, 'modifier');
+  return (
+    token.types.every((type) => NEUTRAL_TYPES.includes(type)) &&
+    !isPossibleName(context, index, head)
+  );
+}
+
+function isPremodifier(context: PhraseContext, index: number, head: Token | undefined): boolean {
+  const { tokens, language, reservedIndexes } = context;
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!token || reservedIndexes.has(index) || next?.startsBlock) return false;
+  // "my twelfth phaco"
+  if (
+    token.kind === 'number' &&
+    (language !== 'en' || next === head || hasType(tokens[index - 1], 'stopWord'))
+  )
+    return false;
+  if (language === 'en') {
+    // "hernia repair", but not "appendicitis appendectomy".
+    if (isConditionHead(token))
+      return (
+        hasType(next, 'procedureAction', 'condition') ||
+        /^(?:excision|resection|biopsy|mesh)$/.test(next?.key ?? '')
+      );
+    return isDescriptor(context, index, head);
+  }
+  const isAdjectival =
+    isAdjective(token.key) ||
+    isUpperCase(token) ||
+    next?.separator === '-' ||
+    /^(?:lap|lsk|ask)$/.test(token.key);
+  return isAdjectival && isDescriptor(context, index, head);
+}
+
+/** Returns the start of the noun phrase whose head is at `headIndex`. */
+export function findPhraseStart(
+  context: PhraseContext,
+  headIndex: number,
+  minStart: number,
+): number {
+  const maxCount = Math.min(MAX_PREMODIFIER_COUNT, headIndex - minStart);
+  return skipBackward(context.tokens, headIndex, maxCount, (_, index) =>
+    isPremodifier(context, index, context.tokens[headIndex]),
+  );
+}
+
+function isLink(token: Token): boolean {
+  return hasType(token, 'preposition', 'conjunction', 'article') || token.key === '+';
+}
+
+/** Returns whether the head at `index` belongs to the phrase of the head at `headIndex`. */
+function isComplement(
+  { tokens, language }: PhraseContext,
+  headIndex: number,
+  index: number,
+  link: Token | undefined,
+): boolean {
+  const [head, token] = [tokens[headIndex], tokens[index]];
+  if (!isProcedureHead(head)) return isConditionHead(token);
+  if (isProcedureHead(token)) return true;
+  if (link) return !hasType(link, 'conjunction');
+  // Czech nouns in "-e" and "-í" have one form for the nominative and the genitive.
+  const mayBeGenitive =
+    language === 'cs' &&
+    /[ei]$/.test(token?.key ?? '') &&
+    index === headIndex + 1 &&
+    !/(?:tomi|skopi)/.test(head?.key ?? '');
+  return (
+    mayBeGenitive ||
+    isObliqueNoun(token?.text ?? '', language) ||
+    (language !== 'en' && /(?:ov|ů|ho \S+)$/.test(token?.text ?? ''))
+  );
+}
+
+/** Returns the end of the noun phrase whose head is at `headIndex`. */
+export function findPhraseEnd(context: PhraseContext, headIndex: number): number {
+  const { tokens, language, reservedIndexes } = context;
+  let end = headIndex + 1;
+  let lastHeadEnd = end;
+  // English is head-final: after a head, only a link opens further description.
+  let acceptsDescriptor = language !== 'en';
+  for (let index = end; index < headIndex + MAX_PHRASE_LENGTH; index++) {
+    const token = tokens[index];
+    if (!token || token.startsBlock || reservedIndexes.has(index)) break;
+    if (isProcedureHead(token) || isConditionHead(token)) {
+      const start = findPhraseStart(context, index, lastHeadEnd);
+      const link = tokens[skipBackward(tokens, start, 2, isLink)];
+      if (!isComplement(context, headIndex, index, link && isLink(link) ? link : undefined))
+        return Math.min(end, start);
+      lastHeadEnd = end = index + 1;
+      acceptsDescriptor = language !== 'en';
+    } else if (isLink(token) && token.separator !== '-') {
+      acceptsDescriptor = true;
+    } else if (
+      (acceptsDescriptor || hasType(token, 'laterality')) &&
+      isDescriptor(context, index, tokens[headIndex])
+    ) {
+      acceptsDescriptor = true;
+      // After a conjunction, only a further head or a known modifier extends the phrase.
+      if (
+        !hasType(tokens[end], 'conjunction') ||
+        token.types.length > 0 ||
+        tokens[end]?.text === 'a.'
+      )
+        end = index + 1;
+    } else break;
+  }
+  return end;
+}

@@ -1,0 +1,28 @@
+import { LEXICONS } from '../lexicon/lexicon';
+import type { ExtractionInput, NormalizedText } from '../types';
+import { cleanSpeech } from './cleanSpeech';
+import { detectLanguage } from './detectLanguage';
+import { repairText } from './repairText';
+import { tagNumbers } from './tagNumbers';
+import { repairMisreadWords, tagAcronyms, tagDamagedLabels, tagPhrases } from './tagTerms';
+import { tokenizeText } from './tokenize';
+
+/** Turns the input into tokens that carry their vocabulary types and numeric values. */
+export function normalizeInput(input: ExtractionInput): NormalizedText {
+  const { kind, locale, referenceDate } = input;
+  const isSpeech = kind === 'voice';
+  // The line breaks of a transcript are segment boundaries, not layout.
+  const text = repairText(isSpeech ? input.text.replace(/\s+/g, ' ') : input.text, !isSpeech);
+  const language = detectLanguage(text, locale);
+  const lexicon = LEXICONS[language];
+
+  let tokens = tokenizeText(text, {
+    abbreviations: lexicon.abbreviations,
+    hasSentenceCase: !isSpeech,
+  });
+  if (!isSpeech) tokens = repairMisreadWords(tokens, lexicon);
+  tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
+  tokens = tagAcronyms(tokens, lexicon, isSpeech);
+  tokens = isSpeech ? cleanSpeech(tokens) : tagDamagedLabels(tokens, lexicon);
+  return { tokens, kind, language, referenceDate };
+}

@@ -1,0 +1,100 @@
+import { toKey } from '../lexicon/phraseList';
+import { isLowerCase, type Token } from '../token';
+
+const PLACEHOLDER = /\[[A-Z]{2,12}\]/;
+const NUMBER = /\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:(?:st|nd|rd|th|ST|ND|RD|TH)\b)?/;
+const WORD = /[A-Z]\d\d\.\d+|\p{L}[\p{L}\p{M}\d]*(?:'\p{L}+)?/u;
+const TOKEN = new RegExp(`(${PLACEHOLDER.source})|(${NUMBER.source})|(${WORD.source})|\\S`, 'gu');
+const MIN_COLUMN_GAP = 2;
+const MIN_FULL_LINE_LENGTH = 60;
+
+export interface TokenizerOptions {
+  abbreviations: ReadonlySet<string>;
+  /** Sentences start with a capital letter, so a period before lower case ends an abbreviation. */
+  hasSentenceCase: boolean;
+}
+
+function getTokenKind([, placeholder, number, word]: RegExpExecArray): Token['kind'] {
+  if (placeholder) return 'placeholder';
+  if (number) return 'number';
+  return word ? 'word' : 'punctuation';
+}
+
+function parseNumber(text: string): Pick<Token, 'value' | 'isOrdinal'> {
+  const [, digits, suffix] = /^(\d+(?:[.,]\d+)?)([a-z]{2})?$/i.exec(text) ?? [];
+  return {
+    value: digits ? Number(digits.replace(',', '.')) : undefined,
+    isOrdinal: suffix !== undefined,
+  };
+}
+
+/** Returns whether the period between `token` and `following` is a part of `token`. */
+function includesPeriod(token: Token, following: string, options: TokenizerOptions): boolean {
+  if (token.kind === 'number') {
+    const isDayAndMonth = /^\d\d?\.\d\d?$/.test(token.text);
+    return isDayAndMonth || (/^\d\d?$/.test(token.text) && /^ *[\p{L}\d]/u.test(following));
+  }
+  if (token.kind !== 'word' || token.text.endsWith('.')) return false;
+  if (/^(?:.|[ivx]{2,4})$/.test(token.key) || options.abbreviations.has(token.key)) return true;
+  if (/^[\p{Ll}\d:)]/u.test(following)) return true;
+  return options.hasSentenceCase && /^,? \p{Ll}/u.test(following);
+}
+
+function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions): Token[] {
+  const tokens: Token[] = [];
+  for (const match of line.matchAll(TOKEN)) {
+    const { 0: text, index: column } = match;
+    const previous = tokens.at(-1);
+    const gap = line.slice(previous ? previous.column + previous.text.length : 0, column);
+    const following = line.slice(column + text.length, column + text.length + 4);
+    if (previous && gap === '') {
+      if (text === '-' && previous.kind === 'word' && /^[\p{L}\d]/u.test(following)) continue;
+      if (text === '.' && includesPeriod(previous, following, options)) {
+        previous.text += text;
+        previous.isOrdinal = previous.kind === 'number';
+        continue;
+      }
+    }
+    const kind = getTokenKind(match);
+    // Typists put two spaces after punctuation.
+    const minGap = MIN_COLUMN_GAP + (/[.,:]$/.test(previous?.text.slice(-1) ?? '') ? 1 : 0);
+    const startsCell = !previous || (gap.length >= minGap && text !== ':');
+    tokens.push({
+      kind,
+      text,
+      key: kind === 'word' ? toKey(text) : text,
+      separator: previous && (gap === '' || gap === '-') ? gap : ' ',
+      lineIndex,
+      column,
+      startsLine: !previous,
+      startsCell,
+      startsBlock: startsCell,
+      types: [],
+      ...parseNumber(kind === 'number' ? text : ''),
+    });
+  }
+  return tokens;
+}
+
+/** Returns whether `line` continues the running text of `previousLine`. */
+function isWrapped(previousLine: Token[], line: Token[]): boolean {
+  const last = previousLine.at(-1);
+  if (
+    !last ||
+    line.slice(0, 4).some((token, index) => token.key === ':' || (index > 0 && token.startsCell))
+  )
+    return false;
+  const isFull = last.column + last.text.length >= MIN_FULL_LINE_LENGTH;
+  const isProse = previousLine.filter(isLowerCase).length * 2 > previousLine.length;
+  return (
+    isLowerCase(line[0]) || (isFull && isProse && !previousLine.some(({ key }) => key === ':'))
+  );
+}
+
+export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
+  const lines = text.split('\n').map((line, lineIndex) => tokenizeLine(line, lineIndex, options));
+  lines.forEach((line, index) => {
+    if (line[0] && isWrapped(lines[index - 1] ?? [], line)) line[0].startsBlock = false;
+  });
+  return lines.flat();
+}

@@ -1,0 +1,161 @@
+import {
+  hasType,
+  indexSpans,
+  isCapitalized,
+  isLowerCase,
+  isUpperCase,
+  scanSpans,
+  skipBackward,
+  skipForward,
+  type Token,
+} from '../token';
+import { createLabel, isLabelKeyword, isLabelWord, type Label } from './label';
+
+const MAX_LABEL_LENGTH = 7;
+const MAX_REMARK_LENGTH = 6;
+const MAX_UNKNOWN_LABEL_LENGTH = 3;
+
+/** "1. asistent", "II. asistence", "Assistant 2". */
+function isRank(token: Token): boolean {
+  return (token.value !== undefined && token.value <= 3) || /^i{1,3}$/.test(token.key);
+}
+
+function isLabelPart(token: Token): boolean {
+  const isOrdinalRank = isRank(token) && (token.isOrdinal === true || token.kind === 'word');
+  return (
+    isLabelWord(token) || isOrdinalRank || ['/', '&'].includes(token.key) || token.separator === '-'
+  );
+}
+
+/** Like `skipBackward`, but stops at the start of the cell. */
+function skipBackwardInCell(
+  tokens: Token[],
+  end: number,
+  matches: (token: Token) => boolean,
+): number {
+  return skipBackward(
+    tokens,
+    end,
+    MAX_LABEL_LENGTH,
+    (token, index) => !tokens[index + 1]?.startsCell && matches(token),
+  );
+}
+
+/** Returns the index of the "(" of a remark that ends at `end`, or else `end`. */
+function skipRemarkBackward(tokens: Token[], end: number): number {
+  if (tokens[end - 1]?.key !== ')') return end;
+  const start = skipBackward(tokens, end, MAX_REMARK_LENGTH, (token) => token.key !== '(') - 1;
+  return tokens[start]?.key === '(' ? start : end;
+}
+
+/** Returns the start of a label that follows the value of another one without a column gap. */
+function findEmbeddedLabelStart(tokens: Token[], end: number): number {
+  const knownStart = skipBackwardInCell(tokens, end, isLabelPart);
+  const capitalOffset = tokens.slice(knownStart, end).findIndex((token) => !isLowerCase(token));
+  if (capitalOffset !== -1) return knownStart + capitalOffset;
+  const start = skipBackward(tokens, end, MAX_UNKNOWN_LABEL_LENGTH - 1, isLowerCase) - 1;
+  const isValue = tokens[start - 1]?.key === ':' || hasType(tokens[start - 1], 'title');
+  if (knownStart === end && isCapitalized(tokens[start]) && !isValue) return start;
+  return Math.min(knownStart, end - 1);
+}
+
+function parseLabelBeforeColon(
+  tokens: Token[],
+  colonIndex: number,
+  minStart: number,
+): Label | undefined {
+  if (tokens[colonIndex]?.key !== ':' || tokens[colonIndex].startsLine) return undefined;
+  // A colon inside a remark: "(h:mm)".
+  if (tokens[colonIndex + 2]?.key === ')' && tokens[colonIndex + 1]?.separator === '')
+    return undefined;
+  const end = skipRemarkBackward(tokens, colonIndex);
+  const runStart = skipBackwardInCell(
+    tokens,
+    end,
+    (token) =>
+      isLabelPart(token) || isRank(token) || (token.kind === 'word' && !hasType(token, 'title')),
+  );
+  if (runStart === end) return undefined;
+  const [first, preceding] = [tokens[runStart], tokens[runStart - 1]?.key];
+  const startsSegment =
+    first?.startsLine ||
+    (first?.startsCell && preceding !== ':') ||
+    preceding === '.' ||
+    (preceding === ',' && isUpperCase(first) && !isUpperCase(tokens[runStart - 2]));
+  const start = startsSegment ? runStart : findEmbeddedLabelStart(tokens, end);
+  return createLabel(
+    tokens,
+    { start: Math.max(start, runStart, minStart), end: colonIndex + 1 },
+    true,
+  );
+}
+
+/** Returns whether `next` can start the value of a `label` that has no delimiter. */
+function startsValue(label: Label, first: Token, next: Token): boolean {
+  if (next.kind === 'number' || next.kind === 'placeholder')
+    return !hasType(first, 'procedureName');
+  if (hasType(next, 'title')) return true;
+  if (next.kind !== 'word' || !first.startsLine || hasType(label, 'method')) return false;
+  if (hasType(next, 'narrative', 'stopWord', 'preposition', 'negation')) return false;
+  if (label.category === 'staff')
+    return isCapitalized(next) && hasType(label, 'operator', 'assistant');
+  const isClinical = label.category === 'procedure' || label.category === 'diagnosis';
+  return isClinical && (isCapitalized(first) || isCapitalized(next));
+}
+
+function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
+  const first = tokens[start];
+  if (!first?.startsCell || (tokens[start - 1]?.key === ':' && !first.startsLine)) return undefined;
+  let end = skipForward(
+    tokens,
+    start,
+    MAX_LABEL_LENGTH,
+    (token, index) =>
+      isLabelPart(token) &&
+      (index === start ||
+        // In "Výkon Operačná hysteroskopia", the value starts with a label word.
+        !(
+          token.startsCell ||
+          (isCapitalized(token) &&
+            isLowerCase(tokens[index + 1]) &&
+            !tokens[index + 1]?.startsCell &&
+            !isLabelWord(tokens[index + 1]))
+        )),
+  );
+  if (!tokens.slice(start, end).some(isLabelKeyword)) return undefined;
+  if (tokens[end]?.key === '(' && !tokens[end]?.startsCell) {
+    const remarkEnd = skipForward(
+      tokens,
+      end,
+      MAX_REMARK_LENGTH,
+      (token) => token.key !== ')' && !token.startsCell,
+    );
+    if (tokens[remarkEnd]?.key === ')') end = remarkEnd + 1;
+  }
+  const next = tokens[end];
+  if (!next || next.startsCell) {
+    const isWrappedWord = first.startsLine && isLowerCase(first) && next?.startsLine !== false;
+    return isWrappedWord ? undefined : createLabel(tokens, { start, end }, true);
+  }
+  if (['-', ';', '='].includes(next.key)) return createLabel(tokens, { start, end: end + 1 }, true);
+  const label = createLabel(tokens, { start, end }, false);
+  return startsValue(label, first, next) ? label : undefined;
+}
+
+/** Returns the labels of a printed document, in reading order. */
+export function findLabels(tokens: Token[]): Label[] {
+  const colonLabels = scanSpans(tokens, (index, previousEnd) =>
+    parseLabelBeforeColon(tokens, index, previousEnd),
+  );
+  const colonLabelsByIndex = indexSpans(colonLabels);
+  return scanSpans(tokens, (index, previousEnd) => {
+    const colonLabel = colonLabelsByIndex.get(index);
+    if (colonLabel) return colonLabel;
+    const label = parseLabelWithoutColon(tokens, index);
+    if (!label || colonLabelsByIndex.has(label.end - 1)) return undefined;
+    // "Operácia prietrže" below the heading "Výkon" is its value.
+    const isValue =
+      index === previousEnd && index > 0 && !label.isDelimited && label.category === 'procedure';
+    return isValue ? undefined : label;
+  });
+}

@@ -1,0 +1,94 @@
+import { indexSpans, skipForward, sliceSpan, type Span, type Token } from '../token';
+import type { NormalizedText } from '../types';
+import { findLabels } from './findLabels';
+import type { Label } from './label';
+import { readLabelBlock } from './labelBlocks';
+import { splitLines, startsWithLabel, type Line } from './lines';
+import { readHeaderRow, type Cell } from './tables';
+import { collectWrappedValue } from './wrappedValues';
+
+export interface Pair {
+  label: Label;
+  /** One span for each line of the value. */
+  valueSpans: Span[];
+}
+
+/** The normalized text with its layout: what the candidate collectors read. */
+export interface SourceDocument extends NormalizedText {
+  lines: Line[];
+  pairs: Pair[];
+  /** The label of each token index that lies in a label or a value. */
+  labelsByIndex: Map<number, { label: Label } & Span>;
+}
+
+/** A line with more labels is running text, whose values do not wrap. */
+const MAX_WRAPPING_LABEL_COUNT = 4;
+const MAX_VALUE_LENGTH = 400;
+
+/** A value ends at a column gap, unless only a code or a title precedes the gap. */
+function findValueEnd(tokens: Token[], label: Label, { start, end }: Span): number {
+  if (label.category === 'timing' || label.category === 'staff') return end;
+  const firstWordIndex = skipForward(
+    tokens,
+    start,
+    end - start,
+    (token) => !/^\p{L}{3}/u.test(token.key),
+  );
+  return skipForward(
+    tokens,
+    start,
+    end - start,
+    (token, index) => index <= firstWordIndex || !token.startsCell,
+  );
+}
+
+/** Pairs each label of a line with the text after it, or with the next line when there is none. */
+function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell[] {
+  const [line, nextLine] = lines.slice(rowIndex, rowIndex + 2);
+  if (!line) return [];
+  return line.labels.map((label, index) => {
+    const isAbove = label.end === line.end && index === 0 && nextLine && !startsWithLabel(nextLine);
+    const available = isAbove
+      ? { start: nextLine.start, end: nextLine.labels[0]?.start ?? nextLine.end }
+      : { start: label.end, end: line.labels[index + 1]?.start ?? line.end };
+    const value = { start: available.start, end: findValueEnd(tokens, label, available) };
+    return { label, value, rowIndex: isAbove ? rowIndex + 1 : rowIndex };
+  });
+}
+
+function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
+  const pairs = new Map<Label, Pair>();
+  const addCells = (cells: Cell[], canWrap: (cell: Cell) => boolean): void => {
+    for (const cell of cells.filter(({ label }) => !pairs.has(label))) {
+      const valueSpans = canWrap(cell) ? collectWrappedValue(tokens, lines, cell) : [cell.value];
+      pairs.set(cell.label, { label: cell.label, valueSpans });
+    }
+  };
+  lines.forEach(({ labels }, rowIndex) => {
+    // Of the values on one line, only the last procedure or diagnosis wraps.
+    const wrappingLabel = labels
+      .slice(labels.length > MAX_WRAPPING_LABEL_COUNT ? -1 : 0)
+      .findLast(({ category }) => category === 'procedure' || category === 'diagnosis');
+    const canWrap = ({ label }: Cell): boolean => label === wrappingLabel;
+    addCells(readLabelBlock(tokens, lines, rowIndex), () => false);
+    addCells(readHeaderRow(tokens, lines, rowIndex), canWrap);
+    addCells(readInlineCells(tokens, lines, rowIndex), canWrap);
+  });
+  return [...pairs.values()];
+}
+
+/** Finds the label and value pairs. Speech has no layout: its labels are read as cue words. */
+export function findPairs(text: NormalizedText): SourceDocument {
+  const lines = splitLines(text.tokens, text.kind === 'scan' ? findLabels(text.tokens) : []);
+  const pairs = pairLabels(text.tokens, lines);
+  const labelsByIndex = indexSpans(
+    pairs.flatMap(({ label, valueSpans }) =>
+      [label, ...valueSpans].map(({ start, end }) => ({ start, end, label })),
+    ),
+  );
+  return { ...text, lines, pairs, labelsByIndex };
+}
+
+export function getValueTokens(tokens: Token[], pair: Pair): Token[] {
+  return pair.valueSpans.flatMap((span) => sliceSpan(tokens, span)).slice(0, MAX_VALUE_LENGTH);
+}

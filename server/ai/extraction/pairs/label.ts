@@ -1,0 +1,54 @@
+import { hasType, sliceSpan, type Span, type Token } from '../token';
+import { en } from '../vocabulary/en';
+import type { TermType } from '../vocabulary/types';
+
+export type LabelCategory = 'diagnosis' | 'timing' | 'staff' | 'procedure' | 'other';
+
+export interface Label extends Span {
+  category: LabelCategory;
+  /** The types of all its words. */
+  types: TermType[];
+  hasUnknownWord: boolean;
+  /** A colon, a dash, a column gap or the end of the line follows the label. */
+  isDelimited: boolean;
+}
+
+const LABEL_TYPES = Object.keys(en.labels) as TermType[];
+
+/** The first category with a type that the label has applies. */
+const CATEGORY_TYPES: [LabelCategory, TermType[]][] = [
+  ['timing', ['date', 'time', 'duration', 'start', 'end', 'from']],
+  ['diagnosis', ['diagnosis', 'indication', 'conclusion']],
+  ['staff', ['assistant', 'team', 'doctor', 'seniorDoctor', 'supervisor', 'otherStaff']],
+  ['staff', ['signature', 'agentMarker']],
+  ['other', ['otherLabel', 'document', 'documentEvent', 'preoperative', 'postoperative']],
+  ['staff', ['operator']],
+  ['procedure', ['procedure', 'method']],
+  ['staff', ['anaesthetist', 'performed']],
+];
+
+export function isLabelWord(token: Token | undefined): boolean {
+  return hasType(token, ...LABEL_TYPES);
+}
+
+/** Returns whether `token` is a label word that has a meaning of its own. */
+export function isLabelKeyword(token: Token): boolean {
+  return token.types.some((type) => type !== 'labelFiller' && LABEL_TYPES.includes(type));
+}
+
+export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): Label {
+  const allWords = sliceSpan(tokens, span);
+  const remarkIndex = allWords.findIndex((token) => token.key === '(');
+  const words = remarkIndex > 0 ? allWords.slice(0, remarkIndex) : allWords;
+  const [category = 'other'] =
+    CATEGORY_TYPES.find(([, types]) => words.some((word) => hasType(word, ...types))) ?? [];
+  return {
+    ...span,
+    category,
+    types: allWords.flatMap((word) => word.types),
+    hasUnknownWord: words.some(
+      (word) => word.kind === 'word' && word.key.length > 2 && !isLabelWord(word),
+    ),
+    isDelimited,
+  };
+}

@@ -1,0 +1,108 @@
+import { hasType, isLowerCase, joinTokens, splitSpan, type Token } from '../token';
+
+const BULLETS = ['-', '•', '*', '·', '>'];
+const BILLING_CODE = /^\d{4,6}$/;
+const EDGE_PUNCTUATION = /^[^()[\]%?]$/u;
+
+/** Returns whether `tokens[index]` numbers or bullets an item: "1.", "2)", "-", a billing code. */
+export function isListMarker(tokens: Token[], index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!token || !next) return false;
+  const startsLine = index === 0 || token.startsLine;
+  if (BULLETS.includes(token.key) || BILLING_CODE.test(token.key)) return startsLine;
+  if (!/^\d\d?$/.test(token.key)) return false;
+  const followsItem = startsLine || /[.,;]$/.test(tokens[index - 1]?.text ?? '');
+  if (next.key === ')') return followsItem || tokens[1]?.key === ')';
+  if (!token.isOrdinal) return false;
+  // "2. typu" and "5. metakarpu" are ordinals unless the value is a numbered list.
+  const isInList = tokens.slice(0, 2).some(({ key }) => key === '1');
+  return isInList ? followsItem || !isLowerCase(next) : followsItem && !isLowerCase(next);
+}
+
+/** Returns whether `tokens` form a sentence rather than the name of a procedure or diagnosis. */
+export function isNarrative(tokens: Token[]): boolean {
+  return tokens.some(
+    (token) =>
+      token.kind === 'placeholder' || (hasType(token, 'narrative') && !token.text.endsWith('.')),
+  );
+}
+
+function isEdgeToken(token: Token): boolean {
+  return token.kind === 'punctuation' && EDGE_PUNCTUATION.test(token.key);
+}
+
+function trimItem(item: Token[]): Token[] {
+  const start = item.findIndex((token) => !isEdgeToken(token) && token.key !== ')');
+  const end = item.findLastIndex(
+    (token) =>
+      !isEdgeToken(token) &&
+      token.key !== '(' &&
+      !(
+        isLowerCase(token) &&
+        !token.text.endsWith('.') &&
+        hasType(token, 'conjunction', 'preposition', 'article', 'stopWord')
+      ),
+  );
+  return start === -1 ? [] : item.slice(start, end + 1);
+}
+
+/** Returns the part of `item` before the clause in which it turns into a sentence. */
+function removeNarrativeClause(item: Token[]): Token[] {
+  const narrativeIndex = item.findIndex((token) => isNarrative([token]));
+  const end = item
+    .slice(0, narrativeIndex)
+    .findLastIndex((token) => [',', '(', '-', ';'].includes(token.key) || token.startsLine);
+  const name = item.slice(
+    0,
+    item[narrativeIndex]?.kind === 'placeholder' ? narrativeIndex : Math.max(0, end),
+  );
+  const namesTerm = name.some((token) =>
+    hasType(token, 'procedureName', 'procedureAction', 'condition'),
+  );
+  return namesTerm && !hasType(name[0], 'offset', 'preposition', 'stopWord', 'article')
+    ? trimItem(name)
+    : [];
+}
+
+/** Splits a value into its list items and sentences, up to where the narrative begins. */
+export function splitItems(value: Token[]): Token[][] {
+  const startsItem = (_: Token, index: number): boolean =>
+    isListMarker(value, index) || value[index - 1]?.key === '.';
+  const items = splitSpan(value, { start: 0, end: value.length }, startsItem)
+    .map(({ start, end }) =>
+      trimItem(value.slice(start + (isListMarker(value, start) ? 1 : 0), end)),
+    )
+    .filter((item) => item.length > 0);
+  const narrativeIndex = items.findIndex(isNarrative);
+  if (narrativeIndex === -1) return items;
+  if (narrativeIndex > 0) return items.slice(0, narrativeIndex);
+  return items
+    .slice(0, 1)
+    .map(removeNarrativeClause)
+    .filter((item) => item.length > 0);
+}
+
+/** Cuts an item that is too long at its last comma or conjunction, or else at a word boundary. */
+function truncateItem(item: Token[], maxLength: number): string {
+  let length = 0;
+  const fitting = item.filter(
+    (token) => (length += token.separator.length + token.text.length) <= maxLength,
+  );
+  const boundary = fitting.findLastIndex(
+    (token) => [',', ';', '+'].includes(token.key) || hasType(token, 'conjunction'),
+  );
+  return joinTokens(trimItem(boundary > 0 ? fitting.slice(0, boundary) : fitting));
+}
+
+/** Joins as many whole `items` as fit in `maxLength` characters. */
+export function joinItems(items: Token[][], maxLength: number): string {
+  const [first = [], ...others] = items;
+  let text = joinTokens(first);
+  if (text.length > maxLength) return truncateItem(first, maxLength);
+  for (const item of others) {
+    const extended = `${text}; ${joinTokens(item)}`;
+    if (extended.length > maxLength) break;
+    text = extended;
+  }
+  return text;
+}

@@ -1,0 +1,187 @@
+/**
+ * Comma-separated phrases. Within a word, `a|b` lists alternatives, `stem*` accepts any ending
+ * and `*suffix` any beginning. Case, accents, hyphens and periods are ignored.
+ */
+export type PhraseList = string;
+
+/** Words from which labels are composed: "Dátum operácie" is `date` and `procedure`. */
+export interface LabelTerms {
+  date: PhraseList;
+  time: PhraseList;
+  duration: PhraseList;
+  start: PhraseList;
+  end: PhraseList;
+  procedure: PhraseList;
+  /** Heads a procedure only when the value names one: "Exam", "Treatment". */
+  method: PhraseList;
+  performed: PhraseList;
+  planned: PhraseList;
+  past: PhraseList;
+  diagnosis: PhraseList;
+  indication: PhraseList;
+  conclusion: PhraseList;
+  preoperative: PhraseList;
+  postoperative: PhraseList;
+  secondary: PhraseList;
+  operator: PhraseList;
+  assistant: PhraseList;
+  team: PhraseList;
+  doctor: PhraseList;
+  /** Responsible for the patient, which does not imply operating. */
+  seniorDoctor: PhraseList;
+  supervisor: PhraseList;
+  anaesthetist: PhraseList;
+  otherStaff: PhraseList;
+  signature: PhraseList;
+  /** Has a date, time or duration that is not the procedure's: birth, admission, tourniquet. */
+  otherEvent: PhraseList;
+  document: PhraseList;
+  /** Printing, dictating or approving the document. */
+  documentEvent: PhraseList;
+  otherLabel: PhraseList;
+  /** May occur in a label without changing its meaning. */
+  labelFiller: PhraseList;
+}
+
+/** Function words and the words of speech. They apply only to text in their own language. */
+export interface GrammarTerms {
+  stopWord: PhraseList;
+  /** A finite verb or another word that marks a sentence rather than a name. */
+  narrative: PhraseList;
+  article?: PhraseList;
+  conjunction: PhraseList;
+  /** Continues a noun phrase: "of", "with". */
+  preposition: PhraseList;
+  /** May stand between a duty and its subject: "I was only the assistant". */
+  copula: PhraseList;
+  negation: PhraseList;
+  /** Introduces the reason for a procedure: "for". */
+  reason: PhraseList;
+  /** Introduces the condition of the patient: "presented with". */
+  presentation: PhraseList;
+  /** Marks a sentence as being about why the patient came. */
+  admission: PhraseList;
+  suspicion: PhraseList;
+  conversion: PhraseList;
+  /** Marks the directly following procedure as past, or duration as an interval: "after". */
+  offset: PhraseList;
+  /** Marks the directly preceding procedure as past, planned or omitted: "next week". */
+  otherOccasion: PhraseList;
+
+  hesitation: PhraseList;
+  spokenComma: PhraseList;
+  spokenPeriod: PhraseList;
+  spokenColon?: PhraseList;
+  correction: PhraseList;
+  /** Corrects only a value that directly precedes it: "no". */
+  weakCorrection: PhraseList;
+
+  /** Kept in the draft as part of a name. */
+  title: PhraseList;
+  /** A `title` that patients have too. */
+  civilTitle?: PhraseList;
+  /** Omitted from the draft. */
+  spokenTitle: PhraseList;
+  nominativeTitle?: PhraseList;
+  degree: PhraseList;
+  nameParticle?: PhraseList;
+  patient: PhraseList;
+  firstPerson: PhraseList;
+  firstPersonAuxiliary?: PhraseList;
+  firstPersonObject: PhraseList;
+  thirdPerson: PhraseList;
+  selfIntroduction: PhraseList;
+  agentMarker?: PhraseList;
+  companion: PhraseList;
+  assistedBy: PhraseList;
+  /** A duty verb that is followed by its object: "assisted Dr Mensah". */
+  transitiveVerb?: PhraseList;
+  observer: PhraseList;
+  unaided: PhraseList;
+
+  today: PhraseList;
+  yesterday: PhraseList;
+  dayBeforeYesterday: PhraseList;
+  ago: PhraseList;
+  previous: PhraseList;
+  dayUnit: PhraseList;
+  weekUnit: PhraseList;
+  hourUnit: PhraseList;
+  minuteUnit: PhraseList;
+  /** An `hourUnit` that means one hour without a number. */
+  oneHour: PhraseList;
+  halfHour?: PhraseList;
+  quarterHour?: PhraseList;
+  at: PhraseList;
+  from: PhraseList;
+  until: PhraseList;
+  pastHour: PhraseList;
+  /** Counts minutes back from the next hour: "ten to four". */
+  beforeHour?: PhraseList;
+  /** Counts a fraction of the way to the next hour: "štvrť na štyri". */
+  towardHour?: PhraseList;
+  beforeNoon: PhraseList;
+  afterNoon: PhraseList;
+  clockSuffix?: PhraseList;
+  noon: PhraseList;
+  midnight: PhraseList;
+  christmasEve: PhraseList;
+  christmasDay?: PhraseList;
+  boxingDay?: PhraseList;
+  newYearsEve: PhraseList;
+  newYearsDay: PhraseList;
+}
+
+export interface MedicalTerms {
+  procedureName: PhraseList;
+  /** Names a procedure only with a complement: "repair", "removal". */
+  procedureAction?: PhraseList;
+  /** A procedure whose operator is the anaesthetist. */
+  anaestheticProcedure?: PhraseList;
+  /** Usually accompanies the procedure that is being logged: imaging, general anaesthesia. */
+  ancillary?: PhraseList;
+  condition: PhraseList;
+  /** Anatomy, devices, approaches and eponyms. */
+  modifier?: PhraseList;
+  laterality?: PhraseList;
+  urgency?: PhraseList;
+  /** Refers to the preceding value: "same". */
+  sameValue?: PhraseList;
+  emptyValue?: PhraseList;
+  institution?: PhraseList;
+  /** Marks a letter, whose date and signature are not those of the procedure. */
+  letter?: PhraseList;
+  /** The title of a document that records no performed procedure. */
+  otherDocument?: PhraseList;
+  americanUsage?: PhraseList;
+  britishUsage?: PhraseList;
+}
+
+/** Slovak or Czech nouns in the nominative singular. Their case forms are generated. */
+export interface NounLemmas {
+  procedureName: PhraseList;
+  procedureAction: PhraseList;
+  condition: PhraseList;
+  modifier: PhraseList;
+}
+
+/** Each list holds the space-separated forms of the number that is its key. */
+export interface NumberWords {
+  cardinals: Record<number, string>;
+  ordinals: Record<number, string>;
+  /** Appended to every form in `ordinals`. */
+  ordinalEndings: string[];
+}
+
+export type TermType = keyof LabelTerms | keyof GrammarTerms | keyof MedicalTerms;
+export type TermTable = Partial<Record<TermType, PhraseList>>;
+
+export interface Vocabulary {
+  labels: LabelTerms;
+  grammar: GrammarTerms;
+  medical: MedicalTerms;
+  nouns?: NounLemmas;
+  numbers: NumberWords;
+  /** Words whose period does not end a sentence. */
+  abbreviations: PhraseList;
+}
