@@ -30,6 +30,7 @@ export const usageSchema = z.object({
   voice: countSchema,
 });
 export type Usage = z.infer<typeof usageSchema>;
+export const USAGE_KEY_BY_KIND = { scan: 'scans', voice: 'voice' } as const;
 
 /** Checks `expiresAt` as well as `premium`, because a cached entitlement expires offline too. */
 export function isPremiumActive(entitlement: Entitlement, now: Date): boolean {

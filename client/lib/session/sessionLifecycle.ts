@@ -1,4 +1,5 @@
 import { createApiClient, type ApiClient } from '@/lib/api';
+import { CaptureQueue } from '@/lib/capture';
 import type { Account, LocalDatabase } from '@/lib/db';
 import { createSyncEngine } from '@/lib/sync';
 import type { TokenPair } from '@shared/api';
@@ -10,7 +11,8 @@ import type { SessionState } from './types';
 async function stopSession({ state }: SessionContext, nextState: SessionState): Promise<void> {
   const previousState = state.getValue();
   state.setValue(nextState);
-  if (previousState.status === 'signed_in') await previousState.syncEngine.stop();
+  if (previousState.status !== 'signed_in') return;
+  await Promise.all([previousState.syncEngine.stop(), previousState.captureQueue.stop()]);
 }
 
 export async function closeSession(context: SessionContext): Promise<void> {
@@ -102,6 +104,7 @@ export async function startSession(
 ): Promise<void> {
   const api = createSessionClient(context, user, tokens);
   const syncEngine = await createSyncEngine(database, api);
-  context.state.setValue({ status: 'signed_in', user, database, api, syncEngine });
+  const captureQueue = new CaptureQueue({ database, api });
+  context.state.setValue({ status: 'signed_in', user, database, api, syncEngine, captureQueue });
   void syncEngine.requestSync();
 }

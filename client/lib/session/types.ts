@@ -1,4 +1,5 @@
 import type { ApiClient, SessionEndReason } from '@/lib/api';
+import type { CaptureQueue } from '@/lib/capture';
 import type { Account, LocalDatabase } from '@/lib/db';
 import type { SyncEngine } from '@/lib/sync';
 import type { ApiRequester, DatabaseOpener, SecretStore } from '@/services/types';
@@ -12,6 +13,7 @@ export interface SignedInState {
   database: LocalDatabase;
   api: ApiClient;
   syncEngine: SyncEngine;
+  captureQueue: CaptureQueue;
 }
 
 export interface SignedOutState {

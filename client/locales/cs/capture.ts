@@ -1,1 +1,126 @@
-export const capture = {};
+export const capture = {
+  addManually: 'Přidat ručně',
+  openSettings: 'Otevřít Nastavení',
+  seePremium: 'Zobrazit Premium',
+  review: 'Otevřít',
+  dismiss: 'Zavřít',
+  continueInBackground: 'Pokračovat na pozadí',
+  discard: {
+    message: 'Záznam se z něj nevytvoří.',
+    keep: 'Ponechat',
+  },
+  stages: {
+    reading: 'Čtení textu v telefonu',
+    redacting: 'Odstranění údajů pacienta',
+    storing: 'Uložení nahrávky',
+    structuring: 'Příprava návrhu',
+    pending: 'Čeká',
+    active: 'Probíhá',
+    done: 'Hotovo',
+  },
+  queue: {
+    draftCount_one: '{{count, number}} návrh ke kontrole',
+    draftCount_few: '{{count, number}} návrhy ke kontrole',
+    draftCount_many: '{{count, number}} návrhu ke kontrole',
+    draftCount_other: '{{count, number}} návrhů ke kontrole',
+    waiting: 'Zpracuje se po připojení',
+    offline: 'Uloženo v telefonu na 24 hodin. Po připojení se návrh objeví v deníku.',
+    unavailable:
+      'Služba neodpovídá. Sutura to bude zkoušet 24 hodin a návrh se pak objeví v deníku.',
+    overQuota: 'Bezplatný měsíční limit je vyčerpán',
+    overQuotaMessage:
+      'Uloženo v telefonu na 24 hodin. Ke zpracování si aktivujte Premium, nebo přidejte záznam ručně.',
+    timeLeft: 'Vyprší za {{duration}}',
+  },
+  failures: {
+    no_procedure_found: 'Výkon nebyl nalezen',
+    expired: 'Smazáno po 24 hodinách',
+    other: 'Zpracování se nezdařilo',
+  },
+  scan: {
+    title: 'Skenovat zprávu',
+    name: 'Sken, {{time}}',
+    datedName: 'Sken {{date}}, {{time}}',
+    processing: 'Zpráva se zpracovává',
+    retake: 'Vyfotit znovu',
+    discardTitle: 'Zahodit tento sken?',
+    failureAdvice: 'Vyfoťte stranu s názvem výkonu. Tento pokus se nezapočítal.',
+    remaining: 'Bezplatné skeny tento měsíc: ještě {{remaining}} z {{limit}}',
+    privacy: 'Fotka zůstává v telefonu. Odesílá se jen její text a ten se neukládá.',
+    firstPageHint: 'Umístěte první stranu do rámečku',
+    nextPageHint: 'Umístěte {{pageNumber}}. stranu do rámečku',
+    pagePosition: 'Strana {{pageNumber}}/{{pageCount}}',
+    takePhoto: 'Vyfotit',
+    pickPhoto: 'Vybrat z galerie',
+    torch: 'Svítilna',
+    severalPages: 'Více stran',
+    retakePage: 'Zopakovat {{pageNumber}}. stranu',
+    submitPages_one: 'Použít {{count, number}} stranu',
+    submitPages_few: 'Použít {{count, number}} strany',
+    submitPages_many: 'Použít {{count, number}} strany',
+    submitPages_other: 'Použít {{count, number}} stran',
+    problems: {
+      denied: {
+        title: 'Fotoaparát není povolen',
+        message: 'Sutura ho potřebuje k přečtení zprávy. Fotka nikdy neopustí telefon.',
+      },
+      unavailable: {
+        title: 'Fotoaparát není dostupný',
+        message: 'Vyberte fotku zprávy z galerie, nebo přidejte záznam ručně.',
+      },
+      unreadable: {
+        title: 'Fotka je nečitelná',
+        message:
+          'Položte stranu rovně na dobré světlo, vyplňte jí rámeček a nehýbejte telefonem. Nic se neodeslalo.',
+      },
+      unsupported: {
+        title: 'Fotku se nepodařilo otevřít',
+        message:
+          'Soubor je poškozený, nebo nejde o podporovaný obrázek. Použijte fotku JPEG nebo PNG.',
+      },
+      too_many_pages: {
+        title: 'Příliš mnoho stran',
+        message: 'Jeden sken může mít nejvýše 5 stran. Obvykle stačí první strana zprávy.',
+      },
+    },
+  },
+  voice: {
+    title: 'Diktovat',
+    name: 'Diktát, {{time}}',
+    datedName: 'Diktát {{date}}, {{time}}',
+    processing: 'Diktát se zpracovává',
+    retake: 'Nahrát znovu',
+    discardTitle: 'Zahodit tento diktát?',
+    failureAdvice: 'Vyslovte zřetelně název výkonu. Tento pokus se nezapočítal.',
+    remaining: 'Bezplatné diktáty tento měsíc: ještě {{remaining}} z {{limit}}',
+    ready: 'Připraveno',
+    recording: 'Nahrává se',
+    endingSoon: 'Zastaví se automaticky v čase {{limit}}',
+    ofLimit: 'ze {{limit}}',
+    start: 'Spustit nahrávání',
+    stop: 'Zastavit nahrávání',
+    startHint: 'Klepnutím začnete nahrávat',
+    stopHint: 'Klepnutím skončíte a přejdete ke kontrole',
+    exampleTitle: 'Řekněte to po svém',
+    example: '„Dnes laparoskopická apendektomie pro akutní apendicitidu. Trvala 45 minut.“',
+    privacy: 'Jméno pacienta vynechte.',
+    interrupted: {
+      title: 'Nahrávání se přerušilo',
+      message: 'Dosud nahraná část zůstala zachována.',
+    },
+    problems: {
+      denied: {
+        title: 'Mikrofon není povolen',
+        message: 'Sutura ho potřebuje k nahrání diktátu. Po vytvoření návrhu se nahrávka smaže.',
+      },
+      unavailable: {
+        title: 'Nahrávání se nezdařilo',
+        message: 'Mikrofon není dostupný. Ukončete hovor nebo jiné nahrávání a zkuste to znovu.',
+      },
+      silent: {
+        title: 'Nebylo nic slyšet',
+        message: 'Držte telefon blíž a zkontrolujte, zda mikrofon není zakrytý. Nic se neodeslalo.',
+      },
+    },
+  },
+};

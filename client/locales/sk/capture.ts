@@ -1,1 +1,127 @@
-export const capture = {};
+export const capture = {
+  addManually: 'Pridať ručne',
+  openSettings: 'Otvoriť Nastavenia',
+  seePremium: 'Zobraziť Premium',
+  review: 'Otvoriť',
+  dismiss: 'Zavrieť',
+  continueInBackground: 'Pokračovať na pozadí',
+  discard: {
+    message: 'Záznam sa z neho nevytvorí.',
+    keep: 'Ponechať',
+  },
+  stages: {
+    reading: 'Čítanie textu v telefóne',
+    redacting: 'Odstránenie údajov pacienta',
+    storing: 'Uloženie nahrávky',
+    structuring: 'Príprava návrhu',
+    pending: 'Čaká',
+    active: 'Prebieha',
+    done: 'Hotovo',
+  },
+  queue: {
+    draftCount_one: '{{count, number}} návrh na kontrolu',
+    draftCount_few: '{{count, number}} návrhy na kontrolu',
+    draftCount_many: '{{count, number}} návrhu na kontrolu',
+    draftCount_other: '{{count, number}} návrhov na kontrolu',
+    waiting: 'Spracuje sa po pripojení',
+    offline: 'Uložené v telefóne na 24 hodín. Po pripojení sa návrh objaví v denníku.',
+    unavailable:
+      'Služba neodpovedá. Sutura to bude skúšať 24 hodín a návrh sa potom objaví v denníku.',
+    overQuota: 'Bezplatný mesačný limit je vyčerpaný',
+    overQuotaMessage:
+      'Uložené v telefóne na 24 hodín. Na spracovanie si aktivujte Premium alebo pridajte záznam ručne.',
+    timeLeft: 'Vyprší o {{duration}}',
+  },
+  failures: {
+    no_procedure_found: 'Výkon sa nenašiel',
+    expired: 'Vymazané po 24 hodinách',
+    other: 'Spracovanie sa nepodarilo',
+  },
+  scan: {
+    title: 'Skenovať správu',
+    name: 'Sken o {{time}}',
+    datedName: 'Sken {{date}} o {{time}}',
+    processing: 'Správa sa spracúva',
+    retake: 'Odfotiť znova',
+    discardTitle: 'Zahodiť tento sken?',
+    failureAdvice: 'Odfoťte stranu s názvom výkonu. Tento pokus sa nezapočítal.',
+    remaining: 'Bezplatné skeny tento mesiac: ešte {{remaining}} z {{limit}}',
+    privacy: 'Fotka zostáva v telefóne. Odosiela sa len jej text a ten sa neukladá.',
+    firstPageHint: 'Umiestnite prvú stranu do rámika',
+    nextPageHint: 'Umiestnite {{pageNumber}}. stranu do rámika',
+    pagePosition: 'Strana {{pageNumber}}/{{pageCount}}',
+    takePhoto: 'Odfotiť',
+    pickPhoto: 'Vybrať z galérie',
+    torch: 'Svetlo',
+    severalPages: 'Viac strán',
+    retakePage: 'Zopakovať {{pageNumber}}. stranu',
+    submitPages_one: 'Použiť {{count, number}} stranu',
+    submitPages_few: 'Použiť {{count, number}} strany',
+    submitPages_many: 'Použiť {{count, number}} strany',
+    submitPages_other: 'Použiť {{count, number}} strán',
+    problems: {
+      denied: {
+        title: 'Fotoaparát nie je povolený',
+        message: 'Sutura ho potrebuje na prečítanie správy. Fotka nikdy neopustí telefón.',
+      },
+      unavailable: {
+        title: 'Fotoaparát nie je dostupný',
+        message: 'Vyberte fotku správy z galérie alebo pridajte záznam ručne.',
+      },
+      unreadable: {
+        title: 'Fotka je nečitateľná',
+        message:
+          'Položte stranu rovno na dobré svetlo, vyplňte ňou rámik a nehýbte telefónom. Nič sa neodoslalo.',
+      },
+      unsupported: {
+        title: 'Fotku sa nepodarilo otvoriť',
+        message:
+          'Súbor je poškodený alebo nejde o podporovaný obrázok. Použite fotku JPEG alebo PNG.',
+      },
+      too_many_pages: {
+        title: 'Príliš veľa strán',
+        message: 'Jeden sken môže mať najviac 5 strán. Zvyčajne stačí prvá strana správy.',
+      },
+    },
+  },
+  voice: {
+    title: 'Diktovať',
+    name: 'Diktát o {{time}}',
+    datedName: 'Diktát {{date}} o {{time}}',
+    processing: 'Diktát sa spracúva',
+    retake: 'Nahrať znova',
+    discardTitle: 'Zahodiť tento diktát?',
+    failureAdvice: 'Vyslovte zreteľne názov výkonu. Tento pokus sa nezapočítal.',
+    remaining: 'Bezplatné diktáty tento mesiac: ešte {{remaining}} z {{limit}}',
+    ready: 'Pripravené',
+    recording: 'Nahráva sa',
+    endingSoon: 'Zastaví sa automaticky v čase {{limit}}',
+    ofLimit: 'z {{limit}}',
+    start: 'Spustiť nahrávanie',
+    stop: 'Zastaviť nahrávanie',
+    startHint: 'Ťuknutím začnete nahrávať',
+    stopHint: 'Ťuknutím skončíte a prejdete na kontrolu',
+    exampleTitle: 'Povedzte to po svojom',
+    example: '„Dnes laparoskopická apendektómia pre akútnu apendicitídu. Trvala 45 minút.“',
+    privacy: 'Meno pacienta vynechajte.',
+    interrupted: {
+      title: 'Nahrávanie sa prerušilo',
+      message: 'Dovtedy nahraná časť zostala zachovaná.',
+    },
+    problems: {
+      denied: {
+        title: 'Mikrofón nie je povolený',
+        message: 'Sutura ho potrebuje na nahranie diktátu. Po vytvorení návrhu sa nahrávka vymaže.',
+      },
+      unavailable: {
+        title: 'Nahrávanie sa nepodarilo',
+        message: 'Mikrofón nie je dostupný. Ukončite hovor alebo iné nahrávanie a skúste to znova.',
+      },
+      silent: {
+        title: 'Nebolo nič počuť',
+        message:
+          'Držte telefón bližšie a skontrolujte, či mikrofón nie je zakrytý. Nič sa neodoslalo.',
+      },
+    },
+  },
+};
