@@ -1,0 +1,28 @@
+import type { BillingScenario } from '@dev/FakeBilling';
+
+/** How the fake services answer. The dev panel and e2e tests set these through localStorage. */
+export interface FakeSettings {
+  billingScenario: BillingScenario;
+  deviceAuthentication: 'accepted' | 'refused' | 'unavailable';
+}
+
+const DEFAULT_SETTINGS: FakeSettings = {
+  billingScenario: 'normal',
+  deviceAuthentication: 'accepted',
+};
+
+export function getFakeSettingKey(name: keyof FakeSettings): string {
+  return `preview.fake.${name}`;
+}
+
+export function getFakeSetting<Name extends keyof FakeSettings>(name: Name): FakeSettings[Name] {
+  const value = localStorage.getItem(getFakeSettingKey(name)) as FakeSettings[Name] | null;
+  return value ?? DEFAULT_SETTINGS[name];
+}
+
+export function setFakeSetting<Name extends keyof FakeSettings>(
+  name: Name,
+  value: FakeSettings[Name],
+): void {
+  localStorage.setItem(getFakeSettingKey(name), value);
+}

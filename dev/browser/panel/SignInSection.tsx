@@ -1,0 +1,67 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { DEMO_EMAIL } from '@dev/demoEmail';
+import { fillAppInput, findAppElement, waitForAppElement } from './appFrame';
+import { PanelSection, usePanelAction } from './PanelSection';
+
+const MAILBOX_POLL_INTERVAL_MS = 500;
+
+async function fetchSignInCode(apiUrl: string, email: string): Promise<string | null> {
+  const response = await fetch(`${apiUrl}/dev/mailbox?email=${encodeURIComponent(email)}`);
+  return response.ok ? ((await response.json()) as { code: string }).code : null;
+}
+
+async function signInToDemoAccount(apiUrl: string): Promise<void> {
+  if (!findAppElement('input-email')) throw new Error('Go to the Welcome screen first.');
+  await fillAppInput('input-email', DEMO_EMAIL);
+  (await waitForAppElement('button-send-code')).click();
+  await waitForAppElement('input-code');
+  const code = await fetchSignInCode(apiUrl, DEMO_EMAIL);
+  if (!code) throw new Error(`No sign-in code reached ${DEMO_EMAIL}.`);
+  await fillAppInput('input-code', code);
+}
+
+/** Returns the newest code sent to `email` while the app is asking for one. */
+function useSignInCode(apiUrl: string, email: string): string | null {
+  const [code, setCode] = useState<string | null>(null);
+  useEffect(() => {
+    const timer = setInterval(() => {
+      if (!email || !findAppElement('input-code')) setCode(null);
+      else fetchSignInCode(apiUrl, email).then(setCode, () => setCode(null));
+    }, MAILBOX_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [apiUrl, email]);
+  return code;
+}
+
+interface SignInSectionProps {
+  apiUrl: string;
+  /** The address last typed into the app. */
+  email: string;
+}
+
+export function SignInSection({ apiUrl, email }: SignInSectionProps): ReactElement {
+  const code = useSignInCode(apiUrl, email);
+  const { errorMessage, runAction } = usePanelAction();
+  return (
+    <PanelSection
+      title="Sign in"
+      hint="Any address works. Its code appears here."
+      errorMessage={errorMessage}
+    >
+      <div className="sign-in">
+        <button
+          className="sign-in-code"
+          title="Enter this code in the app"
+          data-testid="preview-sign-in-code"
+          disabled={!code}
+          onClick={() => code && runAction(() => fillAppInput('input-code', code))}
+        >
+          {code ?? '••••••'}
+        </button>
+        <button className="primary" onClick={() => runAction(() => signInToDemoAccount(apiUrl))}>
+          Open demo account
+        </button>
+      </div>
+    </PanelSection>
+  );
+}

@@ -1,0 +1,34 @@
+import type { CSSProperties, ReactElement } from 'react';
+import type { DatePickerProps } from '@/services/types';
+
+export function DateInput({
+  value,
+  minDate,
+  maxDate,
+  label,
+  onChange,
+}: DatePickerProps): ReactElement {
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      data-testid="input-date-picker"
+      // Uncontrolled, because the value is empty while a date is partly typed.
+      defaultValue={value}
+      min={minDate}
+      max={maxDate ?? '9999-12-31'}
+      onChange={({ target }) => target.value && onChange(target.value)}
+      style={style}
+    />
+  );
+}
+
+const style: CSSProperties = {
+  height: 52,
+  padding: '0 16px',
+  border: '1px solid var(--border)',
+  borderRadius: 10,
+  background: 'var(--surface-raised)',
+  color: 'var(--text)',
+  fontSize: 18,
+};
