@@ -1,0 +1,73 @@
+import { expect, expectAccessible, test } from '../support';
+
+test('at phone width the app runs alone, in Inter', async ({ page, device }) => {
+  await device.openApp();
+  await expect(page.locator('iframe')).toHaveCount(0);
+  const usedFontFamilies = await page
+    .locator('#root *')
+    .evaluateAll((elements) => elements.map((element) => getComputedStyle(element).fontFamily));
+  expect([...new Set(usedFontFamilies)]).toEqual(['"Inter Variable", sans-serif']);
+  const loadedFontFamilies = await page.evaluate(() =>
+    [...document.fonts].filter((font) => font.status === 'loaded').map((font) => font.family),
+  );
+  expect(loadedFontFamilies.join()).toContain('Inter Variable');
+});
+
+test('a second tab waits with a message until the first one closes', async ({
+  page,
+  context,
+  openAccount,
+}) => {
+  await openAccount();
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByText('Sutura is open in another tab')).toBeVisible();
+
+  await page.close();
+  await expect(secondTab.getByTestId('screen-logbook')).toBeVisible();
+});
+
+test('an uploaded recording is marked as a sample transcript', async ({
+  page,
+  device,
+  preview,
+}) => {
+  await device.openApp();
+  const notice = page.getByTestId('preview-sample-transcript');
+  await expect(notice).toBeHidden();
+
+  device.allowNetworkFailure('/ai/voice');
+  await page.evaluate(
+    async (apiUrl) => (await fetch(`${apiUrl}/ai/voice`, { method: 'POST' })).text(),
+    preview.apiServer.url,
+  );
+  await expect(notice).toContainText('does not transcribe what you say');
+
+  await notice.getByRole('button').click();
+  await expect(notice).toBeHidden();
+});
+
+test.describe('on a wide window', () => {
+  test.use({ viewport: { width: 1280, height: 900 } });
+
+  test('the app is confined to a phone-sized frame beside the panel', async ({ page }) => {
+    await page.goto('/');
+    const welcomeScreen = page.frameLocator('iframe').getByTestId('screen-welcome');
+    expect(await welcomeScreen.evaluate(() => [innerWidth, innerHeight])).toEqual([390, 844]);
+    await expect(page.getByText('Fake, a sample transcript')).toBeVisible();
+    await expectAccessible(page);
+  });
+
+  test("the panel sets the signed-in account's plan", async ({ page, openAccount }) => {
+    await page.setViewportSize({ width: 390, height: 844 });
+    const account = await openAccount();
+    await page.setViewportSize({ width: 1280, height: 900 });
+    await page.reload();
+    await expect(page.frameLocator('iframe').getByTestId('screen-logbook')).toBeVisible();
+
+    await page.getByRole('button', { name: 'Trial' }).click();
+
+    await expect(page.getByRole('button', { name: 'Trial', pressed: true })).toBeVisible();
+    expect(await account.api.getEntitlement()).toMatchObject({ premium: true, source: 'trial' });
+  });
+});

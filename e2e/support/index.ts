@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { expectAccessible } from './accessibility';
+export type { Account, AccountSeed } from './account';
+export type { Device } from './device';
+export { test } from './fixtures';
+export { getSamplePhotoPath } from './launchOptions';
