@@ -1,4 +1,4 @@
-import { hasApiErrorCode } from '@/lib/api';
+import { ApiError, hasApiErrorCode } from '@/lib/api';
 import { getValues, setValues, type ChangeTopic, type LocalDatabase } from '@/lib/db';
 import { createObservable, type Observable } from '@/lib/observable';
 import { INITIAL_RETRY_STATE, getNextRetryState } from './retryPolicy';
@@ -58,31 +58,39 @@ export class SyncEngine {
     this.status.setValue({ ...this.getStatus(), ...changes });
   }
 
+  /** A stored reply restarts the backoff, so that a long transfer on a flaky link keeps moving. */
   private reportProgress(fraction: number): void {
+    this.retryState = { ...this.retryState, failureCount: 0 };
     const firstSyncProgress = Math.max(this.getStatus().firstSyncProgress, fraction);
     this.updateStatus({ failure: null, hasProfile: true, firstSyncProgress });
   }
 
+  private handleFailure(error: unknown): void {
+    if (!(error instanceof ApiError)) console.error('A sync run failed on the device.', error);
+    this.retryState = getNextRetryState(this.retryState, error);
+    this.scheduler.scheduleRun(this.retryState.delayMs);
+    const failure = hasApiErrorCode(error, 'offline', 'timeout') ? 'offline' : 'error';
+    this.updateStatus({ isRunning: false, failure });
+  }
+
   private async attemptSync(signal: AbortSignal): Promise<void> {
-    const previousRetryState = this.retryState;
-    this.retryState = INITIAL_RETRY_STATE;
+    this.retryState = { ...this.retryState, hasRetryAfter: false };
     this.updateStatus({ isRunning: true });
     try {
       await runSync(this.database, this.api, {
         signal,
-        maxByteCount: previousRetryState.maxByteCount,
+        maxByteCount: this.retryState.maxByteCount,
         onProgress: (fraction) => this.reportProgress(fraction),
       });
       const lastSyncedAt = new Date().toISOString();
       await this.database.write('internal', (connection) =>
         setValues(connection, { lastSyncedAt }),
       );
+      this.retryState = INITIAL_RETRY_STATE;
       this.updateStatus({ isRunning: false, lastSyncedAt, hasCompletedFirstSync: true });
     } catch (error) {
-      this.retryState = getNextRetryState(previousRetryState, error);
-      this.scheduler.scheduleRun(this.retryState.delayMs);
-      const failure = hasApiErrorCode(error, 'offline', 'timeout') ? 'offline' : 'error';
-      this.updateStatus({ isRunning: false, failure: signal.aborted ? null : failure });
+      if (signal.aborted) this.updateStatus({ isRunning: false });
+      else this.handleFailure(error);
     }
   }
 }

@@ -99,6 +99,18 @@ it('backs off exponentially up to five minutes, until a run succeeds', async () 
   expect(vi.getTimerCount()).toBe(0);
 });
 
+it('restarts the backoff when a failed run has stored a reply', async () => {
+  const { engine, syncRecords } = await startEngine();
+  syncRecords.mockRejectedValue(OFFLINE_ERROR);
+  for (let index = 0; index < 5; index++) await engine.requestSync();
+  syncRecords.mockResolvedValueOnce({ ...EMPTY_REPLY, latestRevision: 1, hasMore: true });
+  await engine.requestSync();
+
+  syncRecords.mockImplementation(acceptEntries);
+  await vi.advanceTimersByTimeAsync(2000);
+  expect(engine.getStatus().hasCompletedFirstSync).toBe(true);
+});
+
 it('waits for Retry-After, also after a local change', async () => {
   const { database, engine, syncRecords } = await startEngine();
   syncRecords.mockRejectedValueOnce(new ApiError('rate_limited', '', { retryAfterSeconds: 40 }));
