@@ -1,1 +1,122 @@
-export const entry = {};
+export const entry = {
+  fields: {
+    procedure: 'Výkon',
+    date: 'Datum',
+    durationMin: 'Délka',
+    role: 'Vaše role',
+    diagnosis: 'Diagnóza',
+    operatorName: 'Jméno operatéra',
+    supervisorName: 'Školitel',
+    setting: 'Pracoviště',
+    notes: 'Poznámky',
+  },
+  placeholders: {
+    procedure: 'Název nebo zkratka',
+    date: 'Vyberte',
+    durationMin: '90 nebo 1:30',
+    setting: 'Nemocnice nebo oddělení',
+    notes: 'Neuvádějte nic, co identifikuje pacienta',
+  },
+  form: {
+    newTitle: 'Nový záznam',
+    editTitle: 'Úprava záznamu',
+    save: 'Uložit záznam',
+    saveAndAddAnother: 'Uložit a přidat další',
+    recent: 'Vaše časté výkony',
+    suggestions: 'Našeptávač',
+    duplicate_one: 'Tento výkon už v daný den máte. Uložte ho, jen pokud jde o další případ.',
+    duplicate_few:
+      'Tento výkon už v daný den máte {{count, number}}krát. Uložte ho, jen pokud jde o další případ.',
+    duplicate_many:
+      'Tento výkon už v daný den máte {{count, number}}krát. Uložte ho, jen pokud jde o další případ.',
+    duplicate_other:
+      'Tento výkon už v daný den máte {{count, number}}krát. Uložte ho, jen pokud jde o další případ.',
+    saveFailed: 'Záznam se nepodařilo uložit. Zadané údaje tu zůstaly, zkuste to znovu.',
+  },
+  birthNumber: {
+    title: 'Odstranit rodné číslo?',
+    message: 'Záznam zřejmě obsahuje rodné číslo, které identifikuje pacienta. Kde: {{fields}}.',
+    remove: 'Odstranit a uložit',
+    keep: 'Uložit beze změny',
+  },
+  autosave: {
+    newTitle: 'Rozepsaný záznam',
+    editTitle: 'Neuložené změny',
+    restored: 'Vaše neuložené změny jsou obnoveny.',
+  },
+  milestones: {
+    title: 'Počítá se do milníků',
+    count: '{{countAfter, number}} z {{targetCount, number}}',
+    change: '{{countBefore, number}} → {{countAfter, number}} z {{targetCount, number}}',
+    tag: 'Přiřadit',
+    more: 'Další ({{hiddenCount, number}})',
+    search: 'Hledat milník',
+    noResults: 'Milník s takovým názvem nemáte.',
+    manualTag: 'Přiřazeno ručně',
+  },
+  review: {
+    title: 'Kontrola záznamu',
+    checkFields: 'Zkontrolujte zvýrazněná pole.',
+    usualRole: 'Toto je vaše obvyklá role. Ověřte, zda platí.',
+    discard: 'Zahodit návrh',
+    scan: {
+      filled: 'Ze skenu',
+      unclear: 'Údaj nebyl jasný, pole zůstalo prázdné.',
+      missing: 'Údaj se ve zprávě nenašel.',
+    },
+    voice: {
+      filled: 'Z diktátu',
+      unclear: 'Údaj nebyl srozumitelný, pole zůstalo prázdné.',
+      missing: 'Údaj se v diktátu nenašel.',
+    },
+    sentText: {
+      show: 'Text',
+      title: 'Odeslaný text',
+      note: 'Nalezené údaje pacienta nahradil už telefon značkami jako [NAME]. Tento text se neukládá.',
+    },
+    notFound: {
+      title: 'Tento návrh už neexistuje',
+      message: 'Už byl uložen nebo zahozen.',
+    },
+  },
+  toast: {
+    created: 'Záznam uložen',
+    updated: 'Změny uloženy',
+    deleted: 'Záznam smazán',
+    xp: '+{{xp, number}} XP',
+  },
+  detail: {
+    title: 'Záznam',
+    logAgain: 'Zapsat znovu',
+    emptyValue: 'Neuvedeno',
+    record: 'O záznamu',
+    source: 'Zdroj',
+    added: 'Přidán',
+    sync: 'Synchronizace',
+    delete: 'Smazat záznam',
+    deleteTitle: 'Smazat tento záznam?',
+    deleteMessage:
+      'Odstraní se ze všech vašich zařízení a přestane se počítat do milníků a XP. Nelze to vrátit zpět.',
+    sources: { scan: 'Sken', voice: 'Diktát', manual: 'Ruční zápis', import: 'Import' },
+    syncStates: {
+      synced: 'Hotová',
+      pending: 'Čeká',
+      conflict: 'Dvě verze',
+      rejected: 'Odmítnutá',
+    },
+    rejected: {
+      title: 'Uloženo jen v tomto telefonu',
+      unknownReason: 'Server tento záznam nepřijal. Zkontrolujte ho a znovu uložte.',
+      action: 'Opravit záznam',
+    },
+    conflict: {
+      title: 'Změněno na dvou zařízeních',
+      message: 'Obě verze zůstanou zachovány, dokud si nevyberete.',
+      action: 'Porovnat verze',
+    },
+    notFound: {
+      title: 'Tento záznam byl smazán',
+      message: 'Byl odstraněn na jiném vašem zařízení.',
+    },
+  },
+};

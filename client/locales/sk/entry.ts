@@ -1,1 +1,122 @@
-export const entry = {};
+export const entry = {
+  fields: {
+    procedure: 'Výkon',
+    date: 'Dátum',
+    durationMin: 'Trvanie',
+    role: 'Vaša rola',
+    diagnosis: 'Diagnóza',
+    operatorName: 'Meno operatéra',
+    supervisorName: 'Školiteľ',
+    setting: 'Pracovisko',
+    notes: 'Poznámky',
+  },
+  placeholders: {
+    procedure: 'Názov alebo skratka',
+    date: 'Vyberte',
+    durationMin: '90 alebo 1:30',
+    setting: 'Nemocnica alebo oddelenie',
+    notes: 'Neuvádzajte nič, čo identifikuje pacienta',
+  },
+  form: {
+    newTitle: 'Nový záznam',
+    editTitle: 'Úprava záznamu',
+    save: 'Uložiť záznam',
+    saveAndAddAnother: 'Uložiť a pridať ďalší',
+    recent: 'Vaše časté výkony',
+    suggestions: 'Našepkávač',
+    duplicate_one: 'Tento výkon už v daný deň máte. Uložte ho, len ak ide o ďalší prípad.',
+    duplicate_few:
+      'Tento výkon už v daný deň máte {{count, number}}-krát. Uložte ho, len ak ide o ďalší prípad.',
+    duplicate_many:
+      'Tento výkon už v daný deň máte {{count, number}}-krát. Uložte ho, len ak ide o ďalší prípad.',
+    duplicate_other:
+      'Tento výkon už v daný deň máte {{count, number}}-krát. Uložte ho, len ak ide o ďalší prípad.',
+    saveFailed: 'Záznam sa nepodarilo uložiť. Zadané údaje tu zostali, skúste to znova.',
+  },
+  birthNumber: {
+    title: 'Odstrániť rodné číslo?',
+    message: 'Záznam zrejme obsahuje rodné číslo, ktoré identifikuje pacienta. Kde: {{fields}}.',
+    remove: 'Odstrániť a uložiť',
+    keep: 'Uložiť bez zmeny',
+  },
+  autosave: {
+    newTitle: 'Rozpísaný záznam',
+    editTitle: 'Neuložené zmeny',
+    restored: 'Vaše neuložené zmeny sú obnovené.',
+  },
+  milestones: {
+    title: 'Počíta sa do míľnikov',
+    count: '{{countAfter, number}} z {{targetCount, number}}',
+    change: '{{countBefore, number}} → {{countAfter, number}} z {{targetCount, number}}',
+    tag: 'Priradiť',
+    more: 'Ďalšie ({{hiddenCount, number}})',
+    search: 'Hľadať míľnik',
+    noResults: 'Míľnik s takým názvom nemáte.',
+    manualTag: 'Priradené ručne',
+  },
+  review: {
+    title: 'Kontrola záznamu',
+    checkFields: 'Skontrolujte zvýraznené polia.',
+    usualRole: 'Toto je vaša obvyklá rola. Overte, či platí.',
+    discard: 'Zahodiť návrh',
+    scan: {
+      filled: 'Zo skenu',
+      unclear: 'Údaj nebol jasný, pole zostalo prázdne.',
+      missing: 'Údaj sa v správe nenašiel.',
+    },
+    voice: {
+      filled: 'Z diktátu',
+      unclear: 'Údaj nebol zrozumiteľný, pole zostalo prázdne.',
+      missing: 'Údaj sa v diktáte nenašiel.',
+    },
+    sentText: {
+      show: 'Text',
+      title: 'Odoslaný text',
+      note: 'Nájdené údaje pacienta nahradil už telefón značkami ako [NAME]. Tento text sa neukladá.',
+    },
+    notFound: {
+      title: 'Tento návrh už neexistuje',
+      message: 'Už bol uložený alebo zahodený.',
+    },
+  },
+  toast: {
+    created: 'Záznam uložený',
+    updated: 'Zmeny uložené',
+    deleted: 'Záznam vymazaný',
+    xp: '+{{xp, number}} XP',
+  },
+  detail: {
+    title: 'Záznam',
+    logAgain: 'Zapísať znova',
+    emptyValue: 'Neuvedené',
+    record: 'O zázname',
+    source: 'Zdroj',
+    added: 'Pridaný',
+    sync: 'Synchronizácia',
+    delete: 'Vymazať záznam',
+    deleteTitle: 'Vymazať tento záznam?',
+    deleteMessage:
+      'Odstráni sa zo všetkých vašich zariadení a prestane sa počítať do míľnikov a XP. Nedá sa to vrátiť späť.',
+    sources: { scan: 'Sken', voice: 'Diktát', manual: 'Ručný zápis', import: 'Import' },
+    syncStates: {
+      synced: 'Hotová',
+      pending: 'Čaká',
+      conflict: 'Dve verzie',
+      rejected: 'Odmietnutá',
+    },
+    rejected: {
+      title: 'Uložené len v tomto telefóne',
+      unknownReason: 'Server tento záznam neprijal. Skontrolujte ho a znova uložte.',
+      action: 'Opraviť záznam',
+    },
+    conflict: {
+      title: 'Zmenené na dvoch zariadeniach',
+      message: 'Obe verzie zostanú zachované, kým si nevyberiete.',
+      action: 'Porovnať verzie',
+    },
+    notFound: {
+      title: 'Tento záznam bol vymazaný',
+      message: 'Bol odstránený na inom vašom zariadení.',
+    },
+  },
+};
