@@ -1,73 +1,83 @@
-import type { DraftValues } from '@shared/draft';
-import { TEXT_LIMITS, createEntryDateSchema, durationSchema } from '@shared/entry';
+import { DRAFT_FIELDS, structuredDraftSchema, type DraftValues } from '@shared/draft';
 import { capitalizeText } from '@shared/text';
-import type { ExtractionInput } from '../extraction';
+import { findCandidates, type ExtractionInput } from '../extraction';
+import type { Candidate } from '../extraction/types';
 import type { ModelValues } from './prompt';
-import { findStatedDates, findStatedDurations } from './statedValues';
-import { findPhraseIndexes, parseTextWords, splitStems, type TextWord } from './wording';
+import { containsPhrase, isSameWording, parseTextWords, type TextWord } from './wording';
 
 const LIST_SEPARATOR = /[,;+] /;
 /** Excludes the brackets of a redaction placeholder, markup and control characters. */
-const PLAIN_WORDING = /^[\p{L}\p{N}][\p{L}\p{N} .,;:+()/%°&'’–-]*$/u;
+const PLAIN_WORDING = /^[\p{L}\p{N}][\p{L}\p{N} .,;+()/%°&'’–-]*$/u;
+const DOCTOR_TITLE = /\b(?:mu|md)?dr\b/i;
 
-const OPERATOR_CUE =
-  /^(?:operat[eo]r|operoval|operujic|operat(?:ed|ing)$|surgeon|perform|provedl|vykonal|robil|delal|asistoval|assisted)/;
-const ASSISTANT_CUE = /^ass?ist/;
-/** How far from a name its label or verb may stand, a table heading in the row above included. */
-const CUE_DISTANCE_WORD_COUNT = 8;
-
-function isStatedWording(wording: string, maxLength: number, words: TextWord[]): boolean {
+function isStatedWording(wording: string, words: TextWord[]): boolean {
   return (
-    wording.length <= maxLength &&
     PLAIN_WORDING.test(wording) &&
     /\p{L}{2}/u.test(wording) &&
-    wording.split(LIST_SEPARATOR).every((item) => findPhraseIndexes(words, item).length > 0)
+    wording.split(LIST_SEPARATOR).every((item) => containsPhrase(words, item))
   );
 }
 
-/** The cue keeps out a name that stands elsewhere, such as a patient's that redaction missed. */
-function isStatedStaffName(name: string, cue: RegExp, words: TextWord[]): boolean {
+/** The extractor need not know the term, but can rule it out as planned, past or denied. */
+function selectClinicalTerm(
+  term: string | null | undefined,
+  words: TextWord[],
+  candidates: Candidate<string>[] = [],
+): string | undefined {
+  if (!term || !isStatedWording(term, words)) return undefined;
+  const mentions = candidates.filter(({ value }) => isSameWording(value, term));
+  const isRuledOut = mentions.length > 0 && mentions.every(({ score }) => score === 0);
+  return isRuledOut ? undefined : capitalizeText(term.trim());
+}
+
+/** A duty or a title is required, so that a patient's name that redaction missed stays out. */
+function isStaffName(name: string, words: TextWord[], people: Candidate<string>[]): boolean {
   return (
-    isStatedWording(name, TEXT_LIMITS.name, words) &&
-    !splitStems(name).some((stem) => cue.test(stem)) &&
-    findPhraseIndexes(words, name).some((index) =>
-      words
-        .slice(Math.max(0, index - CUE_DISTANCE_WORD_COUNT), index + CUE_DISTANCE_WORD_COUNT)
-        .some(({ stem }) => cue.test(stem)),
+    isStatedWording(name, words) &&
+    people.some(
+      ({ value, score }) =>
+        (score > 0 || DOCTOR_TITLE.test(value)) && containsPhrase(parseTextWords(value), name),
     )
   );
+}
+
+function selectCandidateValue<Value>(
+  proposedValue: Value | null | undefined,
+  candidates: Candidate<Value>[] = [],
+): Value | undefined {
+  return candidates.find(
+    ({ value, score, isUnreliable }) => value === proposedValue && score > 0 && !isUnreliable,
+  )?.value;
 }
 
 /** Returns those of the model's `values` that `input.text` states and a draft may hold. */
 export function selectSupportedValues(
   values: ModelValues,
-  { text, referenceDate }: ExtractionInput,
+  input: ExtractionInput,
 ): Partial<DraftValues> {
-  const { date, operator, assistants = [], durationMin } = values;
-  const words = parseTextWords(text);
-  const supportedValues: Partial<DraftValues> = {};
-
-  for (const field of ['procedure', 'diagnosis'] as const) {
-    const wording = values[field]?.trim();
-    if (wording && isStatedWording(wording, TEXT_LIMITS[field], words)) {
-      supportedValues[field] = capitalizeText(wording);
-    }
-  }
-  if (operator && isStatedStaffName(operator, OPERATOR_CUE, words)) {
-    supportedValues.operator = operator;
-  }
+  const { operator, assistants = [] } = values;
+  const words = parseTextWords(input.text);
+  const candidates = findCandidates(input);
+  const people = candidates.operator ?? [];
+  const possibleAssistants = (candidates.assistants ?? [])
+    .flatMap((candidate) => candidate.value.map((value) => ({ ...candidate, value })))
+    .concat(people);
   // All or none: dropping one name would promote the next to first assistant.
-  if (
+  const hasAssistants =
     assistants.length > 0 &&
-    assistants.every((name) => isStatedStaffName(name, ASSISTANT_CUE, words))
-  ) {
-    supportedValues.assistants = assistants;
-  }
-  if (date && findStatedDates(text).includes(date)) {
-    supportedValues.date = createEntryDateSchema(() => referenceDate).safeParse(date).data;
-  }
-  if (durationMin && findStatedDurations(text).includes(durationMin)) {
-    supportedValues.durationMin = durationSchema.safeParse(durationMin).data;
+    assistants.every((name) => isStaffName(name, words, possibleAssistants));
+
+  const supportedValues: Partial<DraftValues> = {
+    procedure: selectClinicalTerm(values.procedure, words, candidates.procedure),
+    diagnosis: selectClinicalTerm(values.diagnosis, words, candidates.diagnosis),
+    operator: operator && isStaffName(operator, words, people) ? operator : undefined,
+    assistants: hasAssistants ? [...new Set(assistants)] : undefined,
+    date: selectCandidateValue(values.date, candidates.date),
+    durationMin: selectCandidateValue(values.durationMin, candidates.durationMin),
+  };
+  for (const field of DRAFT_FIELDS) {
+    const { success } = structuredDraftSchema.shape[field].safeParse(supportedValues[field]);
+    if (!success) delete supportedValues[field];
   }
   return supportedValues;
 }

@@ -33,8 +33,7 @@ function canFillField(draft: StructuredDraft, field: DraftField, value: FieldVal
     case 'assistants':
       return !repeatsWording(value, [draft.operator]);
     default:
-      // A flagged date or duration is ambiguous in the text itself; a model could only guess.
-      return !draft.confidence[field];
+      return true;
   }
 }
 

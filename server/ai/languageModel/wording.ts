@@ -13,7 +13,7 @@ export interface TextWord {
   isNegated: boolean;
 }
 
-export function splitStems(text: string): string[] {
+function splitStems(text: string): string[] {
   return splitWords(text).map((word) => word.replace(CASE_ENDING, ''));
 }
 
@@ -38,11 +38,12 @@ function continuesWith(words: TextWord[], startIndex: number, stems: string[]): 
   });
 }
 
-/** Returns each index in `words` at which `phrase` starts, in any inflection and not negated. */
-export function findPhraseIndexes(words: TextWord[], phrase: string): number[] {
+/** Returns whether `words` contain `phrase`, in any inflection and not negated. */
+export function containsPhrase(words: TextWord[], phrase: string): boolean {
   const [firstStem, ...otherStems] = splitStems(phrase);
-  return words.flatMap(({ stem, isNegated }, index) =>
-    stem === firstStem && !isNegated && continuesWith(words, index + 1, otherStems) ? [index] : [],
+  return words.some(
+    ({ stem, isNegated }, index) =>
+      stem === firstStem && !isNegated && continuesWith(words, index + 1, otherStems),
   );
 }
 
