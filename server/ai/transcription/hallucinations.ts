@@ -14,9 +14,8 @@ const SENTENCE_BOUNDARY = /(?<=[.!?]) /;
 
 /** Longer than any two adjacent terms of a vocabulary prompt. */
 const MIN_ECHO_WORD_COUNT = 4;
-/** In speech a word occurs less than twice on average; in a decoding loop, many times. */
-const MIN_LOOP_REPETITION_COUNT = 4;
-const MAX_LOOP_WORD_COUNT = 5;
+/** Nothing but one phrase of up to five words, four or more times. */
+const DECODING_LOOP = /^((?:\S+ ){1,5})\1{3,}$/;
 
 function isPromptEcho(sentence: string, prompt: string): boolean {
   const words = splitWords(sentence);
@@ -26,12 +25,7 @@ function isPromptEcho(sentence: string, prompt: string): boolean {
 }
 
 function isDecodingLoop(text: string): boolean {
-  const words = splitWords(text);
-  const distinctWordCount = new Set(words).size;
-  return (
-    distinctWordCount <= MAX_LOOP_WORD_COUNT &&
-    words.length >= distinctWordCount * MIN_LOOP_REPETITION_COUNT
-  );
+  return DECODING_LOOP.test(`${splitWords(text).join(' ')} `);
 }
 
 function removeKnownPhrases(sentence: string): string {
