@@ -74,4 +74,7 @@ ALTER TABLE "monthly_usage" ADD CONSTRAINT "monthly_usage_account_id_accounts_id
 ALTER TABLE "records" ADD CONSTRAINT "records_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_digests" ADD CONSTRAINT "request_digests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "records_revision_index" ON "records" USING btree ("account_id","revision");
+CREATE INDEX "rate_limits_subject_index" ON "rate_limits" USING btree (split_part("key", ':', 2));--> statement-breakpoint
+CREATE INDEX "records_revision_index" ON "records" USING btree ("account_id","revision");--> statement-breakpoint
+-- Counting a request must not wait for the disk. A database crash only resets the counters.
+ALTER TABLE "rate_limits" SET UNLOGGED;

@@ -1,3 +1,4 @@
+import pino from 'pino';
 import { createDraftGenerator } from './ai/draftGenerator';
 import { configureLanguageModel, configureTranscriber } from './ai/env';
 import { createApp } from './app';
@@ -13,7 +14,7 @@ import { closeStorage, openStorage } from './storage';
 
 runCommand(async () => {
   const env = parseEnv(serverEnvSchema);
-  const logger = createLogger(env.LOG_LEVEL);
+  const logger = createLogger(env.LOG_LEVEL, pino.destination({ sync: false }));
   const storage = await openStorage(env.DATABASE_URL, env.MASTER_KEYS, logger);
   const dependencies: AppDependencies = {
     ...storage,

@@ -11,6 +11,7 @@ import { createLogger } from '@server/http/logger';
 import { closeStorage, openStorage } from '@server/storage';
 import { createAiStub, type AiStub } from './ai/aiStub';
 import { createAiStubRouter } from './ai/aiStubRoutes';
+import { seedDemoAccount } from './demoAccount';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from './devDatabase';
 import { createDevRouter } from './devRoutes';
 import { DEV_MASTER_KEYS, DEV_TOKEN_SECRET } from './devSecrets';
@@ -26,6 +27,7 @@ export interface DevServerOptions {
   /** Defaults to `DATABASE_URL`, then to `sutura_dev`. A missing database is created. */
   databaseUrl?: string;
   masterKeys?: MasterKeys;
+  hasDemoAccount?: boolean;
   /** The `TRANSCRIPTION_*` and `LLM_*` variables. Defaults to those of the process. */
   aiEnv?: Record<string, string>;
   onSignInCode?: SignInCodeListener;
@@ -72,6 +74,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
     trustedProxies: [],
     ...overrides,
   };
+  if (options.hasDemoAccount) await seedDemoAccount(dependencies);
   const httpServer = await startHttpServer(
     createDevApp(dependencies, smtpSink, aiStub),
     host,

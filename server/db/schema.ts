@@ -114,9 +114,16 @@ export const requestDigests = pgTable(
   (table) => [primaryKey({ columns: [table.accountId, table.digest] })],
 );
 
-/** rate-limiter-flexible dictates the names and the order of these columns. */
-export const rateLimits = pgTable('rate_limits', {
-  key: varchar('key', { length: 255 }).primaryKey(),
-  points: integer('points').notNull().default(0),
-  expire: bigint('expire', { mode: 'number' }),
-});
+/**
+ * rate-limiter-flexible dictates the names and the order of these columns. A key is
+ * `<limit name>:<subject id>`. The migration makes the table UNLOGGED, which Drizzle cannot declare.
+ */
+export const rateLimits = pgTable(
+  'rate_limits',
+  {
+    key: varchar('key', { length: 255 }).primaryKey(),
+    points: integer('points').notNull().default(0),
+    expire: bigint('expire', { mode: 'number' }),
+  },
+  (table) => [index('rate_limits_subject_index').on(sql`split_part(${table.key}, ':', 2)`)],
+);

@@ -5,6 +5,7 @@ import type { Badge } from '@shared/progress';
 import type { ChangeSet } from './ChangeSet';
 import { decideWrite } from './decideWrite';
 import { createVersion } from './recordVersions';
+import type { RecordKey } from './storedRecords';
 import { isLater } from './timestamps';
 import type { ValidatedRequest } from './validateRecords';
 
@@ -14,12 +15,12 @@ function getBadgeId({ code, milestoneId }: Badge): string {
   return createNameBasedId(JSON.stringify([code, milestoneId]), ID_NAMESPACE);
 }
 
-/** Returns the ids of the stored records that `applyChanges` reads. */
-export function listTargetIds({ writes, badges, resolvedConflictIds }: ValidatedRequest): string[] {
+/** Returns the keys of the stored records that `applyChanges` reads. */
+export function listTargetKeys(request: ValidatedRequest): RecordKey[] {
   return [
-    ...writes.map(({ write }) => write.id),
-    ...badges.map(getBadgeId),
-    ...resolvedConflictIds,
+    ...request.writes.map(({ type, write }) => ({ type, id: write.id })),
+    ...request.badges.map((badge): RecordKey => ({ type: 'badge', id: getBadgeId(badge) })),
+    ...request.resolvedConflictIds.map((id): RecordKey => ({ type: 'conflict', id })),
   ];
 }
 

@@ -1,8 +1,8 @@
 import { Router, json } from 'express';
 import { getAccountId, limitAccountRate, requireAccessToken } from '@server/auth/authentication';
 import type { AppDependencies } from '@server/dependencies';
-import { parseRequest } from '@server/http/errors';
-import type { RateLimit } from '@server/http/rateLimit';
+import { ApiError, parseRequest } from '@server/http/errors';
+import { clearRateLimits, type RateLimit } from '@server/http/rateLimit';
 import { syncEnvelopeSchema } from '@shared/api';
 import { createSyncService } from './syncService';
 
@@ -19,8 +19,16 @@ export function createSyncRouter(dependencies: AppDependencies): Router {
     limitAccountRate(dependencies, RATE_LIMIT),
     json({ limit: MAX_BODY_BYTES }),
     async (request, response) => {
-      const envelope = parseRequest(syncEnvelopeSchema, request.body);
-      response.json(await syncAccount(getAccountId(response), envelope));
+      const accountId = getAccountId(response);
+      try {
+        response.json(await syncAccount(accountId, parseRequest(syncEnvelopeSchema, request.body)));
+      } catch (error) {
+        // The request was counted before the deletion was known, and no row of it may remain.
+        if (error instanceof ApiError && error.code === 'account_deleted') {
+          await clearRateLimits(dependencies.database, [accountId]);
+        }
+        throw error;
+      }
     },
   );
 }

@@ -7,7 +7,7 @@ import { runTransaction } from '@server/db/database';
 import type { AppDependencies } from '@server/dependencies';
 import type { SyncEnvelope, SyncReply } from '@shared/api';
 import { getUsageMonth } from '@shared/billing';
-import { applyChanges, listTargetIds } from './applyChanges';
+import { applyChanges, listTargetKeys } from './applyChanges';
 import { ChangeSet } from './ChangeSet';
 import { mergeProfile } from './mergeProfile';
 import { createReplyPage, createStoredPage } from './pagination';
@@ -34,7 +34,7 @@ async function attemptSync(
   const cipher = createAccountCipher(keyring.masterKeys, account);
   const request = reconcileEpoch(validatedRequest, account);
   const { cursor, syncEpoch, rejected } = request;
-  const targetRows = await store.findRecords(accountId, listTargetIds(request));
+  const targetRows = await store.findRecords(accountId, listTargetKeys(request));
   const storedPage = createStoredPage(cursor, await store.listRecordsAfter(account, cursor));
 
   const storedRecords = [...storedPage.rows, ...targetRows].map((row) =>

@@ -4,7 +4,7 @@ import type { Queryable } from '@server/db/database';
 import { accounts, monthlyUsage, records, type AccountRow } from '@server/db/schema';
 import { MAX_SYNC_RECORD_COUNT } from '@shared/api';
 import type { Usage } from '@shared/billing';
-import type { RecordRow } from './storedRecords';
+import type { RecordKey, RecordRow } from './storedRecords';
 
 /** The statements of a sync. Each is prepared and takes one round trip. */
 export interface SyncStore {
@@ -12,7 +12,7 @@ export interface SyncStore {
     accountId: string,
     usageMonth: string,
   ) => Promise<{ account: AccountRow; usage: Usage }>;
-  findRecords: (accountId: string, ids: string[]) => Promise<RecordRow[]>;
+  findRecords: (accountId: string, keys: RecordKey[]) => Promise<RecordRow[]>;
   /** Returns at most one page of the records after `cursor`, up to `account.revision`. */
   listRecordsAfter: (account: AccountRow, cursor: number) => Promise<RecordRow[]>;
   /**
@@ -29,6 +29,11 @@ const RECORD_COLUMNS = {
   revision: records.revision,
   ciphertext: records.ciphertext,
 };
+const KEY_ARRAYS = sql`${placeholder('ids')}::uuid[], ${placeholder('types')}::text[]`;
+
+function toKeyArrays(keys: RecordKey[]): { ids: string[]; types: string[] } {
+  return { ids: keys.map(({ id }) => id), types: keys.map(({ type }) => type) };
+}
 
 function prepareGetAccount(database: Queryable): SyncStore['getAccount'] {
   const statement = database
@@ -47,18 +52,35 @@ function prepareGetAccount(database: Queryable): SyncStore['getAccount'] {
   };
 }
 
+/**
+ * The lateral join forces one primary key lookup per key. For `id = ANY(…)` the planner assumes
+ * an account of average size and may scan all of its records.
+ */
 function prepareFindRecords(database: Queryable): SyncStore['findRecords'] {
-  const statement = database
+  const match = database
     .select(RECORD_COLUMNS)
     .from(records)
     .where(
       and(
         eq(records.accountId, placeholder('accountId')),
-        sql`${records.id} = ANY(${placeholder('ids')})`,
+        eq(records.id, sql`key_id`),
+        eq(records.type, sql`key_type`),
       ),
     )
+    .limit(1)
+    .as('match');
+  const statement = database
+    .select({
+      type: match.type,
+      id: match.id,
+      revision: match.revision,
+      ciphertext: match.ciphertext,
+    })
+    .from(sql`unnest(${KEY_ARRAYS}) AS keys (key_id, key_type)`)
+    .crossJoinLateral(match)
     .prepare('sync_find_records');
-  return async (accountId, ids) => (ids.length > 0 ? statement.execute({ accountId, ids }) : []);
+  return async (accountId, keys) =>
+    keys.length > 0 ? statement.execute({ accountId, ...toKeyArrays(keys) }) : [];
 }
 
 function prepareListRecordsAfter(database: Queryable): SyncStore['listRecordsAfter'] {
@@ -102,7 +124,7 @@ function prepareSaveChanges(database: Queryable): SyncStore['saveChanges'] {
       .insert(records)
       .select(
         sql`SELECT * FROM ${updatedAccount}, unnest(
-          ${placeholder('ids')}::uuid[], ${placeholder('types')}::text[],
+          ${KEY_ARRAYS},
           ${placeholder('revisions')}::bigint[], ${placeholder('ciphertexts')}::bytea[])`,
       )
       .onConflictDoUpdate({
@@ -118,8 +140,7 @@ function prepareSaveChanges(database: Queryable): SyncStore['saveChanges'] {
   return async (account, rows) => {
     const updatedAccounts = await statement.execute({
       ...account,
-      ids: rows.map(({ id }) => id),
-      types: rows.map(({ type }) => type),
+      ...toKeyArrays(rows),
       revisions: rows.map(({ revision }) => revision),
       ciphertexts: rows.map(({ ciphertext }) => ciphertext),
     });
