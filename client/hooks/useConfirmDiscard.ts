@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestConfirmation } from '@/stores/dialogStore';
+import { requestConfirmation, type DialogOptions } from '@/stores/dialogStore';
 
 /**
  * Asks before the screen is left (by button, gesture or Android's back) while `hasChanges`.
@@ -10,6 +10,7 @@ import { requestConfirmation } from '@/stores/dialogStore';
 export function useConfirmDiscard(
   hasChanges: boolean,
   onDiscard?: () => unknown,
+  dialogOverrides?: Partial<DialogOptions>,
 ): { allowLeaving: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,6 +24,7 @@ export function useConfirmDiscard(
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.discardChanges.keepEditing'),
         isDestructive: true,
+        ...dialogOverrides,
       });
       if (!isConfirmed) return;
       await onDiscard?.();

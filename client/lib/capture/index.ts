@@ -8,3 +8,6 @@ export {
 } from './captureRepository';
 export { getRemainingMinutes } from './captureSchedule';
 export type { Capture, CaptureContent, CaptureDraft } from './types';
+export { deleteTemporaryFiles } from './deleteTemporaryFiles';
+export { createScanContent, readPhotos, type Photo, type PhotoProblem } from './readPhotos';
+export { readRecording } from './readRecording';

@@ -5,6 +5,11 @@ export const capture = {
   review: 'Otevřít',
   dismiss: 'Zavřít',
   continueInBackground: 'Pokračovat na pozadí',
+  processingMessage: 'Obvykle to trvá pár sekund.',
+  storageError: {
+    title: 'Uložení do telefonu se nezdařilo',
+    message: 'Dokud je tato obrazovka otevřená, nic se neztratí. Uvolněte místo a zkuste to znovu.',
+  },
   discard: {
     message: 'Záznam se z něj nevytvoří.',
     keep: 'Ponechat',

@@ -5,6 +5,11 @@ export const capture = {
   review: 'Review',
   dismiss: 'Dismiss',
   continueInBackground: 'Continue in background',
+  processingMessage: 'This usually takes a few seconds.',
+  storageError: {
+    title: 'Couldn’t save on this phone',
+    message: 'Nothing is lost while this screen stays open. Free up some storage and try again.',
+  },
   discard: {
     message: 'No entry will be made from it.',
     keep: 'Keep',

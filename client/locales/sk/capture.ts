@@ -5,6 +5,11 @@ export const capture = {
   review: 'Otvoriť',
   dismiss: 'Zavrieť',
   continueInBackground: 'Pokračovať na pozadí',
+  processingMessage: 'Zvyčajne to trvá pár sekúnd.',
+  storageError: {
+    title: 'Uloženie do telefónu zlyhalo',
+    message: 'Kým je táto obrazovka otvorená, nič sa nestratí. Uvoľnite miesto a skúste to znova.',
+  },
   discard: {
     message: 'Záznam sa z neho nevytvorí.',
     keep: 'Ponechať',

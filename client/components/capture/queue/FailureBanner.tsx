@@ -9,7 +9,7 @@ import { useCaptureName } from '@/hooks/capture/useCaptureName';
 import { useStartCapture } from '@/hooks/capture/useStartCapture';
 import { useSession } from '@/hooks/useSession';
 import type { Capture } from '@/lib/capture';
-import { describeFailure } from '../describeFailure';
+import { describeFailure } from '../captureMessages';
 import { BannerActions } from './BannerParts';
 
 /** The only reminder of an unlogged procedure, so nothing but Dismiss removes it. */

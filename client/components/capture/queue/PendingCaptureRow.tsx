@@ -3,9 +3,11 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import { useCaptureName } from '@/hooks/capture/useCaptureName';
-import { useDiscardCapture } from '@/hooks/capture/useDiscardCapture';
 import { useFormatters } from '@/hooks/useLocale';
+import { useSession } from '@/hooks/useSession';
 import { getRemainingMinutes, type Capture } from '@/lib/capture';
+import { requestConfirmation } from '@/stores/dialogStore';
+import { createDiscardDialog } from '../captureMessages';
 import { BannerRow } from './BannerParts';
 
 const REFRESH_INTERVAL_MS = 30_000;
@@ -14,13 +16,18 @@ export function PendingCaptureRow({ capture }: { capture: Capture }): ReactNode 
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const name = useCaptureName()(capture);
-  const discardCapture = useDiscardCapture();
+  const { captureQueue } = useSession();
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation(createDiscardDialog(t, capture.kind));
+    if (isConfirmed) await captureQueue.discardCapture(capture.id);
+  }
 
   const duration = formatDuration(getRemainingMinutes(capture, now));
   return (
@@ -33,7 +40,7 @@ export function PendingCaptureRow({ capture }: { capture: Capture }): ReactNode 
           iconSize={20}
           color="textSecondary"
           label={`${t('common.discard')}: ${name}`}
-          onPress={() => discardCapture(capture)}
+          onPress={confirmDiscard}
           testID="button-discard-capture"
         />
       }
