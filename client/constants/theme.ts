@@ -91,5 +91,5 @@ export const RADIUS = { input: 10, card: 14, sheet: 22, full: 999 } as const;
 export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 640;
 export const MAX_FONT_SCALE = 2;
-export const DURATION_MS = { enter: 200, fill: 550 } as const;
+export const DURATION_MS = { debounce: 80, enter: 200, fill: 550 } as const;
 export const FLOATING_SHADOW = '0 6px 20px #00000038';

@@ -13,7 +13,12 @@ function subscribeToClock(listener: () => void): () => void {
   };
 }
 
+/** Returns a primitive value derived from the clock, and re-renders when it changes. */
+export function useClockValue<Value>(readValue: () => Value): Value {
+  return useSyncExternalStore(subscribeToClock, readValue);
+}
+
 /** Returns the device's calendar day, and re-renders after midnight or a time zone change. */
 export function useToday(): LocalDate {
-  return useSyncExternalStore(subscribeToClock, getToday);
+  return useClockValue(getToday);
 }

@@ -1,8 +1,12 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBarHeightCallbackContext,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import User from 'lucide-react-native/icons/user';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Icon, Row, Touchable } from '@/components/ui';
 import { MAX_CONTENT_WIDTH } from '@/constants/theme';
@@ -23,8 +27,14 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
-    <Row role="tablist" justify="center" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Row
+      role="tablist"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      justify="center"
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {TABS.map(({ name, key, icon }, index) => {
         const isSelected = state.index === index;
         const color = isSelected ? 'accent' : 'textSecondary';

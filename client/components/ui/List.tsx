@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { SPACING } from '@/constants/theme';
+import { SPACING, type ColorName } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { Card, Divider } from './Card';
@@ -68,6 +68,7 @@ function joinRowText({ label, value, description }: RowTextProps): string {
 
 interface ListRowProps extends RowTextProps {
   icon?: LucideIcon;
+  iconColor?: ColorName;
   /** Replaces the chevron. A row with an interactive accessory must not have `onPress`. */
   accessory?: ReactNode;
   onPress?: () => unknown;
@@ -76,6 +77,7 @@ interface ListRowProps extends RowTextProps {
 
 export function ListRow({
   icon,
+  iconColor,
   accessory,
   onPress,
   testID,
@@ -85,7 +87,7 @@ export function ListRow({
   const content = (
     <>
       {icon && (
-        <IconCircle icon={icon} color={textProps.isDestructive ? 'error' : 'accent'} size={32} />
+        <IconCircle icon={icon} color={textProps.isDestructive ? 'error' : iconColor} size={32} />
       )}
       <RowText {...textProps} />
       {accessory ?? (onPress && <Icon icon={ChevronRight} color="textSecondary" />)}

@@ -35,6 +35,11 @@ export const common = {
     assist: 'Asistence',
     observer: 'Pozorovatel',
   },
+  milestoneTypes: {
+    curriculum: 'Vzdělávací program',
+    requirement: 'Požadavek',
+    portfolio: 'Portfolio',
+  },
   validation: {
     required: 'Vyplňte toto pole.',
     too_long: 'Text je příliš dlouhý. Zkraťte ho.',

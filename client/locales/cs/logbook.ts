@@ -1,1 +1,59 @@
-export const logbook = {};
+export const logbook = {
+  search_one: 'Hledat v {{count, number}} záznamu',
+  search_few: 'Hledat v {{count, number}} záznamech',
+  search_many: 'Hledat v {{count, number}} záznamu',
+  search_other: 'Hledat v {{count, number}} záznamech',
+  streak: 'Série: {{days}}',
+  taggedByUser: 'přiřazeno ručně',
+  metrics: {
+    week: 'Tento týden',
+    month: 'Tento měsíc',
+    operator: 'Jako operatér',
+  },
+  add: {
+    open: 'Přidat záznam',
+    scan: {
+      title: 'Skenovat',
+      description: 'Vyfoťte operační protokol',
+    },
+    voice: {
+      title: 'Diktovat',
+      description: 'Popište výkon vlastními slovy',
+    },
+    manual: {
+      title: 'Přidat ručně',
+      description: 'Napište ho, i bez signálu',
+    },
+  },
+  empty: {
+    title: 'Zatím žádné záznamy',
+    message: 'První vám zabere pár sekund.',
+    import: 'Importovat stávající deník',
+  },
+  noMatch: {
+    title: 'Nic se nenašlo',
+    message: 'Zkuste jiné slovo nebo méně filtrů.',
+    action: 'Zobrazit všechny záznamy',
+  },
+  matchCount_one: '{{count, number}} nalezený záznam',
+  matchCount_few: '{{count, number}} nalezené záznamy',
+  matchCount_many: '{{count, number}} nalezeného záznamu',
+  matchCount_other: '{{count, number}} nalezených záznamů',
+  filters: {
+    role: 'Role',
+    milestone: 'Milník',
+    dates: 'Období',
+    anyMilestone: 'Všechny záznamy',
+    thisMonth: 'Tento měsíc',
+    lastMonth: 'Minulý měsíc',
+    thisYear: 'Tento rok',
+    lastYear: 'Minulý rok',
+    anyDate: 'Kdykoli',
+    startDate: 'Od',
+    endDate: 'Do',
+    noBound: 'Neurčeno',
+    since: 'Od {{date}}',
+    until: 'Do {{date}}',
+    reversedRange: 'Konec je před začátkem.',
+  },
+};

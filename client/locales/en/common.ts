@@ -31,6 +31,11 @@ export const common = {
     assist: 'Assist',
     observer: 'Observer',
   },
+  milestoneTypes: {
+    curriculum: 'Curriculum',
+    requirement: 'Requirement',
+    portfolio: 'Portfolio',
+  },
   validation: {
     required: 'Fill in this field.',
     too_long: 'This text is too long. Shorten it.',

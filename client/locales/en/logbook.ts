@@ -1,1 +1,55 @@
-export const logbook = {};
+export const logbook = {
+  search_one: 'Search {{count, number}} entry',
+  search_other: 'Search {{count, number}} entries',
+  streak: 'Streak: {{days}}',
+  taggedByUser: 'tagged by you',
+  metrics: {
+    week: 'This week',
+    month: 'This month',
+    operator: 'As operator',
+  },
+  add: {
+    open: 'Add entry',
+    scan: {
+      title: 'Scan',
+      description: 'Photograph an operative report',
+    },
+    voice: {
+      title: 'Dictate',
+      description: 'Say what you did',
+    },
+    manual: {
+      title: 'Add manually',
+      description: 'Type it in, even offline',
+    },
+  },
+  empty: {
+    title: 'No entries yet',
+    message: 'Your first one takes a few seconds.',
+    import: 'Import an existing logbook',
+  },
+  noMatch: {
+    title: 'No matching entries',
+    message: 'Try another word or fewer filters.',
+    action: 'Show all entries',
+  },
+  matchCount_one: '{{count, number}} entry found',
+  matchCount_other: '{{count, number}} entries found',
+  filters: {
+    role: 'Role',
+    milestone: 'Milestone',
+    dates: 'Dates',
+    anyMilestone: 'All entries',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    thisYear: 'This year',
+    lastYear: 'Last year',
+    anyDate: 'Any time',
+    startDate: 'From',
+    endDate: 'To',
+    noBound: 'No limit',
+    since: 'From {{date}}',
+    until: 'Until {{date}}',
+    reversedRange: 'The end is before the start.',
+  },
+};

@@ -35,6 +35,11 @@ export const common = {
     assist: 'Asistencia',
     observer: 'Pozorovateľ',
   },
+  milestoneTypes: {
+    curriculum: 'Študijný plán',
+    requirement: 'Požiadavka',
+    portfolio: 'Portfólio',
+  },
   validation: {
     required: 'Vyplňte toto pole.',
     too_long: 'Text je príliš dlhý. Skráťte ho.',

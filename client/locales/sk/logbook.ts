@@ -1,1 +1,59 @@
-export const logbook = {};
+export const logbook = {
+  search_one: 'Hľadať v {{count, number}} zázname',
+  search_few: 'Hľadať v {{count, number}} záznamoch',
+  search_many: 'Hľadať v {{count, number}} záznamu',
+  search_other: 'Hľadať v {{count, number}} záznamoch',
+  streak: 'Séria: {{days}}',
+  taggedByUser: 'priradené ručne',
+  metrics: {
+    week: 'Tento týždeň',
+    month: 'Tento mesiac',
+    operator: 'Ako operatér',
+  },
+  add: {
+    open: 'Pridať záznam',
+    scan: {
+      title: 'Skenovať',
+      description: 'Odfoťte operačný protokol',
+    },
+    voice: {
+      title: 'Diktovať',
+      description: 'Opíšte výkon vlastnými slovami',
+    },
+    manual: {
+      title: 'Pridať ručne',
+      description: 'Napíšte ho, aj bez signálu',
+    },
+  },
+  empty: {
+    title: 'Zatiaľ žiadne záznamy',
+    message: 'Prvý vám zaberie pár sekúnd.',
+    import: 'Importovať existujúci denník',
+  },
+  noMatch: {
+    title: 'Nič sa nenašlo',
+    message: 'Skúste iné slovo alebo menej filtrov.',
+    action: 'Zobraziť všetky záznamy',
+  },
+  matchCount_one: '{{count, number}} nájdený záznam',
+  matchCount_few: '{{count, number}} nájdené záznamy',
+  matchCount_many: '{{count, number}} nájdeného záznamu',
+  matchCount_other: '{{count, number}} nájdených záznamov',
+  filters: {
+    role: 'Rola',
+    milestone: 'Míľnik',
+    dates: 'Obdobie',
+    anyMilestone: 'Všetky záznamy',
+    thisMonth: 'Tento mesiac',
+    lastMonth: 'Minulý mesiac',
+    thisYear: 'Tento rok',
+    lastYear: 'Minulý rok',
+    anyDate: 'Kedykoľvek',
+    startDate: 'Od',
+    endDate: 'Do',
+    noBound: 'Neurčené',
+    since: 'Od {{date}}',
+    until: 'Do {{date}}',
+    reversedRange: 'Koniec je pred začiatkom.',
+  },
+};

@@ -1,10 +1,43 @@
 import type { ReactNode } from 'react';
-import { LoadingView, Screen } from '@/components/ui';
+import { EmptyLogbook } from '@/components/logbook/EmptyLogbook';
+import { LogbookBanners } from '@/components/logbook/LogbookBanners';
+import { LogbookHeader } from '@/components/logbook/LogbookHeader';
+import { SearchableEntries } from '@/components/logbook/SearchableEntries';
+import { SpeedDial } from '@/components/logbook/SpeedDial';
+import { EntryListSkeleton } from '@/components/logbook/EntryListSkeleton';
+import { QueryView, Screen } from '@/components/ui';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useSyncStatus } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
+import { getLogbookMetrics } from '@/lib/db';
 
 export function LogbookScreen(): ReactNode {
+  const today = useToday();
+  const isDownloading = useSyncStatus((status) => !status.hasCompletedFirstSync);
+  // `isDownloading` travels with the metrics, so that "No entries yet" cannot appear between the
+  // end of the first sync and the read of its entries.
+  const query = useDatabaseQuery(
+    ['logbookMetrics', today, isDownloading],
+    async (connection) => ({ ...(await getLogbookMetrics(connection, today)), isDownloading }),
+    { keepsPreviousData: true },
+  );
+  const { entryCount = 0, currentStreak = 0 } = query.data ?? {};
+
   return (
-    <Screen testID="screen-logbook">
-      <LoadingView />
+    <Screen
+      header={<LogbookHeader currentStreak={currentStreak} />}
+      isScrollable={entryCount === 0}
+      testID="screen-logbook"
+    >
+      <QueryView query={query}>
+        {(metrics) => (
+          <>
+            {entryCount > 0 ? <SearchableEntries metrics={metrics} /> : <LogbookBanners />}
+            {entryCount === 0 && metrics.isDownloading && <EntryListSkeleton />}
+            {entryCount > 0 || metrics.isDownloading ? <SpeedDial /> : <EmptyLogbook />}
+          </>
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { CaptureQueueBanners } from '@/components/capture/CaptureQueueBanners';
+import { SyncBanners } from '@/components/sync/SyncBanners';
+
+/** Everything that is in progress or waits for the user, above the entries. */
+export function LogbookBanners(): ReactNode {
+  return (
+    <>
+      <SyncBanners />
+      <CaptureQueueBanners />
+    </>
+  );
+}
