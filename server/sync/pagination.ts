@@ -1,4 +1,4 @@
-import { MAX_SYNC_RECORD_COUNT, type SyncReply } from '@shared/api';
+import { MAX_SYNC_RECORD_COUNT, type SyncEnvelope, type SyncReply } from '@shared/api';
 import type { ChangeSet } from './ChangeSet';
 import { groupRecords, type RecordGroups, type RecordRow } from './storedRecords';
 
@@ -15,13 +15,18 @@ interface StoredPage {
 
 type ReplyPage = RecordGroups & Pick<SyncReply, 'cursor' | 'hasMore' | 'latestRevision'>;
 
-export function createStoredPage(cursor: number, listedRows: RecordRow[]): StoredPage {
+/** The page ends with the record that reaches the byte limit, so it always advances. */
+export function createStoredPage(
+  { cursor, maxPageBytes = Infinity }: Pick<SyncEnvelope, 'cursor' | 'maxPageBytes'>,
+  listedRows: RecordRow[],
+): StoredPage {
+  const maxByteCount = Math.min(maxPageBytes, MAX_PAGE_BYTES);
   const rows: RecordRow[] = [];
   let byteCount = 0;
   for (const row of listedRows) {
     rows.push(row);
     byteCount += row.ciphertext.length;
-    if (rows.length === MAX_SYNC_RECORD_COUNT || byteCount >= MAX_PAGE_BYTES) {
+    if (rows.length === MAX_SYNC_RECORD_COUNT || byteCount >= maxByteCount) {
       return { cursor, rows, lastRevision: row.revision };
     }
   }

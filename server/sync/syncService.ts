@@ -35,7 +35,7 @@ async function attemptSync(
   const request = reconcileEpoch(validatedRequest, account);
   const { cursor, syncEpoch, rejected } = request;
   const targetRows = await store.findRecords(accountId, listTargetKeys(request));
-  const storedPage = createStoredPage(cursor, await store.listRecordsAfter(account, cursor));
+  const storedPage = createStoredPage(request, await store.listRecordsAfter(account, cursor));
 
   const storedRecords = [...storedPage.rows, ...targetRows].map((row) =>
     decryptRecord(cipher, row),

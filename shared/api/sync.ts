@@ -87,6 +87,8 @@ export const syncEnvelopeSchema = z
     deviceId: idSchema,
     cursor: countSchema,
     syncEpoch: idSchema.nullish(),
+    /** Asks for a smaller page, on a connection where a full one times out. */
+    maxPageBytes: z.int().positive().optional(),
     entries: unvalidatedRecordsSchema,
     milestones: unvalidatedRecordsSchema,
     badges: unvalidatedRecordsSchema,

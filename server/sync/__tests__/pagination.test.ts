@@ -68,3 +68,13 @@ it('accepts 500 entries with every text at its limit, and returns them in smalle
   expect(JSON.stringify(pages[0]).length).toBeLessThan(1_200_000);
   expect(listIds(pages.flatMap((page) => page.entries))).toEqual(listIds(entries));
 });
+
+it('returns one record per page when maxPageBytes is below the size of a record', async () => {
+  const { phone, tablet } = await signInTwoDevices(server);
+  await phone.sync({ entries: createEntries(3) });
+  expect(await tablet.sync({ cursor: 1, maxPageBytes: 1 })).toMatchObject({
+    entries: [{ revision: 2 }],
+    cursor: 2,
+    hasMore: true,
+  });
+});
