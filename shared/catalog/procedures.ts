@@ -1,4 +1,4 @@
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import { parseProcedureTable, type ProcedureRow } from './parseProcedureTable';
 import { PROCEDURE_TABLES, type ProcedureTableName } from './procedureTables';
 import type { Procedure } from './types';

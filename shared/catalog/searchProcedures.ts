@@ -1,6 +1,6 @@
 import type { Locale } from '@shared/profile';
 import { splitWords } from '@shared/text';
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import type { ProcedureRow } from './parseProcedureTable';
 import { getProcedure, listProcedures, listTableRows, listWithVariants } from './procedures';
 import { hasAllPrefixes, toSearchKey, toWordPrefixes } from './searchKeys';

@@ -1,5 +1,5 @@
 import type { Locale } from '@shared/profile';
-import { createLazyGetter } from './createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import { hasAllPrefixes, toSearchKey, toWordPrefixes } from './searchKeys';
 import { SPECIALTY_TABLE } from './specialtyTable';
 import type { CatalogOption, LocalizedText } from './types';

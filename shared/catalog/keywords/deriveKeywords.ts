@@ -1,4 +1,4 @@
-import { createLazyGetter } from '../createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import { listNames, listProcedures, listTerms, listWithVariants } from '../procedures';
 import type { Procedure } from '../types';
 import { hasAbbreviationShape, listInflectedForms, removeEnding } from '../wordForms';

@@ -1,5 +1,5 @@
 import { normalizeText, splitWords } from '@shared/text';
-import { createLazyGetter } from '../createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import { listProcedures, listTerms, listWithVariants } from '../procedures';
 import type { Procedure } from '../types';
 import { removeEnding } from '../wordForms';

@@ -1,5 +1,5 @@
 import { MAX_KEYWORD_COUNT } from '@shared/milestone';
-import { createLazyGetter } from '../createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import { listProcedures } from '../procedures';
 import { toSearchKey } from '../searchKeys';
 import type { KeywordSet } from '../types';

@@ -72,6 +72,8 @@ describe('stickers, headers and footers', () => {
     '[NAME Brezina Svorad]\n[ADDRESS Hlavná 12]\n[ADDRESS 949 01 Nitra]',
     'Pacient: [NAME Ján Hraško]    ZP: 25\n[ADDRESS Hlavná 12, Nitra]',
     'MUDr. Dušan Belko, primár\n[NAME Ján Lekár], [ID 550312/6148]',
+    'Bed 7 [NAME WOJCIK, Stefan] [ID K0931778]',
+    'Pacient [NAME Svorad NOVÁK] bol poučený.',
     'Operation note: [NAME Margaret Ellison]',
     '[NAME Margaret Ellison]\n[ADDRESS 14 Elm Road]\n[ADDRESS Marlbury MB4 7QT]',
     '[NAME Ján Hraško], [ADDRESS Dolná Lehota 112, 976 51 Brezno]',

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@shared/catalog/createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import type { Token } from '../parsing/tokens';
 import { parseKeys } from '../parsing/vocabulary';
 import { ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES } from '../vocabulary/givenNames';

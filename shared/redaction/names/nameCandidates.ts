@@ -1,4 +1,5 @@
-import { isAbbreviation } from '@shared/catalog';
+import { listProcedures } from '@shared/catalog';
+import { createLazyGetter } from '@shared/lazy';
 import { startsField } from '../parsing/fields';
 import { findAdjacentIdentifier } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
@@ -29,6 +30,10 @@ const NON_NAME_VOCABULARIES = [
   STAFF_ROLES,
   STAFF_VERBS,
 ];
+
+const getProcedureAbbreviations = createLazyGetter(
+  () => new Set(listProcedures().flatMap(({ abbreviations }) => abbreviations)),
+);
 
 /** A run of words that could be a person's name. */
 export interface NameCandidate {
@@ -72,11 +77,17 @@ function isEnclosedSurname(token: Token): boolean {
   );
 }
 
+/** Matches the last word of `Brezinová TEP`. */
+function isProcedureAfterSurname(token: Token): boolean {
+  const { gap, previous, text } = token;
+  const followsSurname = gap === ' ' && previous?.isCapitalized === true && !isGivenName(previous);
+  return followsSurname && isUpperCase(token) && getProcedureAbbreviations().has(text);
+}
+
 function isNameWord(token: Token): boolean {
   if (!isFreeWord(token)) return false;
   if (isEnclosedSurname(token)) return true;
-  const followsMixedCase = token.gap === ' ' && token.previous && !isUpperCase(token.previous);
-  if (followsMixedCase && isUpperCase(token) && isAbbreviation(token.text)) return false;
+  if (isProcedureAfterSurname(token)) return false;
   if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isVocabularyWord(token);
   if (NAME_PARTICLES.hasWord(token) && token.next?.isCapitalized) return true;
   return token.isCapitalized && !isVocabularyWord(token);

@@ -1,6 +1,6 @@
 import { DOCUMENT_NOUNS, LABELS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
-import { createLazyGetter } from '@shared/catalog/createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import { isFollowedByColon, takeTokens, type FieldKind, type Label, type Token } from './tokens';
 import { listDeletions, parseKeys } from './vocabulary';
 
@@ -55,7 +55,9 @@ function readLabel(first: Token): Label | undefined {
   let key = '';
   for (const last of words) {
     key += last.key;
-    const isFuzzy = allowsFuzzyMatch && last.key.length > 1;
+    const continuesSentence =
+      last.next?.gap === ' ' && last.next.type === 'word' && !last.next.isCapitalized;
+    const isFuzzy = allowsFuzzyMatch && last.key.length > 1 && !continuesSentence;
     const kind = getKindByKey().get(key) ?? (isFuzzy ? findFuzzyKind(key, last) : undefined);
     if (kind) label = { kind, first, last };
     else if (label && label.last === last.previous && isNumberLabelEnd(label, last))

@@ -1,4 +1,4 @@
-import { createLazyGetter } from '@shared/catalog/createLazyGetter';
+import { createLazyGetter } from '@shared/lazy';
 import { createKey, takeTokens, type Token } from './tokens';
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
@@ -22,10 +22,11 @@ export function listDeletions(key: string): string[] {
 function indexEntries(entries: string[]): { keys: Set<string>; affixPattern: RegExp } {
   const stems = entries.filter((key) => key.endsWith('*')).map((key) => key.slice(0, -1));
   const suffixes = entries.filter((key) => key.startsWith('*')).map((key) => key.slice(1));
-  const formatGroup = (affixes: string[]): string => `(?:${affixes.join('|') || '(?!)'})`;
+  const stemPattern = `^(?:${stems.join('|') || '$'})`;
+  const suffixPattern = suffixes.length > 0 ? `|(?:${suffixes.join('|')})$` : '';
   return {
     keys: new Set(entries),
-    affixPattern: new RegExp(`^${formatGroup(stems)}|${formatGroup(suffixes)}$`),
+    affixPattern: new RegExp(stemPattern + suffixPattern),
   };
 }
 

@@ -80,6 +80,7 @@ describe('isReadablePage', () => {
   it.each([
     '',
     'Strana 1',
+    'OPERAČNY PROTOKOL Pacient k Rodné Čislo Operačny vyhon k ka k Operatér © R Asistent »',
     'NOONE pn MO o eo RR RR IR Rn RD eeee sRRa ae vr ve oken —- sene i oo nasa',
   ])('rejects %j', (text) => {
     expect(isReadablePage(createWordBoxes(text))).toBe(false);
