@@ -35,7 +35,7 @@ interface SignedInProviderProps {
 /** Provides one account's session, profile and query cache, and keeps them current. */
 export function SignedInProvider({ session, children }: SignedInProviderProps): ReactNode {
   const [queryClient] = useState(createQueryClient);
-  const { database, syncEngine } = session;
+  const { database, syncEngine, captureQueue } = session;
 
   useEffect(
     () =>
@@ -46,6 +46,7 @@ export function SignedInProvider({ session, children }: SignedInProviderProps): 
     [database, queryClient],
   );
   useOnResume(syncEngine.requestSync);
+  useOnResume(captureQueue.resumeUploads);
 
   return (
     <SignedInContext value={session}>
