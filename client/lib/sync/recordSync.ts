@@ -14,6 +14,8 @@ import type { ValidationCode } from '@shared/validation';
 
 export const TABLE_BY_RECORD_TYPE = { entry: 'entries', milestone: 'milestones' } as const;
 
+const DEFAULT_UPLOAD_BYTE_COUNT = 256 * 1024;
+
 /** The only rejection that ends without an edit: the date arrives. */
 const TRANSIENT_REJECTION_REASON: ValidationCode = 'date_in_future';
 
@@ -23,8 +25,8 @@ export interface RecordWrites {
 }
 
 export interface BatchOptions {
-  /** The batch ends with the record that reaches this size. */
-  maxByteCount: number;
+  /** An upload or a pulled page ends with the record that reaches this size. */
+  maxByteCount?: number;
   /** Future-dated entries with a greater id are sent again, so that a run sends each one once. */
   retryAfterId: string;
 }
@@ -54,7 +56,7 @@ export async function countUnsyncedRecords(connection: SqlConnection): Promise<n
 /** Returns the next records to upload. An import stays on the device while it can be undone. */
 export async function readRecordWrites(
   connection: SqlConnection,
-  { maxByteCount, retryAfterId }: BatchOptions,
+  { maxByteCount = DEFAULT_UPLOAD_BYTE_COUNT, retryAfterId }: BatchOptions,
 ): Promise<RecordWrites> {
   const writes: RecordWrites = { entries: [], milestones: [] };
   let byteCount = 0;

@@ -4,7 +4,7 @@ const INITIAL_BACKOFF_MS = 2000;
 const MAX_BACKOFF_MS = 5 * 60_000;
 const MAX_RETRY_AFTER_MS = 60 * 60_000;
 
-/** Small enough to upload within the timeout on a weak connection. */
+/** Small enough to transfer within the timeout on a weak connection. */
 const REDUCED_BATCH_BYTE_COUNT = 32 * 1024;
 
 /** What the consecutive failed runs so far mean for the next run. */

@@ -3,16 +3,12 @@ import type { LocalDatabase } from '@/lib/db';
 import type { SyncReply } from '@shared/api';
 import { applyReply } from './applyReply';
 import { resetSyncHistory } from './resetSyncHistory';
-import { readBatch, type SyncBatch } from './syncBatch';
-
-const DEFAULT_BATCH_BYTE_COUNT = 256 * 1024;
+import { readBatch, type BatchOptions, type SyncBatch } from './syncBatch';
 
 export type SyncApi = Pick<ApiClient, 'syncRecords'>;
 
-export interface SyncRunOptions {
+export interface SyncRunOptions extends Pick<BatchOptions, 'maxByteCount'> {
   signal?: AbortSignal;
-  /** The size at which an upload batch ends. */
-  maxByteCount?: number;
   /** Called after each stored reply with the pulled fraction of the account's revisions. */
   onProgress?: (fraction: number) => void;
 }
@@ -33,7 +29,7 @@ function assertOutcomeCount({ request }: SyncBatch, reply: SyncReply): void {
 async function exchangeBatches(
   database: LocalDatabase,
   api: SyncApi,
-  { signal, maxByteCount = DEFAULT_BATCH_BYTE_COUNT, onProgress }: SyncRunOptions,
+  { signal, maxByteCount, onProgress }: SyncRunOptions,
 ): Promise<string | null> {
   let retryAfterId = '';
   let needsPull = true;

@@ -11,7 +11,14 @@ import {
 } from '@/lib/db';
 import { NOW, createMilestoneFields, createNewEntry } from '@/lib/db/__tests__/fixtures';
 import { toLocalDate } from '@shared/date';
-import { SyncDevice, addMinutes, dropReply, dropRequest, syncInOrder } from './SyncDevice';
+import {
+  SyncDevice,
+  addMinutes,
+  deliverRequest,
+  dropReply,
+  dropRequest,
+  syncInOrder,
+} from './SyncDevice';
 
 const FAULT_INTERCEPTORS = { dropRequest, dropReply };
 
@@ -143,9 +150,15 @@ export class Simulation {
     return syncInOrder(...this.devices);
   }
 
-  syncWithFault(device, { fault }) {
-    const run = device.runSync(FAULT_INTERCEPTORS[fault]);
-    return expect(run).rejects.toMatchObject({ code: 'offline' });
+  /** One record per upload and page, so that a fault can fall between any two records. */
+  shrinkBatches(device) {
+    device.maxByteCount = 1;
+  }
+
+  syncWithFault(device, { fault, deliveredCount }) {
+    return device
+      .runSync(...Array(deliveredCount).fill(deliverRequest), FAULT_INTERCEPTORS[fault])
+      .catch((error) => expect(error).toMatchObject({ code: 'offline' }));
   }
 
   syncDuringEdit(device, step) {

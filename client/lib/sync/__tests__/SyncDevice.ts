@@ -50,6 +50,8 @@ export const dropReply = (sendRequest) => sendRequest().then(dropRequest);
 export class SyncDevice {
   /** Every request that the device has built, delivered or not. */
   requests = [];
+  /** Replaces the default size of uploads and pulled pages. */
+  maxByteCount;
 
   /** Without `filePath`, the database is in memory. */
   static async open(apiUrl, tokens, filePath) {
@@ -77,7 +79,7 @@ export class SyncDevice {
       this.requests.push(request);
       return (interceptors.shift() ?? deliverRequest)(() => this.api.syncRecords(request));
     };
-    return runSync(this.database, { syncRecords });
+    return runSync(this.database, { syncRecords }, { maxByteCount: this.maxByteCount });
   }
 
   /** Runs `operation` after the server has answered the first request, before it is applied. */

@@ -123,11 +123,12 @@ it('waits for Retry-After, also after a local change', async () => {
   expect(engine.getStatus().failure).toBeNull();
 });
 
-it('uploads smaller batches after a timeout', async () => {
+it('transfers smaller batches after a timeout', async () => {
   const { database, engine, syncRecords } = await startEngine();
   const entries = Array.from({ length: 300 }, () => buildTestEntry());
   syncRecords.mockImplementation(async (request) => {
-    if (request.entries.length > 100) throw new ApiError('timeout', 'The upload is too slow.');
+    const isSmall = request.entries.length <= 100 && request.maxPageBytes <= 50_000;
+    if (!isSmall) throw new ApiError('timeout', 'The connection is too slow.');
     return acceptEntries(request);
   });
   await database.write('local', (connection) => storeLocalRecords(connection, { entries }));

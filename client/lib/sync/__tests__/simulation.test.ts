@@ -25,7 +25,11 @@ const stepArbitrary = fc.oneof(
   }),
   defineStep(5, 'syncDevice'),
   defineStep(1, 'syncAllDevices'),
-  defineStep(5, 'syncWithFault', { fault: fc.constantFrom('dropRequest', 'dropReply') }),
+  defineStep(6, 'syncWithFault', {
+    fault: fc.constantFrom('dropRequest', 'dropReply'),
+    deliveredCount: fc.constantFrom(0, 0, 0, 1, 2),
+  }),
+  defineStep(1, 'shrinkBatches'),
   defineStep(2, 'syncDuringEdit', { index }),
   defineStep(3, 'replayRequest', { index }),
   defineStep(1, 'restartDevice'),
