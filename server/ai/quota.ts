@@ -4,7 +4,7 @@ import { calculateExpiry, toEntitlement } from '@server/billing/entitlement';
 import { runTransaction, type Database, type Queryable } from '@server/db/database';
 import { monthlyUsage, requestDigests, type AccountRow } from '@server/db/schema';
 import { ApiError } from '@server/http/errors';
-import { FREE_LIMITS, getUsageMonth } from '@shared/billing';
+import { FREE_LIMITS, USAGE_KEY_BY_KIND, getUsageMonth } from '@shared/billing';
 import type { CaptureKind } from '@shared/draft';
 
 export interface QuotaRequest {
@@ -16,7 +16,6 @@ export interface QuotaRequest {
 
 type QuotaStatus = 'available' | 'already_counted' | 'exceeded';
 
-const COUNTER_BY_KIND = { scan: 'scans', voice: 'voice' } as const;
 const DIGEST_LIFETIME_DAY_COUNT = 1;
 
 async function getQuotaStatus(
@@ -39,13 +38,13 @@ async function getQuotaStatus(
     ),
   );
   if (digestCount > 0) return 'already_counted';
-  const counter = COUNTER_BY_KIND[kind];
+  const counter = USAGE_KEY_BY_KIND[kind];
   const isBelowLimit = (usage?.[counter] ?? 0) < FREE_LIMITS[counter];
   return isBelowLimit || toEntitlement(account, now).premium ? 'available' : 'exceeded';
 }
 
 function createQuotaError(kind: CaptureKind): ApiError {
-  const limit = FREE_LIMITS[COUNTER_BY_KIND[kind]];
+  const limit = FREE_LIMITS[USAGE_KEY_BY_KIND[kind]];
   return new ApiError('quota_exceeded', `The monthly limit of ${limit} ${kind} drafts is reached.`);
 }
 
@@ -54,7 +53,7 @@ async function incrementUsage(
   accountId: string,
   { kind, digest, now }: QuotaRequest,
 ): Promise<void> {
-  const counter = COUNTER_BY_KIND[kind];
+  const counter = USAGE_KEY_BY_KIND[kind];
   const expiresAt = calculateExpiry(now, DIGEST_LIFETIME_DAY_COUNT);
   await transaction
     .insert(monthlyUsage)

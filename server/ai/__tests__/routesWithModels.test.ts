@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { decodeDump, dumpDatabase } from '@dev/testing/databaseDump';
 import { createCompletionReply, createJsonReply, startModelServer } from '@dev/testing/modelServer';
 import { startTestServer } from '@dev/testing/testServer';
@@ -22,6 +22,7 @@ beforeAll(async () => {
       TRANSCRIPTION_BASE_URL: speechServer.baseUrl,
       TRANSCRIPTION_MAX_CONCURRENCY: '1',
       LLM_BASE_URL: languageServer.baseUrl,
+      LLM_TIMEOUT_MS: '600000',
     },
   });
 });
@@ -29,6 +30,9 @@ beforeEach(async () => {
   client = await createAiClient(server);
   speechServer.setReply(TRANSCRIPT_REPLY);
   setModelValues({});
+});
+afterEach(() => {
+  vi.useRealTimers();
 });
 afterAll(() => Promise.all([server.close(), speechServer.close(), languageServer.close()]));
 
@@ -73,6 +77,17 @@ describe('language model', () => {
     expect(await client.listUsage()).toEqual([{ scans: 1, voice: 0 }]);
   });
 
+  it("returns the built-in draft before the app's 15 s timeout when the model hangs", async () => {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const modelRequest = interceptRequest(languageServer);
+    const reply = client.postScan(createReport());
+    await modelRequest;
+
+    vi.advanceTimersByTime(13_000);
+
+    expect((await reply).body.diagnosis).toBe('Acute appendicitis');
+  });
+
   it('answers 503 when the model fails and the built-in draft is unsuccessful', async () => {
     languageServer.setReply(FAILURE_REPLY);
 
@@ -107,10 +122,7 @@ describe('transcription', () => {
     expect(await client.listUsage()).toEqual([{ scans: 0, voice: 1 }]);
   });
 
-  it("answers 503 before the app's 60 s timeout when the speech server hangs", async ({
-    onTestFinished,
-  }) => {
-    onTestFinished(() => void vi.useRealTimers());
+  it("answers 503 before the app's 60 s timeout when the speech server hangs", async () => {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     const modelRequest = interceptRequest(speechServer);
     const reply = client.postVoice(createWav(1));

@@ -1,6 +1,7 @@
 import {
   DRAFT_FIELDS,
   MIN_CONFIDENCE,
+  isSuccessfulDraft,
   type DraftField,
   type DraftValues,
   type StructuredDraft,
@@ -66,10 +67,14 @@ function mergeField(
       : draft;
   }
   const confidence = draft.confidence[field] ?? MIN_CONFIDENCE;
-  const mergedConfidence = isSameValue(field, builtInValue, modelValue)
-    ? (1 + confidence) / 2
-    : confidence - DISAGREEMENT_PENALTY;
-  return setField(draft, field, builtInValue, mergedConfidence);
+  if (isSameValue(field, builtInValue, modelValue)) {
+    return setField(draft, field, builtInValue, (1 + confidence) / 2);
+  }
+  const loweredDraft = setField(draft, field, builtInValue, confidence - DISAGREEMENT_PENALTY);
+  // The app deletes a capture whose draft is unsuccessful, which a disagreement does not justify.
+  return isSuccessfulDraft(loweredDraft)
+    ? loweredDraft
+    : setField(draft, field, builtInValue, MIN_CONFIDENCE);
 }
 
 /**

@@ -21,6 +21,15 @@ it('lowers confidence on disagreement and omits a value below the threshold', ()
   });
 });
 
+it('keeps a draft successful on disagreement about its only procedure', () => {
+  const draft = { procedure: 'Kolonoskopia', confidence: { procedure: 0.7 } };
+
+  expect(mergeModelValues(draft, { procedure: 'Biopsia' })).toEqual({
+    ...draft,
+    confidence: { procedure: 0.6 },
+  });
+});
+
 it('fills an empty field', () => {
   expect(mergeModelValues(DRAFT, { date: '2026-03-02' })).toMatchObject({
     date: '2026-03-02',
