@@ -16,6 +16,11 @@ body * {
   font-family: 'Inter Variable', sans-serif !important;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 html,
 body,
 #root {

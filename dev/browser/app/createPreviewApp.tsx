@@ -4,6 +4,7 @@ import { App } from '@/App';
 import type { PreviewConfig } from '../previewConfig';
 import { createBrowserServices } from '../services';
 import { SampleTranscriptNotice } from './SampleTranscriptNotice';
+import { emulateTouchBehavior } from './touchBehavior';
 
 /** Resolves once no other tab has the database open, and holds the lock until this page unloads. */
 function acquireDatabaseLock(): Promise<void> {
@@ -31,6 +32,7 @@ function SecondTabMessage(): ReactElement {
 export function createPreviewApp(config: PreviewConfig): ComponentType {
   const services = createBrowserServices(config);
   const databaseLock = acquireDatabaseLock();
+  emulateTouchBehavior();
 
   return function PreviewApp(): ReactElement {
     const [hasLock, setHasLock] = useState(false);
