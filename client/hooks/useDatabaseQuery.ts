@@ -11,6 +11,8 @@ interface DatabaseQueryOptions {
   isEnabled?: boolean;
   /** Keeps the data of the previous `queryKey` while the next one loads. */
   keepsPreviousData?: boolean;
+  /** Reads once and ignores later changes, for the record that a form starts from. */
+  isSnapshot?: boolean;
 }
 
 /**
@@ -20,13 +22,14 @@ interface DatabaseQueryOptions {
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   readData: (connection: SqlConnection) => Promise<Data>,
-  { isEnabled = true, keepsPreviousData = false }: DatabaseQueryOptions = {},
+  { isEnabled = true, keepsPreviousData = false, isSnapshot = false }: DatabaseQueryOptions = {},
 ): UseQueryResult<Data> {
   const { database } = useSession();
   return useQuery({
     queryKey,
     queryFn: () => database.read(readData),
     enabled: isEnabled,
+    staleTime: isSnapshot ? 'static' : Infinity,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { EntryFormTarget } from '@/lib/entry';
 import type { LocalDate } from '@shared/date';
 import type { MilestoneFields } from '@shared/milestone';
 
@@ -22,8 +23,7 @@ export type StackRoutes = {
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
-  /** `entryId` edits an entry; `copiedEntryId` logs it again. */
-  EntryForm: { entryId?: string; copiedEntryId?: string } | undefined;
+  EntryForm: EntryFormTarget | undefined;
   EntryDetail: { entryId: string };
 
   Scan: undefined;

@@ -2,5 +2,6 @@ export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export type { Account, AccountSeed } from './account';
 export type { Device } from './device';
+export { addEntry, fillEntryForm, openEntryForm, saveEntryForm } from './entryForm';
 export { test } from './fixtures';
 export { getSamplePhotoPath } from './launchOptions';

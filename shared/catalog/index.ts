@@ -1,7 +1,11 @@
 export { resolveProcedures } from './keywords/resolveProcedures';
 export { isAbbreviation, suggestKeywords } from './keywords/suggestKeywords';
 export { getProcedure, listProcedures } from './procedures';
-export { listCommonProcedures, searchProcedures } from './searchProcedures';
+export {
+  listCommonProcedures,
+  searchProcedures,
+  type ProcedureSearchOptions,
+} from './searchProcedures';
 export { getSpecialtyName, searchSpecialties } from './specialties';
 export * from './templates/createMilestoneFields';
 export { MILESTONE_TEMPLATES } from './templates/milestoneTemplates';

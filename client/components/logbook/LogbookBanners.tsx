@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { CaptureQueueBanners } from '@/components/capture/CaptureQueueBanners';
+import { UnfinishedEntryBanners } from '@/components/entryForm/UnfinishedEntryBanners';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 
 /** Everything that is in progress or waits for the user, above the entries. */
@@ -8,6 +9,7 @@ export function LogbookBanners(): ReactNode {
     <>
       <SyncBanners />
       <CaptureQueueBanners />
+      <UnfinishedEntryBanners />
     </>
   );
 }

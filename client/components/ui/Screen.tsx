@@ -15,6 +15,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False for content that scrolls itself, such as a FlashList. It then gets no side padding. */
   isScrollable?: boolean;
+  /** The height of content below the focused input, such as suggestions, to keep in view. */
+  inputAccessoryHeight?: number;
   children: ReactNode;
   testID: string;
 }
@@ -24,6 +26,7 @@ export function Screen({
   header,
   footer,
   isScrollable = true,
+  inputAccessoryHeight = 0,
   children,
   testID,
 }: ScreenProps): ReactNode {
@@ -45,7 +48,7 @@ export function Screen({
         {header}
         {isScrollable ? (
           <ScreenScrollView
-            keyboardOffset={footerHeight + SPACING.xxl}
+            keyboardOffset={footerHeight + inputAccessoryHeight + SPACING.xxl}
             contentStyle={{ paddingBottom: contentInset + SPACING.lg }}
           >
             {children}

@@ -46,7 +46,7 @@ function formatTime(timestamp: string): string {
   return `${instant.getHours()}:${String(instant.getMinutes()).padStart(2, '0')}`;
 }
 
-function formatDuration(durationMin: number): string {
+export function formatDuration(durationMin: number): string {
   const hours = Math.floor(durationMin / 60);
   const minutes = durationMin % 60;
   if (hours === 0) return `${minutes} min`;

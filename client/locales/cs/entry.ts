@@ -42,6 +42,7 @@ export const entry = {
   autosave: {
     newTitle: 'Rozepsaný záznam',
     editTitle: 'Neuložené změny',
+    discardMessage: 'Zadané údaje nejsou uložené a ztratí se.',
     restored: 'Vaše neuložené změny jsou obnoveny.',
   },
   milestones: {

@@ -38,6 +38,7 @@ export const entry = {
   autosave: {
     newTitle: 'Unfinished entry',
     editTitle: 'Unsaved changes',
+    discardMessage: 'What you entered hasn’t been saved and will be lost.',
     restored: 'Your unsaved changes have been restored.',
   },
   milestones: {

@@ -42,6 +42,7 @@ export const entry = {
   autosave: {
     newTitle: 'Rozpísaný záznam',
     editTitle: 'Neuložené zmeny',
+    discardMessage: 'Zadané údaje nie sú uložené a stratia sa.',
     restored: 'Vaše neuložené zmeny sú obnovené.',
   },
   milestones: {

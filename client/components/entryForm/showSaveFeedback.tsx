@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, playSuccessHaptic } from '@/components/ui';
+import { useCountUp } from '@/hooks/useCountUp';
+import type { Reward } from '@/lib/db';
+import { findLeadingChange } from '@/lib/entry';
+import { showToast } from '@/stores/toastStore';
+import { MilestoneChangeBar } from './MilestoneChangeBar';
+
+function XpCounter({ xp }: { xp: number }): ReactNode {
+  const { t } = useTranslation();
+  const displayedXp = useCountUp(xp);
+  return (
+    <AppText
+      variant="heading"
+      color="warning"
+      isTabular
+      aria-label={t('entry.toast.xp', { xp })}
+      testID="toast-xp"
+    >
+      {t('entry.toast.xp', { xp: displayedXp })}
+    </AppText>
+  );
+}
+
+/** Reports a committed save with its XP and the milestone bar that moved. */
+export function showSaveFeedback(title: string, reward: Reward): void {
+  const change = findLeadingChange(reward.milestoneChanges);
+  showToast({
+    title,
+    accessory: reward.xpGained > 0 && <XpCounter xp={reward.xpGained} />,
+    content: change && <MilestoneChangeBar change={change} />,
+  });
+  playSuccessHaptic();
+}

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { confirmBirthNumbers } from '@/components/entryForm/confirmBirthNumbers';
+import { showSaveFeedback } from '@/components/entryForm/showSaveFeedback';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useSession } from '@/hooks/useSession';
+import { FormStorage, createFormSchema, type EntryFormValues, type FormSetup } from '@/lib/entry';
+import type { EntryFields } from '@shared/entry';
+import { useAutosave } from './useAutosave';
+
+type EntryForm = UseFormReturn<EntryFormValues, unknown, EntryFields>;
+
+export interface EntryEditorState {
+  setup: FormSetup;
+  form: EntryForm;
+  hasSaveFailed: boolean;
+  /** Validates and saves. `onSaved` runs at most once per form, after the commit. */
+  submitEntry: (onSaved: () => void) => Promise<unknown>;
+  /** Deletes the reviewed capture, after which the screen can be left without a question. */
+  discardDraft: () => Promise<void>;
+}
+
+/** Holds one form. For another `setup`, remount the caller with a new key. */
+export function useEntryEditor(setup: FormSetup): EntryEditorState {
+  const { t } = useTranslation();
+  const { database } = useSession();
+  const [storage] = useState(() => new FormStorage(database, setup));
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const form: EntryForm = useForm({
+    resolver: zodResolver(createFormSchema(setup.original?.date)),
+    mode: 'onTouched',
+    defaultValues: setup.initialValues,
+    // Restored values are unsaved changes, so they do not replace the defaults.
+    values: setup.restoredValues,
+    resetOptions: { keepDefaultValues: true },
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const { allowLeaving } = useConfirmDiscard(isDirty, () => storage.discardChanges());
+  useAutosave(form, storage, isDirty);
+
+  function reportSaveFailure(error: unknown): null {
+    console.error('Saving the entry failed.', error);
+    setHasSaveFailed(true);
+    return null;
+  }
+
+  function submitEntry(onSaved: () => void): Promise<unknown> {
+    setHasSaveFailed(false);
+    return form.handleSubmit(async (validFields) => {
+      Keyboard.dismiss();
+      const fields = await confirmBirthNumbers(t, validFields);
+      if (!fields) return;
+      const reward = await storage.saveEntry(fields).catch(reportSaveFailure);
+      if (!reward) return;
+      allowLeaving();
+      onSaved();
+      showSaveFeedback(t(setup.original ? 'entry.toast.updated' : 'entry.toast.created'), reward);
+    })();
+  }
+
+  async function discardDraft(): Promise<void> {
+    await storage.discardDraft();
+    allowLeaving();
+  }
+
+  return { setup, form, hasSaveFailed, submitEntry, discardDraft };
+}
