@@ -10,7 +10,11 @@ export function useIsOnline(): boolean {
 /** Keeps `isOnline` current until the returned function is called. */
 export function startNetworkMonitor(apiUrl: string): () => void {
   // NetInfo's default reachability URL belongs to Google.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityMethod: 'GET' });
+  NetInfo.configure({
+    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityMethod: 'GET',
+    reachabilityTest: async (response) => response.status === 204,
+  });
   return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     useNetworkStore.setState({ isOnline: isConnected !== false && isInternetReachable !== false });
   });

@@ -24,6 +24,7 @@ export class Device {
       this.page.goto(this.preview.url),
     ]);
     await expect(this.page.locator('[data-testid^="screen-"]:visible').first()).toBeVisible();
+    await expect(this.page.getByTestId('banner-first-sync')).toBeHidden();
   }
 
   /** Declares that requests whose URL contains `urlPart` may fail or get an error status. */

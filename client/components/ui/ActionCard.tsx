@@ -1,6 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { AppText } from './AppText';
 import { PressableCard } from './Card';
 import { Icon, IconCircle } from './Icon';
@@ -22,10 +25,16 @@ export function ActionCard({
   onPress,
   testID,
 }: ActionCardProps): ReactNode {
+  const isCompact = useIsCompact();
   return (
-    <PressableCard label={`${title}, ${description}`} onPress={onPress} testID={testID}>
+    <PressableCard
+      label={`${title}, ${description}`}
+      onPress={onPress}
+      style={isCompact && styles.compact}
+      testID={testID}
+    >
       <Row gap="md">
-        <IconCircle icon={icon} size={44} />
+        <IconCircle icon={icon} size={isCompact ? 36 : 44} />
         <Stack isFlexible>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="small" color="textSecondary">
@@ -37,3 +46,7 @@ export function ActionCard({
     </PressableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+});

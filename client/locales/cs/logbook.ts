@@ -18,7 +18,7 @@ export const logbook = {
     },
     voice: {
       title: 'Diktovat',
-      description: 'Popište výkon vlastními slovy',
+      description: 'Popište výkon nahlas',
     },
     manual: {
       title: 'Přidat ručně',

@@ -60,7 +60,6 @@ export const sync = {
     other: 'Druhá verze',
     differs: 'Liší se',
     deleted: 'Smazáno',
-    emptyValue: 'Nevyplněno',
     sharedFields: 'Stejné v obou',
     keep_current: 'Ponechat tuto',
     use_other: 'Použít druhou',

@@ -5,7 +5,7 @@ export const sync = {
     conflict: 'Changed on two devices',
     rejected: 'Couldn’t sync',
   },
-  offlineNote: 'Offline. Everything is saved on this phone and will sync later.',
+  offlineNote: 'Offline. Changes are saved here and sync later.',
   firstSync: {
     title: 'Loading your logbook',
     message: 'Your entries are on their way to this phone.',
@@ -56,7 +56,6 @@ export const sync = {
     other: 'Other version',
     differs: 'Differs',
     deleted: 'Deleted',
-    emptyValue: 'Empty',
     sharedFields: 'The same in both',
     keep_current: 'Keep this',
     use_other: 'Use the other',

@@ -18,7 +18,7 @@ export const logbook = {
     },
     voice: {
       title: 'Diktovať',
-      description: 'Opíšte výkon vlastnými slovami',
+      description: 'Opíšte výkon nahlas',
     },
     manual: {
       title: 'Pridať ručne',

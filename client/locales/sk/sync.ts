@@ -60,7 +60,6 @@ export const sync = {
     other: 'Druhá verzia',
     differs: 'Líši sa',
     deleted: 'Vymazané',
-    emptyValue: 'Nevyplnené',
     sharedFields: 'Rovnaké v oboch',
     keep_current: 'Ponechať túto',
     use_other: 'Použiť druhú',
