@@ -46,7 +46,8 @@ export function readBuildSettings(environment: Environment): BuildSettings {
     .map(([name, value]) => [name, value?.trim()])
     .filter(([, value]) => value);
   const { data, error } = environmentSchema.safeParse({
-    APP_VARIANT: 'development',
+    // An EAS profile that omits APP_VARIANT must not become a development build unnoticed.
+    APP_VARIANT: environment.EAS_BUILD_PROFILE ?? 'development',
     ...Object.fromEntries(nonBlankEntries),
   });
   if (error) {

@@ -35,6 +35,10 @@ test.each([
   );
 });
 
+test('an EAS build without APP_VARIANT is checked as its profile', () => {
+  expect(() => readBuildSettings({ EAS_BUILD_PROFILE: 'production' })).toThrow('COMPANY_NAME');
+});
+
 test('a preview build needs an HTTPS API but no company', () => {
   const { API_URL } = PRODUCTION_ENVIRONMENT;
   expect(() => readBuildSettings({ APP_VARIANT: 'preview' })).toThrow('API_URL');
