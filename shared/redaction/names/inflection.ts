@@ -1,6 +1,8 @@
 import { createLazyGetter } from '@shared/lazy';
 import type { Token } from '../parsing/tokens';
-import { parseKeys } from '../parsing/vocabulary';
+import { createVocabulary, parseKeys } from '../parsing/vocabulary';
+import { WORD_SURNAMES } from '../vocabulary/commonWords';
+import { EPONYMS } from '../vocabulary/eponyms';
 import { ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES } from '../vocabulary/givenNames';
 
 const NOUN_ENDINGS = ['', ...parseKeys('a, e, i, o, u, y, ou, om, em, ovi')];
@@ -31,6 +33,18 @@ const getGivenNameForms = createLazyGetter(
       ...parseKeys(SLAVIC_GIVEN_NAMES).flatMap((key) => listForms(key, NOUN_ENDINGS)),
     ]),
 );
+
+const NOMINATIVE_GIVEN_NAMES = createVocabulary(ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES);
+
+/** Returns true for a given name that is unlikely to be anything else, even in lower case. */
+export function isUnambiguousGivenName(token: Token): boolean {
+  return (
+    token.text.length > 3 &&
+    NOMINATIVE_GIVEN_NAMES.hasWord(token) &&
+    !WORD_SURNAMES.hasWord(token) &&
+    !EPONYMS.hasWord(token)
+  );
+}
 
 export function isGivenName(token: Pick<Token, 'key'> | undefined): boolean {
   return token !== undefined && getGivenNameForms().has(token.key);

@@ -148,7 +148,9 @@ function readLowerCaseName(first: Token, titles: Token[]): Token[] {
       !isVocabularyWord(token) &&
       (isGivenName(token) || !CLINICAL_WORDS.hasWord(token)),
   );
-  if (!isAnnounced && !followsPatientWord) return SURNAME_SHAPES.hasWord(words[1]) ? words : [];
+  if (!isAnnounced && !followsPatientWord) {
+    return isUnambiguousGivenName(first) || SURNAME_SHAPES.hasWord(words[1]) ? words : [];
+  }
   if (words.some(isGivenName)) return words;
   return isAnnounced || SURNAME_SHAPES.hasWord(first) ? words.slice(0, 1) : [];
 }

@@ -80,4 +80,5 @@ export const WORD_SURNAMES = createVocabulary(`
   zelen*, červen*, tvrd*, mäkk*, měkk*, star*, nový, nová, nové, siln*, slab*, hladk*, širok*, ostr*,
   voľn*, pokojn*, kožn*, kost*, žil*, hlav*, kolen*, palec, prst*, noh*, brad*, kameň*, mal, dan*,
   long, short, small, little, white, black, brown, green, grey, gray, sharp, blunt, strong, good,
-  young, head, hand, foot, bone, burn*, stone*, cross, frank, mark*, will, may, day, case, wall, ring`);
+  young, head, hand, foot, bone, burn*, stone*, cross, frank, mark*, will, may, day, case, wall, ring,
+  bill, rose, dawn, amber, violet, jack`);
