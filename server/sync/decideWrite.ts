@@ -37,9 +37,12 @@ export function decideWrite(stored: RecordState | undefined, write: IncomingWrit
   }
 
   const isNewer = isLater(version.updatedAt, stored.current.updatedAt);
+  const isBaseCurrent =
+    baseRevision >= stored.contentRevision && baseRevision <= stored.current.revision;
   if (hasSameContent(type, version, stored.current)) {
     const state: RecordState = {
-      current: isNewer ? version : { ...stored.current, revision: version.revision },
+      current:
+        isNewer || isBaseCurrent ? version : { ...stored.current, revision: version.revision },
       contentRevision: stored.contentRevision,
       writerDeviceIds: [...new Set([...stored.writerDeviceIds, deviceId])],
       updatedAtByDeviceId,
@@ -47,8 +50,6 @@ export function decideWrite(stored: RecordState | undefined, write: IncomingWrit
     return { outcome: 'applied', state };
   }
 
-  const isBaseCurrent =
-    baseRevision >= stored.contentRevision && baseRevision <= stored.current.revision;
   if (isBaseCurrent || stored.writerDeviceIds.includes(deviceId)) {
     return { outcome: 'applied', state: overwrittenState };
   }

@@ -99,8 +99,10 @@ it('stores completedAt without letting it cause a conflict', async () => {
   const milestone = createMilestone();
   await phone.sync({ milestones: [milestone] });
   const edit = { ...milestone, baseRevision: 1, updatedAt: getTimestamp(1) };
-  await phone.sync({ milestones: [{ ...edit, completedAt: getTimestamp(1) }] });
-  expect(await tablet.sync({ milestones: [{ ...edit, name: 'Renamed' }] })).toMatchObject({
+  await tablet.sync({
+    milestones: [{ ...edit, updatedAt: getTimestamp(-1), completedAt: getTimestamp(1) }],
+  });
+  expect(await phone.sync({ milestones: [{ ...edit, name: 'Renamed' }] })).toMatchObject({
     milestones: [{ name: 'Renamed', completedAt: getTimestamp(1) }],
     conflicts: [],
   });

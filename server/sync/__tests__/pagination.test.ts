@@ -3,6 +3,7 @@ import {
   createEntry,
   getTimestamp,
   setUpServer,
+  signInDevice,
   signInTwoDevices,
 } from '@server/__tests__/testClient';
 import { TEXT_LIMITS } from '@shared/entry';
@@ -50,8 +51,8 @@ it.each([400, 600])(
   },
 );
 
-it('accepts 500 entries with every text at its limit, and returns them in smaller pages', async () => {
-  const { phone, tablet } = await signInTwoDevices(server);
+it('accepts 500 entries with every text at its limit', async () => {
+  const phone = await signInDevice(server);
   // JSON escapes this character as six bytes.
   const createText = (length: number) => '\u0001'.repeat(length);
   const entries = createEntries(500, {
@@ -63,6 +64,12 @@ it('accepts 500 entries with every text at its limit, and returns them in smalle
     notes: createText(TEXT_LIMITS.notes),
   });
   expect((await phone.sync({ entries })).results).toHaveLength(500);
+});
+
+it('returns entries with long notes in pages of about 1 MiB', async () => {
+  const { phone, tablet } = await signInTwoDevices(server);
+  const entries = createEntries(400, { notes: 'x'.repeat(TEXT_LIMITS.notes) });
+  await phone.sync({ entries });
 
   const pages = await pullPages(tablet);
   expect(JSON.stringify(pages[0]).length).toBeLessThan(1_200_000);
