@@ -1,8 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import type { ApiRequester } from '@/services/types';
+import type { Entitlement } from '@shared/billing';
 import { type FakeSettings, getFakeSetting, setFakeSetting } from '../fakeSettings';
+import { getSecretKey } from '../storageKeys';
 import { getAppWindow } from './appFrame';
 import { ChoiceRow } from './ChoiceRow';
 import { PanelSection, usePanelAction } from './PanelSection';
+import { usePolledValue } from './usePolledValue';
 
 const ENTITLEMENT_LABELS = { free: 'Free', trial: 'Trial', active: 'Active', expired: 'Expired' };
 const AI_MODE_LABELS = {
@@ -12,10 +16,28 @@ const AI_MODE_LABELS = {
   unavailable: '503 once',
 };
 
-async function putDevRoute(path: string, body: object): Promise<void> {
+const ENTITLEMENT_POLL_INTERVAL_MS = 1000;
+
+const requestAsAccount: ApiRequester = async (...request) => {
   const { requestApi } = getAppWindow();
-  if (!requestApi) throw new Error('Sign in first.');
-  await requestApi('PUT', path, body);
+  const isSignedIn = localStorage.getItem(getSecretKey('session')) !== null;
+  if (!requestApi || !isSignedIn) throw new Error('Sign in first.');
+  return requestApi(...request);
+};
+
+async function fetchEntitlementState(): Promise<keyof typeof ENTITLEMENT_LABELS> {
+  const { premium, source, expiresAt } = (await requestAsAccount(
+    'GET',
+    '/entitlement',
+  )) as Entitlement;
+  if (premium) return source === 'trial' ? 'trial' : 'active';
+  return expiresAt ? 'expired' : 'free';
+}
+
+async function changeEntitlement(state: string): Promise<void> {
+  await requestAsAccount('PUT', '/dev/entitlement', { state });
+  // The app reads its entitlement at launch.
+  getAppWindow().location.reload();
 }
 
 interface FakeSettingRowProps<Name extends keyof FakeSettings> {
@@ -40,18 +62,11 @@ function FakeSettingRow<Name extends keyof FakeSettings>({
 
 export function ScenarioSection(): ReactElement {
   const { errorMessage, runAction } = usePanelAction();
-  const [entitlementState, setEntitlementState] = useState<string | null>(null);
-  const [aiMode, setAiMode] = useState<string | null>(null);
-
-  async function changeEntitlement(state: string): Promise<void> {
-    await putDevRoute('/dev/entitlement', { state });
-    setEntitlementState(state);
-    // The app reads its entitlement at launch.
-    getAppWindow().location.reload();
-  }
+  const entitlementState = usePolledValue(fetchEntitlementState, ENTITLEMENT_POLL_INTERVAL_MS);
+  const [aiMode, setAiMode] = useState('normal');
 
   async function changeAiMode(mode: string): Promise<void> {
-    await putDevRoute('/dev/ai', { mode });
+    await requestAsAccount('PUT', '/dev/ai', { mode });
     setAiMode(mode);
   }
 
@@ -62,13 +77,13 @@ export function ScenarioSection(): ReactElement {
       errorMessage={errorMessage}
     >
       <ChoiceRow
-        label="Set plan"
+        label="Plan"
         labelByValue={ENTITLEMENT_LABELS}
         selectedValue={entitlementState}
         onSelect={(state) => runAction(() => changeEntitlement(state))}
       />
       <ChoiceRow
-        label="Set AI"
+        label="AI"
         labelByValue={AI_MODE_LABELS}
         selectedValue={aiMode}
         onSelect={(mode) => runAction(() => changeAiMode(mode))}

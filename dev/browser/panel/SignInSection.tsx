@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { DEMO_EMAIL } from '@dev/demoEmail';
 import { fillAppInput, findAppElement, waitForAppElement } from './appFrame';
 import { PanelSection, usePanelAction } from './PanelSection';
+import { usePolledValue } from './usePolledValue';
 
 const MAILBOX_POLL_INTERVAL_MS = 500;
 
@@ -20,19 +21,6 @@ async function signInToDemoAccount(apiUrl: string): Promise<void> {
   await fillAppInput('input-code', code);
 }
 
-/** Returns the newest code sent to `email` while the app is asking for one. */
-function useSignInCode(apiUrl: string, email: string): string | null {
-  const [code, setCode] = useState<string | null>(null);
-  useEffect(() => {
-    const timer = setInterval(() => {
-      if (!email || !findAppElement('input-code')) setCode(null);
-      else fetchSignInCode(apiUrl, email).then(setCode, () => setCode(null));
-    }, MAILBOX_POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [apiUrl, email]);
-  return code;
-}
-
 interface SignInSectionProps {
   apiUrl: string;
   /** The address last typed into the app. */
@@ -40,7 +28,10 @@ interface SignInSectionProps {
 }
 
 export function SignInSection({ apiUrl, email }: SignInSectionProps): ReactElement {
-  const code = useSignInCode(apiUrl, email);
+  const code = usePolledValue(
+    async () => (email && findAppElement('input-code') ? fetchSignInCode(apiUrl, email) : null),
+    MAILBOX_POLL_INTERVAL_MS,
+  );
   const { errorMessage, runAction } = usePanelAction();
   return (
     <PanelSection
