@@ -17,7 +17,7 @@ import {
   STAFF_VERBS,
   SURNAME_SHAPES,
 } from '../vocabulary/people';
-import { isGivenName } from './inflection';
+import { isGivenName, isUnambiguousGivenName } from './inflection';
 
 const MAX_NAME_TOKEN_COUNT = 6;
 const MAX_TITLE_COUNT = 4;
