@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { SignedInProvider } from '@/components/app/SignedInProvider';
+import { AppLockGate } from '@/components/appLock/AppLockGate';
 import { LoadingView } from '@/components/ui';
 import { useSessionState } from '@/hooks/useSession';
 import { LegalScreen } from '@/screens/onboarding/LegalScreen';
@@ -27,7 +28,9 @@ export function RootNavigator(): ReactNode {
     case 'signed_in':
       return (
         <SignedInProvider key={session.user.id} session={session}>
-          <SignedInNavigator />
+          <AppLockGate>
+            <SignedInNavigator />
+          </AppLockGate>
         </SignedInProvider>
       );
   }

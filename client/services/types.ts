@@ -92,6 +92,8 @@ export interface DeviceAuthenticator {
   /** Resolves to true when biometrics or a passcode is enrolled. */
   isAvailable(): Promise<boolean>;
   authenticateUser(promptMessage: string): Promise<boolean>;
+  /** Blanks the app switcher's snapshot where it is taken before the app can draw a cover. */
+  setSnapshotProtection(isEnabled: boolean): Promise<void>;
 }
 
 export interface BillingService {

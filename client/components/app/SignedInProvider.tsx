@@ -1,12 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { QueryView } from '@/components/ui';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useOnResume } from '@/hooks/useOnResume';
-import { ProfileContext } from '@/hooks/useProfile';
 import { SignedInContext } from '@/hooks/useSession';
-import { getProfile } from '@/lib/db';
 import type { SignedInState } from '@/lib/session';
+import { closeDialog } from '@/stores/dialogStore';
+import { ProfileProvider } from './ProfileProvider';
 
 function createQueryClient(): QueryClient {
   // Queries read the local database: they work offline and go stale only through a write.
@@ -16,15 +14,6 @@ function createQueryClient(): QueryClient {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
     },
   });
-}
-
-function ProfileProvider({ children }: { children: ReactNode }): ReactNode {
-  const profileQuery = useDatabaseQuery(['profile'], getProfile);
-  return (
-    <QueryView query={profileQuery}>
-      {(profile) => <ProfileContext value={profile}>{children}</ProfileContext>}
-    </QueryView>
-  );
 }
 
 interface SignedInProviderProps {
@@ -45,6 +34,7 @@ export function SignedInProvider({ session, children }: SignedInProviderProps): 
       }),
     [database, queryClient],
   );
+  useEffect(() => () => closeDialog('cancel'), []);
   useOnResume(syncEngine.requestSync);
   useOnResume(captureQueue.resumeUploads);
 

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createThemedStyles } from '@/hooks/useColors';
 import { FadeIn } from './FadeIn';
+
+/** False hides every overlay, since a native modal is drawn above the app lock's cover. */
+export const OverlayVisibilityContext = createContext(true);
 
 interface OverlayProps {
   /** The accessible name. */
@@ -16,8 +19,10 @@ interface OverlayProps {
 /** The modal layer and backdrop behind the dialog and the sheet. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactNode {
   const styles = useStyles();
+  const isVisible = use(OverlayVisibilityContext);
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

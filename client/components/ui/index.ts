@@ -15,7 +15,7 @@ export { IconButton } from './IconButton';
 export { ListGroup, ListRow, OptionRow } from './List';
 export { Note } from './Note';
 export { OptionSheet } from './OptionSheet';
-export { Overlay } from './Overlay';
+export { Overlay, OverlayVisibilityContext } from './Overlay';
 export { ProgressBar } from './ProgressBar';
 export { LoadingView, QueryView, ReadErrorView } from './QueryView';
 export { Screen } from './Screen';

@@ -24,6 +24,8 @@ export interface Formatters {
   formatNumber: (value: number) => string;
   /** "72%", "72 %", from 72. */
   formatPercentage: (percentage: number) => string;
+  /** "€5.99", "5,99 €", from 599 and an ISO 4217 code. */
+  formatPrice: (priceCents: number, currency: string) => string;
   /** "45 min", "2 h", "1 h 10 min" */
   formatDuration: (durationMin: number) => string;
 }
@@ -69,6 +71,8 @@ function createFormatters(locale: Locale): Formatters {
     formatTimestampDate: (timestamp) => formatDate(toLocalDate(new Date(timestamp))),
     formatNumber: (value) => numberFormat.format(value),
     formatPercentage: (percentage) => percentFormat.format(percentage / 100),
+    formatPrice: (priceCents, currency) =>
+      (priceCents / 100).toLocaleString(LANGUAGE_TAGS[locale], { style: 'currency', currency }),
     formatDuration,
   };
 }

@@ -1,1 +1,110 @@
-export const profile = {};
+export const profile = {
+  editTitle: 'Your details',
+  sections: {
+    preferences: 'Preferences',
+    data: 'Your data',
+    account: 'Account',
+  },
+  export: 'Export',
+  import: 'Import',
+  legal: 'Legal notice',
+  version: 'Sutura, version {{version}}',
+  fields: {
+    displayName: 'Your name',
+    workplace: 'Workplace',
+    specialty: 'Specialty',
+    stage: 'Training stage',
+    defaultRole: 'Your usual role',
+  },
+  hints: {
+    displayName: 'Printed on your PDF, and used to find your role in a scanned report.',
+    workplace: 'Printed on your PDF.',
+    defaultRole: 'Preselected in each new entry.',
+  },
+  stages: {
+    trainee: 'Trainee',
+    specialist: 'Specialist',
+  },
+  specialty: {
+    search: 'Search, or type your own',
+    freeText: 'Use your own wording',
+  },
+  plan: {
+    states: {
+      free: 'Free plan',
+      expired: 'Free plan',
+      trial: 'Premium trial',
+      active: 'Premium',
+    },
+    startTrial: 'Try Premium free',
+    upgrade: 'Get Premium',
+    remainingDays_one: '{{count, number}} day left',
+    remainingDays_other: '{{count, number}} days left',
+    activeUntil: 'Until {{date}}',
+    ended: 'Premium ended on {{date}}. All your entries and milestones stay.',
+  },
+  language: {
+    title: 'Language',
+    device: 'Device',
+  },
+  appearance: {
+    title: 'Appearance',
+    system: 'System',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  appLock: {
+    title: 'App lock',
+    enabled: 'On',
+    disabled: 'Off',
+    enable: 'Turn on',
+    disable: 'Turn off',
+    description:
+      'Sutura asks for your face, fingerprint or passcode at launch and after a minute away, and hides its content in the app switcher.',
+    unavailable: 'Set up a passcode or biometrics in your phone’s settings first.',
+    prompt: 'Confirm that it’s you',
+    unlock: 'Unlock',
+    lockedTitle: 'Sutura is locked',
+    lockedMessage: 'Use your face, fingerprint or passcode.',
+  },
+  signOut: {
+    action: 'Sign out',
+    eraseAction: 'Erase and sign out',
+    title: 'Sign out?',
+    message:
+      'Your logbook is backed up. It is removed from this phone and comes back when you sign in.',
+    unsyncedMessage: 'This exists only on this phone and will be lost:\n{{items}}',
+  },
+  unsynced: {
+    recordCount_one: '{{count, number}} unsynced record',
+    recordCount_other: '{{count, number}} unsynced records',
+    captureCount_one: '{{count, number}} queued scan or dictation',
+    captureCount_other: '{{count, number}} queued scans or dictations',
+    draftCount_one: '{{count, number}} unsaved draft',
+    draftCount_other: '{{count, number}} unsaved drafts',
+  },
+  deletion: {
+    title: 'Delete account',
+    heading: 'This can’t be undone',
+    action: 'Delete everything',
+    server: {
+      title: 'Erased from the server',
+      description: 'Every entry, milestone and badge, your profile and your email address.',
+    },
+    devices: {
+      title: 'Erased from your phones',
+      description: 'From this one now, and from any other when it next connects.',
+    },
+    export: {
+      title: 'Export your data first',
+      description: 'A complete copy is free',
+    },
+    subscription: 'Deleting the account doesn’t cancel a subscription.',
+    confirmationWord: 'DELETE',
+    confirmationLabel: 'Type {{word}} to confirm',
+    failed: 'Nothing was erased',
+    unknown: 'The outcome isn’t known yet',
+    unknownMessage:
+      'The server didn’t answer. If it deleted the account, this phone erases itself at the next contact.',
+  },
+};

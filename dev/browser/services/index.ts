@@ -35,6 +35,7 @@ export function createBrowserServices(config: PreviewConfig): AppServices {
     deviceAuthenticator: {
       isAvailable: async () => getFakeSetting('deviceAuthentication') !== 'unavailable',
       authenticateUser: async () => getFakeSetting('deviceAuthentication') === 'accepted',
+      setSnapshotProtection: async () => undefined,
     },
     createBillingService(requestApi) {
       window.requestApi = requestApi;

@@ -1,0 +1,2 @@
+export * from './allowance';
+export type { PlanStatus } from './planStatus';
