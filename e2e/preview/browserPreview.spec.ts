@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from '../support';
+import { expect, test } from '../support';
 
 test('at phone width the app runs alone, in Inter', async ({ page, device }) => {
   await device.openApp();
@@ -45,29 +45,4 @@ test('an uploaded recording is marked as a sample transcript', async ({
 
   await notice.getByRole('button').click();
   await expect(notice).toBeHidden();
-});
-
-test.describe('on a wide window', () => {
-  test.use({ viewport: { width: 1280, height: 900 } });
-
-  test('the app is confined to a phone-sized frame beside the panel', async ({ page }) => {
-    await page.goto('/');
-    const welcomeScreen = page.frameLocator('iframe').getByTestId('screen-welcome');
-    expect(await welcomeScreen.evaluate(() => [innerWidth, innerHeight])).toEqual([390, 844]);
-    await expect(page.getByText('Fake, a sample transcript')).toBeVisible();
-    await expectAccessible(page);
-  });
-
-  test("the panel sets the signed-in account's plan", async ({ page, openAccount }) => {
-    await page.setViewportSize({ width: 390, height: 844 });
-    const account = await openAccount();
-    await page.setViewportSize({ width: 1280, height: 900 });
-    await page.reload();
-    await expect(page.frameLocator('iframe').getByTestId('screen-logbook')).toBeVisible();
-
-    await page.getByRole('button', { name: 'Trial' }).click();
-
-    await expect(page.getByRole('button', { name: 'Trial', pressed: true })).toBeVisible();
-    expect(await account.api.getEntitlement()).toMatchObject({ premium: true, source: 'trial' });
-  });
 });

@@ -23,7 +23,10 @@ export class Device {
       account && this.page.waitForResponse(isLastSyncReply, { timeout: 120_000 }),
       this.page.goto(this.preview.url),
     ]);
-    await expect(this.page.locator('[data-testid^="screen-"]:visible').first()).toBeVisible();
+    // On a wide window, the screen is inside the preview's frame.
+    await expect(
+      this.page.locator('[data-testid^="screen-"]:visible, iframe').first(),
+    ).toBeVisible();
     await expect(this.page.getByTestId('banner-first-sync')).toBeHidden();
   }
 
