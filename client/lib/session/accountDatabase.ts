@@ -6,6 +6,7 @@ import {
   type Account,
   type LocalDatabase,
 } from '@/lib/db';
+import { listUnfinishedEntries } from '@/lib/entry';
 import { countUnsyncedRecords } from '@/lib/sync';
 import type { SessionContext } from './sessionContext';
 import type { UnsyncedCounts } from './types';
@@ -61,11 +62,11 @@ export function countUnsyncedData(database: LocalDatabase): Promise<UnsyncedCoun
          count(*) FILTER (WHERE redacted_text IS NOT NULL OR audio IS NOT NULL) AS captureCount
        FROM captures`,
     );
-    const hasUnfinishedForm = (await getValue(connection, 'formAutosave')) !== null;
+    const unfinishedEntries = await listUnfinishedEntries(connection);
     return {
       recordCount: await countUnsyncedRecords(connection),
       captureCount,
-      draftCount: draftCount + Number(hasUnfinishedForm),
+      draftCount: draftCount + unfinishedEntries.length,
     };
   });
 }

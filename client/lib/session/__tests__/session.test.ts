@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createPublicApi } from '@/lib/api';
-import { getProfile, setValues, updateProfile } from '@/lib/db';
+import { getProfile, updateProfile } from '@/lib/db';
+import { FormStorage, loadEntryForm } from '@/lib/entry';
 import { NOW } from '@/lib/db/__tests__/fixtures';
 import { createBackup, registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
 import { createFixedHandler, dropConnection, replaceReply } from './faultProxy';
@@ -169,8 +170,9 @@ describe('signing out', () => {
          VALUES ('1', 'scan', 'queued', 'sk', ?1, ?1, 'text', NULL),
            ('2', 'scan', 'ready', 'sk', ?1, ?1, NULL, '{}')`.replaceAll('?1', "'2999-01-01'"),
       );
-      await setValues(connection, { formAutosave: { procedure: 'Apend' } });
     });
+    const formSetup = await app.state.database.read(loadEntryForm);
+    await new FormStorage(app.state.database, formSetup).updateAutosave(formSetup.initialValues);
     const expectedCounts = { recordCount: 3, captureCount: 1, draftCount: 2 };
     expect(await app.manager.countUnsyncedData()).toEqual(expectedCounts);
 
