@@ -107,7 +107,7 @@ export const capture = {
     startHint: 'Klepnutím začnete nahrávat',
     stopHint: 'Klepnutím skončíte a přejdete ke kontrole',
     exampleTitle: 'Řekněte to po svém',
-    example: '„Dnes laparoskopická apendektomie pro akutní apendicitidu. Trvala 45 minut.“',
+    example: '„Dnes laparoskopická apendektomie pro akutní apendicitidu. Trvala 45 minut.“',
     privacy: 'Jméno pacienta vynechte.',
     interrupted: {
       title: 'Nahrávání se přerušilo',

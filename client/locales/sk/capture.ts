@@ -107,7 +107,7 @@ export const capture = {
     startHint: 'Ťuknutím začnete nahrávať',
     stopHint: 'Ťuknutím skončíte a prejdete na kontrolu',
     exampleTitle: 'Povedzte to po svojom',
-    example: '„Dnes laparoskopická apendektómia pre akútnu apendicitídu. Trvala 45 minút.“',
+    example: '„Dnes laparoskopická apendektómia pre akútnu apendicitídu. Trvala 45 minút.“',
     privacy: 'Meno pacienta vynechajte.',
     interrupted: {
       title: 'Nahrávanie sa prerušilo',

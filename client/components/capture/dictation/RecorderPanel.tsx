@@ -13,6 +13,7 @@ import { requestConfirmation } from '@/stores/dialogStore';
 import { CaptureControls } from '../CaptureControls';
 import { CaptureFrame } from '../CaptureFrame';
 import { createDiscardDialog } from '../captureMessages';
+import { RemainingAllowance } from '../RemainingAllowance';
 import { LevelMeter } from './LevelMeter';
 import { RecordingTimer } from './RecordingTimer';
 
@@ -61,8 +62,11 @@ export function RecorderPanel({
     <CaptureFrame kind="voice">
       <Stack gap="sm" justify="space-evenly" style={styles.content}>
         <RecordingTimer isRecording={isRecording} durationMs={recorder.durationMs} />
-        <LevelMeter levels={recorder.levels} height={isCompact ? 56 : 104} />
-        <ExampleCard />
+        <LevelMeter levels={recorder.levels} height={isCompact ? 40 : 104} />
+        <Stack gap="sm">
+          <ExampleCard />
+          <RemainingAllowance kind="voice" />
+        </Stack>
       </Stack>
       <CaptureControls
         label={t(isRecording ? 'capture.voice.stop' : 'capture.voice.start')}

@@ -14,6 +14,7 @@ import type { ScanPages } from '@/hooks/capture/useScanPages';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { CaptureControls } from '../CaptureControls';
 import { CaptureFrame } from '../CaptureFrame';
+import { RemainingAllowance } from '../RemainingAllowance';
 import { Viewfinder } from './Viewfinder';
 
 interface PageChipProps {
@@ -124,6 +125,7 @@ export function CameraPanel({
         }
         testID="button-take-photo"
       />
+      <RemainingAllowance kind="scan" />
     </CaptureFrame>
   );
 }
