@@ -16,7 +16,7 @@ export function RootNavigator(): ReactNode {
     case 'loading':
       return <LoadingView />;
     case 'storage_error':
-      return <StorageErrorScreen />;
+      return <StorageErrorScreen error={session.error} />;
     case 'signed_out':
       return (
         <AppStack>

@@ -34,6 +34,10 @@ export function SignedInNavigator(): ReactNode {
     return (
       <AppStack key="setup">
         <Route name="Setup" component={SetupScreen} />
+        {/* Declining new terms must not block taking the data out or erasing it. */}
+        <Route name="Export" component={ExportScreen} />
+        <Route name="DeleteAccount" component={DeleteAccountScreen} />
+        <Route name="Paywall" component={PaywallScreen} options={TASK_OPTIONS} />
         <Route name="Legal" component={LegalScreen} />
       </AppStack>
     );

@@ -4,7 +4,8 @@ import type { EntryFormTarget } from '@/lib/entry';
 import type { LocalDate } from '@shared/date';
 import type { MilestoneFields } from '@shared/milestone';
 
-export type LegalDocument = 'notice' | 'terms' | 'privacy';
+export const LEGAL_DOCUMENTS = ['notice', 'terms', 'privacy'] as const;
+export type LegalDocument = (typeof LEGAL_DOCUMENTS)[number];
 
 /** The limit that opened the Paywall, or `upgrade` when the user opened it. */
 export type PaywallReason = 'scans' | 'voice' | 'milestones' | 'export' | 'upgrade';

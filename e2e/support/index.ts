@@ -5,3 +5,4 @@ export type { Device } from './device';
 export { addEntry, fillEntryForm, openEntryForm, saveEntryForm } from './entryForm';
 export { test } from './fixtures';
 export { getSamplePhotoPath } from './launchOptions';
+export { createEmail, requestCode, signIn } from './signIn';
