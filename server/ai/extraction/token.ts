@@ -123,26 +123,38 @@ export function indexSpans<Item extends Span>(spans: Item[]): Map<number, Item> 
   return spansByIndex;
 }
 
-/** Replaces the tokens of each of `matches` with one token that has its `properties`. */
+/** Replaces the tokens of each of the ordered `matches` with one token that has its `properties`. */
 export function mergeSpans(
   tokens: Token[],
   matches: (Span & { properties: Partial<Token> })[],
 ): Token[] {
-  const matchesByIndex = indexSpans(matches);
-  return tokens.flatMap((token, index) => {
-    const match = matchesByIndex.get(index);
-    if (!match) return token;
-    if (match.start !== index) return [];
+  const merged: (Token | undefined)[] = [...tokens];
+  for (const match of matches) {
     const parts = sliceSpan(tokens, match);
     const key = parts.map((part) => part.key).join(' ');
-    return { ...token, text: joinTokens(parts), key, ...match.properties };
-  });
+    merged.fill(undefined, match.start, match.end);
+    merged[match.start] = parts[0] && {
+      ...parts[0],
+      text: joinTokens(parts),
+      key,
+      ...match.properties,
+    };
+  }
+  return merged.filter((token) => token !== undefined);
 }
 
 /** Splits `span` before each token for which `startsPart` holds. */
 export function splitSpan(tokens: Token[], span: Span, startsPart: TokenPredicate): Span[] {
-  const starts = sliceSpan(tokens, span).flatMap((token, offset) =>
-    offset === 0 || startsPart(token, span.start + offset) ? [span.start + offset] : [],
-  );
-  return starts.map((start, index) => ({ start, end: starts[index + 1] ?? span.end }));
+  const parts: Span[] = [];
+  for (let start = span.start; start < span.end;) {
+    const end = skipForward(
+      tokens,
+      start + 1,
+      span.end - start - 1,
+      (token, index) => !startsPart(token, index),
+    );
+    parts.push({ start, end });
+    start = end;
+  }
+  return parts;
 }

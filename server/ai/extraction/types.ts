@@ -19,6 +19,11 @@ export interface NormalizedText {
   referenceDate: LocalDate;
 }
 
+export type MentionKind = 'date' | 'time' | 'duration' | 'label' | 'person' | 'phrase';
+
+/** The token indexes that are already a part of a mention. */
+export type ReservedIndexes = Map<number, MentionKind>;
+
 /** A possible value of a draft field, with the tokens that state it. */
 export interface Candidate<Value> extends Span {
   value: Value;

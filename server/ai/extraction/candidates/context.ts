@@ -37,7 +37,8 @@ export function getContext(document: SourceDocument, mentions: Mentions, span: S
   const start = skipBackward(tokens, span.start, MAX_CONTEXT_LENGTH, (token, index) => {
     const next = tokens[index + 1];
     const mention = mentions.reservedIndexes.get(index);
-    const isOtherQuantity = mention !== undefined && 'minutes' in mention;
+    const isOtherQuantity =
+      token.kind === 'placeholder' || mention === 'time' || mention === 'duration';
     const isBoundary =
       next?.startsBlock || hasType(token, 'conjunction') || index + 1 === value?.start;
     return !isBoundary && !isOtherQuantity && !isClauseSeparator(token);

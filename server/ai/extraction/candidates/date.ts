@@ -3,8 +3,10 @@ import { EARLIEST_ENTRY_DATE } from '@shared/entry';
 import { inferYear, type DateMention } from '../mentions/dates';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, type Span } from '../token';
+import { isNarrative } from '../pairs/valueItems';
+import { hasType, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
+import type { TermType } from '../vocabulary/types';
 import {
   containsSpan,
   findSentence,
@@ -14,6 +16,11 @@ import {
   type Context,
 } from './context';
 import { applyCorrections } from './corrections';
+
+interface DateEvidence {
+  procedure: Span | undefined;
+  isInLetter: boolean;
+}
 
 const SCORES = {
   procedureLabel: 0.96,
@@ -30,6 +37,15 @@ const SCORES = {
   otherDate: 0.4,
   none: 0,
 };
+const EVENT_TYPES: TermType[] = [
+  'otherEvent',
+  'planned',
+  'past',
+  'performed',
+  'operator',
+  'assistant',
+];
+const STEM_LENGTH = 6;
 const MIN_USAGE_DIFFERENCE = 2;
 
 /** Returns the order shown by the other dates of the document, or else by its language. */
@@ -59,34 +75,62 @@ function listReadings(
   return pastDates.length > 0 ? pastDates : dates;
 }
 
+/** In a sentence, the nearest cue before a date says what happened on it. */
+function followsOtherEvent(context: Context): boolean {
+  const cue = context.types.findLast((type) => EVENT_TYPES.includes(type));
+  return cue !== undefined && isOtherEvent({ ...context, types: [cue] });
+}
+
+/** Returns whether `sentence` names a procedure that is not the one at `procedure`. */
+function namesOtherProcedure(
+  tokens: Token[],
+  sentence: Span,
+  procedure: Span | undefined,
+): boolean {
+  const listStems = (span: Span): string[] =>
+    sliceSpan(tokens, span).flatMap((token) =>
+      hasType(token, 'procedureName')
+        ? token.key.split(' ').map((key) => key.slice(0, STEM_LENGTH))
+        : [],
+    );
+  const [stems, ownStems] = [listStems(sentence), procedure ? listStems(procedure) : []];
+  return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
+}
+
 function scorePrintedDate(
+  { tokens, labelsByIndex }: SourceDocument,
+  mention: Span,
   context: Context,
-  isInProcedureSentence: boolean,
-  isInLetter: boolean,
+  { procedure, isInLetter }: DateEvidence,
 ): number {
-  if (isOtherEvent(context)) return SCORES.none;
+  if (context.isLabelled ? isOtherEvent(context) : followsOtherEvent(context)) return SCORES.none;
+  if (hasType(labelsByIndex.get(mention.start)?.label, 'past', 'planned')) return SCORES.none;
   if (hasType(context, 'documentEvent', 'from', 'until') && !hasType(context, 'procedure'))
     return SCORES.otherDate;
   if (hasType(context, 'end')) return SCORES.endLabel;
   if (hasType(context, 'start')) return SCORES.startLabel;
+  const isDateLabel = hasType(context, 'date');
   const namesProcedure =
     hasType(context, 'procedure', 'performed') ||
-    (hasType(context, 'date') && hasType(context, 'method', 'procedureName'));
-  if (namesProcedure && context.isLabelled && (!context.hasUnknownWord || hasType(context, 'date')))
+    (isDateLabel && hasType(context, 'method', 'procedureName'));
+  if (namesProcedure && context.isLabelled && (isDateLabel || !context.hasUnknownWord))
     return SCORES.procedureLabel;
-  if (isInProcedureSentence) return SCORES.procedureSentence;
+
+  const sentence = findSentence(tokens, mention);
+  if (procedure && containsSpan(findSentence(tokens, procedure), mention))
+    return SCORES.procedureSentence;
+  if (!context.isLabelled && namesOtherProcedure(tokens, sentence, procedure))
+    return SCORES.otherDate;
   if (namesProcedure) return SCORES.procedureWord;
   if (isInLetter) return SCORES.otherDate;
-  if (hasType(context, 'date'))
+  if (isDateLabel)
     return context.hasUnknownWord || hasType(context, 'document')
       ? SCORES.signature
       : SCORES.dateLabel;
-  if (
-    !context.hasUnknownWord &&
-    !hasType(context, 'procedureName', 'diagnosis', 'indication', 'patient')
-  )
-    return SCORES.unlabelled;
-  return SCORES.otherDate;
+  const isDateline =
+    !isNarrative(sliceSpan(tokens, sentence)) &&
+    !hasType(context, 'procedureName', 'diagnosis', 'indication', 'patient');
+  return isDateline && !context.hasUnknownWord ? SCORES.unlabelled : SCORES.otherDate;
 }
 
 function scoreSpokenDate(
@@ -94,20 +138,9 @@ function scoreSpokenDate(
   mention: DateMention,
   context: Context,
 ): number {
-  const cue = context.types.findLast((type) =>
-    [
-      'otherEvent',
-      'planned',
-      'past',
-      'performed',
-      'operator',
-      'assistant',
-      'procedureName',
-    ].includes(type),
-  );
   const previous = tokens[mention.start - 1];
   const isDenied = hasType(previous, 'negation') && !hasType(previous, 'weakCorrection');
-  if (isDenied || (cue && isOtherEvent({ ...context, types: [cue] }))) return SCORES.none;
+  if (isDenied || followsOtherEvent(context)) return SCORES.none;
   if (mention.form === 'weekday') return SCORES.spokenWeekday;
   return mention.form === 'relative' ? SCORES.spokenRelativeDay : SCORES.spokenDate;
 }
@@ -138,10 +171,9 @@ export function collectDates(
   mentions: Mentions,
   procedure: Span | undefined,
 ): Candidate<LocalDate>[] {
-  const { tokens, kind, referenceDate } = document;
+  const { kind, referenceDate } = document;
   const dates = kind === 'scan' ? selectPrintedDates(mentions.dates) : mentions.dates;
   const order = inferDateOrder(document, dates);
-  const sentence = procedure && findSentence(tokens, procedure);
   const isInLetter = isLetter(document);
   const candidates = dates.flatMap((mention) => {
     const [value, alternative] = listReadings(mention, order, referenceDate);
@@ -149,7 +181,7 @@ export function collectDates(
     const context = getContext(document, mentions, mention);
     const score =
       kind === 'scan'
-        ? scorePrintedDate(context, containsSpan(sentence, mention), isInLetter)
+        ? scorePrintedDate(document, mention, context, { procedure, isInLetter })
         : scoreSpokenDate(document, mention, context);
     const isUnreliable =
       alternative !== undefined || value > referenceDate || value < EARLIEST_ENTRY_DATE;

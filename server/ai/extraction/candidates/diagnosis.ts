@@ -2,10 +2,10 @@ import { TEXT_LIMITS } from '@shared/entry';
 import { capitalizeText } from '@shared/text';
 import { createPhrase, type PhraseMention } from '../mentions/clinicalPhrases';
 import type { Mentions } from '../mentions/findMentions';
-import { isConditionHead } from '../mentions/phraseBounds';
+import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
-import { joinItems } from '../pairs/valueItems';
+import { isIcdCode, joinItems } from '../pairs/valueItems';
 import {
   hasType,
   isLowerCase,
@@ -21,7 +21,7 @@ import type { Candidate } from '../types';
 import { findSentence } from './context';
 import { applyCorrections } from './corrections';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
-import { findIntroducer, listPrecedingWords } from './phraseCues';
+import { findIntroducer, listPrecedingWords, toCandidate } from './phraseCues';
 
 const SCORES = {
   postoperativeLabel: 0.97,
@@ -35,10 +35,10 @@ const SCORES = {
   presentation: 0.7,
   spokenMention: 0.68,
   otherLabel: 0.65,
+  treatedCondition: 0.62,
   narrativeMention: 0.4,
   none: 0,
 };
-const ICD_CODE = /^[a-z]\d\d\b/;
 const MAX_UNKNOWN_NAME_LENGTH = 4;
 const MIN_UNKNOWN_TERM_LENGTH = 6;
 
@@ -52,7 +52,7 @@ function scoreDiagnosisLabel(label: Pick<Label, 'types'>): number {
 
 function scorePair(label: Label, value: Token[]): number {
   if (hasType(label, 'secondary', 'past')) return SCORES.narrativeMention;
-  const namesCondition = value.some((token) => isConditionHead(token) || ICD_CODE.test(token.key));
+  const namesCondition = value.some((token) => isConditionHead(token) || isIcdCode(token));
   if (namesCondition) return scoreDiagnosisLabel(label);
   if (!label.isDelimited && !hasType(label, 'diagnosis')) return SCORES.none;
   // A conclusion without a condition reports the outcome: "Successful PCI".
@@ -64,13 +64,13 @@ function scorePair(label: Label, value: Token[]): number {
   return label.hasUnknownWord ? SCORES.otherLabel : scoreDiagnosisLabel(label);
 }
 
-function collectLabelled(document: SourceDocument): Candidate<string>[] {
+function collectLabelled(document: SourceDocument, mentions: Mentions): Candidate<string>[] {
   return document.pairs
     .filter(
       (pair) => pair.label.category === 'diagnosis' && !refersToPrecedingValue(document, pair),
     )
     .flatMap((pair) => {
-      const items = readClinicalItems(document, pair, isConditionHead);
+      const items = readClinicalItems(document, mentions, pair, isConditionHead);
       const { start, end } = pair.label;
       const value = capitalizeText(joinItems(items, TEXT_LIMITS.diagnosis));
       return items.length > 0
@@ -93,7 +93,13 @@ function findUnknownConditions(
   const { reservedIndexes } = mentions;
   return scanSpans(tokens, (cueIndex) => {
     const isReason = hasType(tokens[cueIndex], 'reason') && procedureEnds.has(cueIndex);
-    if (!isReason && !(document.kind === 'voice' && isDiagnosisCue(tokens[cueIndex])))
+    if (
+      !isReason &&
+      !(
+        document.kind === 'voice' &&
+        (isDiagnosisCue(tokens[cueIndex]) || hasType(tokens[cueIndex], 'suspicion'))
+      )
+    )
       return undefined;
     const start = skipForward(
       tokens,
@@ -117,7 +123,7 @@ function findUnknownConditions(
           isUnknownWord(token) &&
           (!isReason || isUpperCase(token) || token.key.length >= MIN_UNKNOWN_TERM_LENGTH),
       );
-    return hasTerm
+    return hasTerm && !isConditionHead(tokens[end])
       ? createPhrase({ ...document, reservedIndexes }, language === 'en' ? end - 1 : start, start)
       : undefined;
   });
@@ -162,12 +168,28 @@ function scorePhrase(
   // In the narrative of a report, "because of bleeding" explains a step, not the procedure.
   const isAboutCase =
     label?.category === 'diagnosis' ||
-    sliceSpan(tokens, findSentence(tokens, phrase)).some(
-      (word) => word.kind === 'placeholder' || hasType(word, 'patient', 'admission'),
-    );
+    words.slice(-3).some((word) => word.kind === 'placeholder' || hasType(word, 'patient')) ||
+    sliceSpan(tokens, findSentence(tokens, phrase)).some((word) => hasType(word, 'admission'));
   if (!isAboutCase) return SCORES.narrativeMention;
   if (hasType(introducer, 'reason')) return SCORES.reason;
   return hasType(introducer, 'presentation') ? SCORES.presentation : SCORES.narrativeMention;
+}
+
+/** Returns the described conditions inside spoken procedures: "drainage of a perianal abscess". */
+function findTreatedConditions(document: SourceDocument, mentions: Mentions): PhraseMention[] {
+  if (document.kind !== 'voice') return [];
+  return mentions.procedures.flatMap((procedure) => {
+    const tokens = sliceSpan(document.tokens, procedure);
+    const headIndex = tokens.findIndex(isConditionHead);
+    const procedureIndex = tokens.findLastIndex(isProcedureHead);
+    if (headIndex <= procedureIndex) return [];
+    const phrase = createPhrase(
+      { ...document, tokens, reservedIndexes: new Map() },
+      headIndex,
+      procedureIndex + 1,
+    );
+    return phrase.start < headIndex ? [{ ...procedure, wording: phrase.wording }] : [];
+  });
 }
 
 export function collectDiagnoses(
@@ -175,21 +197,18 @@ export function collectDiagnoses(
   mentions: Mentions,
 ): Candidate<string>[] {
   const procedureEnds = new Set(mentions.procedures.map(({ end }) => end));
-  const toCandidate = (phrase: PhraseMention): Candidate<string> => ({
-    start: phrase.start,
-    end: phrase.end,
-    value: phrase.wording,
-    score: scorePhrase(document, mentions, phrase, procedureEnds),
+  const known = mentions.conditions.map((phrase) =>
+    toCandidate(phrase, scorePhrase(document, mentions, phrase, procedureEnds)),
+  );
+  const unknown = findUnknownConditions(document, mentions, procedureEnds).map((phrase) => {
+    const score = scorePhrase(document, mentions, phrase, procedureEnds);
+    return toCandidate(phrase, score === SCORES.reasonForProcedure ? SCORES.unknownReason : score);
   });
-  const unknown = findUnknownConditions(document, mentions, procedureEnds)
-    .map(toCandidate)
-    .map((candidate) =>
-      candidate.score === SCORES.reasonForProcedure
-        ? { ...candidate, score: SCORES.unknownReason }
-        : candidate,
-    );
   return [
-    ...collectLabelled(document),
-    ...applyCorrections(document, [...mentions.conditions.map(toCandidate), ...unknown]),
+    ...collectLabelled(document, mentions),
+    ...applyCorrections(document, [...known, ...unknown]),
+    ...findTreatedConditions(document, mentions).map((phrase) =>
+      toCandidate(phrase, SCORES.treatedCondition),
+    ),
   ];
 }

@@ -21,16 +21,31 @@ const MAX_DISAGREEMENT_MINUTES = 2;
 
 function scoreContext(context: Context, isSpeech: boolean): number {
   if (isOtherEvent(context)) return SCORES.none;
-  const namesProcedure = hasType(context, 'procedure', 'method', 'procedureName');
-  const isQuantity = hasType(context, 'duration', 'time');
-  if (namesProcedure && isQuantity) return SCORES.procedureDuration;
-  const isSpecific = isSpeech || !context.hasUnknownWord;
-  if (isSpecific && (isQuantity || hasType(context, 'procedure'))) return SCORES.duration;
-  return isSpeech ? SCORES.spokenMention : SCORES.otherDuration;
+  const namesProcedure = hasType(context, 'procedure', 'method');
+  const isDuration = hasType(context, 'duration');
+  // "Resection time" is the time of one step.
+  if (
+    isDuration
+      ? namesProcedure || hasType(context, 'procedureName')
+      : namesProcedure && hasType(context, 'time')
+  ) {
+    return SCORES.procedureDuration;
+  }
+  if (isSpeech)
+    return isDuration || namesProcedure || hasType(context, 'time')
+      ? SCORES.duration
+      : SCORES.spokenMention;
+  const isTimingLabel =
+    context.isLabelled &&
+    (namesProcedure || hasType(context, 'time')) &&
+    !hasType(context, 'narrative', 'procedureName', 'otherLabel');
+  return (isDuration || isTimingLabel) && !context.hasUnknownWord
+    ? SCORES.duration
+    : SCORES.otherDuration;
 }
 
 /** "after 30 minutes", "six hours of pain", "dvě hodiny ležel". */
-function measuresOtherEvent({ tokens }: SourceDocument, mention: DurationMention): boolean {
+function measuresOtherEvent({ tokens, kind }: SourceDocument, mention: DurationMention): boolean {
   const previous =
     tokens[
       skipBackward(tokens, mention.start, 2, (token) => hasType(token, 'article', 'stopWord')) - 1
@@ -42,6 +57,7 @@ function measuresOtherEvent({ tokens }: SourceDocument, mention: DurationMention
   )
     return true;
   if (!next || next.startsCell) return false;
+  if (kind === 'scan' && hasType(next, 'beforeHour')) return true;
   if (next.key === 'of') return !hasType(second, 'procedure', 'duration');
   const hasOwnValue = [second, third].some(
     (token) => token?.kind === 'number' || hasType(token, 'oneHour', 'duration', 'planned'),

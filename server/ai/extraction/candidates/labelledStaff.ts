@@ -3,6 +3,7 @@ import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPai
 import { isListMarker } from '../pairs/valueItems';
 import {
   hasType,
+  isLowerCase,
   isUpperCase,
   joinTokens,
   skipForward,
@@ -103,6 +104,13 @@ function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
   return entries;
 }
 
+function hasTitle({ titles, remarks }: StaffEntry): boolean {
+  const firstRemark = remarks.find((token) => token.kind === 'word');
+  return (
+    titles.length > 0 || (hasType(firstRemark, 'title', 'degree') && !isLowerCase(firstRemark))
+  );
+}
+
 /** Returns the duty that is written beside a name. A grade such as "consultant" is not one. */
 function getOwnDuty({ remarks }: StaffEntry): Duty | undefined {
   const types = remarks.flatMap((token) => token.types);
@@ -130,21 +138,29 @@ function readPair({ tokens, language }: SourceDocument, pair: Pair): Assignment[
     (token, index) => token.kind === 'placeholder' || (token.key === '.' && index > 1),
   );
   const labelRank = labelWords.map(getRank).find(Boolean);
-  return splitEntries(
+  const entries = splitEntries(
     sentenceEnd === -1 ? value : value.slice(0, sentenceEnd),
     language === 'en',
-  ).map((entry, index) => {
-    const isFurtherOperator =
-      ['operator', 'team'].includes(labelDuty) && (index > 0 || (labelRank ?? 1) > 1);
-    const duty = getOwnDuty(entry) ?? (isFurtherOperator ? 'assistant' : labelDuty);
-    const isConsultant = duty === 'operator' && hasType(label, 'seniorDoctor');
-    return createAssignment(
-      label,
-      entry,
-      isConsultant ? 'doctor' : duty,
-      labelDuty === 'assistant' ? labelRank : undefined,
-    );
-  });
+  );
+  // "Anaesthesia: General" and "Operating microscope: Zeiss" name nobody.
+  const needsTitle =
+    label.hasUnknownWord ||
+    hasType(label, 'otherEvent') ||
+    (language === 'en' && labelDuty === 'performed' && !hasType(label, 'agentMarker'));
+  return entries
+    .filter((entry) => !needsTitle || hasTitle(entry))
+    .map((entry, index) => {
+      const isFurtherOperator =
+        ['operator', 'team'].includes(labelDuty) && (index > 0 || (labelRank ?? 1) > 1);
+      const duty = getOwnDuty(entry) ?? (isFurtherOperator ? 'assistant' : labelDuty);
+      const isConsultant = duty === 'operator' && hasType(label, 'seniorDoctor');
+      return createAssignment(
+        label,
+        entry,
+        isConsultant ? 'doctor' : duty,
+        labelDuty === 'assistant' ? labelRank : undefined,
+      );
+    });
 }
 
 /** Reads a line of names without a label: a signature, or "MUDr. Novák (operatér)". */
@@ -157,13 +173,10 @@ function readNameLine(
   const words = sliceSpan(tokens, line);
   if (words.some((word) => hasType(word, 'narrative', 'letter'))) return [];
   return splitEntries(words, language === 'en').flatMap((entry) => {
-    const isDoctor = [...entry.titles, ...entry.remarks].some((token) =>
-      hasType(token, 'title', 'degree'),
-    );
     const isBrief =
       entry.remarks.filter((token) => token.kind === 'word').length <= MAX_NAME_LENGTH;
     const duty = getOwnDuty(entry) ?? (isSignature ? 'signature' : undefined);
-    return isDoctor && isBrief && duty ? [createAssignment(line, entry, duty)] : [];
+    return hasTitle(entry) && isBrief && duty ? [createAssignment(line, entry, duty)] : [];
   });
 }
 

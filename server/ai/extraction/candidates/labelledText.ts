@@ -1,9 +1,39 @@
+import type { Mentions } from '../mentions/findMentions';
 import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
 import { isListMarker, splitItems } from '../pairs/valueItems';
-import { hasType, type Token } from '../token';
+import { hasType, skipBackward, skipForward, type Token } from '../token';
 
 function isClinicalTerm(token: Token): boolean {
   return hasType(token, 'procedureName', 'condition');
+}
+
+/** Returns the value of `pair` without its dates and names: "Appendectomy on 3 May (Dr Cho)". */
+function listClinicalTokens(
+  { tokens }: SourceDocument,
+  { reservedIndexes }: Mentions,
+  pair: Pair,
+): Token[] {
+  const omitted = new Set<Token>();
+  for (const span of pair.valueSpans) {
+    for (let index = span.start; index < span.end; index++) {
+      const kind = reservedIndexes.get(index);
+      const isName =
+        kind === 'person' ||
+        (hasType(tokens[index], 'civilTitle') && tokens[index + 1]?.kind === 'placeholder');
+      if (kind !== 'date' && !isName) continue;
+      const start = skipBackward(
+        tokens,
+        index,
+        3,
+        (token) =>
+          [',', '(', '-'].includes(token.key) ||
+          hasType(token, 'date', 'performed', 'operator', 'agentMarker', 'preposition'),
+      );
+      const end = skipForward(tokens, index + 1, 1, ({ key }) => key === ')' || key === ':');
+      for (const token of tokens.slice(start, end)) omitted.add(token);
+    }
+  }
+  return getValueTokens(tokens, pair).filter((token) => !omitted.has(token));
 }
 
 /** Returns whether the value of `pair` only says "same", "idem" or "as planned". */
@@ -17,11 +47,12 @@ export function refersToPrecedingValue({ tokens }: SourceDocument, pair: Pair): 
  * further sentence is an item only when it has a token for which `isHead` holds.
  */
 export function readClinicalItems(
-  { tokens }: SourceDocument,
+  document: SourceDocument,
+  mentions: Mentions,
   pair: Pair,
   isHead: (token: Token) => boolean,
 ): Token[][] {
-  const value = getValueTokens(tokens, pair);
+  const value = listClinicalTokens(document, mentions, pair);
   const items = splitItems(value);
   const [first = []] = items;
   const isDenied =

@@ -1,3 +1,4 @@
+import type { PhraseMention } from '../mentions/clinicalPhrases';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import {
@@ -8,6 +9,7 @@ import {
   type Span,
   type Token,
 } from '../token';
+import type { Candidate } from '../types';
 import { findSentence } from './context';
 
 const MAX_CUE_DISTANCE = 6;
@@ -31,8 +33,7 @@ export function listPrecedingWords(
     tokens,
     span.start,
     maxCount,
-    (token, index) =>
-      !isClauseSeparator(token) && !('wording' in (mentions.reservedIndexes.get(index) ?? {})),
+    (token, index) => !isClauseSeparator(token) && mentions.reservedIndexes.get(index) !== 'phrase',
   );
   return tokens.slice(start, span.start);
 }
@@ -47,7 +48,9 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
     document.kind === 'voice'
       ? listPrecedingWords(document, mentions, span)
       : tokens.slice(findSentence(tokens, span).start, span.start);
-  if (hasType(words[0], 'past') && document.kind === 'scan') return true;
+  const label = labelsByIndex.get(span.start)?.label;
+  if (document.kind === 'scan' && (hasType(words[0], 'past') || hasType(label, 'planned', 'past')))
+    return true;
   const cue = words.findLast((word) =>
     hasType(
       word,
@@ -61,7 +64,7 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
       'yesterday',
     ),
   );
-  if (hasType(cue ?? labelsByIndex.get(span.start)?.label, 'planned', 'past')) return true;
+  if (hasType(cue, 'planned', 'past')) return true;
   const nextIndex = skipForward(
     tokens,
     span.end,
@@ -74,4 +77,11 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
   if (tokens[nextIndex]?.startsLine) return false;
   const isYear = /^(?:19|20)\d\d$/.test(tokens[nextIndex]?.key ?? '');
   return isYear || hasType(tokens[nextIndex], 'otherOccasion');
+}
+
+export function toCandidate(
+  { start, end, wording }: PhraseMention,
+  score: number,
+): Candidate<string> {
+  return { start, end, value: wording, score };
 }

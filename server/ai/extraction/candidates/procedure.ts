@@ -6,12 +6,12 @@ import { isProcedureHead } from '../mentions/phraseBounds';
 import type { Pair, SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { isNarrative, joinItems } from '../pairs/valueItems';
-import { hasType, sliceSpan, type Span, type Token } from '../token';
+import { hasType, joinTokens, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import { containsSpan, findSentence } from './context';
 import { applyCorrections } from './corrections';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
-import { findIntroducer, isNonCurrent, listPrecedingWords } from './phraseCues';
+import { findIntroducer, isNonCurrent, listPrecedingWords, toCandidate } from './phraseCues';
 
 const SCORES = {
   performedLabel: 0.97,
@@ -24,16 +24,32 @@ const SCORES = {
   title: 0.76,
   performedSentence: 0.72,
   spokenMention: 0.7,
+  anaesthesiaLabel: 0.68,
+  describedAction: 0.66,
+  performedStep: 0.64,
   narrativeMention: 0.45,
   none: 0,
 };
 /** Subtracted from the score of a phrase that is less likely than others to be the main one. */
-const PENALTIES = { ancillary: 0.18, reason: 0.06, generic: 0.04, anaesthetic: 0.02 };
+const PENALTIES = {
+  ancillary: 0.18,
+  unspecific: 0.14,
+  reason: 0.06,
+  generic: 0.04,
+  anaesthetic: 0.02,
+};
+const MAX_CONVERSION_LENGTH = 4;
+const MAX_SHORT_NOTE_LENGTH = 250;
 const MAX_TITLE_LINE_COUNT = 14;
 const MAX_TITLE_EXTRA_WORD_COUNT = 2;
 
 function scoreLabel(label: Label, value: Token[]): number {
   if (hasType(label, 'planned', 'past')) return SCORES.none;
+  if (hasType(label, 'otherEvent') && label.category !== 'procedure') {
+    return value.some((token) => hasType(token, 'anaestheticProcedure', 'ancillary'))
+      ? SCORES.anaesthesiaLabel
+      : SCORES.none;
+  }
   const isProcedureLabel = label.category === 'procedure' && hasType(label, 'procedure');
   const isExact =
     isProcedureLabel && !label.hasUnknownWord && !hasType(label, 'secondary', 'otherEvent');
@@ -53,34 +69,38 @@ function scoreLabel(label: Label, value: Token[]): number {
   return hasType(label, 'performed') ? SCORES.performedLabel : SCORES.label;
 }
 
-function canHoldProcedure({ label }: Pair): boolean {
+function canHoldProcedure({ label }: Pair, isAnaesthesiaRecord: boolean): boolean {
+  if (label.category === 'procedure') return true;
+  if (label.category === 'timing') return false;
+  const isNoteHeading = hasType(label, 'procedure') && hasType(label, 'document');
   return (
-    label.category === 'procedure' ||
-    (label.types.every((type) => type === 'performed') && label.types.length > 0)
+    isNoteHeading ||
+    hasType(label, 'performed') ||
+    (isAnaesthesiaRecord && hasType(label, 'otherEvent'))
   );
 }
 
 /** A sentence with a long first clause under "Procedure" or "Technique" describes; it does not name. */
 function isDescription(item: Token[]): boolean {
   return (
-    hasType(item[0], 'preposition', 'offset', 'stopWord') &&
+    hasType(item[0], 'preposition', 'offset', 'stopWord', 'at') &&
     !hasType(item[0], 'modifier') &&
     !item.slice(0, 3).some(isProcedureHead)
   );
 }
 
-function collectLabelled(document: SourceDocument): Candidate<string>[] {
-  const pairs = document.pairs.filter(canHoldProcedure);
+function collectLabelled(document: SourceDocument, mentions: Mentions): Candidate<string>[] {
+  const isAnaesthesiaRecord = document.tokens.some((token) => hasType(token, 'anaesthesiaRecord'));
+  const pairs = document.pairs.filter((pair) => canHoldProcedure(pair, isAnaesthesiaRecord));
   return pairs.flatMap((pair, index) => {
     const source = refersToPrecedingValue(document, pair) ? pairs[index - 1] : pair;
-    const items = source ? readClinicalItems(document, source, isProcedureHead) : [];
+    const items = source ? readClinicalItems(document, mentions, source, isProcedureHead) : [];
     const [first] = items;
     if (!first || isDescription(first)) return [];
-    const { start, end } = pair.label;
+    const valueStart = pair.valueSpans[0]?.start ?? pair.label.end;
+    const span = findSentence(document.tokens, { start: valueStart, end: valueStart + 1 });
     const value = capitalizeText(joinItems(items, TEXT_LIMITS.procedure));
-    return [
-      { start, end: pair.valueSpans[0]?.end ?? end, value, score: scoreLabel(pair.label, first) },
-    ];
+    return [{ ...span, value, score: scoreLabel(pair.label, first) }];
   });
 }
 
@@ -96,7 +116,11 @@ function isTitle({ tokens, lines, labelsByIndex }: SourceDocument, phrase: Span)
   )
     return false;
   const words = sliceSpan(tokens, cell);
-  if (isNarrative(words) || words.some((word) => hasType(word, 'institution') || word.key === '.'))
+  if (
+    !words[0]?.startsBlock ||
+    isNarrative(words) ||
+    words.some((word) => hasType(word, 'institution') || word.key === '.')
+  )
     return false;
   const otherWords = [
     ...tokens.slice(cell.start, phrase.start),
@@ -109,14 +133,23 @@ function isTitle({ tokens, lines, labelsByIndex }: SourceDocument, phrase: Span)
 }
 
 function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
+  const { tokens } = document;
   if (isTitle(document, phrase)) return SCORES.title;
-  const sentenceEnd = findSentence(document.tokens, phrase).end;
-  const preceding = listPrecedingWords(document, mentions, phrase);
-  const following = document.tokens.slice(phrase.end, Math.min(sentenceEnd, phrase.end + 3));
+  const sentence = findSentence(tokens, phrase);
+  const following = tokens.slice(phrase.end, Math.min(sentence.end, phrase.end + 3));
   const isPerformed =
-    preceding.some((word) => hasType(word, 'performed', 'operator', 'start')) ||
-    following.some((word) => hasType(word, 'performed'));
-  return isPerformed ? SCORES.performedSentence : SCORES.narrativeMention;
+    listPrecedingWords(document, mentions, phrase).some((word) =>
+      hasType(word, 'performed', 'operator', 'start'),
+    ) || following.some((word) => hasType(word, 'performed'));
+  if (!isPerformed) return SCORES.narrativeMention;
+  const isAboutCase = sliceSpan(tokens, sentence).some(
+    (word, offset) =>
+      hasType(word, 'admission', 'today') ||
+      mentions.reservedIndexes.get(sentence.start + offset) === 'date',
+  );
+  if (isAboutCase) return SCORES.performedSentence;
+  // Each step of a long narrative "was performed".
+  return tokens.length <= MAX_SHORT_NOTE_LENGTH ? SCORES.performedStep : SCORES.narrativeMention;
 }
 
 function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
@@ -130,11 +163,13 @@ function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase:
   return hasVerb || phrase === mentions.procedures[0] ? SCORES.performedVerb : SCORES.spokenMention;
 }
 
-function calculatePenalty({ tokens }: SourceDocument, phrase: Span): number {
+function calculatePenalty({ tokens, kind }: SourceDocument, phrase: Span): number {
   const heads = sliceSpan(tokens, phrase).filter(isProcedureHead);
   const isTimingWord =
     phrase.end - phrase.start === 1 && hasType(heads[0], 'start', 'end', 'otherEvent');
   if (isTimingWord || heads.every((head) => hasType(head, 'ancillary'))) return PENALTIES.ancillary;
+  if (heads.every((head) => hasType(head, 'procedure')) && kind === 'voice')
+    return PENALTIES.unspecific;
   if (hasType(findIntroducer(tokens, phrase), 'reason')) return PENALTIES.reason;
   if (hasType(heads[0], 'anaestheticProcedure')) return PENALTIES.anaesthetic;
   return heads.some((head) => hasType(head, 'procedureName')) ? 0 : PENALTIES.generic;
@@ -148,15 +183,41 @@ function scorePhrase(document: SourceDocument, mentions: Mentions, phrase: Phras
   return isInDiagnosis ? score - PENALTIES.reason : score;
 }
 
+/** "A lap chole, but we converted to open" names no second procedure, so both parts are kept. */
+function collectConversion(
+  { tokens, kind }: SourceDocument,
+  { procedures }: Mentions,
+): Candidate<string>[] {
+  const last = procedures.at(-1);
+  const start = tokens.findLastIndex((token) => /^[ck]onver/.test(token.key));
+  if (kind !== 'voice' || !last || start < last.end || hasType(tokens[start - 1], 'negation'))
+    return [];
+  const offset = tokens
+    .slice(start, start + MAX_CONVERSION_LENGTH)
+    .findIndex((token) => hasType(token, 'modifier'));
+  const words = tokens.slice(start, start + Math.max(0, offset) + 1);
+  return [
+    toCandidate({ ...last, wording: `${last.wording}, ${joinTokens(words)}` }, SCORES.conversion),
+  ];
+}
+
 export function collectProcedures(
   document: SourceDocument,
   mentions: Mentions,
 ): Candidate<string>[] {
-  const phrases = mentions.procedures.map((phrase) => ({
-    start: phrase.start,
-    end: phrase.end,
-    value: phrase.wording,
-    score: scorePhrase(document, mentions, phrase),
-  }));
-  return [...collectLabelled(document), ...applyCorrections(document, phrases)];
+  const phrases = mentions.procedures.map((phrase) =>
+    toCandidate(phrase, scorePhrase(document, mentions, phrase)),
+  );
+  const actions = mentions.describedActions.map((action) =>
+    toCandidate(
+      action,
+      isNonCurrent(document, mentions, action) ? SCORES.none : SCORES.describedAction,
+    ),
+  );
+  return [
+    ...collectLabelled(document, mentions),
+    ...applyCorrections(document, phrases),
+    ...collectConversion(document, mentions),
+    ...actions,
+  ];
 }

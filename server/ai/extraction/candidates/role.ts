@@ -21,10 +21,7 @@ function isSubjectlessActiveVerb(tokens: Token[], index: number): boolean {
   const previous = tokens[index - 1];
   const startsClause =
     !previous || isClauseSeparator(previous) || hasType(previous, 'today', 'yesterday', 'stopWord');
-  return (
-    startsClause &&
-    /^(?:did|performed|put in|inserted|placed|sited|carried out)$/.test(tokens[index]?.key ?? '')
-  );
+  return startsClause && /^(?:did|\w+ed|\w+ (?:in|out))$/.test(tokens[index]?.key ?? '');
 }
 
 function getOwnRole(

@@ -2,7 +2,7 @@ import type { Role } from '@shared/entry';
 import type { Mentions } from '../mentions/findMentions';
 import type { PersonMention } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, skipBackward, type Span } from '../token';
+import { hasType, isUnknownWord, skipBackward, type Span } from '../token';
 import type { Candidate } from '../types';
 import { containsSpan, findSentence, isLetter } from './context';
 import { applyCorrections } from './corrections';
@@ -55,13 +55,24 @@ function scorePersonWithoutDuty(
   const { tokens, kind, labelsByIndex } = document;
   const introducer =
     tokens[
-      skipBackward(tokens, person.start, 3, (token) =>
-        hasType(token, 'copula', 'firstPersonAuxiliary'),
+      skipBackward(
+        tokens,
+        person.start,
+        3,
+        (token) =>
+          hasType(token, 'copula', 'firstPersonAuxiliary') && !hasType(token, 'seniorDoctor'),
       ) - 1
     ];
   const isIntroduced =
-    hasType(introducer, 'companion', 'assistant', 'observer', 'agentMarker') ||
-    hasType(tokens[person.start - 2], 'assistant');
+    hasType(
+      introducer,
+      'companion',
+      'assistant',
+      'observer',
+      'agentMarker',
+      'seniorDoctor',
+      'doctor',
+    ) || hasType(tokens[person.start - 2], 'assistant');
   // Without such a word, "Mrs Hargreaves" may be the patient.
   if (hasType(tokens[person.start], 'civilTitle') && !isIntroduced) return 0;
   if (kind === 'scan') {
@@ -86,6 +97,34 @@ function canUseSignature(document: SourceDocument, assignments: Assignment[]): b
   return names.size === 1 && !hasOperatorField && !isLetter(document);
 }
 
+/** "The intubation was performed by Dr Cho" does not name the operator of the whole procedure. */
+function isAboutStep(
+  { tokens, kind }: SourceDocument,
+  mentions: Mentions,
+  assignment: Assignment,
+  procedureSentence: Span | undefined,
+): boolean {
+  if (
+    kind !== 'scan' ||
+    assignment.source !== 'sentence' ||
+    containsSpan(procedureSentence, assignment)
+  )
+    return false;
+  const { start } = findSentence(tokens, assignment);
+  const subject = tokens
+    .slice(start, assignment.start)
+    .filter((_, offset) => mentions.reservedIndexes.get(start + offset) !== 'person');
+  if (subject.some((word) => hasType(word, 'past'))) return true;
+  const namesProcedure = [...subject, ...tokens.slice(assignment.end, assignment.end + 2)].some(
+    (word) => hasType(word, 'procedure', 'method'),
+  );
+  return (
+    assignment.duty === 'performed' &&
+    assignment.start > start &&
+    (subject.some(isUnknownWord) || !namesProcedure)
+  );
+}
+
 export function collectOperators(
   document: SourceDocument,
   mentions: Mentions,
@@ -100,14 +139,17 @@ export function collectOperators(
       .map((person) => toCandidate(person, SCORES.ownName));
   }
   const allowsSignature = canUseSignature(document, assignments);
-  const assigned = assignments.flatMap(({ start, end, name, duty, source }) => {
-    const score =
-      (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
-    return name && score && (duty !== 'signature' || allowsSignature)
-      ? [{ start, end, value: name, score }]
-      : [];
-  });
-  const sentence = procedure && findSentence(document.tokens, procedure);
+  const sentence =
+    procedure && findSentence(document.tokens, { ...procedure, end: procedure.start + 1 });
+  const assigned = assignments
+    .filter((assignment) => !isAboutStep(document, mentions, assignment, sentence))
+    .flatMap(({ start, end, name, duty, source }) => {
+      const score =
+        (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
+      return name && score && (duty !== 'signature' || allowsSignature)
+        ? [{ start, end, value: name, score }]
+        : [];
+    });
   const unassigned = people.map((person) =>
     toCandidate(person, scorePersonWithoutDuty(document, person, role, sentence)),
   );

@@ -112,7 +112,10 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
   const isPassive = tokens
     .slice(cueIndex, index)
     .some((token) => hasType(token, 'agentMarker', 'assistedBy'));
-  if (hasType(cue, 'transitiveVerb') && !isPassive) return undefined;
+  const takesObject =
+    hasType(cue, 'transitiveVerb') ||
+    (hasType(cue, 'actionVerb') && state.document.language === 'en');
+  if (takesObject && !isPassive) return undefined;
   const personIndex = skipForward(
     tokens,
     index,

@@ -52,12 +52,12 @@ function isRange(
     .slice(first.end, second.start)
     .filter(
       (token, offset) =>
-        token.key !== ':' &&
-        !('readings' in (mentions.reservedIndexes.get(first.end + offset) ?? {})),
+        token.key !== ':' && mentions.reservedIndexes.get(first.end + offset) !== 'date',
     );
   if (!link)
     return (
-      first.context.isLabelled && labelsByIndex.get(first.start) === labelsByIndex.get(second.start)
+      labelsByIndex.has(first.start) &&
+      labelsByIndex.get(first.start) === labelsByIndex.get(second.start)
     );
   const isBetween = hasType(link, 'conjunction') && hasType(first.context, 'from');
   return (
@@ -80,7 +80,8 @@ function getTimeContext(document: SourceDocument, mentions: Mentions, time: Time
   const { tokens } = document;
   const context = getContext(document, mentions, time);
   const start = hasType(tokens[time.start - 1], 'at') ? time.start - 1 : time.start;
-  const opensClause = tokens[start]?.startsBlock || isClauseSeparator(tokens[start - 1]);
+  const opensClause =
+    tokens[start]?.startsBlock || isClauseSeparator(tokens[start - 1]) || document.kind === 'voice';
   if (!opensClause || hasType(context, 'start', 'end', 'otherEvent', 'from', 'until'))
     return context;
   const end = skipForward(

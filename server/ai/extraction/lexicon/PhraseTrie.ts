@@ -1,4 +1,4 @@
-import type { Token } from '../token';
+import { scanSpans, type Span, type Token } from '../token';
 import type { TermType } from '../vocabulary/types';
 import { splitKeys } from './phraseList';
 
@@ -11,8 +11,7 @@ interface TrieNode {
   types: TermType[];
 }
 
-export interface PhraseMatch {
-  end: number;
+interface PhraseMatch extends Span {
   types: TermType[];
 }
 
@@ -63,17 +62,22 @@ export class PhraseTrie {
     return findChildren(this.root, key).length > 0;
   }
 
-  /** Returns the longest phrase that begins at `start` and stays within one block. */
-  findLongestMatch(tokens: Token[], start: number): PhraseMatch | undefined {
-    let match: PhraseMatch | undefined;
-    let nodes = [this.root];
-    for (let index = start; nodes.length > 0; index++) {
-      const token = tokens[index];
-      if (!token || token.kind === 'placeholder' || (index > start && token.startsBlock)) break;
-      nodes = nodes.flatMap((node) => findChildren(node, token.key));
-      const types = nodes.flatMap((node) => node.types);
-      if (types.length > 0) match = { end: index + 1, types };
-    }
-    return match;
+  /** Returns the longest phrase at each position. A phrase stays within one block. */
+  findMatches(tokens: Token[]): PhraseMatch[] {
+    const firstNodesByKey = new Map<string, TrieNode[]>();
+    return scanSpans(tokens, (start) => {
+      const key = tokens[start]?.key ?? '';
+      let nodes = firstNodesByKey.get(key) ?? findChildren(this.root, key);
+      firstNodesByKey.set(key, nodes);
+      let match: PhraseMatch | undefined;
+      for (let end = start + 1; nodes.length > 0; end++) {
+        const types = nodes.reduce<TermType[]>((all, node) => all.concat(node.types), []);
+        if (types.length > 0) match = { start, end, types };
+        const next = tokens[end];
+        nodes =
+          next && !next.startsBlock ? nodes.flatMap((node) => findChildren(node, next.key)) : [];
+      }
+      return match;
+    });
   }
 }

@@ -18,6 +18,14 @@ export interface Lexicon {
   numberWords: Map<string, NumberWord>;
   abbreviations: Set<string>;
   procedureAcronyms: Set<string>;
+  actions: Action[];
+}
+
+interface Action {
+  noun: string;
+  /** The beginnings of the keys of its verbs. */
+  stems: string[];
+  needsObject: boolean;
 }
 
 export const VOCABULARIES: Record<Locale, Vocabulary> = { sk, cs, en };
@@ -49,14 +57,30 @@ function addCatalog(phrases: PhraseTrie): void {
   }
 }
 
+function createVerbTable({ verbs }: Vocabulary): TermTable {
+  const list = Object.values({ ...verbs.withObject, ...verbs.withOptionalObject }).join();
+  return { actionVerb: list, performed: list };
+}
+
+function listActions({ verbs }: Vocabulary): Action[] {
+  return Object.entries({ ...verbs.withObject, ...verbs.withOptionalObject }).map(
+    ([noun, list]) => ({
+      noun,
+      stems: splitPhraseList(list).map((verb) => toKey(verb).replace(/[* ].*/, '')),
+      needsObject: noun in verbs.withObject,
+    }),
+  );
+}
+
 /** Grammar and nouns come from `ownVocabularies`; labels and medical terms also from English. */
-function createLexicon(ownVocabularies: Vocabulary[]): Lexicon {
+function createLexicon(ownVocabularies: Vocabulary[]): Omit<Lexicon, 'actions'> {
   const vocabularies = [...new Set([...ownVocabularies, en])];
   const labelTerms = vocabularies.flatMap(({ labels }) => listTerms(labels));
   const nounTerms = ownVocabularies.flatMap(({ nouns }) => listTerms(nouns ?? {}));
   const otherTerms = [
     ...ownVocabularies.map(({ grammar }) => grammar),
     ...vocabularies.map(({ medical }) => medical),
+    ...ownVocabularies.map(createVerbTable),
     latinTerms,
   ].flatMap(listTerms);
 
@@ -90,7 +114,7 @@ function createLexicon(ownVocabularies: Vocabulary[]): Lexicon {
 const SLAVIC_LEXICON = createLexicon([sk, cs]);
 
 export const LEXICONS: Record<Locale, Lexicon> = {
-  sk: SLAVIC_LEXICON,
-  cs: SLAVIC_LEXICON,
-  en: createLexicon([en]),
+  sk: { ...SLAVIC_LEXICON, actions: listActions(sk) },
+  cs: { ...SLAVIC_LEXICON, actions: listActions(cs) },
+  en: { ...createLexicon([en]), actions: listActions(en) },
 };

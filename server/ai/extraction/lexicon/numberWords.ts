@@ -52,7 +52,7 @@ function listNumberWords(words: NumberWords): NumberEntry[] {
   ];
   const cardinalsBelowHundred = belowHundred.filter(([, { isOrdinal }]) => !isOrdinal);
   return [
-    ...combineEntries(selectRange(cardinals, 100, 900), '', cardinalsBelowHundred),
+    ...combineEntries(selectRange(cardinals, 100, 2000), '', cardinalsBelowHundred),
     ...combineEntries(units, 'a', selectRange(cardinals, 0.5, 0.5)),
     ...belowHundred,
     ...simple,

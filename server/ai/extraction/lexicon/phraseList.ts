@@ -7,7 +7,7 @@ export function splitPhraseList(list: PhraseList): string[] {
 
 /** Returns the form in which a word of the input and a word of the vocabulary are compared. */
 export function toKey(word: string): string {
-  return normalizeText(word).replaceAll("'", '');
+  return /^[A-Za-z]*$/.test(word) ? word.toLowerCase() : normalizeText(word).replaceAll("'", '');
 }
 
 export function splitKeys(phrase: string): string[] {

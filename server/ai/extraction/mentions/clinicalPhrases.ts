@@ -1,11 +1,18 @@
 import { capitalizeText } from '@shared/text';
-import { toNominative } from '../morphology/nominative';
+import { toNominative, type GovernedCase } from '../morphology/nominative';
 import { hasType, joinTokens, scanSpans, sliceSpan, type Span, type Token } from '../token';
 import { findPhraseEnd, findPhraseStart, type PhraseContext } from './phraseBounds';
 
 export interface PhraseMention extends Span {
   /** Capitalized and in the nominative. */
   wording: string;
+}
+
+function getGovernedCase(introducer: Token | undefined): GovernedCase {
+  if (['pre', 'pro'].includes(introducer?.key ?? '')) return 'accusative';
+  return hasType(introducer, 'companion', 'reason', 'preposition', 'offset')
+    ? 'oblique'
+    : 'unknown';
 }
 
 /** Returns the noun phrase around the head at `headIndex`, starting at `minStart` or later. */
@@ -29,17 +36,19 @@ export function createPhrase(
       wording: capitalizeText(`${previous.text} ${text}`),
     };
   }
-  const isAccusative = ['pre', 'pro'].includes(previous?.key ?? '');
-  return { ...span, wording: capitalizeText(toNominative(text, language, isAccusative)) };
+  return {
+    ...span,
+    wording: capitalizeText(toNominative(text, language, getGovernedCase(previous))),
+  };
 }
 
 /** Returns the noun phrases around the tokens for which `isHead` holds. */
 export function findPhrases(
   context: PhraseContext,
-  isHead: (token: Token | undefined) => boolean,
+  isHead: (index: number) => boolean,
 ): PhraseMention[] {
   return scanSpans(context.tokens, (index, previousEnd) =>
-    isHead(context.tokens[index]) && !context.reservedIndexes.has(index)
+    isHead(index) && !context.reservedIndexes.has(index)
       ? createPhrase(context, index, previousEnd)
       : undefined,
   );

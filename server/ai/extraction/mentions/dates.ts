@@ -82,17 +82,21 @@ const parseCompleteDate: DateParser = ({ tokens, kind }, start) => {
   return undefined;
 };
 
+/** Includes a following year: "2026", "two thousand twenty-six", "twenty twenty-six". */
 function createDayAndMonth(
   { tokens, referenceDate }: NormalizedText,
   span: Span,
   month: number,
   day: number,
 ): DateMention | undefined {
-  const year = tokens[span.end];
-  if (!/^20\d\d$/.test(year?.key ?? ''))
+  const yearIndex = skipForward(tokens, span.end, 1, ({ key }) => key === ',');
+  const [first = 0, second = 0] = tokens.slice(yearIndex, yearIndex + 2).map(({ value }) => value);
+  const isSplit = first === 20 && second >= 10 && !isUnit(tokens[yearIndex + 2]);
+  const year = isSplit ? first * 100 + second : first;
+  if (year < 1900 || year > 2099)
     return createMention(span, inferYear(month, day, referenceDate), 'withoutYear');
-  const date = createLocalDate(Number(year?.key), month, day) ?? undefined;
-  return createMention({ start: span.start, end: span.end + 1 }, date, 'complete');
+  const date = createLocalDate(year, month, day) ?? undefined;
+  return createMention({ start: span.start, end: yearIndex + (isSplit ? 2 : 1) }, date, 'complete');
 }
 
 /** "13.10." */

@@ -7,6 +7,7 @@ import {
   type Span,
   type Token,
 } from '../token';
+import type { ReservedIndexes } from '../types';
 
 export interface DurationMention extends Span {
   minutes: number;
@@ -69,7 +70,7 @@ function parseDurationAt(tokens: Token[], start: number): DurationMention | unde
 /** Returns the durations with a unit that start outside `reservedIndexes`. */
 export function findDurations(
   tokens: Token[],
-  reservedIndexes: Map<number, Span>,
+  reservedIndexes: ReservedIndexes,
 ): DurationMention[] {
   return scanSpans(tokens, (start) =>
     reservedIndexes.has(start) ? undefined : parseDurationAt(tokens, start),

@@ -1,7 +1,9 @@
 import type { SourceDocument } from '../pairs/findPairs';
 import { hasType, indexSpans, sliceSpan, type Span, type Token } from '../token';
+import type { MentionKind, ReservedIndexes } from '../types';
 import { findPhrases, type PhraseMention } from './clinicalPhrases';
 import { findDates, type DateMention } from './dates';
+import { findDescribedActions } from './describedActions';
 import { findDurations, type DurationMention } from './durations';
 import { findPeople, type PersonMention } from './people';
 import { isConditionHead, isProcedureHead } from './phraseBounds';
@@ -14,9 +16,10 @@ export interface Mentions {
   durations: DurationMention[];
   people: PersonMention[];
   procedures: PhraseMention[];
+  describedActions: PhraseMention[];
   conditions: PhraseMention[];
-  /** The mention or label that covers each token index. */
-  reservedIndexes: Map<number, Span>;
+  /** What each token index is a part of. */
+  reservedIndexes: ReservedIndexes;
 }
 
 /** "Removal" and "the whole operation" name no procedure; "removal of metalwork" does. */
@@ -32,30 +35,56 @@ function isSpecificProcedure(words: Token[]): boolean {
   );
 }
 
+/** In "epidural haematoma" and "biopsy-proven", the name of a procedure is a modifier. */
+function namesProcedure({ tokens, language }: SourceDocument, index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  const canModify =
+    language === 'en' && !/(?:my|py|ty|ion)$/.test(token?.key ?? '') && !next?.startsBlock;
+  const isModifier =
+    canModify &&
+    (next?.key === 'proven' || (isConditionHead(next) && !hasType(token, 'procedureAction')));
+  return isProcedureHead(token) && !isModifier;
+}
+
 /** Each kind of mention reserves its tokens from the kinds that are found after it. */
 export function findMentions(document: SourceDocument): Mentions {
   const { tokens, pairs } = document;
-  const reservedIndexes = new Map<number, Span>();
-  const reserveSpans = <Item extends Span>(spans: Item[]): Item[] => {
-    for (const [index, span] of indexSpans(spans)) reservedIndexes.set(index, span);
+  const reservedIndexes: ReservedIndexes = new Map();
+  const reserveSpans = <Item extends Span>(kind: MentionKind, spans: Item[]): Item[] => {
+    for (const index of indexSpans(spans).keys()) reservedIndexes.set(index, kind);
     return spans;
   };
   const context = { ...document, reservedIndexes };
 
-  const dates = reserveSpans(findDates(document));
-  const times = reserveSpans(findTimes(tokens, reservedIndexes));
-  const durations = reserveSpans(findDurations(tokens, reservedIndexes));
-  const people = reserveSpans(findPeople(document, reservedIndexes));
+  const dates = reserveSpans('date', findDates(document));
+  const times = reserveSpans('time', findTimes(tokens, reservedIndexes));
+  const durations = reserveSpans('duration', findDurations(tokens, reservedIndexes));
   reserveSpans(
+    'label',
     pairs
       .map(({ label }) => label)
       .filter((label) => label.category !== 'other' || !hasType(label, 'procedureName')),
   );
+  const people = reserveSpans('person', findPeople(document, reservedIndexes));
   const procedures = reserveSpans(
-    findPhrases(context, isProcedureHead).filter((phrase) =>
+    'phrase',
+    findPhrases(context, (index) => namesProcedure(document, index)).filter((phrase) =>
       isSpecificProcedure(sliceSpan(tokens, phrase)),
     ),
   );
-  const conditions = reserveSpans(findPhrases(context, isConditionHead));
-  return { dates, times, durations, people, procedures, conditions, reservedIndexes };
+  const describedActions = document.kind === 'voice' ? findDescribedActions(context) : [];
+  const conditions = reserveSpans(
+    'phrase',
+    findPhrases(context, (index) => isConditionHead(tokens[index])),
+  );
+  return {
+    dates,
+    times,
+    durations,
+    people,
+    procedures,
+    describedActions,
+    conditions,
+    reservedIndexes,
+  };
 }

@@ -12,7 +12,7 @@ import {
   type Span,
   type Token,
 } from '../token';
-import type { NormalizedText } from '../types';
+import type { NormalizedText, ReservedIndexes } from '../types';
 import type { TermType } from '../vocabulary/types';
 
 export interface PersonMention extends Span {
@@ -34,15 +34,6 @@ const STAFF_TYPES: TermType[] = [
   'otherStaff',
   'doctor',
   'seniorDoctor',
-];
-const FUNCTION_WORD_TYPES: TermType[] = [
-  'firstPerson',
-  'thirdPerson',
-  'narrative',
-  'stopWord',
-  'copula',
-  'preposition',
-  'conjunction',
 ];
 
 /** Returns whether the capitalized `token` can be a part of a name. Surnames are often words. */
@@ -68,7 +59,9 @@ export function createPerson({ tokens, language }: NormalizedText, span: Span): 
   const titles = sliceSpan(tokens, span).filter(isTitle);
   const nameTokens = tokens.slice(span.start + titles.length, span.end);
   const written = joinTokens(
-    nameTokens.map((token) => ({ ...token, text: capitalizeText(token.text) })),
+    nameTokens.map((token) =>
+      hasType(token, 'nameParticle') ? token : { ...token, text: capitalizeText(token.text) },
+    ),
   );
   const agreement = language === 'en' ? 'nominative' : getAgreement(titles);
   const name = toNominativeName(written.replace(/'s$/, '').split(' '), agreement).join(' ');
@@ -88,8 +81,9 @@ function startsName(token: Token | undefined): boolean {
   );
   return (
     isOrdinaryWord ||
-    (token.key.includes('ov') &&
-      !hasType(token, ...STAFF_TYPES, ...FUNCTION_WORD_TYPES, 'performed'))
+    (/(?:[áý]|ov[aeiou]+j?)$/.test(token.text) &&
+      token.key.length > 3 &&
+      !hasType(token, 'stopWord'))
   );
 }
 
@@ -105,7 +99,7 @@ function continuesName(token: Token, previous: Token | undefined): boolean {
 /** Returns the names that follow a title and start outside `reservedIndexes`. */
 export function findPeople(
   text: NormalizedText,
-  reservedIndexes: Map<number, Span>,
+  reservedIndexes: ReservedIndexes,
 ): PersonMention[] {
   const { tokens } = text;
   return scanSpans(tokens, (start) => {

@@ -1,20 +1,20 @@
-import { isAdjective, isObliqueNoun } from '../morphology/nominative';
+import { canModify } from '../morphology/adjectives';
+import { isObliqueNoun } from '../morphology/nominative';
 import {
   hasType,
   isCapitalized,
+  isLowerCase,
   isSentenceStart,
   isUnknownWord,
   isUpperCase,
   skipBackward,
-  type Span,
   type Token,
 } from '../token';
-import type { NormalizedText } from '../types';
+import type { NormalizedText, ReservedIndexes } from '../types';
 import type { TermType } from '../vocabulary/types';
 
 export interface PhraseContext extends NormalizedText {
-  /** Tokens that belong to a date, a time, a duration, a person, a label or another phrase. */
-  reservedIndexes: Map<number, Span>;
+  reservedIndexes: ReservedIndexes;
 }
 
 const MAX_PREMODIFIER_COUNT = 7;
@@ -30,7 +30,6 @@ const NEUTRAL_TYPES: TermType[] = [
   'americanUsage',
   'britishUsage',
   'ancillary',
-  'suspicion',
 ];
 
 export function isProcedureHead(token: Token | undefined): boolean {
@@ -68,7 +67,11 @@ function isPossibleName(
 }
 
 /** Returns whether the token at `index` can describe the `head` of a noun phrase. */
-function isDescriptor(context: PhraseContext, index: number, head: Token | undefined): boolean {
+export function isDescriptor(
+  context: PhraseContext,
+  index: number,
+  head: Token | undefined,
+): boolean {
   const { tokens, reservedIndexes } = context;
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || reservedIndexes.has(index) || token.kind === 'placeholder') return false;
@@ -78,6 +81,8 @@ function isDescriptor(context: PhraseContext, index: number, head: Token | undef
   if (hasType(token, 'stopWord', 'narrative', 'diagnosis', 'title')) return false;
   if (token.separator === '-' || next?.separator === '-' || hasType(token, ...DESCRIPTIVE_TYPES))
     return true;
+  const isAcronym = isUpperCase(token) && token.key.length > 1 && isLowerCase(tokens[index - 1]);
+  if (isAcronym && !isProcedureHead(token) && !isConditionHead(token)) return true;
   if (token.kind === 'number')
     return token.separator === '' || isUnknownWord(next) || hasType(next, 'modifier');
   return (
@@ -106,7 +111,7 @@ function isPremodifier(context: PhraseContext, index: number, head: Token | unde
     return isDescriptor(context, index, head);
   }
   const isAdjectival =
-    isAdjective(token.key) ||
+    canModify(token.text, head?.text ?? '') ||
     isUpperCase(token) ||
     next?.separator === '-' ||
     /^(?:lap|lsk|ask)$/.test(token.key);
@@ -173,7 +178,9 @@ export function findPhraseEnd(context: PhraseContext, headIndex: number): number
     } else if (isLink(token) && token.separator !== '-') {
       acceptsDescriptor = true;
     } else if (
-      (acceptsDescriptor || hasType(token, 'laterality')) &&
+      (acceptsDescriptor ||
+        hasType(token, 'laterality') ||
+        (isUpperCase(tokens[index - 1]) && hasType(token, 'modifier'))) &&
       isDescriptor(context, index, tokens[headIndex])
     ) {
       acceptsDescriptor = true;

@@ -1,5 +1,6 @@
 import { parseClockTime } from '@shared/date';
 import { hasType, scanSpans, skipBackward, skipForward, type Span, type Token } from '../token';
+import type { ReservedIndexes } from '../types';
 
 export interface TimeMention extends Span {
   /** Minutes since midnight. */
@@ -136,7 +137,7 @@ function parseTime(tokens: Token[], start: number): TimeMention | undefined {
 }
 
 /** Returns the clock times that start outside `reservedIndexes`. */
-export function findTimes(tokens: Token[], reservedIndexes: Map<number, Span>): TimeMention[] {
+export function findTimes(tokens: Token[], reservedIndexes: ReservedIndexes): TimeMention[] {
   return scanSpans(tokens, (start) =>
     reservedIndexes.has(start) ? undefined : parseTime(tokens, start),
   );

@@ -25,7 +25,7 @@ const PARADIGMS: { ending: RegExp; gender: Gender; caseEndings: string[] }[] = [
   { ending: /e$/, gender: 'feminine', caseEndings: ['i'] },
   { ending: /í$/, gender: 'neuter', caseEndings: ['im'] },
   { ending: /o$/, gender: 'neuter', caseEndings: ['a', 'u', 'e', 'om', 'em'] },
-  { ending: /(?<=[žť]|ěl)$/, gender: 'feminine', caseEndings: ['e', 'i', 'ou'] },
+  { ending: /(?<=[žť]|ěl|[eo]st)$/, gender: 'feminine', caseEndings: ['e', 'i', 'ou'] },
   { ending: /(?<=kat[eé]t)er$/, gender: 'masculine', caseEndings: ['ra', 'ru', 'ri', 'rom'] },
   { ending: /$/, gender: 'masculine', caseEndings: MASCULINE_ENDINGS },
 ];
@@ -42,4 +42,10 @@ export function listNounForms(lemma: string): NounForm[] {
     endingLength: ending.length,
     nominativeEnding,
   }));
+}
+
+/** Replaces the last `endingLength` characters of `word`, in its letter case. */
+export function replaceEnding(word: string, endingLength: number, ending: string): string {
+  const stem = word.slice(0, word.length - endingLength);
+  return stem + (word === word.toUpperCase() ? ending.toUpperCase() : ending);
 }

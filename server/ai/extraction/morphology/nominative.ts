@@ -1,17 +1,13 @@
 import type { Locale } from '@shared/profile';
 import { VOCABULARIES, listTerms } from '../lexicon/lexicon';
 import { splitPhraseList, toKey } from '../lexicon/phraseList';
-import { listNounForms, type Gender, type NounForm } from './declension';
+import { isAdjective, toNominativeAdjective } from './adjectives';
+import { listNounForms, replaceEnding, type NounForm } from './declension';
+
+/** The case that the word before a phrase requires of it. */
+export type GovernedCase = 'accusative' | 'oblique' | 'unknown';
 
 const MAX_NOUN_LENGTH = 24;
-const ADJECTIVE_ENDING = /(?:eho|emu|iho|imu|ej|ou|ym|om|em|im|[yaeui])$/;
-const ADJECTIVE_STEM = /..(?:n|[cstz]k|[aeio]v|[aeiu]t|[iu]c|[lh]k|al|tl)$/;
-const LONG_FINAL_SYLLABLE = /(?:[áéíóúýĺŕô]|i[aeu])[^aeiouyáéíóúý]*$/;
-const ADJECTIVE_NOMINATIVES: Record<Gender, { long: string; short: string }> = {
-  masculine: { long: 'ý', short: 'y' },
-  feminine: { long: 'á', short: 'a' },
-  neuter: { long: 'é', short: 'e' },
-};
 /** The feminine accusative, which is recognisable on a noun that the vocabulary lacks. */
 const FEMININE_ACCUSATIVE: NounForm = {
   key: '*u',
@@ -38,56 +34,37 @@ function findNounForm(word: string, language: Locale): NounForm | undefined {
   return patterns.map((pattern) => NOUN_FORMS[language].get(pattern)).find(Boolean);
 }
 
-function replaceEnding(word: string, endingLength: number, ending: string): string {
-  const stem = word.slice(0, word.length - endingLength);
-  return stem + (word === word.toUpperCase() ? ending.toUpperCase() : ending);
-}
-
 function convertNoun(word: string, form: NounForm): string {
   const nominative = replaceEnding(word, form.endingLength, form.nominativeEnding);
   return toKey(nominative) === toKey(word) ? word : nominative;
 }
 
-function convertAdjective(word: string, gender: Gender, language: Locale): string {
-  const ending = ADJECTIVE_ENDING.exec(toKey(word))?.[0];
-  const isAdverb = /(?:[cs]ky|ě)$/.test(word);
-  if (!ending || isAdverb || !isAdjective(toKey(word))) return word;
-  if (ending.startsWith('i'))
-    return ending === 'i' ? word : replaceEnding(word, ending.length, 'í');
-  // The Slovak rhythmic law shortens an ending after a long syllable.
-  const isShort = language === 'sk' && LONG_FINAL_SYLLABLE.test(word.slice(0, -ending.length));
-  return replaceEnding(
-    word,
-    ending.length,
-    ADJECTIVE_NOMINATIVES[gender][isShort ? 'short' : 'long'],
-  );
-}
-
 /** Converts the first noun of `words` and its adjectives. Genitive complements stay. */
-function convertNounPhrase(words: string[], language: Locale, isAccusative: boolean): string[] {
+function convertNounPhrase(
+  words: string[],
+  language: Locale,
+  governedCase: GovernedCase,
+): string[] {
+  const isAcronym = (word: string): boolean => /^\p{Lu}{2,5}$/u.test(word);
   const nounIndex = words.findIndex(
-    (word) => findNounForm(word, language) ?? (/\p{Ll}/u.test(word) && !isAdjective(toKey(word))),
+    (word) => findNounForm(word, language) ?? !(isAcronym(word) || isAdjective(word)),
   );
   const noun = words[nounIndex] ?? '';
-  const fallbackForm = isAccusative && /[^o]u$/.test(noun) ? FEMININE_ACCUSATIVE : undefined;
+  const fallbackForm =
+    governedCase === 'accusative' && /[^o]u$/.test(noun) ? FEMININE_ACCUSATIVE : undefined;
   const form = findNounForm(noun, language) ?? fallbackForm;
-  // After an accusative preposition, "-y" and "-e" are plural endings.
-  if (!form || (isAccusative && /[ye]$/.test(noun))) return words;
+  if (!form) return words;
   const adjectives = words.slice(0, nounIndex);
   const nominative = convertNoun(noun, form);
-  const hasObliqueAdjective = adjectives.some((word) => /(?:[uúmj]|ho)$/.test(word));
-  if (nominative === noun && !hasObliqueAdjective) return words;
+  const isOblique =
+    governedCase === 'oblique' || adjectives.some((word) => /(?:[uúmj]|ho)$/i.test(word));
+  // Elsewhere, "-y" and "-e" are the endings of a plural.
+  if (!isOblique && (nominative === noun || /[ye]$/i.test(noun))) return words;
   return [
-    ...adjectives.map((word) => convertAdjective(word, form.gender, language)),
+    ...adjectives.map((word) => toNominativeAdjective(word, form.gender, language)),
     nominative,
     ...words.slice(nounIndex + 1),
   ];
-}
-
-/** Returns whether the word with this `key` is formed like a Slovak or Czech adjective. */
-export function isAdjective(key: string): boolean {
-  const stem = key.replace(ADJECTIVE_ENDING, '');
-  return stem !== key && ADJECTIVE_STEM.test(stem);
 }
 
 /** Returns whether `word` is a vocabulary noun in a case other than the nominative. */
@@ -100,7 +77,7 @@ export function isObliqueNoun(word: string, language: Locale): boolean {
  * Returns `phrase` in the nominative: "totálnej endoprotéze kolena" becomes "totálna endoprotéza
  * kolena". Coordinated nouns are converted up to the first preposition.
  */
-export function toNominative(phrase: string, language: Locale, isAccusative: boolean): string {
+export function toNominative(phrase: string, language: Locale, governedCase: GovernedCase): string {
   if (language === 'en') return phrase;
   const prepositions = splitPhraseList(VOCABULARIES[language].grammar.preposition);
   let followsPreposition = false;
@@ -110,7 +87,7 @@ export function toNominative(phrase: string, language: Locale, isAccusative: boo
       const words = conjunct.split(' ');
       const converted = followsPreposition
         ? words
-        : convertNounPhrase(words, language, isAccusative && index === 0);
+        : convertNounPhrase(words, language, index === 0 ? governedCase : 'unknown');
       followsPreposition ||= words.some((word) => prepositions.includes(word));
       return converted.join(' ');
     })

@@ -10,6 +10,7 @@ function repairDigits(run: string): string {
 
 const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/\r\n?|[\f\v\u2028\u2029]/g, () => '\n'],
+  [/(?<= )\|(?=\. ?(?:dx|sin)\b)/g, () => 'l'],
   [/[\t|│¦]/g, () => COLUMN_GAP],
   [/[^\S\n]/g, () => ' '],
   [/(?!\n)\p{C}/gu, () => ''],
@@ -19,11 +20,25 @@ const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/(?<=\d)h(?=\d)/g, () => ' h '],
 ];
 
+/** Transcription services deliver notes with commas in place of line breaks. */
+const LINE_BREAK_REPAIRS: Repair[] = [
+  [/(?<=^[A-Z][A-Z &()-]{5,60}),(?=[A-Z])|(?<=\.),(?=[b-h]\. )/g, () => '\n'],
+  [/: {0,4},/g, () => ':\n'],
+  [
+    /(?<=[A-Z]{5}) ?, ?(?=1\. )|(?<=DIAGNOS[EI]S|PROCEDURES?|OPERATIONS?|PERFORMED|ANESTHESIA),(?=\S)/g,
+    () => ':\n',
+  ],
+  [
+    /(?<=[a-z\d)]\.? {0,2}),(?=\d\d?\. |[A-Z][A-Z ]{5,40}[:,])|(?<=\. {0,2}),(?=[A-Z][A-Za-z ]|\d\d?\. )/g,
+    () => '\n',
+  ],
+];
+
 const OCR_REPAIRS: Repair[] = [
   // Letter spacing: "V ý k o n".
   [/(?<!\S)(?:[\p{L}.] ){3,40}[\p{L}.:]:?(?!\S)/gu, (word) => word.replaceAll(' ', '')],
   // Dot leaders, rules and emphasis.
-  [/\.{3,}|_{2,}|[-=]{3,}|\*{2,}/g, () => COLUMN_GAP],
+  [/\.{3,}|\.\.(?= ?:)|_{2,}|[-=]{3,}|\*{2,}/g, () => COLUMN_GAP],
   [/(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})/gu, () => ''],
   // Letters read for digits: "2O26", "l5".
   [/(?<![\p{L}\d.:/])[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairDigits],
@@ -50,7 +65,11 @@ const DATE_REPAIRS: Repair[] = [
 
 /** Returns `text` with uniform typography and, when `isOcrOutput`, without typical OCR damage. */
 export function repairText(text: string, isOcrOutput: boolean): string {
-  return [...TYPOGRAPHY_REPAIRS, ...(isOcrOutput ? OCR_REPAIRS : []), ...DATE_REPAIRS].reduce(
+  return [
+    ...TYPOGRAPHY_REPAIRS,
+    ...(isOcrOutput ? [...LINE_BREAK_REPAIRS, ...OCR_REPAIRS] : []),
+    ...DATE_REPAIRS,
+  ].reduce(
     (repaired, [pattern, replace]) => repaired.replace(pattern, replace),
     text.normalize('NFC').replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC')),
   );

@@ -8,7 +8,7 @@ function combineValues(value: number, next: number, hasConjunction: boolean): nu
   if (!Number.isInteger(value) || value === 0 || next === 0) return undefined;
   if (value % 100 === 0 && next < 100) return value + next;
   if (hasConjunction) return next < 1 ? value + next : undefined;
-  if (value < 10 && next === 100) return value * next;
+  if (value < 10 && (next === 100 || next === 1000)) return value * next;
   return value >= 20 && value % 10 === 0 && next >= 1 && next < 10 ? value + next : undefined;
 }
 
@@ -50,7 +50,7 @@ function mergeCompounds(tokens: Token[]): Token[] {
 export function tagNumbers(tokens: Token[], { numberWords }: Lexicon): Token[] {
   const tagged = tokens.map((token): Token => {
     const number = numberWords.get(token.key);
-    return number ? { ...token, ...number, kind: 'number' } : token;
+    return number ? { ...token, ...number, kind: 'number', types: [] } : token;
   });
   return mergeCompounds(mergeThreeQuarters(tagged));
 }

@@ -1,6 +1,14 @@
 import { distance } from 'fastest-levenshtein';
 import type { Lexicon } from '../lexicon/lexicon';
-import { hasType, isLowerCase, isUnknownWord, mergeSpans, scanSpans, type Token } from '../token';
+import {
+  hasType,
+  isCapitalized,
+  isLowerCase,
+  isUnknownWord,
+  isUpperCase,
+  mergeSpans,
+  type Token,
+} from '../token';
 import type { TermType } from '../vocabulary/types';
 
 const MIN_FUZZY_LENGTH = 5;
@@ -19,11 +27,11 @@ export function repairMisreadWords(tokens: Token[], { phrases }: Lexicon): Token
 
 /** Merges the longest vocabulary phrase at each position into one token with its types. */
 export function tagPhrases(tokens: Token[], { phrases }: Lexicon): Token[] {
-  const matches = scanSpans(tokens, (start) => {
-    const match = phrases.findLongestMatch(tokens, start);
-    return match && { start, end: match.end, properties: { types: match.types } };
-  });
-  return mergeSpans(tokens, matches);
+  const matches = phrases.findMatches(tokens);
+  return mergeSpans(
+    tokens,
+    matches.map(({ start, end, types }) => ({ start, end, properties: { types } })),
+  );
 }
 
 /** Tags the catalog's acronyms. A transcript may have them in lower case. */
@@ -33,7 +41,8 @@ export function tagAcronyms(tokens: Token[], lexicon: Lexicon, isSpeech: boolean
     const isSpoken =
       isSpeech && isUnknownWord(token) && token.key.length >= MIN_SPOKEN_ACRONYM_LENGTH;
     if (!isSpoken && !/\p{Lu}{2}/u.test(token.text)) return token;
-    return { ...token, types: [...token.types, 'procedureName'] };
+    const text = token.text === token.text.toLowerCase() ? token.text.toUpperCase() : token.text;
+    return { ...token, text, types: [...token.types, 'procedureName'] };
   });
 }
 
@@ -57,7 +66,10 @@ function isInLabelPosition(tokens: Token[], index: number): boolean {
   if (!startsCell && !hasType(tokens[index - 1], 'date', 'duration', 'start', 'end')) return false;
   const colonOffset = following.findIndex((token) => token.key === ':' || token.startsCell);
   if (following[colonOffset]?.key === ':') return true;
-  const precedesValue = hasType(next, 'title') || /^\d+[.:/]\d/.test(next?.key ?? '');
+  const precedesValue =
+    hasType(next, 'title') ||
+    (isCapitalized(next) && !isUpperCase(tokens[index])) ||
+    /^\d+[.:/]\d/.test(next?.key ?? '');
   return (precedesValue && !next?.startsLine) || (hasType(next, 'procedure') && isLowerCase(next));
 }
 

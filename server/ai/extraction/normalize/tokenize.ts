@@ -1,10 +1,11 @@
 import { toKey } from '../lexicon/phraseList';
 import { isLowerCase, type Token } from '../token';
 
-const PLACEHOLDER = /\[[A-Z]{2,12}\]/;
+const PLACEHOLDER = /\[[A-Z]{2,12}\](?:'s)?/;
 const NUMBER = /\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:(?:st|nd|rd|th|ST|ND|RD|TH)\b)?/;
 const WORD = /[A-Z]\d\d\.\d+|\p{L}[\p{L}\p{M}\d]*(?:'\p{L}+)?/u;
 const TOKEN = new RegExp(`(${PLACEHOLDER.source})|(${NUMBER.source})|(${WORD.source})|\\S`, 'gu');
+const PLAIN_NUMBER = /^(\d+(?:[.,]\d+)?)([a-z]{2})?$/i;
 const MIN_COLUMN_GAP = 2;
 const MIN_FULL_LINE_LENGTH = 60;
 
@@ -18,14 +19,6 @@ function getTokenKind([, placeholder, number, word]: RegExpExecArray): Token['ki
   if (placeholder) return 'placeholder';
   if (number) return 'number';
   return word ? 'word' : 'punctuation';
-}
-
-function parseNumber(text: string): Pick<Token, 'value' | 'isOrdinal'> {
-  const [, digits, suffix] = /^(\d+(?:[.,]\d+)?)([a-z]{2})?$/i.exec(text) ?? [];
-  return {
-    value: digits ? Number(digits.replace(',', '.')) : undefined,
-    isOrdinal: suffix !== undefined,
-  };
 }
 
 /** Returns whether the period between `token` and `following` is a part of `token`. */
@@ -56,6 +49,7 @@ function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions
       }
     }
     const kind = getTokenKind(match);
+    const [, digits, suffix] = PLAIN_NUMBER.exec(text) ?? [];
     // Typists put two spaces after punctuation.
     const minGap = MIN_COLUMN_GAP + (/[.,:]$/.test(previous?.text.slice(-1) ?? '') ? 1 : 0);
     const startsCell = !previous || (gap.length >= minGap && text !== ':');
@@ -70,7 +64,8 @@ function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions
       startsCell,
       startsBlock: startsCell,
       types: [],
-      ...parseNumber(kind === 'number' ? text : ''),
+      value: digits ? Number(digits.replace(',', '.')) : undefined,
+      isOrdinal: suffix !== undefined,
     });
   }
   return tokens;
@@ -85,7 +80,7 @@ function isWrapped(previousLine: Token[], line: Token[]): boolean {
   )
     return false;
   const isFull = last.column + last.text.length >= MIN_FULL_LINE_LENGTH;
-  const isProse = previousLine.filter(isLowerCase).length * 2 > previousLine.length;
+  const isProse = previousLine.filter(isLowerCase).length * 4 > previousLine.length;
   return (
     isLowerCase(line[0]) || (isFull && isProse && !previousLine.some(({ key }) => key === ':'))
   );

@@ -132,6 +132,8 @@ function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefin
     );
     if (tokens[remarkEnd]?.key === ')') end = remarkEnd + 1;
   }
+  // OCR reads a colon as a period.
+  if (tokens[end]?.key === '.' && isUpperCase(first) && tokens[end + 1]?.startsCell) end += 1;
   const next = tokens[end];
   if (!next || next.startsCell) {
     const isWrappedWord = first.startsLine && isLowerCase(first) && next?.startsLine !== false;
@@ -150,12 +152,18 @@ export function findLabels(tokens: Token[]): Label[] {
   const colonLabelsByIndex = indexSpans(colonLabels);
   return scanSpans(tokens, (index, previousEnd) => {
     const colonLabel = colonLabelsByIndex.get(index);
-    if (colonLabel) return colonLabel;
+    // "Bronchoscopy with:" below the heading "Procedure" is its value.
+    const followsLabel = index > 0 && (colonLabel?.start ?? index) === previousEnd;
+    if (colonLabel) {
+      const introducesList =
+        hasType(tokens[colonLabel.end - 2], 'preposition', 'agentMarker') &&
+        hasType(colonLabel, 'procedureName');
+      return followsLabel && introducesList ? undefined : colonLabel;
+    }
     const label = parseLabelWithoutColon(tokens, index);
     if (!label || colonLabelsByIndex.has(label.end - 1)) return undefined;
-    // "Operácia prietrže" below the heading "Výkon" is its value.
-    const isValue =
-      index === previousEnd && index > 0 && !label.isDelimited && label.category === 'procedure';
+    // So is "Operácia prietrže" below the heading "Výkon".
+    const isValue = followsLabel && !label.isDelimited && label.category === 'procedure';
     return isValue ? undefined : label;
   });
 }

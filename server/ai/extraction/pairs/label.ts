@@ -43,7 +43,8 @@ export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): 
   const [category = 'other'] =
     CATEGORY_TYPES.find(([, types]) => words.some((word) => hasType(word, ...types))) ?? [];
   return {
-    ...span,
+    start: span.start,
+    end: span.end,
     category,
     types: allWords.flatMap((word) => word.types),
     hasUnknownWord: words.some(

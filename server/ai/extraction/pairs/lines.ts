@@ -6,17 +6,16 @@ export interface Line extends Span {
   labels: Label[];
 }
 
-/** Returns the lines that are not blank. */
+/** Returns the lines that are not blank. `labels` is in reading order. */
 export function splitLines(tokens: Token[], labels: Label[]): Line[] {
-  const labelsByStart = new Map(labels.map((label) => [label.start, label]));
+  let labelIndex = 0;
   return splitSpan(tokens, { start: 0, end: tokens.length }, (token) => token.startsLine).map(
-    (span) => ({
-      ...span,
-      cells: splitSpan(tokens, span, (token) => token.startsCell),
-      labels: Array.from({ length: span.end - span.start }).flatMap(
-        (_, offset) => labelsByStart.get(span.start + offset) ?? [],
-      ),
-    }),
+    ({ start, end }) => {
+      const firstLabelIndex = labelIndex;
+      while ((labels[labelIndex]?.start ?? end) < end) labelIndex += 1;
+      const cells = splitSpan(tokens, { start, end }, (token) => token.startsCell);
+      return { start, end, cells, labels: labels.slice(firstLabelIndex, labelIndex) };
+    },
   );
 }
 

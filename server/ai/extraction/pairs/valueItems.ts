@@ -10,6 +10,8 @@ export function isListMarker(tokens: Token[], index: number): boolean {
   if (!token || !next) return false;
   const startsLine = index === 0 || token.startsLine;
   if (BULLETS.includes(token.key) || BILLING_CODE.test(token.key)) return startsLine;
+  if (/^[a-h]\.?$/.test(token.text))
+    return startsLine && (next.key === ')' || (token.text.length > 1 && !isLowerCase(next)));
   if (!/^\d\d?$/.test(token.key)) return false;
   const followsItem = startsLine || /[.,;]$/.test(tokens[index - 1]?.text ?? '');
   if (next.key === ')') return followsItem || tokens[1]?.key === ')';
@@ -25,6 +27,31 @@ export function isNarrative(tokens: Token[]): boolean {
     (token) =>
       token.kind === 'placeholder' || (hasType(token, 'narrative') && !token.text.endsWith('.')),
   );
+}
+
+/** Returns whether `value` ends where more must follow. */
+export function isIncomplete(value: Token[]): boolean {
+  const last = value.at(-1);
+  const hasOpenParenthesis = value.findLast(({ key }) => key === '(' || key === ')')?.key === '(';
+  return (
+    hasOpenParenthesis ||
+    [',', ';', '+', '-', '/', '&'].includes(last?.key ?? '') ||
+    hasType(last, 'conjunction', 'preposition', 'article', 'reason')
+  );
+}
+
+/** A list without markers has one item on each line, in sentence case or with an ICD code. */
+function startsUnmarkedItem(value: Token[], index: number): boolean {
+  const token = value[index];
+  if (!token?.startsLine || isIncomplete(value.slice(0, index))) return false;
+  return (
+    isIcdCode(token) ||
+    (/^\p{Lu}\p{Ll}/u.test(token.text) && !hasType(value[index - 1], 'modifier'))
+  );
+}
+
+export function isIcdCode(token: Token): boolean {
+  return /^[a-z]\d\d\b/.test(token.key);
 }
 
 function isEdgeToken(token: Token): boolean {
@@ -52,10 +79,11 @@ function removeNarrativeClause(item: Token[]): Token[] {
   const end = item
     .slice(0, narrativeIndex)
     .findLastIndex((token) => [',', '(', '-', ';'].includes(token.key) || token.startsLine);
-  const name = item.slice(
-    0,
-    item[narrativeIndex]?.kind === 'placeholder' ? narrativeIndex : Math.max(0, end),
-  );
+  // "Arthroscopy of the left knee was performed"
+  const isNameComplete =
+    item[narrativeIndex]?.kind === 'placeholder' ||
+    (end === -1 && item[narrativeIndex + 1]?.key === 'performed');
+  const name = item.slice(0, isNameComplete ? narrativeIndex : Math.max(0, end));
   const namesTerm = name.some((token) =>
     hasType(token, 'procedureName', 'procedureAction', 'condition'),
   );
@@ -67,7 +95,7 @@ function removeNarrativeClause(item: Token[]): Token[] {
 /** Splits a value into its list items and sentences, up to where the narrative begins. */
 export function splitItems(value: Token[]): Token[][] {
   const startsItem = (_: Token, index: number): boolean =>
-    isListMarker(value, index) || value[index - 1]?.key === '.';
+    isListMarker(value, index) || value[index - 1]?.key === '.' || startsUnmarkedItem(value, index);
   const items = splitSpan(value, { start: 0, end: value.length }, startsItem)
     .map(({ start, end }) =>
       trimItem(value.slice(start + (isListMarker(value, start) ? 1 : 0), end)),

@@ -1,26 +1,21 @@
-import { isAdjective } from '../morphology/nominative';
+import { isAdjective } from '../morphology/adjectives';
 import { hasType, isLowerCase, isUpperCase, sliceSpan, type Span, type Token } from '../token';
 import { startsWithLabel, type Line } from './lines';
-import { isListMarker, isNarrative } from './valueItems';
+import { isIcdCode, isIncomplete, isListMarker, isNarrative } from './valueItems';
 import type { Cell } from './tables';
 
 const MAX_WRAPPED_LINE_COUNT = 12;
 const MAX_FRAGMENT_LENGTH = 8;
 
-function isIncomplete(value: Token[]): boolean {
-  const last = value.at(-1);
-  const hasOpenParenthesis = value.findLast(({ key }) => key === '(' || key === ')')?.key === '(';
-  return (
-    hasOpenParenthesis ||
-    [',', ';', '+', '-', '/', '&'].includes(last?.key ?? '') ||
-    hasType(last, 'conjunction', 'preposition', 'article', 'reason')
-  );
-}
-
 function continuesValue(value: Token[], fragment: Token[], precedesLabel: boolean): boolean {
   const [first, last] = [fragment[0], value.at(-1)];
-  if (!first || !last || fragment.some((token) => hasType(token, 'title'))) return false;
-  if (isListMarker(fragment, 0)) return first.lineIndex - last.lineIndex <= 2;
+  if (
+    !first ||
+    !last ||
+    (!isListMarker(fragment, 0) && fragment.some((token) => hasType(token, 'title')))
+  )
+    return false;
+  if (isListMarker(fragment, 0) || isIcdCode(first)) return first.lineIndex - last.lineIndex <= 2;
   if (first.lineIndex - last.lineIndex > 1 || /^\d+[.:/]\d+[.:/]|^\d+:/.test(first.text))
     return false;
   if (isIncomplete(value) || (isLowerCase(first) && last.key !== '.')) return true;
@@ -34,7 +29,7 @@ function continuesValue(value: Token[], fragment: Token[], precedesLabel: boolea
     hasType(token, 'procedureName', 'procedureAction', 'condition'),
   );
   const isUpperCaseWrap = isUpperCase(last) && isUpperCase(first);
-  return precedesLabel ? namesTerm || isUpperCaseWrap : isUpperCaseWrap && isAdjective(last.key);
+  return precedesLabel ? namesTerm || isUpperCaseWrap : isUpperCaseWrap && isAdjective(last.text);
 }
 
 /** Returns the part of `line` that can continue the value of `cell`. */

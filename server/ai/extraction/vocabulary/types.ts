@@ -149,6 +149,8 @@ export interface MedicalTerms {
   sameValue?: PhraseList;
   emptyValue?: PhraseList;
   institution?: PhraseList;
+  /** The title of a document whose procedure is the anaesthetic. */
+  anaesthesiaRecord?: PhraseList;
   /** Marks a letter, whose date and signature are not those of the procedure. */
   letter?: PhraseList;
   /** The title of a document that records no performed procedure. */
@@ -173,7 +175,13 @@ export interface NumberWords {
   ordinalEndings: string[];
 }
 
-export type TermType = keyof LabelTerms | keyof GrammarTerms | keyof MedicalTerms;
+/** The verbs with which speakers describe a procedure, keyed by its noun. */
+export interface ActionVerbs {
+  withObject: Record<string, PhraseList>;
+  withOptionalObject: Record<string, PhraseList>;
+}
+
+export type TermType = keyof LabelTerms | keyof GrammarTerms | keyof MedicalTerms | 'actionVerb';
 export type TermTable = Partial<Record<TermType, PhraseList>>;
 
 export interface Vocabulary {
@@ -181,6 +189,7 @@ export interface Vocabulary {
   grammar: GrammarTerms;
   medical: MedicalTerms;
   nouns?: NounLemmas;
+  verbs: ActionVerbs;
   numbers: NumberWords;
   /** Words whose period does not end a sentence. */
   abbreviations: PhraseList;

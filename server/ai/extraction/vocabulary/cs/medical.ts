@@ -1,8 +1,8 @@
-import type { MedicalTerms, NounLemmas } from '../types';
+import type { ActionVerbs, MedicalTerms, NounLemmas } from '../types';
 
 export const nouns: NounLemmas = {
   procedureName: `*tomie, *stomie, *skopie, *plastika, *pexe, *rafie, *centéza, *syntéza, *déza, *tripse,
-    *trypse, *lýza, *plikace, *plantace, *biopsie, *ablace, *koagulace, *resekce, *embolizace,
+    *trypse, *lýza, *oplikace, *plantace, *biopsie, *ablace, *okoagulace, *resekce, *embolizace,
     *emulzifikace, *endoprotéza, *anastomóza, *extrakce, *excize, *verze, *fixace, amputace,
     exartikulace, exstirpace, extirpace, incize, discize, drenáž, punkce, sutura, resutura, kanylace,
     katetrizace, intubace, konizace, kyretáž, abraze, trepanace, repozice, enukleace, ligatura,
@@ -26,7 +26,7 @@ export const nouns: NounLemmas = {
     konkrement, ikterus, ascites, výpotek, struma, uzel, névus, katarakta, zákal, odchlípení, deviace,
     deformita, defekt, dekubitus, kontraktura, nestabilita, gravidita, těhotenství, potrat, hypoxie,
     *eklampsie, sterilita, neplodnost, obezita, bolest, angina, zástava, kóma, trauma, polytrauma,
-    panaricium, ganglion, furunkl, divertikl, reflux, synkopa, pakloub`,
+    panaricium, ganglion, furunkl, divertikl, reflux, synkopa, pakloub, meléna, hemateméza, hemoptýza, dyspepsie, dušnost, invaginace, volvulus, hydrops, krize, intoxikace, otrava, dysfunkce, degenerace, rezistence, útvar, zúžení, uzávěr, pseudoaneurysma, recidiva, makrosomie, nepoměr, bezvědomí, amoce`,
   modifier: `řez, porod, katétr, drén, kanyla, stent, port, blok, blokáda, anestezie, analgezie, lalok,
     štěp, diagnóza, narkóza, glukóza, prognóza, analýza, anatomie, fotografie, sonografie,
     ultrasonografie, tomografie, mamografie, skiaskopie, dermatoskopie, konverze, verze, extenze`,
@@ -47,7 +47,7 @@ export const medical: MedicalTerms = {
     křečov* žíl*, hemoroid*, srůsty, adenoidn* vegetac*, poloh*|poloze koncem pánevním, konec pánevní,
     příčn* poloh*, nepostupujíc* porod*, tíseň plodu, av blok*, cizí těleso,
     zarostl*|zarůstajíc* neht*|nehet, diabetick* noh*, pilonidáln* sin*, skákav*|lupav* prst*,
-    pozitivn* test*|toks, znaménko, flutter, klaudikac*, disekc* aorty, uzávěr tepny|arterie`,
+    pozitivn* test*|toks, znaménko, flutter, klaudikac*, disekc* aorty, uzávěr tepny|arterie, retinovan* zub*, zubn* kaz*, screening*`,
   modifier: `žlučník*, žlučov*, žalud*, střev*, jater*, pankrea*, slezin*, jícn*, konečník*, tračník*,
     rekt*, sigm*, břicha, břišn*, třísl*, tříseln*, pupe*, prsu, štítn*, kůže, kožn*, kolen*, kyčl*, kyčel*,
     ramen*, hlezn*, kotník*, lokt*, zápěst*, předlokt*, stehn*, bérc*, ruky, nohy, prst*, palc*, neht*,
@@ -62,7 +62,35 @@ export const medical: MedicalTerms = {
   emptyValue: `neuveden*, nezjištěn*, neznám*, nečiteln*, žádn*, neproveden*, zrušen*, odložen*, ne, bez,
     v normě, normální, negativní, fyziologický, přiměřený`,
   institution: `nemocnic*, klinik*, poliklinik*, oddělen*, odd, centrum, ambulanc*, pracovišt*, ústav, úsek`,
+  anaesthesiaRecord: `anesteziologický záznam|protokol, záznam o anestezii`,
   letter: `propouštěcí, vážená, vážený, pozdravem`,
   otherDocument: `informovaný souhlas, žádanka, žádost, pozvánka, objednávka, poukaz, recept, faktura,
     ceník, výsledkový list, operační program, pokyny, předoperační|předanestetické vyšetření`,
+};
+
+export const verbs: ActionVerbs = {
+  withObject: {
+    operace: `operoval*, odoperoval*, dělal*`,
+    odstranění: `odstranil*, odstraňoval*, vyndal*, vyndával*`,
+    excize: `excidoval*, vyřízl*, vyřezával*`,
+    sutura: `šil, šila, zašil*, sešil*, zašíval*, sešíval*, suturoval*`,
+    zavedení: `zavedl*, zaváděl*`,
+    implantace: `implantoval*`,
+    incize: `incidoval*, nařízl*`,
+    drenáž: `drénoval*, zadrénoval*`,
+    punkce: `punktoval*, vypunktoval*`,
+    repozice: `reponoval*, zreponoval*, zakloubil*`,
+    kanylace: `kanyloval*, zakanyloval*`,
+    resekce: `resekoval*`,
+    amputace: `amputoval*`,
+    revize: `revidoval*`,
+  },
+  withOptionalObject: {
+    intubace: `intuboval*, zaintuboval*`,
+    cévkování: `cévkoval*, zacévkoval*`,
+    resuscitace: `resuscitoval*`,
+    gastroskopie: `gastroskopoval*`,
+    koloskopie: `koloskopoval*`,
+    bronchoskopie: `bronchoskopoval*`,
+  },
 };

@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../types';
 import { abbreviations, grammar, numbers } from './grammar';
 import { labels } from './labels';
-import { medical } from './medical';
+import { medical, verbs } from './medical';
 
-export const en: Vocabulary = { labels, grammar, medical, numbers, abbreviations };
+export const en: Vocabulary = { labels, grammar, medical, verbs, numbers, abbreviations };

@@ -2,10 +2,10 @@ import type { LabelTerms } from '../types';
 
 export const labels: LabelTerms = {
   date: `date, dated, dos, attended`,
-  time: `time, times, timing, timings`,
+  time: `time, timing, timings`,
   duration: `duration, length, took, lasted, lasting, time taken, elapsed, total time, in total,
     altogether, overall, skin to skin, start to finish, incision|cut to close|closure,
-    knife to close|closure, whole|entire thing|case`,
+    knife to close|closure, whole|entire thing|case, took me`,
   start: `start, started, starting, began, begun, begin, commenced, incision, skin incision,
     knife to skin, kts, scope|needle in, scope inserted, needle to skin, cut, kicked off`,
   end: `end, ended, finish, finished, finishing, stop, completed, completion, close, closed, closure,
@@ -51,7 +51,7 @@ export const labels: LabelTerms = {
     review, appointment, stitches, sutures, collected, received, anaesth*, anesth*, anes, anaes,
     induction, sedation, extubat*, tourniquet, clamp*, ischaemia|ischemia|ischaemic|ischemic time,
     bypass|pump time|was, on bypass|pump, cardiopulmonary bypass, cpb, fluoro*, screening,
-    withdrawal, caecal|cecal intubation, wheels, room, into|in|left|leave theatre|theater,
+    withdrawal, caecal|cecal intubation, wheels, room, into|left|leave theatre|theater, time in theatre,
     out of theatre|theater, theatre time, recovery, pacu, arriv*, wait*, delay*, turnover, setup,
     console, docking, symptom*, labour, labor, stage, antibiotic*, time out, timeout, door,
     bed rest, compression, lmp, edd, expiry`,
@@ -62,8 +62,8 @@ export const labels: LabelTerms = {
     address, age, sex, gender, ward, theatre, location, site, side, findings, description, detail,
     details, narrative, course, steps, complications, position, specimen, specimens, histology,
     drains, implants, ebl, blood loss, allergies, medication, medications, consent, instructions,
-    orders, care, disposition, condition, status, priority, urgency, category, asa, comments`,
+    orders, care, disposition, condition, status, priority, urgency, category, asa, comments, physical`,
   labelFiller: `name, names, type, nature, code, codes, icd, cpt, opcs, of, the, for, and, by, on,
     pre, post, main, primary, principal, lead, clinical, total, service, bedside, endoscopic,
-    resident, electronically`,
+    resident, electronically, technical, times`,
 };

@@ -9,7 +9,7 @@ export const grammar: GrammarTerms = {
     prvýkrát, pokus, rokov, ročn*, na sále|ambulancii|urgente|oddelení|jiske|áre|lôžku|príjme,
     v|vo|zo službe|služby|noci|poriadku|pohode|ambulancii, na prvý|druhý|tretí pokus|raz,
     v celkovej|lokálnej|spinálnej|miestnej|epidurálnej|zvodovej anestézii|anestéze|narkóze,
-    v anestézii|narkóze|lokálke|celkovke|spináli|analgosedácii|sedácii|ca|la`,
+    v anestézii|narkóze|lokálke|celkovke|spináli|analgosedácii|sedácii|ca|la, doma, oboma, treba`,
   narrative: `bol, bola, bolo, boli, je, sú, sa, sme, som, nebol*, mal, mali, má, ktor*, išlo, išiel,
     išla, šlo, prišiel, prišla, prichádza, prebeh*, pacient, pacientka, *ujeme, *ávame, *ádzame,
     *íme, *áme, *neme, *oval, *ovala, *ovali, *ovalo, *ili, *ilo, *alo`,
@@ -52,7 +52,7 @@ export const grammar: GrammarTerms = {
   assistedBy: `za asistencie, s asistenciou`,
   observer: `pozeral*, pozerať, prizeral*, díval*, dívať, sledoval*, pozoroval*, pozorovateľ*,
     pozorovanie, kukal*, kukať, observoval*, divák, videl, videla, nebol|nebola som umytý|umytá`,
-  unaided: `sám, sama, samostatne`,
+  unaided: `sám, sama, samostatne, dovolil*, nechal|nechala ma, ma nechal|nechala`,
 
   today: `dnes, dneska, dnešn*, práve som, teraz som, pred chvíľou`,
   yesterday: `včera, včerajš*, minulú noc`,
@@ -117,6 +117,8 @@ export const numbers: NumberWords = {
     100: 'sto',
     200: 'dvesto',
     300: 'tristo',
+    1000: 'tisíc',
+    2000: 'dvetisíc',
   },
   ordinals: {
     1: 'prv',

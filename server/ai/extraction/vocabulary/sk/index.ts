@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../types';
 import { abbreviations, grammar, numbers } from './grammar';
 import { labels } from './labels';
-import { medical, nouns } from './medical';
+import { medical, nouns, verbs } from './medical';
 
-export const sk: Vocabulary = { labels, grammar, medical, nouns, numbers, abbreviations };
+export const sk: Vocabulary = { labels, grammar, medical, nouns, verbs, numbers, abbreviations };

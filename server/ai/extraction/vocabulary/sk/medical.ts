@@ -1,8 +1,8 @@
-import type { MedicalTerms, NounLemmas } from '../types';
+import type { ActionVerbs, MedicalTerms, NounLemmas } from '../types';
 
 export const nouns: NounLemmas = {
   procedureName: `*tómia, *stómia, *skopia, *plastika, *pexia, *rafia, *centéza, *syntéza, *déza,
-    *tripsia, *trypsia, *lýza, *plikácia, *plantácia, *biopsia, *ablácia, *koagulácia, *resekcia,
+    *tripsia, *trypsia, *lýza, *oplikácia, *plantácia, *biopsia, *ablácia, *okoagulácia, *resekcia,
     *embolizácia, *emulzifikácia, *endoprotéza, *anastomóza, *extrakcia, *excízia, *verzia, *fixácia,
     amputácia, exartikulácia, exstirpácia, extirpácia, incízia, discízia, drenáž, punkcia, sutúra,
     resutúra, kanylácia, katetrizácia, intubácia, konizácia, kyretáž, abrázia, trepanácia, repozícia,
@@ -27,7 +27,7 @@ export const nouns: NounLemmas = {
     fisúra, kolika, kameň, konkrement, ikterus, ascites, výpotok, struma, uzol, névus, katarakta,
     zákal, odlúpenie, deviácia, deformita, defekt, dekubit, kontraktúra, nestabilita, gravidita,
     tehotenstvo, potrat, hypoxia, *eklampsia, sterilita, neplodnosť, obezita, bolesť, angína, zástava,
-    kóma, trauma, polytrauma, panarícium, ganglion, furunkul, divertikel, reflux, synkopa, pakĺb`,
+    kóma, trauma, polytrauma, panarícium, ganglion, furunkul, divertikel, reflux, synkopa, pakĺb, meléna, hemateméza, hemoptýza, dyspepsia, dušnosť, invaginácia, volvulus, hydrops, kríza, intoxikácia, otrava, dysfunkcia, degenerácia, rezistencia, útvar, zúženie, uzáver, pseudoaneuryzma, recidíva, makrozómia, nepomer, bezvedomie, amócia`,
   modifier: `rez, pôrod, katéter, drén, kanyla, stent, port, blok, blokáda, anestézia, analgézia, lalok,
     štep, diagnóza, narkóza, glukóza, prognóza, analýza, anatómia, fotografia, sonografia,
     ultrasonografia, tomografia, mamografia, skiaskopia, dermatoskopia, konverzia, verzia`,
@@ -48,7 +48,7 @@ export const medical: MedicalTerms = {
     kŕčov* žil*, hemoroid*, zrasty, adenoidn* vegetáci*, poloh* koncom panvovým, koniec panvový,
     priečn* poloh*, nepostupujúc* pôrod*, nepostupovanie pôrodu, tieseň plodu, av blok*, cudzie teleso,
     zarasten*|zarastajúc* necht*|nechet, diabetick* noh*, pilonidáln* sínus*, skákav*|lúpav* prst*,
-    pozitívn* test*|toks, znamienko, flutter, klaudikáci*, disekci* aorty, uzáver tepny|artérie`,
+    pozitívn* test*|toks, znamienko, flutter, klaudikáci*, disekci* aorty, uzáver tepny|artérie, retinovan* zub*, zubn* kaz*, skríning*, preventívn* prehliadk*`,
   modifier: `žlčník*, žlčov*, žalúd*, črev*, pečen*, pankrea*, slezin*, pažerák*, konečník*, rekt*, sigm*,
     brucha, brušn*, slabin*, pupo*, prsník*, štítn*, kož*, podkož*, kolen*, bedr*, ramen*, členk*, lakť*,
     zápäst*, predlakt*, stehn*, predkolen*, ruky, nohy, prst*, palc*, necht*, šľach*, väzu, menisk*,
@@ -63,8 +63,36 @@ export const medical: MedicalTerms = {
   emptyValue: `neuveden*, nezisten*, neznám*, nečitateľn*, žiadn*, žiaden, nevykonan*, zrušen*, odložen*, nie,
     bez, v norme, normálny, negatívny, fyziologický, primeraný`,
   institution: `nemocnic*, klinik*, poliklinik*, oddeleni*, odd, centrum, ambulanci*, pracovisk*, ústav, úsek`,
+  anaesthesiaRecord: `anestéziologický záznam|protokol, záznam o anestézii`,
   letter: `prepúšťaci*, vážená, vážený, pozdravom`,
   otherDocument: `informovaný súhlas, žiadanka, žiadosť, pozvánka, objednávka, výmenný lístok, recept,
     lekársky predpis, faktúra, cenník, výsledkový list, operačný program, pokyny,
     predoperačné|predanestetické vyšetrenie`,
+};
+
+export const verbs: ActionVerbs = {
+  withObject: {
+    operácia: `operoval*, odoperoval*, zoperoval*, robil*`,
+    odstránenie: `odstránil*, odstraňoval*, vybral*, vyberal*`,
+    excízia: `excidoval*, vyrezal*, vyrezával*`,
+    sutúra: `šil, šila, zašil*, zošil*, zašíval*, suturoval*`,
+    zavedenie: `zaviedol, zaviedl*, zavádzal*`,
+    implantácia: `implantoval*`,
+    incízia: `incidoval*, narezal*`,
+    drenáž: `drénoval*, zadrénoval*`,
+    punkcia: `punktoval*, vypunktoval*`,
+    repozícia: `reponoval*, zreponoval*, zakĺbil*`,
+    kanylácia: `kanyloval*, zakanyloval*`,
+    resekcia: `resekoval*`,
+    amputácia: `amputoval*`,
+    revízia: `revidoval*`,
+  },
+  withOptionalObject: {
+    intubácia: `intuboval*, zaintuboval*`,
+    cievkovanie: `cievkoval*, zacievkoval*`,
+    resuscitácia: `resuscitoval*`,
+    gastroskopia: `gastroskopoval*`,
+    kolonoskopia: `kolonoskopoval*`,
+    bronchoskopia: `bronchoskopoval*`,
+  },
 };
