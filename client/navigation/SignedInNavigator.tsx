@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { useProfile } from '@/hooks/useProfile';
-import { useSyncStatus } from '@/hooks/useSession';
+import { QueryView } from '@/components/ui';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { getValues } from '@/lib/db';
 import { DictateScreen } from '@/screens/capture/DictateScreen';
 import { ReviewScreen } from '@/screens/capture/ReviewScreen';
 import { ScanScreen } from '@/screens/capture/ScanScreen';
@@ -22,26 +23,25 @@ import { MilestoneTemplateScreen } from '@/screens/progress/MilestoneTemplateScr
 import { MilestoneTemplatesScreen } from '@/screens/progress/MilestoneTemplatesScreen';
 import { PeriodEntriesScreen } from '@/screens/progress/PeriodEntriesScreen';
 import { TagEntriesScreen } from '@/screens/progress/TagEntriesScreen';
+import type { SqlConnection } from '@/services/types';
 import { findOpenSetupStep } from '@shared/profile';
 import { AppStack, Route, RouteGroup, TASK_OPTIONS } from './AppStack';
 import { TabNavigator } from './TabNavigator';
 
-export function SignedInNavigator(): ReactNode {
-  const profile = useProfile();
-  const hasProfile = useSyncStatus((status) => status.hasProfile);
+function SetupNavigator(): ReactNode {
+  return (
+    <AppStack>
+      <Route name="Setup" component={SetupScreen} />
+      {/* Declining new terms must not block taking the data out or erasing it. */}
+      <Route name="Export" component={ExportScreen} />
+      <Route name="DeleteAccount" component={DeleteAccountScreen} />
+      <Route name="Paywall" component={PaywallScreen} options={TASK_OPTIONS} />
+      <Route name="Legal" component={LegalScreen} />
+    </AppStack>
+  );
+}
 
-  if (hasProfile && findOpenSetupStep(profile)) {
-    return (
-      <AppStack key="setup">
-        <Route name="Setup" component={SetupScreen} />
-        {/* Declining new terms must not block taking the data out or erasing it. */}
-        <Route name="Export" component={ExportScreen} />
-        <Route name="DeleteAccount" component={DeleteAccountScreen} />
-        <Route name="Paywall" component={PaywallScreen} options={TASK_OPTIONS} />
-        <Route name="Legal" component={LegalScreen} />
-      </AppStack>
-    );
-  }
+function MainNavigator(): ReactNode {
   return (
     <AppStack>
       <Route name="Tabs" component={TabNavigator} />
@@ -68,5 +68,20 @@ export function SignedInNavigator(): ReactNode {
         <Route name="Paywall" component={PaywallScreen} />
       </RouteGroup>
     </AppStack>
+  );
+}
+
+/** A database that was recreated after a lost key has no profile until its first sync. */
+async function isSetupRequired(connection: SqlConnection): Promise<boolean> {
+  const { hasProfile, profile } = await getValues(connection, ['hasProfile', 'profile']);
+  return hasProfile && findOpenSetupStep(profile.values) !== null;
+}
+
+export function SignedInNavigator(): ReactNode {
+  const query = useDatabaseQuery(['isSetupRequired'], isSetupRequired);
+  return (
+    <QueryView query={query}>
+      {(isRequired) => (isRequired ? <SetupNavigator /> : <MainNavigator />)}
+    </QueryView>
   );
 }
