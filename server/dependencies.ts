@@ -1,12 +1,12 @@
 import type { Logger } from 'pino';
 import type { DraftGenerator } from './ai/draftGenerator';
 import type { Mailer } from './auth/mailer';
-import type { TokenKey } from './auth/tokens';
+import type { TokenSigner } from './auth/tokens';
 import type { Storage } from './storage';
 
 /** Everything that differs between the release, dev and test servers. */
 export interface AppDependencies extends Storage {
-  tokenKey: TokenKey;
+  tokenSigner: TokenSigner;
   mailer: Mailer;
   draftGenerator: DraftGenerator;
   logger: Logger;

@@ -3,7 +3,7 @@ import { createDraftGenerator } from './ai/draftGenerator';
 import { configureLanguageModel, configureTranscriber } from './ai/env';
 import { createApp } from './app';
 import { createSmtpMailer, parseSmtpUrl } from './auth/mailer';
-import { importTokenKey } from './auth/tokens';
+import { createTokenSigner } from './auth/tokens';
 import { registerShutdown, runCommand } from './command';
 import { scheduleCleanup } from './db/expiredRows';
 import type { AppDependencies } from './dependencies';
@@ -18,7 +18,7 @@ runCommand(async () => {
   const storage = await openStorage(env.DATABASE_URL, env.MASTER_KEYS, logger);
   const dependencies: AppDependencies = {
     ...storage,
-    tokenKey: await importTokenKey(env.TOKEN_SECRET),
+    tokenSigner: createTokenSigner(env.TOKEN_SECRET),
     mailer: createSmtpMailer(parseSmtpUrl(env.SMTP_URL), env.MAIL_FROM),
     draftGenerator: createDraftGenerator({
       transcriber: configureTranscriber(env),

@@ -2,7 +2,7 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import { createApp } from '@server/app';
 import { createSmtpMailer, parseSmtpUrl } from '@server/auth/mailer';
-import { importTokenKey } from '@server/auth/tokens';
+import { createTokenSigner } from '@server/auth/tokens';
 import type { MasterKeys } from '@server/crypto/masterKeys';
 import type { AppDependencies } from '@server/dependencies';
 import { createErrorHandler } from '@server/http/errorHandler';
@@ -66,7 +66,7 @@ export async function startDevServer(options: DevServerOptions = {}): Promise<De
   const aiStub = createAiStub(options.aiEnv ?? process.env, logger);
   const dependencies: AppDependencies = {
     ...storage,
-    tokenKey: await importTokenKey(DEV_TOKEN_SECRET),
+    tokenSigner: createTokenSigner(DEV_TOKEN_SECRET),
     mailer: createSmtpMailer(parseSmtpUrl(smtpSink.url), 'Sutura <sign-in@sutura.test>'),
     draftGenerator: aiStub,
     logger,

@@ -13,7 +13,7 @@ export interface ServerProcess {
 }
 
 /**
- * Runs the TypeScript file `entryPath` until it prints its loopback URL. Rejects with the output
+ * Runs the script `entryPath` until it prints its loopback URL. Rejects with the output
  * when the process exits first.
  */
 export async function spawnServer(

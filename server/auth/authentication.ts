@@ -3,14 +3,13 @@ import { createAuthenticationError, getAccount } from '@server/account/accounts'
 import type { AppDependencies } from '@server/dependencies';
 import { ApiError } from '@server/http/errors';
 import { createRateLimiter, type RateLimit } from '@server/http/rateLimit';
-import { verifyToken } from './tokens';
 
 async function authenticateRequest(
-  { database, tokenKey, getNow }: AppDependencies,
+  { database, tokenSigner, getNow }: AppDependencies,
   request: Request,
 ): Promise<string> {
   const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  const token = await verifyToken(tokenKey, 'access', bearer, getNow());
+  const token = tokenSigner.verifyToken('access', bearer, getNow());
   if (!token) throw new ApiError('unauthorized', 'The bearer token is missing or invalid.');
   const { claims, isExpired } = token;
   if (isExpired) {

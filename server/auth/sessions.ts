@@ -7,7 +7,7 @@ import { sessions } from '@server/db/schema';
 import type { AppDependencies } from '@server/dependencies';
 import { ApiError } from '@server/http/errors';
 import type { SignInReply, TokenPair } from '@shared/api';
-import { getTokenExpiry, signToken, verifyToken } from './tokens';
+import { getTokenExpiry } from './tokens';
 
 const DIGEST_SCOPE = 'refresh-token';
 
@@ -15,16 +15,16 @@ function matchSession(accountId: string, sessionId: string): SQL | undefined {
   return and(eq(sessions.accountId, accountId), eq(sessions.id, sessionId));
 }
 
-async function issueTokens(
-  { tokenKey, getNow }: AppDependencies,
+function issueTokens(
+  { tokenSigner, getNow }: AppDependencies,
   accountId: string,
   sessionId: string,
   parentDigest: string | null,
-): Promise<TokenPair> {
+): TokenPair {
   const refreshClaims = { sub: accountId, jti: randomUUID(), sessionId, parentDigest };
   return {
-    accessToken: await signToken(tokenKey, 'access', { sub: accountId }, getNow()),
-    refreshToken: await signToken(tokenKey, 'refresh', refreshClaims, getNow()),
+    accessToken: tokenSigner.signToken('access', { sub: accountId }, getNow()),
+    refreshToken: tokenSigner.signToken('refresh', refreshClaims, getNow()),
   };
 }
 
@@ -37,7 +37,7 @@ export async function createSession(
   const account = await findOrCreateAccount(dependencies, email, getNow());
   const state = decryptAccountState(createAccountCipher(keyring.masterKeys, account), account);
   const sessionId = randomUUID();
-  const tokens = await issueTokens(dependencies, account.id, sessionId, null);
+  const tokens = issueTokens(dependencies, account.id, sessionId, null);
   await database.insert(sessions).values({
     accountId: account.id,
     id: sessionId,
@@ -55,8 +55,8 @@ export async function refreshSession(
   dependencies: AppDependencies,
   refreshToken: string,
 ): Promise<TokenPair> {
-  const { database, keyring, tokenKey, getNow } = dependencies;
-  const token = await verifyToken(tokenKey, 'refresh', refreshToken, getNow());
+  const { database, keyring, tokenSigner, getNow } = dependencies;
+  const token = tokenSigner.verifyToken('refresh', refreshToken, getNow());
   if (!token) throw new ApiError('unauthorized', 'The refresh token is invalid.');
   const { sub: accountId, sessionId, parentDigest } = token.claims;
   if (token.isExpired) {
@@ -78,10 +78,10 @@ export async function refreshSession(
 
 /** Does nothing when `refreshToken` belongs to no session, so that a logout can be repeated. */
 export async function revokeSession(
-  { database, tokenKey, getNow }: AppDependencies,
+  { database, tokenSigner, getNow }: AppDependencies,
   refreshToken: string,
 ): Promise<void> {
-  const token = await verifyToken(tokenKey, 'refresh', refreshToken, getNow());
+  const token = tokenSigner.verifyToken('refresh', refreshToken, getNow());
   if (!token) return;
   await database.delete(sessions).where(matchSession(token.claims.sub, token.claims.sessionId));
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { createServer, type RequestListener, type Server } from 'node:http';
+import type { AddressInfo, Socket } from 'node:net';
 import { CommandError } from '@server/command';
 
 /** Above the idle timeout of common load balancers, which would otherwise reuse a closed socket. */
@@ -15,12 +15,26 @@ export interface HttpServer {
   close: () => Promise<void>;
 }
 
+/** Returns a function that closes the sockets of `server` that have no request in flight. */
+function trackSockets(server: Server): () => void {
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+  return () => {
+    server.closeIdleConnections();
+    // Node does not count a socket as idle before its first request.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  };
+}
+
 export async function startHttpServer(
   listener: RequestListener,
   host: string,
   port: number,
 ): Promise<HttpServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, listener);
+  const closeIdleSockets = trackSockets(server);
   await once(server.listen(port, host), 'listening').catch(({ code }: NodeJS.ErrnoException) => {
     throw new CommandError(`Cannot listen on ${host}:${port} (${code}). Set PORT to a free port.`);
   });
@@ -30,7 +44,7 @@ export async function startHttpServer(
       server.prependListener('request', (_request, response) => {
         response.setHeader('Connection', 'close');
       });
-      const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const idleTimer = setInterval(closeIdleSockets, IDLE_CHECK_INTERVAL_MS);
       const deadlineTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await once(server.close(), 'close');
       clearInterval(idleTimer);

@@ -30,11 +30,14 @@ async function attemptSync(
   validatedRequest: ValidatedRequest,
 ): Promise<SyncReply> {
   const now = getNow();
-  const { account, usage } = await store.getAccount(accountId, getUsageMonth(now));
+  const { account, usage, targetRows } = await store.getSnapshot(
+    accountId,
+    getUsageMonth(now),
+    listTargetKeys(validatedRequest),
+  );
   const cipher = createAccountCipher(keyring.masterKeys, account);
   const request = reconcileEpoch(validatedRequest, account);
   const { cursor, syncEpoch, rejected } = request;
-  const targetRows = await store.findRecords(accountId, listTargetKeys(request));
   const storedPage = createStoredPage(request, await store.listRecordsAfter(account, cursor));
 
   const storedRecords = [...storedPage.rows, ...targetRows].map((row) =>

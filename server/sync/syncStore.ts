@@ -8,11 +8,12 @@ import type { RecordKey, RecordRow } from './storedRecords';
 
 /** The statements of a sync. Each is prepared and takes one round trip. */
 export interface SyncStore {
-  getAccount: (
+  /** `targetRows` are the stored records among `targetKeys`. */
+  getSnapshot: (
     accountId: string,
     usageMonth: string,
-  ) => Promise<{ account: AccountRow; usage: Usage }>;
-  findRecords: (accountId: string, keys: RecordKey[]) => Promise<RecordRow[]>;
+    targetKeys: RecordKey[],
+  ) => Promise<{ account: AccountRow; usage: Usage; targetRows: RecordRow[] }>;
   /** Returns at most one page of the records after `cursor`, up to `account.revision`. */
   listRecordsAfter: (account: AccountRow, cursor: number) => Promise<RecordRow[]>;
   /**
@@ -35,52 +36,50 @@ function toKeyArrays(keys: RecordKey[]): { ids: string[]; types: string[] } {
   return { ids: keys.map(({ id }) => id), types: keys.map(({ type }) => type) };
 }
 
-function prepareGetAccount(database: Queryable): SyncStore['getAccount'] {
-  const statement = database
-    .select({ account: accounts, scans: monthlyUsage.scans, voice: monthlyUsage.voice })
-    .from(accounts)
-    .leftJoin(
-      monthlyUsage,
-      and(eq(monthlyUsage.accountId, accounts.id), eq(monthlyUsage.month, placeholder('month'))),
-    )
-    .where(eq(accounts.id, placeholder('accountId')))
-    .prepare('sync_get_account');
-  return async (accountId, month) => {
-    const [row] = await statement.execute({ accountId, month });
-    if (!row) throw await createAuthenticationError(database, accountId);
-    return { account: row.account, usage: { month, scans: row.scans ?? 0, voice: row.voice ?? 0 } };
-  };
-}
-
-/**
- * The lateral join forces one primary key lookup per key. For `id = ANY(…)` the planner assumes
- * an account of average size and may scan all of its records.
- */
-function prepareFindRecords(database: Queryable): SyncStore['findRecords'] {
-  const match = database
+function prepareGetSnapshot(database: Queryable): SyncStore['getSnapshot'] {
+  // The lateral join forces one primary key lookup per key. For `id = ANY(…)` the planner assumes
+  // an account of average size and may scan all of its records.
+  const target = database
     .select(RECORD_COLUMNS)
     .from(records)
     .where(
       and(
-        eq(records.accountId, placeholder('accountId')),
+        eq(records.accountId, accounts.id),
         eq(records.id, sql`key_id`),
         eq(records.type, sql`key_type`),
       ),
     )
     .limit(1)
-    .as('match');
+    .as('target');
   const statement = database
     .select({
-      type: match.type,
-      id: match.id,
-      revision: match.revision,
-      ciphertext: match.ciphertext,
+      account: accounts,
+      counts: { scans: monthlyUsage.scans, voice: monthlyUsage.voice },
+      record: {
+        type: target.type,
+        id: target.id,
+        revision: target.revision,
+        ciphertext: target.ciphertext,
+      },
     })
-    .from(sql`unnest(${KEY_ARRAYS}) AS keys (key_id, key_type)`)
-    .crossJoinLateral(match)
-    .prepare('sync_find_records');
-  return async (accountId, keys) =>
-    keys.length > 0 ? statement.execute({ accountId, ...toKeyArrays(keys) }) : [];
+    .from(accounts)
+    .leftJoin(
+      monthlyUsage,
+      and(eq(monthlyUsage.accountId, accounts.id), eq(monthlyUsage.month, placeholder('month'))),
+    )
+    .leftJoin(sql`unnest(${KEY_ARRAYS}) AS keys (key_id, key_type)`, sql`true`)
+    .leftJoinLateral(target, sql`true`)
+    .where(eq(accounts.id, placeholder('accountId')))
+    .prepare('sync_get_snapshot');
+  return async (accountId, month, targetKeys) => {
+    const rows = await statement.execute({ accountId, month, ...toKeyArrays(targetKeys) });
+    if (!rows[0]) throw await createAuthenticationError(database, accountId);
+    return {
+      account: rows[0].account,
+      usage: { month, scans: 0, voice: 0, ...rows[0].counts },
+      targetRows: rows.flatMap(({ record }) => record ?? []),
+    };
+  };
 }
 
 function prepareListRecordsAfter(database: Queryable): SyncStore['listRecordsAfter'] {
@@ -150,8 +149,7 @@ function prepareSaveChanges(database: Queryable): SyncStore['saveChanges'] {
 
 export function createSyncStore(database: Queryable): SyncStore {
   return {
-    getAccount: prepareGetAccount(database),
-    findRecords: prepareFindRecords(database),
+    getSnapshot: prepareGetSnapshot(database),
     listRecordsAfter: prepareListRecordsAfter(database),
     saveChanges: prepareSaveChanges(database),
   };

@@ -11,7 +11,7 @@ import {
   signInTwoDevices,
 } from '@server/__tests__/testClient';
 import { generateKey } from '@server/crypto/cipher';
-import { importTokenKey, signToken } from '../tokens';
+import { createTokenSigner } from '../tokens';
 
 const server = setUpServer();
 
@@ -42,17 +42,13 @@ describe('access tokens', () => {
     ['post', '/entitlement/trial'],
     ['delete', '/account'],
   ] as const)('are required by %s %s', async (method, path) => {
-    const { user, refreshToken } = await server.signIn();
-    const otherKey = await importTokenKey(generateKey());
-    const otherKeyToken = await signToken(
-      otherKey,
-      'access',
-      { sub: user.id },
-      server.dependencies.getNow(),
-    );
+    const { user, accessToken, refreshToken } = await server.signIn();
+    const { signToken } = createTokenSigner(generateKey());
+    const otherKeyToken = signToken('access', { sub: user.id }, server.dependencies.getNow());
+    const unsignedToken = accessToken.replace(/[^.]+$/, '');
 
     expectError(await request(server.url)[method](path), 401, 'unauthorized');
-    for (const token of ['malformed', refreshToken, otherKeyToken]) {
+    for (const token of ['malformed', 'a.b.c', refreshToken, otherKeyToken, unsignedToken]) {
       expectError(await createDevice(server.url, token).http[method](path), 401, 'unauthorized');
     }
   });

@@ -1,9 +1,12 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { sql } from 'drizzle-orm';
 import request from 'supertest';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { expectError, setUpServer, signInDevice } from '@server/__tests__/testClient';
 import { createApp } from '@server/app';
 import { rateLimits } from '@server/db/schema';
+import { startHttpServer } from '../httpServer';
 
 const server = setUpServer();
 
@@ -73,4 +76,21 @@ it('logs a failed query without its parameters', async () => {
   expect(error.message).toContain('Horváthová');
   expect(server.logLines.at(-1)).toContain('"code":"22P02"');
   expect(server.logLines.at(-1)).not.toContain('Horváthová');
+});
+
+it('closes without waiting for a socket that never sent a request', async () => {
+  const { port, close } = await startHttpServer(
+    (_request, response) => response.end(),
+    '127.0.0.1',
+    0,
+  );
+  const socket = connect(port, '127.0.0.1');
+  await once(socket, 'connect');
+  await request(`http://127.0.0.1:${port}`).get('/');
+
+  // The shutdown deadline never arrives.
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => void vi.useRealTimers());
+  await Promise.all([once(socket, 'close'), close()]);
+  expect(socket.destroyed).toBe(true);
 });
