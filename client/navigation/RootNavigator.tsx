@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CelebrationHost } from '@/components/achievements/CelebrationHost';
 import { SignedInProvider } from '@/components/app/SignedInProvider';
 import { AppLockGate } from '@/components/appLock/AppLockGate';
 import { LoadingView } from '@/components/ui';
@@ -29,7 +30,9 @@ export function RootNavigator(): ReactNode {
       return (
         <SignedInProvider key={session.user.id} session={session}>
           <AppLockGate>
-            <SignedInNavigator />
+            <CelebrationHost>
+              <SignedInNavigator />
+            </CelebrationHost>
           </AppLockGate>
         </SignedInProvider>
       );

@@ -44,6 +44,9 @@ export interface BadgeProgress extends Omit<Badge, 'earnedAt'> {
   targetCount: number;
 }
 
+/** A badge that this app awarded. The `code` of a synced `Badge` can come from a newer app. */
+export type AwardedBadge = Badge & { code: BadgeCode };
+
 type BadgeRequirement = Omit<BadgeProgress, 'earnedAt'>;
 
 function getBadgeKey({ code, milestoneId }: Pick<Badge, 'code' | 'milestoneId'>): string {
@@ -113,7 +116,7 @@ export function listBadgeProgress(
 }
 
 /** Returns the locked `badges` whose target is reached, as earned at `now`. */
-export function findNewBadges(badges: readonly BadgeProgress[], now: Date): Badge[] {
+export function findNewBadges(badges: readonly BadgeProgress[], now: Date): AwardedBadge[] {
   return badges
     .filter(({ earnedAt, count, targetCount }) => earnedAt === null && count >= targetCount)
     .map(({ code, milestoneId, milestoneName }) => ({

@@ -4,6 +4,7 @@ import { AppText, playSuccessHaptic } from '@/components/ui';
 import { useCountUp } from '@/hooks/useCountUp';
 import type { Reward } from '@/lib/db';
 import { findLeadingChange } from '@/lib/entry';
+import { celebrateReward } from '@/stores/celebrationStore';
 import { showToast } from '@/stores/toastStore';
 import { MilestoneChangeBar } from './MilestoneChangeBar';
 
@@ -32,4 +33,5 @@ export function showSaveFeedback(title: string, reward: Reward): void {
     content: change && <MilestoneChangeBar change={change} />,
   });
   playSuccessHaptic();
+  celebrateReward(reward);
 }

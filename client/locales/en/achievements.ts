@@ -1,1 +1,32 @@
-export const achievements = {};
+export const achievements = {
+  title: 'Achievements',
+  level: 'Level {{level}}',
+  xpSummary: '{{xp, number}} XP · {{remainingXp, number}} to level {{nextLevel}}',
+  xpRules:
+    'An entry earns {{entry}} XP, and {{operatorBonus}} more as operator. A completed milestone earns {{milestone}} XP.',
+  currentStreak: 'Current streak',
+  bestStreak: 'Best streak',
+  badgesTitle: 'Badges · {{earnedCount}} of {{totalCount}}',
+  locked: 'Locked',
+  earned: 'Earned {{date}}',
+  milestoneDescription: 'Reach the target of this milestone.',
+  celebration: {
+    milestone: 'Milestone completed',
+    level: 'New level',
+    badge: 'New badge',
+  },
+  badges: {
+    first_entry: { name: 'First entry', description: 'Save your first entry.' },
+    first_operator: { name: 'First as operator', description: 'Log a procedure as the operator.' },
+    first_scan: { name: 'First scan', description: 'Save an entry from a scanned report.' },
+    first_voice: { name: 'First dictation', description: 'Save an entry from a dictation.' },
+    entries_100: { name: '100 entries', description: 'Log 100 procedures in any role.' },
+    entries_250: { name: '250 entries', description: 'Log 250 procedures in any role.' },
+    entries_500: { name: '500 entries', description: 'Log 500 procedures in any role.' },
+    entries_1000: { name: '1,000 entries', description: 'Log 1,000 procedures in any role.' },
+    operator_100: { name: '100 as operator', description: 'Log 100 procedures as the operator.' },
+    streak_7: { name: '7-day streak', description: 'Save an entry on 7 days in a row.' },
+    streak_30: { name: '30-day streak', description: 'Save an entry on 30 days in a row.' },
+    milestones_5: { name: '5 milestones', description: 'Complete 5 milestones.' },
+  },
+};

@@ -5,6 +5,7 @@ import {
   calculateXp,
   findNewBadges,
   listBadgeProgress,
+  type AwardedBadge,
   type Badge,
   type BadgeProgress,
   type BadgeStatistics,
@@ -56,7 +57,7 @@ export async function awardSnapshotBadges(
   connection: SqlConnection,
   { statistics, milestones }: ProgressSnapshot,
   now: Date,
-): Promise<Badge[]> {
+): Promise<AwardedBadge[]> {
   const earnedBadges = await listBadges(connection);
   const newBadges = findNewBadges(listBadgeProgress(statistics, milestones, earnedBadges), now);
   if (newBadges.length === 0 || (await hasProvisionalData(connection))) return [];
@@ -76,7 +77,7 @@ export async function awardSnapshotBadges(
 export async function awardBadges(
   connection: SqlConnection,
   now: Date = new Date(),
-): Promise<Badge[]> {
+): Promise<AwardedBadge[]> {
   return awardSnapshotBadges(connection, await getProgressSnapshot(connection), now);
 }
 

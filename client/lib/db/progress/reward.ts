@@ -1,5 +1,10 @@
 import type { SqlConnection } from '@/services/types';
-import { calculateLevel, calculateXp, type Badge, type MilestoneCount } from '@shared/progress';
+import {
+  calculateLevel,
+  calculateXp,
+  type AwardedBadge,
+  type MilestoneCount,
+} from '@shared/progress';
 import { storeLocalRecords, type LocalRecords } from '../records/storeRecords';
 import { awardSnapshotBadges, getProgressSnapshot } from './badges';
 import { getStatistics } from './statistics';
@@ -20,7 +25,7 @@ export interface Reward {
   levelAfter: number;
   /** The milestones whose count changed. */
   milestoneChanges: MilestoneChange[];
-  newBadges: Badge[];
+  newBadges: AwardedBadge[];
 }
 
 function listMilestoneChanges(
