@@ -2,8 +2,9 @@ import { ApiError, type ApiClient } from '@/lib/api';
 import type { LocalDatabase } from '@/lib/db';
 import type { SyncReply } from '@shared/api';
 import { applyReply } from './applyReply';
+import type { BatchOptions } from './recordSync';
 import { resetSyncHistory } from './resetSyncHistory';
-import { readBatch, type BatchOptions, type SyncBatch } from './syncBatch';
+import { readBatch, type SyncBatch } from './syncBatch';
 
 export type SyncApi = Pick<ApiClient, 'syncRecords'>;
 
