@@ -15,13 +15,16 @@ interface EntryInput {
   notes?: string;
 }
 
-/** Opens the form from Logbook, through the speed dial or the empty state. */
+/** Presses an add action on Logbook, in the speed dial or in the empty state. */
+export async function pressAddAction(page: Page, action: 'scan' | 'voice' | 'manual') {
+  const firstRow = page.getByTestId('screen-logbook').getByTestId('row-entry').first();
+  await expect(firstRow.or(page.getByTestId('state-empty-logbook'))).toBeVisible();
+  if (await firstRow.isVisible()) await page.getByTestId('button-add').click();
+  await page.getByTestId(`button-add-${action}`).click();
+}
+
 export async function openEntryForm(page: Page) {
-  const speedDial = page.getByTestId('button-add');
-  const manualButton = page.getByTestId('button-add-manual');
-  await expect(speedDial.or(manualButton).first()).toBeVisible();
-  if (!(await manualButton.isVisible())) await speedDial.click();
-  await manualButton.click();
+  await pressAddAction(page, 'manual');
   await expect(page.getByTestId('input-procedure')).toBeVisible();
 }
 

@@ -2,7 +2,7 @@ export { expect } from '@playwright/test';
 export { expectAccessible } from './accessibility';
 export type { Account, AccountSeed } from './account';
 export type { Device } from './device';
-export { addEntry, fillEntryForm, openEntryForm, saveEntryForm } from './entryForm';
+export * from './entryForm';
 export { test } from './fixtures';
 export { getSamplePhotoPath } from './launchOptions';
 export { createEmail, requestCode, signIn } from './signIn';

@@ -1,15 +1,16 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow, SectionHeader, Tag } from '@/components/ui';
+import { ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import type { ColorName } from '@/constants/theme';
 import { useDeleteEntry } from '@/hooks/entry/useDeleteEntry';
 import { useFormatters } from '@/hooks/useLocale';
 import type { EntryDetail, SyncState } from '@/lib/db';
+import { DetailRow } from './DetailRow';
 
 const SYNC_STATE_COLORS: Record<SyncState, ColorName> = {
   synced: 'success',
-  pending: 'textSecondary',
+  pending: 'text',
   conflict: 'warning',
   rejected: 'error',
 };
@@ -23,24 +24,20 @@ export function EntryRecordInfo({ detail }: { detail: EntryDetail }): ReactNode 
     <>
       <SectionHeader title={t('entry.detail.record')} />
       <ListGroup>
-        <ListRow
+        <DetailRow
           label={t('entry.detail.source')}
           value={t(`entry.detail.sources.${entry.source}`)}
           testID="text-source"
         />
-        <ListRow
+        <DetailRow
           label={t('entry.detail.added')}
           value={`${formatTimestampDate(entry.createdAt)}, ${formatTime(entry.createdAt)}`}
         />
-        <ListRow
+        <DetailRow
           label={t('entry.detail.sync')}
-          accessory={
-            <Tag
-              label={t(`entry.detail.syncStates.${syncState}`)}
-              color={SYNC_STATE_COLORS[syncState]}
-              testID="text-sync-state"
-            />
-          }
+          value={t(`entry.detail.syncStates.${syncState}`)}
+          color={SYNC_STATE_COLORS[syncState]}
+          testID="text-sync-state"
         />
       </ListGroup>
       <ListGroup>

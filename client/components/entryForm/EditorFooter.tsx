@@ -20,13 +20,15 @@ export interface EditorFooterProps {
 function DuplicateWarning({ editor }: Pick<EditorFooterProps, 'editor'>): ReactNode {
   const { t } = useTranslation();
   const [date, procedure] = useWatch({ control: editor.form.control, name: ['date', 'procedure'] });
-  const candidate = { id: editor.setup.entryId, date, procedure };
+  const { entryId, original } = editor.setup;
+  const isUnchanged = date === original?.date && procedure === original.procedure;
+  const candidate = { id: entryId, date, procedure };
   const { data: count } = useDatabaseQuery(
     ['duplicateEntries', candidate],
     (connection) => countDuplicateEntries(connection, candidate),
     { keepsPreviousData: true },
   );
-  if (!count) return null;
+  if (!count || isUnchanged) return null;
   return (
     <Note
       icon={Copy}
@@ -71,6 +73,6 @@ export function EditorFooter({ editor, onSaved, onAddAnother }: EditorFooterProp
 }
 
 const styles = StyleSheet.create({
-  primaryButton: { flexGrow: 1 },
-  secondaryButton: { flexShrink: 1, paddingHorizontal: SPACING.md },
+  primaryButton: { flex: 3, paddingHorizontal: SPACING.xs },
+  secondaryButton: { flex: 4, paddingHorizontal: SPACING.xs },
 });

@@ -13,7 +13,7 @@ import { requestConfirmation } from '@/stores/dialogStore';
 function UnfinishedEntryBanner({ entryId, values, original }: Autosave): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDate } = useFormatters();
+  const { formatDayAndMonth } = useFormatters();
   const { database } = useSession();
 
   async function discardAutosave(): Promise<void> {
@@ -32,7 +32,7 @@ function UnfinishedEntryBanner({ entryId, values, original }: Autosave): ReactNo
       icon={FilePen}
       color="accent"
       title={t(original ? 'entry.autosave.editTitle' : 'entry.autosave.newTitle')}
-      message={[values.procedure, values.date && formatDate(values.date)]
+      message={[values.date && formatDayAndMonth(values.date), values.procedure]
         .filter(Boolean)
         .join(' · ')}
       testID="banner-unfinished-entry"

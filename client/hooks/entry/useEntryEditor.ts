@@ -38,7 +38,9 @@ export function useEntryEditor(setup: FormSetup): EntryEditorState {
     resetOptions: { keepDefaultValues: true },
   });
   const { isDirty } = useFormState({ control: form.control });
-  const { allowLeaving } = useConfirmDiscard(isDirty, () => storage.discardChanges());
+  const { allowLeaving } = useConfirmDiscard(isDirty, () =>
+    storage.discardChanges().catch(console.error),
+  );
   useAutosave(form, storage, isDirty);
 
   function reportSaveFailure(error: unknown): null {
@@ -49,8 +51,9 @@ export function useEntryEditor(setup: FormSetup): EntryEditorState {
 
   function submitEntry(onSaved: () => void): Promise<unknown> {
     setHasSaveFailed(false);
+    // The first invalid input scrolls into view by receiving the focus, so it must not have it.
+    Keyboard.dismiss();
     return form.handleSubmit(async (validFields) => {
-      Keyboard.dismiss();
       const fields = await confirmBirthNumbers(t, validFields);
       if (!fields) return;
       const reward = await storage.saveEntry(fields).catch(reportSaveFailure);

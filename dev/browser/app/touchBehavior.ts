@@ -37,7 +37,23 @@ function confineDoubleClickToScreen(): void {
   );
 }
 
+/** react-native-web ignores `submitBehavior`, with which Return closes a multiline input. */
+function blurOnDoneKey(): void {
+  document.addEventListener(
+    'keydown',
+    (event) => {
+      const { target, key } = event;
+      if (!(target instanceof HTMLTextAreaElement) || target.enterKeyHint !== 'done') return;
+      if (key !== 'Enter') return;
+      event.preventDefault();
+      target.blur();
+    },
+    { capture: true },
+  );
+}
+
 export function emulateTouchBehavior(): void {
   keepInputFocusOnPress();
   confineDoubleClickToScreen();
+  blurOnDoneKey();
 }

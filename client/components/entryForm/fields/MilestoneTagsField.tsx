@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { AppText, Chip, ChipGroup, Field } from '@/components/ui';
+import { AppText, Chip, ChipGroup, Field, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import {
@@ -39,17 +39,19 @@ function MilestoneChip({ preview, onToggle }: MilestoneChipProps): ReactNode {
       onPress={() => onToggle(preview)}
       testID="chip-milestone"
     >
-      <AppText
-        variant="label"
-        color={color}
-        numberOfLines={2}
-        style={[styles.name, !isCounted && styles.removed]}
-      >
-        {name}
-      </AppText>
-      <AppText variant="label" color={color} style={styles.count}>
-        {countText}
-      </AppText>
+      <Row canWrap style={styles.chipContent}>
+        <AppText
+          variant="label"
+          color={color}
+          numberOfLines={2}
+          style={[styles.name, !isCounted && styles.removed]}
+        >
+          {name}
+        </AppText>
+        <AppText variant="label" color={color}>
+          {countText}
+        </AppText>
+      </Row>
     </Chip>
   );
 }
@@ -117,6 +119,6 @@ export function MilestoneTagsField({ entryId }: { entryId: string }): ReactNode 
 const styles = StyleSheet.create({
   group: { marginVertical: -SPACING.xs },
   name: { flexShrink: 1 },
-  count: { maxWidth: '50%' },
+  chipContent: { flexShrink: 1, columnGap: 6 },
   removed: { textDecorationLine: 'line-through' },
 });

@@ -3,7 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { RoleTag } from '@/components/entry/RoleTag';
-import { AppText, Chip, ChipGroup, Stack } from '@/components/ui';
+import { AppText, Chip, ChipGroup, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsCompact } from '@/hooks/useIsCompact';
@@ -37,12 +37,13 @@ export function RecentProcedures(): ReactNode {
           onPress={() => selectProcedure({ procedure, role })}
           testID="button-recent-procedure"
         >
-          <AppText variant="label" numberOfLines={2} style={styles.procedure}>
-            {procedure}
-          </AppText>
-          <Stack style={styles.role}>
+          <Row gap="xs" canWrap style={styles.chipContent}>
+            <AppText variant="label" numberOfLines={2} style={styles.procedure}>
+              {procedure}
+            </AppText>
+
             <RoleTag role={role} />
-          </Stack>
+          </Row>
         </Chip>
       ))}
     </ChipGroup>
@@ -52,5 +53,5 @@ export function RecentProcedures(): ReactNode {
 const styles = StyleSheet.create({
   group: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
   procedure: { flexShrink: 1 },
-  role: { maxWidth: '50%', marginRight: -SPACING.xs },
+  chipContent: { flexShrink: 1, columnGap: SPACING.sm, marginRight: -SPACING.xs },
 });
