@@ -37,6 +37,8 @@ describe('speech that stays', () => {
     'first assist to mr dawson no sorry mr rahman two hours',
     'miss price took me through a lap chole',
     'frank pus in the douglas pouch helen price assisted',
+    'stage T2 N0 Mx transitional cell carcinoma',
+    "I held the camera for Mr Osei's fundoplication",
     'mr reed and i did a hartmanns',
     'baby born at 10:42 caesarean took forty minutes',
     'dieťa narodené o štvrť na päť sekcia trvala hodinu',

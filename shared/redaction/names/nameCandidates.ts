@@ -49,7 +49,8 @@ export interface NameCandidate {
 export function isTitle(token: Token): boolean {
   const isSurname =
     token.field?.kind === 'name' && token.next?.isCellStart && token.text.length > 4;
-  if (isSurname) return false;
+  const isTumorStage = token.key === 'mx' && /^[cp]?N[x0-3]$/i.test(token.previous?.text ?? '');
+  if (isSurname || isTumorStage) return false;
   return COURTESY_TITLES.hasWord(token) || MEDICAL_TITLES.hasWord(token);
 }
 

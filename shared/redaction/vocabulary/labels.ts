@@ -26,6 +26,7 @@ export const LABELS: Record<FieldKind, string> = {
     číslo hospitalizácie, č. hospitalizácie, č. hosp., hosp. č., číslo prípadu, číslo karty,
     evidenčné číslo, ev. č., identifikačné číslo, príjmové číslo, číslo dokumentácie, číslo OP,
     číslo pasu, číslo preukazu, číslo záznamu, osobné číslo, BIČ, pacient č., pacientka č., protokol č.,
+    číslo vyšetrenia, č. vyšetrenia, č. vyš., číslo vyšetření, č. vyšetření,
     číslo pojištěnce, č. pojištěnce, č. poj., číslo poj., číslo pojištění, číslo hospitalizace,
     č. hospitalizace, číslo případu, evidenční číslo, identifikační číslo, číslo dokumentace,
     ID, PID, MRN, MR, URN, UR, CRN, CSN, FIN, SSN, NHS, CHI, NHI, PPS, EHIC, H&C, hospital number,

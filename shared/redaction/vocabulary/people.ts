@@ -35,7 +35,7 @@ export const STAFF_ROLES = createVocabulary(`
   surgeon*, operator*, assistant*, assist, consultant*, registrar*, resident, attending, fellow,
   trainee, trainer, supervisor, supervision, student, intern, boss, physician, clinician,
   practitioner, director, secretary, lead, scrub, circulator, technician, radiographer, *ologist,
-  *thetist, *scopist, perfusionist, obstetrician, GP, sincerely, faithfully, regards`);
+  *thetist, *scopist, perfusionist, obstetrician, GP, sincerely, faithfully, regards, camera, retractor*`);
 
 export const STAFF_VERBS = createVocabulary(`
   operated, operating, performed, performing, assisted, assisting, supervised, supervising,
@@ -77,7 +77,8 @@ export const PATIENT_PREDICATES = createVocabulary(`
   prijat*, hospitalizov*, podstúpil*, podstoupil*, prichádza, přichází, prepusten*, propuštěn*,
   bytom, bytem, nar., naroden*, narozen*, ročník,
   underwent, presented, presents, admitted, discharged, tolerated, consented, complains, brought,
-  born, aged, placed, positioned, transferred, referred, attended, listed, was operated`);
+  born, aged, placed, positioned, transferred, referred, attended, listed, was operated, taken to,
+  taken back, sedated, intubated, extubated, *thetised, *thetized`);
 
 /** Words that can stand between a name and the word that tells its role. */
 export const AUXILIARY_WORDS = createVocabulary(`

@@ -39,7 +39,7 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
   return {
     date: collectDates(document, mentions, procedure),
     procedure: procedures,
-    diagnosis: collectDiagnoses(document, mentions),
+    diagnosis: collectDiagnoses(document, mentions, procedure),
     operator: collectOperators(document, mentions, { assignments, role, procedure, isAnaesthetic }),
     assistants: collectAssistants(assignments),
     durationMin: collectDurations(document, mentions),

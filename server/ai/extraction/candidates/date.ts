@@ -1,6 +1,6 @@
 import { detectDateOrder, getUnambiguousDate, type DateOrder, type LocalDate } from '@shared/date';
 import { EARLIEST_ENTRY_DATE } from '@shared/entry';
-import { inferYear, type DateMention } from '../mentions/dates';
+import { inferYear, type DateMention } from '../mentions/dateMention';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isNarrative } from '../pairs/valueItems';

@@ -1,25 +1,15 @@
 import { TEXT_LIMITS } from '@shared/entry';
 import { capitalizeText } from '@shared/text';
-import { createPhrase, type PhraseMention } from '../mentions/clinicalPhrases';
 import type { Mentions } from '../mentions/findMentions';
-import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
+import { isConditionHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { isIcdCode, joinItems } from '../pairs/valueItems';
-import {
-  hasType,
-  isLowerCase,
-  isUnknownWord,
-  isUpperCase,
-  scanSpans,
-  skipForward,
-  sliceSpan,
-  type Span,
-  type Token,
-} from '../token';
+import { hasType, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
-import { findSentence } from './context';
+import { containsSpan, findSentence } from './context';
 import { applyCorrections } from './corrections';
+import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './furtherConditions';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
 import { findIntroducer, listPrecedingWords, toCandidate } from './phraseCues';
 
@@ -39,8 +29,8 @@ const SCORES = {
   narrativeMention: 0.4,
   none: 0,
 };
-const MAX_UNKNOWN_NAME_LENGTH = 4;
-const MIN_UNKNOWN_TERM_LENGTH = 6;
+/** Further from the procedure, a speaker is describing its course. */
+const MAX_SPOKEN_DISTANCE = 45;
 
 function scoreDiagnosisLabel(label: Pick<Label, 'types'>): number {
   if (hasType(label, 'preoperative')) return SCORES.preoperativeLabel;
@@ -79,129 +69,76 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
     });
 }
 
-function isDiagnosisCue(token: Token | undefined): boolean {
-  return hasType(token, 'diagnosis', 'indication', 'conclusion');
+function scoreSpokenPhrase(introducer: Token | undefined): number {
+  if (hasType(introducer, 'offset')) return SCORES.narrativeMention;
+  if (hasType(introducer, 'reason')) return SCORES.reason;
+  return hasType(introducer, 'presentation') ? SCORES.presentation : SCORES.spokenMention;
 }
 
-/** Returns the phrases outside the vocabulary that follow "diagnosis", or a procedure and "for". */
-function findUnknownConditions(
-  document: SourceDocument,
-  mentions: Mentions,
-  procedureEnds: Set<number>,
-): PhraseMention[] {
-  const { tokens, language } = document;
-  const { reservedIndexes } = mentions;
-  return scanSpans(tokens, (cueIndex) => {
-    const isReason = hasType(tokens[cueIndex], 'reason') && procedureEnds.has(cueIndex);
-    if (
-      !isReason &&
-      !(
-        document.kind === 'voice' &&
-        (isDiagnosisCue(tokens[cueIndex]) || hasType(tokens[cueIndex], 'suspicion'))
-      )
-    )
-      return undefined;
-    const start = skipForward(
-      tokens,
-      cueIndex + 1,
-      2,
-      (token) => [':', ','].includes(token.key) || hasType(token, 'copula', 'suspicion'),
-    );
-    const end = skipForward(
-      tokens,
-      start,
-      MAX_UNKNOWN_NAME_LENGTH,
-      (token, index) =>
-        !reservedIndexes.has(index) &&
-        (isLowerCase(token) || isUpperCase(token) || !isReason) &&
-        (isUnknownWord(token) || hasType(token, 'modifier', 'laterality', 'urgency')),
-    );
-    const hasTerm = tokens
-      .slice(start, end)
-      .some(
-        (token) =>
-          isUnknownWord(token) &&
-          (!isReason || isUpperCase(token) || token.key.length >= MIN_UNKNOWN_TERM_LENGTH),
-      );
-    return hasTerm && !isConditionHead(tokens[end])
-      ? createPhrase({ ...document, reservedIndexes }, language === 'en' ? end - 1 : start, start)
-      : undefined;
-  });
+/** In the narrative of a report, "because of bleeding" explains a step, not the procedure. */
+function isAboutCase(
+  { tokens, labelsByIndex }: SourceDocument,
+  phrase: Span,
+  procedure: Span | undefined,
+): boolean {
+  const sentence = findSentence(tokens, phrase);
+  return (
+    labelsByIndex.get(phrase.start)?.label.category === 'diagnosis' ||
+    (procedure !== undefined &&
+      containsSpan(sentence, procedure) &&
+      hasType(findIntroducer(tokens, phrase), 'reason')) ||
+    sliceSpan(tokens, { start: phrase.start - 3, end: phrase.start }).some(
+      (word) => word.kind === 'placeholder' || hasType(word, 'patient'),
+    ) ||
+    sliceSpan(tokens, sentence).some((word) => hasType(word, 'admission'))
+  );
 }
 
 function scorePhrase(
   document: SourceDocument,
   mentions: Mentions,
   phrase: Span,
-  procedureEnds: Set<number>,
+  procedure: Span | undefined,
 ): number {
   const { tokens, kind, labelsByIndex } = document;
-  const words = listPrecedingWords(document, mentions, phrase);
-  const introducer = findIntroducer(tokens, phrase);
-  const cues =
-    tokens[phrase.start - 1]?.key === ','
-      ? tokens.slice(Math.max(0, phrase.start - 2), phrase.start)
-      : words.slice(-3);
-  if (hasType(introducer, 'negation') || cues.some((word) => hasType(word, 'past')))
-    return SCORES.none;
-  if (
-    cues.some(isDiagnosisCue) &&
-    labelsByIndex.get(phrase.start)?.label.category !== 'diagnosis'
-  ) {
-    return kind === 'voice'
-      ? scoreDiagnosisLabel({ types: cues.flatMap((word) => word.types) })
-      : SCORES.reasonForProcedure;
-  }
   const label = labelsByIndex.get(phrase.start)?.label;
-  if (hasType(label, 'planned', 'secondary')) return SCORES.none;
+  const introducer = findIntroducer(tokens, phrase);
+  // A transcript has "diagnosis, appendicitis".
+  const cues =
+    introducer?.key === ','
+      ? sliceSpan(tokens, { start: phrase.start - 2, end: phrase.start })
+      : listPrecedingWords(document, mentions, phrase).slice(-3);
+  const cueTypes = { types: cues.flatMap((word) => word.types) };
   if (
-    hasType(introducer, 'reason') &&
-    procedureEnds.has(phrase.start - words.length) &&
-    words.length <= 3
+    hasType(introducer, 'negation') ||
+    hasType(cueTypes, 'past') ||
+    hasType(label, 'planned', 'secondary')
   )
-    return SCORES.reasonForProcedure;
-  if (kind === 'voice') {
-    if (hasType(introducer, 'offset')) return SCORES.narrativeMention;
-    if (hasType(introducer, 'reason')) return SCORES.reason;
-    return hasType(introducer, 'presentation') ? SCORES.presentation : SCORES.spokenMention;
+    return SCORES.none;
+  if (cues.some(isDiagnosisCue) && label?.category !== 'diagnosis') {
+    return kind === 'voice' ? scoreDiagnosisLabel(cueTypes) : SCORES.reasonForProcedure;
   }
-  // In the narrative of a report, "because of bleeding" explains a step, not the procedure.
-  const isAboutCase =
-    label?.category === 'diagnosis' ||
-    words.slice(-3).some((word) => word.kind === 'placeholder' || hasType(word, 'patient')) ||
-    sliceSpan(tokens, findSentence(tokens, phrase)).some((word) => hasType(word, 'admission'));
-  if (!isAboutCase) return SCORES.narrativeMention;
+  const distance = procedure ? phrase.start - procedure.end : 0;
+  if (hasType(introducer, 'reason') && distance > 0 && distance <= 3)
+    return SCORES.reasonForProcedure;
+  if (kind === 'voice')
+    return distance > MAX_SPOKEN_DISTANCE ? SCORES.narrativeMention : scoreSpokenPhrase(introducer);
+  if (!isAboutCase(document, phrase, procedure)) return SCORES.narrativeMention;
   if (hasType(introducer, 'reason')) return SCORES.reason;
   return hasType(introducer, 'presentation') ? SCORES.presentation : SCORES.narrativeMention;
 }
 
-/** Returns the described conditions inside spoken procedures: "drainage of a perianal abscess". */
-function findTreatedConditions(document: SourceDocument, mentions: Mentions): PhraseMention[] {
-  if (document.kind !== 'voice') return [];
-  return mentions.procedures.flatMap((procedure) => {
-    const tokens = sliceSpan(document.tokens, procedure);
-    const headIndex = tokens.findIndex(isConditionHead);
-    const procedureIndex = tokens.findLastIndex(isProcedureHead);
-    if (headIndex <= procedureIndex) return [];
-    const phrase = createPhrase(
-      { ...document, tokens, reservedIndexes: new Map() },
-      headIndex,
-      procedureIndex + 1,
-    );
-    return phrase.start < headIndex ? [{ ...procedure, wording: phrase.wording }] : [];
-  });
-}
-
+/** `procedure` is the span of the chosen procedure: the reason given for it is its diagnosis. */
 export function collectDiagnoses(
   document: SourceDocument,
   mentions: Mentions,
+  procedure: Span | undefined,
 ): Candidate<string>[] {
-  const procedureEnds = new Set(mentions.procedures.map(({ end }) => end));
   const known = mentions.conditions.map((phrase) =>
-    toCandidate(phrase, scorePhrase(document, mentions, phrase, procedureEnds)),
+    toCandidate(phrase, scorePhrase(document, mentions, phrase, procedure)),
   );
-  const unknown = findUnknownConditions(document, mentions, procedureEnds).map((phrase) => {
-    const score = scorePhrase(document, mentions, phrase, procedureEnds);
+  const unknown = findUnknownConditions(document, mentions).map((phrase) => {
+    const score = scorePhrase(document, mentions, phrase, procedure);
     return toCandidate(phrase, score === SCORES.reasonForProcedure ? SCORES.unknownReason : score);
   });
   return [

@@ -36,9 +36,8 @@ function scoreContext(context: Context, isSpeech: boolean): number {
       ? SCORES.duration
       : SCORES.spokenMention;
   const isTimingLabel =
-    context.isLabelled &&
-    (namesProcedure || hasType(context, 'time')) &&
-    !hasType(context, 'narrative', 'procedureName', 'otherLabel');
+    (namesProcedure || (context.isLabelled && hasType(context, 'time'))) &&
+    !hasType(context, 'narrative', 'procedureName', 'otherLabel', 'offset', 'stopWord');
   return (isDuration || isTimingLabel) && !context.hasUnknownWord
     ? SCORES.duration
     : SCORES.otherDuration;

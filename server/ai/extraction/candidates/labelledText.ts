@@ -42,6 +42,13 @@ export function refersToPrecedingValue({ tokens }: SourceDocument, pair: Pair): 
   return hasType(words[0], 'sameValue');
 }
 
+/** "Under general anaesthesia, ..." starts a description, not a name. */
+function isDescription([first, second]: Token[]): boolean {
+  if (!first || first.text.endsWith('.') || second?.separator === '-') return false;
+  const isAdverbial = hasType(first, 'stopWord') && first.key.includes(' ');
+  return isAdverbial || hasType(first, 'preposition', 'offset', 'at');
+}
+
 /**
  * Returns the items of the procedure or diagnosis in the value of `pair`. Outside a list, a
  * further sentence is an item only when it has a token for which `isHead` holds.
@@ -55,13 +62,14 @@ export function readClinicalItems(
   const value = listClinicalTokens(document, mentions, pair);
   const items = splitItems(value);
   const [first = []] = items;
-  const isDenied =
-    hasType(first[0], 'negation') ||
-    (hasType(first[0], 'emptyValue') && !first.some(isClinicalTerm));
-  if (isDenied || !first.some((token) => /^\p{L}[\p{L}\d]/u.test(token.key))) return [];
+  const isEmpty = hasType(first[0], 'emptyValue', 'degree') && !first.some(isClinicalTerm);
+  const hasWord = first.some((token) => /^\p{L}[\p{L}\d]/u.test(token.key));
+  if (isEmpty || !hasWord || hasType(first[0], 'negation') || isDescription(first)) return [];
   if (isListMarker(value, 0) || isListMarker(value, 1)) return items;
   const remarkIndex = items.findIndex(
-    (item, index) => index > 0 && (!item.some(isHead) || hasType(item[0], 'negation', 'planned')),
+    (item, index) =>
+      index > 0 &&
+      (!item.some(isHead) || isDescription(item) || hasType(item[0], 'negation', 'planned')),
   );
   return remarkIndex === -1 ? items : items.slice(0, remarkIndex);
 }

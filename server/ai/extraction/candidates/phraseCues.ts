@@ -58,6 +58,7 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
       'past',
       'performed',
       'conversion',
+      'outcome',
       'operator',
       'assistant',
       'today',
@@ -71,8 +72,7 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
     2,
     (token) =>
       token.key === '(' ||
-      hasType(token, 'preposition', 'copula', 'firstPersonAuxiliary') ||
-      /^j?sme$/.test(token.key),
+      hasType(token, 'preposition', 'copula', 'firstPersonAuxiliary', 'pluralAuxiliary'),
   );
   if (tokens[nextIndex]?.startsLine) return false;
   const isYear = /^(?:19|20)\d\d$/.test(tokens[nextIndex]?.key ?? '');

@@ -80,15 +80,6 @@ function canHoldProcedure({ label }: Pair, isAnaesthesiaRecord: boolean): boolea
   );
 }
 
-/** A sentence with a long first clause under "Procedure" or "Technique" describes; it does not name. */
-function isDescription(item: Token[]): boolean {
-  return (
-    hasType(item[0], 'preposition', 'offset', 'stopWord', 'at') &&
-    !hasType(item[0], 'modifier') &&
-    !item.slice(0, 3).some(isProcedureHead)
-  );
-}
-
 function collectLabelled(document: SourceDocument, mentions: Mentions): Candidate<string>[] {
   const isAnaesthesiaRecord = document.tokens.some((token) => hasType(token, 'anaesthesiaRecord'));
   const pairs = document.pairs.filter((pair) => canHoldProcedure(pair, isAnaesthesiaRecord));
@@ -96,7 +87,7 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
     const source = refersToPrecedingValue(document, pair) ? pairs[index - 1] : pair;
     const items = source ? readClinicalItems(document, mentions, source, isProcedureHead) : [];
     const [first] = items;
-    if (!first || isDescription(first)) return [];
+    if (!first) return [];
     const valueStart = pair.valueSpans[0]?.start ?? pair.label.end;
     const span = findSentence(document.tokens, { start: valueStart, end: valueStart + 1 });
     const value = capitalizeText(joinItems(items, TEXT_LIMITS.procedure));
@@ -154,7 +145,7 @@ function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase
 
 function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
   const words = listPrecedingWords(document, mentions, phrase);
-  if (words.some((word) => hasType(word, 'conversion'))) return SCORES.conversion;
+  if (words.some((word) => hasType(word, 'conversion', 'outcome'))) return SCORES.conversion;
   if (hasType(findIntroducer(document.tokens, phrase), 'procedure')) return SCORES.spokenLabel;
   const hasVerb = words.some((word) =>
     hasType(word, 'performed', 'operator', 'assistant', 'observer'),
@@ -189,7 +180,7 @@ function collectConversion(
   { procedures }: Mentions,
 ): Candidate<string>[] {
   const last = procedures.at(-1);
-  const start = tokens.findLastIndex((token) => /^[ck]onver/.test(token.key));
+  const start = tokens.findLastIndex((token) => hasType(token, 'conversion'));
   if (kind !== 'voice' || !last || start < last.end || hasType(tokens[start - 1], 'negation'))
     return [];
   const offset = tokens

@@ -39,11 +39,9 @@ function getOwnRole(
     ];
   }
   if (duty === 'operator' && isStated) return ['operator', score];
-  if (duty === 'operator')
-    return /^(?:operat[eo]r|surgeon)/.test(tokens[start]?.key ?? '') &&
-      !/^(?:jmeno|meno)$/.test(tokens[start - 1]?.key ?? '')
-      ? ['operator', SCORES.indirect]
-      : undefined;
+  // "As operator" is the speaker's role, whereas a bare "operoval" lacks its subject.
+  const isOperatorNoun = /^(?:operat[eo]r|surgeon)/.test(tokens[start]?.key ?? '');
+  if (isOperatorNoun && !hasType(tokens[start - 1], 'nameOf')) return ['operator', SCORES.indirect];
   if (duty === 'performed' && (isStated || isSubjectlessActiveVerb(tokens, start)))
     return ['operator', SCORES.performed];
   return undefined;

@@ -1,306 +1,88 @@
 import type { Mentions } from '../mentions/findMentions';
-import { createPerson, isTitle, type PersonMention } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
+import { hasType, indexSpans, skipForward, type Token } from '../token';
+import { getDuty, getRank, type Assignment } from './duty';
 import {
-  hasType,
-  indexSpans,
-  isCapitalized,
-  isClauseSeparator,
-  isSentenceStart,
-  isUnknownWord,
-  isUpperCase,
-  skipBackward,
-  skipForward,
-  type Span,
-  type Token,
-} from '../token';
-import { isCorrection } from './corrections';
-import { getDuty, getRank, type Assignment, type Duty } from './duty';
+  findSubject,
+  isDutyWord,
+  isLink,
+  resolveCorrectedName,
+  type SearchState,
+  type Subject,
+} from './dutySubjects';
 
-type Subject = PersonMention | 'speaker' | 'unnamed';
+const MAX_COMPLEMENT_DISTANCE = 5;
 
-interface SearchState {
-  document: SourceDocument;
-  mentions: Mentions;
-  peopleByIndex: Map<number, PersonMention>;
-  /** Tokens before this index are the subject or object of an earlier duty. */
-  claimedEnd: number;
-}
-
-const SPOKEN_DUTIES: (Duty | undefined)[] = [
-  'operator',
-  'performed',
-  'assistant',
-  'observer',
-  'supervisor',
-  'anaesthetist',
-  'otherStaff',
-  'documentEvent',
-];
-const MAX_LINK_COUNT = 5;
-const MAX_AUXILIARY_DISTANCE = 9;
-
-function isDutyWord(token: Token | undefined): boolean {
-  return SPOKEN_DUTIES.includes(getDuty(token));
-}
-
-function isLink(token: Token): boolean {
-  return (
-    hasType(token, 'copula') ||
-    (token.isOrdinal === true && getRank(token) !== undefined) ||
-    [':', '-', '('].includes(token.key)
-  );
-}
-
-function findSubjectBefore(state: SearchState, cueIndex: number): Subject | undefined {
-  const { tokens } = state.document;
-  const index =
-    skipBackward(
-      tokens,
-      cueIndex,
-      MAX_LINK_COUNT,
-      (token) =>
-        isLink(token) ||
-        getDuty(token) === 'performed' ||
-        (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
-    ) - 1;
-  const [token, person] = [tokens[index], state.peopleByIndex.get(index)];
-  if (index < state.claimedEnd) {
-    // "nurse Delgado helping" gives one person a second duty, unless another subject follows.
-    const endsClause = !tokens[cueIndex + 1] || isClauseSeparator(tokens[cueIndex + 1]);
-    return person && endsClause && hasType(tokens[cueIndex], 'transitiveVerb')
-      ? 'unnamed'
-      : undefined;
-  }
-  if (person) return person.isOblique ? undefined : person;
-  if (hasType(token, 'firstPerson', 'firstPersonAuxiliary')) return 'speaker';
-  if (tokens.slice(index, cueIndex).some((word) => hasType(word, 'thirdPerson', 'nominativeTitle')))
-    return 'unnamed';
-  const isBareName =
-    state.document.kind === 'voice' &&
-    isUnknownWord(token) &&
-    isCapitalized(token) &&
-    !isUpperCase(token) &&
-    !isSentenceStart(tokens, index);
-  const isAgent =
-    getDuty(tokens[cueIndex]) !== 'performed' &&
-    !state.mentions.reservedIndexes.has(index) &&
-    isClauseSeparator(tokens[index - 1]);
-  return isBareName && isAgent
-    ? createPerson(state.document, { start: index, end: index + 1 })
-    : undefined;
-}
-
-/** Returns the index of the first token after the cue that can be its subject. */
-function skipLinksAfter({ tokens }: SourceDocument, cueIndex: number): number {
+function findComplementIndex(tokens: Token[], cueIndex: number): number {
   return skipForward(
     tokens,
     cueIndex + 1,
-    MAX_LINK_COUNT,
-    (token) =>
-      isLink(token) ||
-      hasType(token, 'agentMarker') ||
-      getDuty(token) === 'performed' ||
-      (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
+    MAX_COMPLEMENT_DISTANCE,
+    (token) => isLink(token) || hasType(token, 'firstPersonAuxiliary'),
   );
 }
 
-function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undefined {
-  const { tokens } = state.document;
-  const cue = tokens[cueIndex];
-  const index = skipLinksAfter(state.document, cueIndex);
-  const isPassive = tokens
-    .slice(cueIndex, index)
-    .some((token) => hasType(token, 'agentMarker', 'assistedBy'));
-  const takesObject =
-    hasType(cue, 'transitiveVerb') ||
-    (hasType(cue, 'actionVerb') && state.document.language === 'en');
-  if (takesObject && !isPassive) return undefined;
-  const personIndex = skipForward(
+/** The verb in "robil som prvú asistenciu" states no duty of its own, nor does "operating time". */
+function statesDuty({ tokens, labelsByIndex }: SourceDocument, index: number): boolean {
+  if (!isDutyWord(tokens[index]) || labelsByIndex.get(index)?.label.category === 'staff')
+    return false;
+  const complement = tokens[findComplementIndex(tokens, index)];
+  const isLightVerb = getDuty(tokens[index]) === 'performed' && hasType(complement, 'dutyNoun');
+  return !isLightVerb && !hasType(tokens[index + 1], 'time');
+}
+
+/** "first assistant", "asistoval som ako prvý". */
+function findRank(tokens: Token[], cueIndex: number): number | undefined {
+  const nearby = tokens.slice(Math.max(0, cueIndex - 1), findComplementIndex(tokens, cueIndex));
+  return getRank(nearby.find((token) => token.isOrdinal));
+}
+
+/** Returns the index after "operoval som to ja". */
+function skipOwnPronouns(tokens: Token[], cueIndex: number): number {
+  if (!hasType(tokens[cueIndex + 1], 'firstPersonAuxiliary')) return cueIndex + 1;
+  return skipForward(
     tokens,
-    index,
+    cueIndex + 2,
     2,
-    (token) => token.key === 'my' || (hasType(token, 'thirdPerson') && !isTitle(token)),
-  );
-  const [token, person] = [tokens[index], state.peopleByIndex.get(personIndex)];
-  if (person) {
-    // "asistoval doktorovi" names the object; "pod dohľadom docenta" and "operováno doktorem" do not.
-    const isObject = person.isOblique && !isPassive && hasType(cue, 'assistant', 'observer');
-    return isObject ? undefined : person;
-  }
-  const startsNextClause = isDutyWord(
-    tokens[
-      skipForward(
-        tokens,
-        index + 1,
-        MAX_LINK_COUNT,
-        (next) => isLink(next) || hasType(next, 'firstPersonAuxiliary'),
-      )
-    ],
-  );
-  if (
-    hasType(token, 'firstPerson') &&
-    token?.key !== 'i' &&
-    (!startsNextClause || state.document.language === 'en')
-  )
-    return 'speaker';
-  return hasType(token, 'thirdPerson', 'nominativeTitle') && !startsNextClause
-    ? 'unnamed'
-    : undefined;
-}
-
-/** Slovak and Czech put "som" second in the clause, however far its verb is. */
-function findDistantAuxiliary(
-  { document: { tokens }, claimedEnd }: SearchState,
-  cueIndex: number,
-): Subject | undefined {
-  const maxCount = Math.min(MAX_AUXILIARY_DISTANCE, cueIndex - claimedEnd);
-  const start = skipBackward(tokens, cueIndex, maxCount, (token) => !isClauseSeparator(token));
-  return tokens.slice(start, cueIndex).some((token) => /\b(?:som|jsem)$/.test(token.key))
-    ? 'speaker'
-    : undefined;
-}
-
-/** "Operoval Bouček", "surgeon was smith". */
-function findBareName({ document, mentions }: SearchState, cueIndex: number): Subject | undefined {
-  const { tokens, kind } = document;
-  const cue = tokens[cueIndex];
-  const start = skipLinksAfter(document, cueIndex);
-  const takesObject = hasType(cue, 'transitiveVerb', 'observer') || getDuty(cue) === 'performed';
-  if (takesObject && !hasType(tokens[start - 1], 'agentMarker')) return undefined;
-  const isName = (token: Token, index: number): boolean =>
-    isUnknownWord(token) && !token.startsCell && !mentions.reservedIndexes.has(index);
-  const end = skipForward(
-    tokens,
-    start,
-    3,
     (token, index) =>
-      isName(token, index) &&
-      isCapitalized(token) &&
-      (!isUpperCase(token) || token.key.length === 1),
-  );
-  const isLowerCaseName =
-    kind === 'voice' &&
-    hasType(cue, 'operator') &&
-    skipForward(tokens, start, 2, isName) === start + 1;
-  if (end === start && !isLowerCaseName) return undefined;
-  const person = createPerson(document, { start, end: Math.max(end, start + 1) });
-  return person.isOblique && hasType(cue, 'assistant') ? undefined : person;
-}
-
-function findSubject(state: SearchState, cueIndex: number): Subject | undefined {
-  const [cue, next] = state.document.tokens.slice(cueIndex, cueIndex + 2);
-  const titledPerson = isTitle(cue) ? state.peopleByIndex.get(cueIndex) : undefined;
-  if (titledPerson) return titledPerson;
-  if (hasType(next, 'firstPersonAuxiliary') || / (?:som|jsem) /.test(cue?.key ?? ''))
-    return 'speaker';
-  const isPassive = hasType(cue, 'assistedBy') || hasType(next, 'agentMarker');
-  if (isPassive || (hasType(next, 'firstPersonObject') && state.document.language !== 'en')) {
-    return findSubjectAfter(state, cueIndex) ?? findBareName(state, cueIndex) ?? 'unnamed';
-  }
-  return (
-    findSubjectBefore(state, cueIndex) ??
-    findSubjectAfter(state, cueIndex) ??
-    findDistantAuxiliary(state, cueIndex) ??
-    findBareName(state, cueIndex)
+      token.key === 'to' ||
+      (hasType(token, 'firstPerson') && !hasType(tokens[index + 1], 'firstPersonAuxiliary')),
   );
 }
 
-/** Follows "Dr Dawson, no, not Dawson, Dr Rahman" to the name that the speaker means. */
-function resolveCorrectedName(
-  { document, peopleByIndex, mentions }: SearchState,
-  person: PersonMention,
-): PersonMention {
-  const { tokens } = document;
-  const surname = tokens[person.end - 1]?.key;
-  const index = skipForward(
-    tokens,
-    person.end,
-    10,
-    (token) =>
-      token.key === surname || !(isTitle(token) || isUnknownWord(token) || isDutyWord(token)),
-  );
-  const isBareName =
-    isUnknownWord(tokens[index]) &&
-    isCapitalized(tokens[index]) &&
-    !mentions.reservedIndexes.has(index);
-  const next = isBareName
-    ? createPerson(document, { start: index, end: index + 1 })
-    : peopleByIndex.get(index);
-  return next && isCorrection(document, person, next) ? next : person;
-}
-
-function createAssignment(
-  span: Span,
-  duty: Duty,
-  subject: Subject | undefined,
-  rank: number | undefined,
-): Assignment {
-  const assignment: Assignment = { ...span, duty, rank, source: 'sentence' };
-  if (subject === 'unnamed') return assignment;
-  if (typeof subject === 'object') return { ...assignment, name: subject.name };
-  return { ...assignment, speaker: subject ? 'stated' : 'implied' };
+function describeSubject(subject: Subject | undefined): Pick<Assignment, 'name' | 'speaker'> {
+  if (typeof subject === 'object') return { name: subject.name };
+  if (subject === 'unnamed') return {};
+  return { speaker: subject ? 'stated' : 'implied' };
 }
 
 /** Returns who each duty word in running text refers to: "operoval primár Vlk", "I assisted". */
 export function findStatedDuties(document: SourceDocument, mentions: Mentions): Assignment[] {
-  const { tokens, labelsByIndex } = document;
+  const { tokens } = document;
   const state: SearchState = {
     document,
     mentions,
     peopleByIndex: indexSpans(mentions.people),
     claimedEnd: 0,
   };
-  return tokens.flatMap((token, index) => {
+  return tokens.flatMap((token, start): Assignment[] => {
     const duty = getDuty(token);
-    if (
-      !duty ||
-      !isDutyWord(token) ||
-      index < state.claimedEnd ||
-      labelsByIndex.get(index)?.label.category === 'staff'
-    )
-      return [];
-    // The verb in "robil som prvú asistenciu" has no duty of its own, nor has "operating time".
-    const complement =
-      tokens[
-        skipForward(
-          tokens,
-          index + 1,
-          MAX_LINK_COUNT,
-          (next) => isLink(next) || hasType(next, 'firstPersonAuxiliary'),
-        )
-      ];
-    if (
-      (duty === 'performed' && /^(?:asisten|operater|dozor|dohl)/.test(complement?.key ?? '')) ||
-      hasType(tokens[index + 1], 'time')
-    )
-      return [];
-    const found = findSubject(state, index);
+    if (!duty || start < state.claimedEnd || !statesDuty(document, start)) return [];
+    const found = findSubject(state, start);
     const subject = typeof found === 'object' ? resolveCorrectedName(state, found) : found;
-    const pronounEnd = hasType(tokens[index + 1], 'firstPersonAuxiliary')
-      ? skipForward(
-          tokens,
-          index + 2,
-          2,
-          (next, nextIndex) =>
-            next.key === 'to' ||
-            (hasType(next, 'firstPerson') &&
-              !hasType(tokens[nextIndex + 1], 'firstPersonAuxiliary')),
-        )
-      : index + 1;
-    state.claimedEnd = Math.max(pronounEnd, typeof subject === 'object' ? subject.end : 0);
-    const rankToken = [
-      tokens[index - 1],
-      ...tokens.slice(
-        index + 1,
-        skipForward(
-          tokens,
-          index + 1,
-          3,
-          (next) => isLink(next) || hasType(next, 'firstPersonAuxiliary'),
-        ),
-      ),
-    ].find((word) => word?.isOrdinal);
-    return [createAssignment({ start: index, end: index + 1 }, duty, subject, getRank(rankToken))];
+    state.claimedEnd = Math.max(
+      skipOwnPronouns(tokens, start),
+      typeof subject === 'object' ? subject.end : 0,
+    );
+    return [
+      {
+        start,
+        end: start + 1,
+        duty,
+        rank: findRank(tokens, start),
+        source: 'sentence',
+        ...describeSubject(subject),
+      },
+    ];
   });
 }

@@ -69,9 +69,9 @@ function isRange(
 function scoreRange({ kind }: SourceDocument, { context }: TimedEvent): number {
   if (isOtherEvent(context)) return SCORES.none;
   if (hasType(context, 'procedure', 'start', 'duration', 'performed')) return SCORES.procedureTimes;
-  if (kind === 'voice') return SCORES.genericTimes;
+  if (kind === 'voice' || hasType(context, 'operator')) return SCORES.genericTimes;
   if (context.hasUnknownWord && !hasType(context, 'procedureName')) return SCORES.none;
-  if (hasType(context, 'otherLabel')) return SCORES.none;
+  if (hasType(context, 'otherLabel', 'otherStaff')) return SCORES.none;
   return hasType(context, 'time', 'date', 'from') ? SCORES.genericTimes : SCORES.bareRange;
 }
 

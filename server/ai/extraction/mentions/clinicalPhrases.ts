@@ -9,7 +9,7 @@ export interface PhraseMention extends Span {
 }
 
 function getGovernedCase(introducer: Token | undefined): GovernedCase {
-  if (['pre', 'pro'].includes(introducer?.key ?? '')) return 'accusative';
+  if (hasType(introducer, 'accusativeReason')) return 'accusative';
   return hasType(introducer, 'companion', 'reason', 'preposition', 'offset')
     ? 'oblique'
     : 'unknown';

@@ -96,13 +96,30 @@ function continuesName(token: Token, previous: Token | undefined): boolean {
   return isUnknownWord(token) ? !isAcronym : hasType(token, 'nameParticle', 'modifier');
 }
 
-/** Returns the names that follow a title and start outside `reservedIndexes`. */
+/** "asistoval som kováčovi", "s Novákom": the case ending marks a surname without a title. */
+function isUntitledColleague({ tokens, kind, language }: NormalizedText, index: number): boolean {
+  const token = tokens[index];
+  if (kind !== 'voice' || language === 'en' || !token || !isUnknownWord(token)) return false;
+  const introducer = tokens[index - (hasType(tokens[index - 1], 'firstPersonAuxiliary') ? 2 : 1)];
+  if (hasType(introducer, 'assistant')) return /(?:ovi|ovej|ové|ému)$/.test(token.text);
+  const isEponym =
+    hasType(tokens[index + 1], 'procedureName', 'procedureAction', 'condition', 'modifier') &&
+    token.key.endsWith('ovou');
+  return (
+    hasType(introducer, 'companion') &&
+    /^\p{Lu}\p{Ll}+(?:om|em|ovou)$/u.test(token.text) &&
+    !isEponym
+  );
+}
+
+/** Returns the names of staff that start outside `reservedIndexes`. */
 export function findPeople(
   text: NormalizedText,
   reservedIndexes: ReservedIndexes,
 ): PersonMention[] {
   const { tokens } = text;
   return scanSpans(tokens, (start) => {
+    if (isUntitledColleague(text, start)) return createPerson(text, { start, end: start + 1 });
     const nameStart = skipForward(tokens, start, MAX_TITLE_COUNT, isTitle);
     if (nameStart === start || reservedIndexes.has(nameStart) || !startsName(tokens[nameStart]))
       return undefined;

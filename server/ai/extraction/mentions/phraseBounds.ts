@@ -58,8 +58,7 @@ function isPossibleName(
   const isTitleCase =
     head !== undefined && isCapitalized(head) && !isUpperCase(head) && !head.startsLine;
   const isEponym =
-    /(?:'s|ho|ov[aoue]j?u?)$/.test(token.text) ||
-    ['podla', 'podle', 'dle', 'sec'].includes(tokens[index - 1]?.key ?? '');
+    /(?:'s|ho|ov[aoue]j?u?)$/.test(token.text) || hasType(tokens[index - 1], 'attribution');
   return (
     !isEponym &&
     !(isTitleCase && isCapitalized(tokens[index - 1]) && isCapitalized(tokens[index + 1]))

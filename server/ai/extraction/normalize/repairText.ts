@@ -4,7 +4,7 @@ const COLUMN_GAP = '   ';
 const ICD_CODE = /^[OI]\d\d(?:\.\d{1,2})?\.?$/;
 
 function repairDigits(run: string): string {
-  if (!/\d/.test(run) || ICD_CODE.test(run) || /^\d+\.?l\.?$|\.I+\./.test(run)) return run;
+  if (!/\d/.test(run) || ICD_CODE.test(run) || /^\d+\.l\.?$|\.I+\./.test(run)) return run;
   return run.replace(/[Oo]/g, '0').replace(/[lI]/g, '1');
 }
 
@@ -48,6 +48,9 @@ const OCR_REPAIRS: Repair[] = [
   [/\b[1I](?=\. ?(?:dx|sin)\b)/g, () => 'l'],
   [/(?<=\p{Lu})0(?=\p{Lu})|(?<![\p{L}\d.,:/-])0(?=\p{L}{4})/gu, () => 'O'],
   [/(?<=\p{L})0(?=\p{Ll}{2})|(?<=\p{Ll}{2})0(?=\p{Ll})/gu, () => 'o'],
+  [/(?<=\p{Ll}{2})6(?=\p{Ll}{2})/gu, () => 'ó'],
+  [/(?<=\p{L}) (?=\.:)/gu, () => ''],
+  [/(?<=\bMUD[rR]),(?= \p{Lu}\p{Ll})/gu, () => '.'],
   [/(?<!\p{L})rn(?=\p{Ll})/gu, () => 'm'],
 ];
 

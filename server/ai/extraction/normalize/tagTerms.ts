@@ -61,7 +61,7 @@ function findSimilarLabelTypes(key: string, { labelWords }: Lexicon): TermType[]
 function isInLabelPosition(tokens: Token[], index: number): boolean {
   const following = tokens.slice(index + 1, index + 1 + MAX_LABEL_WORD_COUNT);
   const [next] = following;
-  if (next?.key === ':') return true;
+  if (next?.key === ':' || (next?.key === ';' && tokens[index]?.startsCell)) return true;
   const startsCell = tokens[index]?.startsCell === true && tokens[index - 1]?.key !== ':';
   if (!startsCell && !hasType(tokens[index - 1], 'date', 'duration', 'start', 'end')) return false;
   const colonOffset = following.findIndex((token) => token.key === ':' || token.startsCell);

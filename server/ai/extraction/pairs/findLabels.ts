@@ -103,37 +103,48 @@ function startsValue(label: Label, first: Token, next: Token): boolean {
   return isClinical && (isCapitalized(first) || isCapitalized(next));
 }
 
-function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
-  const first = tokens[start];
-  if (!first?.startsCell || (tokens[start - 1]?.key === ':' && !first.startsLine)) return undefined;
-  let end = skipForward(
+/** Returns whether the token at `index` continues a label that has no colon. */
+function continuesLabel(tokens: Token[], index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (!token || token.startsCell) return false;
+  if (!next || next.startsCell)
+    return isLabelPart(token) || isRank(token) || hasType(token, 'from', 'until');
+  // In "Výkon Operačná hysteroskopia", the value starts with a label word.
+  const isValueStart = isCapitalized(token) && isLowerCase(next) && !isLabelWord(next);
+  return (
+    (isLabelPart(token) && !isValueStart) || (hasType(token, 'from') && hasType(next, 'until'))
+  );
+}
+
+/** Returns the index after the ")" of a remark that begins at `start`, or else `start`. */
+function skipRemarkForward(tokens: Token[], start: number): number {
+  if (tokens[start]?.key !== '(') return start;
+  const end = skipForward(
     tokens,
     start,
-    MAX_LABEL_LENGTH,
-    (token, index) =>
-      isLabelPart(token) &&
-      (index === start ||
-        // In "Výkon Operačná hysteroskopia", the value starts with a label word.
-        !(
-          token.startsCell ||
-          (isCapitalized(token) &&
-            isLowerCase(tokens[index + 1]) &&
-            !tokens[index + 1]?.startsCell &&
-            !isLabelWord(tokens[index + 1]))
-        )),
+    MAX_REMARK_LENGTH,
+    (token) => token.key !== ')' && !token.startsCell,
   );
-  if (!tokens.slice(start, end).some(isLabelKeyword)) return undefined;
-  if (tokens[end]?.key === '(' && !tokens[end]?.startsCell) {
-    const remarkEnd = skipForward(
-      tokens,
-      end,
-      MAX_REMARK_LENGTH,
-      (token) => token.key !== ')' && !token.startsCell,
-    );
-    if (tokens[remarkEnd]?.key === ')') end = remarkEnd + 1;
-  }
+  return tokens[end]?.key === ')' ? end + 1 : start;
+}
+
+function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
+  const first = tokens[start];
+  if (!first?.startsCell || !isLabelPart(first)) return undefined;
+  if (tokens[start - 1]?.key === ':' && !first.startsLine) return undefined;
+  const wordsEnd = skipForward(tokens, start + 1, MAX_LABEL_LENGTH, (_, index) =>
+    continuesLabel(tokens, index),
+  );
+  if (!tokens.slice(start, wordsEnd).some(isLabelKeyword)) return undefined;
+  let end = skipRemarkForward(tokens, wordsEnd);
   // OCR reads a colon as a period.
-  if (tokens[end]?.key === '.' && isUpperCase(first) && tokens[end + 1]?.startsCell) end += 1;
+  const following = tokens[end + 1];
+  const isMisreadColon = following?.startsCell
+    ? isUpperCase(first)
+    : first.startsLine &&
+      isCapitalized(first) &&
+      hasType(first, 'procedure', 'diagnosis', 'operator', 'date');
+  if (tokens[end]?.key === '.' && isMisreadColon) end += 1;
   const next = tokens[end];
   if (!next || next.startsCell) {
     const isWrappedWord = first.startsLine && isLowerCase(first) && next?.startsLine !== false;

@@ -65,11 +65,13 @@ function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
     }
   };
   lines.forEach(({ labels }, rowIndex) => {
-    // Of the values on one line, only the last procedure or diagnosis wraps.
+    // Of the values on one line, only one wraps: the last procedure or diagnosis, or final staff.
     const wrappingLabel = labels
       .slice(labels.length > MAX_WRAPPING_LABEL_COUNT ? -1 : 0)
       .findLast(({ category }) => category === 'procedure' || category === 'diagnosis');
-    const canWrap = ({ label }: Cell): boolean => label === wrappingLabel;
+    const canWrap = ({ label }: Cell): boolean =>
+      label === wrappingLabel ||
+      (!wrappingLabel && label.category === 'staff' && label === labels.at(-1));
     addCells(readLabelBlock(tokens, lines, rowIndex), () => false);
     addCells(readHeaderRow(tokens, lines, rowIndex), canWrap);
     addCells(readInlineCells(tokens, lines, rowIndex), canWrap);

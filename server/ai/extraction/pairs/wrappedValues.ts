@@ -32,6 +32,16 @@ function continuesValue(value: Token[], fragment: Token[], precedesLabel: boolea
   return precedesLabel ? namesTerm || isUpperCaseWrap : isUpperCaseWrap && isAdjective(last.text);
 }
 
+function continuesStaff(value: Token[], fragment: Token[]): boolean {
+  const endsWithTitle =
+    hasType(value.at(-1), 'title') && (hasType(value[0], 'title') || value.length === 1);
+  const isList = isListMarker(value, 0) && isListMarker(fragment, 0);
+  return (
+    fragment.length <= 2 * MAX_FRAGMENT_LENGTH &&
+    (endsWithTitle || isList || value.at(-1)?.key === ',')
+  );
+}
+
 /** Returns the part of `line` that can continue the value of `cell`. */
 function findFragment(cell: Cell, valueLine: Line, line: Line): Span | undefined {
   const isTableRow = valueLine.labels.length === 0 && valueLine.cells.length > 1;
@@ -61,7 +71,8 @@ export function collectWrappedValue(tokens: Token[], lines: Line[], cell: Cell):
       (tokens[line.end]?.lineIndex ?? 0) > (tokens[line.start]?.lineIndex ?? 0) + 1;
     const precedesLabel = !nextLine || startsWithLabel(nextLine) || precedesBlankLine;
     const value = sliceSpan(tokens, spans.at(-1) ?? cell.value);
-    if (!continuesValue(value, sliceSpan(tokens, fragment), precedesLabel)) break;
+    const continues = cell.label.category === 'staff' ? continuesStaff : continuesValue;
+    if (!continues(value, sliceSpan(tokens, fragment), precedesLabel)) break;
     spans.push(fragment);
   }
   return spans;

@@ -57,12 +57,21 @@ export interface GrammarTerms {
   negation: PhraseList;
   /** Introduces the reason for a procedure: "for". */
   reason: PhraseList;
+  /** A `reason` that governs the accusative. */
+  accusativeReason?: PhraseList;
+  /** Introduces the author of a technique: "podľa Lichtensteina". */
+  attribution?: PhraseList;
   /** Introduces the condition of the patient: "presented with". */
   presentation: PhraseList;
   /** Marks a sentence as being about why the patient came. */
   admission: PhraseList;
   suspicion: PhraseList;
   conversion: PhraseList;
+  /** Introduces what was done instead of the plan: "ended up". */
+  outcome: PhraseList;
+  /** Marks the directly following duty as a topic, not as the speaker's: "meno operatéra". */
+  nameOf?: PhraseList;
+  pluralAuxiliary?: PhraseList;
   /** Marks the directly following procedure as past, or duration as an interval: "after". */
   offset: PhraseList;
   /** Marks the directly preceding procedure as past, planned or omitted: "next week". */
@@ -96,6 +105,8 @@ export interface GrammarTerms {
   assistedBy: PhraseList;
   /** A duty verb that is followed by its object: "assisted Dr Mensah". */
   transitiveVerb?: PhraseList;
+  /** The object of a verb that has no meaning of its own: "robiť asistenciu". */
+  dutyNoun?: PhraseList;
   observer: PhraseList;
   unaided: PhraseList;
 

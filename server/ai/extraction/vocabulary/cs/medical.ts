@@ -37,7 +37,7 @@ export const medical: MedicalTerms = {
     arteriáln*|dialyzačn*|epidurální|močov*|permanentn* katét*|kanyl*,
     centráln* venózn*|žiln* katét*, cžk, picc, appe, lche, tep, orif,
     koloskopick*|kolonoskopick*|gastroskopick*|bronchoskopick*|cystoskopick*|koronarografick* vyšetřen*|nález,
-    disekc* axily|krku|uzlin, krčn*|axilárn* disekc*`,
+    disekc* axily|krku|uzlin, krčn*|axilárn* disekc*, gama|gamma|nitrodřeňov* hřeb*, zevn* fixátor*`,
   anaestheticProcedure: `spináln*|epiduráln*|subarachnoid*|kaudáln* anestez*|analgez*|blok*, intubac*,
     axilárn*|interskalenick*|supraklavikulárn*|infraklavikulárn*|femoráln*|popliteáln*|tap blok*,
     blokád* brachiáln*|nervu|plexu|femoráln*|sedacího|n, epidurálního katétru`,

@@ -38,7 +38,7 @@ export const medical: MedicalTerms = {
     arteriáln*|dialyzačn*|epidurálny|močov*|permanentn* katét*|kanyl*,
     centráln* venózn*|žiln*|žilov* katét*, cvk, picc, appe, lche, tep, orif,
     kolonoskopick*|gastroskopick*|gastrofibroskopick*|bronchoskopick*|cystoskopick*|koronarografick* vyšetren*|nález,
-    disekci* axily|krku|uzlín, krčn*|axilárn* disekci*`,
+    disekci* axily|krku|uzlín, krčn*|axilárn* disekci*, gama|gamma|intramedulárn*|vnútrodreňov* klin*, vonkajš*|extern* fixátor*`,
   anaestheticProcedure: `spináln*|epiduráln*|subarachnoid*|kaudáln* anestéz*|analgéz*|blok*, intubáci*,
     axilárn*|interskalenick*|supraklavikulárn*|infraklavikulárn*|femoráln*|popliteáln*|tap blok*,
     blokád* brachiáln*|nervu|plexu|femoráln*|sedacieho|n, epidurálneho katétra`,

@@ -1,0 +1,229 @@
+import type { Mentions } from '../mentions/findMentions';
+import { createPerson, isTitle, type PersonMention } from '../mentions/people';
+import type { SourceDocument } from '../pairs/findPairs';
+import {
+  hasType,
+  isCapitalized,
+  isClauseSeparator,
+  isSentenceStart,
+  isUnknownWord,
+  isUpperCase,
+  skipBackward,
+  skipForward,
+  type Token,
+} from '../token';
+import { isCorrection } from './corrections';
+import { getDuty, getRank, type Duty } from './duty';
+
+export type Subject = PersonMention | 'speaker' | 'unnamed';
+
+export interface SearchState {
+  document: SourceDocument;
+  mentions: Mentions;
+  peopleByIndex: Map<number, PersonMention>;
+  /** Tokens before this index are the subject or object of an earlier duty. */
+  claimedEnd: number;
+}
+
+const SPOKEN_DUTIES: (Duty | undefined)[] = [
+  'operator',
+  'performed',
+  'assistant',
+  'observer',
+  'supervisor',
+  'anaesthetist',
+  'otherStaff',
+  'documentEvent',
+];
+const MAX_LINK_COUNT = 5;
+const MAX_AUXILIARY_DISTANCE = 9;
+
+export function isDutyWord(token: Token | undefined): boolean {
+  return SPOKEN_DUTIES.includes(getDuty(token));
+}
+
+export function isLink(token: Token): boolean {
+  return (
+    hasType(token, 'copula') ||
+    (token.isOrdinal === true && getRank(token) !== undefined) ||
+    [':', '-', '('].includes(token.key)
+  );
+}
+
+function findSubjectBefore(state: SearchState, cueIndex: number): Subject | undefined {
+  const { tokens } = state.document;
+  const index =
+    skipBackward(
+      tokens,
+      cueIndex,
+      MAX_LINK_COUNT,
+      (token) =>
+        isLink(token) ||
+        getDuty(token) === 'performed' ||
+        (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
+    ) - 1;
+  const [token, person] = [tokens[index], state.peopleByIndex.get(index)];
+  if (index < state.claimedEnd) {
+    // "nurse Delgado helping" gives one person a second duty, unless another subject follows.
+    const endsClause = !tokens[cueIndex + 1] || isClauseSeparator(tokens[cueIndex + 1]);
+    return person && endsClause && hasType(tokens[cueIndex], 'transitiveVerb')
+      ? 'unnamed'
+      : undefined;
+  }
+  if (person) return person.isOblique ? undefined : person;
+  if (hasType(token, 'firstPerson', 'firstPersonAuxiliary')) return 'speaker';
+  if (tokens.slice(index, cueIndex).some((word) => hasType(word, 'thirdPerson', 'nominativeTitle')))
+    return 'unnamed';
+  const isBareName =
+    state.document.kind === 'voice' &&
+    isUnknownWord(token) &&
+    isCapitalized(token) &&
+    !isUpperCase(token) &&
+    !isSentenceStart(tokens, index);
+  const isAgent =
+    getDuty(tokens[cueIndex]) !== 'performed' &&
+    !state.mentions.reservedIndexes.has(index) &&
+    isClauseSeparator(tokens[index - 1]);
+  return isBareName && isAgent
+    ? createPerson(state.document, { start: index, end: index + 1 })
+    : undefined;
+}
+
+/** Returns the index of the first token after the cue that can be its subject. */
+function skipLinksAfter({ tokens }: SourceDocument, cueIndex: number): number {
+  return skipForward(
+    tokens,
+    cueIndex + 1,
+    MAX_LINK_COUNT,
+    (token) =>
+      isLink(token) ||
+      hasType(token, 'agentMarker') ||
+      getDuty(token) === 'performed' ||
+      (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
+  );
+}
+
+function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undefined {
+  const { tokens } = state.document;
+  const cue = tokens[cueIndex];
+  const index = skipLinksAfter(state.document, cueIndex);
+  const isPassive = tokens
+    .slice(cueIndex, index)
+    .some((token) => hasType(token, 'agentMarker', 'assistedBy'));
+  const takesObject =
+    hasType(cue, 'transitiveVerb') ||
+    (hasType(cue, 'actionVerb') && state.document.language === 'en');
+  if (takesObject && !isPassive) return undefined;
+  const personIndex = skipForward(
+    tokens,
+    index,
+    2,
+    (token) => token.key === 'my' || (hasType(token, 'thirdPerson') && !isTitle(token)),
+  );
+  const [token, person] = [tokens[index], state.peopleByIndex.get(personIndex)];
+  if (person) {
+    // "asistoval doktorovi" names the object; "pod dohľadom docenta" and "operováno doktorem" do not.
+    const isObject = person.isOblique && !isPassive && hasType(cue, 'assistant', 'observer');
+    return isObject ? undefined : person;
+  }
+  const startsNextClause = isDutyWord(
+    tokens[
+      skipForward(
+        tokens,
+        index + 1,
+        MAX_LINK_COUNT,
+        (next) => isLink(next) || hasType(next, 'firstPersonAuxiliary'),
+      )
+    ],
+  );
+  if (
+    hasType(token, 'firstPerson') &&
+    token?.key !== 'i' &&
+    (!startsNextClause || state.document.language === 'en')
+  )
+    return 'speaker';
+  return hasType(token, 'thirdPerson', 'nominativeTitle') && !startsNextClause
+    ? 'unnamed'
+    : undefined;
+}
+
+/** Slovak and Czech put "som" second in the clause, however far its verb is. */
+function findDistantAuxiliary(
+  { document: { tokens }, claimedEnd }: SearchState,
+  cueIndex: number,
+): Subject | undefined {
+  const maxCount = Math.min(MAX_AUXILIARY_DISTANCE, cueIndex - claimedEnd);
+  const start = skipBackward(tokens, cueIndex, maxCount, (token) => !isClauseSeparator(token));
+  return tokens.slice(start, cueIndex).some((token) => /\b(?:som|jsem)$/.test(token.key))
+    ? 'speaker'
+    : undefined;
+}
+
+/** "Operoval Bouček", "surgeon was smith". */
+function findBareName({ document, mentions }: SearchState, cueIndex: number): Subject | undefined {
+  const { tokens, kind } = document;
+  const cue = tokens[cueIndex];
+  const start = skipLinksAfter(document, cueIndex);
+  const takesObject = hasType(cue, 'transitiveVerb', 'observer') || getDuty(cue) === 'performed';
+  if (takesObject && !hasType(tokens[start - 1], 'agentMarker')) return undefined;
+  const isName = (token: Token, index: number): boolean =>
+    isUnknownWord(token) && !token.startsCell && !mentions.reservedIndexes.has(index);
+  const end = skipForward(
+    tokens,
+    start,
+    3,
+    (token, index) =>
+      isName(token, index) &&
+      isCapitalized(token) &&
+      (!isUpperCase(token) || token.key.length === 1),
+  );
+  const isLowerCaseName =
+    kind === 'voice' &&
+    hasType(cue, 'operator') &&
+    skipForward(tokens, start, 2, isName) === start + 1;
+  if (end === start && !isLowerCaseName) return undefined;
+  const person = createPerson(document, { start, end: Math.max(end, start + 1) });
+  return person.isOblique && hasType(cue, 'assistant') ? undefined : person;
+}
+
+export function findSubject(state: SearchState, cueIndex: number): Subject | undefined {
+  const [cue, next] = state.document.tokens.slice(cueIndex, cueIndex + 2);
+  const titledPerson = isTitle(cue) ? state.peopleByIndex.get(cueIndex) : undefined;
+  if (titledPerson) return titledPerson;
+  if (hasType(next, 'firstPersonAuxiliary') || / (?:som|jsem) /.test(cue?.key ?? ''))
+    return 'speaker';
+  const isPassive = hasType(cue, 'assistedBy') || hasType(next, 'agentMarker');
+  if (isPassive || (hasType(next, 'firstPersonObject') && state.document.language !== 'en')) {
+    return findSubjectAfter(state, cueIndex) ?? findBareName(state, cueIndex) ?? 'unnamed';
+  }
+  return (
+    findSubjectBefore(state, cueIndex) ??
+    findSubjectAfter(state, cueIndex) ??
+    findDistantAuxiliary(state, cueIndex) ??
+    findBareName(state, cueIndex)
+  );
+}
+
+/** Follows "Dr Dawson, no, not Dawson, Dr Rahman" to the name that the speaker means. */
+export function resolveCorrectedName(
+  { document, peopleByIndex, mentions }: SearchState,
+  person: PersonMention,
+): PersonMention {
+  const { tokens } = document;
+  const surname = tokens[person.end - 1]?.key;
+  const index = skipForward(
+    tokens,
+    person.end,
+    10,
+    (token) =>
+      token.key === surname || !(isTitle(token) || isUnknownWord(token) || isDutyWord(token)),
+  );
+  const isBareName =
+    isUnknownWord(tokens[index]) &&
+    isCapitalized(tokens[index]) &&
+    !mentions.reservedIndexes.has(index);
+  const next = isBareName
+    ? createPerson(document, { start: index, end: index + 1 })
+    : peopleByIndex.get(index);
+  return next && isCorrection(document, person, next) ? next : person;
+}

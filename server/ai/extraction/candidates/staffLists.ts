@@ -1,0 +1,115 @@
+import { isNameWord, isTitle } from '../mentions/people';
+import {
+  hasType,
+  isLowerCase,
+  isUpperCase,
+  skipForward,
+  sliceSpan,
+  splitSpan,
+  type Token,
+} from '../token';
+import { getDuty, type Duty } from './duty';
+
+/** One person in a list of staff. */
+export interface StaffEntry {
+  titles: Token[];
+  name: Token[];
+  /** The words around the name: degrees, grades, a duty in parentheses. */
+  remarks: Token[];
+}
+
+const MAX_NAME_LENGTH = 5;
+
+export function isSeparator(token: Token): boolean {
+  return (
+    [',', ';', '/', '+', '&'].includes(token.key) ||
+    (hasType(token, 'conjunction') && !/^A\.?$/.test(token.text))
+  );
+}
+
+function parseEntry(segment: Token[]): StaffEntry {
+  const titleIndex = segment.findIndex((token) => isTitle(token) || token.key === '(');
+  const hasLeadingTitle =
+    isTitle(segment[titleIndex]) &&
+    segment.slice(titleIndex).some(isNameWord) &&
+    !segment.slice(0, titleIndex).some((token) => isNameWord(token) && token.key.length > 2);
+  const start = hasLeadingTitle
+    ? titleIndex
+    : skipForward(
+        segment,
+        0,
+        3,
+        (token) =>
+          token.key !== '(' &&
+          (token.kind !== 'word' || isSeparator(token) || getDuty(token) !== undefined),
+      );
+  const nameStart = skipForward(
+    segment,
+    start,
+    MAX_NAME_LENGTH,
+    (token) => isTitle(token) || token.key === '.',
+  );
+  const nameEnd = skipForward(segment, nameStart, MAX_NAME_LENGTH, isNameWord);
+  return {
+    titles: segment.slice(start, nameStart),
+    name: segment.slice(nameStart, nameEnd),
+    remarks: [...segment.slice(0, start), ...segment.slice(nameEnd)],
+  };
+}
+
+/** "HAMILTON, Fiona" is one person; "Novák, Kováč" are two. */
+function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean): boolean {
+  const isSurname =
+    previous.name.filter((token) => token.separator !== '-').length <= 1 &&
+    previous.titles.length === 0 &&
+    previous.remarks.every((token) => token.kind !== 'word');
+  const hasGivenNameCase =
+    isEnglish || (isUpperCase(previous.name[0]) && !isUpperCase(entry.name[0]));
+  return (
+    isSurname && hasGivenNameCase && entry.titles.length === 0 && entry.remarks[0]?.key === ','
+  );
+}
+
+export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
+  let depth = 0;
+  const startsSegment = (token: Token, index: number): boolean => {
+    if (token.key === '(') depth += 1;
+    if (token.key === ')') depth = 0;
+    const introducesName =
+      getDuty(token) !== undefined && isTitle(value[index + 1]) && !isTitle(token);
+    return (
+      depth === 0 &&
+      (isSeparator(token) || (token.startsCell && !isTitle(value[index - 1])) || introducesName)
+    );
+  };
+  const entries: StaffEntry[] = [];
+  for (const span of splitSpan(value, { start: 0, end: value.length }, startsSegment)) {
+    const [entry, previous] = [parseEntry(sliceSpan(value, span)), entries.at(-1)];
+    const isName = entry.name.some(
+      (token) =>
+        token.key.length > 1 &&
+        (entry.titles.length > 0 || token.types.every((type) => type === 'modifier')),
+    );
+    if (previous && entry.name.length > 0 && isGivenName(previous, entry, isEnglish)) {
+      previous.name.push(...entry.remarks.slice(0, 1), ...entry.name);
+      previous.remarks.push(...entry.remarks);
+    } else if (isName) entries.push(entry);
+    else previous?.remarks.push(...entry.name, ...entry.remarks);
+  }
+  return entries;
+}
+
+export function hasTitle({ titles, remarks }: StaffEntry): boolean {
+  const firstRemark = remarks.find((token) => token.kind === 'word');
+  return (
+    titles.length > 0 || (hasType(firstRemark, 'title', 'degree') && !isLowerCase(firstRemark))
+  );
+}
+
+/** Returns the duty that is written beside a name. A grade such as "consultant" is not one. */
+export function getOwnDuty({ remarks }: StaffEntry): Duty | undefined {
+  const types = remarks.flatMap((token) => token.types);
+  const isJobTitle = types.includes('seniorDoctor') && !types.includes('supervisor');
+  const duty = isJobTitle ? undefined : getDuty({ types });
+  return duty === 'doctor' || duty === 'team' ? undefined : duty;
+}
