@@ -3,6 +3,8 @@ import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPai
 import { isListMarker, splitItems } from '../pairs/valueItems';
 import { hasType, skipBackward, skipForward, type Token } from '../token';
 
+const MAX_NAME_LENGTH = 8;
+
 function isClinicalTerm(token: Token): boolean {
   return hasType(token, 'procedureName', 'condition');
 }
@@ -42,9 +44,10 @@ export function refersToPrecedingValue({ tokens }: SourceDocument, pair: Pair): 
   return hasType(words[0], 'sameValue');
 }
 
-/** "Under general anaesthesia, ..." starts a description, not a name. */
-function isDescription([first, second]: Token[]): boolean {
-  if (!first || first.text.endsWith('.') || second?.separator === '-') return false;
+/** "Under general anaesthesia, ..." starts a description, whereas "In situ carcinoma" is a name. */
+function isDescription(item: Token[]): boolean {
+  const [first] = item;
+  if (!first || item.length <= MAX_NAME_LENGTH || first.text.endsWith('.')) return false;
   const isAdverbial = hasType(first, 'stopWord') && first.key.includes(' ');
   return isAdverbial || hasType(first, 'preposition', 'offset', 'at');
 }

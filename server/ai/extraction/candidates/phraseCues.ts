@@ -42,7 +42,7 @@ export function listPrecedingWords(
 export function isNonCurrent(document: SourceDocument, mentions: Mentions, span: Span): boolean {
   const { tokens, labelsByIndex } = document;
   const introducer = findIntroducer(tokens, span);
-  if (hasType(introducer, 'negation', 'offset')) return true;
+  if (hasType(introducer, 'negation', 'offset') && !hasType(introducer, 'at')) return true;
   // A transcript may have no sentence boundaries.
   const words =
     document.kind === 'voice'

@@ -1,4 +1,5 @@
 import { isNameWord, isTitle } from '../mentions/people';
+import { isLabelWord } from '../pairs/label';
 import {
   hasType,
   isLowerCase,
@@ -88,7 +89,11 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
     const isName = entry.name.some(
       (token) =>
         token.key.length > 1 &&
-        (entry.titles.length > 0 || token.types.every((type) => type === 'modifier')),
+        (entry.titles.length > 0 ||
+          !(
+            isLabelWord(token) ||
+            hasType(token, 'emptyValue', 'firstPerson', 'article', 'stopWord', 'sameValue')
+          )),
     );
     if (previous && entry.name.length > 0 && isGivenName(previous, entry, isEnglish)) {
       previous.name.push(...entry.remarks.slice(0, 1), ...entry.name);

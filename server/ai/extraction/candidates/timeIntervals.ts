@@ -60,6 +60,8 @@ function isRange(
       labelsByIndex.get(first.start) === labelsByIndex.get(second.start)
     );
   const isBetween = hasType(link, 'conjunction') && hasType(first.context, 'from');
+  // "Start / end: 22:10 / 23:35"
+  if (link.key === '/') return hasType(first.context, 'start') && hasType(first.context, 'end');
   return (
     others.every((token) => hasType(token, 'until', 'stopWord')) &&
     (link.key === '-' || hasType(link, 'until') || isBetween)

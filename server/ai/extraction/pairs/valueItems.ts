@@ -15,6 +15,7 @@ export function isListMarker(tokens: Token[], index: number): boolean {
   if (!/^\d\d?$/.test(token.key)) return false;
   const followsItem = startsLine || /[.,;]$/.test(tokens[index - 1]?.text ?? '');
   if (next.key === ')') return followsItem || tokens[1]?.key === ')';
+  if (next.key === '/') return startsLine;
   if (!token.isOrdinal) return false;
   // "2. typu" and "5. metakarpu" are ordinals unless the value is a numbered list.
   const isInList = tokens.slice(0, 2).some(({ key }) => key === '1');

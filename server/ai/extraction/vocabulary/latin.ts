@@ -5,14 +5,17 @@ export const latinTerms: TermTable = {
   procedure: `operatio`,
   preoperative: `ante op|operationem`,
   postoperative: `post operationem`,
-  procedureName: `*ectomia, *plastica, *scopia, *rrhaphia, *synthesis, *plantatio, resectio, excisio,
-    incisio, exstirpatio, extirpatio, amputatio, repositio, extractio, punctio, revisio, ablatio,
-    abrasio, conisatio, circumcisio, evacuatio, discisio, enucleatio, sectio, sectio caesarea`,
-  condition: `fractura, ruptura, luxatio, laesio, ulcus, vulnus, abscessus, cystis, morbus, perforatio,
-    retentio, torsio, combustio, insufficientia, graviditas, abortus, cataracta, amotio, descensus,
-    prolapsus, polypus, neoplasma, uterus myomatosus, sinus pilonidalis, unguis incarnatus`,
+  procedureName: `*ectomia, *plastica, *scopia, *rrhaphia, *synthesis, *plantatio, resectio,
+    excisio, incisio, exstirpatio, extirpatio, amputatio, repositio, extractio, punctio, revisio,
+    ablatio, abrasio, conisatio, circumcisio, evacuatio, discisio, enucleatio, sectio,
+    sectio caesarea`,
+  condition: `fractura, ruptura, luxatio, laesio, ulcus, vulnus, abscessus, cystis, morbus,
+    perforatio, retentio, torsio, combustio, insufficientia, graviditas, abortus, cataracta,
+    amotio, descensus, prolapsus, polypus, neoplasma, uterus myomatosus, sinus pilonidalis,
+    unguis incarnatus`,
   laterality: `l dx|sin|dex|utr, o dx|sin, dx, sin, bilat`,
 };
 
-export const latinAbbreviations = `dx, dex, sin, lat, bilat, utr, sec, fr, fract, disloc, gr, dig, lig, med,
-  inf, sup, ant, post, dist, prox, ext, extr, int, art, reg, ac, chr, ca, tu, aa, vv, nn, sy`;
+export const latinAbbreviations = `dx, dex, sin, lat, bilat, utr, sec, fr, fract, disloc, gr, dig,
+  lig, med, inf, sup, ant, post, dist, prox, ext, extr, int, art, reg, ac, chr, ca, tu, aa, vv, nn,
+  sy`;
