@@ -1,0 +1,136 @@
+import Languages from 'lucide-react-native/icons/languages';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import { Banner, IconButton, Stack, TextButton, TextField } from '@/components/ui';
+import { DURATION_MS } from '@/constants/theme';
+import type { MilestoneEditor } from '@/hooks/milestone/useMilestoneEditor';
+import { useLocale } from '@/hooks/useLocale';
+import {
+  addKeywords,
+  findKeywordSuggestion,
+  listKeywords,
+  parseKeywords,
+  setKeywordKind,
+} from '@/lib/milestone';
+import type { KeywordSet } from '@shared/catalog';
+import { KeywordChips } from './KeywordChips';
+
+const MAX_EXAMPLE_COUNT = 6;
+
+interface SuggestionBannerProps extends KeywordSet {
+  keywordText: string;
+  name: string;
+  onAccept: (additions: KeywordSet) => void;
+}
+
+function SuggestionBanner({
+  keywords,
+  wholeWordKeywords,
+  keywordText,
+  name,
+  onAccept,
+}: SuggestionBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [settledKeywordText] = useDebounce(keywordText, DURATION_MS.debounce);
+  const [settledName] = useDebounce(name, DURATION_MS.debounce);
+  const suggestion = findKeywordSuggestion(
+    { keywords, wholeWordKeywords },
+    [settledKeywordText, settledName],
+    locale,
+  );
+  if (!suggestion) return null;
+  const additions = listKeywords(suggestion.additions);
+  return (
+    <Banner
+      icon={Languages}
+      color="accent"
+      title={t('milestone.form.suggestion', { name: suggestion.procedureNames.join(', ') })}
+      message={
+        additions.slice(0, MAX_EXAMPLE_COUNT).join(', ') +
+        (additions.length > MAX_EXAMPLE_COUNT ? ', …' : '')
+      }
+      accessory={
+        <TextButton
+          label={t('milestone.form.add')}
+          onPress={() => onAccept(suggestion.additions)}
+          testID="button-add-suggested-keywords"
+        />
+      }
+    />
+  );
+}
+
+export function KeywordFields({
+  editor: { control, updateKeywords },
+}: {
+  editor: MilestoneEditor;
+}): ReactNode {
+  const { t } = useTranslation();
+  const name = useWatch({ control, name: 'name' });
+  const {
+    field: { ref, value: keywords },
+    formState: { errors },
+  } = useController({ control, name: 'keywords' });
+  const wholeWordKeywords = useWatch({ control, name: 'wholeWordKeywords' });
+  const { field: typed } = useController({ control, name: 'typedKeywords' });
+  const [confirmedText, setConfirmedText] = useState('');
+  const error = errors.keywords ?? errors.wholeWordKeywords;
+
+  function appendKeywords(additions: KeywordSet): void {
+    updateKeywords((set) => addKeywords(set, additions));
+  }
+
+  function confirmTypedKeywords(): void {
+    appendKeywords(parseKeywords(typed.value));
+    setConfirmedText(typed.value);
+    typed.onChange('');
+  }
+
+  return (
+    <Stack gap="xs">
+      <TextField
+        ref={ref}
+        label={t('milestone.fields.keywords')}
+        hint={t('milestone.hints.keywords')}
+        placeholder={t('milestone.form.keywordPlaceholder')}
+        value={typed.value}
+        onChangeText={typed.onChange}
+        onSubmitEditing={confirmTypedKeywords}
+        submitBehavior="submit"
+        // An error without a message belongs to one keyword, whose only rule is its length.
+        error={error && (error.message ?? 'too_long')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        trailing={
+          typed.value !== '' && (
+            <IconButton
+              icon={Plus}
+              color="accent"
+              label={t('milestone.form.add')}
+              onPress={confirmTypedKeywords}
+              testID="button-add-keyword"
+            />
+          )
+        }
+        testID="input-keyword"
+      />
+      <KeywordChips
+        set={{ keywords, wholeWordKeywords }}
+        onChangeKind={(keyword, kind) =>
+          updateKeywords((set) => setKeywordKind(set, keyword, kind))
+        }
+      />
+      <SuggestionBanner
+        keywords={keywords}
+        wholeWordKeywords={wholeWordKeywords}
+        keywordText={typed.value || confirmedText}
+        name={name}
+        onAccept={appendKeywords}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useForm, useFormState, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { v4 as createId } from 'uuid';
+import { usePremiumGate } from '@/hooks/billing/usePremiumGate';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useSession } from '@/hooks/useSession';
+import { createMilestones, deleteMilestone, updateMilestone } from '@/lib/db';
+import {
+  KEYWORD_KINDS,
+  createFormValues,
+  milestoneFormSchema,
+  type MilestoneFormValues,
+} from '@/lib/milestone';
+import { celebrateReward } from '@/stores/celebrationStore';
+import { requestConfirmation } from '@/stores/dialogStore';
+import { showToast } from '@/stores/toastStore';
+import type { KeywordSet } from '@shared/catalog';
+import type { Milestone, MilestoneFields } from '@shared/milestone';
+
+export type MilestoneControl = Control<MilestoneFormValues, unknown, MilestoneFields>;
+
+export interface MilestoneEditor {
+  control: MilestoneControl;
+  /** Replaces the confirmed keywords with the result of `update`. */
+  updateKeywords: (update: (set: KeywordSet) => KeywordSet) => void;
+  saveMilestone: () => Promise<void>;
+  confirmDeletion: () => Promise<void>;
+}
+
+/** Edits `original`, or a new milestone that starts from `initialFields` when it is null. */
+export function useMilestoneEditor(
+  original: Milestone | null,
+  initialFields: Partial<MilestoneFields> = {},
+): MilestoneEditor {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { database } = useSession();
+  const requireAllowance = usePremiumGate();
+  const [id] = useState(() => original?.id ?? createId());
+  const { control, getValues, setValue, handleSubmit } = useForm({
+    defaultValues: createFormValues(original ?? initialFields),
+    resolver: zodResolver(milestoneFormSchema),
+    mode: 'onTouched',
+  });
+  const { allowLeaving } = useConfirmDiscard(useFormState({ control }).isDirty);
+
+  function closeForm(destination: 'previous' | 'tabs'): void {
+    allowLeaving();
+    if (!navigation.isFocused()) return;
+    navigation.dispatch(destination === 'tabs' ? StackActions.popToTop() : StackActions.pop());
+  }
+
+  function updateKeywords(update: (set: KeywordSet) => KeywordSet): void {
+    const set = update(getValues());
+    for (const kind of KEYWORD_KINDS)
+      setValue(kind, set[kind], { shouldDirty: true, shouldValidate: true });
+  }
+
+  async function storeFields(fields: MilestoneFields): Promise<void> {
+    if (!original && !(await requireAllowance('milestones'))) return;
+    const reward = await database.write('local', (connection) =>
+      original
+        ? updateMilestone(connection, original, fields)
+        : createMilestones(connection, [{ id, fields }]),
+    );
+    closeForm(original ? 'previous' : 'tabs');
+    showToast({ title: t('milestone.form.saved'), message: fields.name });
+    celebrateReward(reward);
+  }
+
+  async function saveMilestone(): Promise<void> {
+    // After a save the screen is no longer focused, so a second press does nothing.
+    if (navigation.isFocused()) await handleSubmit(storeFields)();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      icon: Trash,
+      title: t('milestone.deletion.title'),
+      message: t('milestone.deletion.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await database.write('local', (connection) => deleteMilestone(connection, id));
+    closeForm('tabs');
+    showToast({ title: t('milestone.deletion.done') });
+  }
+
+  return { control, updateKeywords, saveMilestone, confirmDeletion };
+}

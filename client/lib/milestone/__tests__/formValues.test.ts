@@ -1,0 +1,53 @@
+import { expect, it } from 'vitest';
+import { matchesMilestone } from '@shared/progress';
+import {
+  addKeywords,
+  createFormValues,
+  findKeywordSuggestion,
+  milestoneFormSchema,
+  setKeywordKind,
+} from '..';
+
+const VALID_VALUES = createFormValues({ name: 'Fractures', targetCount: 20 });
+
+it('keeps unconfirmed keywords, once each, with abbreviations as whole words', () => {
+  const fields = milestoneFormSchema.parse({
+    ...VALID_VALUES,
+    keywords: ['osteosyntéza'],
+    typedKeywords: ' OS, Osteosynteza;; repozícia, repozicia ',
+  });
+  expect(fields).toMatchObject({
+    keywords: ['osteosyntéza', 'repozícia'],
+    wholeWordKeywords: ['OS'],
+  });
+  expect(setKeywordKind(fields, 'OS', 'keywords')).toEqual({
+    keywords: ['osteosyntéza', 'repozícia', 'OS'],
+    wholeWordKeywords: [],
+  });
+});
+
+it('reads counts with spaces, and a blank initial count as 0', () => {
+  expect(milestoneFormSchema.parse({ ...VALID_VALUES, targetCount: ' 1 000' })).toMatchObject({
+    targetCount: 1000,
+    initialCount: 0,
+  });
+});
+
+it.each(['', '0', '10001', '2,5', '1e3', '-4'])('rejects the target count "%s"', (targetCount) => {
+  const { error } = milestoneFormSchema.safeParse({ ...VALID_VALUES, targetCount });
+  expect(error.issues).toMatchObject([{ path: ['targetCount'], message: 'invalid_target_count' }]);
+});
+
+it('suggests the other spellings until they are added', () => {
+  const set = { keywords: ['apendektómia'], wholeWordKeywords: [] };
+  const suggestion = findKeywordSuggestion(set, ['My goal', 'apendektómia'], 'en');
+  const completedSet = addKeywords(set, suggestion.additions);
+
+  expect(suggestion.procedureNames).toEqual(['Appendectomy']);
+  for (const procedure of ['Appendektomie', 'Laparoscopic appendicectomy', 'APPE']) {
+    expect(
+      matchesMilestone({ procedure, role: 'operator' }, { ...completedSet, roles: ['operator'] }),
+    ).toBe(true);
+  }
+  expect(findKeywordSuggestion(completedSet, ['apendektómia'], 'en')).toBeNull();
+});

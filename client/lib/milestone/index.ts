@@ -1,0 +1,2 @@
+export * from './formValues';
+export * from './keywords';

@@ -1,0 +1,87 @@
+import {
+  isAbbreviation,
+  resolveProcedures,
+  suggestKeywords,
+  type KeywordSet,
+} from '@shared/catalog';
+import type { Locale } from '@shared/profile';
+import { normalizeText } from '@shared/text';
+
+export type KeywordKind = keyof KeywordSet;
+export const KEYWORD_KINDS: KeywordKind[] = ['keywords', 'wholeWordKeywords'];
+
+export function listKeywords({ keywords, wholeWordKeywords }: KeywordSet): string[] {
+  return [...keywords, ...wholeWordKeywords];
+}
+
+function filterKeywords(set: KeywordSet, isKept: (keyword: string) => boolean): KeywordSet {
+  return {
+    keywords: set.keywords.filter(isKept),
+    wholeWordKeywords: set.wholeWordKeywords.filter(isKept),
+  };
+}
+
+/** Returns the distinct members of `additions` that `set` has in neither kind. */
+function findNewKeywords(set: KeywordSet, additions: KeywordSet): KeywordSet {
+  const seenKeys = new Set(listKeywords(set).map(normalizeText));
+  return filterKeywords(additions, (keyword) => {
+    const key = normalizeText(keyword);
+    if (seenKeys.has(key)) return false;
+    seenKeys.add(key);
+    return true;
+  });
+}
+
+export function addKeywords(set: KeywordSet, additions: KeywordSet): KeywordSet {
+  const { keywords, wholeWordKeywords } = findNewKeywords(set, additions);
+  return {
+    keywords: [...set.keywords, ...keywords],
+    wholeWordKeywords: [...set.wholeWordKeywords, ...wholeWordKeywords],
+  };
+}
+
+/** Moves `keyword` to `kind`, or removes it when `kind` is null. */
+export function setKeywordKind(
+  set: KeywordSet,
+  keyword: string,
+  kind: KeywordKind | null,
+): KeywordSet {
+  const remainder = filterKeywords(set, (candidate) => candidate !== keyword);
+  return kind ? { ...remainder, [kind]: [...remainder[kind], keyword] } : remainder;
+}
+
+/** Splits `text` at commas and semicolons. An abbreviation becomes a whole-word keyword. */
+export function parseKeywords(text: string): KeywordSet {
+  const items = text
+    .split(/[,;\n]/)
+    .map((item) => item.trim())
+    .filter((item) => normalizeText(item) !== '');
+  return {
+    keywords: items.filter((item) => !isAbbreviation(item)),
+    wholeWordKeywords: items.filter(isAbbreviation),
+  };
+}
+
+export interface KeywordSuggestion {
+  /** The catalog procedures that the keywords count. */
+  procedureNames: string[];
+  additions: KeywordSet;
+}
+
+/** Returns the catalog's missing keywords for the first of `texts` that has any. */
+export function findKeywordSuggestion(
+  set: KeywordSet,
+  texts: readonly string[],
+  locale: Locale,
+): KeywordSuggestion | null {
+  for (const text of texts.filter(Boolean)) {
+    const additions = findNewKeywords(set, suggestKeywords(text));
+    if (listKeywords(additions).length > 0) {
+      return {
+        procedureNames: resolveProcedures(text).map(({ names }) => names[locale]),
+        additions,
+      };
+    }
+  }
+  return null;
+}
