@@ -21,6 +21,11 @@ textarea {
   field-sizing: content;
 }
 
+/* expo-camera mirrors a webcam, which would show a report's text backwards. */
+video {
+  transform: none !important;
+}
+
 html,
 body,
 #root {

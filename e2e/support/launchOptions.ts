@@ -5,12 +5,13 @@ import { SAMPLE_REPORTS } from '@dev/ocr/sampleReports';
 import { BROWSER_PROJECT_DIRECTORY } from '@dev/scripts/vendorAssets';
 import { findChromiumPath } from '@dev/testing/chromium';
 import type { Locale } from '@shared/profile';
+import { writeVoiceAudio } from './voiceAudio';
 
 export function getSamplePhotoPath(locale: Locale) {
   return path.join(BROWSER_PROJECT_DIRECTORY, 'public', SAMPLE_REPORTS[locale].photoPath);
 }
 
-/** The camera shows the JPEG at `cameraPhotoPath`, and the microphone hears a beep. */
+/** The camera shows the JPEG at `cameraPhotoPath`, and the microphone hears a voice. */
 export function createLaunchOptions(
   cameraPhotoPath: string,
   temporaryDirectory: string,
@@ -23,6 +24,7 @@ export function createLaunchOptions(
     args: [
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${videoPath}`,
+      `--use-file-for-fake-audio-capture=${writeVoiceAudio(temporaryDirectory)}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--disable-gpu',
     ],

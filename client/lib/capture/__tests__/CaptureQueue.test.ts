@@ -9,7 +9,7 @@ import {
   dropRequest,
   registerTestServer,
 } from '@/lib/sync/__tests__/SyncDevice';
-import { createWav } from '@server/ai/__tests__/aiClient';
+import { createWav } from '@dev/testing/wav';
 import {
   countQueuedCaptures,
   deleteCapture,
