@@ -117,6 +117,11 @@ describe('ranking', () => {
       { operator: 'Delgado, Ana', assistants: ['Yoon, Peter'], role: undefined },
     ],
     [
+      'the operating surgeon to the consultant',
+      'Operation: TURP\nConsultant surgeon: Mr Hand\nOperating surgeon: Miss Long',
+      { operator: 'Miss Long' },
+    ],
+    [
       'the rank of assistants to their position',
       'Výkon: TURP\n2. asistent: MUDr. Malý\n1. asistent: MUDr. Veselá',
       { assistants: ['MUDr. Veselá', 'MUDr. Malý'], operator: undefined },
@@ -169,6 +174,7 @@ describe('confidence', () => {
       'date',
     ],
     ['a date with two readings', 'Date: 02/03/2026', 'date'],
+    ['an illegible date', 'Operation date: 2?.#.2026\n1.3.2026', 'date'],
     ['two operation dates', 'Operation date: 2.3.2026\nOperation date: 4.3.2026', 'date'],
     [
       'a duration that contradicts the times',

@@ -129,7 +129,7 @@ function scorePrintedDate(
       : SCORES.dateLabel;
   const isDateline =
     !isNarrative(sliceSpan(tokens, sentence)) &&
-    !hasType(context, 'procedureName', 'diagnosis', 'indication', 'patient');
+    !hasType(context, 'procedureName', 'modifier', 'diagnosis', 'indication', 'patient');
   return isDateline && !context.hasUnknownWord ? SCORES.unlabelled : SCORES.otherDate;
 }
 
@@ -165,6 +165,19 @@ function selectPrintedDates(dates: DateMention[]): DateMention[] {
     .map((mention) => anchorYear(mention, documentDate));
 }
 
+/** No weaker date stands in for a procedure date that is printed but illegible. */
+function hasIllegibleDate(
+  { tokens, pairs }: SourceDocument,
+  { reservedIndexes }: Mentions,
+): boolean {
+  return pairs.some(({ label, valueSpans: [span] }) => {
+    if (!span || !hasType(label, 'date') || !hasType(label, 'procedure')) return false;
+    const value = sliceSpan(tokens, span);
+    const hasDate = value.some((_, offset) => reservedIndexes.get(span.start + offset) === 'date');
+    return label.isDelimited && value.length > 0 && !hasDate;
+  });
+}
+
 /** `procedure` is the span of the chosen procedure: a date in its sentence is its date. */
 export function collectDates(
   document: SourceDocument,
@@ -175,6 +188,7 @@ export function collectDates(
   const dates = kind === 'scan' ? selectPrintedDates(mentions.dates) : mentions.dates;
   const order = inferDateOrder(document, dates);
   const isInLetter = isLetter(document);
+  const minReliableScore = hasIllegibleDate(document, mentions) ? SCORES.procedureSentence : 0;
   const candidates = dates.flatMap((mention) => {
     const [value, alternative] = listReadings(mention, order, referenceDate);
     if (!value) return [];
@@ -184,7 +198,10 @@ export function collectDates(
         ? scorePrintedDate(document, mention, context, { procedure, isInLetter })
         : scoreSpokenDate(document, mention, context);
     const isUnreliable =
-      alternative !== undefined || value > referenceDate || value < EARLIEST_ENTRY_DATE;
+      score < minReliableScore ||
+      alternative !== undefined ||
+      value > referenceDate ||
+      value < EARLIEST_ENTRY_DATE;
     return [{ start: mention.start, end: mention.end, value, score, isUnreliable }];
   });
   return applyCorrections(document, candidates);

@@ -37,7 +37,9 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
     hasType(label, 'operator') &&
     hasType(label, 'assistant') &&
     sliceSpan(document.tokens, label).some(isSeparator);
-  return isCombined ? 'operator' : getDuty(label);
+  const duty = isCombined ? 'operator' : getDuty(label);
+  // A "consultant surgeon" ranks below an operating surgeon.
+  return duty === 'operator' && hasType(label, 'seniorDoctor') ? 'doctor' : duty;
 }
 
 function readPair(document: SourceDocument, pair: Pair): Assignment[] {

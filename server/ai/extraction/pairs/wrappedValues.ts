@@ -16,7 +16,11 @@ function continuesValue(value: Token[], fragment: Token[], precedesLabel: boolea
   )
     return false;
   if (isListMarker(fragment, 0) || isIcdCode(first)) return first.lineIndex - last.lineIndex <= 2;
-  if (first.lineIndex - last.lineIndex > 1 || /^\d+[.:/]\d+[.:/]|^\d+:/.test(first.text))
+  const maxLineDistance = isIncomplete(value) ? 2 : 1;
+  if (
+    first.lineIndex - last.lineIndex > maxLineDistance ||
+    /^\d+[.:/]\d+[.:/]|^\d+:/.test(first.text)
+  )
     return false;
   if (isIncomplete(value) || (isLowerCase(first) && last.key !== '.')) return true;
   if (isNarrative(fragment) || fragment.some((token) => hasType(token, 'document', 'institution')))
