@@ -1,7 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { EntryFormTarget } from '@/lib/entry';
-import type { LocalDate } from '@shared/date';
 import type { MilestoneFields } from '@shared/milestone';
 
 export const LEGAL_DOCUMENTS = ['notice', 'terms', 'privacy'] as const;
@@ -31,11 +30,12 @@ export type StackRoutes = {
   Dictate: undefined;
   Review: { captureId: string };
 
-  PeriodEntries: { title: string; startDate: LocalDate; endDate: LocalDate };
+  /** `period` is `YYYY` or `YYYY-MM`. */
+  PeriodEntries: { period: string };
   Achievements: undefined;
 
   MilestoneDetail: { milestoneId: string };
-  TagEntries: { milestoneId: string };
+  TagEntries: { milestoneId: string; mode: 'tag' | 'restore' };
 
   MilestoneForm: { milestoneId?: string; initialFields?: Partial<MilestoneFields> } | undefined;
   MilestoneTemplates: undefined;

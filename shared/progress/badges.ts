@@ -49,7 +49,7 @@ export type AwardedBadge = Badge & { code: BadgeCode };
 
 type BadgeRequirement = Omit<BadgeProgress, 'earnedAt'>;
 
-function getBadgeKey({ code, milestoneId }: Pick<Badge, 'code' | 'milestoneId'>): string {
+export function getBadgeKey({ code, milestoneId }: Pick<Badge, 'code' | 'milestoneId'>): string {
   return `${code}/${milestoneId}`;
 }
 

@@ -15,7 +15,7 @@ export interface TimelineBucket extends EntryTotals {
 }
 
 export interface Timeline {
-  /** From the first entry to the current month, and at least 12. Empty months are included. */
+  /** The recent months up to the current one, at least 12. Empty months are included. */
   months: TimelineBucket[];
   /** From the first entry on. Empty years are included. */
   years: TimelineBucket[];
@@ -33,7 +33,7 @@ export interface CurvePoint {
   count: number;
 }
 
-function sumEntryTotals(items: readonly EntryTotals[]): EntryTotals {
+export function sumEntryTotals(items: readonly EntryTotals[]): EntryTotals {
   const roleCounts = { operator: 0, first_assist: 0, assist: 0, observer: 0 };
   const totals = { entryCount: 0, roleCounts, durationMin: 0 };
   for (const item of items) {
@@ -44,41 +44,49 @@ function sumEntryTotals(items: readonly EntryTotals[]): EntryTotals {
   return totals;
 }
 
-function listYears(startMonth: YearMonth, endMonth: YearMonth): string[] {
-  const startYear = parseInt(startMonth, 10);
-  const length = parseInt(endMonth, 10) - startYear + 1;
+function fillPeriods(usedBuckets: readonly TimelineBucket[], periods: string[]): TimelineBucket[] {
+  const bucketsByPeriod = new Map(usedBuckets.map((bucket) => [bucket.period, bucket]));
+  return periods.map((period) => bucketsByPeriod.get(period) ?? { period, ...sumEntryTotals([]) });
+}
+
+/** Returns every year from the earliest of `periods` to the latest. */
+function listYears(periods: string[]): string[] {
+  const years = periods.map((period) => parseInt(period, 10));
+  const startYear = Math.min(...years);
+  const length = Math.max(...years) - startYear + 1;
   return Array.from({ length }, (_, index) => String(startYear + index));
 }
 
-/** `usedMonths` are the months that have entries, in order. */
-export function buildTimeline(usedMonths: readonly TimelineBucket[], today: LocalDate): Timeline {
-  const bucketsByMonth = new Map(usedMonths.map((bucket) => [bucket.period, bucket]));
-  function listMonthsOfYear(year: string): TimelineBucket[] {
-    return Array.from({ length: 12 }, (_, index) => {
-      const period = `${year}-${String(index + 1).padStart(2, '0')}`;
-      return bucketsByMonth.get(period) ?? { period, ...sumEntryTotals([]) };
-    });
-  }
+/** Returns `startMonth` to `endMonth`, with an empty bucket for each month not in `usedMonths`. */
+export function fillMonths(
+  usedMonths: readonly TimelineBucket[],
+  startMonth: YearMonth,
+  endMonth: YearMonth,
+): TimelineBucket[] {
+  const months = listYears([startMonth, endMonth]).flatMap((year) =>
+    Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`),
+  );
+  return fillPeriods(
+    usedMonths,
+    months.filter((month) => month >= startMonth && month <= endMonth),
+  );
+}
 
+/** `recentMonths` and `usedYears` hold the periods that have entries, in order. */
+export function buildTimeline(
+  recentMonths: readonly TimelineBucket[],
+  usedYears: readonly TimelineBucket[],
+  today: LocalDate,
+): Timeline {
   const currentMonth = toYearMonth(today);
-  const firstUsedMonth = usedMonths[0]?.period ?? currentMonth;
-  const lastUsedMonth = usedMonths.at(-1)?.period ?? currentMonth;
+  const firstUsedMonth = recentMonths[0]?.period ?? currentMonth;
   const latestStartMonth = addMonths(currentMonth, 1 - MIN_TIMELINE_MONTH_COUNT);
   const startMonth = firstUsedMonth < latestStartMonth ? firstUsedMonth : latestStartMonth;
-  // An entry from a device whose date is ahead can follow the current month.
-  const endMonth = lastUsedMonth > currentMonth ? lastUsedMonth : currentMonth;
-  const years = listYears(startMonth, endMonth).map((year) => ({
-    year,
-    months: listMonthsOfYear(year),
-  }));
   return {
-    months: years
-      .flatMap(({ months }) => months)
-      .filter(({ period }) => period >= startMonth && period <= currentMonth),
-    years: years
-      .filter(({ year }) => year >= firstUsedMonth.slice(0, 4))
-      .map(({ year, months }) => ({ period: year, ...sumEntryTotals(months) })),
-    totals: sumEntryTotals(usedMonths),
+    months: fillMonths(recentMonths, startMonth, currentMonth),
+    // An entry from a device whose date is ahead can follow the current year.
+    years: fillPeriods(usedYears, listYears([today, ...usedYears.map(({ period }) => period)])),
+    totals: sumEntryTotals(usedYears),
   };
 }
 

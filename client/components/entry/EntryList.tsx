@@ -38,6 +38,8 @@ interface EntryListProps {
   renderHeader?: (entryCount: number | undefined) => ReactNode;
   emptyState: ReactNode;
   renderAccessory?: (item: EntryListItem) => ReactNode;
+  /** Turns the rows into checkboxes. */
+  selection?: { selectedIds: ReadonlySet<string>; onToggle: (entryId: string) => void };
 }
 
 /** A paged list of entries for a Screen that is not scrollable. A row opens Entry detail. */
@@ -46,6 +48,7 @@ export function EntryList({
   renderHeader,
   emptyState,
   renderAccessory,
+  selection,
 }: EntryListProps): ReactNode {
   const navigation = useNavigation();
   const colors = useColors();
@@ -59,8 +62,9 @@ export function EntryList({
     listRef.current?.scrollToTop({ animated: false });
   }, [filterKey]);
 
-  function openEntry({ entry }: EntryListItem): void {
-    navigation.navigate('EntryDetail', { entryId: entry.id });
+  function handleRowPress({ entry }: EntryListItem): void {
+    if (selection) selection.onToggle(entry.id);
+    else navigation.navigate('EntryDetail', { entryId: entry.id });
   }
 
   async function loadNextPage(): Promise<void> {
@@ -79,7 +83,12 @@ export function EntryList({
         row.type === 'month' ? (
           <MonthHeader month={row.key} entryCount={row.entryCount} />
         ) : (
-          <EntryRow item={row.item} onPress={openEntry} accessory={renderAccessory?.(row.item)} />
+          <EntryRow
+            item={row.item}
+            isSelected={selection?.selectedIds.has(row.key)}
+            onPress={handleRowPress}
+            accessory={renderAccessory?.(row.item)}
+          />
         )
       }
       ListHeaderComponent={

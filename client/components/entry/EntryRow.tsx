@@ -2,7 +2,7 @@ import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SyncMark } from '@/components/sync/SyncMark';
-import { AppText, Icon, Row, Stack, Touchable } from '@/components/ui';
+import { AppText, Icon, Row, SelectionIndicator, Stack, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useLocale';
@@ -11,16 +11,19 @@ import { RoleTag } from './RoleTag';
 
 interface EntryRowProps {
   item: EntryListItem;
+  /** When given, the row is a checkbox with this state. */
+  isSelected?: boolean;
   onPress: (item: EntryListItem) => unknown;
   /** A separate control at the end of the row. */
   accessory?: ReactNode;
 }
 
-export function EntryRow({ item, onPress, accessory }: EntryRowProps): ReactNode {
+export function EntryRow({ item, isSelected, onPress, accessory }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDuration, formatLongDate, formatWeekday } = useFormatters();
   const { entry, syncState, isManualTag } = item;
+  const isCheckbox = isSelected !== undefined;
   const details = [
     entry.durationMin && formatDuration(entry.durationMin),
     isManualTag && t('logbook.taggedByUser'),
@@ -35,6 +38,8 @@ export function EntryRow({ item, onPress, accessory }: EntryRowProps): ReactNode
   return (
     <Row gap="sm" style={styles.row}>
       <Touchable
+        role={isCheckbox ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
         label={labelParts.filter(Boolean).join(', ')}
         onPress={() => onPress(item)}
         style={styles.content}
@@ -61,6 +66,7 @@ export function EntryRow({ item, onPress, accessory }: EntryRowProps): ReactNode
         </Stack>
         {isManualTag && <Icon icon={TagIcon} color="textSecondary" size={18} />}
         <SyncMark syncState={syncState} />
+        {isCheckbox && <SelectionIndicator shape="checkbox" isSelected={isSelected} />}
       </Touchable>
       {accessory}
     </Row>

@@ -14,6 +14,7 @@ export { awardBadges, getAchievements, listBadges, type Achievements } from './p
 export * from './progress/overview';
 export type { MilestoneChange, Reward } from './progress/reward';
 export { getProgress } from './progress/statistics';
+export { listMonthsOfYear } from './progress/timeline';
 export * from './records/readRecords';
 export * from './records/recordTypes';
 export * from './records/storeRecords';

@@ -7,7 +7,7 @@ function createBucket(period, entryCount) {
 }
 
 it('has 12 empty months for an empty logbook', () => {
-  const { months, totals } = buildTimeline([], '2026-03-15');
+  const { months, totals } = buildTimeline([], [], '2026-03-15');
   expect(months).toHaveLength(12);
   expect([months[0], months[11]]).toEqual([createBucket('2025-04', 0), createBucket('2026-03', 0)]);
   expect(totals.entryCount).toBe(0);
@@ -16,6 +16,7 @@ it('has 12 empty months for an empty logbook', () => {
 it('includes the empty months and years of a career break', () => {
   const timeline = buildTimeline(
     [createBucket('2023-11', 2), createBucket('2025-01', 3)],
+    [createBucket('2023', 2), createBucket('2025', 3)],
     '2026-03-15',
   );
   expect(timeline.months).toHaveLength(29);
@@ -29,9 +30,9 @@ it('includes the empty months and years of a career break', () => {
 });
 
 it('ends at the current month, but still totals an entry dated after it', () => {
-  const { months, years, totals } = buildTimeline([createBucket('2027-01', 1)], '2026-03-15');
+  const { months, years, totals } = buildTimeline([], [createBucket('2027', 1)], '2026-03-15');
   expect(months.at(-1).period).toBe('2026-03');
-  expect(years).toEqual([createBucket('2027', 1)]);
+  expect(years).toEqual([createBucket('2026', 0), createBucket('2027', 1)]);
   expect(totals.entryCount).toBe(1);
 });
 

@@ -8,6 +8,7 @@ import {
   getMilestoneDetail,
   getProgressOverview,
   listBadges,
+  listEntries,
   previewRules,
   setMilestoneMembership,
   setValues,
@@ -148,4 +149,24 @@ test('lists the most urgent milestone first and the completed last', async ({ co
     'completed',
   ]);
   expect(overall).toMatchObject({ count: 2, targetCount: 8, percentage: 25 });
+});
+
+test('lists and counts the matches removed from one milestone', async ({ connection }) => {
+  const { milestone } = await addMilestone(connection);
+  const { milestone: otherMilestone } = await addMilestone(connection);
+  const { entry } = await addEntry(connection);
+  await addEntry(connection);
+  const change = { milestoneId: milestone.id, entryIds: [entry.id], shouldCount: false };
+  await setMilestoneMembership(connection, change, NOW);
+
+  const { items } = await listEntries(connection, { excludedMilestoneId: milestone.id });
+  expect(items.map((item) => item.entry.id)).toEqual([entry.id]);
+  expect(await getMilestoneDetail(connection, milestone.id, TODAY)).toMatchObject({
+    count: 1,
+    excludedCount: 1,
+  });
+  expect(await getMilestoneDetail(connection, otherMilestone.id, TODAY)).toMatchObject({
+    count: 2,
+    excludedCount: 0,
+  });
 });

@@ -17,6 +17,8 @@ export interface EntryFilter {
   milestoneId?: string | null;
   /** Only entries that do not count toward this milestone. */
   unmatchedMilestoneId?: string | null;
+  /** Only automatic matches that the user removed from this milestone. */
+  excludedMilestoneId?: string | null;
   /** Inclusive. */
   startDate?: LocalDate | null;
   /** Inclusive. */
@@ -53,6 +55,8 @@ const CONDITION_SQL_BY_MEMBER = [
     'unmatchedMilestoneId',
     'entry_id NOT IN (SELECT entry_id FROM milestone_matches WHERE milestone_id = ?)',
   ],
+  // The first term lets SQLite use the partial index entry_index_excluded.
+  ['excludedMilestoneId', "excluded_milestone_ids != '' AND instr(excluded_milestone_ids, ?) > 0"],
   ['startDate', 'date >= ?'],
   ['endDate', 'date <= ?'],
 ] as const;

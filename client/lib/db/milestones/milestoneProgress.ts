@@ -10,6 +10,7 @@ import {
   type CurvePoint,
   type MilestoneForecast,
 } from '@shared/progress';
+import { countEntries } from '../entries/entryQueries';
 import {
   parseSyncStatus,
   selectSyncStatus,
@@ -36,6 +37,8 @@ export interface MilestoneProgress extends CountedMilestone, MilestoneForecast, 
 export interface MilestoneDetail extends MilestoneProgress {
   /** At least two points, in date order. */
   curve: CurvePoint[];
+  /** Automatic matches that the user removed. */
+  excludedCount: number;
 }
 
 /** Returns the live milestones, the most urgent first and the completed last. */
@@ -85,5 +88,10 @@ export async function getMilestoneDetail(
      GROUP BY ${isDaily ? 'date' : 'substr(date, 1, 7)'} ORDER BY startDate`,
     [milestoneId],
   );
-  return { ...milestone, curve: buildCumulativeCurve(milestone.initialCount, intervals, today) };
+  const excludedEntries = await countEntries(connection, { excludedMilestoneId: milestoneId });
+  return {
+    ...milestone,
+    curve: buildCumulativeCurve(milestone.initialCount, intervals, today),
+    excludedCount: excludedEntries.entryCount,
+  };
 }

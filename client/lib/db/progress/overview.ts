@@ -1,26 +1,18 @@
 import type { SqlConnection } from '@/services/types';
+import { addDays, getWeekdayIndex, toYearMonth, type LocalDate } from '@shared/date';
 import {
-  addDays,
-  getWeekdayIndex,
-  toYearMonth,
-  type LocalDate,
-  type YearMonth,
-} from '@shared/date';
-import type { Role } from '@shared/entry';
-import {
-  buildTimeline,
   calculateLevel,
   calculateOverallProgress,
   calculatePercentage,
   calculateXp,
   type OverallProgress,
   type Timeline,
-  type TimelineBucket,
 } from '@shared/progress';
 import { listFrequentTerms, type TermCount } from '../entries/suggestions';
 import { listMilestoneProgress, type MilestoneProgress } from '../milestones/milestoneProgress';
 import { querySingleRow } from '../sql';
 import { getStatistics, getStreaks } from './statistics';
+import { getTimeline } from './timeline';
 
 const FREQUENT_PROCEDURE_COUNT = 10;
 
@@ -60,21 +52,6 @@ export async function getLogbookMetrics(
   return { entryCount, ...periodCounts, operatorPercentage, currentStreak };
 }
 
-async function listUsedMonths(connection: SqlConnection): Promise<TimelineBucket[]> {
-  const rows = await connection.queryRows<
-    Record<Role, number> & { month: YearMonth; durationMin: number }
-  >(
-    `SELECT month, operator, first_assist, assist, observer, duration_min AS durationMin
-     FROM month_totals ORDER BY month`,
-  );
-  return rows.map(({ month, operator, first_assist, assist, observer, durationMin }) => ({
-    period: month,
-    entryCount: operator + first_assist + assist + observer,
-    roleCounts: { operator, first_assist, assist, observer },
-    durationMin,
-  }));
-}
-
 /** Returns everything that the Progress tab shows. */
 export async function getProgressOverview(
   connection: SqlConnection,
@@ -82,7 +59,7 @@ export async function getProgressOverview(
 ): Promise<ProgressOverview> {
   const milestones = await listMilestoneProgress(connection, today);
   return {
-    ...buildTimeline(await listUsedMonths(connection), today),
+    ...(await getTimeline(connection, today)),
     level: calculateLevel(calculateXp(await getStatistics(connection))),
     overall: calculateOverallProgress(milestones),
     milestones,

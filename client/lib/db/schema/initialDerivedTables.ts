@@ -42,6 +42,9 @@ export const INITIAL_DERIVED_TABLES = `
     excluded_milestone_ids TEXT NOT NULL,
     PRIMARY KEY (date, created_time, entry_id)
   ) WITHOUT ROWID;
+  CREATE INDEX entry_index_excluded
+  ON entry_index (date, created_time, entry_id, excluded_milestone_ids)
+  WHERE excluded_milestone_ids != '';
 
   CREATE TABLE entry_totals (
     role TEXT NOT NULL,
