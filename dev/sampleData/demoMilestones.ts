@@ -6,16 +6,26 @@ import { SeededRandom } from './random';
 const DAYS_UNTIL_EXAM = 174;
 const ID_SEED = 3;
 
+function createRequirement(procedureId: string, targetCount: number): MilestoneFields {
+  return {
+    ...MILESTONE_DEFAULTS,
+    ...createProcedureMilestone(procedureId, 'en'),
+    type: 'requirement',
+    targetCount,
+    roles: ['operator'],
+  };
+}
+
 function listMilestoneFields(today: LocalDate): MilestoneFields[] {
   const examFields = { type: 'curriculum', dueDate: addDays(today, DAYS_UNTIL_EXAM) } as const;
   return [
-    { ...createProcedureMilestone('appendectomy', 25, 'en'), ...examFields },
-    { ...createProcedureMilestone('cholecystectomy', 30, 'en'), ...examFields },
-    { ...createProcedureMilestone('hernia_repair', 25, 'en'), ...examFields },
-    createProcedureMilestone('chest_drain_insertion', 10, 'en'),
-    createProcedureMilestone('central_venous_catheter_insertion', 5, 'en'),
+    { ...createRequirement('appendectomy', 25), ...examFields },
+    { ...createRequirement('cholecystectomy', 30), ...examFields },
+    { ...createRequirement('hernia_repair', 25), ...examFields },
+    createRequirement('chest_drain_insertion', 10),
+    createRequirement('central_venous_catheter_insertion', 5),
     {
-      ...createProcedureMilestone('colectomy', 15, 'en'),
+      ...createRequirement('colectomy', 15),
       name: 'Assisting in colon resections',
       type: 'portfolio',
       roles: ['first_assist', 'assist'],

@@ -1,7 +1,7 @@
 import { createProcedureMilestone, listCommonProcedures } from '@shared/catalog';
 import { addDays, type LocalDate } from '@shared/date';
 import { ROLES, type Role } from '@shared/entry';
-import { MILESTONE_TYPES, type Milestone } from '@shared/milestone';
+import { MILESTONE_DEFAULTS, MILESTONE_TYPES, type Milestone } from '@shared/milestone';
 import type { Locale } from '@shared/profile';
 import { SeededRandom } from './random';
 import { ROUTINE_CASES } from './sampleCases';
@@ -36,12 +36,13 @@ export function generateMilestones(options: MilestoneGeneratorOptions): Mileston
   return [...procedureIds].slice(0, count).map((procedureId, index) => {
     const createdAt = createTimestamp(addDays(endDate, -365), endDate, index);
     return {
-      ...createProcedureMilestone(procedureId, random.drawItem(TARGET_COUNTS), locale),
+      ...MILESTONE_DEFAULTS,
+      ...createProcedureMilestone(procedureId, locale),
+      targetCount: random.drawItem(TARGET_COUNTS),
       id: random.drawUuid(),
       type: random.drawItem(MILESTONE_TYPES),
       roles: [...random.drawItem(ROLE_SETS)],
       dueDate: random.drawBoolean(0.7) ? addDays(endDate, random.drawInteger(-60, 720)) : null,
-      completedAt: null,
       createdAt,
       updatedAt: createdAt,
     };

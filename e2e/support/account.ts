@@ -10,6 +10,7 @@ import { ENTRY_DEFAULTS, ROLES, type Entry } from '@shared/entry';
 import { MILESTONE_DEFAULTS, type Milestone } from '@shared/milestone';
 import { TERMS_VERSION, type Profile } from '@shared/profile';
 import type { Badge } from '@shared/progress';
+import { createEmail } from './signIn';
 
 type EntitlementState = 'free' | 'trial' | 'active' | 'expired';
 
@@ -100,7 +101,7 @@ async function seedRecords(account: Account, { profile, badges }: AccountSeed, n
 }
 
 export async function createSeededAccount(server: TestServer, seed: AccountSeed) {
-  const { user, ...tokens } = await server.signIn();
+  const { user, ...tokens } = await server.signIn(createEmail());
   const api = createApiClient({
     apiUrl: server.url,
     tokens,

@@ -1,1 +1,2 @@
 export * from './entrySchema';
+export * from './roles';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateRangeFields, type DateRange } from '@/components/entry/DateRangeFields';
 import { Button, Chip, ChipGroup, ListGroup, OptionRow, OptionSheet, Sheet } from '@/components/ui';
 import { useFormatters } from '@/hooks/useLocale';
-import { ROLES, type Role } from '@shared/entry';
+import { ROLES, toggleRole, type Role } from '@shared/entry';
 import type { Milestone } from '@shared/milestone';
 
 export interface ChipFilter extends DateRange {
@@ -46,11 +46,6 @@ function FilterSheet({
   const { t } = useTranslation();
   const title = t(`logbook.filters.${name}`);
 
-  function toggleRole(toggledRole: Role): void {
-    const roles = ROLES.filter((role) => filter.roles.includes(role) !== (role === toggledRole));
-    onChange({ ...filter, roles });
-  }
-
   if (name === 'milestone') {
     return (
       <OptionSheet
@@ -82,7 +77,7 @@ function FilterSheet({
               role="checkbox"
               label={t(`common.roles.${role}`)}
               isSelected={filter.roles.includes(role)}
-              onPress={() => toggleRole(role)}
+              onPress={() => onChange({ ...filter, roles: toggleRole(filter.roles, role) })}
               testID={`option-${role}`}
             />
           ))}

@@ -4,7 +4,17 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ShortNotice } from '@/components/legal/ShortNotice';
-import { Button, ListGroup, ListRow, OptionRow, Row, TextButton } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  ListGroup,
+  ListRow,
+  Row,
+  SelectionIndicator,
+  Stack,
+  TextButton,
+  Touchable,
+} from '@/components/ui';
 import { useUpdateProfile } from '@/hooks/profile/useUpdateProfile';
 import { useProfile } from '@/hooks/useProfile';
 import { TERMS_VERSION, findOpenSetupStep } from '@shared/profile';
@@ -32,12 +42,28 @@ export function TermsStep({ onContinue }: { onContinue: () => void }): ReactNode
     <SetupFrame
       step={isReturningUser ? 'updatedTerms' : 'terms'}
       footer={
-        <Button
-          label={t('common.continue')}
-          isDisabled={!isChecked}
-          onPress={acceptTerms}
-          testID="button-continue"
-        />
+        <>
+          <Touchable
+            role="checkbox"
+            aria-checked={isChecked}
+            label={t('onboarding.setup.acceptance')}
+            onPress={() => setIsChecked(!isChecked)}
+            testID="input-accept-terms"
+          >
+            <Row gap="md">
+              <SelectionIndicator shape="checkbox" isSelected={isChecked} />
+              <Stack isFlexible>
+                <AppText variant="small">{t('onboarding.setup.acceptance')}</AppText>
+              </Stack>
+            </Row>
+          </Touchable>
+          <Button
+            label={t('common.continue')}
+            isDisabled={!isChecked}
+            onPress={acceptTerms}
+            testID="button-continue"
+          />
+        </>
       }
     >
       <ShortNotice />
@@ -53,15 +79,6 @@ export function TermsStep({ onContinue }: { onContinue: () => void }): ReactNode
           label={t('legal.privacy.title')}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
           testID="button-open-privacy"
-        />
-      </ListGroup>
-      <ListGroup>
-        <OptionRow
-          role="checkbox"
-          label={t('onboarding.setup.acceptance')}
-          isSelected={isChecked}
-          onPress={() => setIsChecked(!isChecked)}
-          testID="input-accept-terms"
         />
       </ListGroup>
       {isReturningUser && (

@@ -19,6 +19,12 @@ import type { ConflictResolution, RecordConflict } from '@/lib/sync';
 import { compareVersions, type VersionField } from '@/lib/sync/compareVersions';
 import type { Milestone } from '@shared/milestone';
 
+const RESOLUTION_KEYS = {
+  keep_current: 'keepCurrent',
+  use_other: 'useOther',
+  keep_both: 'keepBoth',
+} as const;
+
 interface VersionCardProps {
   version: 'current' | 'other';
   updatedAt: string;
@@ -101,7 +107,7 @@ export function ConflictVersions({
     return (
       <Button
         variant={resolution === 'keep_current' ? 'primary' : 'secondary'}
-        label={t(`sync.conflict.${resolution}`)}
+        label={t(`sync.conflict.${RESOLUTION_KEYS[resolution]}`)}
         onPress={() => onResolve(resolution)}
         testID={`button-${resolution.replace('_', '-')}`}
       />

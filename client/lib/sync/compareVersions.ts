@@ -60,7 +60,7 @@ function describeMilestone(
   };
   return (Object.keys(values) as (keyof MilestoneFields)[]).map((name) => ({
     name,
-    label: t(`sync.conflict.fields.${name}`),
+    label: t(`milestone.fields.${name}`),
     value: values[name],
   }));
 }

@@ -1,1 +1,84 @@
-export const milestone = {};
+export const milestone = {
+  fields: {
+    name: 'Name',
+    type: 'Type',
+    targetCount: 'Target',
+    initialCount: 'Starting count',
+    dueDate: 'Due date',
+    keywords: 'Keywords',
+    wholeWordKeywords: 'Whole words',
+    matchesAnyProcedure: 'Any procedure',
+    roles: 'Roles',
+  },
+  hints: {
+    targetCount: 'How many you need',
+    initialCount: 'Done, but not logged here',
+    dueDate: 'With your exam date, Sutura shows whether you’re on track.',
+    keywords: 'An entry counts when its procedure contains one of them.',
+    matchesAnyProcedure: 'For a goal like 500 as operator',
+  },
+  form: {
+    newTitle: 'New milestone',
+    editTitle: 'Edit milestone',
+    save: 'Save milestone',
+    saved: 'Milestone saved',
+    namePlaceholder: 'Type a name or pick a procedure',
+    keywordPlaceholder: 'Add a word or abbreviation',
+    rules: 'What counts',
+    schedule: 'Plan',
+    add: 'Add',
+    suggestion: 'More spellings of {{name}}',
+    showAllKeywords: 'Show all ({{keywordCount}})',
+    removeKeyword: 'Remove keyword',
+    removeDueDate: 'Remove due date',
+  },
+  keywordKinds: {
+    keywords: {
+      title: 'Anywhere in the procedure',
+      example: '“hernio” counts “hernioplasty”',
+    },
+    wholeWordKeywords: {
+      title: 'Only as a whole word',
+      example: '“OS” doesn’t count “laparoscopy”',
+    },
+  },
+  preview: {
+    matchCount_one: '{{count, number}} entry counts now',
+    matchCount_other: '{{count, number}} entries count now',
+    manualOnly: 'Without a keyword, only the entries that you tag count.',
+    otherRoles: 'Not counted because of the role: {{entries}}',
+  },
+  deletion: {
+    action: 'Delete milestone',
+    title: 'Delete this milestone?',
+    message: 'Its entries stay in your logbook, and so does a badge that you earned.',
+    done: 'Milestone deleted',
+  },
+  templates: {
+    open: 'Start from a template',
+    title: 'Templates',
+    czechTrunks: 'Czech basic trunks',
+    other: {
+      title: 'Slovakia and other specialties',
+      message:
+        'Sutura has no official numbers for these. Pick a procedure and type the target from your own programme.',
+    },
+    source: '{{source}}, as of {{date}}',
+    check: {
+      title: 'Check it against your programme',
+      message:
+        'The targets follow the decree; the keywords and roles are ours. Everything stays editable.',
+    },
+    rowCount_one: '{{count, number}} milestone',
+    rowCount_other: '{{count, number}} milestones',
+    add_one: 'Add {{count, number}} milestone',
+    add_other: 'Add {{count, number}} milestones',
+    added_one: '{{count, number}} milestone added',
+    added_other: '{{count, number}} milestones added',
+    choose: 'Choose what to add',
+    selectAll: 'Select all',
+    selectNone: 'Clear selection',
+    alreadyAdded: 'Already added',
+    freeLimit: 'On the free plan you can add {{remainingCount}} more.',
+  },
+};

@@ -4,6 +4,7 @@ import { deriveKeywords } from '../keywords/deriveKeywords';
 import { removeRedundantKeywords, toKeywordList, toKeywordSet } from '../keywords/keywordSets';
 import { parseKeywordList } from '../parseProcedureTable';
 import { getProcedure } from '../procedures';
+import type { KeywordSet } from '../types';
 import type { TemplateRow } from './types';
 
 /** Returns a curriculum milestone named in `locale`. Its keywords cover every language. */
@@ -25,13 +26,11 @@ export function createTemplateMilestone(row: TemplateRow, locale: Locale): Miles
   };
 }
 
-/** Returns a milestone for performing a catalog procedure `targetCount` times as operator. */
+/** Returns the name and keywords of a milestone for a catalog procedure. The user sets the rest. */
 export function createProcedureMilestone(
   procedureId: string,
-  targetCount: number,
   locale: Locale,
-): MilestoneFields {
-  const { id, names } = getProcedure(procedureId);
-  const row: TemplateRow = { id, names, targetCount, roles: ['operator'], procedureIds: [id] };
-  return { ...createTemplateMilestone(row, locale), type: 'requirement' };
+): KeywordSet & { name: string } {
+  const procedure = getProcedure(procedureId);
+  return { ...toKeywordSet(deriveKeywords([procedure])), name: procedure.names[locale] };
 }
