@@ -45,7 +45,7 @@ jest.mock('expo-audio', () => {
     getStatus: jest.fn(() => recorderState),
     prepareToRecordAsync: jest.fn(async () => {}),
     record: jest.fn(),
-    pause: jest.fn(),
+    addListener: jest.fn(() => ({ remove() {} })),
     stop: jest.fn(async () => {}),
   };
   return {
