@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { createPhotoRenderer, getPhotoConditions } from '@dev/ocr/photoRenderer';
 import { expect, getSamplePhotoPath, test } from '../support';
 import { BLANK_PHOTO, collectUploads, pickPhotos, setVisibility } from './captureActions';
@@ -23,11 +24,27 @@ async function renderPhoto(text: string) {
   return { name: 'IMG_0042.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-test('a two-page report from the gallery is one scan, and its entry survives a reload', async ({
+async function rotateJpeg(page: Page, jpeg: Buffer) {
+  const dataUrl = await page.evaluate(async (base64) => {
+    const image = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
+    await image.decode();
+    const size = { width: image.height, height: image.width };
+    const canvas = Object.assign(document.createElement('canvas'), size);
+    const context = canvas.getContext('2d');
+    context?.rotate(-Math.PI / 2);
+    context?.drawImage(image, -image.width, 0);
+    return canvas.toDataURL('image/jpeg');
+  }, jpeg.toString('base64'));
+  return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
+}
+
+test('two gallery pages, one sideways, are one scan whose entry survives a reload', async ({
   page,
   openAccount,
 }) => {
-  const photos = [await renderPhoto(FIRST_PAGE), await renderPhoto(SECOND_PAGE)];
+  const sidewaysPhoto = await renderPhoto(FIRST_PAGE);
+  sidewaysPhoto.buffer = await rotateJpeg(page, sidewaysPhoto.buffer);
+  const photos = [sidewaysPhoto, await renderPhoto(SECOND_PAGE)];
   await openAccount();
   const uploads = collectUploads(page);
 

@@ -38,10 +38,14 @@ export async function pickPhotos(selectionLimit: number): Promise<Photo[]> {
 }
 
 /** Also re-encodes a photo that is small enough, which applies its EXIF orientation. */
-export async function resizePhoto({ uri, width, height }: Photo): Promise<string> {
+export async function resizePhoto(
+  { uri, width, height }: Photo,
+  rotationDegrees: number,
+): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const scale = Math.sqrt(MAX_PIXEL_COUNT / (width * height));
   if (scale < 1) context.resize({ width: Math.round(width * scale) });
+  if (rotationDegrees !== 0) context.rotate(rotationDegrees);
   const image = await context.renderAsync().finally(() => context.release());
   const copy = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })

@@ -1,8 +1,11 @@
 import { isReadablePage, rebuildPageText } from '@/lib/ocr';
-import type { AppServices } from '@/services/types';
+import type { AppServices, WordBox } from '@/services/types';
 import { redactPatientIdentifiers } from '@shared/redaction';
 import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 import type { CaptureContent } from './types';
+
+/** A phone held flat above a desk often records the wrong orientation. */
+const ROTATIONS_DEGREES = [0, 90, 270, 180];
 
 /** An image in the cache. */
 export interface Photo {
@@ -15,8 +18,8 @@ export interface Photo {
 export type PhotoProblem = 'unsupported' | 'unreadable' | 'too_many_pages';
 
 interface PhotoReaderOptions extends Pick<AppServices, 'textRecognizer' | 'cacheStorage'> {
-  /** Writes an upright copy that is sized for recognition, and returns its URI. */
-  resizePhoto: (photo: Photo) => Promise<string>;
+  /** Writes a rotated copy that is sized for recognition, and returns its URI. */
+  resizePhoto: (photo: Photo, rotationDegrees: number) => Promise<string>;
   maxPhotoCount: number;
   onPhotoStart: (photoIndex: number) => void;
   signal: AbortSignal;
@@ -29,19 +32,35 @@ interface PhotoReadResult {
   problem: PhotoProblem | null;
 }
 
-async function readPhoto(photo: Photo, options: PhotoReaderOptions): Promise<PhotoReadResult> {
-  const resizedUri = await options.resizePhoto(photo).catch(() => null);
-  if (resizedUri === null) return { pageTexts: [], problem: 'unsupported' };
+/** An engine that reads sideways text reports tall boxes, from which no rows can be rebuilt. */
+function hasHorizontalText(words: WordBox[]): boolean {
+  const longWords = words.filter(({ text }) => text.length >= 4);
+  return longWords.filter(({ width, height }) => width > height).length > longWords.length / 2;
+}
+
+async function recognizeCopy(uri: string, options: PhotoReaderOptions): Promise<WordBox[]> {
   try {
-    const words = await options.textRecognizer.recognizeWords(resizedUri);
-    if (!isReadablePage(words)) return { pageTexts: [], problem: 'unreadable' };
-    return { pageTexts: [rebuildPageText(words)], problem: null };
+    return await options.textRecognizer.recognizeWords(uri);
   } catch (error) {
     console.error('Text recognition failed.', error);
-    return { pageTexts: [], problem: 'unreadable' };
+    return [];
   } finally {
-    await deleteTemporaryFiles(options.cacheStorage, [resizedUri]);
+    await deleteTemporaryFiles(options.cacheStorage, [uri]);
   }
+}
+
+async function readPhoto(photo: Photo, options: PhotoReaderOptions): Promise<PhotoReadResult> {
+  for (const rotationDegrees of ROTATIONS_DEGREES) {
+    const copyUri = await options.resizePhoto(photo, rotationDegrees).catch(() => null);
+    if (copyUri === null) return { pageTexts: [], problem: 'unsupported' };
+    const words = await recognizeCopy(copyUri, options);
+    const isReadable = isReadablePage(words);
+    if (isReadable && hasHorizontalText(words)) {
+      return { pageTexts: [rebuildPageText(words)], problem: null };
+    }
+    if (isReadable || options.signal.aborted) break;
+  }
+  return { pageTexts: [], problem: 'unreadable' };
 }
 
 /** Recognizes `photos` until `signal` aborts. Every path deletes them and their copies. */

@@ -76,7 +76,7 @@ export const capture = {
       unreadable: {
         title: 'Fotka je nečitelná',
         message:
-          'Položte stranu rovně na dobré světlo, vyplňte jí rámeček a nehýbejte telefonem. Nic se neodeslalo.',
+          'Foťte za dobrého světla, s řádky vodorovně, a nehýbejte telefonem. Nic se neodeslalo.',
       },
       unsupported: {
         title: 'Fotku se nepodařilo otevřít',

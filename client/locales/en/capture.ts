@@ -73,7 +73,7 @@ export const capture = {
       unreadable: {
         title: 'Couldn’t read this photo',
         message:
-          'Lay the page flat in good light, fill the frame and hold still. Nothing was sent.',
+          'Fill the frame with the page, right way up and in good light, and hold still. Nothing was sent.',
       },
       unsupported: {
         title: 'Couldn’t open this photo',

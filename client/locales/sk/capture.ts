@@ -76,7 +76,7 @@ export const capture = {
       unreadable: {
         title: 'Fotka je nečitateľná',
         message:
-          'Položte stranu rovno na dobré svetlo, vyplňte ňou rámik a nehýbte telefónom. Nič sa neodoslalo.',
+          'Foťte pri dobrom svetle, s riadkami vodorovne, a nehýbte telefónom. Nič sa neodoslalo.',
       },
       unsupported: {
         title: 'Fotku sa nepodarilo otvoriť',

@@ -61,6 +61,19 @@ describe('readPhotos', () => {
     expect([...cacheStorage.uris]).toEqual([]);
   });
 
+  it('refuses text that the engine has read sideways', async () => {
+    const words = FIRST_PAGE.split(' ').map((text, index) => ({
+      text,
+      left: 0,
+      top: index * 110,
+      width: 20,
+      height: 100,
+    }));
+    const textRecognizer = { recognizeWords: async () => words };
+    const { readAll } = createReader([FIRST_PAGE], { textRecognizer });
+    expect(await readAll()).toEqual({ pageTexts: [], problem: 'unreadable' });
+  });
+
   it('keeps the text when a deletion fails', async () => {
     vi.spyOn(console, 'error').mockImplementation(() => {});
     const { cacheStorage, readAll } = createReader([FIRST_PAGE]);
