@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { QueryView } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { getValues } from '@/lib/db';
+import { isSetupRequired } from '@/lib/db';
 import { DictateScreen } from '@/screens/capture/DictateScreen';
 import { ReviewScreen } from '@/screens/capture/ReviewScreen';
 import { ScanScreen } from '@/screens/capture/ScanScreen';
@@ -23,8 +23,6 @@ import { MilestoneTemplateScreen } from '@/screens/progress/MilestoneTemplateScr
 import { MilestoneTemplatesScreen } from '@/screens/progress/MilestoneTemplatesScreen';
 import { PeriodEntriesScreen } from '@/screens/progress/PeriodEntriesScreen';
 import { TagEntriesScreen } from '@/screens/progress/TagEntriesScreen';
-import type { SqlConnection } from '@/services/types';
-import { findOpenSetupStep } from '@shared/profile';
 import { AppStack, Route, RouteGroup, TASK_OPTIONS } from './AppStack';
 import { TabNavigator } from './TabNavigator';
 
@@ -69,12 +67,6 @@ function MainNavigator(): ReactNode {
       </RouteGroup>
     </AppStack>
   );
-}
-
-/** A database that was recreated after a lost key has no profile until its first sync. */
-async function isSetupRequired(connection: SqlConnection): Promise<boolean> {
-  const { hasProfile, profile } = await getValues(connection, ['hasProfile', 'profile']);
-  return hasProfile && findOpenSetupStep(profile.values) !== null;
 }
 
 export function SignedInNavigator(): ReactNode {

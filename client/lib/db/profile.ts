@@ -1,11 +1,17 @@
 import type { SqlConnection } from '@/services/types';
 import { getUsageMonth, type Usage } from '@shared/billing';
-import { profileSchema, type Profile } from '@shared/profile';
-import { getValue, setValues } from './keyValues';
+import { findOpenSetupStep, profileSchema, type Profile } from '@shared/profile';
+import { getValue, getValues, setValues } from './keyValues';
 import { createLaterTimestamp } from './records/storeRecords';
 
 export async function getProfile(connection: SqlConnection): Promise<Profile> {
   return (await getValue(connection, 'profile')).values;
+}
+
+/** A database that was recreated after a lost key has no profile until its first sync. */
+export async function isSetupRequired(connection: SqlConnection): Promise<boolean> {
+  const { hasProfile, profile } = await getValues(connection, ['hasProfile', 'profile']);
+  return hasProfile && findOpenSetupStep(profile.values) !== null;
 }
 
 /**

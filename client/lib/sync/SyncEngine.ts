@@ -1,5 +1,5 @@
 import { ApiError, hasApiErrorCode } from '@/lib/api';
-import { getValues, setValues, type ChangeTopic, type LocalDatabase } from '@/lib/db';
+import { getValue, setValues, type ChangeTopic, type LocalDatabase } from '@/lib/db';
 import { createObservable, type Observable } from '@/lib/observable';
 import { INITIAL_RETRY_STATE, getNextRetryState } from './retryPolicy';
 import { runSync, type SyncApi } from './runSync';
@@ -18,8 +18,6 @@ export interface SyncStatus {
   hasCompletedFirstSync: boolean;
   /** From 0 to 1. */
   firstSyncProgress: number;
-  /** False only for a database recreated after a lost key, until the first reply. */
-  hasProfile: boolean;
 }
 
 /** Keeps one database in sync with the server. Its public methods can be passed unbound. */
@@ -62,7 +60,7 @@ export class SyncEngine {
   private reportProgress(fraction: number): void {
     this.retryState = { ...this.retryState, failureCount: 0 };
     const firstSyncProgress = Math.max(this.getStatus().firstSyncProgress, fraction);
-    this.updateStatus({ failure: null, hasProfile: true, firstSyncProgress });
+    this.updateStatus({ failure: null, firstSyncProgress });
   }
 
   private handleFailure(error: unknown): void {
@@ -97,12 +95,10 @@ export class SyncEngine {
 
 /** Returns an engine that syncs after each `local` change of `database`, and on request. */
 export async function createSyncEngine(database: LocalDatabase, api: SyncApi): Promise<SyncEngine> {
-  const stored = await database.read((connection) =>
-    getValues(connection, ['lastSyncedAt', 'hasProfile']),
-  );
-  const hasCompletedFirstSync = stored.lastSyncedAt !== null;
+  const lastSyncedAt = await database.read((connection) => getValue(connection, 'lastSyncedAt'));
+  const hasCompletedFirstSync = lastSyncedAt !== null;
   const status = createObservable<SyncStatus>({
-    ...stored,
+    lastSyncedAt,
     isRunning: false,
     failure: null,
     hasCompletedFirstSync,

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createPublicApi } from '@/lib/api';
-import { getProfile, updateProfile } from '@/lib/db';
+import { getProfile, isSetupRequired, updateProfile } from '@/lib/db';
 import { FormStorage, loadEntryForm } from '@/lib/entry';
 import { NOW } from '@/lib/db/__tests__/fixtures';
 import { createBackup, registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
@@ -33,8 +33,8 @@ describe('signing in', () => {
     await tablet.signIn(phone.email);
 
     expect(await tablet.state.database.read(getProfile)).toEqual(expectedProfile);
-    const expectedStatus = { hasProfile: true, hasCompletedFirstSync: false };
-    expect(tablet.state.syncEngine.getStatus()).toMatchObject(expectedStatus);
+    expect(await tablet.state.database.read(isSetupRequired)).toBe(false);
+    expect(tablet.state.syncEngine.getStatus().hasCompletedFirstSync).toBe(false);
   });
 
   it('stays signed out after a wrong code, and accepts a code submitted twice', async () => {

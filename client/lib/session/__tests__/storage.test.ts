@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
-import { getProfile, updateProfile } from '@/lib/db';
+import { getProfile, isSetupRequired, updateProfile } from '@/lib/db';
 import { addMilestone } from '@/lib/db/__tests__/fixtures';
 import { registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
 import { decodeDump, dumpDatabase } from '@dev/testing/databaseDump';
@@ -20,11 +20,13 @@ describe('opening the storage', () => {
     app.setOnline(false);
     await app.launchProcess();
     const { getStatus } = app.state.syncEngine;
-    expect(getStatus()).toMatchObject({ hasProfile: false, hasCompletedFirstSync: false });
+    expect(getStatus().hasCompletedFirstSync).toBe(false);
+    expect(await app.state.database.read(isSetupRequired)).toBe(false);
 
     app.setOnline(true);
     await app.runSync();
-    expect(getStatus()).toMatchObject({ hasProfile: true, hasCompletedFirstSync: true });
+    expect(getStatus().hasCompletedFirstSync).toBe(true);
+    expect(await app.state.database.read(isSetupRequired)).toBe(true);
     expect(await app.countEntries()).toBe(2);
     expect(await app.state.database.read(getProfile)).toMatchObject({ stage: 'trainee' });
   });
