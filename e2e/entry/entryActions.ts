@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pickPhotos } from '../capture/captureActions';
 import { expect, getSamplePhotoPath, pressAddAction, type Account } from '../support';
 
 /** Polls the entries that the server holds. */
@@ -9,8 +10,6 @@ export function expectServerEntries(account: Account) {
 /** Scans the English sample photo, starting on Logbook. */
 export async function openReview(page: Page) {
   await pressAddAction(page, 'scan');
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByTestId('button-pick-photo').click();
-  await (await fileChooser).setFiles(getSamplePhotoPath('en'));
+  await pickPhotos(page, getSamplePhotoPath('en'));
   await expect(page.getByTestId('input-procedure')).toBeVisible({ timeout: 120_000 });
 }

@@ -1,5 +1,5 @@
 export * from './database';
-export type { TermField } from './derived/terms';
+export { TERM_FIELDS, type TermField } from './derived/terms';
 export type { EntryFilter } from './entries/entryFilter';
 export * from './entries/entryQueries';
 export * from './entries/entryWrites';

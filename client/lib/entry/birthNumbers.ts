@@ -1,14 +1,8 @@
+import { TERM_FIELDS } from '@/lib/db';
 import type { EntryFields } from '@shared/entry';
 import { hasBirthNumber, removeBirthNumbers } from '@shared/redaction';
 
-const FREE_TEXT_FIELD_NAMES = [
-  'procedure',
-  'diagnosis',
-  'operatorName',
-  'supervisorName',
-  'setting',
-  'notes',
-] as const;
+const FREE_TEXT_FIELD_NAMES = [...TERM_FIELDS, 'notes'] as const;
 type FreeTextFieldName = (typeof FREE_TEXT_FIELD_NAMES)[number];
 
 export function listFieldsWithBirthNumber(fields: EntryFields): FreeTextFieldName[] {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { RoleTag } from '@/components/entry/RoleTag';
 import { AppText, Chip, ChipGroup, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -15,6 +15,7 @@ export function RecentProcedures(): ReactNode {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<EntryFormValues>();
   const isEmpty = useWatch({ control, name: 'procedure', compute: (text) => text === '' });
+  const { fontScale } = useWindowDimensions();
   const chipCount = useIsCompact() ? 3 : 4;
   const { data: recentProcedures = [] } = useDatabaseQuery(
     ['recentProcedures', chipCount],
@@ -37,7 +38,7 @@ export function RecentProcedures(): ReactNode {
           onPress={() => selectProcedure({ procedure, role })}
           testID="button-recent-procedure"
         >
-          <Row gap="xs" canWrap style={styles.chipContent}>
+          <Row gap="xs" canWrap={fontScale > 1} style={styles.chipContent}>
             <AppText variant="label" numberOfLines={2} style={styles.procedure}>
               {procedure}
             </AppText>
