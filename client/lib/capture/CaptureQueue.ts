@@ -1,6 +1,6 @@
 import { v4 as generateUuid } from 'uuid';
 import { getValue } from '@/lib/db';
-import { createSyncScheduler } from '@/lib/sync/syncScheduler';
+import { createScheduler } from '@/lib/scheduler';
 import { isPremiumActive } from '@shared/billing';
 import { toLocalDate } from '@shared/date';
 import type { Locale } from '@shared/profile';
@@ -29,7 +29,7 @@ interface ActiveAttempt {
  * outcome is written to the database, from which screens read it.
  */
 export class CaptureQueue {
-  private readonly scheduler = createSyncScheduler((signal) => this.runQueue(signal));
+  private readonly scheduler = createScheduler((signal) => this.runQueue(signal));
   private readonly activeAttempts = new Map<string, ActiveAttempt>();
   private readonly sentTexts = new Map<string, string>();
   private readonly unsubscribeFromDatabase: () => void;

@@ -1,6 +1,5 @@
-import { ApiError, type ApiClient, type ApiErrorCode } from '@/lib/api';
+import { ApiError, calculateRetryDelayMs, type ApiClient, type ApiErrorCode } from '@/lib/api';
 import { getValue, setValues, type LocalDatabase } from '@/lib/db';
-import { INITIAL_RETRY_STATE, getNextRetryState } from '@/lib/sync/retryPolicy';
 import type { SqlConnection } from '@/services/types';
 import { USAGE_KEY_BY_KIND, getUsageMonth } from '@shared/billing';
 import type { CaptureKind, StructuredDraft } from '@shared/draft';
@@ -49,9 +48,7 @@ function storeFailure(connection: SqlConnection, capture: Capture, error: ApiErr
   if (failureCode === 'quota_exceeded') {
     return deferCapture(connection, id, { status: 'over_quota', failureCode, nextAttemptAt: null });
   }
-  const retryTime =
-    Date.now() +
-    getNextRetryState({ ...INITIAL_RETRY_STATE, failureCount: attemptCount }, error).delayMs;
+  const retryTime = Date.now() + calculateRetryDelayMs(attemptCount, error);
   const nextAttemptAt = new Date(retryTime).toISOString();
   return deferCapture(connection, id, { status: 'queued', failureCode, nextAttemptAt });
 }

@@ -1,9 +1,9 @@
 import { ApiError, hasApiErrorCode } from '@/lib/api';
 import { getValue, setValues, type ChangeTopic, type LocalDatabase } from '@/lib/db';
 import { createObservable, type Observable } from '@/lib/observable';
+import { createScheduler } from '@/lib/scheduler';
 import { INITIAL_RETRY_STATE, getNextRetryState } from './retryPolicy';
 import { runSync, type SyncApi } from './runSync';
-import { createSyncScheduler } from './syncScheduler';
 
 /** Lets a burst of local changes share one run. */
 const LOCAL_CHANGE_DELAY_MS = 500;
@@ -22,7 +22,7 @@ export interface SyncStatus {
 
 /** Keeps one database in sync with the server. Its public methods can be passed unbound. */
 export class SyncEngine {
-  private readonly scheduler = createSyncScheduler((signal) => this.attemptSync(signal));
+  private readonly scheduler = createScheduler((signal) => this.attemptSync(signal));
   private readonly unsubscribeFromDatabase: () => void;
   private retryState = INITIAL_RETRY_STATE;
 

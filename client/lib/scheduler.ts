@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 /** Runs one task at a time, now or after a delay. */
-export interface SyncScheduler {
+export interface Scheduler {
   /** Resolves after a run that starts after this call. Calls during a run share the next run. */
   requestRun(): Promise<void>;
   /** Replaces the scheduled run, if any. */
@@ -11,9 +11,7 @@ export interface SyncScheduler {
 }
 
 /** `runTask` must not reject. */
-export function createSyncScheduler(
-  runTask: (signal: AbortSignal) => Promise<void>,
-): SyncScheduler {
+export function createScheduler(runTask: (signal: AbortSignal) => Promise<void>): Scheduler {
   const mutex = new Mutex();
   const controller = new AbortController();
   const { signal } = controller;
