@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { startTestServer } from '@dev/testing/testServer';
+import { createWav } from '@dev/testing/wav';
 import { requestDigests } from '@server/db/schema';
-import { createAiClient, createReport, createWav } from './aiClient';
+import { createAiClient, createReport } from './aiClient';
 
 const HOUR_MS = 60 * 60 * 1000;
 const START_TIME = Date.parse('2026-03-29T00:00:00Z');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { startTestServer } from '@dev/testing/testServer';
+import { createWav } from '@dev/testing/wav';
 import { MAX_AUDIO_BYTES, MAX_SCAN_TEXT_LENGTH } from '@shared/api';
 import { structuredDraftSchema } from '@shared/draft';
-import { createAiClient, createReport, createWav, readFixture } from './aiClient';
+import { createAiClient, createReport, readFixture } from './aiClient';
 
 let server;
 let client;

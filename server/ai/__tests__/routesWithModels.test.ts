@@ -3,7 +3,8 @@ import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } 
 import { decodeDump, dumpDatabase } from '@dev/testing/databaseDump';
 import { createCompletionReply, createJsonReply, startModelServer } from '@dev/testing/modelServer';
 import { startTestServer } from '@dev/testing/testServer';
-import { createAiClient, createReport, createWav } from './aiClient';
+import { createWav } from '@dev/testing/wav';
+import { createAiClient, createReport } from './aiClient';
 
 const TRANSCRIPT_REPLY = createJsonReply({ text: 'Today I performed an appendectomy.' });
 const FAILURE_REPLY = createJsonReply({ error: 'overloaded' }, 429);

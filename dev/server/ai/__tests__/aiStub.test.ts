@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { startTestServer } from '@dev/testing/testServer';
-import { createAiClient, createReport, createWav } from '@server/ai/__tests__/aiClient';
+import { createWav } from '@dev/testing/wav';
+import { createAiClient, createReport } from '@server/ai/__tests__/aiClient';
 import { createAiStub } from '../aiStub';
 import { FIXED_DRAFTS } from '../samples';
 
