@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateRangeFields, type DateRange } from '@/components/entry/DateRangeFields';
 import { Button, Chip, ChipGroup, ListGroup, OptionRow, OptionSheet, Sheet } from '@/components/ui';
 import { useFormatters } from '@/hooks/useLocale';
+import { isFilterActive } from '@/lib/db';
 import { ROLES, toggleRole, type Role } from '@shared/entry';
 import type { Milestone } from '@shared/milestone';
 
@@ -18,15 +19,6 @@ export const EMPTY_CHIP_FILTER: ChipFilter = {
   startDate: null,
   endDate: null,
 };
-
-export function isChipFilterActive({
-  roles,
-  milestoneId,
-  startDate,
-  endDate,
-}: ChipFilter): boolean {
-  return roles.length > 0 || (milestoneId ?? startDate ?? endDate) !== null;
-}
 
 type FilterName = 'role' | 'milestone' | 'dates';
 
@@ -118,7 +110,7 @@ export function FilterBar(props: FilterBarProps): ReactNode {
       <ChipGroup isScrollable>
         <Chip
           label={t('common.all')}
-          isSelected={!isChipFilterActive(filter)}
+          isSelected={!isFilterActive(filter)}
           onPress={() => onChange(EMPTY_CHIP_FILTER)}
           testID="chip-filter-all"
         />

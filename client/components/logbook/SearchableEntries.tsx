@@ -7,8 +7,8 @@ import { EntryList } from '@/components/entry/EntryList';
 import { AppText, Button, SearchField, Stack, StatusView } from '@/components/ui';
 import { DURATION_MS, SPACING } from '@/constants/theme';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { listMilestones, type LogbookMetrics } from '@/lib/db';
-import { EMPTY_CHIP_FILTER, FilterBar, isChipFilterActive } from './FilterBar';
+import { isFilterActive, listMilestones, type LogbookMetrics } from '@/lib/db';
+import { EMPTY_CHIP_FILTER, FilterBar } from './FilterBar';
 import { LogbookBanners } from './LogbookBanners';
 import { MetricCards } from './MetricCards';
 
@@ -23,7 +23,7 @@ export function SearchableEntries({ metrics }: { metrics: LogbookMetrics }): Rea
   // A deleted milestone stops filtering.
   const milestoneId = milestones.find(({ id }) => id === selection.milestoneId)?.id ?? null;
   const chipFilter = { ...selection, milestoneId };
-  const isFiltered = searchText !== '' || isChipFilterActive(chipFilter);
+  const isFiltered = searchText !== '' || isFilterActive(chipFilter);
 
   function showAllEntries(): void {
     setTypedText('');

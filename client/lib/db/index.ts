@@ -1,6 +1,6 @@
 export * from './database';
 export { TERM_FIELDS, type TermField } from './derived/terms';
-export type { EntryFilter } from './entries/entryFilter';
+export { isFilterActive, type EntryFilter } from './entries/entryFilter';
 export * from './entries/entryQueries';
 export * from './entries/entryWrites';
 export * from './entries/suggestions';

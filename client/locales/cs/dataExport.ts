@@ -1,7 +1,6 @@
 export const dataExport = {
   title: 'Export',
-  sections: { format: 'Formát', entries: 'Záznamy', document: 'Dokument' },
-  free: 'Zdarma',
+  format: 'Formát',
   formats: {
     allData: {
       title: 'Všechny vaše údaje',
@@ -41,8 +40,8 @@ export const dataExport = {
   },
   missingName: {
     title: 'Chcete nejprve doplnit jméno?',
-    message: 'Tiskne se na každou stranu. Bez něj zůstane v PDF řádek k ručnímu vyplnění.',
-    add: 'Doplnit jméno',
+    message: 'Bez jména zůstane v PDF řádek k ručnímu vyplnění.',
+    save: 'Uložit a exportovat',
     skip: 'Exportovat bez jména',
   },
   offline: {
@@ -102,7 +101,6 @@ export const dataExport = {
       target: 'Cíl',
       progress: 'Plnění',
       dueDate: 'Termín {{date}}',
-      extractCount: 'V tomto výpisu: {{selectedCount}}',
     },
     list: {
       title: 'Chronologický seznam výkonů',

@@ -1,7 +1,6 @@
 export const dataExport = {
   title: 'Export',
-  sections: { format: 'Format', entries: 'Entries', document: 'Document' },
-  free: 'Free',
+  format: 'Format',
   formats: {
     allData: {
       title: 'All your data',
@@ -41,8 +40,8 @@ export const dataExport = {
   },
   missingName: {
     title: 'Add your name first?',
-    message: 'It is printed on every page. Without it, the PDF leaves a line to fill in by hand.',
-    add: 'Add name',
+    message: 'Without a name, the PDF leaves a line to fill in by hand.',
+    save: 'Save and export',
     skip: 'Export without a name',
   },
   offline: {
@@ -103,7 +102,6 @@ export const dataExport = {
       target: 'Target',
       progress: 'Progress',
       dueDate: 'Due {{date}}',
-      extractCount: 'In this extract: {{selectedCount}}',
     },
     list: {
       title: 'Chronological list of procedures',

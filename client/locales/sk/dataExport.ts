@@ -1,7 +1,6 @@
 export const dataExport = {
   title: 'Export',
-  sections: { format: 'Formát', entries: 'Záznamy', document: 'Dokument' },
-  free: 'Zadarmo',
+  format: 'Formát',
   formats: {
     allData: {
       title: 'Všetky vaše údaje',
@@ -41,8 +40,8 @@ export const dataExport = {
   },
   missingName: {
     title: 'Chcete najprv doplniť meno?',
-    message: 'Tlačí sa na každú stranu. Bez neho zostane v PDF riadok na ručné vyplnenie.',
-    add: 'Doplniť meno',
+    message: 'Bez mena zostane v PDF riadok na ručné vyplnenie.',
+    save: 'Uložiť a exportovať',
     skip: 'Exportovať bez mena',
   },
   offline: {
@@ -102,7 +101,6 @@ export const dataExport = {
       target: 'Cieľ',
       progress: 'Plnenie',
       dueDate: 'Termín {{date}}',
-      extractCount: 'V tomto výpise: {{selectedCount}}',
     },
     list: {
       title: 'Chronologický zoznam výkonov',

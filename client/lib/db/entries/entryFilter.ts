@@ -70,3 +70,7 @@ export function createFilterConditions(filter: EntryFilter): SqlFragment[] {
   }
   return conditions;
 }
+
+export function isFilterActive(filter: EntryFilter): boolean {
+  return createFilterConditions(filter).length > 0;
+}

@@ -1,0 +1,3 @@
+export * from './createExportFile';
+export * from './types';
+export { getExportSelection, type ExportSelection } from './readLogbook';
