@@ -1,8 +1,8 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { LoadingView } from '@/components/ui';
 import { MILESTONE_TEMPLATES } from '@shared/catalog';
-import { getToday } from '@shared/date';
+import { getToday, toYearMonth } from '@shared/date';
 import { App } from '../App';
 import { RECORD_IDS, createTestServices } from './createTestServices';
 
@@ -22,9 +22,9 @@ const PARAMS_BY_ROUTE = {
   Legal: { document: 'privacy' },
   EntryDetail: { entryId },
   Review: { captureId },
-  PeriodEntries: { title: 'All', startDate: '1950-01-01', endDate: getToday() },
+  PeriodEntries: { period: toYearMonth(getToday()) },
   MilestoneDetail: { milestoneId },
-  TagEntries: { milestoneId },
+  TagEntries: { milestoneId, mode: 'tag' },
   MilestoneTemplate: { templateId: MILESTONE_TEMPLATES[0].id },
   Conflict: { conflictId },
   Paywall: { reason: 'scans' },
@@ -78,5 +78,18 @@ test.each(['Progress', 'Profile'])('the %s tab renders', async (routeName) => {
   await launchApp('signedIn');
   act(() => mockNavigation.navigate('Tabs', { screen: routeName }));
   await flushUpdates();
+  expectLoadedScreen(routeName);
+});
+
+test.each([
+  ['chart-timeline', 'Progress', ['Tabs', { screen: 'Progress' }]],
+  ['chart-curve', 'MilestoneDetail', ['MilestoneDetail', { milestoneId }]],
+])('%s renders once its width is measured', async (testID, routeName, destination) => {
+  await launchApp('signedIn');
+  act(() => mockNavigation.navigate(...destination));
+  await flushUpdates();
+  fireEvent(screen.getByTestId(testID), 'layout', { nativeEvent: { layout: { width: 254 } } });
+  await flushUpdates();
+  expect(screen.getByTestId(testID)).not.toBeEmptyElement();
   expectLoadedScreen(routeName);
 });

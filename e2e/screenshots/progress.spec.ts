@@ -5,7 +5,7 @@ import { addEntry } from '../support';
 import { expect, test } from './fixtures';
 
 function scrollToTop(locator: Locator) {
-  return locator.first().evaluate((element) => element.scrollIntoView());
+  return locator.evaluate((element) => element.scrollIntoView());
 }
 
 test('empty progress', async ({ page, openAccount, captureScreen }) => {
@@ -19,10 +19,11 @@ test('progress and achievements', async ({ page, openAccount, captureScreen }) =
   await openAccount(createDemoLogbook(getToday()));
   await page.getByTestId('tab-progress').click();
   await expect(page.getByTestId('card-overall')).toBeVisible();
+  await expect(page.getByTestId('banner-first-sync')).toHaveCount(0);
   await captureScreen('progress');
   await scrollToTop(page.getByTestId('chip-type-all'));
   await captureScreen('progress-milestones');
-  await scrollToTop(page.getByTestId('metric-entries'));
+  await scrollToTop(page.getByTestId('card-milestone').last());
   await captureScreen('progress-statistics');
 
   await page.getByTestId('card-milestone').filter({ hasText: 'Appendectomy' }).click();
@@ -71,6 +72,7 @@ test('30-year career', async ({ page, language, openAccount, captureScreen }) =>
     milestones: Object.values(milestonesByState),
   });
   await page.getByTestId('tab-progress').click();
+  await expect(page.getByTestId('banner-first-sync')).toHaveCount(0);
   await page.getByTestId('chip-timeline-all').click();
   await page.getByTestId(`button-period-${parseInt(today, 10) - 8}`).click();
   await scrollToTop(page.getByTestId('card-timeline'));
@@ -91,6 +93,7 @@ test('30-year career', async ({ page, language, openAccount, captureScreen }) =>
 
 test('celebration offline', async ({ page, device, openAccount, captureScreen }) => {
   await openAccount({ milestones: [{ keywords: ['append'], initialCount: 9 }] });
+  await expect(page.getByTestId('state-empty-logbook')).toBeVisible();
   await device.goOffline();
   await addEntry(page, { role: 'operator' });
   await expect(page.getByTestId('celebration')).toBeVisible();

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '@/components/ui';
@@ -17,6 +17,8 @@ export function CelebrationHost({ children }: { children: ReactNode }): ReactNod
   const insets = useSafeAreaInsets();
   const { celebrations, sequenceNumber } = useCelebrationStore();
   const [celebration, ...otherCelebrations] = celebrations;
+  // The store outlives the session, and the next account must not see this one's milestone.
+  useEffect(() => hideCelebration, []);
   return (
     <Stack isFlexible onTouchStart={hideCelebration}>
       {children}

@@ -19,7 +19,7 @@ import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
 const PLOT_HEIGHT = 100;
 /** Space around the plot for the dot and the line caps. */
 const MARGIN = 6;
-const DATE_LABEL_WIDTH = 38;
+const CHARACTER_WIDTH = 6.3;
 const START_LABEL_WIDTH = 56;
 const AXIS_LABEL_Y = LABEL_HEIGHT + PLOT_HEIGHT + 4;
 
@@ -89,24 +89,23 @@ function CurveLabels({ milestone, layout, width }: CurvePartProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortMonth } = useFormatters();
   const { startDate, currentPoint, targetY, dueX } = layout;
-  const [dueLabelX, todayLabelX] = separateLabels(
-    [dueX ?? 0, currentPoint.x],
-    DATE_LABEL_WIDTH,
-    width,
-  );
+  const dueText = t('progress.detail.due');
+  const todayText = t('common.today');
+  const labelWidth = Math.max(dueText.length, todayText.length) * CHARACTER_WIDTH;
+  const [dueLabelX, todayLabelX] = separateLabels([dueX ?? 0, currentPoint.x], labelWidth, width);
   const firstLabelX = dueX === null ? todayLabelX : Math.min(todayLabelX, dueLabelX);
   const startText = `${formatShortMonth(toYearMonth(startDate))} ${startDate.slice(0, 4)}`;
   const targetText = t('progress.detail.target', { targetCount: milestone.targetCount });
   return (
     <>
       <ChartLabel text={targetText} x={0} y={targetY} isLeftAligned />
-      {firstLabelX - DATE_LABEL_WIDTH / 2 >= START_LABEL_WIDTH && (
+      {firstLabelX - labelWidth / 2 >= START_LABEL_WIDTH && (
         <ChartLabel text={startText} x={0} y={AXIS_LABEL_Y} isLeftAligned />
       )}
-      <ChartLabel text={t('common.today')} x={todayLabelX} y={AXIS_LABEL_Y} />
+      <ChartLabel text={todayText} x={todayLabelX} y={AXIS_LABEL_Y} />
       {dueX !== null && (
         <ChartLabel
-          text={t('progress.detail.due')}
+          text={dueText}
           x={dueLabelX}
           y={AXIS_LABEL_Y}
           color={milestone.status === 'overdue' ? 'error' : undefined}

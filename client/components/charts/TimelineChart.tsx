@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row, Touchable } from '@/components/ui';
+import { AppText, Row, Stack, Touchable } from '@/components/ui';
 import { createTint } from '@/constants/theme';
 import { usePeriodFormatters } from '@/hooks/progress/usePeriodFormatters';
 import { createThemedStyles } from '@/hooks/useColors';
@@ -49,9 +49,9 @@ interface BarLabelsProps {
 function BarLabels({ layout, emphasizedPeriod }: BarLabelsProps): ReactNode {
   const { formatShortMonth } = useFormatters();
 
-  /** January stands for its year. */
+  /** On an axis of more than 12 months, January stands for its year. */
   function formatAxisLabel(period: string): string {
-    const showsYear = isYearPeriod(period) || period.endsWith('-01');
+    const showsYear = isYearPeriod(period) || (layout.bars.length > 12 && period.endsWith('-01'));
     return showsYear ? period.slice(0, 4) : formatShortMonth(period).slice(0, 3);
   }
 
@@ -121,6 +121,13 @@ export function TimelineChart(props: TimelineChartProps): ReactNode {
           <>
             <View accessible role="img" aria-label={summary} style={styles.plot}>
               <StackedBars layout={layout} size={size} getOpacity={getOpacity} />
+              {layout.maxEntryCount === 0 && (
+                <Stack justify="center" style={StyleSheet.absoluteFill}>
+                  <AppText variant="small" color="textSecondary" isCentered>
+                    {summary}
+                  </AppText>
+                </Stack>
+              )}
             </View>
             <BarLabels layout={layout} emphasizedPeriod={emphasizedPeriod} />
             <BarButtons {...props} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ProgressBar, Row, Stack } from '@/components/ui';
+import { MilestoneBar } from '@/components/progress/MilestoneBar';
+import { AppText, Row, Stack } from '@/components/ui';
 import type { MilestoneChange } from '@/lib/db';
 import { calculatePercentage } from '@shared/progress';
 import { describeCountChange } from './describeCountChange';
@@ -20,11 +21,7 @@ export function MilestoneChangeBar({ change }: { change: MilestoneChange }): Rea
           {describeCountChange(t, change)}
         </AppText>
       </Row>
-      <ProgressBar
-        label={change.name}
-        percentage={percentage}
-        color={percentage === 100 ? 'success' : 'accent'}
-      />
+      <MilestoneBar name={change.name} percentage={percentage} />
     </Stack>
   );
 }

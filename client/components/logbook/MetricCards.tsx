@@ -38,5 +38,11 @@ export function MetricCards({ metrics }: { metrics: LogbookMetrics }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: SPACING.md },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
 });

@@ -100,5 +100,5 @@ export function PeriodPanel({
 
 const styles = StyleSheet.create({
   // Offsets the height of the touch targets.
-  actions: { marginBottom: -SPACING.md },
+  actions: { columnGap: SPACING.md, marginBottom: -SPACING.md },
 });

@@ -17,12 +17,7 @@ export function RoleLegend({ roles, roleCounts }: RoleLegendProps): ReactNode {
   const colors = useColors();
   const { formatNumber } = useFormatters();
   return (
-    <Row canWrap justify={roleCounts && 'center'} style={styles.legend} testID="legend-roles">
-      {roles.length === 0 && (
-        <AppText variant="caption" color="textSecondary">
-          {t('progress.timeline.noEntries')}
-        </AppText>
-      )}
+    <Row canWrap justify={roleCounts && 'center'} style={styles.legend}>
       {roles.map((role) => (
         <Row key={role} gap="xs">
           <View style={[styles.dot, { backgroundColor: colors[ROLE_COLORS[role]] }]} />

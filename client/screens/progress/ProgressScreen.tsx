@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyMilestones } from '@/components/progress/EmptyMilestones';
@@ -9,14 +8,14 @@ import { FrequentProcedures, RoleTotals, YearTotals } from '@/components/progres
 import { TimelineCard } from '@/components/progress/TimelineCard';
 import { SyncBanners } from '@/components/sync/SyncBanners';
 import { QueryView, Screen, TabHeader } from '@/components/ui';
+import { useCreateMilestone } from '@/hooks/milestone/useCreateMilestone';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSyncStatus } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { getProgressOverview, type ProgressOverview } from '@/lib/db';
 
 function ProgressSections({ overview }: { overview: ProgressOverview }): ReactNode {
-  const navigation = useNavigation();
-  const createMilestone = (): void => navigation.navigate('MilestoneForm');
+  const createMilestone = useCreateMilestone();
   const isDownloading = useSyncStatus((status) => !status.hasCompletedFirstSync);
   const hasMilestones = overview.milestones.length > 0;
   return (
