@@ -53,7 +53,7 @@ export function Sheet({ title, onClose, footer, children, testID }: SheetProps):
         >
           {children}
         </ScrollView>
-        {footer && <Stack style={styles.content}>{footer}</Stack>}
+        {footer && <Stack style={[styles.content, styles.footer]}>{footer}</Stack>}
       </FadeIn>
     </Overlay>
   );
@@ -72,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
+  footer: { paddingTop: SPACING.sm },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
 }));
