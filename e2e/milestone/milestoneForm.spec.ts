@@ -52,3 +52,17 @@ test('a free user picks template rows up to the limit', async ({ page, openAccou
   await page.getByRole('button', { name: 'Add 2 milestones' }).click();
   await expect(page.getByTestId('card-milestone')).toHaveCount(3);
 });
+
+test('a milestone named after a procedure is offered its keywords', async ({
+  page,
+  openAccount,
+}) => {
+  await openAccount({ entries: [{ procedure: 'APPE', role: 'operator' }] });
+  await page.getByTestId('tab-progress').click();
+  await page.getByTestId('button-new-milestone').click();
+  await page.getByTestId('input-milestone-name').fill('Appendectomies');
+  await page.getByTestId('input-target-count').fill('4');
+  await page.getByTestId('button-save-milestone').click();
+  await page.getByRole('button', { name: 'Count automatically' }).click();
+  await expect(page.getByTestId('card-milestone')).toHaveText([/25%/]);
+});

@@ -4,7 +4,15 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import { Banner, IconButton, Stack, TextButton, TextField } from '@/components/ui';
+import {
+  AppText,
+  IconButton,
+  IconCircle,
+  PressableCard,
+  Row,
+  Stack,
+  TextField,
+} from '@/components/ui';
 import { DURATION_MS } from '@/constants/theme';
 import type { MilestoneEditor } from '@/hooks/milestone/useMilestoneEditor';
 import { useLocale } from '@/hooks/useLocale';
@@ -18,21 +26,19 @@ import {
 import type { KeywordSet } from '@shared/catalog';
 import { KeywordChips } from './KeywordChips';
 
-const MAX_EXAMPLE_COUNT = 6;
-
-interface SuggestionBannerProps extends KeywordSet {
+interface SuggestionCardProps extends KeywordSet {
   keywordText: string;
   name: string;
   onAccept: (additions: KeywordSet) => void;
 }
 
-function SuggestionBanner({
+function SuggestionCard({
   keywords,
   wholeWordKeywords,
   keywordText,
   name,
   onAccept,
-}: SuggestionBannerProps): ReactNode {
+}: SuggestionCardProps): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const [settledKeywordText] = useDebounce(keywordText, DURATION_MS.debounce);
@@ -43,24 +49,26 @@ function SuggestionBanner({
     locale,
   );
   if (!suggestion) return null;
-  const additions = listKeywords(suggestion.additions);
+  const title = t('milestone.form.suggestion', { name: suggestion.procedureNames.join(', ') });
   return (
-    <Banner
-      icon={Languages}
-      color="accent"
-      title={t('milestone.form.suggestion', { name: suggestion.procedureNames.join(', ') })}
-      message={
-        additions.slice(0, MAX_EXAMPLE_COUNT).join(', ') +
-        (additions.length > MAX_EXAMPLE_COUNT ? ', …' : '')
-      }
-      accessory={
-        <TextButton
-          label={t('milestone.form.add')}
-          onPress={() => onAccept(suggestion.additions)}
-          testID="button-add-suggested-keywords"
-        />
-      }
-    />
+    <PressableCard
+      label={`${t('milestone.form.add')}: ${title}`}
+      onPress={() => onAccept(suggestion.additions)}
+      testID="button-add-suggested-keywords"
+    >
+      <Row gap="md" align="flex-start">
+        <IconCircle icon={Languages} />
+        <Stack isFlexible gap="xs">
+          <AppText variant="smallStrong">{title}</AppText>
+          <AppText variant="small" color="textSecondary" numberOfLines={2}>
+            {listKeywords(suggestion.additions).join(', ')}
+          </AppText>
+          <AppText variant="smallStrong" color="accent">
+            {t('milestone.form.add')}
+          </AppText>
+        </Stack>
+      </Row>
+    </PressableCard>
   );
 }
 
@@ -124,7 +132,7 @@ export function KeywordFields({
           updateKeywords((set) => setKeywordKind(set, keyword, kind))
         }
       />
-      <SuggestionBanner
+      <SuggestionCard
         keywords={keywords}
         wholeWordKeywords={wholeWordKeywords}
         keywordText={typed.value || confirmedText}

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
@@ -7,16 +8,19 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import { usePremiumGate } from '@/hooks/billing/usePremiumGate';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useLocale } from '@/hooks/useLocale';
 import { useSession } from '@/hooks/useSession';
 import { createMilestones, deleteMilestone, updateMilestone } from '@/lib/db';
 import {
   KEYWORD_KINDS,
   createFormValues,
+  findKeywordSuggestion,
+  listKeywords,
   milestoneFormSchema,
   type MilestoneFormValues,
 } from '@/lib/milestone';
 import { celebrateReward } from '@/stores/celebrationStore';
-import { requestConfirmation } from '@/stores/dialogStore';
+import { requestConfirmation, showDialog } from '@/stores/dialogStore';
 import { showToast } from '@/stores/toastStore';
 import type { KeywordSet } from '@shared/catalog';
 import type { Milestone, MilestoneFields } from '@shared/milestone';
@@ -38,6 +42,7 @@ export function useMilestoneEditor(
 ): MilestoneEditor {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const locale = useLocale();
   const { database } = useSession();
   const requireAllowance = usePremiumGate();
   const [id] = useState(() => original?.id ?? createId());
@@ -72,9 +77,26 @@ export function useMilestoneEditor(
     celebrateReward(reward);
   }
 
+  /** A new milestone that names a procedure but has no keyword would silently count nothing. */
+  async function offerKeywordsAndStore(fields: MilestoneFields): Promise<void> {
+    const isManualOnly = !fields.matchesAnyProcedure && listKeywords(fields).length === 0;
+    const suggestion =
+      !original && isManualOnly && findKeywordSuggestion(fields, [fields.name], locale);
+    if (!suggestion) return storeFields(fields);
+    const result = await showDialog({
+      icon: ListChecks,
+      title: t('milestone.noKeywords.title'),
+      message: t('milestone.noKeywords.message', { name: suggestion.procedureNames.join(', ') }),
+      confirmLabel: t('milestone.noKeywords.automatic'),
+      alternativeLabel: t('milestone.noKeywords.manual'),
+    });
+    if (result === 'cancel') return undefined;
+    return storeFields(result === 'confirm' ? { ...fields, ...suggestion.additions } : fields);
+  }
+
   async function saveMilestone(): Promise<void> {
     // After a save the screen is no longer focused, so a second press does nothing.
-    if (navigation.isFocused()) await handleSubmit(storeFields)();
+    if (navigation.isFocused()) await handleSubmit(offerKeywordsAndStore)();
   }
 
   async function confirmDeletion(): Promise<void> {

@@ -42,6 +42,13 @@ export const milestone = {
       example: '„OS“ nezapočítá „laparoskopie“',
     },
   },
+  noKeywords: {
+    title: 'Počítat záznamy automaticky?',
+    message:
+      'Milník zatím nemá klíčové slovo. Sutura může počítat všechny zápisy tohoto výkonu: {{name}}.',
+    automatic: 'Počítat automaticky',
+    manual: 'Přiřadím je ručně',
+  },
   preview: {
     matchCount_one: 'Nyní se počítá {{count, number}} záznam',
     matchCount_few: 'Nyní se počítají {{count, number}} záznamy',

@@ -42,6 +42,13 @@ export const milestone = {
       example: '“OS” doesn’t count “laparoscopy”',
     },
   },
+  noKeywords: {
+    title: 'Count entries automatically?',
+    message:
+      'This milestone has no keyword yet. Sutura can count every spelling of this procedure: {{name}}.',
+    automatic: 'Count automatically',
+    manual: 'I’ll tag entries myself',
+  },
   preview: {
     matchCount_one: '{{count, number}} entry counts now',
     matchCount_other: '{{count, number}} entries count now',

@@ -42,6 +42,13 @@ export const milestone = {
       example: '„OS“ nezapočíta „laparoskopia“',
     },
   },
+  noKeywords: {
+    title: 'Počítať záznamy automaticky?',
+    message:
+      'Míľnik zatiaľ nemá kľúčové slovo. Sutura môže počítať všetky zápisy tohto výkonu: {{name}}.',
+    automatic: 'Počítať automaticky',
+    manual: 'Priradím ich ručne',
+  },
   preview: {
     matchCount_one: 'Teraz sa počíta {{count, number}} záznam',
     matchCount_few: 'Teraz sa počítajú {{count, number}} záznamy',
