@@ -4,6 +4,7 @@ import { expect, test } from './fixtures';
 test('export', async ({ page, device, openAccount, captureScreen }) => {
   await openAccount({ entries: Array(24).fill({}), milestones: [{}] });
   await openExport(page);
+  await expect(page.getByTestId('option-format-pdf')).toContainText('Premium');
   await captureScreen('export');
   await page.route('**/export', () => {}, { times: 1 });
   await page.getByTestId('button-export').click();

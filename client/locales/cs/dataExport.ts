@@ -4,7 +4,7 @@ export const dataExport = {
   formats: {
     allData: {
       title: 'Všechny vaše údaje',
-      description: 'Úplná kopie ve formátu JSON',
+      description: 'Úplná kopie (JSON)',
       action: 'Exportovat všechny údaje',
       hint: 'Obsahuje profil, záznamy, milníky a odznaky včetně nesynchronizovaných změn. Soubor není šifrovaný, proto ho uložte na bezpečné místo.',
     },
@@ -21,8 +21,8 @@ export const dataExport = {
       hint: 'Vyberte jazyk počítače, ve kterém se soubor otevře, aby Excel správně rozdělil sloupce. Soubor obsahuje i poznámky.',
     },
     json: {
-      title: 'Filtrovaný JSON',
-      description: 'Vybrané záznamy pro jiný software',
+      title: 'Výběr v JSON',
+      description: 'Pro jiný software',
       action: 'Exportovat JSON',
       hint: 'Obsahuje vybrané záznamy s poznámkami a vaše milníky. Profil v něm není.',
     },
@@ -31,7 +31,7 @@ export const dataExport = {
   noMatches: 'Filtrům neodpovídá žádný záznam. Změňte je nebo zrušte.',
   emptyLogbook: 'V deníku zatím nejsou žádné záznamy.',
   language: 'Jazyk dokumentu',
-  notes: { label: 'Zahrnout poznámky', description: 'Bez této volby zůstanou soukromé.' },
+  notes: { label: 'Zahrnout poznámky', description: 'Jinak zůstanou soukromé.' },
   stages: {
     reading: 'Načítá se deník…',
     downloading: 'Stahují se údaje ze serveru…',

@@ -4,7 +4,7 @@ export const dataExport = {
   formats: {
     allData: {
       title: 'Všetky vaše údaje',
-      description: 'Úplná kópia vo formáte JSON',
+      description: 'Úplná kópia (JSON)',
       action: 'Exportovať všetky údaje',
       hint: 'Obsahuje profil, záznamy, míľniky a odznaky vrátane nesynchronizovaných zmien. Súbor nie je šifrovaný, preto ho uložte na bezpečné miesto.',
     },
@@ -21,8 +21,8 @@ export const dataExport = {
       hint: 'Vyberte jazyk počítača, v ktorom sa súbor otvorí, aby Excel správne rozdelil stĺpce. Súbor obsahuje aj poznámky.',
     },
     json: {
-      title: 'Filtrovaný JSON',
-      description: 'Vybrané záznamy pre iný softvér',
+      title: 'Výber v JSON',
+      description: 'Pre iný softvér',
       action: 'Exportovať JSON',
       hint: 'Obsahuje vybrané záznamy s poznámkami a vaše míľniky. Profil v ňom nie je.',
     },
@@ -31,7 +31,7 @@ export const dataExport = {
   noMatches: 'Filtrom nezodpovedá žiadny záznam. Zmeňte ich alebo zrušte.',
   emptyLogbook: 'V denníku zatiaľ nie sú žiadne záznamy.',
   language: 'Jazyk dokumentu',
-  notes: { label: 'Zahrnúť poznámky', description: 'Bez tejto voľby zostanú súkromné.' },
+  notes: { label: 'Zahrnúť poznámky', description: 'Inak zostanú súkromné.' },
   stages: {
     reading: 'Načítava sa denník…',
     downloading: 'Sťahujú sa údaje zo servera…',
