@@ -1,3 +1,5 @@
+import escapeHtml from 'escape-html';
+
 const CELL_SEPARATOR = /\s*\|\s*| {3,}/;
 const LETTER_SPACED_TEXT = /^(\S {1,3}){4}/;
 const LEADING_LABEL = /^([^:\d]{1,32}:)(?= |$)/;
@@ -13,10 +15,6 @@ export const REPORT_CSS = `
   .columns p { white-space: pre; }
   .table p { margin: 0; padding: 0.3em 0.8em; border: 1px solid #777; }
 `;
-
-function escapeHtml(text: string): string {
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
-}
 
 function formatParagraph(text: string): string {
   return `<p>${escapeHtml(text).replace(LEADING_LABEL, '<b>$1</b>')}</p>`;
