@@ -31,8 +31,9 @@ async function shareFile(
 }
 
 export const fileExporter: FileExporter = {
+  // Written as bytes, since a native string conversion can drop the CSV's byte order mark.
   shareTextFile: ({ fileName, mimeType, text }) =>
-    shareFile(fileName, mimeType, (file) => file.write(text)),
+    shareFile(fileName, mimeType, (file) => file.write(new TextEncoder().encode(text))),
 
   sharePdf: ({ fileName, html }) =>
     shareFile(fileName, 'application/pdf', async (file) => {
