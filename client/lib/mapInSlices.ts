@@ -7,17 +7,17 @@ export type FractionListener = (fraction: number) => void;
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   mapItem: (item: Item, index: number) => Result,
-  onProgress: FractionListener,
+  onProgress?: FractionListener,
 ): Promise<Result[]> {
   const results: Result[] = [];
   let sliceStartTime = performance.now();
   for (const item of items) {
     results.push(mapItem(item, results.length));
     if (performance.now() - sliceStartTime < SLICE_DURATION_MS) continue;
-    onProgress(results.length / items.length);
+    onProgress?.(results.length / items.length);
     await new Promise((resolve) => setTimeout(resolve, 0));
     sliceStartTime = performance.now();
   }
-  onProgress(1);
+  onProgress?.(1);
   return results;
 }

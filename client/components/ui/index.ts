@@ -13,6 +13,7 @@ export { playSuccessHaptic } from './haptics';
 export { Icon, IconCircle } from './Icon';
 export { IconButton } from './IconButton';
 export { ListGroup, ListRow, OptionRow } from './List';
+export { MetricRow } from './MetricRow';
 export { Note } from './Note';
 export { OptionSheet } from './OptionSheet';
 export { Overlay, OverlayVisibilityContext } from './Overlay';

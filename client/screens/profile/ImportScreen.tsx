@@ -1,10 +1,19 @@
 import type { ReactNode } from 'react';
-import { LoadingView, Screen } from '@/components/ui';
+import { FileStep } from '@/components/import/FileStep';
+import { ImportFlow } from '@/components/import/ImportFlow';
+import { ProgressStep } from '@/components/import/ProgressStep';
+import { useImportFile } from '@/hooks/import/useImportFile';
 
 export function ImportScreen(): ReactNode {
-  return (
-    <Screen testID="screen-import">
-      <LoadingView />
-    </Screen>
-  );
+  const { state, pickFile } = useImportFile();
+  switch (state.status) {
+    case 'idle':
+      return <FileStep onPickFile={pickFile} />;
+    case 'reading':
+      return <ProgressStep activity="reading" fileName={state.fileName} />;
+    case 'failed':
+      return <FileStep error={state.error} onPickFile={pickFile} />;
+    case 'ready':
+      return <ImportFlow file={state.file} fileName={state.fileName} onPickFile={pickFile} />;
+  }
 }

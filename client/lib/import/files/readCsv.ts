@@ -1,0 +1,68 @@
+import Papa from 'papaparse';
+import { unescapeCsvText } from '@/lib/export/csvFormat';
+import { SHORT_NOTICE } from '@shared/notice';
+import { countKnownHeadings } from '../columns/headings';
+import { ImportFileError } from '../ImportFileError';
+import { MAX_RAW_ROW_COUNT } from '../limits';
+import type { SheetRow, Workbook } from '../types';
+import { DATE_EPOCH_1900, normalizeCell } from './cells';
+
+const DELIMITERS = [';', '\t', ',', '|'];
+const SAMPLE_LENGTH = 50_000;
+const SAMPLE_ROW_COUNT = 100;
+
+/** The height of an Excel sheet. It bounds a file of empty rows. */
+const MAX_ROW_NUMBER = 1_048_576;
+
+/** Excel hides this first line, so it has no row number. */
+const DELIMITER_DIRECTIVE = /^"?sep=(.)"?[;,\t]*(?:\r\n|\r|\n)/i;
+
+/** Papa's own guess needs rows of equal length, which title rows and decimal commas defeat. */
+function detectDelimiter(sample: string): string | undefined {
+  const candidates = DELIMITERS.map((delimiter) => {
+    const rows = Papa.parse<string[]>(sample, { delimiter, preview: SAMPLE_ROW_COUNT }).data;
+    const splitRows = rows.filter((cells) => cells.length > 1);
+    const headingCount = Math.max(0, ...splitRows.map(countKnownHeadings));
+    return { delimiter, headingCount, rowCount: splitRows.length };
+  });
+  return candidates.sort(
+    (left, right) => right.headingCount - left.headingCount || right.rowCount - left.rowCount,
+  )[0]?.delimiter;
+}
+
+/** Splitting at `\n` also reads CRLF and mixed line endings, because cells are trimmed. */
+function detectNewline(sample: string): '\r' | '\n' {
+  return Papa.parse(sample, { preview: 1 }).meta.linebreak === '\r' ? '\r' : '\n';
+}
+
+function hasExportNotice(text: string): boolean {
+  return Object.values(SHORT_NOTICE).some(({ body }) => text.includes(body));
+}
+
+export function readCsv(fileText: string): Workbook {
+  const directive = DELIMITER_DIRECTIVE.exec(fileText);
+  const text = fileText.slice(directive?.[0].length);
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const isVerbatim = hasExportNotice(text);
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+
+  Papa.parse<string[]>(text, {
+    delimiter: directive?.[1] ?? detectDelimiter(sample),
+    newline: detectNewline(sample),
+    // Fast mode splits the whole text before the first step, and so before any limit applies.
+    fastMode: false,
+    step({ data, errors }) {
+      rowNumber++;
+      if (errors.length > 0) throw new ImportFileError('invalid_quotes', { rowNumber });
+      const cells = data.map((cell) =>
+        unescapeCsvText(isVerbatim ? cell.trim() : normalizeCell(cell)),
+      );
+      if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+      if (rows.length > MAX_RAW_ROW_COUNT || rowNumber > MAX_ROW_NUMBER + 1) {
+        throw new ImportFileError('too_many_rows');
+      }
+    },
+  });
+  return { sheets: [{ name: '', rows }], dateEpoch: DATE_EPOCH_1900, isVerbatim };
+}

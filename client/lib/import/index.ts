@@ -1,0 +1,12 @@
+export { formatColumnName } from './columns/columnNames';
+export { listOmittedSheetNames } from './columns/detectTables';
+export { assignColumn, COLUMN_TARGETS, hasRequiredColumns } from './columns/mapping';
+export type { ColumnMapping, ColumnTarget } from './columns/mapping';
+export { convertFile, createSettings, listTables } from './convertFile';
+export { assertFileSize, readImportFile } from './files/readImportFile';
+export { ImportFileError, toImportFileError } from './ImportFileError';
+export { MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from './limits';
+export { planImport, type ImportPlan } from './planImport';
+export { assignRole, getRoleChoice, listUnansweredRoles } from './roleChoices';
+export { runImport, type ImportResult } from './runImport';
+export * from './types';
