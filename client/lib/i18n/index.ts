@@ -7,6 +7,7 @@ import { createInstance } from 'i18next';
 import { cs } from '@/locales/cs';
 import { en } from '@/locales/en';
 import { sk } from '@/locales/sk';
+import { formatOutOf } from './formatOutOf';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -23,3 +24,4 @@ export const i18n = createInstance({
   interpolation: { escapeValue: false },
 });
 void i18n.init();
+i18n.services.formatter?.add('outOf', formatOutOf);

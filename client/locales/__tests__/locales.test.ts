@@ -56,3 +56,21 @@ it('selects Slovak plural forms through the polyfill', () => {
     '5 záznamov',
   ]);
 });
+
+it.each([
+  [2, 'z', 'ze'],
+  [4, 'zo', 'ze'],
+  [10, 'z', 'z'],
+  [17, 'zo', 'ze'],
+  [25, 'z', 'z'],
+  [30, 'z', 'ze'],
+  [150, 'zo', 'ze'],
+  [500, 'z', 'z'],
+  [1000, 'z', 'z'],
+  [6000, 'zo', 'ze'],
+])('writes "of %i" with %s in Slovak and %s in Czech', (targetCount, ...expectedPrepositions) => {
+  const prepositions = ['sk', 'cs'].map(
+    (lng) => i18n.t('progress.countOfTarget', { lng, value: 1, targetCount }).split(' ')[1],
+  );
+  expect(prepositions).toEqual(expectedPrepositions);
+});

@@ -3,11 +3,11 @@ export const achievements = {
   level: 'Úroveň {{level}}',
   xpSummary: '{{xp, number}} XP · ještě {{remainingXp, number}} do úrovně {{nextLevel}}',
   xpRules:
-    'Za záznam získáte {{entry}} XP, jako operatér o {{operatorBonus}} více. Za splněný milník získáte {{milestone}} XP.',
+    'Za záznam získáte {{entry}} XP, jako operatér o {{operatorBonus}} XP více. Za splněný milník získáte {{milestone}} XP.',
   currentStreak: 'Aktuální série',
   bestStreak: 'Nejdelší série',
-  badgesTitle: 'Odznaky · {{earnedCount}} z {{totalCount}}',
-  locked: 'Zamčený',
+  badgesTitle: 'Odznaky · {{earnedCount}} {{totalCount, outOf}}',
+  locked: 'Zatím nezískán',
   earned: 'Získán {{date}}',
   milestoneDescription: 'Dosáhněte cíle tohoto milníku.',
   celebration: {

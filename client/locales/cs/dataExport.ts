@@ -3,9 +3,9 @@ export const dataExport = {
   format: 'Formát',
   formats: {
     allData: {
-      title: 'Všechny vaše údaje',
+      title: 'Všechna vaše data',
       description: 'Úplná kopie (JSON)',
-      action: 'Exportovat všechny údaje',
+      action: 'Exportovat všechna data',
       hint: 'Obsahuje profil, záznamy, milníky a odznaky včetně nesynchronizovaných změn. Soubor není šifrovaný, proto ho uložte na bezpečné místo.',
     },
     pdf: {
@@ -27,7 +27,7 @@ export const dataExport = {
       hint: 'Obsahuje vybrané záznamy s poznámkami a vaše milníky. Profil v něm není.',
     },
   },
-  selectedCount: 'Záznamy v exportu: {{selectedCount}} z {{totalCount}}',
+  selectedCount: 'Záznamy v exportu: {{selectedCount}} {{totalCount, outOf}}',
   noMatches: 'Filtrům neodpovídá žádný záznam. Změňte je nebo zrušte.',
   emptyLogbook: 'V deníku zatím nejsou žádné záznamy.',
   language: 'Jazyk dokumentu',
@@ -45,7 +45,7 @@ export const dataExport = {
     skip: 'Exportovat bez jména',
   },
   offline: {
-    title: 'Jste offline',
+    title: 'Bez připojení',
     message: 'Soubor se vytvoří z údajů v tomto telefonu.',
   },
   incomplete: {
@@ -85,8 +85,8 @@ export const dataExport = {
     until: 'Do {{date}}',
     scope: 'Rozsah',
     completeScope: 'Celý deník bez filtrů ({{entries}})',
-    extractScope: 'Část deníku. Uvedené záznamy: {{selectedCount}} z {{totalCount}}',
-    filters: { dates: 'Filtr data', role: 'Filtr role', milestone: 'Filtr milníku' },
+    extractScope: 'Část deníku. Uvedené záznamy: {{selectedCount}} {{totalCount, outOf}}',
+    filters: { dates: 'Filtr období', role: 'Filtr role', milestone: 'Filtr milníku' },
     issuedOn: 'Vystaveno {{date}}',
     total: 'Celkem',
     continued: 'pokračování',
@@ -116,6 +116,6 @@ export const dataExport = {
     },
     supervisorSignature: 'Jméno a podpis školitele',
     stamp: 'Razítko',
-    pageNumber: 'Strana {{pageNumber}} z {{pageCount}}',
+    pageNumber: 'Strana {{pageNumber}} {{pageCount, outOf}}',
   },
 };

@@ -35,7 +35,8 @@ export const entry = {
   },
   birthNumber: {
     title: 'Odstranit rodné číslo?',
-    message: 'Záznam zřejmě obsahuje rodné číslo, které identifikuje pacienta. Kde: {{fields}}.',
+    message:
+      'Záznam zřejmě obsahuje rodné číslo pacienta ({{fields}}). Nahradí se značkou […], ostatní text zůstane.',
     remove: 'Odstranit a uložit',
     keep: 'Uložit beze změny',
   },
@@ -47,8 +48,8 @@ export const entry = {
   },
   milestones: {
     title: 'Počítá se do milníků',
-    count: '{{countAfter, number}} z {{targetCount, number}}',
-    change: '{{countBefore, number}} → {{countAfter, number}} z {{targetCount, number}}',
+    count: '{{countAfter, number}} {{targetCount, number, outOf}}',
+    change: '{{countBefore, number}} → {{countAfter, number}} {{targetCount, number, outOf}}',
     tag: 'Přiřadit',
     more: 'Další ({{hiddenCount, number}})',
     search: 'Hledat milník',
@@ -73,7 +74,7 @@ export const entry = {
     sentText: {
       show: 'Text',
       title: 'Odeslaný text',
-      note: 'Nalezené údaje pacienta nahradil už telefon značkami jako [NAME]. Tento text se neukládá.',
+      note: 'Rozpoznané údaje pacienta byly ještě v telefonu nahrazeny značkami, například [NAME] (jméno) či [ID] (číslo). Tento text se neukládá.',
     },
     notFound: {
       title: 'Tento návrh už neexistuje',
@@ -84,6 +85,7 @@ export const entry = {
     created: 'Záznam uložen',
     updated: 'Změny uloženy',
     deleted: 'Záznam smazán',
+    date: 'Datum {{date}}',
     xp: '+{{xp, number}} XP',
   },
   detail: {
@@ -97,13 +99,13 @@ export const entry = {
     delete: 'Smazat záznam',
     deleteTitle: 'Smazat tento záznam?',
     deleteMessage:
-      'Odstraní se ze všech vašich zařízení a přestane se počítat do milníků a XP. Nelze to vrátit zpět.',
+      'Odstraní se ze všech vašich zařízení a přestane se počítat do milníků a XP. Nelze to vzít zpět.',
     sources: { scan: 'Sken', voice: 'Diktát', manual: 'Ruční zápis', import: 'Import' },
     syncStates: {
-      synced: 'Hotová',
+      synced: 'Dokončena',
       pending: 'Čeká',
       conflict: 'Dvě verze',
-      rejected: 'Odmítnutá',
+      rejected: 'Odmítnuta',
     },
     rejected: {
       title: 'Uloženo jen v tomto telefonu',

@@ -20,7 +20,7 @@ export const legal = {
         body: 'Sutura není zdravotnický prostředek. Neposkytuje diagnózu, léčbu ani lékařské rady. Nikdy se podle ní nerozhodujte o pacientovi.',
       },
       notOfficial: {
-        title: 'Není úřední záznam',
+        title: 'Nejde o úřední záznam',
         body: 'Není zdravotnickou dokumentací pacienta a nenahrazuje váš oficiální logbook. O tom, co se uznává, rozhoduje váš vzdělávací program. Každý cíl si podle něj ověřte.',
       },
       drafts: {
@@ -85,7 +85,7 @@ export const legal = {
       },
       security: {
         title: 'Kde jsou data a jak jsou chráněna',
-        body: 'Naše servery jsou v EU. Deník je v telefonu zašifrován klíčem z jeho zabezpečeného úložiště a na serveru samostatným klíčem vašeho účtu. Tento klíč má server, aby šel deník obnovit v novém telefonu. Exportované soubory zašifrované nejsou.\n\nKvůli ochraně před zneužitím, což je náš oprávněný zájem, nejvýše přibližně den počítáme požadavky podle otisku IP adresy a e-mailu.',
+        body: 'Naše servery jsou v EU. Deník je v telefonu zašifrován klíčem z jeho zabezpečeného úložiště a na serveru samostatným klíčem vašeho účtu. Tento klíč má server, aby bylo možné deník obnovit v novém telefonu. Exportované soubory zašifrované nejsou.\n\nKvůli ochraně před zneužitím, což je náš oprávněný zájem, nejvýše přibližně den počítáme požadavky podle otisku IP adresy a e-mailu.',
       },
       recipients: {
         title: 'Kdo další dostává data',

@@ -1,8 +1,8 @@
 export const logbook = {
-  search_one: 'Hledat v {{count, number}} záznamu',
-  search_few: 'Hledat v {{count, number}} záznamech',
-  search_many: 'Hledat v {{count, number}} záznamu',
-  search_other: 'Hledat v {{count, number}} záznamech',
+  search_one: 'Prohledat {{count, number}} záznam',
+  search_few: 'Prohledat {{count, number}} záznamy',
+  search_many: 'Prohledat {{count, number}} záznamu',
+  search_other: 'Prohledat {{count, number}} záznamů',
   streak: 'Série: {{days}}',
   taggedByUser: 'přiřazeno ručně',
   metrics: {
@@ -22,7 +22,7 @@ export const logbook = {
     },
     manual: {
       title: 'Přidat ručně',
-      description: 'Napište ho, i bez signálu',
+      description: 'Zapište výkon i bez signálu',
     },
   },
   empty: {
@@ -48,7 +48,7 @@ export const logbook = {
     lastMonth: 'Minulý měsíc',
     thisYear: 'Tento rok',
     lastYear: 'Minulý rok',
-    anyDate: 'Kdykoli',
+    anyDate: 'Celé období',
     startDate: 'Od',
     endDate: 'Do',
     noBound: 'Neurčeno',

@@ -18,7 +18,7 @@ export const onboarding = {
     },
     account_deleted: {
       title: 'Váš účet je smazaný',
-      message: 'Jeho data nejsou ani v tomto telefonu.',
+      message: 'Jeho data byla odstraněna i z tohoto telefonu.',
     },
   },
   code: {
@@ -41,7 +41,7 @@ export const onboarding = {
     action: 'Smazat a přihlásit se',
   },
   setup: {
-    step: 'Krok {{stepNumber}} ze {{stepCount}}',
+    step: 'Krok {{stepNumber}} {{stepCount, outOf}}',
     finish: 'Otevřít deník',
     terms: {
       title: 'Než začnete',
@@ -52,7 +52,7 @@ export const onboarding = {
       message: 'Přečtěte si je a znovu je potvrďte. Váš deník se nemění.',
     },
     acceptance:
-      'Souhlasím s podmínkami, beru na vědomí zásady ochrany soukromí a rozumím, že Sutura není zdravotnický prostředek.',
+      'Souhlasím s podmínkami, beru na vědomí zásady ochrany soukromí a rozumím tomu, že Sutura není zdravotnický prostředek.',
     specialty: {
       title: 'Váš obor',
       message: 'Podle něj vám budeme nabízet výkony.',

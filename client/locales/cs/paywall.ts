@@ -1,15 +1,15 @@
 export const paywall = {
   reasons: {
     scans: {
-      title: 'Všech {{scans}} bezplatných skenů je vyčerpáno',
+      title: 'Měsíční limit {{scans}}\u00a0skenů je vyčerpán',
       message: 'Obnoví se {{date}}. Ruční přidávání je vždy zdarma.',
     },
     voice: {
-      title: 'Všech {{voice}} bezplatných diktátů je vyčerpáno',
+      title: 'Měsíční limit {{voice}}\u00a0diktátů je vyčerpán',
       message: 'Obnoví se {{date}}. Ruční přidávání je vždy zdarma.',
     },
     milestones: {
-      title: 'Bezplatná verze má {{milestones}} milníky',
+      title: 'Zdarma můžete mít {{milestones}}\u00a0milníky',
       message:
         'S Premium můžete sledovat celý vzdělávací program. Místo uvolníte i smazáním milníku.',
     },
@@ -20,7 +20,7 @@ export const paywall = {
     upgrade: {
       title: 'Deník bez omezení',
       message:
-        'Skenujte a diktujte každý výkon, sledujte celý vzdělávací program a vytiskněte ho k podpisu.',
+        'Skenujte a diktujte každý výkon, sledujte celý vzdělávací program a vytiskněte si deník k podpisu.',
     },
   },
   free: 'Zdarma',
@@ -40,7 +40,7 @@ export const paywall = {
   },
   trial: {
     title: '{{dayCount}} dní na zkoušku',
-    description: 'Bez platby. Skončí to samo.',
+    description: 'Bez platby, není třeba nic rušit.',
     action: 'Vyzkoušet zdarma',
   },
   plans: {

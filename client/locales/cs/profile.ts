@@ -22,8 +22,8 @@ export const profile = {
     defaultRole: 'Předvolí se v každém novém záznamu.',
   },
   stages: {
-    trainee: 'Před atestací',
-    specialist: 'Po atestaci',
+    trainee: 'Před\u00a0atestací',
+    specialist: 'Po\u00a0atestaci',
   },
   specialty: {
     search: 'Hledat nebo napsat',
@@ -62,7 +62,7 @@ export const profile = {
     enable: 'Zapnout',
     disable: 'Vypnout',
     description:
-      'Sutura si při spuštění a po minutě nepřítomnosti vyžádá obličej, otisk prstu nebo kód telefonu a v přepínači aplikací skryje svůj obsah.',
+      'Sutura se zamkne při spuštění a po minutě na pozadí. Odemknete ji obličejem, otiskem prstu nebo kódem telefonu. V přepínači aplikací svůj obsah skryje.',
     unavailable: 'Nejprve si v nastavení telefonu zapněte kód nebo biometrii.',
     prompt: 'Potvrďte, že jste to vy',
     unlock: 'Odemknout',

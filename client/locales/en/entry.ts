@@ -31,7 +31,8 @@ export const entry = {
   },
   birthNumber: {
     title: 'Remove the birth number?',
-    message: 'This looks like a birth number, which identifies the patient. Found in: {{fields}}.',
+    message:
+      'This entry seems to hold a patient’s birth number ({{fields}}). It will be replaced with […], and the rest of the text stays.',
     remove: 'Remove and save',
     keep: 'Save as typed',
   },
@@ -80,6 +81,7 @@ export const entry = {
     created: 'Entry saved',
     updated: 'Changes saved',
     deleted: 'Entry deleted',
+    date: 'Dated {{date}}',
     xp: '+{{xp, number}} XP',
   },
   detail: {

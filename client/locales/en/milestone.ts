@@ -64,7 +64,7 @@ export const milestone = {
   templates: {
     open: 'Start from a template',
     title: 'Templates',
-    czechTrunks: 'Czech basic trunks',
+    czechTrunks: 'Czech core training (základní kmen)',
     other: {
       title: 'Slovakia and other specialties',
       message:

@@ -18,7 +18,8 @@ export const paywall = {
     },
     upgrade: {
       title: 'A logbook without limits',
-      message: 'Scan and dictate every case, track your whole curriculum and print it for signing.',
+      message:
+        'Scan and dictate every case, track your whole curriculum and print your logbook for signing.',
     },
   },
   free: 'Free',
@@ -38,7 +39,7 @@ export const paywall = {
   },
   trial: {
     title: '{{dayCount}}-day trial',
-    description: 'No payment. It ends by itself.',
+    description: 'No payment, nothing to cancel.',
     action: 'Start free trial',
   },
   plans: {

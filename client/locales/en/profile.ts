@@ -103,7 +103,7 @@ export const profile = {
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',
     failed: 'Nothing was erased',
-    unknown: 'The outcome isn’t known yet',
+    unknown: 'Couldn’t confirm the deletion',
     unknownMessage:
       'The server didn’t answer. If it deleted the account, this phone erases itself at the next contact.',
   },

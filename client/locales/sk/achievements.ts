@@ -3,11 +3,11 @@ export const achievements = {
   level: 'Úroveň {{level}}',
   xpSummary: '{{xp, number}} XP · ešte {{remainingXp, number}} do úrovne {{nextLevel}}',
   xpRules:
-    'Za záznam získate {{entry}} XP, ako operatér o {{operatorBonus}} viac. Za splnený míľnik získate {{milestone}} XP.',
+    'Za záznam získate {{entry}} XP, ako operatér o {{operatorBonus}} XP viac. Za splnený míľnik získate {{milestone}} XP.',
   currentStreak: 'Aktuálna séria',
   bestStreak: 'Najdlhšia séria',
-  badgesTitle: 'Odznaky · {{earnedCount}} z {{totalCount}}',
-  locked: 'Zamknutý',
+  badgesTitle: 'Odznaky · {{earnedCount}} {{totalCount, outOf}}',
+  locked: 'Zatiaľ nezískaný',
   earned: 'Získaný {{date}}',
   milestoneDescription: 'Dosiahnite cieľ tohto míľnika.',
   celebration: {

@@ -3,9 +3,9 @@ export const dataExport = {
   format: 'Formát',
   formats: {
     allData: {
-      title: 'Všetky vaše údaje',
+      title: 'Všetky vaše dáta',
       description: 'Úplná kópia (JSON)',
-      action: 'Exportovať všetky údaje',
+      action: 'Exportovať všetky dáta',
       hint: 'Obsahuje profil, záznamy, míľniky a odznaky vrátane nesynchronizovaných zmien. Súbor nie je šifrovaný, preto ho uložte na bezpečné miesto.',
     },
     pdf: {
@@ -27,7 +27,7 @@ export const dataExport = {
       hint: 'Obsahuje vybrané záznamy s poznámkami a vaše míľniky. Profil v ňom nie je.',
     },
   },
-  selectedCount: 'Záznamy v exporte: {{selectedCount}} z {{totalCount}}',
+  selectedCount: 'Záznamy v exporte: {{selectedCount}} {{totalCount, outOf}}',
   noMatches: 'Filtrom nezodpovedá žiadny záznam. Zmeňte ich alebo zrušte.',
   emptyLogbook: 'V denníku zatiaľ nie sú žiadne záznamy.',
   language: 'Jazyk dokumentu',
@@ -45,7 +45,7 @@ export const dataExport = {
     skip: 'Exportovať bez mena',
   },
   offline: {
-    title: 'Ste offline',
+    title: 'Bez pripojenia',
     message: 'Súbor sa vytvorí z údajov v tomto telefóne.',
   },
   incomplete: {
@@ -85,8 +85,8 @@ export const dataExport = {
     until: 'Do {{date}}',
     scope: 'Rozsah',
     completeScope: 'Celý denník bez filtrov ({{entries}})',
-    extractScope: 'Časť denníka. Uvedené záznamy: {{selectedCount}} z {{totalCount}}',
-    filters: { dates: 'Filter dátumu', role: 'Filter roly', milestone: 'Filter míľnika' },
+    extractScope: 'Časť denníka. Uvedené záznamy: {{selectedCount}} {{totalCount, outOf}}',
+    filters: { dates: 'Filter obdobia', role: 'Filter roly', milestone: 'Filter míľnika' },
     issuedOn: 'Vystavené {{date}}',
     total: 'Spolu',
     continued: 'pokračovanie',
@@ -116,6 +116,6 @@ export const dataExport = {
     },
     supervisorSignature: 'Meno a podpis školiteľa',
     stamp: 'Pečiatka',
-    pageNumber: 'Strana {{pageNumber}} z {{pageCount}}',
+    pageNumber: 'Strana {{pageNumber}} {{pageCount, outOf}}',
   },
 };

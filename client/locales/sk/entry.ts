@@ -23,7 +23,7 @@ export const entry = {
     save: 'Uložiť záznam',
     saveAndAddAnother: 'Uložiť a pridať ďalší',
     recent: 'Vaše časté výkony',
-    suggestions: 'Našepkávač',
+    suggestions: 'Ponúkané možnosti',
     duplicate_one: 'Tento výkon už v daný deň máte. Uložte ho, len ak ide o ďalší prípad.',
     duplicate_few:
       'Tento výkon už v daný deň máte {{count, number}}-krát. Uložte ho, len ak ide o ďalší prípad.',
@@ -35,7 +35,8 @@ export const entry = {
   },
   birthNumber: {
     title: 'Odstrániť rodné číslo?',
-    message: 'Záznam zrejme obsahuje rodné číslo, ktoré identifikuje pacienta. Kde: {{fields}}.',
+    message:
+      'Záznam zrejme obsahuje rodné číslo pacienta ({{fields}}). Nahradí sa značkou […], ostatný text zostane.',
     remove: 'Odstrániť a uložiť',
     keep: 'Uložiť bez zmeny',
   },
@@ -47,8 +48,8 @@ export const entry = {
   },
   milestones: {
     title: 'Počíta sa do míľnikov',
-    count: '{{countAfter, number}} z {{targetCount, number}}',
-    change: '{{countBefore, number}} → {{countAfter, number}} z {{targetCount, number}}',
+    count: '{{countAfter, number}} {{targetCount, number, outOf}}',
+    change: '{{countBefore, number}} → {{countAfter, number}} {{targetCount, number, outOf}}',
     tag: 'Priradiť',
     more: 'Ďalšie ({{hiddenCount, number}})',
     search: 'Hľadať míľnik',
@@ -73,7 +74,7 @@ export const entry = {
     sentText: {
       show: 'Text',
       title: 'Odoslaný text',
-      note: 'Nájdené údaje pacienta nahradil už telefón značkami ako [NAME]. Tento text sa neukladá.',
+      note: 'Rozpoznané údaje pacienta sa ešte v telefóne nahradili značkami, napríklad [NAME] (meno) či [ID] (číslo). Tento text sa neukladá.',
     },
     notFound: {
       title: 'Tento návrh už neexistuje',
@@ -84,6 +85,7 @@ export const entry = {
     created: 'Záznam uložený',
     updated: 'Zmeny uložené',
     deleted: 'Záznam vymazaný',
+    date: 'Dátum {{date}}',
     xp: '+{{xp, number}} XP',
   },
   detail: {
@@ -100,7 +102,7 @@ export const entry = {
       'Odstráni sa zo všetkých vašich zariadení a prestane sa počítať do míľnikov a XP. Nedá sa to vrátiť späť.',
     sources: { scan: 'Sken', voice: 'Diktát', manual: 'Ručný zápis', import: 'Import' },
     syncStates: {
-      synced: 'Hotová',
+      synced: 'Dokončená',
       pending: 'Čaká',
       conflict: 'Dve verzie',
       rejected: 'Odmietnutá',

@@ -20,7 +20,7 @@ export const legal = {
         body: 'Sutura nie je zdravotnícka pomôcka. Neposkytuje diagnózu, liečbu ani lekárske rady. Nikdy sa podľa nej nerozhodujte o pacientovi.',
       },
       notOfficial: {
-        title: 'Nie je úradný záznam',
+        title: 'Nejde o úradný záznam',
         body: 'Nie je zdravotnou dokumentáciou pacienta a nenahrádza váš oficiálny záznamník výkonov. O tom, čo sa uznáva, rozhoduje váš študijný program. Každý cieľ si podľa neho overte.',
       },
       drafts: {
@@ -77,7 +77,7 @@ export const legal = {
     sections: {
       stored: {
         title: 'Čo ukladáme a prečo',
-        body: 'Prevádzkovateľom vašich osobných údajov je spoločnosť uvedená nižšie. Na plnenie dohody s vami ukladáme vašu e-mailovú adresu, profil, potvrdenie podmienok, záznamy, míľniky, odznaky a pokrok, váš plán, mesačný počet skenov a diktátov a náhodné identifikátory vašich prihlásení a zariadení.',
+        body: 'Prevádzkovateľom vašich osobných údajov je spoločnosť uvedená nižšie. Na plnenie dohody s vami ukladáme vašu e-mailovú adresu, profil, potvrdenie podmienok, záznamy, míľniky, odznaky a pokrok, stav predplatného, mesačný počet skenov a diktátov a náhodné identifikátory vašich prihlásení a zariadení.',
       },
       captures: {
         title: 'Skeny a diktáty',

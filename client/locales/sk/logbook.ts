@@ -22,7 +22,7 @@ export const logbook = {
     },
     manual: {
       title: 'Pridať ručne',
-      description: 'Napíšte ho, aj bez signálu',
+      description: 'Zapíšte výkon aj bez signálu',
     },
   },
   empty: {
@@ -48,7 +48,7 @@ export const logbook = {
     lastMonth: 'Minulý mesiac',
     thisYear: 'Tento rok',
     lastYear: 'Minulý rok',
-    anyDate: 'Kedykoľvek',
+    anyDate: 'Celé obdobie',
     startDate: 'Od',
     endDate: 'Do',
     noBound: 'Neurčené',

@@ -18,7 +18,7 @@ export const onboarding = {
     },
     account_deleted: {
       title: 'Váš účet je vymazaný',
-      message: 'Jeho dáta nie sú ani v tomto telefóne.',
+      message: 'Jeho dáta sa odstránili aj z tohto telefónu.',
     },
   },
   code: {
@@ -41,7 +41,7 @@ export const onboarding = {
     action: 'Vymazať a prihlásiť sa',
   },
   setup: {
-    step: 'Krok {{stepNumber}} z {{stepCount}}',
+    step: 'Krok {{stepNumber}} {{stepCount, outOf}}',
     finish: 'Otvoriť denník',
     terms: {
       title: 'Skôr než začnete',
@@ -52,7 +52,7 @@ export const onboarding = {
       message: 'Prečítajte si ich a znova ich potvrďte. Váš denník sa nemení.',
     },
     acceptance:
-      'Súhlasím s podmienkami, beriem na vedomie zásady ochrany súkromia a rozumiem, že Sutura nie je zdravotnícka pomôcka.',
+      'Súhlasím s podmienkami, beriem na vedomie zásady ochrany súkromia a rozumiem tomu, že Sutura nie je zdravotnícka pomôcka.',
     specialty: {
       title: 'Váš odbor',
       message: 'Podľa neho vám budeme ponúkať výkony.',

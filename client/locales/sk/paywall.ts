@@ -1,15 +1,15 @@
 export const paywall = {
   reasons: {
     scans: {
-      title: 'Všetkých {{scans}} bezplatných skenov je vyčerpaných',
-      message: 'Obnovia sa {{date}}. Ručné pridávanie je vždy zadarmo.',
+      title: 'Mesačný limit {{scans}}\u00a0skenov je vyčerpaný',
+      message: 'Obnoví sa {{date}}. Ručné pridávanie je vždy zadarmo.',
     },
     voice: {
-      title: 'Všetkých {{voice}} bezplatných diktátov je vyčerpaných',
-      message: 'Obnovia sa {{date}}. Ručné pridávanie je vždy zadarmo.',
+      title: 'Mesačný limit {{voice}}\u00a0diktátov je vyčerpaný',
+      message: 'Obnoví sa {{date}}. Ručné pridávanie je vždy zadarmo.',
     },
     milestones: {
-      title: 'Bezplatná verzia má {{milestones}} míľniky',
+      title: 'Zadarmo môžete mať {{milestones}}\u00a0míľniky',
       message:
         'S Premium môžete sledovať celý študijný plán. Miesto uvoľníte aj vymazaním míľnika.',
     },
@@ -20,7 +20,7 @@ export const paywall = {
     upgrade: {
       title: 'Denník bez obmedzení',
       message:
-        'Skenujte a diktujte každý výkon, sledujte celý študijný plán a vytlačte ho na podpis.',
+        'Skenujte a diktujte každý výkon, sledujte celý študijný plán a vytlačte si denník na podpis.',
     },
   },
   free: 'Zadarmo',
@@ -40,7 +40,7 @@ export const paywall = {
   },
   trial: {
     title: '{{dayCount}} dní na skúšku',
-    description: 'Bez platby. Skončí sa to samo.',
+    description: 'Bez platby, netreba nič rušiť.',
     action: 'Vyskúšať zadarmo',
   },
   plans: {

@@ -22,8 +22,8 @@ export const profile = {
     defaultRole: 'Predvolí sa v každom novom zázname.',
   },
   stages: {
-    trainee: 'Pred atestáciou',
-    specialist: 'Po atestácii',
+    trainee: 'Pred\u00a0atestáciou',
+    specialist: 'Po\u00a0atestácii',
   },
   specialty: {
     search: 'Hľadať alebo napísať',
@@ -62,7 +62,7 @@ export const profile = {
     enable: 'Zapnúť',
     disable: 'Vypnúť',
     description:
-      'Sutura si pri spustení a po minúte neprítomnosti vyžiada tvár, odtlačok prsta alebo kód telefónu a v prepínači aplikácií skryje svoj obsah.',
+      'Sutura sa zamkne pri spustení a po minúte na pozadí. Odomknete ju tvárou, odtlačkom prsta alebo kódom telefónu. V prepínači aplikácií svoj obsah skryje.',
     unavailable: 'Najprv si v nastaveniach telefónu zapnite kód alebo biometriu.',
     prompt: 'Potvrďte, že ste to vy',
     unlock: 'Odomknúť',
