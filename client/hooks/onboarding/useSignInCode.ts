@@ -50,7 +50,11 @@ export function useSignInCode(email: string): SignInCode {
       const outcome = await sessionManager.verifyCode(email, completeCode, confirmErasure);
       if (outcome === 'cancelled') navigation.goBack();
     } catch (error) {
-      if (hasApiErrorCode(error, 'invalid_code')) setWrongCodeCount((count) => count + 1);
+      if (hasApiErrorCode(error, 'invalid_code')) {
+        setWrongCodeCount((count) => count + 1);
+        // A full input would ignore the next typed or pasted code.
+        setCode('');
+      }
       setFailure(error);
     }
     setIsVerifying(false);

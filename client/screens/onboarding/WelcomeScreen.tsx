@@ -13,7 +13,8 @@ import { SPACING } from '@/constants/theme';
 import { useSessionState } from '@/hooks/useSession';
 
 /** Below this height the benefits are left out, so that the notice needs no scrolling. */
-const MIN_HEIGHT_FOR_BENEFITS = 780;
+const MIN_HEIGHT_FOR_BENEFITS = 700;
+const MIN_HEIGHT_FOR_LARGE_TITLE = 780;
 
 const BENEFITS = [
   { name: 'capture', icon: Camera },
@@ -21,25 +22,19 @@ const BENEFITS = [
   { name: 'privacy', icon: Lock },
 ] as const;
 
-function Introduction({ isTall }: { isTall: boolean }): ReactNode {
+function BenefitList(): ReactNode {
   const { t } = useTranslation();
-  if (!isTall) return <AppText variant="title">{t('onboarding.tagline')}</AppText>;
   return (
-    <>
-      <AppText variant="display" style={styles.tagline}>
-        {t('onboarding.tagline')}
-      </AppText>
-      <Stack gap="md">
-        {BENEFITS.map(({ name, icon }) => (
-          <Row key={name} gap="md">
-            <IconCircle icon={icon} />
-            <Stack isFlexible>
-              <AppText>{t(`onboarding.benefits.${name}`)}</AppText>
-            </Stack>
-          </Row>
-        ))}
-      </Stack>
-    </>
+    <Stack gap="md">
+      {BENEFITS.map(({ name, icon }) => (
+        <Row key={name} gap="md">
+          <IconCircle icon={icon} />
+          <Stack isFlexible>
+            <AppText>{t(`onboarding.benefits.${name}`)}</AppText>
+          </Stack>
+        </Row>
+      ))}
+    </Stack>
   );
 }
 
@@ -49,13 +44,23 @@ export function WelcomeScreen(): ReactNode {
   const { height, fontScale } = useWindowDimensions();
   if (session.status !== 'signed_out') return null;
   const { reason, email } = session;
-  const isTall = height / fontScale >= MIN_HEIGHT_FOR_BENEFITS;
+  const scaledHeight = height / fontScale;
+  const isTall = scaledHeight >= MIN_HEIGHT_FOR_LARGE_TITLE;
   return (
     <Screen footer={<EmailForm initialEmail={email ?? ''} />} testID="screen-welcome">
       <Stack gap={isTall ? 'xl' : 'md'} justify="center" style={styles.introduction}>
         <Wordmark markSize={isTall ? 56 : 44} />
         {reason === 'none' ? (
-          <Introduction isTall={isTall} />
+          <>
+            <AppText
+              role="heading"
+              variant={isTall ? 'display' : 'title'}
+              style={isTall && styles.tagline}
+            >
+              {t('onboarding.tagline')}
+            </AppText>
+            {scaledHeight >= MIN_HEIGHT_FOR_BENEFITS && <BenefitList />}
+          </>
         ) : (
           <Banner
             icon={UserRound}
