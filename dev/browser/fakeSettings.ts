@@ -4,11 +4,13 @@ import type { BillingScenario } from '@dev/FakeBilling';
 export interface FakeSettings {
   billingScenario: BillingScenario;
   deviceAuthentication: 'accepted' | 'refused' | 'unavailable';
+  microphone: 'device' | 'tone';
 }
 
 const DEFAULT_SETTINGS: FakeSettings = {
   billingScenario: 'normal',
   deviceAuthentication: 'accepted',
+  microphone: 'device',
 };
 
 export function getFakeSettingKey(name: keyof FakeSettings): string {

@@ -6,18 +6,16 @@ import {
   type RecordingOptions,
 } from 'expo-audio';
 
-const BIT_RATE = 32_000;
-
 /** Mono AAC, a quarter of the size of the high quality preset. The low one is AMR on Android. */
 export const RECORDING_OPTIONS: RecordingOptions = {
   extension: '.m4a',
   sampleRate: 16_000,
   numberOfChannels: 1,
-  bitRate: BIT_RATE,
+  bitRate: 32_000,
   isMeteringEnabled: true,
   android: { outputFormat: 'mpeg4', audioEncoder: 'aac' },
   ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
-  web: { mimeType: 'audio/webm', bitsPerSecond: BIT_RATE },
+  web: { mimeType: 'audio/webm' },
 };
 
 export async function prepareRecorder(recorder: AudioRecorder): Promise<void> {

@@ -23,8 +23,7 @@ export function SampleTranscriptNotice({ apiUrl }: { apiUrl: string }): ReactEle
       data-testid="preview-sample-transcript"
     >
       <p>
-        <strong>Sample transcript.</strong> This preview does not transcribe what you say. Set
-        TRANSCRIPTION_BASE_URL to use a speech server.
+        <strong>Sample transcript.</strong> This preview does not transcribe what you say.
       </p>
       {hasUploaded && (
         <button aria-label="Hide the preview message" onClick={() => setHasUploaded(false)}>

@@ -3,6 +3,7 @@ import { type ComponentType, type ReactElement, useEffect, useState } from 'reac
 import { App } from '@/App';
 import type { PreviewConfig } from '../previewConfig';
 import { createBrowserServices } from '../services';
+import { installFakeMicrophone } from './fakeMicrophone';
 import { SampleTranscriptNotice } from './SampleTranscriptNotice';
 import { emulateTouchBehavior } from './touchBehavior';
 
@@ -33,6 +34,7 @@ export function createPreviewApp(config: PreviewConfig): ComponentType {
   const services = createBrowserServices(config);
   const databaseLock = acquireDatabaseLock();
   emulateTouchBehavior();
+  installFakeMicrophone();
 
   return function PreviewApp(): ReactElement {
     const [hasLock, setHasLock] = useState(false);

@@ -1,4 +1,5 @@
-const CONTROL_SELECTOR = '[role="button"], [role="checkbox"], [role="radio"]';
+const TOGGLE_SELECTOR = '[role="checkbox"], [role="radio"], [role="switch"]';
+const CONTROL_SELECTOR = `[role="button"], ${TOGGLE_SELECTOR}`;
 const SCREEN_SELECTOR = '[data-testid^="screen-"]';
 
 function findClosest({ target }: Event, selector: string): Element | null {
@@ -52,8 +53,19 @@ function blurOnDoneKey(): void {
   );
 }
 
+/** react-native-web presses only buttons with Space. */
+function toggleOnSpaceKey(): void {
+  document.addEventListener('keydown', (event) => {
+    const { target, key } = event;
+    if (key !== ' ' || !(target instanceof HTMLElement) || !target.matches(TOGGLE_SELECTOR)) return;
+    event.preventDefault();
+    target.click();
+  });
+}
+
 export function emulateTouchBehavior(): void {
   keepInputFocusOnPress();
   confineDoubleClickToScreen();
   blurOnDoneKey();
+  toggleOnSpaceKey();
 }

@@ -1,15 +1,23 @@
 import type { ReactElement } from 'react';
 import { SAMPLE_REPORTS } from '@dev/ocr/sampleReports';
 import { LOCALES, type Locale } from '@shared/profile';
-import { chooseAppFile, findAppElement } from './appFrame';
+import { chooseAppFile, findAppElement, waitForAppElement } from './appFrame';
 import { PanelSection, usePanelAction } from './PanelSection';
 
 const LANGUAGE_NAMES: Record<Locale, string> = { sk: 'Slovak', cs: 'Czech', en: 'English' };
 
+async function openScanScreen(): Promise<void> {
+  if (findAppElement('button-pick-photo')) return;
+  if (!findAppElement('screen-logbook')) throw new Error('Go to Logbook or Scan first.');
+  // An empty logbook has no speed dial.
+  findAppElement('button-add')?.click();
+  (await waitForAppElement('button-add-scan')).click();
+}
+
 async function scanPhoto(photoPath: string): Promise<void> {
-  const galleryButton = findAppElement('button-pick-photo');
-  if (!galleryButton) throw new Error('Open Scan in the app first.');
+  await openScanScreen();
   const photo = await (await fetch(`/${photoPath}`)).blob();
+  const galleryButton = await waitForAppElement('button-pick-photo');
   chooseAppFile(galleryButton, new File([photo], 'report.jpg', { type: photo.type }));
 }
 
@@ -18,7 +26,7 @@ export function SamplePhotoSection(): ReactElement {
   return (
     <PanelSection
       title="Sample reports"
-      hint="Open Scan in the app, then click a photo."
+      hint="Sign in, then click a photo to scan it."
       errorMessage={errorMessage}
     >
       <div className="sample-photos">

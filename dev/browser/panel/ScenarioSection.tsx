@@ -89,6 +89,11 @@ export function ScenarioSection(): ReactElement {
         onSelect={(mode) => runAction(() => changeAiMode(mode))}
       />
       <FakeSettingRow
+        name="microphone"
+        label="Microphone"
+        labelByValue={{ device: 'This computer’s', tone: 'Test tone' }}
+      />
+      <FakeSettingRow
         name="billingScenario"
         label="Store"
         labelByValue={{ normal: 'Sells', refusedPurchase: 'Refuses', slowRestore: 'Slow restore' }}
