@@ -54,12 +54,22 @@ export function isUpperCase(token: Token | undefined): boolean {
   return isCapitalized(token) && !/\p{Ll}/u.test(token?.text ?? '');
 }
 
+export function isNumericDate(token: Token): boolean {
+  return /^\d+[./]\d+[./]\d/.test(token.key);
+}
+
 export function isClauseSeparator(token: Token | undefined): boolean {
   return CLAUSE_SEPARATORS.includes(token?.key ?? '');
 }
 
 export function isSentenceStart(tokens: Token[], index: number): boolean {
   return tokens[index]?.startsBlock === true || ['.', ':'].includes(tokens[index - 1]?.key ?? '.');
+}
+
+/** Returns whether the token at `index` starts a line in the middle of a sentence. */
+export function isWrappedLineStart(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  return token?.startsLine === true && !token.startsBlock && isLowerCase(tokens[index - 1]);
 }
 
 /**

@@ -77,11 +77,14 @@ describeField('role', 'appendectomy, $', {
   'I was assisted by Dr Lee': 'operator',
   'I did it with the consultant watching': 'operator',
   'Dr Lee assisted': undefined,
+  'Dr Lee operating me assisting': 'assist',
+  'surgeon me first assistant Dr Lee': 'operator',
 });
 
 describeField('operator', 'apendektómia $', {
   'asistoval som doktorovi Hrončekovi': 'Hronček',
   'asistoval som kováčovi': 'Kováč',
+  'robila to Kráľová, ja som pozeral': 'Kráľová',
   'asistoval som primárke Tichej': 'Tichá',
   'asistoval jsem docentu Svobodovi': 'Svoboda',
   'operováno doktorem Němečkem': 'Němeček',
@@ -97,6 +100,7 @@ describeField('procedure', '$', {
   'asistoval jsem u laparoskopické resekce sigmatu': 'Laparoskopická resekce sigmatu',
   'robila som faryngoplastiku a uvulektómiu': 'Faryngoplastika a uvulektómia',
   'I did a sialendoscopy': 'Sialendoscopy',
+  'today total knee replacement osteoarthritis': 'Total knee replacement',
   'artroskopia pravého, pardon, ľavého kolena': 'Artroskopia ľavého kolena',
   'pacient po apendektómii dnes hernioplastika': 'Hernioplastika',
   'Sutured a scalp laceration tonight': 'Suturing of scalp laceration',
@@ -111,6 +115,7 @@ describeField('procedure', '$', {
 describeField('diagnosis', '$', {
   'robil som apendektómiu pre akútnu apendicitídu': 'Akútna apendicitída',
   'dělal jsem obřízku kvůli fimóze': 'Fimóza',
+  'I did a myomectomy for symptomatic fibroids': 'Symptomatic fibroids',
   'koloskopie s polypektomií polyp tračníku deset minut': 'Polyp tračníku',
   'procedure hemicolectomy period diagnosis um caecal cancer period': 'Caecal cancer',
   'robil som apendektómiu bez krvácania': undefined,

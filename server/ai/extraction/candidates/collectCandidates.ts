@@ -42,7 +42,7 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
     diagnosis: collectDiagnoses(document, mentions, procedure),
     operator: collectOperators(document, mentions, { assignments, role, procedure, isAnaesthetic }),
     assistants: collectAssistants(assignments),
-    durationMin: collectDurations(document, mentions),
+    durationMin: collectDurations(document, mentions, procedure),
     role: roles,
   };
 }

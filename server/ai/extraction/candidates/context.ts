@@ -1,9 +1,12 @@
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
+import { isLabelKeyword, isLabelWord } from '../pairs/label';
 import {
   hasType,
+  isCapitalized,
   isClauseSeparator,
   isUnknownWord,
+  isWrappedLineStart,
   skipBackward,
   skipForward,
   type Span,
@@ -17,12 +20,17 @@ export interface Context {
   hasUnknownWord: boolean;
   /** The words include the label whose value holds the mention. */
   isLabelled: boolean;
+  /** The clause starts with a capitalized word outside the vocabulary: "IVT started". */
+  hasUnknownSubject?: boolean;
 }
 
 const MAX_CONTEXT_LENGTH = 6;
 const MAX_SENTENCE_LENGTH = 40;
+const MAX_SHORT_NOTE_LENGTH = 250;
 const SUBJECT_TYPES: TermType[] = [
   'procedure',
+  'performed',
+  'method',
   'otherEvent',
   'start',
   'end',
@@ -30,27 +38,52 @@ const SUBJECT_TYPES: TermType[] = [
   'documentEvent',
 ];
 
+/** In "Prijatý 19.4. Operovaný 20.4.", only a capital letter marks the second label. */
+function startsInlineLabel(tokens: Token[], index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (!previous || !token || !isCapitalized(token) || !isLabelKeyword(token)) return false;
+  return (
+    previous.kind === 'number' ||
+    (tokens[index - 2]?.kind === 'number' && previous.kind === 'word' && !isLabelWord(previous))
+  );
+}
+
 /** Returns the words of the clause before `span`, and the label when they name no subject. */
 export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
   const { tokens, labelsByIndex } = document;
-  const value = labelsByIndex.get(span.start);
+  const valueLine = labelsByIndex.get(span.start);
+  // The label of a narrative does not describe each quantity in it.
+  const isInNarrative =
+    valueLine?.label.category === 'procedure' &&
+    valueLine.start > valueLine.label.end &&
+    isWrappedLineStart(tokens, valueLine.start);
+  const value = isInNarrative ? undefined : valueLine;
   const start = skipBackward(tokens, span.start, MAX_CONTEXT_LENGTH, (token, index) => {
     const next = tokens[index + 1];
     const mention = mentions.reservedIndexes.get(index);
     const isOtherQuantity =
       token.kind === 'placeholder' || mention === 'time' || mention === 'duration';
     const isBoundary =
-      next?.startsBlock || hasType(token, 'conjunction') || index + 1 === value?.start;
+      next?.startsBlock ||
+      startsInlineLabel(tokens, index + 1) ||
+      hasType(token, 'conjunction') ||
+      index + 1 === value?.start;
     return !isBoundary && !isOtherQuantity && !isClauseSeparator(token);
   });
-  const words = tokens.slice(start, span.start);
-  const hasSubject = words.some((word) => hasType(word, ...SUBJECT_TYPES));
-  const isNearLabel = value !== undefined && span.start - value.start <= 2 * MAX_CONTEXT_LENGTH;
+  const words = tokens
+    .slice(start, span.start)
+    .filter((_, offset) => mentions.reservedIndexes.get(start + offset) !== 'date');
+  const hasSubject = words.some((word) => hasType(word, ...SUBJECT_TYPES) || isUnknownWord(word));
+  const isNearLabel =
+    value !== undefined &&
+    span.start - value.start <= 2 * MAX_CONTEXT_LENGTH &&
+    tokens[start - 1]?.key !== '.';
   const label = start === value?.start || (isNearLabel && !hasSubject) ? value?.label : undefined;
   return {
     types: [...(label?.types ?? []), ...words.flatMap((word) => word.types)],
     hasUnknownWord: label?.hasUnknownWord === true || words.some(isUnknownWord),
     isLabelled: label !== undefined,
+    hasUnknownSubject: isUnknownWord(words[0]) && isCapitalized(words[0]),
   };
 }
 
@@ -85,6 +118,11 @@ export function containsSpan(outer: Span | undefined, inner: Span): boolean {
   return outer !== undefined && inner.start >= outer.start && inner.end <= outer.end;
 }
 
-export function isLetter({ tokens }: SourceDocument): boolean {
-  return tokens.some((token) => hasType(token, 'letter'));
+/** Scans the whole document, so it must not be called once for each mention. */
+export function containsTerm({ tokens }: SourceDocument, ...types: TermType[]): boolean {
+  return tokens.some((token) => hasType(token, ...types));
+}
+
+export function isShortNote({ tokens }: SourceDocument): boolean {
+  return tokens.length <= MAX_SHORT_NOTE_LENGTH;
 }

@@ -1,21 +1,23 @@
-import { detectDateOrder, getUnambiguousDate, type DateOrder, type LocalDate } from '@shared/date';
+import type { LocalDate } from '@shared/date';
 import { EARLIEST_ENTRY_DATE } from '@shared/entry';
-import { inferYear, type DateMention } from '../mentions/dateMention';
+import type { DateMention } from '../mentions/dateMention';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
+import { isLabelKeyword } from '../pairs/label';
 import { isNarrative } from '../pairs/valueItems';
 import { hasType, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import type { TermType } from '../vocabulary/types';
 import {
   containsSpan,
+  containsTerm,
   findSentence,
   getContext,
-  isLetter,
   isOtherEvent,
   type Context,
 } from './context';
 import { applyCorrections } from './corrections';
+import { inferDateOrder, listReadings, selectPrintedDates } from './dateReadings';
 
 interface DateEvidence {
   procedure: Span | undefined;
@@ -33,7 +35,7 @@ const SCORES = {
   procedureWord: 0.75,
   unlabelled: 0.7,
   endLabel: 0.66,
-  signature: 0.62,
+  documentDate: 0.62,
   otherDate: 0.4,
   none: 0,
 };
@@ -45,35 +47,8 @@ const EVENT_TYPES: TermType[] = [
   'operator',
   'assistant',
 ];
+const LETTERHEAD_LINE_COUNT = 3;
 const STEM_LENGTH = 6;
-const MIN_USAGE_DIFFERENCE = 2;
-
-/** Returns the order shown by the other dates of the document, or else by its language. */
-function inferDateOrder(
-  { tokens, language }: SourceDocument,
-  dates: DateMention[],
-): DateOrder | null {
-  if (language !== 'en') return 'dayFirst';
-  const countUsages = (type: 'americanUsage' | 'britishUsage'): number =>
-    new Set(tokens.filter((token) => hasType(token, type)).map((token) => token.key)).size;
-  const difference = countUsages('americanUsage') - countUsages('britishUsage');
-  const usualOrder = difference > 0 ? 'monthFirst' : 'dayFirst';
-  const shownOrder = detectDateOrder(dates.map(({ readings }) => readings));
-  return shownOrder ?? (Math.abs(difference) >= MIN_USAGE_DIFFERENCE ? usualOrder : null);
-}
-
-/** Returns the possible values of `mention`. More than one means that it is ambiguous. */
-function listReadings(
-  { readings }: DateMention,
-  order: DateOrder | null,
-  referenceDate: LocalDate,
-): LocalDate[] {
-  const date = getUnambiguousDate(readings) ?? (order && readings[order]);
-  if (date) return [date];
-  const dates = Object.values(readings).filter((reading) => reading !== null);
-  const pastDates = dates.filter((reading) => reading <= referenceDate);
-  return pastDates.length > 0 ? pastDates : dates;
-}
 
 /** In a sentence, the nearest cue before a date says what happened on it. */
 function followsOtherEvent(context: Context): boolean {
@@ -97,6 +72,13 @@ function namesOtherProcedure(
   return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
 }
 
+/** Returns whether `mention` dates the note itself: "ORL 15.6.2026", "Denní záznam - 6.8.2026". */
+function isLetterheadDate(tokens: Token[], mention: Span, context: Context): boolean {
+  const lineIndex = tokens[mention.start]?.lineIndex ?? 0;
+  if (hasType(context, 'document', 'institution')) return lineIndex < LETTERHEAD_LINE_COUNT;
+  return lineIndex === 0 && !isNarrative(sliceSpan(tokens, findSentence(tokens, mention)));
+}
+
 function scorePrintedDate(
   { tokens, labelsByIndex }: SourceDocument,
   mention: Span,
@@ -104,10 +86,20 @@ function scorePrintedDate(
   { procedure, isInLetter }: DateEvidence,
 ): number {
   if (context.isLabelled ? isOtherEvent(context) : followsOtherEvent(context)) return SCORES.none;
-  if (hasType(labelsByIndex.get(mention.start)?.label, 'past', 'planned')) return SCORES.none;
+  const label = labelsByIndex.get(mention.start)?.label;
+  if (hasType(label, 'past', 'planned')) return SCORES.none;
+  // "Biopsy date" on the note of an excision.
+  if (
+    label &&
+    context.isLabelled &&
+    !hasType(label, 'start', 'end') &&
+    namesOtherProcedure(tokens, label, procedure)
+  )
+    return SCORES.otherDate;
   if (hasType(context, 'documentEvent', 'from', 'until') && !hasType(context, 'procedure'))
     return SCORES.otherDate;
-  if (hasType(context, 'end')) return SCORES.endLabel;
+  if (hasType(context, 'end') || hasType(tokens[mention.start - 1], 'until'))
+    return SCORES.endLabel;
   if (hasType(context, 'start')) return SCORES.startLabel;
   const isDateLabel = hasType(context, 'date');
   const namesProcedure =
@@ -125,8 +117,11 @@ function scorePrintedDate(
   if (isInLetter) return SCORES.otherDate;
   if (isDateLabel)
     return context.hasUnknownWord || hasType(context, 'document')
-      ? SCORES.signature
+      ? SCORES.documentDate
       : SCORES.dateLabel;
+  if (context.isLabelled && !isLabelKeyword(context)) return SCORES.otherDate;
+  if (context.hasUnknownWord && isLetterheadDate(tokens, mention, context))
+    return SCORES.documentDate;
   const isDateline =
     !isNarrative(sliceSpan(tokens, sentence)) &&
     !hasType(context, 'procedureName', 'modifier', 'diagnosis', 'indication', 'patient');
@@ -143,26 +138,6 @@ function scoreSpokenDate(
   if (isDenied || followsOtherEvent(context)) return SCORES.none;
   if (mention.form === 'weekday') return SCORES.spokenWeekday;
   return mention.form === 'relative' ? SCORES.spokenRelativeDay : SCORES.spokenDate;
-}
-
-/** A printed date without a year takes it from the document, which may be scanned years later. */
-function anchorYear(mention: DateMention, documentDate: LocalDate | undefined): DateMention {
-  const [, month, day] = (mention.readings.dayFirst ?? '').split('-').map(Number);
-  if (mention.form !== 'withoutYear' || !documentDate || !month || !day) return mention;
-  const date = inferYear(month, day, documentDate) ?? null;
-  return { ...mention, readings: { dayFirst: date, monthFirst: date } };
-}
-
-/** "Today" in a printed document is not the day of the scan. */
-function selectPrintedDates(dates: DateMention[]): DateMention[] {
-  const completeDates = dates.filter(({ form }) => form === 'complete');
-  const documentDate = completeDates
-    .flatMap(({ readings }) => getUnambiguousDate(readings) ?? [])
-    .sort()
-    .at(-1);
-  return dates
-    .filter(({ form }) => form === 'complete' || form === 'withoutYear')
-    .map((mention) => anchorYear(mention, documentDate));
 }
 
 /** No weaker date stands in for a procedure date that is printed but illegible. */
@@ -187,7 +162,7 @@ export function collectDates(
   const { kind, referenceDate } = document;
   const dates = kind === 'scan' ? selectPrintedDates(mentions.dates) : mentions.dates;
   const order = inferDateOrder(document, dates);
-  const isInLetter = isLetter(document);
+  const isInLetter = containsTerm(document, 'letter', 'dischargeSummary');
   const minReliableScore = hasIllegibleDate(document, mentions) ? SCORES.procedureSentence : 0;
   const candidates = dates.flatMap((mention) => {
     const [value, alternative] = listReadings(mention, order, referenceDate);

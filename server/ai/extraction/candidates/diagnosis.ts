@@ -1,7 +1,7 @@
 import { TEXT_LIMITS } from '@shared/entry';
 import { capitalizeText } from '@shared/text';
 import type { Mentions } from '../mentions/findMentions';
-import { isConditionHead } from '../mentions/phraseBounds';
+import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { isIcdCode, joinItems } from '../pairs/valueItems';
@@ -9,7 +9,8 @@ import { hasType, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import { containsSpan, findSentence } from './context';
 import { applyCorrections } from './corrections';
-import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './furtherConditions';
+import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './conditionPhrases';
+import { isHeading } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
 import { findIntroducer, listPrecedingWords, toCandidate } from './phraseCues';
 
@@ -20,11 +21,13 @@ const SCORES = {
   preoperativeLabel: 0.88,
   indicationLabel: 0.85,
   reasonForProcedure: 0.82,
+  reasonInSentence: 0.78,
   reason: 0.76,
   unknownReason: 0.72,
   presentation: 0.7,
   spokenMention: 0.68,
   otherLabel: 0.65,
+  heading: 0.64,
   treatedCondition: 0.62,
   narrativeMention: 0.4,
   none: 0,
@@ -42,6 +45,15 @@ function scoreDiagnosisLabel(label: Pick<Label, 'types'>): number {
 
 function scorePair(label: Label, value: Token[]): number {
   if (hasType(label, 'secondary', 'past')) return SCORES.narrativeMention;
+  // In "Conclusion: nephrectomy for a tumour", the diagnosis is the phrase after "for".
+  const reasonIndex = value.findIndex((token) => hasType(token, 'reason'));
+  const beforeReason = value.slice(0, Math.max(0, reasonIndex));
+  if (
+    hasType(label, 'conclusion') &&
+    beforeReason.some(isProcedureHead) &&
+    !beforeReason.some(isConditionHead)
+  )
+    return SCORES.none;
   const namesCondition = value.some((token) => isConditionHead(token) || isIcdCode(token));
   if (namesCondition) return scoreDiagnosisLabel(label);
   if (!label.isDelimited && !hasType(label, 'diagnosis')) return SCORES.none;
@@ -76,22 +88,36 @@ function scoreSpokenPhrase(introducer: Token | undefined): number {
 }
 
 /** In the narrative of a report, "because of bleeding" explains a step, not the procedure. */
-function isAboutCase(
-  { tokens, labelsByIndex }: SourceDocument,
-  phrase: Span,
-  procedure: Span | undefined,
-): boolean {
+function isAboutCase({ tokens, labelsByIndex }: SourceDocument, phrase: Span): boolean {
   const sentence = findSentence(tokens, phrase);
   return (
     labelsByIndex.get(phrase.start)?.label.category === 'diagnosis' ||
-    (procedure !== undefined &&
-      containsSpan(sentence, procedure) &&
-      hasType(findIntroducer(tokens, phrase), 'reason')) ||
     sliceSpan(tokens, { start: phrase.start - 3, end: phrase.start }).some(
       (word) => word.kind === 'placeholder' || hasType(word, 'patient'),
     ) ||
     sliceSpan(tokens, sentence).some((word) => hasType(word, 'admission'))
   );
+}
+
+function scorePrintedPhrase(
+  document: SourceDocument,
+  phrase: Span,
+  procedure: Span | undefined,
+): number {
+  const { tokens } = document;
+  const introducer = findIntroducer(tokens, phrase);
+  if (hasType(introducer, 'reason')) {
+    if (procedure && containsSpan(findSentence(tokens, phrase), procedure))
+      return SCORES.reasonInSentence;
+    if (isAboutCase(document, phrase)) return SCORES.reason;
+  }
+  if (hasType(introducer, 'presentation') && isAboutCase(document, phrase))
+    return SCORES.presentation;
+  // The first line names the service: "Trauma list".
+  const [first, next] = [tokens[phrase.start], tokens[phrase.end]];
+  const fillsLine =
+    first?.startsLine && first.lineIndex > 0 && (next?.startsLine || next?.key === '(');
+  return fillsLine && isHeading(document, phrase) ? SCORES.heading : SCORES.narrativeMention;
 }
 
 function scorePhrase(
@@ -123,9 +149,7 @@ function scorePhrase(
     return SCORES.reasonForProcedure;
   if (kind === 'voice')
     return distance > MAX_SPOKEN_DISTANCE ? SCORES.narrativeMention : scoreSpokenPhrase(introducer);
-  if (!isAboutCase(document, phrase, procedure)) return SCORES.narrativeMention;
-  if (hasType(introducer, 'reason')) return SCORES.reason;
-  return hasType(introducer, 'presentation') ? SCORES.presentation : SCORES.narrativeMention;
+  return scorePrintedPhrase(document, phrase, procedure);
 }
 
 /** `procedure` is the span of the chosen procedure: the reason given for it is its diagnosis. */

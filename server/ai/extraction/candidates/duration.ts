@@ -4,9 +4,9 @@ import type { DurationMention } from '../mentions/durations';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { selectBest } from '../rankCandidates';
-import { hasType, isUnknownWord, skipBackward, sliceSpan } from '../token';
+import { hasType, isUnknownWord, skipBackward, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
-import { getContext, isOtherEvent, type Context } from './context';
+import { containsSpan, findSentence, getContext, isOtherEvent, type Context } from './context';
 import { applyCorrections } from './corrections';
 import { collectIntervals } from './timeIntervals';
 
@@ -14,6 +14,8 @@ const SCORES = {
   procedureDuration: 0.95,
   duration: 0.85,
   spokenMention: 0.7,
+  spokenStep: 0.65,
+  standalone: 0.62,
   otherDuration: 0.3,
   none: 0,
 };
@@ -31,6 +33,8 @@ function scoreContext(context: Context, isSpeech: boolean): number {
   ) {
     return SCORES.procedureDuration;
   }
+  // "I closed the skin, which took ten minutes" may be one step.
+  if (isSpeech && hasType(context, 'end')) return SCORES.spokenStep;
   if (isSpeech)
     return isDuration || namesProcedure || hasType(context, 'time')
       ? SCORES.duration
@@ -67,14 +71,41 @@ function measuresOtherEvent({ tokens, kind }: SourceDocument, mention: DurationM
   );
 }
 
+/** Returns whether `mention` is a whole clause that starts a sentence or is in that of `procedure`. */
+function isStandalone(
+  { tokens }: SourceDocument,
+  mention: Span,
+  procedure: Span | undefined,
+): boolean {
+  const sentence = findSentence(tokens, mention);
+  const start = skipBackward(
+    tokens,
+    mention.start,
+    mention.start - sentence.start,
+    (token) => hasType(token, 'stopWord') || token.key === '~',
+  );
+  const isDelimiter = (token: Token | undefined): boolean => /^[.,;()]$/.test(token?.key ?? '');
+  const endsClause = mention.end === sentence.end || isDelimiter(tokens[mention.end]);
+  const followsProcedure =
+    procedure !== undefined && containsSpan(sentence, procedure) && isDelimiter(tokens[start - 1]);
+  return (
+    endsClause &&
+    (start === sentence.start || followsProcedure) &&
+    !sliceSpan(tokens, sentence).some((token) => hasType(token, 'otherEvent'))
+  );
+}
+
 function scoreMention(
   document: SourceDocument,
   mentions: Mentions,
   mention: DurationMention,
+  procedure: Span | undefined,
 ): number {
   if (measuresOtherEvent(document, mention)) return SCORES.none;
   const context = getContext(document, mentions, mention);
   const score = scoreContext(context, document.kind === 'voice');
+  if (score === SCORES.otherDuration && isStandalone(document, mention, procedure))
+    return SCORES.standalone;
   // "110 minutes in total"
   const [next, second] = document.tokens.slice(mention.end, mention.end + 2);
   const isTotal = hasType(next, 'duration') && !next?.startsCell && second?.kind !== 'number';
@@ -115,21 +146,22 @@ function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[]
 export function collectDurations(
   document: SourceDocument,
   mentions: Mentions,
+  procedure: Span | undefined,
 ): Candidate<number>[] {
   const withUnit = mentions.durations.map((mention) => ({
     start: mention.start,
     end: mention.end,
     value: Math.round(mention.minutes),
-    score: scoreMention(document, mentions, mention),
+    score: scoreMention(document, mentions, mention, procedure),
   }));
   const stated = [...applyCorrections(document, withUnit), ...collectUnitless(document)];
   const intervals = collectIntervals(document, mentions);
   const [duration, interval] = [stated, intervals].map((candidates) =>
     selectBest(candidates.filter(({ score }) => score >= MIN_CONFIDENCE)),
   );
-  const disagree =
+  const isContradicted =
     duration && interval && Math.abs(duration.value - interval.value) > MAX_DISAGREEMENT_MINUTES;
   return [...stated, ...intervals].map((candidate) =>
-    disagree ? { ...candidate, isUnreliable: true } : candidate,
+    isContradicted ? { ...candidate, isUnreliable: true } : candidate,
   );
 }

@@ -12,7 +12,6 @@ import {
   skipForward,
   type Token,
 } from '../token';
-import { isCorrection } from './corrections';
 import { getDuty, getRank, type Duty } from './duty';
 
 export type Subject = PersonMention | 'speaker' | 'unnamed';
@@ -22,7 +21,7 @@ export interface SearchState {
   mentions: Mentions;
   peopleByIndex: Map<number, PersonMention>;
   /** Tokens before this index are the subject or object of an earlier duty. */
-  claimedEnd: number;
+  consumedEnd: number;
 }
 
 const SPOKEN_DUTIES: (Duty | undefined)[] = [
@@ -63,7 +62,7 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
         (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
     ) - 1;
   const [token, person] = [tokens[index], state.peopleByIndex.get(index)];
-  if (index < state.claimedEnd) {
+  if (index < state.consumedEnd) {
     // "nurse Delgado helping" gives one person a second duty, unless another subject follows.
     const endsClause = !tokens[cueIndex + 1] || isClauseSeparator(tokens[cueIndex + 1]);
     return person && endsClause && hasType(tokens[cueIndex], 'transitiveVerb')
@@ -80,11 +79,18 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
     isCapitalized(token) &&
     !isUpperCase(token) &&
     !isSentenceStart(tokens, index);
+  // Without a comma before it, the name may be the patient's, unless the verb has no other subject.
+  const isSubject =
+    isClauseSeparator(tokens[index - 1]) ||
+    (/ovala?$/.test(tokens[cueIndex]?.key ?? '') &&
+      !hasType(tokens[index - 1], 'patient') &&
+      !findSubjectAfter(state, cueIndex) &&
+      !findBareName(state, cueIndex));
   const isAgent =
+    isBareName &&
     getDuty(tokens[cueIndex]) !== 'performed' &&
-    !state.mentions.reservedIndexes.has(index) &&
-    isClauseSeparator(tokens[index - 1]);
-  return isBareName && isAgent
+    !state.mentions.reservedIndexes.has(index);
+  return isAgent && isSubject
     ? createPerson(state.document, { start: index, end: index + 1 })
     : undefined;
 }
@@ -101,6 +107,28 @@ function skipLinksAfter({ tokens }: SourceDocument, cueIndex: number): number {
       getDuty(token) === 'performed' ||
       (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
   );
+}
+
+/** "me" belongs to the next duty in "operating me assisting", not in "surgeon me assistant Lee". */
+function isSubjectOfNextDuty(state: SearchState, index: number): boolean {
+  const { tokens } = state.document;
+  const dutyIndex = skipForward(
+    tokens,
+    index + 1,
+    MAX_LINK_COUNT,
+    (token) => isLink(token) || hasType(token, 'firstPersonAuxiliary'),
+  );
+  if (!isDutyWord(tokens[dutyIndex])) return false;
+  if (
+    hasType(tokens[dutyIndex], 'transitiveVerb') ||
+    hasType(tokens[index + 1], 'firstPersonAuxiliary')
+  )
+    return true;
+  const nameIndex = skipLinksAfter(state.document, dutyIndex);
+  const person = state.peopleByIndex.get(nameIndex);
+  return person
+    ? person.isOblique
+    : !isUnknownWord(tokens[nameIndex]) || state.mentions.reservedIndexes.has(nameIndex);
 }
 
 function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undefined {
@@ -126,33 +154,17 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
     const isObject = person.isOblique && !isPassive && hasType(cue, 'assistant', 'observer');
     return isObject ? undefined : person;
   }
-  const startsNextClause = isDutyWord(
-    tokens[
-      skipForward(
-        tokens,
-        index + 1,
-        MAX_LINK_COUNT,
-        (next) => isLink(next) || hasType(next, 'firstPersonAuxiliary'),
-      )
-    ],
-  );
-  if (
-    hasType(token, 'firstPerson') &&
-    token?.key !== 'i' &&
-    (!startsNextClause || state.document.language === 'en')
-  )
-    return 'speaker';
-  return hasType(token, 'thirdPerson', 'nominativeTitle') && !startsNextClause
-    ? 'unnamed'
-    : undefined;
+  if (isSubjectOfNextDuty(state, index)) return undefined;
+  if (hasType(token, 'firstPerson') && token?.key !== 'i') return 'speaker';
+  return hasType(token, 'thirdPerson', 'nominativeTitle') ? 'unnamed' : undefined;
 }
 
 /** Slovak and Czech put "som" second in the clause, however far its verb is. */
 function findDistantAuxiliary(
-  { document: { tokens }, claimedEnd }: SearchState,
+  { document: { tokens }, consumedEnd }: SearchState,
   cueIndex: number,
 ): Subject | undefined {
-  const maxCount = Math.min(MAX_AUXILIARY_DISTANCE, cueIndex - claimedEnd);
+  const maxCount = Math.min(MAX_AUXILIARY_DISTANCE, cueIndex - consumedEnd);
   const start = skipBackward(tokens, cueIndex, maxCount, (token) => !isClauseSeparator(token));
   return tokens.slice(start, cueIndex).some((token) => /\b(?:som|jsem)$/.test(token.key))
     ? 'speaker'
@@ -164,7 +176,11 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
   const { tokens, kind } = document;
   const cue = tokens[cueIndex];
   const start = skipLinksAfter(document, cueIndex);
-  const takesObject = hasType(cue, 'transitiveVerb', 'observer') || getDuty(cue) === 'performed';
+  // Without "som", a singular "robila" is in the third person.
+  const isThirdPerson =
+    kind === 'voice' && document.language !== 'en' && /la?$/.test(cue?.key ?? '');
+  const takesObject =
+    hasType(cue, 'transitiveVerb', 'observer') || (getDuty(cue) === 'performed' && !isThirdPerson);
   if (takesObject && !hasType(tokens[start - 1], 'agentMarker')) return undefined;
   const isName = (token: Token, index: number): boolean =>
     isUnknownWord(token) && !token.startsCell && !mentions.reservedIndexes.has(index);
@@ -202,28 +218,4 @@ export function findSubject(state: SearchState, cueIndex: number): Subject | und
     findDistantAuxiliary(state, cueIndex) ??
     findBareName(state, cueIndex)
   );
-}
-
-/** Follows "Dr Dawson, no, not Dawson, Dr Rahman" to the name that the speaker means. */
-export function resolveCorrectedName(
-  { document, peopleByIndex, mentions }: SearchState,
-  person: PersonMention,
-): PersonMention {
-  const { tokens } = document;
-  const surname = tokens[person.end - 1]?.key;
-  const index = skipForward(
-    tokens,
-    person.end,
-    10,
-    (token) =>
-      token.key === surname || !(isTitle(token) || isUnknownWord(token) || isDutyWord(token)),
-  );
-  const isBareName =
-    isUnknownWord(tokens[index]) &&
-    isCapitalized(tokens[index]) &&
-    !mentions.reservedIndexes.has(index);
-  const next = isBareName
-    ? createPerson(document, { start: index, end: index + 1 })
-    : peopleByIndex.get(index);
-  return next && isCorrection(document, person, next) ? next : person;
 }

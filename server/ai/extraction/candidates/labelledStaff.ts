@@ -1,11 +1,23 @@
 import { isTitle } from '../mentions/people';
+import { isProcedureHead } from '../mentions/phraseBounds';
 import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
 import { isListMarker } from '../pairs/valueItems';
-import { hasType, isUnknownWord, joinTokens, skipForward, sliceSpan, type Span } from '../token';
+import {
+  hasType,
+  isCapitalized,
+  isWrappedLineStart,
+  joinTokens,
+  skipForward,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
 import { getDuty, getRank, type Assignment, type Duty } from './duty';
 import { getOwnDuty, hasTitle, isSeparator, splitEntries, type StaffEntry } from './staffLists';
 
 const MAX_STAFF_LINE_LENGTH = 30;
+const MAX_SIGNATURE_LENGTH = 6;
+const MAX_BARE_NAME_LENGTH = 3;
 const MAX_REMARK_LENGTH = 5;
 const SIGNATURE_LINE_COUNT = 4;
 
@@ -14,16 +26,30 @@ function createAssignment(span: Span, entry: StaffEntry, duty: Duty, rank?: numb
   return { start: span.start, end: span.end, duty, rank, name, source: 'label' };
 }
 
+/** An anatomical stem may match a surname: "žil*" and "Žilinčík". */
+function isBareName(token: Token): boolean {
+  return isCapitalized(token) && token.types.every((type) => type === 'modifier');
+}
+
 /** "Op." abbreviates the operator as well as the operation. */
 function isAbbreviatedOperator({ tokens, labelsByIndex }: SourceDocument, pair: Pair): boolean {
-  const value = getValueTokens(tokens, pair);
-  const nextIndex = pair.valueSpans.at(-1)?.end ?? 0;
+  const start = pair.valueSpans[0]?.start ?? pair.label.end;
+  const nameEnd = skipForward(tokens, start, MAX_BARE_NAME_LENGTH, isBareName);
+  const next = tokens[skipForward(tokens, nameEnd, 1, isSeparator)];
+  // Of two consecutive lines with the label "Op.", the first holds the procedure.
+  const isRepeated = labelsByIndex.get(pair.label.start - 1)?.label.category === 'procedure';
   const precedesAssistant =
-    !tokens[nextIndex]?.startsLine && hasType(labelsByIndex.get(nextIndex)?.label, 'assistant');
-  return (
-    hasType(pair.label, 'procedure') &&
-    (isTitle(value[0]) || (precedesAssistant && value.every(isUnknownWord)))
-  );
+    nameEnd > start && hasType(next, 'assistant') && (!next?.startsLine || isRepeated);
+  return hasType(pair.label, 'procedure') && (isTitle(tokens[start]) || precedesAssistant);
+}
+
+/** Returns the duty of a one-letter label, unless its value is a text, as in a SOAP note. */
+function getInitialDuty({ tokens, language }: SourceDocument, pair: Pair): Duty | undefined {
+  const initial = joinTokens(sliceSpan(tokens, pair.label));
+  const words = getValueTokens(tokens, pair).filter((token) => token.kind !== 'punctuation');
+  if (!isTitle(words[0]) && (language === 'en' || !words.every(isBareName))) return undefined;
+  if (initial === (language === 'en' ? 'S:' : 'O:')) return 'operator';
+  return initial === 'A:' ? 'assistant' : undefined;
 }
 
 function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
@@ -31,7 +57,7 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
   if (label.category === 'procedure') {
     return isAbbreviatedOperator(document, pair) ? (getDuty(label) ?? 'operator') : undefined;
   }
-  if (label.category !== 'staff') return undefined;
+  if (label.category !== 'staff') return getInitialDuty(document, pair);
   // "Operatér / asistent: A / B"
   const isCombined =
     hasType(label, 'operator') &&
@@ -54,23 +80,26 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
     value.length,
     (token, index) => token.kind !== 'placeholder' && (token.key !== '.' || index <= 1),
   );
-  // "Anaesthesia: General" and "Operating microscope: Zeiss" name nobody.
+  // "Anaesthesia: General", "Operating microscope: Zeiss" and "Provedeno: ERCP" name nobody.
   const needsTitle =
     label.hasUnknownWord ||
     hasType(label, 'otherEvent') ||
-    (language === 'en' && labelDuty === 'performed' && !hasType(label, 'agentMarker'));
+    (labelDuty === 'performed' &&
+      (language === 'en' ? !hasType(label, 'agentMarker') : value.some(isProcedureHead)));
   const entries = splitEntries(value.slice(0, end), language === 'en').filter(
     (entry) => !needsTitle || hasTitle(entry),
   );
   const rank = sliceSpan(tokens, label).map(getRank).find(Boolean);
-  // Of several surgeons, the first operates and the others assist.
-  const leader =
+  const unassigned = entries.filter((entry) => !getOwnDuty(entry));
+  // Of several surgeons, the primary or else the first operates and the others assist.
+  const primaryEntry =
     (rank ?? 1) === 1
       ? (entries.find((entry) => getOwnDuty(entry) === 'operator') ??
-        entries.find((entry) => !getOwnDuty(entry)))
+        unassigned.find(({ remarks }) => remarks.some((token) => hasType(token, 'primaryRole'))) ??
+        unassigned[0])
       : undefined;
   return entries.map((entry) => {
-    const assists = (labelDuty === 'operator' || labelDuty === 'team') && entry !== leader;
+    const assists = (labelDuty === 'operator' || labelDuty === 'team') && entry !== primaryEntry;
     const duty = getOwnDuty(entry) ?? (assists ? 'assistant' : labelDuty);
     return createAssignment(label, entry, duty, labelDuty === 'assistant' ? rank : undefined);
   });
@@ -84,14 +113,17 @@ function readNameLine(
 ): Assignment[] {
   if (line.end - line.start > MAX_STAFF_LINE_LENGTH) return [];
   const words = sliceSpan(tokens, line);
+  if (words.length > MAX_SIGNATURE_LENGTH && isWrappedLineStart(tokens, line.start)) return [];
   if (words.some((word) => hasType(word, 'narrative', 'letter'))) return [];
   return splitEntries(words, language === 'en').flatMap((entry) => {
-    const isBrief =
+    const hasShortRemarks =
       entry.remarks.filter((token) => token.kind === 'word').length <= MAX_REMARK_LENGTH;
     const duty = getOwnDuty(entry) ?? (isSignature ? 'signature' : undefined);
     const isInitialed =
       /^\p{Lu}\.$/u.test(entry.name[0]?.text ?? '') && entry.name.length === words.length;
-    return (hasTitle(entry) || isInitialed) && isBrief && duty
+    // "Urology Registrar" is a grade without a name.
+    const isFullName = hasTitle(entry) && entry.titles.length + entry.name.length > 1;
+    return (isFullName || isInitialed) && hasShortRemarks && duty
       ? [createAssignment(line, entry, duty)]
       : [];
   });

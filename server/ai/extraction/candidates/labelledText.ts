@@ -9,7 +9,16 @@ function isClinicalTerm(token: Token): boolean {
   return hasType(token, 'procedureName', 'condition');
 }
 
-/** Returns the value of `pair` without its dates and names: "Appendectomy on 3 May (Dr Cho)". */
+/** Removes the `omitted` tokens, and each ")" whose "(" is one of them. */
+function omitTokens(value: Token[], omitted: Set<Token>): Token[] {
+  let isOpeningOmitted = false;
+  return value.filter((token) => {
+    if (token.key === '(') isOpeningOmitted = omitted.has(token);
+    return !omitted.has(token) && !(token.key === ')' && isOpeningOmitted);
+  });
+}
+
+/** Returns the value of `pair` without times and names: "Appendectomy on 3 May (Dr Cho)". */
 function listClinicalTokens(
   { tokens }: SourceDocument,
   { reservedIndexes }: Mentions,
@@ -22,7 +31,11 @@ function listClinicalTokens(
       const isName =
         kind === 'person' ||
         (hasType(tokens[index], 'civilTitle') && tokens[index + 1]?.kind === 'placeholder');
-      if (kind !== 'date' && !isName) continue;
+      const isTiming =
+        kind === 'date' ||
+        (kind === 'duration' && pair.label.category === 'procedure') ||
+        (kind === 'time' && /^\d+:\d/.test(tokens[index]?.key ?? ''));
+      if (!isTiming && !isName) continue;
       const start = skipBackward(
         tokens,
         index,
@@ -31,11 +44,11 @@ function listClinicalTokens(
           [',', '(', '-'].includes(token.key) ||
           hasType(token, 'date', 'performed', 'operator', 'agentMarker', 'preposition'),
       );
-      const end = skipForward(tokens, index + 1, 1, ({ key }) => key === ')' || key === ':');
+      const end = skipForward(tokens, index + 1, 1, ({ key }) => key === ':');
       for (const token of tokens.slice(start, end)) omitted.add(token);
     }
   }
-  return getValueTokens(tokens, pair).filter((token) => !omitted.has(token));
+  return omitTokens(getValueTokens(tokens, pair), omitted);
 }
 
 /** Returns whether the value of `pair` only says "same", "idem" or "as planned". */

@@ -2,14 +2,15 @@ import { TEXT_LIMITS } from '@shared/entry';
 import { capitalizeText } from '@shared/text';
 import type { PhraseMention } from '../mentions/clinicalPhrases';
 import type { Mentions } from '../mentions/findMentions';
-import { isProcedureHead } from '../mentions/phraseBounds';
+import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
 import type { Pair, SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { isNarrative, joinItems } from '../pairs/valueItems';
 import { hasType, joinTokens, sliceSpan, type Span, type Token } from '../token';
-import type { Candidate } from '../types';
-import { containsSpan, findSentence } from './context';
+import type { Candidate, MentionKind } from '../types';
+import { containsTerm, findSentence, isShortNote } from './context';
 import { applyCorrections } from './corrections';
+import { isHeading, isUnknownLabelValue } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
 import { findIntroducer, isNonCurrent, listPrecedingWords, toCandidate } from './phraseCues';
 
@@ -21,12 +22,13 @@ const SCORES = {
   performedVerb: 0.82,
   unknownNameUnderLabel: 0.8,
   otherLabel: 0.78,
-  title: 0.76,
+  heading: 0.76,
   performedSentence: 0.72,
   spokenMention: 0.7,
   anaesthesiaLabel: 0.68,
   describedAction: 0.66,
   performedStep: 0.64,
+  unknownLabel: 0.63,
   narrativeMention: 0.45,
   none: 0,
 };
@@ -39,9 +41,6 @@ const PENALTIES = {
   anaesthetic: 0.02,
 };
 const MAX_CONVERSION_LENGTH = 4;
-const MAX_SHORT_NOTE_LENGTH = 250;
-const MAX_TITLE_LINE_COUNT = 14;
-const MAX_TITLE_EXTRA_WORD_COUNT = 2;
 
 function scoreLabel(label: Label, value: Token[]): number {
   if (hasType(label, 'planned', 'past')) return SCORES.none;
@@ -81,7 +80,7 @@ function canHoldProcedure({ label }: Pair, isAnaesthesiaRecord: boolean): boolea
 }
 
 function collectLabelled(document: SourceDocument, mentions: Mentions): Candidate<string>[] {
-  const isAnaesthesiaRecord = document.tokens.some((token) => hasType(token, 'anaesthesiaRecord'));
+  const isAnaesthesiaRecord = containsTerm(document, 'anaesthesiaRecord');
   const pairs = document.pairs.filter((pair) => canHoldProcedure(pair, isAnaesthesiaRecord));
   return pairs.flatMap((pair, index) => {
     const source = refersToPrecedingValue(document, pair) ? pairs[index - 1] : pair;
@@ -95,52 +94,43 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
   });
 }
 
-/** Returns whether `phrase` is a heading near the top of the page: "COLONOSCOPY REPORT". */
-function isTitle({ tokens, lines, labelsByIndex }: SourceDocument, phrase: Span): boolean {
-  const line = lines.slice(0, MAX_TITLE_LINE_COUNT).find(({ end }) => phrase.start < end);
-  const cell = line?.cells.slice(0, MAX_TITLE_LINE_COUNT).find(({ end }) => phrase.start < end);
-  const label = labelsByIndex.get(phrase.start)?.label;
-  if (
-    !cell ||
-    cell.end - cell.start > 30 ||
-    (label && !hasType(label, 'document') && !containsSpan(label, phrase))
-  )
-    return false;
-  const words = sliceSpan(tokens, cell);
-  if (
-    !words[0]?.startsBlock ||
-    isNarrative(words) ||
-    words.some((word) => hasType(word, 'institution') || word.key === '.')
-  )
-    return false;
-  const otherWords = [
-    ...tokens.slice(cell.start, phrase.start),
-    ...tokens.slice(phrase.end, cell.end),
-  ];
+/** A log entry needs no verb: "4.6. pro apendicitidu apendektomie". */
+function isLogEntry(words: Token[], firstMention: MentionKind | undefined): boolean {
+  const startsEntry =
+    firstMention === 'date' || firstMention === 'time' || hasType(words[0], 'reason');
   return (
-    otherWords.filter((word) => word.kind === 'word' && word.types.length === 0).length <=
-    MAX_TITLE_EXTRA_WORD_COUNT
+    startsEntry &&
+    !isNarrative(words) &&
+    words.some((word) => hasType(word, 'reason')) &&
+    words.some(isConditionHead) &&
+    !words.some((word) => hasType(word, 'admission'))
   );
 }
 
 function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
   const { tokens } = document;
-  if (isTitle(document, phrase)) return SCORES.title;
+  if (isHeading(document, phrase)) return SCORES.heading;
   const sentence = findSentence(tokens, phrase);
+  const words = sliceSpan(tokens, sentence);
   const following = tokens.slice(phrase.end, Math.min(sentence.end, phrase.end + 3));
   const isPerformed =
     listPrecedingWords(document, mentions, phrase).some((word) =>
       hasType(word, 'performed', 'operator', 'start'),
-    ) || following.some((word) => hasType(word, 'performed'));
-  if (!isPerformed) return SCORES.narrativeMention;
-  const isAboutCase = sliceSpan(tokens, sentence).some(
+    ) ||
+    following.some((word) => hasType(word, 'performed')) ||
+    isLogEntry(words, mentions.reservedIndexes.get(sentence.start));
+  const isAboutCase = words.some(
     (word, offset) =>
-      hasType(word, 'admission', 'today') ||
-      mentions.reservedIndexes.get(sentence.start + offset) === 'date',
+      hasType(word, 'admission', 'today', 'conclusion') ||
+      (mentions.reservedIndexes.get(sentence.start + offset) === 'date' && word.kind === 'number'),
   );
-  if (isAboutCase) return SCORES.performedSentence;
+  if (isPerformed && isAboutCase) return SCORES.performedSentence;
   // Each step of a long narrative "was performed".
-  return tokens.length <= MAX_SHORT_NOTE_LENGTH ? SCORES.performedStep : SCORES.narrativeMention;
+  if (!isShortNote(document)) return SCORES.narrativeMention;
+  if (isPerformed) return SCORES.performedStep;
+  return isUnknownLabelValue(document, phrase) && !isAboutCase
+    ? SCORES.unknownLabel
+    : SCORES.narrativeMention;
 }
 
 function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {

@@ -2,9 +2,9 @@ import type { Role } from '@shared/entry';
 import type { Mentions } from '../mentions/findMentions';
 import type { PersonMention } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, isUnknownWord, skipBackward, type Span } from '../token';
+import { hasType, isUnknownWord, skipBackward, sliceSpan, type Span } from '../token';
 import type { Candidate } from '../types';
-import { containsSpan, findSentence, isLetter } from './context';
+import { containsSpan, containsTerm, findSentence } from './context';
 import { applyCorrections } from './corrections';
 import type { Assignment, Duty } from './duty';
 
@@ -83,8 +83,15 @@ function scorePersonWithoutDuty(
   return isIntroduced || person.isOblique ? SCORES.companion : SCORES.procedureSentence;
 }
 
-/** A signature names the operator only when it is the only one, on a form with no such field. */
-function canUseSignature(document: SourceDocument, assignments: Assignment[]): boolean {
+/**
+ * A signature names the operator only when it is the only one, on a form with no such field. A
+ * letter must also report the procedure in the first person.
+ */
+function canUseSignature(
+  document: SourceDocument,
+  assignments: Assignment[],
+  procedureSentence: Span | undefined,
+): boolean {
   const names = new Set(
     assignments.filter(({ duty }) => duty === 'signature').map(({ name }) => name),
   );
@@ -94,7 +101,14 @@ function canUseSignature(document: SourceDocument, assignments: Assignment[]): b
       hasType(label, 'operator') &&
       document.tokens[label.end - 1]?.key === ':',
   );
-  return names.size === 1 && !hasOperatorField && !isLetter(document);
+  const isFirstPerson =
+    procedureSentence !== undefined &&
+    sliceSpan(document.tokens, procedureSentence).some((token) =>
+      hasType(token, 'firstPerson', 'firstPersonAuxiliary', 'pluralAuxiliary'),
+    );
+  return (
+    names.size === 1 && !hasOperatorField && (isFirstPerson || !containsTerm(document, 'letter'))
+  );
 }
 
 /** "The intubation was performed by Dr Cho" does not name the operator of the whole procedure. */
@@ -138,21 +152,29 @@ export function collectOperators(
       .filter((person) => isSpeakerName(document, person))
       .map((person) => toCandidate(person, SCORES.ownName));
   }
-  const allowsSignature = canUseSignature(document, assignments);
+
   const sentence =
     procedure && findSentence(document.tokens, { ...procedure, end: procedure.start + 1 });
+  // The ward doctor writes and signs a discharge summary.
+  const excludedDuties: Duty[] = containsTerm(document, 'dischargeSummary')
+    ? ['doctor', 'signature']
+    : [];
+  if (!canUseSignature(document, assignments, sentence)) excludedDuties.push('signature');
   const assigned = assignments
     .filter((assignment) => !isAboutStep(document, mentions, assignment, sentence))
     .flatMap(({ start, end, name, duty, source }) => {
       const score =
         (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
-      return name && score && (duty !== 'signature' || allowsSignature)
+      return name && score && !excludedDuties.includes(duty)
         ? [{ start, end, value: name, score }]
         : [];
     });
-  const unassigned = people.map((person) =>
-    toCandidate(person, scorePersonWithoutDuty(document, person, role, sentence)),
-  );
+  // In "V CA (dr. Malá) provedena kardioverze", the name annotates the anaesthesia.
+  const annotatesOtherEvent = ({ start }: Span): boolean =>
+    document.tokens[start - 1]?.key === '(' && start < (procedure?.start ?? 0);
+  const unassigned = people
+    .filter((person) => !annotatesOtherEvent(person))
+    .map((person) => toCandidate(person, scorePersonWithoutDuty(document, person, role, sentence)));
   return [...applyCorrections(document, assigned), ...applyCorrections(document, unassigned)];
 }
 

@@ -76,11 +76,14 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
   const startsSegment = (token: Token, index: number): boolean => {
     if (token.key === '(') depth += 1;
     if (token.key === ')') depth = 0;
-    const introducesName =
-      getDuty(token) !== undefined && isTitle(value[index + 1]) && !isTitle(token);
+    const next = value[index + 1];
+    const precedesName =
+      isTitle(next) ||
+      (!isEnglish && hasType(token, 'assistant') && next !== undefined && isNameWord(next));
+    const introducesName = getDuty(token) !== undefined && precedesName && !isTitle(token);
+    const continuesName = isTitle(value[index - 1]) || (token.startsLine && isNameWord(token));
     return (
-      depth === 0 &&
-      (isSeparator(token) || (token.startsCell && !isTitle(value[index - 1])) || introducesName)
+      depth === 0 && (isSeparator(token) || (token.startsCell && !continuesName) || introducesName)
     );
   };
   const entries: StaffEntry[] = [];
@@ -111,9 +114,21 @@ export function hasTitle({ titles, remarks }: StaffEntry): boolean {
   );
 }
 
+/** In "Novák (pod dohľadom)" and "Lee (supervised by Mr Cole)", the supervisor is someone else. */
+function refersToOtherPerson(remarks: Token[], index: number): boolean {
+  return (
+    (hasType(remarks[index - 1], 'preposition') && hasType(remarks[index], 'supervisor')) ||
+    hasType(remarks[index + 1], 'agentMarker') ||
+    hasType(remarks[index], 'assistedBy') ||
+    remarks[index]?.key === 'supervised'
+  );
+}
+
 /** Returns the duty that is written beside a name. A grade such as "consultant" is not one. */
 export function getOwnDuty({ remarks }: StaffEntry): Duty | undefined {
-  const types = remarks.flatMap((token) => token.types);
+  const types = remarks.flatMap((token, index) =>
+    refersToOtherPerson(remarks, index) ? [] : token.types,
+  );
   const isJobTitle = types.includes('seniorDoctor') && !types.includes('supervisor');
   const duty = isJobTitle ? undefined : getDuty({ types });
   return duty === 'doctor' || duty === 'team' ? undefined : duty;

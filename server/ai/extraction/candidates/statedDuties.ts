@@ -1,17 +1,20 @@
 import type { Mentions } from '../mentions/findMentions';
+import { createPerson, isTitle, type PersonMention } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, indexSpans, skipForward, type Token } from '../token';
-import { getDuty, getRank, type Assignment } from './duty';
 import {
-  findSubject,
-  isDutyWord,
-  isLink,
-  resolveCorrectedName,
-  type SearchState,
-  type Subject,
-} from './dutySubjects';
+  hasType,
+  indexSpans,
+  isCapitalized,
+  isUnknownWord,
+  skipForward,
+  type Token,
+} from '../token';
+import { isCorrection } from './corrections';
+import { getDuty, getRank, type Assignment } from './duty';
+import { findSubject, isDutyWord, isLink, type SearchState, type Subject } from './dutySubjects';
 
 const MAX_COMPLEMENT_DISTANCE = 5;
+const MAX_RETRACTION_LENGTH = 8;
 
 function findComplementIndex(tokens: Token[], cueIndex: number): number {
   return skipForward(
@@ -37,9 +40,12 @@ function findRank(tokens: Token[], cueIndex: number): number | undefined {
   return getRank(nearby.find((token) => token.isOrdinal));
 }
 
-/** Returns the index after "operoval som to ja". */
-function skipOwnPronouns(tokens: Token[], cueIndex: number): number {
-  if (!hasType(tokens[cueIndex + 1], 'firstPersonAuxiliary')) return cueIndex + 1;
+/** Returns the index after "operoval som to ja" or "operatér ja". */
+function skipOwnPronouns(tokens: Token[], cueIndex: number, subject: Subject | undefined): number {
+  const next = tokens[cueIndex + 1];
+  if (subject === 'speaker' && hasType(next, 'firstPerson') && next?.key !== 'i')
+    return cueIndex + 2;
+  if (!hasType(next, 'firstPersonAuxiliary')) return cueIndex + 1;
   return skipForward(
     tokens,
     cueIndex + 2,
@@ -47,6 +53,44 @@ function skipOwnPronouns(tokens: Token[], cueIndex: number): number {
     (token, index) =>
       token.key === 'to' ||
       (hasType(token, 'firstPerson') && !hasType(tokens[index + 1], 'firstPersonAuxiliary')),
+  );
+}
+
+/** Follows "Dr Dawson, no, not Dawson, Dr Rahman" to the name that the speaker means. */
+function resolveCorrectedName(
+  { document, peopleByIndex, mentions }: SearchState,
+  person: PersonMention,
+): PersonMention {
+  const { tokens } = document;
+  const surname = tokens[person.end - 1]?.key;
+  const index = skipForward(
+    tokens,
+    person.end,
+    10,
+    (token) =>
+      token.key === surname || !(isTitle(token) || isUnknownWord(token) || isDutyWord(token)),
+  );
+  const isBareName =
+    isUnknownWord(tokens[index]) &&
+    isCapitalized(tokens[index]) &&
+    !mentions.reservedIndexes.has(index);
+  const next = isBareName
+    ? createPerson(document, { start: index, end: index + 1 })
+    : peopleByIndex.get(index);
+  return next && isCorrection(document, person, next) ? next : person;
+}
+
+/** "Operoval jsem, teda ne, operoval doktor Vaculík" retracts the first statement. */
+function isRetracted(
+  document: SourceDocument,
+  assignment: Assignment,
+  next: Assignment | undefined,
+): boolean {
+  return (
+    next?.duty === assignment.duty &&
+    (next.name === undefined) !== (assignment.name === undefined) &&
+    next.start - assignment.end <= MAX_RETRACTION_LENGTH &&
+    isCorrection(document, assignment, next)
   );
 }
 
@@ -63,15 +107,15 @@ export function findStatedDuties(document: SourceDocument, mentions: Mentions): 
     document,
     mentions,
     peopleByIndex: indexSpans(mentions.people),
-    claimedEnd: 0,
+    consumedEnd: 0,
   };
-  return tokens.flatMap((token, start): Assignment[] => {
+  const assignments = tokens.flatMap((token, start): Assignment[] => {
     const duty = getDuty(token);
-    if (!duty || start < state.claimedEnd || !statesDuty(document, start)) return [];
+    if (!duty || start < state.consumedEnd || !statesDuty(document, start)) return [];
     const found = findSubject(state, start);
     const subject = typeof found === 'object' ? resolveCorrectedName(state, found) : found;
-    state.claimedEnd = Math.max(
-      skipOwnPronouns(tokens, start),
+    state.consumedEnd = Math.max(
+      skipOwnPronouns(tokens, start, subject),
       typeof subject === 'object' ? subject.end : 0,
     );
     return [
@@ -85,4 +129,7 @@ export function findStatedDuties(document: SourceDocument, mentions: Mentions): 
       },
     ];
   });
+  return assignments.filter(
+    (assignment, index) => !isRetracted(document, assignment, assignments[index + 1]),
+  );
 }

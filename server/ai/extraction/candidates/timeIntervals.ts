@@ -103,7 +103,7 @@ function listEvents(document: SourceDocument, mentions: Mentions): TimedEvent[] 
     const key = document.tokens[time.start]?.key ?? '';
     const context = getTimeContext(document, mentions, time);
     // In print, "at 12 o'clock" is a position, and "2019" is a year unless a label says otherwise.
-    const isBareHour = time.isTwelveHour && !/\d[:.]?\d\d/.test(key);
+    const isBareHour = time.isTwelveHour && !/\d[:.,]?\d\d/.test(key);
     const isBareNumber = /^\d+$/.test(key) && time.end - time.start === 1;
     const isTimed =
       key.length === 4 &&
@@ -122,7 +122,10 @@ function listEvents(document: SourceDocument, mentions: Mentions): TimedEvent[] 
 }
 
 /** "Anaesthesia: start 8:00, end 9:30": the bare "end" belongs to the start before it. */
-function selectProcedureEvents({ tokens }: SourceDocument, events: TimedEvent[]): TimedEvent[] {
+function selectProcedureEvents(
+  { tokens, kind }: SourceDocument,
+  events: TimedEvent[],
+): TimedEvent[] {
   return events.filter((event, index) => {
     const previous = events[index - 1];
     const continuesOtherEvent =
@@ -132,7 +135,9 @@ function selectProcedureEvents({ tokens }: SourceDocument, events: TimedEvent[])
       getBoundary(event) === 'end' &&
       !hasType(event.context, 'procedure') &&
       tokens[previous.start]?.lineIndex === tokens[event.start]?.lineIndex;
-    return !isOtherEvent(event.context) && !continuesOtherEvent;
+    const hasOtherSubject =
+      kind === 'scan' && event.context.hasUnknownSubject && !hasType(event.context, 'procedure');
+    return !isOtherEvent(event.context) && !continuesOtherEvent && !hasOtherSubject;
   });
 }
 

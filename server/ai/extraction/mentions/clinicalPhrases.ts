@@ -29,11 +29,14 @@ export function createPhrase(
   const previous = tokens[span.start - 1];
   const text = joinTokens(sliceSpan(tokens, span));
   if (previous && hasType(previous, 'suspicion')) {
-    // "podezření na" governs the case of the phrase, so the phrase keeps its form.
+    // "podezření na" governs the case of the phrase, whereas "susp." does not.
+    const condition = previous.text.endsWith('.')
+      ? toNominative(text, language, getGovernedCase(tokens[span.start - 2]))
+      : text;
     return {
       start: span.start - 1,
       end: span.end,
-      wording: capitalizeText(`${previous.text} ${text}`),
+      wording: capitalizeText(`${previous.text} ${condition}`),
     };
   }
   return {

@@ -70,6 +70,17 @@ const parseCompactDayAndMonth: DateParser = (text, start) => {
   return createDayAndMonth(text, { start, end: start + 1 }, Number(month), Number(day));
 };
 
+/** "On 24/03". Without the cue it may be a size or a period: "3/0 Vicryl", "2/7 of pain". */
+const parseSlashedDayAndMonth: DateParser = ({ tokens, referenceDate }, start) => {
+  const [, first, second] = /^(\d\d?)\/(\d\d?)$/.exec(tokens[start]?.key ?? '') ?? [];
+  const cue = tokens[start - (tokens[start - 1]?.key === ':' ? 2 : 1)];
+  if (!first || !(cue?.key === 'on' || hasType(cue, 'date'))) return undefined;
+  const dayFirst = inferYear(Number(second), Number(first), referenceDate) ?? null;
+  const monthFirst = inferYear(Number(first), Number(second), referenceDate) ?? null;
+  if (!dayFirst && !monthFirst) return undefined;
+  return { start, end: start + 1, readings: { dayFirst, monthFirst }, form: 'withoutYear' };
+};
+
 /** "12 May", "the twenty-first of July", "26. 10.", "dvacátého druhého pátý". */
 const parseDayThenMonth: DateParser = (text, start) => {
   const { tokens, language } = text;
@@ -100,6 +111,7 @@ const parseMonthThenDay: DateParser = (text, start) => {
 const PARSERS = [
   parseCompleteDate,
   parseCompactDayAndMonth,
+  parseSlashedDayAndMonth,
   parseDayThenMonth,
   parseMonthThenDay,
   ...RELATIVE_DATE_PARSERS,

@@ -40,7 +40,7 @@ function isSpecificProcedure(words: Token[]): boolean {
 function namesProcedure({ tokens, language }: SourceDocument, index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   const canModify =
-    language === 'en' && !/(?:my|py|ty|ion)$/.test(token?.key ?? '') && !next?.startsBlock;
+    language === 'en' && !/ |(?:my|py|ty|ion)$/.test(token?.key ?? '') && !next?.startsBlock;
   const isModifier =
     canModify &&
     (next?.key === 'proven' || (isConditionHead(next) && !hasType(token, 'procedureAction')));

@@ -107,7 +107,7 @@ function isUntitledColleague({ tokens, kind, language }: NormalizedText, index: 
     token.key.endsWith('ovou');
   return (
     hasType(introducer, 'companion') &&
-    /^\p{Lu}\p{Ll}+(?:om|em|ovou)$/u.test(token.text) &&
+    /^\p{Lu}\p{Ll}+(?:om|em|ým|ovou)$/u.test(token.text) &&
     !isEponym
   );
 }

@@ -149,12 +149,25 @@ function isComplement(
     language === 'cs' &&
     /[ei]$/.test(token?.key ?? '') &&
     index === headIndex + 1 &&
-    !/(?:tomi|skopi)/.test(head?.key ?? '');
+    !/tomi|skopi| /.test(head?.key ?? '');
   return (
     mayBeGenitive ||
     isObliqueNoun(token?.text ?? '', language) ||
     (language !== 'en' && /(?:ov|ů|ho \S+)$/.test(token?.text ?? ''))
   );
+}
+
+/** A Slovak or Czech complement is in the genitive, so a nominative or a verb ends the phrase. */
+function startsNextClause({ tokens, language, kind }: PhraseContext, index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (language === 'en' || !token || !isUnknownWord(token) || !isLowerCase(token)) return false;
+  const isVerb = /\p{L}{2}[ai]l[io]?$/u.test(token.text);
+  const isNominativeAdjective =
+    /[áý]$/.test(token.text) && isUnknownWord(next) && !next?.startsBlock;
+  // A genitive plural may end in a consonant too: "žlčových ciest".
+  const isUninflected =
+    kind === 'voice' && /.{3}[bdgkprt]$/.test(token.text) && !tokens[index - 1]?.key.endsWith('ch');
+  return isVerb || isNominativeAdjective || isUninflected;
 }
 
 /** Returns the end of the noun phrase whose head is at `headIndex`. */
@@ -182,6 +195,7 @@ export function findPhraseEnd(context: PhraseContext, headIndex: number): number
         (isUpperCase(tokens[index - 1]) && hasType(token, 'modifier'))) &&
       isDescriptor(context, index, tokens[headIndex])
     ) {
+      if (index === end && startsNextClause(context, index)) break;
       acceptsDescriptor = true;
       // After a conjunction, only a further head or a known modifier extends the phrase.
       if (

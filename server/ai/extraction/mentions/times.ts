@@ -1,5 +1,13 @@
 import { parseClockTime } from '@shared/date';
-import { hasType, scanSpans, skipBackward, skipForward, type Span, type Token } from '../token';
+import {
+  hasType,
+  scanSpans,
+  skipBackward,
+  skipForward,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
 import type { ReservedIndexes } from '../types';
 
 export interface TimeMention extends Span {
@@ -25,11 +33,13 @@ function getHour(token: Token | undefined): number | undefined {
   return hour !== undefined && Number.isInteger(hour) && hour <= 24 ? hour : undefined;
 }
 
-/** "08:35", "8.35", "0835". */
+/** "08:35", "8.35", "0835", and "8,35", which may be a decimal number. */
 function parseDigits(tokens: Token[], start: number): ClockReading | undefined {
   const key = tokens[start]?.key ?? '';
-  const minutes = /^(?:\d\d?[:.]\d\d(?::\d\d)?|\d{4})$/.test(key) ? parseClockTime(key) : null;
-  return minutes === null ? undefined : { minutes, end: start + 1, isExplicit: true };
+  const minutes = /^(?:\d\d?[:.,]\d\d(?::\d\d)?|\d{4})$/.test(key)
+    ? parseClockTime(key.replace(',', ':'))
+    : null;
+  return minutes === null ? undefined : { minutes, end: start + 1, isExplicit: !key.includes(',') };
 }
 
 /** "half past eight", "ten to four", "štvrť na jedenásť", "čtyřicet minut po půlnoci". */
@@ -48,7 +58,7 @@ function parseOffsetFromHour(tokens: Token[], start: number): ClockReading | und
   const isRange =
     amount >= 1 &&
     amount <= 12 &&
-    !hasType(tokens[start - 1], 'at', 'until') &&
+    !hasType(tokens[start - 1], 'at', 'until', 'start', 'end') &&
     !hasType(tokens[reading.end], 'until');
   const isBeforeHour = hasType(link, 'beforeHour') && offset % 5 === 0 && !isRange;
   return isBeforeHour ? { ...reading, minutes: hour * 60 - offset } : undefined;
@@ -85,12 +95,19 @@ function isMeridiem(token: Token | undefined): boolean {
   return hasType(token, 'beforeNoon', 'afterNoon', 'clockSuffix');
 }
 
+/** "14,10 - 15,15" */
+function isCommaRange(tokens: Token[], start: number): boolean {
+  const keys = sliceSpan(tokens, { start, end: start + 3 }).map(({ key }) => key);
+  return /^\d\d?,\d\d-\d\d?,\d\d$/.test(keys.join(''));
+}
+
 /** Returns whether the words around a bare number make it a time. */
 function hasClockContext(tokens: Token[], { start, end }: Span): boolean {
   const [previous, next] = [tokens[start - 1], tokens[end]];
   if (isMeridiem(next)) return true;
   if (hasType(next, 'minuteUnit', 'dayUnit', 'weekUnit', 'assistant')) return false;
   if (hasType(previous, 'at', 'from', 'until', 'start', 'end')) return true;
+  if (isCommaRange(tokens, start) || isCommaRange(tokens, start - 2)) return true;
   if (hasType(next, 'until'))
     return (
       tokens[end + 1]?.kind === 'number' && !hasType(tokens[end + 2], 'minuteUnit', 'hourUnit')

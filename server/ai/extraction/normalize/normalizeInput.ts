@@ -4,7 +4,7 @@ import { cleanSpeech } from './cleanSpeech';
 import { detectLanguage } from './detectLanguage';
 import { repairText } from './repairText';
 import { tagNumbers } from './tagNumbers';
-import { repairMisreadWords, tagAcronyms, tagDamagedLabels, tagPhrases } from './tagTerms';
+import { repairMisreadWords, tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
 import { tokenizeText } from './tokenize';
 
 /** Turns the input into tokens that carry their vocabulary types and numeric values. */
@@ -23,6 +23,6 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
   if (!isSpeech) tokens = repairMisreadWords(tokens, lexicon);
   tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
   tokens = tagAcronyms(tokens, lexicon, isSpeech);
-  tokens = isSpeech ? cleanSpeech(tokens) : tagDamagedLabels(tokens, lexicon);
+  tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(tokens, lexicon);
   return { tokens, kind, language, referenceDate };
 }

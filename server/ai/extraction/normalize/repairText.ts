@@ -15,13 +15,15 @@ const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/[^\S\n]/g, () => ' '],
   [/(?!\n)\p{C}/gu, () => ''],
   [/[‘’´`]/g, () => "'"],
-  [/[‐‑‒–—−]/g, () => '-'],
+  [/[‐‑‒–—−→]|--?>/g, () => '-'],
   [/\(s\)|(?<=\p{L}l)\/a\b/giu, () => ''],
   [/(?<=\d)h(?=\d)/g, () => ' h '],
+  [/(?<=\b(?:\d?\d:|[0-2]\d)[0-5]\d)\/(?=(?:\d?\d:|[0-2]\d)[0-5]\d\b)/g, () => ' / '],
 ];
 
 /** Transcription services deliver notes with commas in place of line breaks. */
 const LINE_BREAK_REPAIRS: Repair[] = [
+  [/(?<=[:.],\d\d?\.)\n/g, () => ' '],
   [/(?<=^[A-Z][A-Z &()-]{5,60}),(?=[A-Z])|(?<=\.),(?=[b-h]\. )/g, () => '\n'],
   [/: {0,4},/g, () => ':\n'],
   [
@@ -40,6 +42,8 @@ const OCR_REPAIRS: Repair[] = [
   // Dot leaders, rules and emphasis.
   [/\.{3,}|\.\.(?= ?:)|_{2,}|[-=]{3,}|\*{2,}/g, () => COLUMN_GAP],
   [/(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})/gu, () => ''],
+  // A date that wraps after its day or month.
+  [/(?<=[ .]\d\d?\.)\n(?=(?:\p{Ll}{3,9} |\d\d?\. ?)?20\d\d[ ,.)])/gu, () => ' '],
   // Letters read for digits: "2O26", "l5".
   [/(?<![\p{L}\d.:/])[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairDigits],
   [/(?<=\b[A-Z]\d\d\.\d?)O\b/g, () => '0'],
@@ -54,14 +58,18 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<!\p{L})rn(?=\p{Ll})/gu, () => 'm'],
 ];
 
-/** "11. 3. 2026" and "2. 5, 2024" become one token. */
+/** "11. 3. 2026", "2. 5, 2024" and "17 / 11 / 26" become one token. */
 const DATE_REPAIRS: Repair[] = [
+  [
+    /(?<![\d.,:/-])\d\d? ?([/-]) ?\d\d? ?\1 ?(?:20)?\d\d(?![\d:/-])/g,
+    (date) => date.replaceAll(' ', ''),
+  ],
   [
     /(?<![\d.,])(\d\d?) ?[.,] ?(\d\d?)(?: ?[.,] ?| )((?:19|20)\d\d)\b/g,
     (_, day, month, year) => `${day}.${month}.${year}`,
   ],
   [
-    /\b(\d\d?)\. (\d\d?)\. (\d\d)(?=$| {2}|,)/gm,
+    /\b(\d\d?)\. (\d\d?)\. (\d\d)(?=$| {2}|,| \d\d?:)/gm,
     (_, day, month, year) => `${day}.${month}.${year}`,
   ],
 ];

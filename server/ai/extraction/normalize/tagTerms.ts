@@ -11,6 +11,7 @@ import {
 } from '../token';
 import type { TermType } from '../vocabulary/types';
 
+const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_FUZZY_LENGTH = 5;
 const MIN_TWO_EDIT_LENGTH = 8;
 const MAX_LABEL_WORD_COUNT = 3;
@@ -20,7 +21,13 @@ const MIN_SPOKEN_ACRONYM_LENGTH = 3;
 export function repairMisreadWords(tokens: Token[], { phrases }: Lexicon): Token[] {
   return tokens.map((token) => {
     const key = token.key.replace('rn', 'm');
-    const isMisread = key !== token.key && !phrases.hasWord(token.key) && phrases.hasWord(key);
+    // "Pokorná" and "odborná" are not tumours in "-oma".
+    const isAdjective = /rná$|^\p{Lu}.*rna$/u.test(token.text);
+    const isMisread =
+      token.text.includes('rn') &&
+      !isAdjective &&
+      !phrases.hasWord(token.key) &&
+      phrases.hasWord(key);
     return isMisread ? { ...token, key, text: token.text.replace('rn', 'm') } : token;
   });
 }
@@ -51,11 +58,27 @@ function findSimilarLabelTypes(key: string, { labelWords }: Lexicon): TermType[]
   for (const [word, types] of labelWords) {
     if (word.length < MIN_FUZZY_LENGTH || Math.abs(word.length - key.length) >= best.editCount)
       continue;
+    // "Neurológia" is derived from "neurológ", not misread.
+    if (key.length > word.length + 1 && key.startsWith(word)) continue;
     const editCount = distance(key, word);
     if (editCount < best.editCount && (editCount < 2 || key[0] === word[0]))
       best = { editCount, types };
   }
   return best.types;
+}
+
+/** Returns the types that all label words starting with `key` share: "Indik." is an indication. */
+function findAbbreviatedLabelTypes(key: string, { labelWords }: Lexicon): TermType[] {
+  if (key.length < MIN_ABBREVIATION_LENGTH) return [];
+  const [first = [], ...others] = [...labelWords].flatMap(([word, types]) =>
+    word.startsWith(key) ? [types] : [],
+  );
+  return first.filter((type) => others.every((types) => types.includes(type)));
+}
+
+function inferLabelTypes(key: string, mayBeAbbreviated: boolean, lexicon: Lexicon): TermType[] {
+  const types = mayBeAbbreviated ? findAbbreviatedLabelTypes(key, lexicon) : [];
+  return types.length > 0 ? types : findSimilarLabelTypes(key, lexicon);
 }
 
 function isInLabelPosition(tokens: Token[], index: number): boolean {
@@ -73,13 +96,15 @@ function isInLabelPosition(tokens: Token[], index: number): boolean {
   return (precedesValue && !next?.startsLine) || (hasType(next, 'procedure') && isLowerCase(next));
 }
 
-/** Gives an unknown word in the position of a label the types of the label word it resembles. */
-export function tagDamagedLabels(tokens: Token[], lexicon: Lexicon): Token[] {
+/** Tags an unknown word in the position of a label as the word that it abbreviates or resembles. */
+export function tagUnknownLabels(tokens: Token[], lexicon: Lexicon): Token[] {
   const typesByKey = new Map<string, TermType[]>();
   return tokens.map((token, index) => {
     if (!isUnknownWord(token) || !isInLabelPosition(tokens, index)) return token;
-    const types = typesByKey.get(token.key) ?? findSimilarLabelTypes(token.key, lexicon);
-    typesByKey.set(token.key, types);
+    const mayBeAbbreviated = token.text.endsWith('.') || tokens[index + 1]?.key === ':';
+    const cacheKey = `${token.key}${mayBeAbbreviated ? '.' : ''}`;
+    const types = typesByKey.get(cacheKey) ?? inferLabelTypes(token.key, mayBeAbbreviated, lexicon);
+    typesByKey.set(cacheKey, types);
     return { ...token, types };
   });
 }

@@ -71,19 +71,28 @@ function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions
   return tokens;
 }
 
+function isFullLine(line: Token[]): boolean {
+  const last = line.at(-1);
+  return last !== undefined && last.column + last.text.length >= MIN_FULL_LINE_LENGTH;
+}
+
 /** Returns whether `line` continues the running text of `previousLine`. */
 function isWrapped(previousLine: Token[], line: Token[]): boolean {
-  const last = previousLine.at(-1);
-  if (
-    !last ||
-    line.slice(0, 4).some((token, index) => token.key === ':' || (index > 0 && token.startsCell))
-  )
-    return false;
-  const isFull = last.column + last.text.length >= MIN_FULL_LINE_LENGTH;
-  const isProse = previousLine.filter(isLowerCase).length * 4 > previousLine.length;
-  return (
-    isLowerCase(line[0]) || (isFull && isProse && !previousLine.some(({ key }) => key === ':'))
-  );
+  const startsWithField = line
+    .slice(0, 4)
+    .some((token, index) => token.key === ':' || (index > 0 && token.startsCell));
+  if (previousLine.length === 0 || startsWithField) return false;
+  if (isLowerCase(line[0])) return true;
+  const isProse =
+    previousLine.filter(isLowerCase).length * 3 >
+      previousLine.filter(({ kind }) => kind === 'word').length &&
+    !previousLine.some(({ key }) => key === ':');
+  // A short line that ends no sentence is a heading or a signature.
+  const isRunningText =
+    isFullLine(line) ||
+    line.some(({ key }) => key === '.') ||
+    line.at(-1)?.text.endsWith('.') === true;
+  return isProse && isFullLine(previousLine) && isRunningText;
 }
 
 export function tokenizeText(text: string, options: TokenizerOptions): Token[] {

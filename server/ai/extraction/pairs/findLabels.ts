@@ -98,7 +98,7 @@ function startsValue(label: Label, first: Token, next: Token): boolean {
   if (next.kind !== 'word' || !first.startsLine || hasType(label, 'method')) return false;
   if (hasType(next, 'narrative', 'stopWord', 'preposition', 'negation')) return false;
   if (label.category === 'staff')
-    return isCapitalized(next) && hasType(label, 'operator', 'assistant');
+    return isCapitalized(next) && hasType(label, 'operator', 'assistant', 'doctor');
   const isClinical = label.category === 'procedure' || label.category === 'diagnosis';
   return isClinical && (isCapitalized(first) || isCapitalized(next));
 }

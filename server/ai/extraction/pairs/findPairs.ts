@@ -1,7 +1,7 @@
-import { indexSpans, skipForward, sliceSpan, type Span, type Token } from '../token';
+import { hasType, indexSpans, skipForward, sliceSpan, type Span, type Token } from '../token';
 import type { NormalizedText } from '../types';
 import { findLabels } from './findLabels';
-import type { Label } from './label';
+import { isLabelKeyword, type Label } from './label';
 import { readLabelBlock } from './labelBlocks';
 import { splitLines, startsWithLabel, type Line } from './lines';
 import { readHeaderRow, type Cell } from './tables';
@@ -25,6 +25,16 @@ export interface SourceDocument extends NormalizedText {
 const MAX_WRAPPING_LABEL_COUNT = 4;
 const MAX_VALUE_LENGTH = 400;
 
+/** In "Diagnóza Hematóm vľavo Sála 4", only a capital letter marks the second label. */
+function startsNextField(token: Token, label: Label): boolean {
+  return (
+    !label.isDelimited &&
+    /^\p{Lu}\p{Ll}{2}/u.test(token.text) &&
+    isLabelKeyword(token) &&
+    !hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier')
+  );
+}
+
 /** A value ends at a column gap, unless only a code or a title precedes the gap. */
 function findValueEnd(tokens: Token[], label: Label, { start, end }: Span): number {
   if (label.category === 'timing' || label.category === 'staff') return end;
@@ -38,7 +48,8 @@ function findValueEnd(tokens: Token[], label: Label, { start, end }: Span): numb
     tokens,
     start,
     end - start,
-    (token, index) => index <= firstWordIndex || !token.startsCell,
+    (token, index) =>
+      index <= firstWordIndex || !(token.startsCell || startsNextField(token, label)),
   );
 }
 

@@ -31,9 +31,9 @@ export function isLabelWord(token: Token | undefined): boolean {
   return hasType(token, ...LABEL_TYPES);
 }
 
-/** Returns whether `token` is a label word that has a meaning of its own. */
-export function isLabelKeyword(token: Token): boolean {
-  return token.types.some((type) => type !== 'labelFiller' && LABEL_TYPES.includes(type));
+/** Returns whether `types` include that of a label word with a meaning of its own. */
+export function isLabelKeyword({ types }: Pick<Token, 'types'>): boolean {
+  return types.some((type) => type !== 'labelFiller' && LABEL_TYPES.includes(type));
 }
 
 export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): Label {
@@ -46,7 +46,8 @@ export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): 
     start: span.start,
     end: span.end,
     category,
-    types: allWords.flatMap((word) => word.types),
+    // "Last" dates an event in a sentence ("last Monday"), but marks a past one in a label.
+    types: allWords.flatMap((word) => (hasType(word, 'previous') ? ['past'] : word.types)),
     hasUnknownWord: words.some(
       (word) => word.kind === 'word' && word.key.length > 2 && !isLabelWord(word),
     ),

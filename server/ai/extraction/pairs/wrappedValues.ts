@@ -1,5 +1,16 @@
 import { isAdjective } from '../morphology/adjectives';
-import { hasType, isLowerCase, isUpperCase, sliceSpan, type Span, type Token } from '../token';
+import {
+  hasType,
+  isCapitalized,
+  isLowerCase,
+  isNumericDate,
+  isUnknownWord,
+  isUpperCase,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
+import type { LabelCategory } from './label';
 import { startsWithLabel, type Line } from './lines';
 import { isIcdCode, isIncomplete, isListMarker, isNarrative } from './valueItems';
 import type { Cell } from './tables';
@@ -7,7 +18,30 @@ import type { Cell } from './tables';
 const MAX_WRAPPED_LINE_COUNT = 12;
 const MAX_FRAGMENT_LENGTH = 8;
 
-function continuesValue(value: Token[], fragment: Token[], precedesLabel: boolean): boolean {
+/** A line of results, codes or history is a note of its own: "iPSA 8,4, biopsie 12.1.2026". */
+function isAnnotation(fragment: Token[]): boolean {
+  const [first, second] = fragment;
+  const isResultList = second?.kind === 'number' && fragment.some(({ key }) => key === ',');
+  const isHistory = first?.key === '(' && hasType(second, 'past');
+  return isResultList || isHistory || fragment.some(isNumericDate);
+}
+
+/** Returns whether the first clinical term of `fragment` suits a label of `category`. */
+function namesTerm(fragment: Token[], category: LabelCategory): boolean {
+  const terms = fragment.filter((token) =>
+    hasType(token, 'procedureName', 'procedureAction', 'condition', 'past'),
+  );
+  return category === 'diagnosis'
+    ? hasType(terms[0], 'condition', 'past')
+    : terms.some((term) => hasType(term, 'procedureName', 'procedureAction'));
+}
+
+function continuesValue(
+  value: Token[],
+  fragment: Token[],
+  category: LabelCategory,
+  precedesLabel: boolean,
+): boolean {
   const [first, last] = [fragment[0], value.at(-1)];
   if (
     !first ||
@@ -22,32 +56,39 @@ function continuesValue(value: Token[], fragment: Token[], precedesLabel: boolea
     /^\d+[.:/]\d+[.:/]|^\d+:/.test(first.text)
   )
     return false;
-  if (isIncomplete(value) || (isLowerCase(first) && last.key !== '.')) return true;
+  if (isIncomplete(value)) return true;
+  if (isAnnotation(fragment)) return false;
+  if (isLowerCase(first) && last.key !== '.') return true;
   if (isNarrative(fragment) || fragment.some((token) => hasType(token, 'document', 'institution')))
     return false;
   const isIndented = first.column > 0 && Math.abs(first.column - (value[0]?.column ?? 0)) <= 1;
   if (isIndented && !value[0]?.startsLine) return true;
   if (fragment.length > MAX_FRAGMENT_LENGTH) return false;
   if ((fragment.at(-1)?.key === '.') !== (last.key === '.')) return false;
-  const namesTerm = fragment.some((token) =>
-    hasType(token, 'procedureName', 'procedureAction', 'condition'),
-  );
+
   const isUpperCaseWrap = isUpperCase(last) && isUpperCase(first);
-  return precedesLabel ? namesTerm || isUpperCaseWrap : isUpperCaseWrap && isAdjective(last.text);
+  return precedesLabel
+    ? namesTerm(fragment, category) || isUpperCaseWrap
+    : isUpperCaseWrap && isAdjective(last.text);
 }
 
 function continuesStaff(value: Token[], fragment: Token[]): boolean {
   const endsWithTitle =
     hasType(value.at(-1), 'title') && (hasType(value[0], 'title') || value.length === 1);
+  const isIndentedSurname =
+    (fragment[0]?.column ?? 0) > 0 &&
+    fragment[0]?.lineIndex === (value.at(-1)?.lineIndex ?? 0) + 1 &&
+    [value.at(-1), fragment[0]].every((token) => isUnknownWord(token) && isCapitalized(token)) &&
+    fragment.slice(1).every((token) => token.kind === 'punctuation' || hasType(token, 'degree'));
   const isList = isListMarker(value, 0) && isListMarker(fragment, 0);
   return (
     fragment.length <= 2 * MAX_FRAGMENT_LENGTH &&
-    (endsWithTitle || isList || value.at(-1)?.key === ',')
+    (endsWithTitle || isIndentedSurname || isList || value.at(-1)?.key === ',')
   );
 }
 
 /** Returns the part of `line` that can continue the value of `cell`. */
-function findFragment(cell: Cell, valueLine: Line, line: Line): Span | undefined {
+function findFragment(tokens: Token[], cell: Cell, valueLine: Line, line: Line): Span | undefined {
   const isTableRow = valueLine.labels.length === 0 && valueLine.cells.length > 1;
   if (isTableRow && line.cells.length === valueLine.cells.length && line.labels.length === 0) {
     const column = valueLine.cells.findIndex(
@@ -55,9 +96,14 @@ function findFragment(cell: Cell, valueLine: Line, line: Line): Span | undefined
     );
     if (column !== -1) return line.cells[column];
   }
-  return startsWithLabel(line)
-    ? undefined
-    : { start: line.start, end: line.labels[0]?.start ?? line.end };
+  const [label, nextLabel] = line.labels;
+  if (label?.start !== line.start) return { start: line.start, end: label?.start ?? line.end };
+  // The label wraps too: "Operation" above "performed:".
+  const continuesLabel =
+    isCapitalized(tokens[cell.label.start]) &&
+    tokens[cell.label.end - 1]?.key !== ':' &&
+    isLowerCase(tokens[label.start]);
+  return continuesLabel ? { start: label.end, end: nextLabel?.start ?? line.end } : undefined;
 }
 
 /** Returns the value of `cell` followed by the lines onto which it wraps. */
@@ -68,7 +114,7 @@ export function collectWrappedValue(tokens: Token[], lines: Line[], cell: Cell):
   );
   const spans = [cell.value];
   for (const [offset, line] of nextLines.entries()) {
-    const fragment = valueLine && findFragment(cell, valueLine, line);
+    const fragment = valueLine && findFragment(tokens, cell, valueLine, line);
     if (!fragment) break;
     const nextLine = nextLines[offset + 1];
     const precedesBlankLine =
@@ -76,7 +122,7 @@ export function collectWrappedValue(tokens: Token[], lines: Line[], cell: Cell):
     const precedesLabel = !nextLine || startsWithLabel(nextLine) || precedesBlankLine;
     const value = sliceSpan(tokens, spans.at(-1) ?? cell.value);
     const continues = cell.label.category === 'staff' ? continuesStaff : continuesValue;
-    if (!continues(value, sliceSpan(tokens, fragment), precedesLabel)) break;
+    if (!continues(value, sliceSpan(tokens, fragment), cell.label.category, precedesLabel)) break;
     spans.push(fragment);
   }
   return spans;

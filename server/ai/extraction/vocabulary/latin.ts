@@ -8,11 +8,14 @@ export const latinTerms: TermTable = {
   procedureName: `*ectomia, *plastica, *scopia, *rrhaphia, *synthesis, *plantatio, resectio,
     excisio, incisio, exstirpatio, extirpatio, amputatio, repositio, extractio, punctio, revisio,
     ablatio, abrasio, conisatio, circumcisio, evacuatio, discisio, enucleatio, sectio,
-    sectio caesarea`,
+    sectio caesarea, trepanatio, reconstructio, decompressio, exploratio, excochleatio,
+    exarticulatio`,
   condition: `fractura, ruptura, luxatio, laesio, ulcus, vulnus, abscessus, cystis, morbus,
-    perforatio, retentio, torsio, combustio, insufficientia, graviditas, abortus, cataracta,
-    amotio, descensus, prolapsus, polypus, neoplasma, uterus myomatosus, sinus pilonidalis,
-    unguis incarnatus`,
+    perforatio, retentio, torsio, combustio, insufficientia, graviditas, abortus, cataracta, amotio,
+    descensus, prolapsus, polypus, neoplasma, uterus myomatosus, sinus pilonidalis,
+    unguis incarnatus, dens retentus, corpus alienum, haemorrhagia, contusio, distorsio,
+    dehiscentia, occlusio, obstructio, strictura, fissura, phlegmone, gangraena, residua,
+    placenta adhaerens|accreta`,
   laterality: `l dx|sin|dex|utr, o dx|sin, dx, sin, bilat`,
 };
 

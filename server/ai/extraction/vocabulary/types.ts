@@ -109,6 +109,8 @@ export interface GrammarTerms {
   dutyNoun?: PhraseList;
   observer: PhraseList;
   unaided: PhraseList;
+  /** Marks the operator in a list of surgeons. */
+  primaryRole: PhraseList;
 
   today: PhraseList;
   yesterday: PhraseList;
@@ -164,6 +166,8 @@ export interface MedicalTerms {
   anaesthesiaRecord?: PhraseList;
   /** Marks a letter, whose date and signature are not those of the procedure. */
   letter?: PhraseList;
+  /** Marks a `letter` about a whole stay, whose doctor is not the operator. */
+  dischargeSummary?: PhraseList;
   /** The title of a document that records no performed procedure. */
   otherDocument?: PhraseList;
   americanUsage?: PhraseList;

@@ -15,7 +15,7 @@ export const grammar: GrammarTerms = {
   narrative: `was, were, is, are, has, had, have, been, be, we, he, she, they, patient, went, came,
     got, presents, presented, showed, shows, revealed, found, see, tolerated, didn't, wasn't,
     couldn't, would, could, should, can, this is, year old, it was, was not,
-    is|was planned|scheduled|cancelled|canceled|abandoned`,
+    is|was planned|scheduled|cancelled|canceled|abandoned, confirms, reveals, demonstrates`,
   article: `a, an, the`,
   conjunction: `and, plus`,
   preposition: `of, with, to, from, on, in, into, via, using, under, over`,
@@ -26,9 +26,10 @@ export const grammar: GrammarTerms = {
     check|checked|checking|look|looked|looking|inspect|inspected|watch for`,
   reason: `for, because of, due|owing|secondary to, on account of, to treat`,
   presentation: `with, had, has, it was, showed, revealed, confirmed, found, found to have,
-    turned out to be`,
+    turned out to be, confirms, shows, showing, reveals, demonstrates, demonstrated,
+    consistent with`,
   admission: `admitted, presented, presents, presenting, came, referred, attended, diagnosed,
-    year old`,
+    year old, confirms`,
   suspicion: `suspected, query, presumed, probable, likely, suspicion of`,
   conversion: `convert*, conversion`,
   outcome: `ended up, in the end, instead, eventually`,
@@ -45,8 +46,8 @@ export const grammar: GrammarTerms = {
     wait no, hang on, or rather, oops, my mistake, apologies, i tell a lie`,
   weakCorrection: `no, rather`,
 
-  title: `dr, mr, mrs, ms, miss, prof, professor, sir`,
-  civilTitle: `mr, mrs, ms, miss, sir`,
+  title: `dr, mr, mrs, ms, miss, prof, professor, sir, mister`,
+  civilTitle: `mr, mrs, ms, miss, sir, mister`,
   spokenTitle: `doctor, nurse, sister`,
   degree: `md, m d, d o, do, phd, dpm, dds, mbbs, mbchb, frc*, mrc*, facs, facc, facog, pa c, pa,
     rn, np, rnfa, cst, jr, st, st1|st2|st3|st4|st5|st6|st7|st8, ct1|ct2|ct3, fy1|fy2|f1|f2, imt*,
@@ -65,9 +66,11 @@ export const grammar: GrammarTerms = {
   transitiveVerb: `assisted, assisting, helped, helping, watched, watching, observed, observing,
     shadowed, shadowing, saw, did, do, performed, operated, delivered, placed`,
   observer: `observed, observing, observer, observe, observation only, watched, watching, watch,
-    shadowed, shadowing, sat in, didn't scrub, did not scrub`,
+    shadowed, shadowing, sat in, didn't scrub, did not scrub, i wasn't scrubbed, spectator,
+    looked on, stood in the corner, only|just looking|looked`,
   unaided: `myself, all me, on my own, solo, independently, unsupervised, unassisted, let me,
-    took me`,
+    took me, my case, single handed`,
+  primaryRole: `primary, lead, main`,
 
   today: `today, today's, tonight, this morning|afternoon|evening|lunchtime, this morning's,
     just now, just finished, earlier today`,
@@ -159,4 +162,5 @@ export const numbers: NumberWords = {
 };
 
 export const abbreviations = `dr, mr, mrs, ms, prof, st, jr, vs, approx, asst, op, proc, dx, adm,
-  hosp, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec`;
+  hosp, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, prev, surg, anaes, cons, ind,
+  rt, lt`;
