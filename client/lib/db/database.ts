@@ -47,6 +47,7 @@ const CONNECTION_SETUP = `
     id TEXT NOT NULL,
     record_table TEXT NOT NULL,
     replaced_tombstone TEXT,
+    pulled_record TEXT,
     PRIMARY KEY (id, record_table)
   );
 `;

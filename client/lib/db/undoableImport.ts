@@ -1,5 +1,5 @@
 import type { SqlConnection } from '@/services/types';
-import type { Tombstone } from '@shared/api';
+import type { EntryRecord, MilestoneRecord, Tombstone } from '@shared/api';
 import type { Entry } from '@shared/entry';
 import type { Milestone } from '@shared/milestone';
 import { runWithReward, type Reward } from './progress/reward';
@@ -10,7 +10,7 @@ import {
   type LiveRecords,
   type RecordTable,
 } from './records/recordTypes';
-import { storeLocalRecords } from './records/storeRecords';
+import { storeLocalRecords, storeRemoteRecords } from './records/storeRecords';
 import { runBatch } from './sql';
 
 const BATCH_SIZE = 500;
@@ -85,6 +85,34 @@ async function removeUndoableRecords(
 }
 
 /**
+ * Saves those `pulledRecords` whose ids the unfinished import holds, for `undoImport` to restore.
+ * A pull skips pending rows, and the server does not send a revision twice.
+ */
+export function stashPulledRecords(
+  connection: SqlConnection,
+  table: RecordTable,
+  pulledRecords: readonly (EntryRecord | MilestoneRecord)[],
+): Promise<void> {
+  return runBatch(
+    connection,
+    `UPDATE undoable_records SET pulled_record = item.value FROM json_each(?) AS item
+     WHERE undoable_records.id = item.value ->> 'id' AND record_table = '${table}'`,
+    pulledRecords,
+  );
+}
+
+async function restorePulledRecords(connection: SqlConnection, table: RecordTable): Promise<void> {
+  const rows = await connection.queryRows<{ record: string }>(
+    `SELECT pulled_record AS record FROM undoable_records
+     WHERE record_table = ? AND pulled_record IS NOT NULL`,
+    [table],
+  );
+  await processBatches(rows, (batch) =>
+    storeRemoteRecords(connection, { [table]: batch.map(({ record }) => JSON.parse(record)) }),
+  );
+}
+
+/**
  * Adds validated `records`, skipping any whose id is already live; `onProgress` counts entries.
  * Until `finishImport`, `undoImport` or the end of the process, the records are not uploaded and
  * no badge is awarded. An earlier import can no longer be undone.
@@ -120,6 +148,8 @@ export function undoImport(
   return runWithReward(connection, now, async () => {
     await removeUndoableRecords(connection, 'milestones', now);
     await removeUndoableRecords(connection, 'entries', now, onProgress);
+    await restorePulledRecords(connection, 'milestones');
+    await restorePulledRecords(connection, 'entries');
     await clearUndoState(connection);
   });
 }

@@ -1,4 +1,10 @@
-import { querySingleRow, runBatch, storeRemoteRecords, type RecordTable } from '@/lib/db';
+import {
+  querySingleRow,
+  runBatch,
+  stashPulledRecords,
+  storeRemoteRecords,
+  type RecordTable,
+} from '@/lib/db';
 import type { SqlConnection } from '@/services/types';
 import {
   MAX_SYNC_RECORD_COUNT,
@@ -138,5 +144,9 @@ export async function applyRecords(
   await storeRemoteRecords(connection, {
     [table]: [...acceptedRecords, ...pulledRecords.filter(canReplaceRow)],
   });
+  const skippedRecords = pulledRecords.filter(
+    (record) => !canReplaceRow(record) && !uneditedIds.has(record.id),
+  );
+  await stashPulledRecords(connection, table, skippedRecords);
   await storeRejections(connection, table, reply.rejected.filter(isCurrentOutcome));
 }
