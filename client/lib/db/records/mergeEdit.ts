@@ -16,8 +16,8 @@ function pickChangedFields<Value extends object>(
 /**
  * Returns the version to store for a form that was opened on `original` and saved with `fields`,
  * or null when the synced version already equals it. A sync can change the record while the form
- * is open: fields that the user did not edit keep the synced value, and a deleted record is
- * restored from `original`.
+ * is open: fields that the user did not edit keep the synced value, a field that both changed
+ * causes a conflict, and a deleted record is restored from `original`.
  */
 export async function mergeEdit<Table extends RecordTable>(
   connection: SqlConnection,
@@ -29,6 +29,11 @@ export async function mergeEdit<Table extends RecordTable>(
   if (!stored || !isLiveRecord<LiveRecords[Table]>(stored.version))
     return { ...original, ...fields };
   const changes = pickChangedFields(stored.version, pickChangedFields(original, fields));
+  const concurrentChanges = pickChangedFields(original, stored.version);
+  if (Object.keys(changes).some((name) => name in concurrentChanges)) {
+    // With a stale base revision, the server keeps the overwritten version as a conflict copy.
+    await connection.runStatement(`UPDATE ${table} SET revision = 0 WHERE id = ?`, [original.id]);
+  }
   // Storing a pending record again clears its rejection, so that it is uploaded again.
   const shouldStore = stored.isPending || Object.keys(changes).length > 0;
   return shouldStore ? { ...stored.version, ...changes } : null;

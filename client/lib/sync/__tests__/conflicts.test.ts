@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getProgress, updateMilestone } from '@/lib/db';
+import { getProgress, updateEntry, updateMilestone } from '@/lib/db';
 import { TODAY, addMilestone } from '@/lib/db/__tests__/fixtures';
 import { addMinutes, openDevices, registerTestServer, syncInOrder } from './SyncDevice';
 
@@ -124,3 +124,24 @@ it('lists and resolves a milestone conflict', async () => {
   const milestones = await phone.listRecords('milestones');
   expect(milestones.map(({ targetCount }) => targetCount).sort()).toEqual([2, 30]);
 });
+
+it.each([
+  ['the same field', { notes: 'phone' }, { notes: 'phone' }, ['tablet']],
+  ['the same value', { notes: 'tablet', setting: 'OR 2' }, { notes: 'tablet' }, []],
+  ['another field', { setting: 'OR 2' }, { notes: 'tablet', setting: 'OR 2' }, []],
+])(
+  'loses no edit that arrived while a form changed %s',
+  async (_name, formChanges, expectedFields, expectedConflictNotes) => {
+    const { phone, tablet, id } = await openDevicesWithEntry();
+    const { entry: original } = await phone.getEntry(id);
+    await tablet.editEntry(id, { notes: 'tablet' });
+    await syncInOrder(tablet, phone);
+    await phone.write(updateEntry, original, { ...original, ...formChanges }, addMinutes(1));
+    await syncInOrder(phone, tablet);
+
+    expect(await tablet.listRecords()).toMatchObject([expectedFields]);
+    const conflicts = await tablet.listConflicts();
+    expect(conflicts.map(({ other }) => other.notes)).toEqual(expectedConflictNotes);
+    expect(await phone.getSnapshot()).toEqual(await tablet.getSnapshot());
+  },
+);
