@@ -1,6 +1,7 @@
 import { querySingleRow } from '@/lib/db';
 import type { SqlConnection } from '@/services/types';
 import type { CaptureKind, StructuredDraft } from '@shared/draft';
+import { getExpiryTime, isPendingCapture } from './captureSchedule';
 import type { Capture, CaptureContent, CaptureDraft, CaptureFailureCode } from './types';
 
 type CaptureRow = Omit<Capture, 'draft'> & { draft: string | null };
@@ -103,6 +104,13 @@ export async function failCapture(
     `UPDATE captures SET status = 'failed', failure_code = ?, ${ERASE_CONTENT} WHERE id = ?`,
     [failureCode, id],
   );
+}
+
+/** Enforces the expiry while no queue runs. */
+export async function failExpiredCaptures(connection: SqlConnection): Promise<void> {
+  for (const capture of (await listCaptures(connection)).filter(isPendingCapture)) {
+    if (getExpiryTime(capture) <= Date.now()) await failCapture(connection, capture.id, 'expired');
+  }
 }
 
 /** Records a failed upload and keeps the content. */

@@ -2,6 +2,7 @@ export { CaptureQueue } from './CaptureQueue';
 export {
   countQueuedCaptures,
   deleteCapture,
+  failExpiredCaptures,
   getCapture,
   getCaptureDraft,
   listCaptures,

@@ -53,20 +53,26 @@ export async function assignOwner(database: LocalDatabase, account: Account): Pr
   await database.write('internal', (connection) => setValues(connection, values));
 }
 
+type RowCounts = Pick<UnsyncedCounts, 'captureCount' | 'draftCount' | 'resolutionCount'>;
+
 /** An unfinished entry form counts as a draft. */
 export function countUnsyncedData(database: LocalDatabase): Promise<UnsyncedCounts> {
   return database.read(async (connection) => {
-    const { captureCount, draftCount } = await querySingleRow<Omit<UnsyncedCounts, 'recordCount'>>(
+    const rowCounts = await querySingleRow<RowCounts>(
       connection,
       `SELECT count(draft) AS draftCount,
-         count(*) FILTER (WHERE redacted_text IS NOT NULL OR audio IS NOT NULL) AS captureCount
+         count(*) FILTER (WHERE redacted_text IS NOT NULL OR audio IS NOT NULL) AS captureCount,
+         (SELECT count(*) FROM conflicts WHERE is_pending = 1) AS resolutionCount
        FROM captures`,
     );
     const unfinishedEntries = await listUnfinishedEntries(connection);
+    const { pendingFields } = await getValue(connection, 'profile');
     return {
+      ...rowCounts,
       recordCount: await countUnsyncedRecords(connection),
-      captureCount,
-      draftCount: draftCount + unfinishedEntries.length,
+      draftCount: rowCounts.draftCount + unfinishedEntries.length,
+      // `locale` mirrors the device's language setting, which a sign-out keeps.
+      profileFieldCount: pendingFields.filter((field) => field !== 'locale').length,
     };
   });
 }

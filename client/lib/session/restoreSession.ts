@@ -1,3 +1,4 @@
+import { failExpiredCaptures } from '@/lib/capture';
 import { isAccountDeleted } from './accountDeletion';
 import { assignOwner, openAccountDatabase, readOwner } from './accountDatabase';
 import type { SessionContext } from './sessionContext';
@@ -29,6 +30,7 @@ export async function restoreSession(context: SessionContext): Promise<void> {
   }
 
   const database = await openAccountDatabase(context);
+  await database.write('captures', failExpiredCaptures);
   if (!session) {
     const owner = await readOwner(database);
     return state.setValue({ status: 'signed_out', reason: 'none', email: owner?.email ?? null });

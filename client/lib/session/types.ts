@@ -34,6 +34,8 @@ export interface UnsyncedCounts {
   recordCount: number;
   captureCount: number;
   draftCount: number;
+  resolutionCount: number;
+  profileFieldCount: number;
 }
 
 /** Asks the user whether the unsynced data of the account `ownerEmail` may be erased. */

@@ -90,6 +90,8 @@ export const profile = {
     draftCount_few: '{{count, number}} neuložené návrhy',
     draftCount_many: '{{count, number}} neuloženého návrhu',
     draftCount_other: '{{count, number}} neuložených návrhů',
+    resolutionCount: 'Váš výběr verze při konfliktu',
+    profileFieldCount: 'Změny ve vašem profilu',
   },
   deletion: {
     title: 'Smazat účet',

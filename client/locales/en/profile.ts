@@ -82,6 +82,8 @@ export const profile = {
     captureCount_other: '{{count, number}} queued scans or dictations',
     draftCount_one: '{{count, number}} unsaved draft',
     draftCount_other: '{{count, number}} unsaved drafts',
+    resolutionCount: 'Your choice between conflicting versions',
+    profileFieldCount: 'Changes to your profile',
   },
   deletion: {
     title: 'Delete account',

@@ -90,6 +90,8 @@ export const profile = {
     draftCount_few: '{{count, number}} neuložené návrhy',
     draftCount_many: '{{count, number}} neuloženého návrhu',
     draftCount_other: '{{count, number}} neuložených návrhov',
+    resolutionCount: 'Váš výber verzie pri konflikte',
+    profileFieldCount: 'Zmeny vo vašom profile',
   },
   deletion: {
     title: 'Vymazať účet',

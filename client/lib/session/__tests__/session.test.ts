@@ -8,6 +8,13 @@ import { createFixedHandler, dropConnection, replaceReply } from './faultProxy';
 import { ACCESS_TOKEN_EXPIRY_MS, TestApp, createEmail, waitUntil } from './TestApp';
 
 const server = registerTestServer();
+const ZERO_COUNTS = {
+  recordCount: 0,
+  captureCount: 0,
+  draftCount: 0,
+  resolutionCount: 0,
+  profileFieldCount: 0,
+};
 
 describe('signing in', () => {
   it('regression (Setup): a second device has every profile field before its first sync', async () => {
@@ -118,7 +125,7 @@ describe('an expired session', () => {
     const ownerKey = app.secrets.get('databaseKey');
 
     expect(await app.signIn(createEmail())).toBe('signed_in');
-    const expectedCounts = { recordCount: 2, captureCount: 0, draftCount: 0 };
+    const expectedCounts = { ...ZERO_COUNTS, recordCount: 2 };
     expect(app.confirmErasure.mock.calls).toEqual([[expectedCounts, ownerEmail]]);
     await app.runSync();
     expect(await app.countEntries()).toBe(0);
@@ -173,7 +180,7 @@ describe('signing out', () => {
     });
     const formSetup = await app.state.database.read(loadEntryForm);
     await new FormStorage(app.state.database, formSetup).updateAutosave(formSetup.initialValues);
-    const expectedCounts = { recordCount: 3, captureCount: 1, draftCount: 2 };
+    const expectedCounts = { ...ZERO_COUNTS, recordCount: 3, captureCount: 1, draftCount: 2 };
     expect(await app.manager.countUnsyncedData()).toEqual(expectedCounts);
 
     app.setOnline(false);
@@ -183,7 +190,7 @@ describe('signing out', () => {
     await app.signIn(createEmail());
     await app.runSync();
     expect(await app.countEntries()).toBe(0);
-    expect(Object.values(await app.manager.countUnsyncedData())).toEqual([0, 0, 0]);
+    expect(await app.manager.countUnsyncedData()).toEqual(ZERO_COUNTS);
   });
 
   it('revokes the refresh token', async () => {
