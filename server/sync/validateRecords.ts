@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   liveEntryWriteSchema,
   liveMilestoneWriteSchema,
@@ -10,7 +10,8 @@ import {
   type SyncRejection,
 } from '@shared/api';
 import { getLatestDateOnEarth } from '@shared/date';
-import { createEntryDateSchema } from '@shared/entry';
+import { ENTRY_DEFAULTS, createEntryDateSchema } from '@shared/entry';
+import { MILESTONE_DEFAULTS } from '@shared/milestone';
 import { badgeSchema, type Badge } from '@shared/progress';
 
 export type RecordWrite = EntryWrite | MilestoneWrite;
@@ -63,16 +64,31 @@ function parseWrites(
   return { writes: accepted.map((write) => ({ type, write })), rejected };
 }
 
+/** Lets null clear every optional field: a list, flag or count returns to its value in `defaults`. */
+function createClearableSchema<Write>(
+  schema: z.ZodType<Write>,
+  defaults: object,
+): z.ZodType<Write> {
+  const defaultEntries = Object.entries(defaults);
+  return z.preprocess((record: Record<string, unknown> | null) => {
+    const clearedFields = defaultEntries.filter(([field]) => record?.[field] === null);
+    return clearedFields.length > 0 ? { ...record, ...Object.fromEntries(clearedFields) } : record;
+  }, schema);
+}
+
 /** Returns a function that validates each record of a request on its own. */
 export function createRecordValidator(
   getNow: () => Date,
 ): (envelope: SyncEnvelope) => ValidatedRequest {
-  const entryWriteSchema = liveEntryWriteSchema.extend({
-    date: createEntryDateSchema(() => getLatestDateOnEarth(getNow())),
-  });
+  const date = createEntryDateSchema(() => getLatestDateOnEarth(getNow()));
+  const entryWriteSchema = createClearableSchema(
+    liveEntryWriteSchema.extend({ date }),
+    ENTRY_DEFAULTS,
+  );
+  const milestoneWriteSchema = createClearableSchema(liveMilestoneWriteSchema, MILESTONE_DEFAULTS);
   return (envelope) => {
     const entries = parseWrites('entry', envelope.entries, entryWriteSchema);
-    const milestones = parseWrites('milestone', envelope.milestones, liveMilestoneWriteSchema);
+    const milestones = parseWrites('milestone', envelope.milestones, milestoneWriteSchema);
     const badges = parseRecords('badge', envelope.badges, () => badgeSchema);
     return {
       ...envelope,

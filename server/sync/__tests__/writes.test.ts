@@ -47,6 +47,27 @@ describe('writes', () => {
     expect(reply.entries).toMatchObject([{ notes: null, supervisorName: 'Novák' }]);
   });
 
+  it('clears lists, flags and counts with null', async () => {
+    const phone = await signInDevice(server);
+    const milestone = createMilestone({
+      keywords: ['hern'],
+      matchesAnyProcedure: true,
+      initialCount: 3,
+    });
+    const entry = createEntry({ milestoneIds: [milestone.id], aiFields: ['date'] });
+    const clearFields = (record, defaults) => ({
+      ...record,
+      ...Object.fromEntries(Object.keys(defaults).map((field) => [field, null])),
+      updatedAt: getTimestamp(1),
+    });
+    await phone.sync({ entries: [entry], milestones: [milestone] });
+    const reply = await phone.sync({
+      entries: [clearFields(entry, ENTRY_DEFAULTS)],
+      milestones: [clearFields(milestone, MILESTONE_DEFAULTS)],
+    });
+    expect(reply).toMatchObject({ entries: [ENTRY_DEFAULTS], milestones: [MILESTONE_DEFAULTS] });
+  });
+
   it('changes nothing on a replay, even after another device edited the record', async () => {
     const { phone, tablet } = await signInTwoDevices(server);
     const entry = createEntry({ updatedAt: getTimestamp(60) });
