@@ -44,6 +44,12 @@ function startDeadline(deadlineMs: number): RequestHandler {
   };
 }
 
+/** An empty parameter counts as omitted. */
+function parseVoiceQuery({ query }: Request): CaptureContext {
+  const parameters = Object.entries(query).filter(([, value]) => value !== '');
+  return parseRequest(captureContextSchema, Object.fromEntries(parameters));
+}
+
 async function parseAudio(request: Request): Promise<Audio> {
   const mimeType = AUDIO_MIME_TYPES.find((type) => request.is(type));
   if (!mimeType) {
@@ -112,7 +118,7 @@ export function createAiRouter(dependencies: AppDependencies): Router {
       ...guards,
       raw({ type: [...AUDIO_MIME_TYPES], limit: MAX_AUDIO_BYTES }),
       async (request, response) => {
-        const context = parseRequest(captureContextSchema, request.query);
+        const context = parseVoiceQuery(request);
         const audio = await parseAudio(request);
         await sendDraft(dependencies, response, { kind: 'voice', audio }, context);
       },

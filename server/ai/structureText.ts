@@ -7,6 +7,7 @@ import { removeInstructions } from './languageModel/instructions';
 import type { LanguageModel } from './languageModel/languageModel';
 import { mergeModelValues } from './languageModel/mergeModelValues';
 import { ModelError } from './modelClient';
+import { throttleExtraction } from './throttleExtraction';
 
 interface StructuringOptions {
   languageModel: LanguageModel | undefined;
@@ -22,13 +23,18 @@ export async function structureText(
   rawInput: ExtractionInput,
   { languageModel, logger, signal }: StructuringOptions,
 ): Promise<StructuredDraft> {
-  const text = removeInstructions(redactPatientIdentifiers(rawInput.text).text);
-  const input = { ...rawInput, text };
-  const builtInDraft = extractDraft(input);
-  if (!languageModel || text.trim() === '') return builtInDraft;
+  const { input, builtInDraft } = await throttleExtraction(rawInput.text, signal, () => {
+    const text = removeInstructions(redactPatientIdentifiers(rawInput.text).text);
+    const redactedInput = { ...rawInput, text };
+    return { input: redactedInput, builtInDraft: extractDraft(redactedInput) };
+  });
+  if (!languageModel || input.text.trim() === '') return builtInDraft;
   try {
     const proposedValues = await languageModel.proposeValues(input, signal);
-    return mergeModelValues(builtInDraft, selectSupportedValues(proposedValues, input));
+    const supportedValues = await throttleExtraction(input.text, signal, () =>
+      selectSupportedValues(proposedValues, input),
+    );
+    return mergeModelValues(builtInDraft, supportedValues);
   } catch (error) {
     if (!(error instanceof ModelError) || !isSuccessfulDraft(builtInDraft)) throw error;
     logger.warn(error.message);

@@ -109,10 +109,13 @@ describe('POST /ai/voice', () => {
     expect(JSON.stringify(body)).not.toContain('Hargreaves');
   });
 
-  it("defaults to the profile's language", async () => {
-    const profile = { locale: 'sk', changedAt: { locale: '2026-01-01T00:00:00.000Z' } };
-    await client.sendJson('POST', '/sync', { deviceId: randomUUID(), cursor: 0, profile });
+  it.each([{}, { locale: '', referenceDate: '' }])(
+    "uses the profile's language with %j",
+    async (query) => {
+      const profile = { locale: 'sk', changedAt: { locale: '2026-01-01T00:00:00.000Z' } };
+      await client.sendJson('POST', '/sync', { deviceId: randomUUID(), cursor: 0, profile });
 
-    expect((await client.postVoice(createWav(1))).body.procedure).toContain('apendektómi');
-  });
+      expect((await client.postVoice(createWav(1), query)).body.procedure).toContain('apendektómi');
+    },
+  );
 });
