@@ -12,15 +12,23 @@ export interface ToastOptions {
   accessory?: ReactNode;
   /** Shown below the title row. */
   content?: ReactNode;
+  /** Defaults to `top`. */
+  edge?: 'top' | 'bottom';
 }
 
 interface ToastState {
   toast: ToastOptions | null;
   /** Increases with each toast, so that a repeated toast restarts its animation and timer. */
   sequenceNumber: number;
+  /** The measured height of the latest toast. */
+  height: number;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, sequenceNumber: 0 }));
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  sequenceNumber: 0,
+  height: 0,
+}));
 
 /** Replaces the visible toast with `toast`. */
 export function showToast(toast: ToastOptions): void {

@@ -67,6 +67,7 @@ test('acceptance 5: a 20-second dictation is reviewed and saved with the source 
   await expect(page.getByTestId('input-procedure')).toHaveValue('Laparoscopic appendectomy');
   await expect(page.getByTestId('input-diagnosis')).toHaveValue('Acute appendicitis');
   await expect(page.getByTestId('input-procedure-highlight')).toHaveText('Dictated');
+  await expect(page.getByTestId('preview-sample-transcript')).toBeVisible();
   await page.getByTestId('button-save-entry').click();
   await expect
     .poll(() => account.api.exportData())

@@ -45,6 +45,7 @@ test('sign-in recovers from a wrong address and a wrong code', async ({
     .getByTestId('input-code')
     .fill((await getSignInCode(email)) === '000000' ? '111111' : '000000');
   await expect(page.getByTestId('input-code-error')).toContainText('wrong or has expired');
+  await expect(page.getByTestId('input-code')).toBeEmpty();
 
   await page.clock.fastForward(31_000);
   await page.getByTestId('button-resend-code').click();

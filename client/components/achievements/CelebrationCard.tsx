@@ -5,7 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { AppText, Card, FadeIn, Row, Stack, Tag, playSuccessHaptic } from '@/components/ui';
-import { DURATION_MS, FLOATING_SHADOW, SPACING } from '@/constants/theme';
+import { DURATION_MS, FLOATING_SHADOW, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useColors';
 import type { Celebration } from '@/lib/progress/celebrations';
 import { hideCelebration } from '@/stores/celebrationStore';
@@ -54,7 +54,7 @@ export function CelebrationCard({
   }, [title, name]);
 
   return (
-    <FadeIn offsetY={16} style={styles.container}>
+    <FadeIn offsetY={-16} style={styles.container}>
       <Card role="status" style={styles.card} testID="celebration">
         <AnimatedBadge icon={icon} />
         <Stack gap="xs" style={styles.text}>
@@ -79,13 +79,12 @@ export function CelebrationCard({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  container: { maxWidth: '100%' },
+  container: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     padding: SPACING.md,
-    paddingRight: SPACING.xl,
     borderColor: colors.highlightBorder,
     boxShadow: FLOATING_SHADOW,
   },

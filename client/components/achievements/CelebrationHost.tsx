@@ -1,21 +1,17 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Stack } from '@/components/ui';
+import { FloatingLayer, Stack } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { hideCelebration, useCelebrationStore } from '@/stores/celebrationStore';
+import { useToastStore } from '@/stores/toastStore';
 import { CelebrationCard } from './CelebrationCard';
 
-/** Clears the tab bar with the speed dial, and a form's footer. The toast is at the top. */
-const BOTTOM_OFFSET = 148;
-
 /**
- * Renders the result of `celebrateReward` above `children`. A touch passes through the card and
- * also dismisses it.
+ * Renders the result of `celebrateReward` over `children`, stacked with the toast. A touch
+ * passes through the card and also dismisses it.
  */
 export function CelebrationHost({ children }: { children: ReactNode }): ReactNode {
-  const insets = useSafeAreaInsets();
   const { celebrations, sequenceNumber } = useCelebrationStore();
+  const { toast, height: toastHeight } = useToastStore();
   const [celebration, ...otherCelebrations] = celebrations;
   // The store outlives the session, and the next account must not see this one's milestone.
   useEffect(() => hideCelebration, []);
@@ -23,24 +19,14 @@ export function CelebrationHost({ children }: { children: ReactNode }): ReactNod
     <Stack isFlexible onTouchStart={hideCelebration}>
       {children}
       {celebration && (
-        <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+        <FloatingLayer edge={toast?.edge} offset={toast ? toastHeight + SPACING.sm : 0}>
           <CelebrationCard
             key={sequenceNumber}
             celebration={celebration}
             otherCelebrations={otherCelebrations}
           />
-        </View>
+        </FloatingLayer>
       )}
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-});

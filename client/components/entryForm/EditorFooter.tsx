@@ -56,7 +56,7 @@ export function EditorFooter({ editor, onSaved, onAddAnother }: EditorFooterProp
           <Button
             variant="secondary"
             label={t('entry.form.saveAndAddAnother')}
-            onPress={() => editor.submitEntry(onAddAnother)}
+            onPress={() => editor.submitEntry(onAddAnother, 'bottom')}
             style={styles.secondaryButton}
             testID="button-save-and-add"
           />

@@ -35,6 +35,7 @@ function UnfinishedEntryBanner({ entryId, values, original }: Autosave): ReactNo
       message={[values.date && formatDayAndMonth(values.date), values.procedure]
         .filter(Boolean)
         .join(' · ')}
+      maxMessageLineCount={2}
       testID="banner-unfinished-entry"
     >
       <BannerActions>

@@ -4,8 +4,8 @@ import { AppText, playSuccessHaptic } from '@/components/ui';
 import { useCountUp } from '@/hooks/useCountUp';
 import type { Reward } from '@/lib/db';
 import { findLeadingChange } from '@/lib/entry';
-import { celebrateReward } from '@/stores/celebrationStore';
-import { showToast } from '@/stores/toastStore';
+import { celebrateReward, hideCelebration } from '@/stores/celebrationStore';
+import { hideToast, showToast, type ToastOptions } from '@/stores/toastStore';
 import { MilestoneChangeBar } from './MilestoneChangeBar';
 
 function XpCounter({ xp }: { xp: number }): ReactNode {
@@ -25,13 +25,23 @@ function XpCounter({ xp }: { xp: number }): ReactNode {
 }
 
 /** Reports a committed save with its XP and the milestone bar that moved. */
-export function showSaveFeedback(title: string, reward: Reward): void {
+export function showSaveFeedback(
+  title: string,
+  reward: Reward,
+  options?: Pick<ToastOptions, 'message' | 'edge'>,
+): void {
   const change = findLeadingChange(reward.milestoneChanges);
   showToast({
     title,
+    ...options,
     accessory: reward.xpGained > 0 && <XpCounter xp={reward.xpGained} />,
     content: change && <MilestoneChangeBar change={change} />,
   });
   playSuccessHaptic();
   celebrateReward(reward);
+}
+
+export function hideSaveFeedback(): void {
+  hideToast();
+  hideCelebration();
 }

@@ -92,7 +92,7 @@ function CountField({
     <TextField
       ref={ref}
       label={t(`milestone.fields.${name}`)}
-      hint={t(`milestone.hints.${name}`)}
+      hint={fieldState.error ? undefined : t(`milestone.hints.${name}`)}
       placeholder={isTarget ? undefined : '0'}
       value={value}
       onChangeText={onChange}

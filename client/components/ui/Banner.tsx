@@ -11,6 +11,8 @@ interface BannerProps {
   icon: LucideIcon;
   title: string;
   message?: string;
+  /** Truncates a message that holds the user's own text. */
+  maxMessageLineCount?: number;
   /** The icon's colour. `warning` and `error` also colour the card. */
   color?: ColorName;
   /** A short action at the end of the title row. */
@@ -25,6 +27,7 @@ export function Banner({
   icon,
   title,
   message,
+  maxMessageLineCount,
   color = 'textSecondary',
   accessory,
   children,
@@ -46,7 +49,7 @@ export function Banner({
         <Stack isFlexible style={styles.text}>
           <AppText variant="smallStrong">{title}</AppText>
           {message ? (
-            <AppText variant="small" color="textSecondary">
+            <AppText variant="small" color="textSecondary" numberOfLines={maxMessageLineCount}>
               {message}
             </AppText>
           ) : null}

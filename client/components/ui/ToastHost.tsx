@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { hideToast, useToastStore, type ToastOptions } from '@/stores/toastStore';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { FadeIn } from './FadeIn';
+import { FloatingLayer } from './FloatingLayer';
 import { IconCircle } from './Icon';
 import { Row, Stack } from './Stack';
 
@@ -52,24 +52,19 @@ function Toast({
 
 /** Renders the toast requested with `showToast`. Touches pass through it. */
 export function ToastHost(): ReactNode {
-  const insets = useSafeAreaInsets();
   const { toast, sequenceNumber } = useToastStore();
   if (!toast) return null;
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
+    <FloatingLayer
+      edge={toast.edge}
+      onLayout={({ nativeEvent }) => useToastStore.setState({ height: nativeEvent.layout.height })}
+    >
       <Toast key={sequenceNumber} {...toast} />
-    </View>
+    </FloatingLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  host: {
-    position: 'absolute',
-    left: SPACING.md,
-    right: SPACING.md,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
   toast: { width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   card: { padding: SPACING.md, boxShadow: FLOATING_SHADOW },
 });

@@ -9,6 +9,7 @@ export { DateField } from './DateField';
 export { DialogHost } from './DialogHost';
 export { FadeIn } from './FadeIn';
 export { Field, type FieldProps } from './Field';
+export { FloatingLayer } from './FloatingLayer';
 export { playSuccessHaptic } from './haptics';
 export { Icon, IconCircle } from './Icon';
 export { IconButton } from './IconButton';

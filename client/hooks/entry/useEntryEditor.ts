@@ -1,13 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { confirmBirthNumbers } from '@/components/entryForm/confirmBirthNumbers';
-import { showSaveFeedback } from '@/components/entryForm/showSaveFeedback';
+import { hideSaveFeedback, showSaveFeedback } from '@/components/entryForm/showSaveFeedback';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useFormatters } from '@/hooks/useLocale';
 import { useSession } from '@/hooks/useSession';
 import { FormStorage, createFormSchema, type EntryFormValues, type FormSetup } from '@/lib/entry';
+import type { ToastOptions } from '@/stores/toastStore';
+import { getToday } from '@shared/date';
 import type { EntryFields } from '@shared/entry';
 import { useAutosave } from './useAutosave';
 
@@ -18,7 +21,7 @@ export interface EntryEditorState {
   form: EntryForm;
   hasSaveFailed: boolean;
   /** Validates and saves. `onSaved` runs at most once per form, after the commit. */
-  submitEntry: (onSaved: () => void) => Promise<unknown>;
+  submitEntry: (onSaved: () => void, toastEdge?: ToastOptions['edge']) => Promise<unknown>;
   /** Deletes the reviewed capture, after which the screen can be left without a question. */
   discardDraft: () => Promise<void>;
 }
@@ -26,6 +29,7 @@ export interface EntryEditorState {
 /** Holds one form. For another `setup`, remount the caller with a new key. */
 export function useEntryEditor(setup: FormSetup): EntryEditorState {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const { database } = useSession();
   const [storage] = useState(() => new FormStorage(database, setup));
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
@@ -42,6 +46,10 @@ export function useEntryEditor(setup: FormSetup): EntryEditorState {
     storage.discardChanges().catch(console.error),
   );
   useAutosave(form, storage, isDirty);
+  useEffect(() => {
+    // The feedback for the previous entry would cover fields of this one.
+    if (isDirty) hideSaveFeedback();
+  }, [isDirty]);
 
   function reportSaveFailure(error: unknown): null {
     console.error('Saving the entry failed.', error);
@@ -49,7 +57,13 @@ export function useEntryEditor(setup: FormSetup): EntryEditorState {
     return null;
   }
 
-  function submitEntry(onSaved: () => void): Promise<unknown> {
+  /** An entry with another date may be sorted out of sight, so the toast says where it is. */
+  function describeSavedDate({ date }: EntryFields): string | undefined {
+    if (date === (setup.original?.date ?? getToday())) return undefined;
+    return t('entry.toast.date', { date: formatDate(date) });
+  }
+
+  function submitEntry(onSaved: () => void, toastEdge?: ToastOptions['edge']): Promise<unknown> {
     setHasSaveFailed(false);
     // The first invalid input scrolls into view by receiving the focus, so it must not have it.
     Keyboard.dismiss();
@@ -60,7 +74,10 @@ export function useEntryEditor(setup: FormSetup): EntryEditorState {
       if (!reward) return;
       allowLeaving();
       onSaved();
-      showSaveFeedback(t(setup.original ? 'entry.toast.updated' : 'entry.toast.created'), reward);
+      showSaveFeedback(t(setup.original ? 'entry.toast.updated' : 'entry.toast.created'), reward, {
+        message: describeSavedDate(fields),
+        edge: toastEdge,
+      });
     })();
   }
 

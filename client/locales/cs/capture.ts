@@ -105,7 +105,7 @@ export const capture = {
     start: 'Spustit nahrávání',
     stop: 'Zastavit nahrávání',
     startHint: 'Klepnutím začnete nahrávat',
-    stopHint: 'Klepnutím skončíte a přejdete ke kontrole',
+    stopHint: 'Klepnutím nahrávání ukončíte',
     exampleTitle: 'Řekněte to po svém',
     example: '„Dnes laparoskopická apendektomie pro akutní apendicitidu. Trvala 45 minut.“',
     privacy: 'Jméno pacienta vynechte.',

@@ -105,7 +105,7 @@ export const capture = {
     start: 'Spustiť nahrávanie',
     stop: 'Zastaviť nahrávanie',
     startHint: 'Ťuknutím začnete nahrávať',
-    stopHint: 'Ťuknutím skončíte a prejdete na kontrolu',
+    stopHint: 'Ťuknutím nahrávanie ukončíte',
     exampleTitle: 'Povedzte to po svojom',
     example: '„Dnes laparoskopická apendektómia pre akútnu apendicitídu. Trvala 45 minút.“',
     privacy: 'Meno pacienta vynechajte.',

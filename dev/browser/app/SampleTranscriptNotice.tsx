@@ -1,16 +1,16 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 /**
- * Says that dictation is not really transcribed. The stylesheet shows it on the Dictate screen,
- * and after an upload it stays until dismissed.
+ * Says that dictation is not really transcribed. The stylesheet shows it on Dictate, and on Review
+ * when the latest upload was a recording.
  */
 export function SampleTranscriptNotice({ apiUrl }: { apiUrl: string }): ReactElement {
-  const [hasUploaded, setHasUploaded] = useState(false);
+  const [uploadKind, setUploadKind] = useState<string>();
 
   useEffect(() => {
     const observer = new PerformanceObserver((list) => {
-      const requests = list.getEntries();
-      if (requests.some(({ name }) => name.startsWith(`${apiUrl}/ai/voice`))) setHasUploaded(true);
+      const upload = list.getEntries().findLast(({ name }) => name.startsWith(`${apiUrl}/ai/`));
+      if (upload) setUploadKind(new URL(upload.name).pathname.split('/').pop());
     });
     observer.observe({ type: 'resource' });
     return () => observer.disconnect();
@@ -19,17 +19,10 @@ export function SampleTranscriptNotice({ apiUrl }: { apiUrl: string }): ReactEle
   return (
     <aside
       className="transcript-notice"
-      data-pinned={hasUploaded}
+      data-upload-kind={uploadKind}
       data-testid="preview-sample-transcript"
     >
-      <p>
-        <strong>Sample transcript.</strong> This preview does not transcribe what you say.
-      </p>
-      {hasUploaded && (
-        <button aria-label="Hide the preview message" onClick={() => setHasUploaded(false)}>
-          ×
-        </button>
-      )}
+      <strong>Sample transcript.</strong> This preview does not transcribe what you say.
     </aside>
   );
 }

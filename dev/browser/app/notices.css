@@ -24,29 +24,15 @@
 
 .transcript-notice {
   display: none;
-  align-items: center;
+  padding: 4px 24px;
   background: #f2b84b;
   color: #241a05;
-}
-
-.transcript-notice[data-pinned='true'],
-#root:has([data-testid='screen-dictate']) .transcript-notice {
-  display: flex;
-}
-
-.transcript-notice p {
-  flex: 1;
-  margin: 6px 12px;
   font-size: 12px;
-  line-height: 16px;
+  line-height: 14px;
+  text-align: center;
 }
 
-.transcript-notice button {
-  width: 44px;
-  height: 44px;
-  border: 0;
-  background: none;
-  color: inherit;
-  font-size: 22px;
-  cursor: pointer;
+#root:has([data-testid='screen-dictate']) .transcript-notice,
+#root:has([data-testid='screen-review']) .transcript-notice[data-upload-kind='voice'] {
+  display: block;
 }

@@ -53,6 +53,6 @@ export function RecentProcedures(): ReactNode {
 
 const styles = StyleSheet.create({
   group: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
-  procedure: { flexShrink: 1 },
+  procedure: { flexShrink: 1, minWidth: 0 },
   chipContent: { flexShrink: 1, columnGap: SPACING.sm, marginRight: -SPACING.xs },
 });
