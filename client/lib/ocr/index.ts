@@ -1,2 +1,3 @@
+export { rotateWordsUpright } from './orientation';
 export { isReadablePage } from './readability';
 export { rebuildPageText } from './pageText';

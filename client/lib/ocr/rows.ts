@@ -27,7 +27,8 @@ function findNearestRow(
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 }
 
-function groupUprightWords(words: readonly WordBox[]): TextRow[] {
+/** Groups upright `words`, which must not be empty, into rows from top to bottom. */
+export function groupRows(words: readonly WordBox[]): TextRow[] {
   const alignedWords = alignWords(words).sort((first, second) => first.left - second.left);
   const textHeight = calculateMedian(alignedWords.map(({ height }) => height));
   const rows: TextRow[] = [];
@@ -43,38 +44,4 @@ function groupUprightWords(words: readonly WordBox[]): TextRow[] {
     if (!isPunctuation) row.centerY += NEW_WORD_WEIGHT * (word.centerY - row.centerY);
   }
   return rows.sort((first, second) => first.centerY - second.centerY);
-}
-
-function isSideways(words: readonly WordBox[]): boolean {
-  const longWords = words.filter(({ text }) => text.length >= 4);
-  return longWords.filter(({ width, height }) => height > width).length > longWords.length / 2;
-}
-
-/** Turns a box by a quarter turn: clockwise for a `direction` of 1. */
-function rotateWord({ text, left, top, width, height }: WordBox, direction: 1 | -1): WordBox {
-  return {
-    text,
-    left: -direction * (top + height / 2) - height / 2,
-    top: direction * (left + width / 2) - width / 2,
-    width: height,
-    height: width,
-  };
-}
-
-function measureMarginDeviation(rows: TextRow[]): number {
-  const margin = calculateMedian(rows.map(({ left }) => left));
-  return rows.reduce((sum, { left }) => sum + Math.abs(left - margin), 0);
-}
-
-/**
- * Groups `words`, which must not be empty, into rows from top to bottom. A phone held flat cannot
- * tell portrait from landscape, so a sideways page is turned to have its straight margin on the left.
- */
-export function groupRows(words: readonly WordBox[]): TextRow[] {
-  if (!isSideways(words)) return groupUprightWords(words);
-  const clockwise = groupUprightWords(words.map((word) => rotateWord(word, 1)));
-  const counterclockwise = groupUprightWords(words.map((word) => rotateWord(word, -1)));
-  return measureMarginDeviation(clockwise) <= measureMarginDeviation(counterclockwise)
-    ? clockwise
-    : counterclockwise;
 }

@@ -1,4 +1,5 @@
 import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recognition';
+import { rotateWordsUpright } from '@/lib/ocr';
 import type { TextRecognizer, WordBox } from '../types';
 
 /** Android may omit frames. A line with an unplaced word becomes one box, so no word is lost. */
@@ -11,6 +12,7 @@ function toWordBoxes(line: TextLine): WordBox[] {
 export const textRecognizer: TextRecognizer = {
   async recognizeWords(imageUri) {
     const { blocks } = await TextRecognition.recognize(imageUri);
-    return blocks.flatMap((block) => block.lines).flatMap(toWordBoxes);
+    // ML Kit also reads a sideways or upside-down page, and reports frames in image coordinates.
+    return rotateWordsUpright(blocks.flatMap((block) => block.lines).map(toWordBoxes));
   },
 };

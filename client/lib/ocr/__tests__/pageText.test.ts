@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { isReadablePage, rebuildPageText } from '..';
+import { isReadablePage, rebuildPageText, rotateWordsUpright } from '..';
 
 const PAGE = `Nemocnica Javorová Dolina, chirurgická klinika
 
@@ -15,13 +15,13 @@ Apendix je zhrubnutý, s fibrínovým náletom, bez známok perforácie.
 Strana 1`;
 const EXPECTED_TEXT = PAGE.replace(/ {2,}/g, '    ');
 
-function createWordBoxes(text, { degrees = 0, perspective = 0 } = {}) {
+function createWordLines(text, { degrees = 0, perspective = 0 } = {}) {
   const [sine, cosine] = [Math.sin, Math.cos].map((ratio) => ratio((degrees * Math.PI) / 180));
   const transformPoint = (x, y) => {
     const scale = 1 / (1 + perspective * x);
     return [(x * cosine - y * sine) * scale, (x * sine + y * cosine) * scale];
   };
-  return text.split('\n').flatMap((line, lineIndex) =>
+  return text.split('\n').map((line, lineIndex) =>
     [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => {
       const corners = [index, index + word.length].flatMap((column) =>
         [0, 22].map((offset) => transformPoint(column * 12, lineIndex * 38 + offset)),
@@ -39,8 +39,24 @@ function createWordBoxes(text, { degrees = 0, perspective = 0 } = {}) {
   );
 }
 
+function createWordBoxes(text, options?) {
+  return createWordLines(text, options).flat();
+}
+
+describe('rotateWordsUpright', () => {
+  it.each([0, 9, 88, 100, 172, 180, 190, -93])('restores a page turned by %d°', (degrees) => {
+    const words = rotateWordsUpright(createWordLines(PAGE, { degrees }).reverse());
+    expect(rebuildPageText(words)).toBe(EXPECTED_TEXT);
+  });
+
+  it('leaves a page unchanged when no line has two words', () => {
+    const lines = createWordLines('Dátum\nVýkon');
+    expect(rotateWordsUpright(lines)).toEqual(lines.flat());
+  });
+});
+
 describe('rebuildPageText', () => {
-  it.each([0, 2, -5, 9, -14, 88, -93])('restores a page turned by %d°', (degrees) => {
+  it.each([0, 2, -5, 9, -14])('restores a page turned by %d°', (degrees) => {
     const words = createWordBoxes(PAGE, { degrees }).sort((a, b) => a.text.length - b.text.length);
     expect(rebuildPageText(words)).toBe(EXPECTED_TEXT);
   });

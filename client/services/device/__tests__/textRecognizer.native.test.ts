@@ -36,6 +36,16 @@ test('a word that cannot be placed at all is left out', async () => {
   ]);
 });
 
+test('the words of an upside-down page are placed in reading order', async () => {
+  const elements = [
+    { ...LABEL, frame: NAME.frame },
+    { ...NAME, frame: LABEL.frame },
+  ];
+  const words = await recognizeLines({ elements });
+  words.sort((first, second) => first.left - second.left);
+  expect(words.map(({ text }) => text)).toEqual(['Operatér:', 'Novák']);
+});
+
 test('an image without text has no words', async () => {
   expect(await recognizeLines()).toEqual([]);
 });
