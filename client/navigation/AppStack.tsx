@@ -14,8 +14,8 @@ export const {
 } = createNativeStackNavigator<StackRoutes>();
 
 /**
- * Tasks slide up like modals but remain cards. A native modal would cover the toast and the app
- * lock, and no card could be pushed above it.
+ * Tasks slide up like modals but remain cards. A native modal would cover the toast, and no card
+ * could be pushed above it.
  */
 export const TASK_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',

@@ -27,7 +27,7 @@ export function closeDialog(result: DialogResult): void {
   dialog?.resolve(result);
 }
 
-/** Shows the app's dialog. Close any Sheet first: iOS presents one sibling modal at a time. */
+/** Shows the app's dialog, and cancels the one that is open. */
 export function showDialog(options: DialogOptions): Promise<DialogResult> {
   closeDialog('cancel');
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...options, resolve } }));

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, Keyboard, StyleSheet } from 'react-native';
-import { Button, OverlayVisibilityContext, Screen, Stack, StatusView } from '@/components/ui';
+import { AppState, BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { Button, ModalLayer, Screen, Stack, StatusView } from '@/components/ui';
 import { useServices } from '@/hooks/useServices';
 import { AppLock } from '@/lib/appLock/AppLock';
 import { i18n } from '@/lib/i18n';
@@ -54,16 +54,17 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <>
-      <Stack isFlexible aria-hidden={isCovered}>
-        <OverlayVisibilityContext value={!isCovered}>{children}</OverlayVisibilityContext>
+      {/* If this view were flattened, hiding it would detach and re-attach every native screen. */}
+      <Stack
+        isFlexible
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={isCovered && styles.hidden}
+      >
+        {children}
       </Stack>
       {isCovered && (
-        <Stack
-          role="dialog"
-          aria-modal
-          aria-label={t('profile.appLock.title')}
-          style={StyleSheet.absoluteFill}
-        >
+        <ModalLayer isTopmost label={t('profile.appLock.title')} onClose={BackHandler.exitApp}>
           <Screen
             footer={
               isLocked && (
@@ -82,8 +83,13 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
               message={isLocked ? t('profile.appLock.lockedMessage') : ''}
             />
           </Screen>
-        </Stack>
+        </ModalLayer>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Android draws the cover in its own window, which appears a few frames late.
+  hidden: { opacity: 0 },
+});

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { Keyboard, ScrollView } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useColors';
 import { closeDialog, useDialogStore } from '@/stores/dialogStore';
@@ -16,11 +16,16 @@ export function DialogHost(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const dialog = useDialogStore((state) => state.dialog);
+
+  useEffect(() => {
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
+
   if (!dialog) return null;
   const { title, message, icon, isDestructive, confirmLabel, alternativeLabel, cancelLabel } =
     dialog;
   return (
-    <Overlay label={title} onClose={() => closeDialog('cancel')} style={styles.overlay}>
+    <Overlay isTopmost label={title} onClose={() => closeDialog('cancel')} style={styles.overlay}>
       <FadeIn offsetY={12} style={styles.dialog} testID="dialog">
         <ScrollView contentContainerStyle={styles.content}>
           <Stack gap="sm">

@@ -1,41 +1,33 @@
-import { createContext, use, type ReactNode } from 'react';
-import { Modal, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { createThemedStyles } from '@/hooks/useColors';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { FadeIn } from './FadeIn';
+import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 
-/** False hides every overlay, since a native modal is drawn above the app lock's cover. */
-export const OverlayVisibilityContext = createContext(true);
-
-interface OverlayProps {
-  /** The accessible name. */
-  label: string;
-  /** Called for a press on the backdrop, Android's back button and Escape. */
-  onClose: () => void;
+interface OverlayProps extends ModalLayerProps {
   style: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
-/** The modal layer and backdrop behind the dialog and the sheet. */
-export function Overlay({ label, onClose, style, children }: OverlayProps): ReactNode {
+/** A modal layer that avoids the keyboard. A press on its backdrop also calls `onClose`. */
+export function Overlay({ onClose, style, children, ...layerProps }: OverlayProps): ReactNode {
   const styles = useStyles();
-  const isVisible = use(OverlayVisibilityContext);
+  const handleBackdropPress = useDoubleTapGuard(onClose);
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <ModalLayer onClose={onClose} {...layerProps}>
       <KeyboardAvoidingView behavior="padding" style={[styles.container, style]}>
         <FadeIn style={StyleSheet.absoluteFill}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={handleBackdropPress}
+            style={styles.backdrop}
+          />
         </FadeIn>
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 
 export interface TouchableProps extends Omit<
@@ -35,12 +36,13 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const { runAction } = useExclusiveAction(onPress);
+  const handlePress = useDoubleTapGuard(runAction, label);
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={runAction}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -22,8 +22,8 @@ function keepInputFocusOnPress(): void {
 }
 
 /**
- * On a phone, a screen transition absorbs the second tap of a double tap. The browser has no
- * transitions, so that tap would press whatever the next screen has at the same position.
+ * On a phone, `useDoubleTapGuard` drops a second tap that lands on another control. It needs the
+ * timestamp of a touch, which a click lacks.
  */
 function confineDoubleClickToScreen(): void {
   let firstClickScreen: Element | null = null;
