@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -15,7 +16,12 @@ import { i18n } from '@/lib/i18n';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppServices } from '@/services/types';
 import { startNetworkMonitor } from '@/stores/networkStore';
-import { eraseSettings, loadSettings, updateSettings } from '@/stores/settingsStore';
+import {
+  eraseSettings,
+  loadSettings,
+  updateSettings,
+  useSettingsStore,
+} from '@/stores/settingsStore';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -46,9 +52,12 @@ async function launchApp({ sessionManager, cacheStorage }: AppRuntime): Promise<
 export function App({ services }: { services: AppServices }): ReactNode {
   const [runtime] = useState(() => createRuntime(services));
   const styles = useStyles();
-  const scheme = useActiveScheme();
+  const barStyle = useActiveScheme() === 'dark' ? 'light' : 'dark';
+  const appearance = useSettingsStore((settings) => settings.appearance);
 
   useApplyLanguageSetting();
+  useEffect(() => runtime.setSystemAppearance(appearance), [runtime, appearance]);
+
   useEffect(() => {
     void launchApp(runtime);
     return startNetworkMonitor(runtime.config.apiUrl);
@@ -65,7 +74,8 @@ export function App({ services }: { services: AppServices }): ReactNode {
                 <DialogHost />
                 <ToastHost />
               </ErrorBoundary>
-              <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+              <StatusBar style={barStyle} />
+              <NavigationBar style={barStyle} />
             </ServicesContext>
           </I18nextProvider>
         </KeyboardProvider>

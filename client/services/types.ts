@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ColorScheme } from '@/constants/theme';
 import type { Entitlement } from '@shared/billing';
 import type { LocalDate } from '@shared/date';
 
@@ -44,7 +45,7 @@ export interface WordBox {
 }
 
 export interface TextRecognizer {
-  /** Returns the words in the image at `imageUri`, in any order. */
+  /** Returns the words in the image at `imageUri` in any order, placed as on an upright page. */
   recognizeWords(imageUri: string): Promise<WordBox[]>;
 }
 
@@ -137,5 +138,7 @@ export interface AppServices {
   datePicker: DatePickerService;
   systemLinks: SystemLinks;
   deviceAuthenticator: DeviceAuthenticator;
+  /** Applies a theme to what the system draws: date dialog, pickers, menus and scroll bars. */
+  setSystemAppearance(appearance: ColorScheme | 'system'): void;
   createBillingService(requestApi: ApiRequester): BillingService;
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, SPACING, TEXT_STYLES, TOUCH_TARGET } from '@/constants/theme';
 import { createThemedStyles, useActiveScheme, useColors } from '@/hooks/useColors';
 import { useInputBoxStyle, type FieldProps } from './Field';
@@ -34,6 +34,9 @@ export function InputBox({
         testID={field.testID}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
+        // iOS colours the cursor with it. Android would draw an opaque highlight.
+        selectionColor={Platform.select({ ios: colors.accent })}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={(event) => {

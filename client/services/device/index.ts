@@ -1,5 +1,5 @@
 import { openSettings, openURL } from 'expo-linking';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { AppConfig, AppServices } from '../types';
 import { cacheStorage } from './cacheStorage';
 import { databaseOpener } from './databaseOpener';
@@ -24,6 +24,8 @@ export function createDeviceServices(config: AppConfig): AppServices {
     datePicker,
     systemLinks: { openSettings, openUrl: async (url) => void (await openURL(url)) },
     deviceAuthenticator,
+    setSystemAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     createBillingService: (requestApi) =>
       createServerBilling(requestApi, Platform.OS === 'android' ? playStore : appStore),
   };

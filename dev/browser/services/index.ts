@@ -37,6 +37,7 @@ export function createBrowserServices(config: PreviewConfig): AppServices {
       authenticateUser: async () => getFakeSetting('deviceAuthentication') === 'accepted',
       setSnapshotProtection: async () => undefined,
     },
+    setSystemAppearance: () => undefined,
     createBillingService(requestApi) {
       window.requestApi = requestApi;
       return new FakeBilling({
