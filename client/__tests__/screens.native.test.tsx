@@ -1,10 +1,10 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LoadingView } from '@/components/ui';
 import { MILESTONE_TEMPLATES } from '@shared/catalog';
 import { getToday, toYearMonth } from '@shared/date';
-import { App } from '../App';
-import { RECORD_IDS, createTestServices } from './createTestServices';
+import { RECORD_IDS } from './createTestServices';
+import { flushUpdates, launchApp } from './launchApp';
 
 const mockNavigation = createNavigationContainerRef();
 jest.mock('@react-navigation/native', () => {
@@ -14,7 +14,6 @@ jest.mock('@react-navigation/native', () => {
     NavigationContainer: (props) => <actual.NavigationContainer {...props} ref={mockNavigation} />,
   };
 });
-jest.useFakeTimers();
 
 const { entryId, milestoneId, captureId, conflictId } = RECORD_IDS;
 const PARAMS_BY_ROUTE = {
@@ -31,20 +30,6 @@ const PARAMS_BY_ROUTE = {
 };
 
 const consoleError = jest.spyOn(console, 'error');
-globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
-afterEach(() => jest.clearAllTimers());
-
-/** Each round lets the queries that the previous render started deliver their results. */
-async function flushUpdates() {
-  for (let roundIndex = 0; roundIndex < 6; roundIndex++) {
-    await act(() => jest.advanceTimersByTimeAsync(50));
-  }
-}
-
-async function launchApp(state) {
-  render(<App services={await createTestServices(state)} />);
-  await flushUpdates();
-}
 
 function expectLoadedScreen(routeName: string) {
   expect({

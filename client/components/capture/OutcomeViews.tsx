@@ -6,12 +6,13 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, StatusView } from '@/components/ui';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useSession } from '@/hooks/useSession';
 import type { Capture } from '@/lib/capture';
 import { USAGE_KEY_BY_KIND } from '@shared/billing';
 import type { CaptureKind } from '@shared/draft';
 import { CaptureFrame } from './CaptureFrame';
-import { describeFailure } from './captureMessages';
+import { createDiscardDialog, describeFailure } from './captureMessages';
 import { AddManuallyButton } from './FallbackButtons';
 
 interface QueuedViewProps {
@@ -117,8 +118,10 @@ interface StorageErrorViewProps {
   onRetry: () => unknown;
 }
 
+/** The capture exists only in memory, so leaving the screen asks first. */
 export function StorageErrorView({ kind, onRetry }: StorageErrorViewProps): ReactNode {
   const { t } = useTranslation();
+  useConfirmDiscard(true, undefined, createDiscardDialog(t, kind));
   return (
     <CaptureFrame
       kind={kind}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Chip, ChipGroup, DateField, Row } from '@/components/ui';
 import { useToday } from '@/hooks/useToday';
 import {
@@ -17,6 +17,7 @@ export interface DateRange {
   endDate: LocalDate | null;
 }
 
+const MIN_FIELD_WIDTH = 150;
 const PRESET_NAMES = ['anyDate', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
 
 function createMonthRange(firstMonth: YearMonth, monthCount: number): DateRange {
@@ -50,6 +51,8 @@ export function DateRangeFields({
 }: DateRangeFieldsProps): ReactNode {
   const { t } = useTranslation();
   const presets = createPresets(useToday());
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const isReversed = startDate !== null && endDate !== null && endDate < startDate;
   return (
     <>
@@ -71,7 +74,7 @@ export function DateRangeFields({
           placeholder={t('logbook.filters.noBound')}
           value={startDate}
           onChange={(date) => onChange({ startDate: date, endDate })}
-          style={styles.field}
+          style={fieldStyle}
           testID="input-start-date"
         />
         <DateField
@@ -80,14 +83,10 @@ export function DateRangeFields({
           value={endDate}
           error={isReversed ? t('logbook.filters.reversedRange') : undefined}
           onChange={(date) => onChange({ startDate, endDate: date })}
-          style={styles.field}
+          style={fieldStyle}
           testID="input-end-date"
         />
       </Row>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 150 },
-});

@@ -2,7 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet } from 'react-native';
 import { AppText, QueryView, Row, Stack } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useEntryPages, type EntryListRow } from '@/hooks/logbook/useEntryPages';
@@ -63,6 +63,7 @@ export function EntryList({
   }, [filterKey]);
 
   function handleRowPress({ entry }: EntryListItem): void {
+    Keyboard.dismiss();
     if (selection) selection.onToggle(entry.id);
     else navigation.navigate('EntryDetail', { entryId: entry.id });
   }
@@ -114,6 +115,8 @@ export function EntryList({
       }
       // Anchoring the scroll position would hide a new entry above the first row.
       maintainVisibleContentPosition={{ disabled: true }}
+      // The keyboard of a search field would cover the last rows.
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       testID="list-entries"

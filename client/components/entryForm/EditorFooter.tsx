@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, Note, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { EntryEditorState } from '@/hooks/entry/useEntryEditor';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { countDuplicateEntries } from '@/lib/db';
@@ -43,6 +44,7 @@ function DuplicateWarning({ editor }: Pick<EditorFooterProps, 'editor'>): ReactN
 export function EditorFooter({ editor, onSaved, onAddAnother }: EditorFooterProps): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
+  useAnnouncement(editor.hasSaveFailed ? [t('entry.form.saveFailed')] : []);
   return (
     <>
       <DuplicateWarning editor={editor} />

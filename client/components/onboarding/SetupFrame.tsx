@@ -6,6 +6,7 @@ import { AppText, IconButton, Row, Screen, Stack, TextButton } from '@/component
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useSignOut } from '@/hooks/profile/useSignOut';
 import { createThemedStyles } from '@/hooks/useColors';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { SETUP_STEPS, type SetupStep } from '@shared/profile';
 
 interface SetupFrameProps {
@@ -20,6 +21,7 @@ export function SetupFrame({ step, onBack, footer, children }: SetupFrameProps):
   const { t } = useTranslation();
   const styles = useStyles();
   const signOut = useSignOut();
+  useHardwareBack(onBack);
   const stepNumber = SETUP_STEPS.findIndex((name) => name === step) + 1;
 
   const header = (

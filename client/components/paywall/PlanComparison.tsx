@@ -8,6 +8,8 @@ import { SPACING, createTint } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useColors';
 import { FREE_LIMITS } from '@shared/billing';
 
+/** Keeps each plan's name on one line of its column. */
+const MAX_HEADING_FONT_SCALE = 1.3;
 const VALUE_ICONS = { included: Check, excluded: Minus, unlimited: InfinityIcon };
 
 type FeatureValue = number | keyof typeof VALUE_ICONS;
@@ -47,12 +49,20 @@ export function PlanComparison(): ReactNode {
       <Row align="stretch" aria-hidden>
         <Stack style={styles.nameCell} />
         <Stack style={styles.valueCell}>
-          <AppText variant="captionStrong" color="textSecondary">
+          <AppText
+            variant="captionStrong"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            color="textSecondary"
+          >
             {t('paywall.free')}
           </AppText>
         </Stack>
         <Stack style={[styles.valueCell, styles.premiumCell]}>
-          <AppText variant="captionStrong" color="accent">
+          <AppText
+            variant="captionStrong"
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
+            color="accent"
+          >
             Premium
           </AppText>
         </Stack>

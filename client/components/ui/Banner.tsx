@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { SPACING, type ColorName } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -34,6 +35,7 @@ export function Banner({
   testID,
 }: BannerProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(color === 'error' ? [title, message] : []);
   return (
     <Card
       role={color === 'error' ? 'alert' : undefined}

@@ -4,6 +4,7 @@ import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useColors';
 import { translateValidationCode } from '@/lib/i18n/translateValidationCode';
 import { AppText } from './AppText';
@@ -36,6 +37,7 @@ interface FieldMessageProps {
 
 function FieldMessage({ text, tone, testID }: FieldMessageProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(tone === 'error' ? [text] : []);
   return (
     <Row
       gap="xs"

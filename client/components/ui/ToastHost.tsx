@@ -2,8 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, useToastStore, type ToastOptions } from '@/stores/toastStore';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -23,11 +24,11 @@ function Toast({
   accessory,
   content,
 }: ToastOptions): ReactNode {
+  useAnnouncement([title, message]);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility([title, message].filter(Boolean).join('. '));
     const timer = setTimeout(hideToast, VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [title, message]);
+  }, []);
 
   return (
     <FadeIn offsetY={-16} style={styles.toast}>

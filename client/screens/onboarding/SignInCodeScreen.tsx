@@ -75,11 +75,11 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
 }
 
 const styles = StyleSheet.create({
+  // No letterSpacing: iOS recycles text inputs, and it can persist in later placeholders.
   input: {
     fontSize: TEXT_STYLES.display.fontSize,
     fontWeight: '600',
     fontVariant: ['tabular-nums'],
-    letterSpacing: 10,
     textAlign: 'center',
   },
 });
