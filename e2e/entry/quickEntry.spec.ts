@@ -108,6 +108,6 @@ test('offers an unfinished form after a restart, and removes its birth number', 
   await page.getByTestId('button-save-entry').click();
   await page.getByRole('button', { name: 'Remove and save' }).click();
 
-  await expectServerEntries(account).toMatchObject([{ notes: 'Patient [ID], ICU' }]);
+  await expectServerEntries(account).toMatchObject([{ notes: 'Patient […], ICU' }]);
   await expect(page.getByTestId('banner-unfinished-entry')).toHaveCount(0);
 });

@@ -1,4 +1,5 @@
-import { PLACEHOLDERS } from './placeholders';
+/** Users read the result, and this mark means an omission in every language. */
+const OMISSION_MARK = '[…]';
 
 /** `YYMMDD`. Women have 50 added to the month, and either sex 20 when a day's serials run out. */
 const ENCODED_BIRTH_DATE = /^\d\d([0257][1-9]|[1368][0-2])(0[1-9]|[12]\d|3[01])$/;
@@ -25,7 +26,7 @@ function isBirthNumber(date: string, separator: string, serial: string, prefix: 
 }
 
 /**
- * Replaces Slovak and Czech birth numbers in typed or imported text with `[ID]`. So that lot and
+ * Replaces Slovak and Czech birth numbers in typed or imported text with `[…]`. So that lot and
  * phone numbers survive, digits without a slash need a label or a valid check digit.
  */
 export function removeBirthNumbers(text: string): string {
@@ -33,7 +34,7 @@ export function removeBirthNumbers(text: string): string {
     CANDIDATE,
     (match, date: string, separator: string, serial: string, offset: number) => {
       const prefix = text.slice(Math.max(0, offset - LABEL_SEARCH_LENGTH), offset);
-      return isBirthNumber(date, separator, serial, prefix) ? PLACEHOLDERS.id : match;
+      return isBirthNumber(date, separator, serial, prefix) ? OMISSION_MARK : match;
     },
   );
 }

@@ -2,13 +2,13 @@ import { expect, it } from 'vitest';
 import { hasBirthNumber, removeBirthNumbers } from '..';
 
 it.each([
-  ['Novák 550312/6148, bez komplikácií', 'Novák [ID], bez komplikácií'],
-  ['856120 / 1234 a 475412/093', '[ID] a [ID]'],
-  ['7801233540', '[ID]'],
-  ['780123 3540', '[ID]'],
-  ['r.č. 5503126149', 'r.č. [ID]'],
-  ['Rodné číslo: 475412093', 'Rodné číslo: [ID]'],
-  ['RČ550312/6148', 'RČ[ID]'],
+  ['Novák 550312/6148, bez komplikácií', 'Novák […], bez komplikácií'],
+  ['856120 / 1234 a 475412/093', '[…] a […]'],
+  ['7801233540', '[…]'],
+  ['780123 3540', '[…]'],
+  ['r.č. 5503126149', 'r.č. […]'],
+  ['Rodné číslo: 475412093', 'Rodné číslo: […]'],
+  ['RČ550312/6148', 'RČ[…]'],
 ])('removes the birth number from %j', (text, expected) => {
   expect(hasBirthNumber(text)).toBe(true);
   expect(removeBirthNumbers(text)).toBe(expected);

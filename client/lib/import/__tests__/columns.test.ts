@@ -60,7 +60,7 @@ it('finds patient columns by their content, and removes birth numbers from text'
   expect(columns.filter((column) => column.isPatientData).map(({ index }) => index)).toEqual([
     0, 1, 2,
   ]);
-  expect(conversion.acceptedRows[0].entry.notes).toBe('r.č. [ID], drén');
+  expect(conversion.acceptedRows[0].entry.notes).toBe('r.č. […], drén');
   expect(JSON.stringify([columns, conversion])).not.toMatch(/Novák|800101|1980/);
 });
 
