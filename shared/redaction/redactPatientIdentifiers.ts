@@ -1,9 +1,10 @@
 import { markAddresses } from './detectors/addresses';
-import { markAdjacentIdentifiers } from './detectors/adjacentIdentifiers';
 import { markBirthDates } from './detectors/birthDates';
+import { markCodes } from './detectors/codes';
 import { markEmails } from './detectors/emails';
 import { markNames } from './detectors/names';
 import { markNumbers } from './detectors/numbers';
+import { markPatientBlock } from './detectors/patientBlock';
 import { assignFields } from './parsing/fields';
 import { assignLabels } from './parsing/labels';
 import { tokenizeText, type Token } from './parsing/tokens';
@@ -20,8 +21,9 @@ const DETECTORS = [
   markBirthDates,
   markNumbers,
   markAddresses,
+  markCodes,
   markNames,
-  markAdjacentIdentifiers,
+  markPatientBlock,
 ];
 
 /** Bounds the running time. Reports need one pass, and one more that finds nothing. */

@@ -9,7 +9,8 @@ import {
   takeTokens,
   type Token,
 } from '../parsing/tokens';
-import { ADDRESS_CONNECTORS, STREET_PREFIXES, STREET_SUFFIXES } from '../vocabulary/addresses';
+import { readStreet, startsClause } from '../parsing/streets';
+import { ADDRESS_CONNECTORS, STREET_NOUNS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { COMMON_WORDS } from '../vocabulary/commonWords';
 import { MEDICAL_TITLES } from '../vocabulary/people';
 
@@ -18,13 +19,11 @@ const MAX_CONTINUATION_COUNT = 3;
 
 const POSTCODE_FORMATS = [
   /(^\d{3} |, ?\d{3} ?|\d \d{3} )\d\d,? \p{Lu}\p{L}{2}|\p{L}{3},? \d{3} \d\d$/u, // Slovakia, Czechia
-  /\b[A-Z]{1,2}[\dOl][A-Z\d]? [\dOl](?!ST|ND|RD|TH|FR)[ABD-HJLNP-UW-Z]{2}\b/, // United Kingdom
+  /\b[A-Z]{1,2}[\dOl][A-Z\d]?( [\dOl]|(?<=\d)\d)(?!ST|ND|RD|TH|FR|X)[ABD-HJLNP-UW-Z]{2}\b/, // United Kingdom
   /, [A-Z]{2} \d{5}\b/, // United States
+  /\b[AC-FHKNPRTV-Y]\d[\dW] (?![A-Z]\d{3})[AC-FHKNPRTV-Y](?=[A-Z]*\d)[\dAC-FHKNPRTV-Y]{3}\b/, // Ireland, unless two ICD codes
 ];
 const BRITISH_POSTCODE_END = /^\d[A-Z]{2}$/;
-const STREET_WITH_NUMBER =
-  /^(\d{1,2}\. ?)?\p{L}[\p{L}\d .-]{2,40} \d[\dOl]{0,3}(\/\w{1,4}|[a-z])?(,|$| \p{Lu}| \d{3})/u;
-const NUMBER_WITH_STREET = /^\d{1,5}[a-z]?,? \p{Lu}\S+ \p{Lu}/u;
 
 function endsSentence({ gap, previous }: Token): boolean {
   const isAbbreviation = (previous?.text.length ?? 0) <= 3 && previous?.type === 'word';
@@ -34,7 +33,7 @@ function endsSentence({ gap, previous }: Token): boolean {
 function isAddressPart(token: Token): boolean {
   if (token.type === 'number') return !isQuantity(token) && !readDate(token);
   if (BRITISH_POSTCODE_END.test(token.text)) return true;
-  if (STREET_PREFIXES.hasWord(token) || STREET_SUFFIXES.hasWord(token)) return true;
+  if (STREET_NOUNS.hasWord(token) || STREET_SUFFIXES.hasWord(token)) return true;
   if (ADDRESS_CONNECTORS.hasWord(token)) {
     return token.next?.isCapitalized === true || /^[cp]$/.test(token.key);
   }
@@ -48,7 +47,7 @@ function readCell(first: Token | undefined, predicate: (token: Token) => boolean
     (token, index) =>
       (index === 0 || !token.isCellStart) &&
       isUnredacted(token) &&
-      !(startsField(token) && !STREET_PREFIXES.hasWord(token)) &&
+      !(startsField(token) && !STREET_NOUNS.hasWord(token)) &&
       !isFollowedByColon(token) &&
       predicate(token),
   );
@@ -70,27 +69,16 @@ function hasNumber(parts: Token[]): boolean {
   return parts.some(({ type }) => type === 'number');
 }
 
-function hasStreetWord(parts: Token[]): boolean {
-  const hasSuffix = parts
-    .slice(2)
-    .some((part) => part.isCapitalized && STREET_SUFFIXES.hasWord(part));
-  return (
-    (hasSuffix && NUMBER_WITH_STREET.test(joinTokens(parts))) ||
-    (parts.length > 2 && parts.slice(0, 2).some(STREET_PREFIXES.hasWord) && hasNumber(parts))
-  );
-}
-
-/** Reads a street with a house number. The shape is too common to count without other evidence. */
-export function readStreetAddress(first: Token): Token[] {
-  const parts = readAddressParts(first);
-  const text = joinTokens(parts);
-  return STREET_WITH_NUMBER.test(text) || NUMBER_WITH_STREET.test(text) ? parts : [];
+function hasStreetNoun(parts: Token[]): boolean {
+  return parts.length > 2 && parts.slice(0, 2).some(STREET_NOUNS.hasWord) && hasNumber(parts);
 }
 
 /** A form's value fills its cell. In prose, the address ends where the sentence goes on. */
 function readLabeledAddress(first: Token): Token[] {
   if (first.gap.includes(':') && !first.isLineStart) return readCell(first, () => true);
   const parts = readAddressParts(first);
+  const street = readStreet(first)?.tokens ?? [];
+  if (street.length > parts.length) return street;
   if (parts.length > 0)
     return hasNumber(parts) || !COMMON_WORDS.hasWord(first.previous) ? parts : [];
   const words = readCell(first, (token) => token.type === 'word' && !COMMON_WORDS.hasWord(token));
@@ -113,20 +101,30 @@ function markAddress(address: Token[]): void {
   markTokens([...address, ...readContinuation(address)], 'address');
 }
 
+function markStreet(first: Token): void {
+  const street = readStreet(first);
+  if (street && (street.isCertain || readContinuation(street.tokens).length > 0)) {
+    markAddress(street.tokens);
+  }
+}
+
+/** A postcode or a noun such as `ulica` vouches for the whole clause, whatever its other words. */
+function markPostalClause(first: Token): void {
+  if (!startsClause(first) && !/\d/.test(first.text) && !STREET_NOUNS.hasWord(first)) return;
+  const parts = readAddressParts(first);
+  if (!parts.some(({ text }) => /\D/.test(text))) return;
+  // A leading clause without a number is the addressee, which the name detector needs unmarked.
+  const commaIndex = parts.findIndex(({ gap }, index) => index > 0 && gap.includes(','));
+  if (commaIndex > 1 && !hasNumber(parts.slice(0, commaIndex))) return;
+  if (hasPostcode(parts) || hasStreetNoun(parts)) markAddress(parts);
+}
+
 /** A hospital's address is marked too: nothing needs it, and it cannot be told from a patient's. */
 export function markAddresses(tokens: Token[]): void {
   findValueStarts(tokens, 'address').map(readLabeledAddress).forEach(markAddress);
-  for (const token of tokens) {
-    if (hasNonPatientLabel(token)) continue;
-    const isClauseStart = token.isCellStart || token.gap.includes(',');
-    if (!isClauseStart && token.type !== 'number' && !STREET_PREFIXES.hasWord(token)) continue;
-    const parts = readAddressParts(token);
-    if (!parts.some(({ type }) => type === 'word')) continue;
-    // A leading clause without a number is the addressee, which the name detector needs unmarked.
-    const commaIndex = parts.findIndex(({ gap }, index) => index > 0 && gap.includes(','));
-    if (commaIndex > 1 && !hasNumber(parts.slice(0, commaIndex))) continue;
-    const isAbovePostcode =
-      hasNumber(parts) && readContinuation(readStreetAddress(token)).length > 0;
-    if (hasPostcode(parts) || hasStreetWord(parts) || isAbovePostcode) markAddress(parts);
+  const unlabeledTokens = tokens.filter((token) => !hasNonPatientLabel(token));
+  for (const token of unlabeledTokens) {
+    markPostalClause(token);
+    markStreet(token);
   }
 }

@@ -1,13 +1,15 @@
-import { estimateDocumentYear, isMonthName, readDate } from '../parsing/dates';
+import { estimateDocumentYear, isMonthName, isWellFormedDate, readDate } from '../parsing/dates';
 import { isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
-import { countDigits, markTokens, takeTokens, type Token } from '../parsing/tokens';
+import { countDigits, joinTokens, markTokens, takeTokens, type Token } from '../parsing/tokens';
 import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';
 
 const MAX_SPOKEN_TOKEN_COUNT = 9;
 
 /** An unlabeled date this much older than the document is taken for a date of birth. */
 const MIN_UNLABELED_AGE_YEARS = 15;
+
+const AGE_IN_PARENTHESES = /^\S+ \((aged? |vek |věk )?\d{1,3} ?(y|r|let|mo|mes|měs)/i;
 
 function isDatePart(token: Token): boolean {
   return token.type === 'number' || NUMBER_WORDS.hasWord(token) || isMonthName(token);
@@ -22,7 +24,9 @@ function readIrregularDate(first: Token): Token[] {
     return part !== undefined && isDatePart(part) && !isQuantity(part);
   });
   const isBirthNumber = countDigits(first.text) === 6 && first.next?.gap.includes('/');
-  const isDate = parts.length > 2 || parts.some(({ text }) => countDigits(text) >= 4);
+  const isDate =
+    parts.length > (first.type === 'word' ? 1 : 2) ||
+    parts.some(({ text }) => countDigits(text) >= 4);
   return isDate && !isBirthNumber ? parts : [];
 }
 
@@ -36,12 +40,13 @@ export function markBirthDates(tokens: Token[]): void {
     const hasBirthSign = /\* ?$/.test(token.gap) && !token.isLineStart;
     if (hasBirthSign && /^(19|20)\d\d$/.test(token.text)) markTokens([token], 'birthDate');
     const date = readDate(token);
-    if (!date || hasNonPatientLabel(token)) continue;
-    const hasFullYear = date.tokens.some(
-      ({ type, text }) => type === 'number' && text.length === 4,
+    if (!date || (hasNonPatientLabel(token) && token.field?.kind !== 'staff')) continue;
+    const continuesNumber = /^[.:/–-]$/.test(token.gap) && token.previous?.type === 'number';
+    if (continuesNumber || token.previous?.label?.kind === 'id') continue;
+    const isOld = date.year <= maxBirthYear && isWellFormedDate(date);
+    const hasAge = AGE_IN_PARENTHESES.test(
+      joinTokens(takeTokens(date.tokens.at(-1), 4, () => true)),
     );
-    if (hasBirthSign || (hasFullYear && date.year <= maxBirthYear)) {
-      markTokens(date.tokens, 'birthDate');
-    }
+    if (hasBirthSign || isOld || hasAge) markTokens(date.tokens, 'birthDate');
   }
 }

@@ -22,9 +22,7 @@ const BIRTH_NUMBER = /^[a-zč]{0,2}(\d ?){5,7}\/ ?\d{3,4}\b|^\d\d[0-35-8]\d[0-3]
 const NUMBER_FORMATS = [
   { kind: 'phone', pattern: /^0\d{1,4}([ /)-]{0,3}\d){7,10}\b/ }, // national, with a trunk prefix
   { kind: 'id', pattern: /^\d{3} \d{3} \d{4}\b/ }, // NHS number
-  { kind: 'id', pattern: /^\d{3}-\d\d-\d{4}\b/ }, // Social Security number
   { kind: 'phone', pattern: /^\d{3}(\) ?|[ .-])\d{3}[ .-]\d{3,4}\b/ }, // Czech, North American
-  { kind: 'id', pattern: /^([A-Z]{1,4}\d{6,}|\d{7,})[A-Z]?([/-]\d+)?\b/ }, // record number
 ] as const;
 
 function readLabeledNumber(valueStart: Token, minDigitCount: number): Token[] {

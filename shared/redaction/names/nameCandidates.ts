@@ -1,39 +1,19 @@
-import { listProcedures } from '@shared/catalog';
-import { createLazyGetter } from '@shared/lazy';
-import { startsField } from '../parsing/fields';
 import { findAdjacentIdentifier } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
-import { CLINICAL_WORDS, COMMON_WORDS } from '../vocabulary/commonWords';
+import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
+import { HONORIFICS, NAME_PARTICLES, SHORT_NAMES } from '../vocabulary/people';
+import { isGivenName } from './inflection';
+import { readLowerCaseName } from './lowerCaseNames';
 import {
-  ACTIVITY_VERBS,
-  COURTESY_TITLES,
-  HONORIFICS,
-  MEDICAL_TITLES,
-  NAME_PARTICLES,
-  NAMING_PHRASES,
-  PATIENT_WORDS,
-  STAFF_QUALIFICATIONS,
-  STAFF_ROLES,
-  STAFF_VERBS,
-  SURNAME_SHAPES,
-} from '../vocabulary/people';
-import { isGivenName, isUnambiguousGivenName } from './inflection';
+  isFreeWord,
+  isInitial,
+  isPossibleProperNoun,
+  isTitle,
+  isVocabularyWord,
+} from './nameWords';
 
-const MAX_NAME_TOKEN_COUNT = 6;
+const MAX_NAME_TOKEN_COUNT = 8;
 const MAX_TITLE_COUNT = 4;
-
-const NON_NAME_VOCABULARIES = [
-  ACTIVITY_VERBS,
-  COMMON_WORDS,
-  PATIENT_WORDS,
-  STAFF_QUALIFICATIONS,
-  STAFF_ROLES,
-  STAFF_VERBS,
-];
-
-const getProcedureAbbreviations = createLazyGetter(
-  () => new Set(listProcedures().flatMap(({ abbreviations }) => abbreviations)),
-);
 
 /** A run of words that could be a person's name. */
 export interface NameCandidate {
@@ -44,28 +24,6 @@ export interface NameCandidate {
   titles: Token[];
   /** The first title, or `first` when there is none. */
   start: Token;
-}
-
-export function isTitle(token: Token): boolean {
-  const isSurname =
-    token.field?.kind === 'name' && token.next?.isCellStart && token.text.length > 4;
-  const isTumorStage = token.key === 'mx' && /^[cp]?N[x0-3]$/i.test(token.previous?.text ?? '');
-  if (isSurname || isTumorStage) return false;
-  return COURTESY_TITLES.hasWord(token) || MEDICAL_TITLES.hasWord(token);
-}
-
-export function isInitial({ text, isCapitalized }: Token): boolean {
-  return text.length === 1 && isCapitalized;
-}
-
-function isFreeWord(token: Token): boolean {
-  const isLabel = token.label && (token.label.kind !== 'other' || startsField(token));
-  const isValue = token.field?.kind === 'name' && !startsField(token) && token.isCapitalized;
-  return token.type === 'word' && !token.identifier && (!isLabel || isValue) && !isTitle(token);
-}
-
-function isVocabularyWord(token: Token): boolean {
-  return NON_NAME_VOCABULARIES.some((vocabulary) => vocabulary.hasWord(token));
 }
 
 /** Between a given name and an identifier, any word is a surname: `Ján Lekár, 550312/6148`. */
@@ -80,24 +38,43 @@ function isEnclosedSurname(token: Token): boolean {
 
 /** Matches the last word of `Brezinová TEP`. */
 function isProcedureAfterSurname(token: Token): boolean {
-  const { gap, previous, text } = token;
+  const { gap, previous } = token;
   const followsSurname = gap === ' ' && previous?.isCapitalized === true && !isGivenName(previous);
-  return followsSurname && isUpperCase(token) && getProcedureAbbreviations().has(text);
+  return followsSurname && isUpperCase(token) && isProcedureAbbreviation(token);
+}
+
+/** Matches `Do` and `An` in `Do Bao An`. */
+function isShortName(token: Token): boolean {
+  if (!token.isCapitalized || !SHORT_NAMES.hasWord(token)) return false;
+  if (token.field?.kind === 'name') return true;
+  const neighbor = token.gap === ' ' ? token.previous : token.next;
+  return !isUpperCase(token) && token.gap !== '/' && neighbor?.isCapitalized === true;
+}
+
+/** In the value of a name label, any short word between capitalized ones is a particle. */
+function isParticle(token: Token): boolean {
+  const { field, identifier, next, previous, text } = token;
+  if (identifier || !next?.isCapitalized) return false;
+  const isInFormValue = field?.kind === 'name' && isFollowedByColon(field.last);
+  const isEnclosed = previous?.isCapitalized === true && isPossibleProperNoun(next);
+  return (
+    NAME_PARTICLES.hasWord(token) || (isInFormValue && isEnclosed && /^[a-z]{1,3}$/.test(text))
+  );
 }
 
 function isNameWord(token: Token): boolean {
+  if (isParticle(token)) return true;
   if (!isFreeWord(token)) return false;
-  if (isEnclosedSurname(token)) return true;
+  if (isEnclosedSurname(token) || isShortName(token)) return true;
   if (isProcedureAfterSurname(token)) return false;
   if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isVocabularyWord(token);
-  if (NAME_PARTICLES.hasWord(token) && token.next?.isCapitalized) return true;
   return token.isCapitalized && !isVocabularyWord(token);
 }
 
 /** A comma or a column gap is part of a name only after the surname: `NOVÁK, Ján`. */
 function continuesName(token: Token, index: number): boolean {
   const { gap, previous } = token;
-  if (index === 0 || /^[ \u00a0'’-]$/.test(gap)) return true;
+  if (index === 0 || /^[ \u00a0'’^-]$/.test(gap)) return true;
   if (!previous) return false;
   if (isInitial(previous)) return /^\. ?$/.test(gap);
   if (gap === '\n') return index === 1 && isGivenName(previous) && !previous.field;
@@ -134,28 +111,6 @@ function readShortValue(first: Token): Token[] {
   return words.length <= 3 && isName && !words.every(isVocabularyWord) ? words : [];
 }
 
-/** Without capital letters, only an introduction, a given name or a typical ending shows a name. */
-function readLowerCaseName(first: Token, titles: Token[]): Token[] {
-  const isAnnounced = titles.length > 0 || NAMING_PHRASES.hasPhraseEndingAt(first.previous);
-  const followsPatientWord = PATIENT_WORDS.hasWord(first.previous);
-  if (!isAnnounced && !followsPatientWord && !isGivenName(first)) return [];
-  const words = takeTokens(
-    first,
-    2,
-    (token, index) =>
-      (token.gap === ' ' || (index === 0 && !isAnnounced)) &&
-      token.text.length > 2 &&
-      isFreeWord(token) &&
-      !isVocabularyWord(token) &&
-      (isGivenName(token) || !CLINICAL_WORDS.hasWord(token)),
-  );
-  if (!isAnnounced && !followsPatientWord) {
-    return isUnambiguousGivenName(first) || SURNAME_SHAPES.hasWord(words[1]) ? words : [];
-  }
-  if (words.some(isGivenName)) return words;
-  return isAnnounced || SURNAME_SHAPES.hasWord(first) ? words.slice(0, 1) : [];
-}
-
 function readTitles(first: Token): Token[] {
   return takeTokens(
     first.previous,
@@ -169,10 +124,12 @@ function readTitles(first: Token): Token[] {
   );
 }
 
-function readCandidate(first: Token): NameCandidate | undefined {
+function readCandidate(first: Token, isCaseless: boolean): NameCandidate | undefined {
   const titles = readTitles(first);
   const start = titles.at(-1) ?? first;
-  const name = first.isCapitalized ? readCapitalizedName(first) : readLowerCaseName(first, titles);
+  const name = first.isCapitalized
+    ? readCapitalizedName(first)
+    : readLowerCaseName(first, titles.length > 0, isCaseless);
   const isFormValue = start.field?.kind === 'name' && start.gap.includes(':');
   const value = isFormValue ? readShortValue(first) : [];
   const tokens = value.length > name.length ? value : name;
@@ -180,11 +137,17 @@ function readCandidate(first: Token): NameCandidate | undefined {
   return last && { tokens, first, last, titles, start };
 }
 
+/** Some transcribers capitalize nothing but abbreviations and the first word of a sentence. */
+function showsLetterCase({ gap, text }: Token): boolean {
+  return /^:? $/.test(gap) && /^\p{Lu}\p{Ll}/u.test(text);
+}
+
 export function findNameCandidates(tokens: Token[]): NameCandidate[] {
+  const isCaseless = !tokens.some(showsLetterCase);
   const candidates: NameCandidate[] = [];
   let token = tokens[0];
   while (token) {
-    const candidate = token.type === 'word' ? readCandidate(token) : undefined;
+    const candidate = token.type === 'word' ? readCandidate(token, isCaseless) : undefined;
     if (candidate) candidates.push(candidate);
     token = (candidate?.last ?? token).next;
   }

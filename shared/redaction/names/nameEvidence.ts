@@ -1,7 +1,6 @@
 import { readDate } from '../parsing/dates';
 import { findAdjacentIdentifier } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
-import { CLINICAL_WORDS } from '../vocabulary/commonWords';
 import { EPONYMS, EPONYM_NOUNS, EPONYM_PREFIXES, INSTITUTIONS } from '../vocabulary/eponyms';
 import { AGE_UNITS, DEMOGRAPHIC_WORDS, NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
 import {
@@ -9,19 +8,23 @@ import {
   ACTIVITY_VERBS,
   AUXILIARY_WORDS,
   COURTESY_TITLES,
+  DATIVE_SURNAMES,
   MEDICAL_TITLES,
   NAMING_PHRASES,
+  OPERATING_VERBS,
   PATIENT_PREDICATES,
   PATIENT_PREFIXES,
   PATIENT_WORDS,
+  RELATIVES,
   SPEAKER_CONJUNCTIONS,
   STAFF_QUALIFICATIONS,
   STAFF_ROLES,
   STAFF_VERBS,
-  SURNAME_SHAPES,
 } from '../vocabulary/people';
 import { isGivenName } from './inflection';
-import { isInitial, isTitle, type NameCandidate } from './nameCandidates';
+import type { NameCandidate } from './nameCandidates';
+import { hasNameShape, isFullName } from './nameShapes';
+import { isAbbreviation, isInitial, isPossibleProperNoun, isTitle } from './nameWords';
 
 const MAX_AUXILIARY_COUNT = 4;
 
@@ -42,22 +45,14 @@ function findContentWord(token: Token, direction: 'next' | 'previous'): Token | 
   ).find((word) => !AUXILIARY_WORDS.hasWord(word));
 }
 
-export function hasNameShape({ tokens }: NameCandidate): boolean {
-  return tokens.some((token) => isGivenName(token) || SURNAME_SHAPES.hasWord(token));
-}
-
-export function isFullName({ tokens }: NameCandidate): boolean {
-  return tokens.filter((token) => !isInitial(token)).length > 1 && tokens.some(isGivenName);
-}
-
-/** Matches a cell such as `HRAŠKOVÁ Svetlana`, whose given name is not in the tables. */
-export function isStandaloneName(name: NameCandidate): boolean {
-  const { tokens, start, first, last } = name;
-  if (tokens.length !== 2 || !start.isCellStart || last.next?.gap === ' ') return false;
-  if (isFollowedByColon(last) || tokens.some(CLINICAL_WORDS.hasWord)) return false;
-  const hasUpperCaseSurname =
-    isUpperCase(first) !== isUpperCase(last) && tokens.every(({ text }) => text.length > 4);
-  return hasUpperCaseSurname || hasNameShape(name) || last.next?.identifier === 'address';
+/** Matches `Oláhovej som robil`, but not `robil som Kováčovi asistenta`. */
+export function isDativeObject({ first, last }: NameCandidate): boolean {
+  if (!DATIVE_SURNAMES.hasWord(last) || !isPossibleProperNoun(last)) return false;
+  const verb = [findContentWord(last, 'next'), findContentWord(first, 'previous')].find(
+    OPERATING_VERBS.hasWord,
+  );
+  const objects = takeTokens(last.next, MAX_AUXILIARY_COUNT, ({ gap }) => gap === ' ');
+  return verb !== undefined && !objects.some(({ key }) => key.startsWith('asist'));
 }
 
 /** `PATIENT TOLERATED …` also starts with a label, so upper case needs more evidence. */
@@ -66,7 +61,9 @@ export function isNameFieldValue(name: NameCandidate): boolean {
   if (field?.kind !== 'name') return false;
   if (previous?.field === field)
     return isFollowedByColon(field.last) && name.titles.length === 0 && hasNameShape(name);
-  return gap.includes(':') || isCellStart || !name.tokens.every(isUpperCase) || hasNameShape(name);
+  return (
+    /[:=_-]|\.\./.test(gap) || isCellStart || !name.tokens.every(isUpperCase) || hasNameShape(name)
+  );
 }
 
 export function hasStaffTitle({ titles, last: { next } }: NameCandidate): boolean {
@@ -84,10 +81,12 @@ export function followsPatientCue(name: NameCandidate): boolean {
   }
   const hasCue =
     PATIENT_WORDS.hasWord(start.previous) || NAMING_PHRASES.hasPhraseEndingAt(start.previous);
-  const isDirect =
-    (/^\.?\s$/.test(start.gap) || tokens.length === 2) &&
-    !tokens.every((token) => isUpperCase(token) || isInitial(token));
-  return hasCue && (isDirect || titles.length > 0 || hasNameShape(name));
+  if (!hasCue || titles.length > 0 || hasNameShape(name)) return hasCue;
+  const isApposition = tokens.every(isPossibleProperNoun) && !precedesStaffCue(name);
+  if (tokens.every((token) => isUpperCase(token) || isInitial(token))) {
+    return isApposition && (tokens.length > 1 || !isAbbreviation(start));
+  }
+  return /^\.?\s$/.test(start.gap) || tokens.length === 2 || isApposition;
 }
 
 export function followsStaffCue({ start }: NameCandidate): boolean {
@@ -122,10 +121,11 @@ export function precedesStaffCue({ last }: NameCandidate): boolean {
   );
 }
 
-/** Matches `, 67 rokov`, `is a 54-year-old`, `(54)`, `, female` and `was admitted`. */
+/** Matches `, 67 rokov`, `is a 54-year-old`, `(54)`, `, female`, `'s wife` and `was admitted`. */
 export function precedesPatientCue({ last }: NameCandidate): boolean {
   const word = last.next?.isLineStart ? undefined : (findContentWord(last, 'next') ?? last.next);
   if (!word) return false;
+  if (/^['’]$/.test(word.gap) && RELATIVES.hasWord(word.next)) return true;
   if (PATIENT_WORDS.hasWord(word)) return word.gap.includes('(');
   if (PATIENT_PREDICATES.hasPhraseStartingAt(word) || /^\d{1,3}(y|yo|r|M|F)$/.test(word.text))
     return true;
@@ -172,8 +172,10 @@ export function isEponymUse(first: Token, last: Token): boolean {
   const isPossessive = last.next?.key === 's' && /['’]/.test(last.next.gap);
   const noun = isPossessive ? last.next?.next : last.next;
   const hasNoun = noun?.gap === ' ' && EPONYM_NOUNS.hasWord(noun);
-  if (!EPONYMS.hasWord(last)) return hasNoun && (!isPossessive || first.field?.kind === 'clinical');
-  return hasNoun || first.field?.kind === 'clinical' || first.gap === '-' || noun?.gap === '-';
+  const isClinical = first.field?.kind === 'clinical';
+  const isSurnameOnly = first === last || last.gap === '-';
+  if (!EPONYMS.hasWord(last)) return hasNoun && (isClinical || (isSurnameOnly && !isPossessive));
+  return hasNoun || isClinical || first.gap === '-' || noun?.gap === '-';
 }
 
 /** Matches `Nemocnica Jána Reimana` and `John Radcliffe Hospital`. */

@@ -1,28 +1,29 @@
 import { takeTokens, type Token } from '../parsing/tokens';
-import { EPONYMS } from '../vocabulary/eponyms';
+import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import {
   HONORIFICS,
   NAME_CONJUNCTIONS,
   STAFF_PREPOSITIONS,
   SURGEON_HONORIFICS,
 } from '../vocabulary/people';
-import { isInitial, type NameCandidate } from './nameCandidates';
+import { isUnambiguousGivenName } from './inflection';
+import type { NameCandidate } from './nameCandidates';
 import {
   adjoinsActivityVerb,
   followsPatientCue,
   followsStaffCue,
-  hasNameShape,
   hasStaffTitle,
+  isDativeObject,
   isEponymUse,
-  isFullName,
   isInstitutionName,
   isNameFieldValue,
   isNearIdentifier,
-  isStandaloneName,
   precedesIdentifier,
   precedesPatientCue,
   precedesStaffCue,
 } from './nameEvidence';
+import { hasNameShape, isFullName, isStandaloneName, isUnexplainedName } from './nameShapes';
+import { isAbbreviation, isInitial, isPossibleProperNoun } from './nameWords';
 
 /** An `unknown` name stays, unless it turns out to be a mention of the patient. */
 type NameRole = 'patient' | 'probablePatient' | 'staff' | 'unknown';
@@ -32,7 +33,6 @@ interface KnownNames {
   /** Once the patient is certain, a name without other evidence is more likely a colleague's. */
   isPatientFound: boolean;
   patientTokens: Token[];
-  staffTokens: Set<Token>;
   staffKeys: Set<string>;
 }
 
@@ -48,7 +48,7 @@ function hasLayHonorific(name: NameCandidate): boolean {
 }
 
 function isPerson(name: NameCandidate): boolean {
-  return hasHonorific(name) || isFullName(name);
+  return hasHonorific(name) || isFullName(name) || isUnexplainedName(name);
 }
 
 /** The patient can be a doctor, but a later `Name: Dr …` belongs to a signature. */
@@ -63,11 +63,14 @@ function startsPatientLine(name: NameCandidate, { isPatientFound }: KnownNames):
 
 function isNonPerson(name: NameCandidate): boolean {
   if (name.titles.length > 0) return false;
-  return isEponymUse(name.first, name.last) || isInstitutionName(name);
+  return (
+    isEponymUse(name.first, name.last) || (isInstitutionName(name) && !precedesIdentifier(name))
+  );
 }
 
 function isClinicalTerm({ titles, first, tokens }: NameCandidate): boolean {
-  return titles.length === 0 && (first.field?.kind === 'clinical' || tokens.every(EPONYMS.hasWord));
+  const isMedical = tokens.every((token) => isMedicalTerm(token) && !isUnambiguousGivenName(token));
+  return titles.length === 0 && (first.field?.kind === 'clinical' || isMedical);
 }
 
 function isOnPatientSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
@@ -105,8 +108,12 @@ function isProbablyStaff(
 /** Matches `Xiaoming Zhao is a 54-year-old`, in which neither word is a known name. */
 function isDescribedAsPatient(name: NameCandidate): boolean {
   const isSubject = !isClinicalTerm(name) || name.last.next?.key === 'is';
+  const isUnknownWord = isPossibleProperNoun(name.first) && !isAbbreviation(name.first);
   const couldBePerson =
-    hasHonorific(name) || hasNameShape(name) || (name.tokens.length === 2 && isSubject);
+    hasHonorific(name) ||
+    hasNameShape(name) ||
+    (isUnknownWord && name.last.next?.key === 'is') ||
+    (name.tokens.length === 2 && isSubject);
   return couldBePerson && precedesPatientCue(name);
 }
 
@@ -118,6 +125,7 @@ const ROLE_RULES: [NamePredicate, NameRole][] = [
   [followsPatientCue, 'probablePatient'],
   [({ first }) => first.field?.kind === 'staff', 'staff'],
   [hasLayHonorific, 'probablePatient'],
+  [isDativeObject, 'probablePatient'],
   [isNonPerson, 'unknown'],
   [isOnPatientSticker, 'patient'],
   [followsStaffCue, 'staff'],
@@ -131,12 +139,14 @@ const ROLE_RULES: [NamePredicate, NameRole][] = [
   [isStandaloneName, 'probablePatient'],
 ];
 
-/** `isPatientFound` is true when an earlier redaction has already replaced the patient's name. */
-export function classifyNames(candidates: NameCandidate[], isPatientFound: boolean): KnownNames {
+/**
+ * Sets `Token.isStaffName` and returns the tokens that name the patient or a relative.
+ * `isPatientFound` is true when an earlier redaction has already replaced the patient's name.
+ */
+export function classifyNames(candidates: NameCandidate[], isPatientFound: boolean): Token[] {
   const known: KnownNames = {
     isPatientFound,
     patientTokens: [],
-    staffTokens: new Set(),
     staffKeys: new Set(),
   };
   for (const name of candidates) {
@@ -145,9 +155,9 @@ export function classifyNames(candidates: NameCandidate[], isPatientFound: boole
     if (role === 'patient' || role === 'probablePatient') known.patientTokens.push(...name.tokens);
     if (role !== 'staff') continue;
     for (const token of name.tokens) {
-      known.staffTokens.add(token);
+      token.isStaffName = true;
       if (!isInitial(token)) known.staffKeys.add(token.key);
     }
   }
-  return known;
+  return known.patientTokens;
 }

@@ -41,17 +41,29 @@ export function readDate(first: Token): DateMatch | undefined {
   const [, middle, last] = tokens.filter(({ key }) => key !== 'of');
   if (!middle || !last || !isDayOrMonth(middle)) return undefined;
   const isYearFirst = first.text.length === 4 && !isDayOrMonth(first);
+  // The separators of `641108/1925 2.9.` and `Flat 2/1 86` show two numbers.
+  const isSplit = isYearFirst
+    ? middle.gap.trim() === ''
+    : /[/-]/.test(middle.gap) && last.gap.trim() === '' && last.text.length === 2;
+  if (isSplit) return undefined;
   const year = parseYear(isYearFirst ? first : last);
   return year && isDayOrMonth(isYearFirst ? last : first) ? { tokens, year } : undefined;
+}
+
+/** Tells a date from three numbers in a row, by its four-digit year or its uniform separators. */
+export function isWellFormedDate({ tokens, year }: DateMatch): boolean {
+  const separator = tokens[1]?.gap.trim();
+  return (
+    tokens.some(({ text }) => repairDigits(text) === String(year)) ||
+    tokens.slice(1).every(({ gap }) => gap === separator)
+  );
 }
 
 /** Returns the year of the newest plausible date. */
 export function estimateDocumentYear(tokens: Token[]): number {
   return tokens.reduce((latestYear, token) => {
     const date = readDate(token);
-    const hasFullYear = date?.tokens.some(({ text }) => text === String(date.year));
-    const isCompact = date?.tokens.slice(1).every(({ gap }) => gap === token.next?.gap.trim());
-    const isReliable = date && (hasFullYear || isCompact) && date.year < 2000 + CENTURY_PIVOT;
+    const isReliable = date && isWellFormedDate(date) && date.year < 2000 + CENTURY_PIVOT;
     return isReliable ? Math.max(latestYear, date.year) : latestYear;
   }, MIN_DOCUMENT_YEAR);
 }

@@ -1,5 +1,6 @@
 import { DOCUMENT_NOUNS, LABELS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
+import { HONORIFICS } from '../vocabulary/people';
 import { createLazyGetter } from '@shared/lazy';
 import { isFollowedByColon, takeTokens, type FieldKind, type Label, type Token } from './tokens';
 import { listDeletions, parseKeys } from './vocabulary';
@@ -94,6 +95,9 @@ function includeQualifier(label: Label): Label {
 /** Words such as `patient`, `name` and `operation` are labels only where a form would put one. */
 function isInLabelPosition({ kind, first, last }: Label): boolean {
   if (kind === 'clinical' && DOCUMENT_NOUNS.hasWord(last.next)) return false;
+  // `MR` is also the label of a medical record number.
+  if (HONORIFICS.hasWord(last) && !/\d/.test(last.next?.text ?? '') && !isFollowedByColon(last))
+    return false;
   if (!['name', 'staff', 'clinical'].includes(kind) || first.isCellStart) return true;
   const followsWord = first.gap === ' ' && first.previous?.type === 'word';
   if (kind === 'name') return isFollowedByColon(last) && (first.isCapitalized || !followsWord);

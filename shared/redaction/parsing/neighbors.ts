@@ -4,10 +4,10 @@ import { takeTokens, type Token } from './tokens';
 
 const MAX_FILLER_COUNT = 7;
 
-/** What stands between the identifiers on a patient's sticker: their labels, sex, age, titles. */
+/** What stands between the identifiers on a patient's sticker: labels, sex, age, year, titles. */
 function isFiller(token: Token): boolean {
   if (token.identifier) return false;
-  if (token.type === 'number') return token.text.length <= 3;
+  if (token.type === 'number') return token.text.length <= 3 || /^19\d\d$/.test(token.text);
   return (
     ['id', 'birthDate', 'address', 'phone'].includes(token.label?.kind ?? '') ||
     [DEMOGRAPHIC_WORDS, AGE_UNITS, COURTESY_TITLES].some((words) => words.hasWord(token))

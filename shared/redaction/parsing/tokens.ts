@@ -30,6 +30,8 @@ export interface Token {
   /** The label whose value this token is part of. */
   field?: Label;
   identifier?: IdentifierKind;
+  /** Protects a colleague's name from the rules that need no evidence. */
+  isStaffName?: boolean;
 }
 
 const PLACEHOLDER_TEXTS: string[] = Object.values(PLACEHOLDERS);
@@ -38,6 +40,9 @@ const LETTER = 'A-Za-zÀ-ÖØ-öø-ɏЀ-ӿḀ-ỿ';
 const LETTER_SPACED_WORD = `(?:[${LETTER}] ){3,30}[${LETTER}](?![${LETTER}\\d])`;
 const WORD = `[${LETTER}\\d]+(?:['’][${LETTER}]{3,})?`;
 const TOKEN = new RegExp(`${PLACEHOLDER}|${LETTER_SPACED_WORD}|${WORD}|$`, 'g');
+
+/** Also matches `d'Souza`, the Irish `hAodha`, and an `O` or `I` misread as `0` or `l`. */
+const CAPITALIZED_WORD = /^0|^([dl]['’]|[hlt])?\p{Lu}/u;
 
 /** Returns `text` without case, accents, punctuation, spaces and OCR confusions. */
 export function createKey(text: string): string {
@@ -68,7 +73,7 @@ export function tokenizeText(text: string): Token[] {
       gap,
       key: type === 'word' ? createKey(tokenText) : '#',
       type,
-      isCapitalized: type === 'word' && /^(0|[dl]['’])?\p{Lu}/u.test(tokenText),
+      isCapitalized: type === 'word' && CAPITALIZED_WORD.test(tokenText),
       isLineStart,
       isCellStart: isLineStart || /\s\s|[\t|]/.test(gap),
       previous,

@@ -1,14 +1,25 @@
 import { createVocabulary } from '../parsing/vocabulary';
 
-export const STREET_PREFIXES = createVocabulary(`
-  ul., ulica, ulice, ulici, námestie, náměstí, trieda, třída, nábrežie, nábřeží, sídlisko,
-  sídliště, flat, apt, apartment`);
+/** Nouns that occur in addresses only. */
+export const STREET_NOUNS = createVocabulary(`
+  ul., ulica, ulice, ulici, námestie, náměstí, trieda, třída, tř., nábrežie, nábřeží, nábr.,
+  sídlisko, sídliště, sídl., osada, ubytovňa, utca, čp., SNP, flat, apt, apartment`);
 
+/** Ordinary English words that end the name of a street. */
 export const STREET_SUFFIXES = createVocabulary(`
   street, st, road, rd, avenue, ave, lane, ln, drive, close, way, court, ct, place, crescent,
   terrace, gardens, grove, row, walk, square, hill, park, mews, rise, view, green, parade,
-  boulevard, blvd, highway, parkway, circle, trail, cottages, wharf`);
+  boulevard, blvd, highway, parkway, circle, trail, cottage, cottages, wharf, quay, estate, house,
+  farm, site`);
 
 /** Short words inside the names of streets and towns. */
 export const ADDRESS_CONNECTORS = createVocabulary(`
-  nad, pod, pri, na, u, v, ve, k, ke, za, č., p., sv., nám., upon, on, the`);
+  nad, pod, pri, na, u, v, ve, k, ke, za, č., p., sv., nám., upon, on, the, 's`);
+
+/** Words in the names of towns that are also medical terms or labels. */
+export const LOCALITY_QUALIFIERS = createVocabulary(`
+  veľk*, malá, malé, malý, horn*, doln*, nová, nové, nový, mesto, great, little, upper, lower`);
+
+/** Phrases that introduce the town of the person just named. */
+export const ORIGIN_PHRASES = createVocabulary(`
+  z, zo, ze, býva v, býva vo, bydlí v, bydlí ve, from, lives in`);

@@ -12,7 +12,10 @@ const SLAVIC_FUNCTION_WORDS = `a, aj, ale, alebo, ani, asi, až, bez, bol, bola,
   přes, pri, pro, ráno, s, sa, se, si, sme, so, som, tak, takže, tam, teda, ten, to, tu, u, už, v,
   ve, vo, večer, včera, predvčerom, předevčírem, z, za, ze, zo, áno, ako, jako, sám, sama, vážen*,
   mladý, mladá, starší, staršia, čiarka, čárka, bodka, tečka, menom, jménem, pondelok, utorok,
-  stredu, štvrtok, piatok, sobotu, nedeľu, pondělí, úterý, čtvrtek, neděli, minul*`;
+  stredu, štvrtok, piatok, sobotu, nedeľu, pondělí, úterý, čtvrtek, neděli, minul*, zajtra, zítra,
+  predvčera, předvčírem, doobeda, poobede, dopoledne, odpoledne, teraz, približne, zhruba, skoro,
+  takmer, okolo, kolem, počas, během, tiež, taky, zase, opäť, opět, lebo, protože, vlastne,
+  proste, pardon, oprava, nakoniec, nakonec, najprv, nejdřív, samostatne`;
 
 const ENGLISH_FUNCTION_WORDS = `a, about, after, again, all, also, an, and, any, are, as, at, be,
   been, before, both, but, by, called, came, can, could, dear, during, for, from, had, has, have,
@@ -20,7 +23,9 @@ const ENGLISH_FUNCTION_WORDS = `a, about, after, again, all, also, an, and, any,
   okay, on, or, our, out, over, per, please, she, so, than, thank, that, the, their, then, there,
   they, this, to, today, uh, um, under, up, upon, via, was, we, went, were, when, which, while, who,
   with, without, would, yes, yesterday, you, your, yours, last, next, first, second, Monday,
-  Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday`;
+  Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, tomorrow, tonight, overnight, afternoon,
+  earlier, later, just, only, around, roughly, nearly, maybe, myself, another, sorry, actually,
+  basically, back, where, because, plus, like`;
 
 const SLAVIC_DOCUMENT_WORDS = `nemocnic*, klinik*, poliklinik*, oddelen*, ambulan*, centrum, ústav,
   fakult*, univerzit*, operač*, operáci*, operace, operovan*, protokol*, záznam*, správa, zpráva,
@@ -33,7 +38,7 @@ const SLAVIC_DOCUMENT_WORDS = `nemocnic*, klinik*, poliklinik*, oddelen*, ambula
   excíz*, incíz*, revíz*, sutúr*, drenáž*, amputác*, implant*, extrak*, exstirp*, biops*, punkc*,
   zlomenin*, fraktúr*, fractur*, karcinóm*, nádor*, tumor*, herni*, cisársk*, císař*, vpravo, vľavo,
   vlevo, rana, rany, ranu, stav, izba, sála, sál, lôžko, lůžko, JIS, JIP, ARO, OAIM, neznám*,
-  neuveden*, prišiel, prišla, přišel, *lógia, *logie, *logick, *logické, *logická, *logický, *itída,
+  výmenný, lístok, žiadank*, žádank*, pozvánk*, neuveden*, prišiel, prišla, přišel, *lógia, *logie, *logick, *logické, *logická, *logický, *itída,
   *itídu, *itídou, *ácia, *áciu, *áciou, *izace, *ikace, *iáza, *álna, *álny, *ální, *ročný, *ročná,
   *ročného, *ročnej, *letý, *letého`;
 
@@ -49,7 +54,7 @@ const ENGLISH_DOCUMENT_WORDS = `hospital*, infirmary, clinic*, department, dept,
   anaesth*, anesth*, local, spinal, laparoscop*, endoscop*, orthop*, trauma*, vascular, cardiac,
   excision, incision, repair, resection, insertion, removal, replacement, fixation, biopsy, drain*,
   wound, skin, blood, pus, site, hip, knee, lap, caesarean, cesarean, section, catheter, ICU, PACU,
-  *ology, *itis, *osis, *iasis, *ation, *scopic`;
+  letter, list, referral, appointment, recovery, *ology, *itis, *osis, *iasis, *ation, *scopic`;
 
 /** Words that are capitalized in headings or follow "patient" in prose, and are not names. */
 export const COMMON_WORDS = createVocabulary(
@@ -59,20 +64,6 @@ export const COMMON_WORDS = createVocabulary(
   SLAVIC_DOCUMENT_WORDS,
   ENGLISH_DOCUMENT_WORDS,
 );
-
-/** Anatomy and diseases. Unlike `COMMON_WORDS`, these count as names when the evidence is strong. */
-export const CLINICAL_WORDS = createVocabulary(`
-  slabin*, třísel*, třísl*, ingvin*, pupoč*, pupeč*, pupk*, brušn*, břišn*, žlč*, žluč*, črev*,
-  střev*, žalúd*, pečeň*, jater*, oblič*, ledvin*, močov*, mechúr*, měchýř*, prostat*, pľúc*, plic*,
-  srdc*, srdeč*, hrudn*, ciev*, cévn*, žiln*, žilov*, tepn*, kŕčov*, křečov*, mozg*, mozk*, nervov*,
-  bedr*, kyčel*, kyčl*, kolenn*, koleno, kolena, ramen*, členk*, kotník*, kĺb*, kloub*, kostn*, kožn*,
-  šľach*, svalov*, štítn*, prsn*, matern*, dělo*, nosn*, nosov*, ušn*, očn*, tlakov*, tukov*, šedý,
-  sivý, slepé, ľav*, lev*, prav*, obojstran*, oboustran*, prietrž*, kýl*, apend*, chole*, absces*,
-  ileus, zápal*, zánět*, krvác*, bolest*, úraz*, vred*, cyst*, polyp*, varix*, recidiv*, diabet*,
-  obézn*, polymorbid*, *ický, *ická, *ické, *ickú, *ickou, *óza, *ózu, *ózou, *óm,
-  abdom*, ankle, append*, arter*, bladder, bowel, breast, cancer, carpal, cataract, chest, colon,
-  femoral, gall*, inguinal, kidney, liver, lumbar, lung, renal, shoulder, thyroid, umbilical, vein*,
-  varicose, wrist, abscess`);
 
 /** Names that are also words of an operative report. */
 export const WORD_SURNAMES = createVocabulary(`

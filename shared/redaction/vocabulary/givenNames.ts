@@ -28,9 +28,16 @@ export const SLAVIC_GIVEN_NAMES = `Adam, Adrián, Albert, Albín, Aleš, Alexand
   Radka, Rebeka, Regína, Renáta, Romana, Rozália, Růžena, Sabina, Sandra, Sára, Silvia, Simona,
   Slávka, Sofia, Soňa, Šárka, Štefánia, Štěpánka, Tamara, Tatiana, Taťána, Tereza, Terézia,
   Valéria, Vanda, Vanesa, Vendula, Věra, Veronika, Viera, Viktória, Vilma, Vlasta, Zdena, Zdenka,
-  Zita, Zlatica, Zora, Zuzana, Žaneta, Žofia, Anička, Zuzka, Katka`;
+  Zita, Zlatica, Zora, Zuzana, Žaneta, Žofia, Anička, Zuzka, Katka,
+  András, Balázs, Béla, Csaba, Dezső, Ferenc, Gábor, Gyula, Imre, István, János, József, Kálmán,
+  Lajos, László, Sándor, Zsolt, Aranka, Enikő, Erzsébet, Ibolya, Ildikó, Katalin, Piroska, Réka,
+  Zsuzsanna, Andrij, Dmytro, Jurij, Mykola, Mychajlo, Oleh, Serhij, Taras, Vasyl, Volodymyr, Halyna,
+  Iryna, Olha, Svitlana, Tetiana`;
 
-export const ENGLISH_GIVEN_NAMES = `Aaron, Abdul, Ahmed, Aidan, Alan, Alex, Alfie, Alfred, Ali,
+export const ENGLISH_GIVEN_NAMES = `Cian, Ciarán, Eoin, Oisín, Pádraig, Seamus, Tadhg, Bernadette,
+  Gráinne, Róisín, Saoirse, Sinéad, Abdullah, Bilal, Hamza, Khalid, Mustafa, Tariq,
+  Khadija, Maryam, Yasmin, Amit, Gurpreet, Harpreet, Sanjay, Vikram, Anjali, Lakshmi, Sunita,
+  Aaron, Abdul, Ahmed, Aidan, Alan, Alex, Alfie, Alfred, Ali,
   Alistair, Amir, Andrew, Angus, Anthony, Antonio, Archie, Arjun, Arnold, Arthur, Barry, Ben,
   Benjamin, Bernard, Bill, Billy, Bob, Bradley, Brandon, Brendan, Brian, Bruce, Callum, Cameron,
   Carl, Carlos, Charles, Charlie, Chris, Christian, Christopher, Clifford, Clive, Colin, Connor,

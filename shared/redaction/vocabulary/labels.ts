@@ -1,6 +1,12 @@
 import type { FieldKind } from '../parsing/tokens';
 import { createVocabulary } from '../parsing/vocabulary';
 
+const PROCEDURE_DATE_TABLE = `dátum, dátum operácie, dátum výkonu, dátum vyšetrenia, operovaný dňa,
+  datum operace, datum vyšetření, operováno, date, op date, operation date, procedure date,
+  surgery date, date of operation, date of surgery, date of procedure, date of service, DOS, operated`;
+
+export const PROCEDURE_DATE_LABELS = createVocabulary(PROCEDURE_DATE_TABLE);
+
 /** These turn a label into a title: `Operation note`. */
 export const DOCUMENT_NOUNS = createVocabulary('note, notes, record, report, summary, sheet');
 
@@ -20,7 +26,7 @@ export const LABELS: Record<FieldKind, string> = {
     patient, pt, name, patient's name, name of patient, full name, surname, forename, forenames,
     first name, last name, middle name, given name, given names, family name, maiden name,
     preferred name, known as, client, child, baby, infant, mother, father, parent, guardian,
-    spouse, next of kin, NOK, emergency contact, carer, patient details, patient label, re`,
+    spouse, next of kin, NOK, emergency contact, carer, patient details, patient label, addressograph, re`,
   id: `rodné číslo, rod. číslo, rod. č., r. č., číslo poistenca, č. poistenca, č. poist.,
     chorobopis, chorobopisu, č. chor., číslo pacienta, č. pacienta, ID pacienta, kód pacienta,
     číslo hospitalizácie, č. hospitalizácie, č. hosp., hosp. č., číslo prípadu, číslo karty,
@@ -40,11 +46,11 @@ export const LABELS: Record<FieldKind, string> = {
     narodená, narodeného, narodenej, narodenú, narodenie, narodený/á, rok narodenia, ročník, roč.,
     datum narození, dat. narození, narozen, narozena, narozený, narozeného, narozené, narozenou,
     narození, rok narození,
-    date of birth, birth date, DOB, born, year of birth, birthday`,
+    date of birth, birth date, DOB, born, year of birth, YOB, birthday`,
   address: `adresa, adresa pacienta, bydlisko, trvalé bydlisko, trvalý pobyt, prechodný pobyt,
     adresa trvalého pobytu, adresa bydliska, bytom, ulica, obec, mesto, PSČ, miesto narodenia,
-    na adrese, bydliště, trvalé bydliště, adresa bydliště, bytem, ulice, místo narození,
-    address, addr, home address, home, residence, postcode, zip code, lives at, living at,
+    na adrese, býva na, bydlí na, adr., byt, byd., bydl., pobyt, bydliště, trvalé bydliště, adresa bydliště, bytem, ulice, místo narození,
+    address, addr, home address, home, residence, postcode, Eircode, zip code, PO box, lives at, living at,
     resides at, residing at, place of birth`,
   phone: `telefón, tel., tel. č., tel. číslo, t. č., telefónne číslo, telefonní číslo, mobil, mob.,
     kontakt, phone, telephone, mobile, cell, contact, ph, fax`,
@@ -67,13 +73,12 @@ export const LABELS: Record<FieldKind, string> = {
     indikácia, záver, operace, operační výkon, název výkonu, indikace, zákrok,
     diagnosis, diagnoses, dx, procedure, procedures, procedure performed, operation,
     operation performed, name of procedure, name of operation, indication, treatment`,
-  other: `dátum, dátum operácie, dátum výkonu, dátum vyšetrenia, dátum prijatia, dňa, prijatý,
-    prijatá, operovaný dňa, začiatok, koniec, čas, trvanie, dĺžka výkonu, poisťovňa, poisť., ZP,
+  other: `${PROCEDURE_DATE_TABLE}, dátum prijatia, dňa, prijatý,
+    prijatá, začiatok, koniec, čas, trvanie, dĺžka výkonu, poisťovňa, poisť., ZP,
     vek, pohlavie, oddelenie, odd., izba, lôžko, sála, strana, hmotnosť, výška, anestézia, poloha,
-    datum operace, datum vyšetření, datum přijetí, dne, přijat, začátek, konec, zahájení, ukončení,
+    datum přijetí, dne, přijat, začátek, konec, zahájení, ukončení, trvání, délka,
     pojišťovna, pohlaví, oddělení, pokoj, lůžko, sál, anestezie,
-    date, op date, operation date, procedure date, surgery date, date of operation,
-    date of surgery, date of procedure, date of service, DOS, admitted, adm, operated, printed,
+    admitted, adm, printed,
     time, start, end, duration, operating time, age, sex, gender, ward, bed, room, theatre, page,
     weight, height, ASA, insurer, anaesthesia, anesthesia, position, implant, device, drug, lot`,
 };

@@ -19,7 +19,7 @@ export const MEDICAL_TITLES = createVocabulary(`
   MUDr, MUD, MUDI, MDDr, Dr, Drs, doc, prof, prim, doktor*, docent*, profesor*, primár, primára,
   primárovi, primárom, primáře, primáři, primářem, primárk*, prednost*, kolega, kolegom, kolegovi,
   kolegou, kolegyn*, medik, medička, medičkou, sestra, sestrou, sestričk*, inštrumentárk*,
-  doctor, professor, nurse, sister, midwife`);
+  doctor, professor, nurse, sister, Sr, midwife`);
 
 export const STAFF_QUALIFICATIONS = createVocabulary(`
   PhD, CSc, DrSc, MPH, MHA, DiS, MD, MBBS, MBChB, FRC*, MRCS, MRCP, MRCOG, FACS, FACC, FACOG,
@@ -28,7 +28,7 @@ export const STAFF_QUALIFICATIONS = createVocabulary(`
 
 /** Roles, and the Slovak and Czech verbs that stand before their subject as a role does. */
 export const STAFF_ROLES = createVocabulary(`
-  operatér*, operoval*, operuj*, asist*, anestéziológ*, lekár*, chirurg, chirurgom, chirurgem,
+  op., oper., anest., operatér*, operoval*, operuj*, asist*, anestéziológ*, lekár*, chirurg, chirurgom, chirurgem,
   školiteľ*, dohľad*, dohled*, dozor*, vedením, supervíz*, vykonal*, provedl*, provádě*, robil,
   robila, dělal, dělala, viedol, viedla, vedl, vedla, uspával*, inštrument*, zapísal*, zapsal*,
   podpis*, schválil*, vypracoval*, sanitár*, pozdravom, pozdravem, vedúci, vedoucí, sekundár*,
@@ -49,28 +49,46 @@ export const ACTIVITY_VERBS = createVocabulary(`
 /** Before an English honorific these more often introduce a colleague than a patient. */
 export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside, s, so, se');
 
-export const PATIENT_WORDS = createVocabulary(`
-  pacient*, pac., chorý, chorá, chorého, chorej, nemocný, nemocná, nemocného, nemocné, nemocnou,
+const RELATIVE_TABLE = `matka, matky, matke, matce, matkou, mama, mamka, maminka, otec, otca, otce,
+  otcom, otcem, syn, syna, synom, synem, synovi, dcéra, dcéry, dcére, dcérou, manžel*, družka,
+  partnerka, priateľk*, přítelkyn*, brat, bratr, vnuk, vnučk*, neter, synovec, nevesta, snacha,
+  teta, strýko, babk*, babičk*, dedko*, dědeč*, opatrovní*, pestún*, pěstoun*,
+  mother, mum, mom, father, dad, wife, husband, partner, son, daughter, brother, niece, nephew,
+  aunt, uncle, cousin, grandson, granddaughter, grandmother, grandfather, friend, carer, guardian`;
+
+export const RELATIVES = createVocabulary(RELATIVE_TABLE);
+
+/** Words that introduce the name of a patient or a relative. */
+export const PATIENT_WORDS = createVocabulary(
+  RELATIVE_TABLE,
+  `pacient*, pac., chorý, chorá, chorého, chorej, nemocný, nemocná, nemocného, nemocné, nemocnou,
   klient*, rodičk*, dieťa*, dítě*, chlapec, chlapc*, chlapč*, dievča*, dívk*, holčičk*, kluk*,
-  novorodenc*, novorozenc*, muž, muža, muže, žena, ženy, ženu, matka, matky, matke, matkou, otec,
-  otca, otce, otcom, otcem, syn, syna, synom, synem, dcéra, dcéry, dcére, dcérou, manžel*, rod.,
-  rodená, rozená, roz.,
-  patient, pt, client, child, baby, infant, boy, girl, lad, man, woman, lady, gentleman, chap,
-  mother, mum, father, dad, wife, husband, partner, son, daughter, brother, guardian, née`);
+  novorodenc*, novorozenc*, muž, muža, muže, žena, ženy, ženu, rod., rodená, rozená, roz., szül.,
+  patient, pt, client, child, baby, infant, twin, kid, boy, girl, lad, man, woman, lady, gentleman,
+  chap, née, formerly, aka`,
+);
 
 export const NAMING_PHRASES = createVocabulary(`
   menom, jménem, sa volá, volá sa, sa volal, sa volala, volal sa, volala sa, se jmenuje,
   jmenuje se, jmenoval se, jmenovala se, meno pacienta, meno pacientky, jméno pacienta,
   jméno pacientky, named, patient called, lady called, man called, woman called, boy called,
   girl called, chap called, gentleman called, lad called, patient name, his name is, her name is,
-  his name was, her name was, patient name is`);
+  his name was, her name was, patient name is, 's name is, 's name was, za slobodna, za svobodna,
+  baby of, b/o, his sister, her sister, jeho sestra, jej sestra, její sestra`);
 
 /** Phrases whose object is the patient. */
 export const PATIENT_PREFIXES = createVocabulary(`
   u, som operoval, som operovala, operoval som, operovala som, sme operovali, operovali sme,
   jsem operoval, jsem operovala, operoval jsem, operovala jsem, jsme operovali, operovali jsme,
   on, did, do, doing, done, re, regarding, consented, admitted, reviewed, referring, explained to, consent from,
-  obtained from, patient was, patient is`);
+  discussed with, spoke with, spoke to, given to, obtained from, patient was, patient is`);
+
+/** Slovak and Czech verbs whose object in the dative is the patient. */
+export const OPERATING_VERBS = createVocabulary(
+  'robil*, urobil*, spravil*, dělal*, udělal*, operoval*',
+);
+
+export const DATIVE_SURNAMES = createVocabulary('*ovi, *ovej, *ové');
 
 /** Phrases whose subject is the patient. */
 export const PATIENT_PREDICATES = createVocabulary(`
@@ -82,7 +100,7 @@ export const PATIENT_PREDICATES = createVocabulary(`
 
 /** Words that can stand between a name and the word that tells its role. */
 export const AUXILIARY_WORDS = createVocabulary(`
-  som, sme, jsem, jsme, mi, nám, ho, ju, ji, to, bol, bola, byl, byla, je, mal, mala, měl, měla,
+  som, sme, jsem, jsme, dnes, dneska, včera, mi, nám, ho, ju, ji, to, bol, bola, byl, byla, je, mal, mala, měl, měla,
   is, was, were, been, has, a, an, the, my, our, me, as, by, of, for, from, out, who, then, kindly,
   very, pleasant, fit, healthy`);
 
@@ -92,10 +110,17 @@ export const NAME_CONJUNCTIONS = createVocabulary(`
 export const SPEAKER_CONJUNCTIONS = createVocabulary('a ja, and I, and me, and myself');
 
 /** A full stop after these, or after a title or an initial, does not end a sentence. */
-export const ABBREVIATIONS = createVocabulary('pac, pt, rod, roz, asist, oper, inštr, anest');
+export const ABBREVIATIONS = createVocabulary(
+  'pac, pt, rod, roz, szül, asist, op, oper, inštr, anest',
+);
 
-export const NAME_PARTICLES = createVocabulary(
-  'van, von, der, den, de, del, di, da, la, al, el, bin',
+export const NAME_PARTICLES = createVocabulary(`
+  van, von, der, den, de, del, di, da, dos, das, du, la, le, al, el, ul, bin, bint, ibn, abu, ap,
+  ní, nic, mac, uí, thi`);
+
+/** Asian and Irish names that are spelled like function words. */
+export const SHORT_NAMES = createVocabulary(
+  'An, Do, He, Ho, Ma, My, O, Pak, Sai, So, Tam, To, Tu, Vo',
 );
 
 /** Typical endings of surnames, and frequent surnames that have none. */

@@ -1,0 +1,78 @@
+import { isMonthName } from '../parsing/dates';
+import { startsField } from '../parsing/fields';
+import { isUpperCase, type Token } from '../parsing/tokens';
+import { COMMON_WORDS } from '../vocabulary/commonWords';
+import { isMedicalTerm } from '../vocabulary/medicalTerms';
+import { NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
+import {
+  ACTIVITY_VERBS,
+  COURTESY_TITLES,
+  MEDICAL_TITLES,
+  NAMING_PHRASES,
+  OPERATING_VERBS,
+  PATIENT_WORDS,
+  STAFF_QUALIFICATIONS,
+  STAFF_ROLES,
+  STAFF_VERBS,
+} from '../vocabulary/people';
+import { isUnambiguousGivenName } from './inflection';
+
+const MAX_ABBREVIATION_LENGTH = 4;
+
+const NON_NAME_VOCABULARIES = [
+  ACTIVITY_VERBS,
+  COMMON_WORDS,
+  OPERATING_VERBS,
+  PATIENT_WORDS,
+  STAFF_QUALIFICATIONS,
+  STAFF_ROLES,
+  STAFF_VERBS,
+];
+
+/** Endings of English, Latin and Slavic derived words, which few names have. */
+const DERIVATIONAL_SUFFIX =
+  /...(ed|ing|[st]ion|ment|ure|ive|ous|[^cnv]ic|[cinrt]al|ular|ary|[ae]nce|tio|alis|osus|[ae]ni[ea]|ní|os[tť]|[áéí]ci[aeu]|[aeknp]ce)$/i;
+
+export function isTitle(token: Token): boolean {
+  const isSurname =
+    token.field?.kind === 'name' && token.next?.isCellStart && token.text.length > 4;
+  const isTumorStage = token.key === 'mx' && /^[cp]?N[x0-3]$/i.test(token.previous?.text ?? '');
+  if (isSurname || isTumorStage) return false;
+  // `Her sister` introduces a relative, not a nurse.
+  if (MEDICAL_TITLES.hasWord(token)) return !NAMING_PHRASES.hasPhraseEndingAt(token);
+  return COURTESY_TITLES.hasWord(token);
+}
+
+export function isInitial({ text, isCapitalized }: Token): boolean {
+  return text.length === 1 && isCapitalized;
+}
+
+export function isAbbreviation(token: Token): boolean {
+  return token.text.length <= MAX_ABBREVIATION_LENGTH && (isUpperCase(token) || isInitial(token));
+}
+
+export function isFreeWord(token: Token): boolean {
+  const isLabel = token.label && (token.label.kind !== 'other' || startsField(token));
+  const isValue = token.field?.kind === 'name' && !startsField(token) && token.isCapitalized;
+  return token.type === 'word' && !token.identifier && (!isLabel || isValue) && !isTitle(token);
+}
+
+export function isVocabularyWord(token: Token): boolean {
+  return NON_NAME_VOCABULARIES.some((vocabulary) => vocabulary.hasWord(token));
+}
+
+/** Returns true for a given name, and for a word that no vocabulary lists. */
+export function isUnlistedWord(token: Token): boolean {
+  if (!isFreeWord(token) || isVocabularyWord(token)) return false;
+  const isListed =
+    token.label !== undefined ||
+    [isMedicalTerm, isMonthName, NUMBER_WORDS.hasWord, UNITS.hasWord].some((lists) => lists(token));
+  return !isListed || isUnambiguousGivenName(token);
+}
+
+export function isPossibleProperNoun(token: Token): boolean {
+  return (
+    isUnlistedWord(token) &&
+    (!DERIVATIONAL_SUFFIX.test(token.text) || isUnambiguousGivenName(token))
+  );
+}

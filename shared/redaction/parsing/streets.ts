@@ -1,0 +1,184 @@
+import {
+  isAbbreviation,
+  isFreeWord,
+  isPossibleProperNoun,
+  isVocabularyWord,
+} from '../names/nameWords';
+import {
+  ADDRESS_CONNECTORS,
+  LOCALITY_QUALIFIERS,
+  STREET_NOUNS,
+  STREET_SUFFIXES,
+} from '../vocabulary/addresses';
+import { isMedicalTerm } from '../vocabulary/medicalTerms';
+import { UNITS } from '../vocabulary/numbers';
+import { isMonthName, readDate } from './dates';
+import { repairDigits } from './digits';
+import { isFollowedByColon, isUnredacted, takeTokens, type Token } from './tokens';
+
+const MAX_WORD_COUNT = 6;
+const MAX_LOCALITY_COUNT = 3;
+
+/** Slovak and Czech streets are mostly possessives and adjectives: `Štúrova`, `Libušská`. */
+const STREET_NAME_ENDING = /..(ov[aáo]|[sc]k[aá]|n[aáí]|[eé]ho)$/i;
+const ADJECTIVE_ENDING = /([áéíý]|ých|ov[ao]|[cs]ka)$/;
+const HOUSE_NUMBER = /^[1-9l][\dOl]{0,4}[A-Za-e]?$/;
+const CLOCK_TIME = /^[0-2]\d[0-5]\d$/;
+
+export interface Street {
+  /** The street, the house number and the localities after them. */
+  tokens: Token[];
+  /** False for a shape such as `Lomnička 214`, which is too common to count without evidence. */
+  isCertain: boolean;
+}
+
+/** Without its full stop, `nám.` is a pronoun. */
+function isStreetNoun(token: Token): boolean {
+  return STREET_NOUNS.hasWord(token) || (token.key === 'nam' && token.next?.gap[0] === '.');
+}
+
+function isStreetSuffix(token: Token): boolean {
+  return token.isCapitalized && STREET_SUFFIXES.hasWord(token);
+}
+
+/** Beside a house number a medical word counts too: `Krátka 4`, `Nemocniční 12`. */
+function isStreetNameWord(token: Token): boolean {
+  if (!isFreeWord(token) || token.label || isMonthName(token)) return false;
+  const isStreetForm =
+    STREET_NAME_ENDING.test(token.text) || ADDRESS_CONNECTORS.hasWord(token.previous);
+  return !isVocabularyWord(token) || (token.isCapitalized && isStreetForm);
+}
+
+/** Before a suffix, any capitalized word or ordinal counts: `Hospital Lane`, `W 63rd Street`. */
+function canPrecedeSuffix({ isCapitalized, text }: Token): boolean {
+  return isCapitalized || /^\d+(st|nd|rd|th)$/.test(text);
+}
+
+function isLocalityWord(token: Token): boolean {
+  return (
+    LOCALITY_QUALIFIERS.hasWord(token) ||
+    (token.gap === '-' && token.type === 'word') ||
+    isPossibleProperNoun(token)
+  );
+}
+
+/** Reads the name of a street or a town, with its connectors and abbreviations. */
+function readToponym(first: Token | undefined, isNameWord: (token: Token) => boolean): Token[] {
+  return takeTokens(first, MAX_WORD_COUNT, (token, index) => {
+    const followsAbbreviation = /^\. ?$/.test(token.gap) && (token.previous?.text.length ?? 0) <= 4;
+    const isJoined = index === 0 || followsAbbreviation || /^[ '’-]$/.test(token.gap);
+    if (!isJoined || !isUnredacted(token) || token.isStaffName || isFollowedByColon(token))
+      return false;
+    return [ADDRESS_CONNECTORS.hasWord, isStreetNoun, isStreetSuffix, isNameWord].some((matches) =>
+      matches(token),
+    );
+  });
+}
+
+function hasProperNoun(words: Token[]): boolean {
+  const isSignificant = (word: Token): boolean =>
+    !isAbbreviation(word) && !ADDRESS_CONNECTORS.hasWord(word);
+  return (
+    words.some(({ isCapitalized }) => isCapitalized) &&
+    words.some((word) => isSignificant(word) || isStreetNoun(word))
+  );
+}
+
+function trimLowerCaseEnd(words: Token[]): Token[] {
+  return words.slice(
+    0,
+    words.findLastIndex(({ isCapitalized, gap }) => isCapitalized || gap === '-') + 1,
+  );
+}
+
+export function startsClause({ isCellStart, gap }: Token): boolean {
+  return isCellStart || /[,:]/.test(gap);
+}
+
+function endsClause({ next }: Token): boolean {
+  return next?.gap !== ' ' || next.label !== undefined || !isUnredacted(next);
+}
+
+/** Reads a proper noun such as `Nové Mesto nad Váhom`. */
+export function readLocality(first: Token | undefined): Token[] {
+  const words = first?.isCapitalized ? trimLowerCaseEnd(readToponym(first, isLocalityWord)) : [];
+  return hasProperNoun(words) ? words : [];
+}
+
+function appendLocalities(street: Token[]): Token[] {
+  const address = [...street];
+  for (let count = 0; count < MAX_LOCALITY_COUNT; count++) {
+    const next = address.at(-1)?.next;
+    const words = /^,? $/.test(next?.gap ?? '') ? readLocality(next) : [];
+    if (words.slice(-1).some(endsClause)) address.push(...words);
+  }
+  return address;
+}
+
+function readHouseNumber(first: Token | undefined): Token[] {
+  if (first?.type !== 'number' || !HOUSE_NUMBER.test(first.text) || readDate(first)) return [];
+  const parts = takeTokens(first, 2, (token, index) => index === 0 || token.gap === '/');
+  const next = parts.at(-1)?.next;
+  if (!next || next.isCellStart) return parts;
+  const isLongerNumber = next.type === 'number' && /^([,:/–-]|\. ?)$/.test(next.gap);
+  const hasUnit = UNITS.hasWord(next) || /^ ?['’´%]/.test(next.gap);
+  const isOrdinal = next.gap === '. ' && next.type === 'word' && !next.isCapitalized && !next.label;
+  return isLongerNumber || isOrdinal || hasUnit || isMonthName(next) ? [] : parts;
+}
+
+/** Tells `Agátový rad`, `Pod hájom` and `Čsl. armády` from a sentence that ends in a number. */
+function isStreetName(words: Token[]): boolean {
+  const [first] = words;
+  const last = words.at(-1);
+  if (!first || !last || !hasProperNoun(words)) return false;
+  if (words.some(isStreetNoun) || [first, last].some(ADDRESS_CONNECTORS.hasWord)) return true;
+  return last.isCapitalized || last.gap === '. ' || ADJECTIVE_ENDING.test(first.text);
+}
+
+/** Streets are also named after anniversaries: `17. listopadu`. */
+function readStreetName(first: Token): Token[] {
+  const { next } = first;
+  if (first.type === 'number') {
+    return next?.gap === '. ' && isMonthName(next) && !readDate(first) ? [first, next] : [];
+  }
+  const words =
+    first.isCapitalized || isStreetNoun(first) ? readToponym(first, isStreetNameWord) : [];
+  return isStreetName(words) ? words : [];
+}
+
+/** Reads `Agátový rad 3, Nitra`. */
+function readNameAndNumber(first: Token): Street | undefined {
+  const words = readStreetName(first);
+  const last = words.at(-1);
+  const number = /^\.? $/.test(last?.next?.gap ?? '') ? readHouseNumber(last?.next) : [];
+  const end = number.at(-1);
+  if (!last || !end) return undefined;
+  const tokens = appendLocalities([...words, ...number]);
+  const hasStreetEnding = STREET_NAME_ENDING.test(last.text) && !isMedicalTerm(last);
+  const isCertain = words.some(isStreetNoun) || (hasStreetEnding && startsClause(last));
+  const isClockTime = !hasStreetEnding && CLOCK_TIME.test(repairDigits(end.text));
+  const isPossible = tokens.at(-1) !== end || (endsClause(end) && !isClockTime);
+  return isCertain || isPossible ? { tokens, isCertain } : undefined;
+}
+
+/** Reads `86 Dalmeny Loan`. */
+function readNumberAndName(first: Token): Street | undefined {
+  const number = /^[.,:/–-]$/.test(first.gap) ? [] : readHouseNumber(first);
+  const start = number.at(-1)?.next;
+  if (!start || !canPrecedeSuffix(start) || !/^,? $/.test(start.gap)) return undefined;
+  const run = readToponym(start, canPrecedeSuffix);
+  const suffixIndex = run.findLastIndex(isStreetSuffix);
+  const isCertain = suffixIndex > 0;
+  const words = isCertain
+    ? run.slice(0, suffixIndex + 1)
+    : trimLowerCaseEnd(readToponym(start, isStreetNameWord));
+  const isPossible = hasProperNoun(words) && words.slice(-1).some(endsClause);
+  return isCertain || isPossible
+    ? { tokens: appendLocalities([...number, ...words]), isCertain }
+    : undefined;
+}
+
+/** Reads a proper noun with a house number, in either order. */
+export function readStreet(first: Token): Street | undefined {
+  return isUnredacted(first) ? (readNameAndNumber(first) ?? readNumberAndName(first)) : undefined;
+}

@@ -1,0 +1,71 @@
+import { listProcedures } from '@shared/catalog';
+import { createLazyGetter } from '@shared/lazy';
+import { foldOcrConfusions, splitWords } from '@shared/text';
+import type { Token } from '../parsing/tokens';
+import { createVocabulary } from '../parsing/vocabulary';
+import { EPONYMS } from './eponyms';
+
+const STEM_LENGTH = 7;
+const MIN_CATALOG_WORD_LENGTH = 4;
+
+/** Anatomy and diseases. The names of procedures come from the catalog. */
+export const CLINICAL_WORDS = createVocabulary(`
+  slabin*, třísel*, třísl*, ingvin*, pupoč*, pupeč*, pupk*, brušn*, břišn*, žlč*, žluč*, črev*,
+  střev*, žalúd*, pečeň*, jater*, oblič*, ledvin*, močov*, mechúr*, měchýř*, prostat*, pľúc*, plic*,
+  srdc*, srdeč*, hrudn*, ciev*, cévn*, žiln*, žilov*, tepn*, kŕčov*, křečov*, mozg*, mozk*, nervov*,
+  bedr*, kyčel*, kyčl*, kolenn*, koleno, kolena, ramen*, členk*, kotník*, kĺb*, kloub*, kostn*, kožn*,
+  šľach*, svalov*, štítn*, prsn*, matern*, dělo*, nosn*, nosov*, ušn*, očn*, tlakov*, tukov*, šedý,
+  sivý, slepé, ľav*, lev*, prav*, obojstran*, oboustran*, prietrž*, kýl*, apend*, chole*, absces*,
+  ileus, zápal*, zánět*, krvác*, bolest*, úraz*, vred*, cyst*, polyp*, varix*, recidiv*, diabet*,
+  obézn*, polymorbid*, mimo*, tehot*, potrat*, torz*, rakovin*, infarkt*, výpot*, *ický, *ická,
+  *ické, *ickú, *ickou, *óza, *ózu, *ózou, *óm,
+  abdom*, ankle, append*, arter*, bladder, bowel, breast, cancer, carpal, cataract, chest, colon,
+  femoral, gall*, inguinal, kidney, liver, lumbar, lung, renal, shoulder, thyroid, umbilical, vein*,
+  varicose, wrist, aneur*, pregnan*, gravid*, ruptur*, ulc*, prolaps*, fistul*, fis*, gangr*,
+  metast*, ascit*, seps*, hyper*, hypo*, dys*, hemo*, haem*, hemat*, hydro*, pneum*, ductus, hallux,
+  disease, disorder, syndrome, injur*, lesion, lump, mass, nodul*, tear, bleed, pain, colic, breech,
+  stone*, calcul*, piles, varices, fibroid*, goitre, goiter, bunion, quinsy, jaundice, stroke, arrest,
+  burns, bite, caries, reflux, volvulus, empy*, embol*, thromb*, malign*, neoplas*, deform*, obes*,
+  angina, flutter, melaena, meléna, epistax*, achal*, keloid, STEMI, NSTEMI, groin, scalp, thigh,
+  foot, hand, nose, pruh, struma, kolika, kameň, kámen, ikterus, flegmón*, dekubit*, znamienk*,
+  znaménk*, hrčk*, bulk*, výhřez, výduť, zrasty, konečník*, vaječník*, varle*, slepák, lapk*, tepk*,
+  *oma, *thorax, *torax, *pathy, *patia, *patie, *émia, *émie, *úria, *urie, *algia, *plasia, *cele,
+  *kéla, *rhage, *phagia, *cardia, *spadias, *cephalus, *cefalus, *ism, *gram, *lýza, *déza`);
+
+function getStem(key: string): string {
+  return key.replace(/(?<=....)(ou|[aeiouys])$/, '').slice(0, STEM_LENGTH);
+}
+
+const getCatalogStems = createLazyGetter(() => {
+  const names = listProcedures().flatMap(({ names, synonyms }) => [
+    ...Object.values(names),
+    ...synonyms,
+  ]);
+  const words = splitWords(names.join(' ')).filter(
+    ({ length }) => length >= MIN_CATALOG_WORD_LENGTH,
+  );
+  return new Set([...new Set(words)].map((word) => getStem(foldOcrConfusions(word))));
+});
+
+const getCatalogAbbreviations = createLazyGetter(
+  () =>
+    new Set(
+      listProcedures().flatMap(({ abbreviations }) =>
+        abbreviations.flatMap((text) => [text, text.toLowerCase()]),
+      ),
+    ),
+);
+
+export function isProcedureAbbreviation({ text }: Token): boolean {
+  return getCatalogAbbreviations().has(text);
+}
+
+/** Unlike `COMMON_WORDS`, a medical term counts as a name when the evidence is strong. */
+export function isMedicalTerm(token: Token): boolean {
+  return (
+    isProcedureAbbreviation(token) ||
+    getCatalogStems().has(getStem(token.key)) ||
+    CLINICAL_WORDS.hasWord(token) ||
+    EPONYMS.hasWord(token)
+  );
+}
