@@ -62,7 +62,8 @@ function endsListItem({ next }: Token): boolean {
 
 function markLocality(token: Token, isAdjacent: boolean): void {
   const words = readLocality(token);
-  const isListItem = isAdjacent && !token.gap.includes('.') && words.slice(-1).some(endsListItem);
+  const startsListItem = token.isCellStart || /[,:/(–-]/.test(token.gap);
+  const isListItem = isAdjacent && startsListItem && words.slice(-1).some(endsListItem);
   if (isListItem || ORIGIN_PHRASES.hasPhraseEndingAt(token.previous)) markTokens(words, 'address');
 }
 
