@@ -12,23 +12,26 @@ export interface ImportResult {
   reward: Reward;
 }
 
+/** Both dates and new ids ascend, so that a large import writes each index sequentially. */
 async function createEntries(rows: AcceptedRow[], now: Date): Promise<Entry[]> {
   const createdLocalDate = toLocalDate(now);
-  const entries: Entry[] = [];
-  await mapInSlices(rows, ({ entry }) => {
+  const ids = (await mapInSlices(rows, () => createUuid())).sort();
+  const entries = rows
+    .map(({ entry }) => entry)
+    .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date));
+  return mapInSlices(entries, (entry, index): Entry => {
     // One millisecond per row keeps the file's order among the entries of a day.
-    const createdAt = new Date(now.getTime() - rows.length + entries.length).toISOString();
-    entries.push({
-      id: entry.id ?? createUuid(),
+    const createdAt = new Date(now.getTime() - entries.length + index).toISOString();
+    return {
+      id: ids[index] as string,
       source: 'import',
       aiFields: [],
       createdLocalDate,
       createdAt,
       updatedAt: createdAt,
       ...entry,
-    });
+    };
   });
-  return entries;
 }
 
 /**

@@ -13,7 +13,16 @@ it.each([
   ['supervisorName', ['Meno školiteľa', 'Consultant name']],
   [
     undefined,
-    ['Kód výkonu', 'Dátum prepustenia', 'Length of stay', 'Operation time', 'constructor'],
+    [
+      'Kód výkonu',
+      'Dátum prepustenia',
+      'Length of stay',
+      'Length (cm)',
+      'Date (admission)',
+      'Diagnóza / meno',
+      'Operation time',
+      'constructor',
+    ],
   ],
 ])('maps headings to %s', (target, headings) => {
   for (const heading of headings) expect(matchHeading(heading)?.target, heading).toBe(target);
@@ -62,6 +71,16 @@ it('finds patient columns by their content, and removes birth numbers from text'
   ]);
   expect(conversion.acceptedRows[0].entry.notes).toBe('r.č. […], drén');
   expect(JSON.stringify([columns, conversion])).not.toMatch(/Novák|800101|1980/);
+});
+
+it('prefers procedure names to billing codes, and reads a formula error as empty', async () => {
+  const { listValues, rejections } = await previewFile([
+    'Datum;Výkon;Název;Role',
+    '3.1.2026;51367;Apendektomie;operatér',
+    '3.1.2026;51371;#N/A;operatér',
+  ]);
+  expect(listValues('procedure')).toEqual(['Apendektomie']);
+  expect(rejections).toEqual(['3 missing_procedure']);
 });
 
 it('never takes a date of birth from a two-row heading', async () => {

@@ -29,6 +29,7 @@ describe('CSV', () => {
 
   it.each([
     ['commas', createCsv(',')],
+    ['a space after each delimiter', createCsv('; ')],
     ['tabs', createCsv('\t')],
     ['a byte order mark and CRLF', `\ufeff${createCsv(';', '\r\n')}`],
     ['CR line endings', createCsv(';', '\r')],

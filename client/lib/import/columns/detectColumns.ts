@@ -65,7 +65,10 @@ function matchColumn(column: ColumnContent): HeadingMatch | null {
   const match = matchHeading(heading);
   const canHoldRoles = !match || match.target === 'operatorName' || match.rank >= INEXACT_RANK;
   if (canHoldRoles && isMajority(values, parseRole)) return { target: 'role', rank: CONTENT_RANK };
-  if (match) return match;
+  // A hospital system's "Výkon" column holds billing codes, with the name in another column.
+  const hasCodes =
+    match?.target === 'procedure' && isMajority(values, (value) => /^\d+$/.test(value));
+  if (match) return hasCodes ? { ...match, rank: CONTENT_RANK } : match;
   if (parseRole(heading)) return { target: 'roleMark', rank: CONTENT_RANK };
   return isDurationColumn(column) ? { target: 'durationMin', rank: CONTENT_RANK } : null;
 }

@@ -52,14 +52,21 @@ export function isPatientHeading(heading: string): boolean {
   return !matchWords(words) && vocabulary.PATIENT_HEADING.test(words.join(' '));
 }
 
-/** Also reads a heading by its first part, as in `Dátum / Date` and `Výkon (slovom)`. */
+/** Reads a heading by its first part, as in `Dátum / Date` and `Výkon (slovom)`. */
+function matchParts(heading: string): HeadingMatch | null {
+  const parts = heading.split(/[/([]/);
+  if (parts.length === 1 || parts.some(isPatientHeading)) return null;
+  const [match, ...otherMatches] = parts.map((part) => matchWords(splitHeading(part)));
+  if (!match) return null;
+  // `Date (admission)` and `Length (cm)` are other quantities.
+  const isQuantity = match.target === 'date' || match.target === 'durationMin';
+  if (isQuantity && otherMatches.some((other) => other?.target !== match.target)) return null;
+  return { ...match, rank: match.rank + INEXACT_RANK };
+}
+
 export function matchHeading(heading: string): HeadingMatch | null {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
-  const match = matchWords(splitHeading(heading));
-  const [firstPart = ''] = heading.split(/[/([]/);
-  if (match || firstPart === heading || isPatientHeading(heading)) return match;
-  const partMatch = matchWords(splitHeading(firstPart));
-  return partMatch && { ...partMatch, rank: partMatch.rank + INEXACT_RANK };
+  return matchWords(splitHeading(heading)) ?? matchParts(heading);
 }
 
 export function countKnownHeadings(cells: string[]): number {

@@ -7,7 +7,7 @@ export const HEADINGS: Record<Exclude<ColumnTarget, 'roleMark'>, string> = {
     date and time, date time, dátum a čas, dňa, dne, deň, day, kedy, kdy, dat`,
   procedure: `procedure name, operation name, názov výkonu, název výkonu, názov operácie,
     název operace, procedure, operation, výkon, operácia, operace, zákrok, surgery, intervention,
-    procedures, operations, výkony, operácie, zákroky, výkonu, zákroku, procedúra`,
+    procedures, operations, výkony, operácie, zákroky, výkonu, zákroku, procedúra, názov, název`,
   role: `role, rola, úloha, supervision, supervision level, level of supervision, funkcia, funkce,
     účasť, pozícia, pozice, participation, involvement`,
   diagnosis: `diagnosis, diagnóza, dg, dx, dgn, diag, diagnoses, diagnózy, patient diagnosis,

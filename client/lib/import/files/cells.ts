@@ -9,14 +9,17 @@ const MINUTES_PER_DAY = 1440;
 /** A date cell with a serial number up to this one is a time of day or an elapsed time. */
 const MAX_TIME_SERIAL = 1000;
 
-/** Removes the differences between texts that look the same. */
+const FORMULA_ERROR = /^#(N\/A|DIV\/0!|[\p{Lu}_]+[!?])$/u;
+
+/** Removes the differences between texts that look the same, and empties a formula error. */
 export function normalizeCell(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\u200b\ufeff\0]/g, '')
     .replace(/[\u00a0\u202f]/g, ' ')
     .replace(/\r\n?/g, '\n')
-    .trim();
+    .trim()
+    .replace(FORMULA_ERROR, '');
 }
 
 function formatTime(minuteCount: number): string {

@@ -35,6 +35,11 @@ function detectNewline(sample: string): '\r' | '\n' {
   return Papa.parse(sample, { preview: 1 }).meta.linebreak === '\r' ? '\r' : '\n';
 }
 
+/** Papa keeps the quotes of a value that follows a space, as in `a, "b"`. */
+function removePaddedQuotes(cell: string): string {
+  return /^ +"(.*)"\s*$/.exec(cell)?.[1]?.replaceAll('""', '"') ?? cell;
+}
+
 function hasExportNotice(text: string): boolean {
   return Object.values(SHORT_NOTICE).some(({ body }) => text.includes(body));
 }
@@ -56,7 +61,7 @@ export function readCsv(fileText: string): Workbook {
       rowNumber++;
       if (errors.length > 0) throw new ImportFileError('invalid_quotes', { rowNumber });
       const cells = data.map((cell) =>
-        unescapeCsvText(isVerbatim ? cell.trim() : normalizeCell(cell)),
+        unescapeCsvText(isVerbatim ? cell.trim() : normalizeCell(removePaddedQuotes(cell))),
       );
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
       if (rows.length > MAX_RAW_ROW_COUNT || rowNumber > MAX_ROW_NUMBER + 1) {
