@@ -142,6 +142,7 @@ describe('roles', () => {
       'first_assist',
       ['Prvá asistencia', '1.asistent', 'I. asistence', 'Asistent (1)', '1st assistant'],
     ],
+    ['observer', ['Pozorovateľka', 'přihlížející', 'prizeranie']],
     ['assist', ['asist.', '2. asistencia', 'Assisted']],
     [
       null,

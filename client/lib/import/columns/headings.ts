@@ -66,6 +66,7 @@ function matchParts(heading: string): HeadingMatch | null {
 
 export function matchHeading(heading: string): HeadingMatch | null {
   if (heading === '' || heading.length > MAX_HEADING_LENGTH) return null;
+  if (heading.split('/').some(isPatientHeading)) return null;
   return matchWords(splitHeading(heading)) ?? matchParts(heading);
 }
 

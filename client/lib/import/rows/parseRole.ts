@@ -16,6 +16,7 @@ const ROLE_PATTERNS: [Role, RegExp][] = [
   ['first_assist', new RegExp(`^(${FIRST} ?${ASSIST}|${ASSIST} ?${FIRST})$`)],
   ['assist', new RegExp(`^(${LATER} ?)?${ASSIST}( ?${LATER})?$`)],
   ['observer', /^(observ(er|ed|ing|ation|ace|acia)|pozorova(tel(ka)?|nie?|la?)|hospitac(e|ia))$/],
+  ['observer', /^(prihlize(ni|jici|la?)|prizera(nie|juc[ia]|la?)( sa)?)$/],
 ];
 const ELOGBOOK_CODE = /\(([pao]|s-?t[su])\)/i;
 const MAX_ROLE_LENGTH = 80;
