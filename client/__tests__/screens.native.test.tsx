@@ -44,20 +44,23 @@ test.each([
   ['signedOut', 'Welcome'],
   ['inSetup', 'Setup'],
   ['signedIn', 'Logbook'],
-])('%s: the app opens on %s and every route renders', async (state, firstRouteName) => {
-  await launchApp(state);
-  expectLoadedScreen(firstRouteName);
-
-  for (const routeName of mockNavigation.getRootState().routeNames.slice(1)) {
-    act(() => mockNavigation.navigate(routeName, PARAMS_BY_ROUTE[routeName]));
-    await flushUpdates();
-    expectLoadedScreen(routeName);
-
-    act(() => mockNavigation.goBack());
-    await flushUpdates();
+])(
+  'regression (Navigation): %s, every route renders and leads back to %s',
+  async (state, firstRouteName) => {
+    await launchApp(state);
     expectLoadedScreen(firstRouteName);
-  }
-});
+
+    for (const routeName of mockNavigation.getRootState().routeNames.slice(1)) {
+      act(() => mockNavigation.navigate(routeName, PARAMS_BY_ROUTE[routeName]));
+      await flushUpdates();
+      expectLoadedScreen(routeName);
+
+      fireEvent.press(screen.getByTestId(/^button-(back|close)$/));
+      await flushUpdates();
+      expectLoadedScreen(firstRouteName);
+    }
+  },
+);
 
 test.each(['Progress', 'Profile'])('the %s tab renders', async (routeName) => {
   await launchApp('signedIn');
