@@ -20,6 +20,8 @@ export interface DateRange {
 const MIN_FIELD_WIDTH = 150;
 const PRESET_NAMES = ['anyDate', 'thisMonth', 'lastMonth', 'thisYear', 'lastYear'] as const;
 
+type PresetName = (typeof PRESET_NAMES)[number];
+
 function createMonthRange(firstMonth: YearMonth, monthCount: number): DateRange {
   return {
     startDate: `${firstMonth}-01`,
@@ -27,7 +29,7 @@ function createMonthRange(firstMonth: YearMonth, monthCount: number): DateRange 
   };
 }
 
-function createPresets(today: LocalDate): Record<(typeof PRESET_NAMES)[number], DateRange> {
+function createPresets(today: LocalDate): Record<PresetName, DateRange> {
   const month = toYearMonth(today);
   const january = `${today.slice(0, 4)}-01`;
   return {
@@ -37,6 +39,16 @@ function createPresets(today: LocalDate): Record<(typeof PRESET_NAMES)[number], 
     thisYear: createMonthRange(january, 12),
     lastYear: createMonthRange(addMonths(january, -12), 12),
   };
+}
+
+export function findPresetName(
+  { startDate, endDate }: DateRange,
+  today: LocalDate,
+): PresetName | undefined {
+  const presets = createPresets(today);
+  return PRESET_NAMES.find(
+    (name) => presets[name].startDate === startDate && presets[name].endDate === endDate,
+  );
 }
 
 interface DateRangeFieldsProps {
@@ -50,7 +62,8 @@ export function DateRangeFields({
   onChange,
 }: DateRangeFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const presets = createPresets(useToday());
+  const today = useToday();
+  const selectedName = findPresetName({ startDate, endDate }, today);
   const { fontScale } = useWindowDimensions();
   const fieldStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const isReversed = startDate !== null && endDate !== null && endDate < startDate;
@@ -62,8 +75,8 @@ export function DateRangeFields({
             key={name}
             role="radio"
             label={t(`logbook.filters.${name}`)}
-            isSelected={presets[name].startDate === startDate && presets[name].endDate === endDate}
-            onPress={() => onChange(presets[name])}
+            isSelected={name === selectedName}
+            onPress={() => onChange(createPresets(today)[name])}
             testID={`chip-range-${name}`}
           />
         ))}

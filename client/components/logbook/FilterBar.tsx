@@ -1,9 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateRangeFields, type DateRange } from '@/components/entry/DateRangeFields';
+import {
+  DateRangeFields,
+  findPresetName,
+  type DateRange,
+} from '@/components/entry/DateRangeFields';
 import { Button, Chip, ChipGroup, ListGroup, OptionRow, OptionSheet, Sheet } from '@/components/ui';
 import { useFormatters } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/useToday';
 import { isFilterActive } from '@/lib/db';
 import { ROLES, toggleRole, type Role } from '@shared/entry';
 import type { Milestone } from '@shared/milestone';
@@ -83,8 +88,11 @@ function FilterSheet({
 function useFilterValues({ filter, milestones }: FilterBarProps): Record<FilterName, string> {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const today = useToday();
 
   function describeDates({ startDate, endDate }: DateRange): string {
+    const presetName = findPresetName({ startDate, endDate }, today);
+    if (presetName && presetName !== 'anyDate') return t(`logbook.filters.${presetName}`);
     if (startDate && endDate) return `${formatDate(startDate)} – ${formatDate(endDate)}`;
     if (startDate) return t('logbook.filters.since', { date: formatDate(startDate) });
     return endDate ? t('logbook.filters.until', { date: formatDate(endDate) }) : '';

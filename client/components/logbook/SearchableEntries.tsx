@@ -6,16 +6,20 @@ import { useDebounce } from 'use-debounce';
 import { EntryList } from '@/components/entry/EntryList';
 import { AppText, Button, SearchField, Stack, StatusView } from '@/components/ui';
 import { DURATION_MS, SPACING } from '@/constants/theme';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { isFilterActive, listMilestones, type LogbookMetrics } from '@/lib/db';
+import { isFilterActive, type LogbookMetrics } from '@/lib/db';
+import type { Milestone } from '@shared/milestone';
 import { EMPTY_CHIP_FILTER, FilterBar } from './FilterBar';
 import { LogbookBanners } from './LogbookBanners';
 import { MetricCards } from './MetricCards';
 
+interface SearchableEntriesProps {
+  metrics: LogbookMetrics;
+  milestones: readonly Milestone[];
+}
+
 /** The Logbook's list with its search field, filters and summary. */
-export function SearchableEntries({ metrics }: { metrics: LogbookMetrics }): ReactNode {
+export function SearchableEntries({ metrics, milestones }: SearchableEntriesProps): ReactNode {
   const { t } = useTranslation();
-  const { data: milestones = [] } = useDatabaseQuery(['milestones'], listMilestones);
   const [typedText, setTypedText] = useState('');
   const [searchText] = useDebounce(typedText.trim(), DURATION_MS.debounce);
   const [selection, setSelection] = useState(EMPTY_CHIP_FILTER);

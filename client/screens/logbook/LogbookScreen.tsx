@@ -9,11 +9,13 @@ import { QueryView, Screen } from '@/components/ui';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSyncStatus } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
-import { getLogbookMetrics } from '@/lib/db';
+import { getLogbookMetrics, listMilestones } from '@/lib/db';
 
 export function LogbookScreen(): ReactNode {
   const today = useToday();
   const isDownloading = useSyncStatus((status) => !status.hasCompletedFirstSync);
+  // Read before the metrics, so that the filter chips appear together.
+  const { data: milestones = [] } = useDatabaseQuery(['milestones'], listMilestones);
   // `isDownloading` travels with the metrics, so that "No entries yet" cannot appear between the
   // end of the first sync and the read of its entries.
   const query = useDatabaseQuery(
@@ -32,7 +34,11 @@ export function LogbookScreen(): ReactNode {
       <QueryView query={query}>
         {(metrics) => (
           <>
-            {entryCount > 0 ? <SearchableEntries metrics={metrics} /> : <LogbookBanners />}
+            {entryCount > 0 ? (
+              <SearchableEntries metrics={metrics} milestones={milestones} />
+            ) : (
+              <LogbookBanners />
+            )}
             {entryCount === 0 && metrics.isDownloading && <EntryListSkeleton />}
             {entryCount > 0 || metrics.isDownloading ? <SpeedDial /> : <EmptyLogbook />}
           </>
