@@ -8,16 +8,17 @@ const TEST_ID_BY_KIND = { scan: 'screen-scan', voice: 'screen-dictate' };
 interface CaptureFrameProps {
   kind: CaptureKind;
   footer?: ReactNode;
+  hasFooterDivider?: boolean;
   children: ReactNode;
 }
 
 /** The screen around each step of Scan and Dictate. */
-export function CaptureFrame({ kind, footer, children }: CaptureFrameProps): ReactNode {
+export function CaptureFrame({ kind, children, ...footerProps }: CaptureFrameProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen
       header={<ScreenHeader title={t(`capture.${kind}.title`)} exit="close" />}
-      footer={footer}
+      {...footerProps}
       testID={TEST_ID_BY_KIND[kind]}
     >
       {children}

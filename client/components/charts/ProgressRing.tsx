@@ -45,7 +45,11 @@ export function ProgressRing({ label, percentage }: ProgressRingProps): ReactNod
         )}
       </Svg>
       <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
-        <AppText variant="heading" isTabular allowFontScaling={false}>
+        <AppText
+          variant={percentage === 100 ? 'bodyStrong' : 'heading'}
+          isTabular
+          allowFontScaling={false}
+        >
           {formatPercentage(displayedPercentage)}
         </AppText>
       </Stack>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MilestoneBar } from '@/components/progress/MilestoneBar';
-import { AppText, Row, Stack } from '@/components/ui';
+import { AccessoryRow, AppText, Stack } from '@/components/ui';
 import type { MilestoneChange } from '@/lib/db';
 import { calculatePercentage } from '@shared/progress';
 import { describeCountChange } from './describeCountChange';
@@ -11,16 +11,17 @@ export function MilestoneChangeBar({ change }: { change: MilestoneChange }): Rea
   const percentage = calculatePercentage(change.countAfter, change.targetCount);
   return (
     <Stack gap="sm">
-      <Row gap="md">
-        <Stack isFlexible>
-          <AppText variant="label" numberOfLines={2}>
-            {change.name}
+      <AccessoryRow
+        accessory={
+          <AppText variant="small" color="textSecondary" isTabular>
+            {describeCountChange(t, change)}
           </AppText>
-        </Stack>
-        <AppText variant="small" color="textSecondary" isTabular>
-          {describeCountChange(t, change)}
+        }
+      >
+        <AppText variant="label" numberOfLines={2}>
+          {change.name}
         </AppText>
-      </Row>
+      </AccessoryRow>
       <MilestoneBar name={change.name} percentage={percentage} />
     </Stack>
   );

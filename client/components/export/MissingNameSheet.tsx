@@ -15,11 +15,12 @@ export function MissingNameSheet({ onContinue, onClose }: MissingNameSheetProps)
   const { t } = useTranslation();
   const { control, submitForm } = useProfileForm();
   const hasName = Boolean(useWatch({ control, name: 'displayName' })?.trim());
+  const submitName = (): unknown => submitForm(onContinue);
   const footer = (
     <Button
       variant={hasName ? 'primary' : 'secondary'}
       label={t(hasName ? 'dataExport.missingName.save' : 'dataExport.missingName.skip')}
-      onPress={() => submitForm(onContinue)}
+      onPress={submitName}
       testID="button-continue-export"
     />
   );
@@ -31,7 +32,7 @@ export function MissingNameSheet({ onContinue, onClose }: MissingNameSheetProps)
       testID="sheet-missing-name"
     >
       <AppText color="textSecondary">{t('dataExport.missingName.message')}</AppText>
-      <ProfileTextField control={control} name="displayName" />
+      <ProfileTextField control={control} name="displayName" onSubmit={submitName} />
     </Sheet>
   );
 }

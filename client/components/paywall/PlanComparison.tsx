@@ -3,7 +3,7 @@ import InfinityIcon from 'lucide-react-native/icons/infinity';
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Icon, ListGroup, Row, Stack } from '@/components/ui';
+import { AppText, Card, Icon, Row, Stack } from '@/components/ui';
 import { SPACING, createTint } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useColors';
 import { FREE_LIMITS } from '@shared/billing';
@@ -45,7 +45,7 @@ export function PlanComparison(): ReactNode {
   const describeValue = (value: FeatureValue): string =>
     typeof value === 'number' ? String(value) : t(`paywall.values.${value}`);
   return (
-    <ListGroup>
+    <Card style={styles.table}>
       <Row align="stretch" aria-hidden>
         <Stack style={styles.nameCell} />
         <Stack style={styles.valueCell}>
@@ -75,6 +75,7 @@ export function PlanComparison(): ReactNode {
             align="stretch"
             accessible
             role="group"
+            style={styles.featureRow}
             aria-label={`${feature}. ${t('paywall.free')}: ${describeValue(free)}. Premium: ${describeValue(premium)}`}
           >
             <Stack style={styles.nameCell}>
@@ -85,11 +86,13 @@ export function PlanComparison(): ReactNode {
           </Row>
         );
       })}
-    </ListGroup>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  table: { padding: 0, gap: 0, overflow: 'hidden' },
+  featureRow: { borderTopWidth: 1, borderTopColor: colors.border },
   nameCell: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: 10 },
   valueCell: {
     width: '23%',

@@ -10,10 +10,13 @@ interface ProfileFieldProps {
   control: Control<Profile>;
 }
 
-export function ProfileTextField({
-  control,
-  name,
-}: ProfileFieldProps & { name: 'displayName' | 'workplace' }): ReactNode {
+interface ProfileTextFieldProps extends ProfileFieldProps {
+  name: 'displayName' | 'workplace';
+  /** Called for the Return key. */
+  onSubmit?: () => unknown;
+}
+
+export function ProfileTextField({ control, name, onSubmit }: ProfileTextFieldProps): ReactNode {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
@@ -28,6 +31,7 @@ export function ProfileTextField({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
+      onSubmitEditing={onSubmit}
       error={fieldState.error?.message}
       characterLimit={TEXT_LIMITS.name}
       autoComplete={name === 'displayName' ? 'name' : 'organization'}

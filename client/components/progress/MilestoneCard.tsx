@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SyncMark } from '@/components/sync/SyncMark';
-import { AppText, PressableCard, Row, Stack, Tag } from '@/components/ui';
+import { AccessoryRow, AppText, PressableCard, Row, Tag } from '@/components/ui';
 import { useMilestoneStatus } from '@/hooks/progress/useMilestoneStatus';
 import { useFormatters } from '@/hooks/useLocale';
 import type { MilestoneProgress } from '@/lib/db';
@@ -31,17 +31,20 @@ export function MilestoneCard({ milestone }: { milestone: MilestoneProgress }): 
       style={styles.card}
       testID="card-milestone"
     >
-      <Row gap="sm">
-        <Stack isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {name}
-          </AppText>
-        </Stack>
-        <SyncMark syncState={syncState} />
-        <AppText variant="heading" isTabular>
-          {formatPercentage(percentage)}
+      <AccessoryRow
+        accessory={
+          <Row gap="sm">
+            <SyncMark syncState={syncState} />
+            <AppText variant="heading" isTabular>
+              {formatPercentage(percentage)}
+            </AppText>
+          </Row>
+        }
+      >
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {name}
         </AppText>
-      </Row>
+      </AccessoryRow>
       <MilestoneBar name={name} percentage={percentage} />
       <Row gap="xs" justify="space-between" canWrap>
         <AppText variant="small" color="textSecondary" isTabular>

@@ -1,7 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import { MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+
+/** Large type grows less, as in the platforms' own text styles, so that its words still fit. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.7,
+};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -11,18 +17,24 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
+/** `numberOfLines` applies at the default text size and grows with the font scale. */
 export function AppText({
   variant = 'body',
   color = 'text',
   isCentered,
   isTabular,
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_FONT_SCALE_BY_VARIANT[variant],
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
+  const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={numberOfLines && Math.round(numberOfLines * Math.max(1, fontScale))}
       style={[
         styles[variant],
         { color: colors[color] },

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Stack } from './Stack';
 
@@ -15,8 +15,15 @@ export interface ModalLayerProps {
 
 /** A transparent layer over the whole window, shown while it is mounted. */
 export function ModalLayer({ label, onClose, isTopmost, children }: ModalLayerProps): ReactNode {
+  // `tabIndex` gives the initial focus to the layer instead of its hidden backdrop.
   const content = (
-    <Stack isFlexible collapsable={false} onAccessibilityEscape={onClose}>
+    <Stack
+      isFlexible
+      collapsable={false}
+      tabIndex={-1}
+      onAccessibilityEscape={onClose}
+      style={styles.layer}
+    >
       {children}
     </Stack>
   );
@@ -35,3 +42,7 @@ export function ModalLayer({ label, onClose, isTopmost, children }: ModalLayerPr
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -13,6 +13,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** The main actions. They stay at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** False for a footer that continues the content, which normally fits without scrolling. */
+  hasFooterDivider?: boolean;
   /** False for content that scrolls itself, such as a FlashList. It then gets no side padding. */
   isScrollable?: boolean;
   /** The height of content below the focused input, such as suggestions, to keep in view. */
@@ -25,6 +27,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  hasFooterDivider = true,
   isScrollable = true,
   inputAccessoryHeight = 0,
   children,
@@ -62,7 +65,11 @@ export function Screen({
           <KeyboardStickyView offset={{ opened: bottomInset }}>
             <View
               onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-              style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
+              style={[
+                styles.footer,
+                hasFooterDivider && styles.footerDivider,
+                { paddingBottom: bottomInset + SPACING.md },
+              ]}
             >
               {footer}
             </View>
@@ -79,9 +86,8 @@ const useStyles = createThemedStyles((colors) => ({
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
+    paddingTop: SPACING.xs,
     backgroundColor: colors.background,
   },
+  footerDivider: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
 }));

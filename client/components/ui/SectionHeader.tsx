@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode {
   return (
-    <Row gap="md" style={action ? styles.withAction : styles.withoutAction}>
+    <Row canWrap style={action ? styles.withAction : styles.withoutAction}>
       <AppText role="heading" variant="overline" color="textSecondary" style={styles.title}>
         {title}
       </AppText>
@@ -22,8 +22,8 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
   withoutAction: { marginTop: SPACING.sm },
   // Offsets the height of the action's touch target.
-  withAction: { marginTop: -SPACING.sm, marginBottom: -SPACING.md },
+  withAction: { columnGap: SPACING.md, marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

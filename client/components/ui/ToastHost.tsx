@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, useToastStore, type ToastOptions } from '@/stores/toastStore';
+import { AccessoryRow } from './AccessoryRow';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { FadeIn } from './FadeIn';
@@ -36,14 +37,15 @@ function Toast({
         <Row gap="md">
           <IconCircle icon={icon ?? TONE_ICONS[tone]} color={tone} size={32} />
           <Stack isFlexible>
-            <AppText variant="bodyStrong">{title}</AppText>
-            {message ? (
-              <AppText variant="small" color="textSecondary">
-                {message}
-              </AppText>
-            ) : null}
+            <AccessoryRow accessory={accessory}>
+              <AppText variant="bodyStrong">{title}</AppText>
+              {message ? (
+                <AppText variant="small" color="textSecondary">
+                  {message}
+                </AppText>
+              ) : null}
+            </AccessoryRow>
           </Stack>
-          {accessory}
         </Row>
         {content}
       </Card>

@@ -1,3 +1,4 @@
+export { AccessoryRow } from './AccessoryRow';
 export { ActionCard } from './ActionCard';
 export { AppText } from './AppText';
 export { Banner } from './Banner';

@@ -77,7 +77,7 @@ export const dataImport = {
   },
   roles: {
     title: 'Role',
-    hint: 'Vyberte, jakou vaši roli znamenají jednotlivé hodnoty v souboru.',
+    hint: 'Ke každé hodnotě ze souboru vyberte svou roli.',
     value: '„{{label}}“',
     blank: 'Role není uvedena',
     question_one: '{{count, number}} řádek. Jaká byla vaše role?',
@@ -90,7 +90,7 @@ export const dataImport = {
   questions: {
     dateOrder: {
       title: 'Nejprve den, nebo měsíc?',
-      message: 'V souboru jsou data jako {{example}}.',
+      message: 'Soubor obsahuje například datum {{example}}.',
     },
     blankDates: {
       title: 'Některé řádky nemají datum',
@@ -113,7 +113,7 @@ export const dataImport = {
   answers: {
     dayFirst: 'Nejprve den',
     monthFirst: 'Nejprve měsíc',
-    copyPrevious: 'Použít to datum',
+    copyPrevious: 'Použít datum nad nimi',
     hours: 'Hodiny',
     minutes: 'Minuty',
     manyEntries: 'Uvedený počet',
@@ -204,7 +204,7 @@ export const dataImport = {
     },
     damaged_file: {
       title: 'Soubor nelze přečíst',
-      message: 'Může být poškozený nebo neúplně stažený. Uložte nebo stáhněte jej znovu.',
+      message: 'Může být poškozený nebo neúplně stažený. Znovu jej uložte nebo stáhněte.',
     },
   },
 };

@@ -21,7 +21,7 @@ export const entry = {
     newTitle: 'Nový záznam',
     editTitle: 'Úprava záznamu',
     save: 'Uložit záznam',
-    saveAndAddAnother: 'Uložit a přidat další',
+    saveAndAddAnother: 'Uložit a další',
     recent: 'Vaše časté výkony',
     suggestions: 'Našeptávač',
     duplicate_one: 'Tento výkon už v daný den máte. Uložte ho, jen pokud jde o další případ.',

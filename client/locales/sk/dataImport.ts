@@ -77,7 +77,7 @@ export const dataImport = {
   },
   roles: {
     title: 'Roly',
-    hint: 'Vyberte, akú vašu rolu znamenajú jednotlivé hodnoty v súbore.',
+    hint: 'Ku každej hodnote zo súboru vyberte svoju rolu.',
     value: '„{{label}}“',
     blank: 'Rola nie je uvedená',
     question_one: '{{count, number}} riadok. Aká bola vaša rola?',
@@ -89,7 +89,7 @@ export const dataImport = {
   },
   questions: {
     dateOrder: {
-      title: 'Najprv deň, alebo mesiac?',
+      title: 'Najprv deň alebo mesiac?',
       message: 'V súbore sú dátumy ako {{example}}.',
     },
     blankDates: {
@@ -97,7 +97,7 @@ export const dataImport = {
       message: 'Prvý je riadok {{example}}. Platí pre ne dátum nad nimi?',
     },
     durationUnit: {
-      title: 'Hodiny, alebo minúty?',
+      title: 'Hodiny alebo minúty?',
       message: 'Trvanie ako {{example}} nemá jednotku.',
     },
     caseCounts: {
@@ -113,7 +113,7 @@ export const dataImport = {
   answers: {
     dayFirst: 'Najprv deň',
     monthFirst: 'Najprv mesiac',
-    copyPrevious: 'Použiť ten dátum',
+    copyPrevious: 'Použiť dátum nad nimi',
     hours: 'Hodiny',
     minutes: 'Minúty',
     manyEntries: 'Uvedený počet',

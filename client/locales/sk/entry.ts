@@ -21,7 +21,7 @@ export const entry = {
     newTitle: 'Nový záznam',
     editTitle: 'Úprava záznamu',
     save: 'Uložiť záznam',
-    saveAndAddAnother: 'Uložiť a pridať ďalší',
+    saveAndAddAnother: 'Uložiť a ďalší',
     recent: 'Vaše časté výkony',
     suggestions: 'Ponúkané možnosti',
     duplicate_one: 'Tento výkon už v daný deň máte. Uložte ho, len ak ide o ďalší prípad.',

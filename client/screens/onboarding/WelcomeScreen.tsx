@@ -47,7 +47,11 @@ export function WelcomeScreen(): ReactNode {
   const scaledHeight = height / fontScale;
   const isTall = scaledHeight >= MIN_HEIGHT_FOR_LARGE_TITLE;
   return (
-    <Screen footer={<EmailForm initialEmail={email ?? ''} />} testID="screen-welcome">
+    <Screen
+      footer={<EmailForm initialEmail={email ?? ''} />}
+      hasFooterDivider={false}
+      testID="screen-welcome"
+    >
       <Stack gap={isTall ? 'xl' : 'md'} justify="center" style={styles.introduction}>
         <Wordmark markSize={isTall ? 56 : 44} />
         {reason === 'none' ? (

@@ -6,6 +6,7 @@ import { Screen, ScreenHeader, StatusView } from '@/components/ui';
 import { usePeriodFormatters } from '@/hooks/progress/usePeriodFormatters';
 import { getPeriodDates } from '@/lib/progress/periods';
 import type { ScreenProps } from '@/navigation/routes';
+import { capitalizeText } from '@shared/text';
 
 export function PeriodEntriesScreen({ route }: ScreenProps<'PeriodEntries'>): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function PeriodEntriesScreen({ route }: ScreenProps<'PeriodEntries'>): Re
   const { period } = route.params;
   return (
     <Screen
-      header={<ScreenHeader title={formatPeriod(period)} />}
+      header={<ScreenHeader title={capitalizeText(formatPeriod(period))} />}
       isScrollable={false}
       testID="screen-period-entries"
     >

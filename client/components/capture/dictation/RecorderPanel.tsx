@@ -58,16 +58,8 @@ export function RecorderPanel({
     onDiscarded();
   }
 
-  return (
-    <CaptureFrame kind="voice">
-      <Stack gap="sm" justify="space-evenly" style={styles.content}>
-        <RecordingTimer isRecording={isRecording} durationMs={recorder.durationMs} />
-        <LevelMeter levels={recorder.levels} height={isCompact ? 40 : 104} />
-        <Stack gap="sm">
-          <ExampleCard />
-          <RemainingAllowance kind="voice" />
-        </Stack>
-      </Stack>
+  const controls = (
+    <>
       <CaptureControls
         label={t(isRecording ? 'capture.voice.stop' : 'capture.voice.start')}
         isDisabled={isDisabled}
@@ -94,6 +86,19 @@ export function RecorderPanel({
       <AppText variant="small" color="textSecondary" isCentered>
         {t(isRecording ? 'capture.voice.stopHint' : 'capture.voice.startHint')}
       </AppText>
+    </>
+  );
+
+  return (
+    <CaptureFrame kind="voice" footer={controls} hasFooterDivider={false}>
+      <Stack gap="sm" justify="space-evenly" style={styles.content}>
+        <RecordingTimer isRecording={isRecording} durationMs={recorder.durationMs} />
+        <LevelMeter levels={recorder.levels} height={isCompact ? 40 : 104} />
+        <Stack gap="sm">
+          <ExampleCard />
+          <RemainingAllowance kind="voice" />
+        </Stack>
+      </Stack>
     </CaptureFrame>
   );
 }
