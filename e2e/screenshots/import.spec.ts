@@ -45,4 +45,6 @@ test('import', async ({ page, language, openAccount, captureScreen }) => {
   await page.getByTestId('button-start-import').click();
   await expect(page.getByTestId('state-import-summary')).toBeVisible();
   await captureScreen('import-summary');
+  await page.getByTestId('row-rejected').scrollIntoViewIfNeeded();
+  await captureScreen('import-summary-rejected');
 });

@@ -4,10 +4,32 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MilestoneChangeBar } from '@/components/entryForm/MilestoneChangeBar';
-import { Button, Card, Note, SectionHeader, Stack, StatusView } from '@/components/ui';
-import type { ImportResult } from '@/lib/import';
+import { Button, Card, ListGroup, Note, SectionHeader, Stack, StatusView } from '@/components/ui';
+import type { ImportResult, RejectedRow } from '@/lib/import';
 import { ImportFrame } from './ImportFrame';
 import { PlanMetrics } from './PlanMetrics';
+import { RejectedRowView } from './preview/PreviewRows';
+
+/** The preview has the full list. */
+const MAX_LISTED_ROW_COUNT = 50;
+
+function RejectedRows({ rows }: { rows: RejectedRow[] }): ReactNode {
+  const { t } = useTranslation();
+  const listedRows = rows.slice(0, MAX_LISTED_ROW_COUNT);
+  const title = t('dataImport.metrics.rejected');
+  const fraction = t('dataImport.fraction', { part: listedRows.length, total: rows.length });
+  return (
+    <>
+      <SectionHeader title={listedRows.length < rows.length ? `${title} · ${fraction}` : title} />
+      <Note text={t('dataImport.summary.rejectedHint')} />
+      <ListGroup>
+        {listedRows.map((row, index) => (
+          <RejectedRowView key={index} row={row} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
 
 interface SummaryStepProps {
   result: ImportResult;
@@ -44,7 +66,6 @@ export function SummaryStep({ result: { plan, reward }, onUndo }: SummaryStepPro
         testID="state-import-summary"
       >
         <PlanMetrics plan={plan} />
-        {plan.rejectedRows.length > 0 && <Note text={t('dataImport.summary.rejectedHint')} />}
         {reward.milestoneChanges.length > 0 && (
           <>
             <SectionHeader title={t('dataImport.summary.milestones')} />
@@ -57,6 +78,7 @@ export function SummaryStep({ result: { plan, reward }, onUndo }: SummaryStepPro
             </Card>
           </>
         )}
+        {plan.rejectedRows.length > 0 && <RejectedRows rows={plan.rejectedRows} />}
       </StatusView>
     </ImportFrame>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RoleTag } from '@/components/entry/RoleTag';
 import { AppText, Row, Stack } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useLocale';
 import type { AcceptedRow, RejectedRow } from '@/lib/import';
 
@@ -15,7 +15,6 @@ interface NumberedRowProps {
 
 function NumberedRow({ rowNumber, children, testID }: NumberedRowProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Row gap="md" accessible style={styles.row} testID={testID}>
       <Stack align="center" style={styles.number}>
@@ -44,7 +43,6 @@ function Details({ parts }: { parts: (string | null | undefined)[] }): ReactNode
 
 export function AcceptedRowView({ row: { location, entry } }: { row: AcceptedRow }): ReactNode {
   const { formatDate, formatDuration } = useFormatters();
-  const styles = useStyles();
   const { durationMin, diagnosis, operatorName, supervisorName, setting, notes } = entry;
   return (
     <NumberedRow rowNumber={location.rowNumber} testID="row-accepted">
@@ -75,13 +73,8 @@ export function RejectedRowView({ row }: { row: RejectedRow }): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    marginHorizontal: SPACING.lg,
-    paddingVertical: 10,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   number: { minWidth: 40 },
   details: { columnGap: SPACING.sm },
-}));
+});

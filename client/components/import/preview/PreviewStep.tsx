@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Chip, ChipGroup, Stack } from '@/components/ui';
+import { Button, Chip, ChipGroup, Divider, Stack } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { AcceptedRow, RejectedRow } from '@/lib/import';
 import { ImportFrame } from '../ImportFrame';
@@ -34,6 +34,14 @@ function ImportButton({ plan, isUpdating, onImport }: PreviewStepProps): ReactNo
   );
 }
 
+function RowDivider(): ReactNode {
+  return (
+    <Stack style={styles.divider}>
+      <Divider />
+    </Stack>
+  );
+}
+
 export function PreviewStep(props: PreviewStepProps): ReactNode {
   const { t } = useTranslation();
   const [preferredListName, setPreferredListName] = useState<ListName>('new');
@@ -49,6 +57,7 @@ export function PreviewStep(props: PreviewStepProps): ReactNode {
         renderItem={({ item }) =>
           'entry' in item ? <AcceptedRowView row={item} /> : <RejectedRowView row={item} />
         }
+        ItemSeparatorComponent={RowDivider}
         ListHeaderComponent={
           <Stack gap="md" style={styles.header}>
             <FileSettings {...props} />
@@ -78,5 +87,6 @@ export function PreviewStep(props: PreviewStepProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  divider: { paddingHorizontal: SPACING.lg },
   header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
 });
