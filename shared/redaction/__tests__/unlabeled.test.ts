@@ -80,12 +80,14 @@ describe('names that no table lists', () => {
     'MENO PACIENTA ....... [NAME SZILÁRD DZURKO]',
     'Nemocnice Zábřeh, [NAME Yaw Boateng] r.c.[ID 770519/5583]',
     'Mrs [NAME Oonagh Tierney] (formerly [NAME Gilhooly])',
+    'Subject: [NAME Yaw Boateng] (M)  D.O.B. [DOB 30/08/1970]',
     'B/O [NAME Priyanka Deshmukh]',
     'Mum ([NAME Nuala]) [PHONE 085 230 7714]',
     "Seen with Mr. [NAME Yazzie]'s wife, [NAME Darlene]. Her sister, [NAME Wilhelmina], agreed.",
     'Odber u p. [NAME Csonkovej] vykonal MUDr. Kováč.',
     '[NAME Deshawn] is a 7-year-old boy.',
     'Procedure: Colonoscopy\nIfeoma Nwachukwu ST5',
+    'Wound closed.\nZBIGNIEW OYELARAN, M.D.',
     'op. Csaba Kertész / as. Al-Hakimi',
   ])('%j', expectRedaction);
 });

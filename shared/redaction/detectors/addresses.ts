@@ -16,6 +16,7 @@ import { MEDICAL_TITLES } from '../vocabulary/people';
 
 const MAX_ADDRESS_TOKEN_COUNT = 16;
 const MAX_CONTINUATION_COUNT = 3;
+const MAX_LEADING_NUMBER_COUNT = 4;
 
 const POSTCODE_FORMATS = [
   /(^\d{3} |, ?\d{3} ?|\d \d{3} )\d\d,? \p{Lu}\p{L}{2}|\p{L}{3},? \d{3} \d\d$/u, // Slovakia, Czechia
@@ -111,6 +112,12 @@ function markStreet(first: Token): void {
 /** A postcode or a noun such as `ulica` vouches for the whole clause, whatever its other words. */
 function markPostalClause(first: Token): void {
   if (!startsClause(first) && !/\d/.test(first.text) && !STREET_NOUNS.hasWord(first)) return;
+  // An address reaches its first word within a house number and a postcode.
+  if (
+    takeTokens(first, MAX_LEADING_NUMBER_COUNT + 1, ({ text }) => /^\d+$/.test(text)).length >
+    MAX_LEADING_NUMBER_COUNT
+  )
+    return;
   const parts = readAddressParts(first);
   if (!parts.some(({ text }) => /\D/.test(text))) return;
   // A leading clause without a number is the addressee, which the name detector needs unmarked.

@@ -78,7 +78,7 @@ export function markCodes(tokens: Token[]): void {
   const dateTokens = new Set(tokens.flatMap((token) => readDate(token)?.tokens ?? []));
   for (const token of tokens.filter(hasDigit)) {
     if (hasNonPatientLabel(token) && token.field?.kind !== 'staff') continue;
-    const groups = readDigitGroups(token);
+    const groups = token.text.length > 1 ? readDigitGroups(token) : [];
     const isGrouped =
       groups.length >= MIN_GROUP_COUNT &&
       groups.every((group) => group.text.length > 1 && !dateTokens.has(group)) &&

@@ -10,6 +10,7 @@ import {
   isPossibleProperNoun,
   isTitle,
   isVocabularyWord,
+  startsQualification,
 } from './nameWords';
 
 const MAX_NAME_TOKEN_COUNT = 8;
@@ -67,6 +68,7 @@ function isNameWord(token: Token): boolean {
   if (!isFreeWord(token)) return false;
   if (isEnclosedSurname(token) || isShortName(token)) return true;
   if (isProcedureAfterSurname(token)) return false;
+  if (token.gap === ', ' && startsQualification(token)) return false;
   if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isVocabularyWord(token);
   return token.isCapitalized && !isVocabularyWord(token);
 }

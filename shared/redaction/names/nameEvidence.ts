@@ -17,14 +17,19 @@ import {
   PATIENT_WORDS,
   RELATIVES,
   SPEAKER_CONJUNCTIONS,
-  STAFF_QUALIFICATIONS,
   STAFF_ROLES,
   STAFF_VERBS,
 } from '../vocabulary/people';
 import { isGivenName } from './inflection';
 import type { NameCandidate } from './nameCandidates';
 import { hasNameShape, isFullName } from './nameShapes';
-import { isAbbreviation, isInitial, isPossibleProperNoun, isTitle } from './nameWords';
+import {
+  isAbbreviation,
+  isInitial,
+  isPossibleProperNoun,
+  isTitle,
+  startsQualification,
+} from './nameWords';
 
 const MAX_AUXILIARY_COUNT = 4;
 
@@ -67,10 +72,7 @@ export function isNameFieldValue(name: NameCandidate): boolean {
 }
 
 export function hasStaffTitle({ titles, last: { next } }: NameCandidate): boolean {
-  return (
-    titles.some(MEDICAL_TITLES.hasWord) ||
-    (!next?.isLineStart && STAFF_QUALIFICATIONS.hasWord(next))
-  );
+  return titles.some(MEDICAL_TITLES.hasWord) || (!next?.isLineStart && startsQualification(next));
 }
 
 export function followsPatientCue(name: NameCandidate): boolean {

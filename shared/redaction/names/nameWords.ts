@@ -43,6 +43,12 @@ export function isTitle(token: Token): boolean {
   return COURTESY_TITLES.hasWord(token);
 }
 
+/** A lone `M` is the patient's sex, although OCR folding gives it the key of `RN`. */
+export function startsQualification(token: Token | undefined): boolean {
+  if (token?.text.length !== 1) return STAFF_QUALIFICATIONS.hasWord(token);
+  return token.next?.gap === '.' && STAFF_QUALIFICATIONS.hasPhraseEndingAt(token.next);
+}
+
 export function isInitial({ text, isCapitalized }: Token): boolean {
   return text.length === 1 && isCapitalized;
 }
