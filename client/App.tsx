@@ -1,7 +1,7 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -41,16 +41,30 @@ function createRuntime(services: AppServices): AppRuntime {
   return { ...services, sessionManager, billingService };
 }
 
+const runtimeByServices = new WeakMap<AppServices, AppRuntime>();
+
+/**
+ * Android remounts the app in the same process when it recreates the activity, as after a change
+ * of the font size. A second runtime would sync and rotate the tokens beside the first.
+ */
+function getRuntime(services: AppServices): AppRuntime {
+  const runtime = runtimeByServices.get(services) ?? createRuntime(services);
+  runtimeByServices.set(services, runtime);
+  return runtime;
+}
+
 /** Loads the settings and the session behind the splash screen. */
 async function launchApp({ sessionManager, cacheStorage }: AppRuntime): Promise<void> {
-  cacheStorage.clearFiles().catch(console.error);
-  await loadSettings();
-  await sessionManager.restoreSession();
+  if (sessionManager.getState().status === 'loading') {
+    cacheStorage.clearFiles().catch(console.error);
+    await loadSettings();
+    await sessionManager.restoreSession();
+  }
   SplashScreen.hide();
 }
 
 export function App({ services }: { services: AppServices }): ReactNode {
-  const [runtime] = useState(() => createRuntime(services));
+  const runtime = getRuntime(services);
   const styles = useStyles();
   const barStyle = useActiveScheme() === 'dark' ? 'light' : 'dark';
   const appearance = useSettingsStore((settings) => settings.appearance);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import {
   AccessibilityInfo,
@@ -13,6 +13,7 @@ import {
 import { FullWindowOverlay } from 'react-native-screens';
 import { showDialog } from '@/stores/dialogStore';
 import { eraseSettings, updateSettings } from '@/stores/settingsStore';
+import { App } from '../App';
 import { flushUpdates, launchApp } from './launchApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
@@ -37,6 +38,17 @@ test('the splash screen gives way to an error when the keychain cannot be read',
   await launchApp('signedIn', { secretStore: { getSecret } });
   expect(SplashScreen.hide).toHaveBeenCalled();
   expect(screen.getByTestId('screen-storage-error')).toBeVisible();
+});
+
+test('a remount in the same process continues the open session', async () => {
+  await launchApp('signedIn');
+  const { services } = screen.UNSAFE_getByType(App).props;
+  const openDatabase = jest.spyOn(services.databaseOpener, 'openDatabase');
+  screen.unmount();
+  render(<App services={services} />);
+  await flushUpdates();
+  expect(screen.getByTestId('screen-logbook')).toBeVisible();
+  expect(openDatabase).not.toHaveBeenCalled();
 });
 
 test('a dialog opens above a sheet, closes the keyboard and obeys the escape gesture', async () => {
