@@ -1,15 +1,17 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import type { FileExporter } from '../types';
 import { EXPORT_DIRECTORY_NAME, deleteIfExists } from './fileSystem';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 
-/** On Android the share sheet can return before the receiving app has read the file. */
-export const ANDROID_DELETION_DELAY_MS = 5 * 60_000;
+/**
+ * `shareAsync` can resolve while the file is still needed: on Android before the receiving app has
+ * read it, and on iOS when one destination is cancelled and the share sheet stays open.
+ */
+export const DELETION_DELAY_MS = 5 * 60_000;
 
 async function shareFile(
   fileName: string,
@@ -18,15 +20,13 @@ async function shareFile(
 ): Promise<void> {
   // A directory per export, so that a delayed deletion never hits a later file of the same name.
   const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME, createUuid());
-  const deleteDirectory = (): void => deleteIfExists(directory);
   directory.create({ intermediates: true });
   try {
     const file = new File(directory, fileName);
     await writeFile(file);
     await shareAsync(file.uri, { mimeType });
   } finally {
-    if (Platform.OS === 'android') setTimeout(deleteDirectory, ANDROID_DELETION_DELAY_MS);
-    else deleteDirectory();
+    setTimeout(() => deleteIfExists(directory), DELETION_DELAY_MS);
   }
 }
 

@@ -1,8 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
-import { ANDROID_DELETION_DELAY_MS, fileExporter } from '../fileExporter';
+import { DELETION_DELAY_MS, fileExporter } from '../fileExporter';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -29,10 +28,10 @@ test('a text file is shared under its name', async () => {
   expect(sharedFiles).toEqual([CSV_FILE]);
 });
 
-test('the copy is deleted at once on iOS, and after a delay on Android', async () => {
+test('the copy is deleted after a delay', async () => {
   await fileExporter.shareTextFile(CSV_FILE);
-  expect(countExportDirectories()).toBe(Platform.OS === 'android' ? 1 : 0);
-  jest.advanceTimersByTime(ANDROID_DELETION_DELAY_MS);
+  expect(countExportDirectories()).toBe(1);
+  jest.advanceTimersByTime(DELETION_DELAY_MS);
   expect(countExportDirectories()).toBe(0);
 });
 
