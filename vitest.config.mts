@@ -19,9 +19,15 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
-      { extends: true, test: { name: 'unit', include: ['**/__tests__/**/*.test.ts'], exclude: [BUNDLE_TEST_PATH] } },
+      {
+        extends: true,
+        test: { name: 'unit', include: ['**/__tests__/**/*.test.ts'], exclude: [BUNDLE_TEST_PATH] },
+      },
       // Bundling takes every core, so it runs after the other tests.
-      { extends: true, test: { name: 'bundles', include: [BUNDLE_TEST_PATH], sequence: { groupOrder: 1 } } },
+      {
+        extends: true,
+        test: { name: 'bundles', include: [BUNDLE_TEST_PATH], sequence: { groupOrder: 1 } },
+      },
     ],
   },
 });
