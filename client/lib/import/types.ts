@@ -106,6 +106,7 @@ export type RejectionCode =
   | 'missing_date'
   | 'invalid_date'
   | 'ambiguous_date'
+  | 'ambiguous_year'
   | 'date_in_future'
   | 'date_too_early'
   | 'missing_procedure'

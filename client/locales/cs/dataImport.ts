@@ -144,6 +144,7 @@ export const dataImport = {
     missing_date: 'Chybí datum',
     invalid_date: 'Nejde o platné datum se dnem, měsícem a rokem',
     ambiguous_date: 'Pořadí dne a měsíce není jasné',
+    ambiguous_year: 'Rok není jasný, zapište ho čtyřmi číslicemi',
     date_in_future: 'Datum je v budoucnosti',
     date_too_early: 'Datum je před rokem 1950',
     missing_procedure: 'Chybí výkon',

@@ -135,6 +135,7 @@ export const dataImport = {
     missing_date: 'No date',
     invalid_date: 'Not a valid date with day, month and year',
     ambiguous_date: 'The order of day and month isn’t clear',
+    ambiguous_year: 'The year isn’t clear; write it with four digits',
     date_in_future: 'The date is in the future',
     date_too_early: 'The date is before 1950',
     missing_procedure: 'No procedure',

@@ -144,6 +144,7 @@ export const dataImport = {
     missing_date: 'Chýba dátum',
     invalid_date: 'Nejde o platný dátum s dňom, mesiacom a rokom',
     ambiguous_date: 'Poradie dňa a mesiaca nie je jasné',
+    ambiguous_year: 'Rok nie je jasný, zapíšte ho štyrmi číslicami',
     date_in_future: 'Dátum je v budúcnosti',
     date_too_early: 'Dátum je pred rokom 1950',
     missing_procedure: 'Chýba výkon',

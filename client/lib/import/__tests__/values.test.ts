@@ -14,6 +14,16 @@ function previewColumn(heading, cells, answers = {}) {
 }
 
 describe('dates', () => {
+  it('refuses two-digit years that probably come first', async () => {
+    expect(await previewDates(['25-11-03', '26-01-14'])).toMatchObject({
+      rejections: ['2 ambiguous_year', '3 ambiguous_year'],
+    });
+    expect((await previewDates(['14-11-25', '26-01-26'])).listValues('date')).toEqual([
+      '2025-11-14',
+      '2026-01-26',
+    ]);
+  });
+
   it('reads the usual spellings', async () => {
     const dates = [
       '3. 1. 2026',

@@ -1,4 +1,11 @@
-import { addDays, detectDateOrder, parseDate, type LocalDate, type ParsedDate } from '@shared/date';
+import {
+  addDays,
+  detectDateOrder,
+  getToday,
+  parseDate,
+  type LocalDate,
+  type ParsedDate,
+} from '@shared/date';
 import { getCell } from '../columns/mapping';
 import { memoizeParser } from '../memoizeParser';
 import type { Question } from '../types';
@@ -8,6 +15,23 @@ import { Rejection } from './Rejection';
 /** A date cell that lost its format. */
 const SERIAL_NUMBER = /^(\d{5})([.,]\d+)?$/;
 const DOTTED_DATE = /\d\. ?\d{1,2}\./;
+const TWO_DIGIT_COMPONENTS = /^\d\d[-/]\d\d[-/]\d\d$/;
+
+/**
+ * Returns the `texts` such as `26-01-03` when the year probably comes first: all of them are then
+ * past dates, and the logbook begins later than it would with the year last.
+ */
+function findYearFirstTexts(texts: readonly string[]): Set<string> {
+  const today = getToday();
+  const candidates = texts.filter((text) => TWO_DIGIT_COMPONENTS.test(text));
+  const findLowestComponent = (offset: number): string =>
+    candidates.map((text) => text.slice(offset, offset + 2)).sort()[0] ?? '';
+  const areAllPast = candidates.every((text) => {
+    const date = parseDate(`20${text}`)?.dayFirst;
+    return date && date <= today;
+  });
+  return new Set(areAllPast && findLowestComponent(0) > findLowestComponent(6) ? candidates : []);
+}
 
 export function createDateParser(dateEpoch: LocalDate): (text: string) => ParsedDate | null {
   return memoizeParser((text) => {
@@ -23,6 +47,7 @@ export function createDateReader(input: ReaderInput): FieldReader<LocalDate> {
   const parseDateCell = createDateParser(table.dateEpoch);
   const texts = listDistinctCells(rows, mapping, 'date');
   const detectedOrder = detectDateOrder(texts.flatMap((text) => parseDateCell(text) ?? []));
+  const yearFirstTexts = findYearFirstTexts(texts);
   const order = detectedOrder ?? answers.dateOrder;
 
   function dependsOnOrder(text: string): boolean {
@@ -39,6 +64,7 @@ export function createDateReader(input: ReaderInput): FieldReader<LocalDate> {
   }
 
   function readText(text: string): LocalDate | Rejection {
+    if (yearFirstTexts.has(text)) return new Rejection('ambiguous_year', text);
     const textOrder = dependsOnOrder(text) ? order : 'dayFirst';
     if (!textOrder) return new Rejection('ambiguous_date', text, { needsAnswer: true });
     return parseDateCell(text)?.[textOrder] ?? new Rejection('invalid_date', text);
