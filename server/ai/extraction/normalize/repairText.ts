@@ -1,6 +1,6 @@
-type Repair = [pattern: RegExp, replace: (match: string, ...groups: string[]) => string];
+import { flattenLayout } from './flattenLayout';
+import { COLUMN_GAP, applyRepairs, type Repair } from './repairs';
 
-const COLUMN_GAP = '   ';
 const ICD_CODE = /^[OI]\d\d(?:\.\d{1,2})?\.?$/;
 
 function repairDigits(run: string): string {
@@ -53,6 +53,12 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<=\p{Lu})0(?=\p{Lu})|(?<![\p{L}\d.,:/-])0(?=\p{L}{4})/gu, () => 'O'],
   [/(?<=\p{L})0(?=\p{Ll}{2})|(?<=\p{Ll}{2})0(?=\p{Ll})/gu, () => 'o'],
   [/(?<=\p{Ll}{2})6(?=\p{Ll}{2})/gu, () => 'ó'],
+  [/(?<=: {1,3})1(?=\d\d\.\d \p{Lu}\p{Ll}{3})/gu, () => 'I'],
+  // Similar glyphs: "disIocation", "CIosed", "lll. st.", "vl'avo", "Dg,:".
+  [/(?<=\p{L}\p{Ll})(?<!Ma?c)I(?![\p{Lu}\d])|(?<=\b[A-HJ-NP-Z])I(?=\p{Ll}{2})/gu, () => 'l'],
+  [/(?<= )lll?(?=[. ])/g, (numeral) => 'I'.repeat(numeral.length)],
+  [/l'(?=[aou]\p{Ll})/gu, () => 'ľ'],
+  [/(?<=\p{L}),(?=:)/gu, () => '.'],
   [/(?<=\p{L}) (?=\.:)/gu, () => ''],
   [/(?<=\bMUD[rR]),(?= \p{Lu}\p{Ll})/gu, () => '.'],
   [/(?<!\p{L})rn(?=\p{Ll})/gu, () => 'm'],
@@ -76,12 +82,14 @@ const DATE_REPAIRS: Repair[] = [
 
 /** Returns `text` with uniform typography and, when `isOcrOutput`, without typical OCR damage. */
 export function repairText(text: string, isOcrOutput: boolean): string {
-  return [
-    ...TYPOGRAPHY_REPAIRS,
-    ...(isOcrOutput ? [...LINE_BREAK_REPAIRS, ...OCR_REPAIRS] : []),
+  const composed = text
+    .normalize('NFC')
+    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
+  const uniform = applyRepairs(composed, TYPOGRAPHY_REPAIRS);
+  if (!isOcrOutput) return applyRepairs(uniform, DATE_REPAIRS);
+  return applyRepairs(flattenLayout(uniform), [
+    ...LINE_BREAK_REPAIRS,
+    ...OCR_REPAIRS,
     ...DATE_REPAIRS,
-  ].reduce(
-    (repaired, [pattern, replace]) => repaired.replace(pattern, replace),
-    text.normalize('NFC').replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC')),
-  );
+  ]);
 }

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Lexicon } from '../lexicon/lexicon';
+import { toKey } from '../lexicon/phraseList';
 import {
   hasType,
   isCapitalized,
@@ -16,19 +17,30 @@ const MIN_FUZZY_LENGTH = 5;
 const MIN_TWO_EDIT_LENGTH = 8;
 const MAX_LABEL_WORD_COUNT = 3;
 const MIN_SPOKEN_ACRONYM_LENGTH = 3;
+const MAX_WORD_LENGTH = 30;
+const MISREAD_GLYPHS: [misread: RegExp, glyph: string][] = [
+  // "Pokorná" and "odborná" are not tumours in "-oma".
+  [/rn(?!á$|(?<=^\p{Lu}.*)a$)/gu, 'm'],
+  [/(?<=.{3}[cmstz])l(?=[aes]$|on$)|(?<=^[Dd])l(?=ag)/g, 'i'],
+];
 
-/** Replaces "rn" with the "m" that OCR misread, where that makes an unknown word a known one. */
+/** Returns the spellings of `word` with one of its `MISREAD_GLYPHS` replaced. */
+function listRespellings(word: string): string[] {
+  return MISREAD_GLYPHS.flatMap(([pattern, glyph]) =>
+    Array.from(
+      word.matchAll(pattern),
+      ({ 0: misread, index }) => word.slice(0, index) + glyph + word.slice(index + misread.length),
+    ),
+  );
+}
+
+/** Replaces a glyph that OCR misread, where that makes an unknown word a known one. */
 export function repairMisreadWords(tokens: Token[], { phrases }: Lexicon): Token[] {
   return tokens.map((token) => {
-    const key = token.key.replace('rn', 'm');
-    // "Pokorná" and "odborná" are not tumours in "-oma".
-    const isAdjective = /rná$|^\p{Lu}.*rna$/u.test(token.text);
-    const isMisread =
-      token.text.includes('rn') &&
-      !isAdjective &&
-      !phrases.hasWord(token.key) &&
-      phrases.hasWord(key);
-    return isMisread ? { ...token, key, text: token.text.replace('rn', 'm') } : token;
+    const respellings = token.text.length > MAX_WORD_LENGTH ? [] : listRespellings(token.text);
+    if (respellings.length === 0 || phrases.hasWord(token.key)) return token;
+    const text = respellings.find((respelling) => phrases.hasWord(toKey(respelling)));
+    return text ? { ...token, text, key: toKey(text) } : token;
   });
 }
 

@@ -3,7 +3,7 @@ import { isLowerCase, type Token } from '../token';
 
 const PLACEHOLDER = /\[[A-Z]{2,12}\](?:'s)?/;
 const NUMBER = /\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:(?:st|nd|rd|th|ST|ND|RD|TH)\b)?/;
-const WORD = /[A-Z]\d\d\.\d+|\p{L}[\p{L}\p{M}\d]*(?:'\p{L}+)?/u;
+const WORD = /[A-Z]\d\d\.\d+|[A-Z][A-Za-z]:YAG|\p{L}[\p{L}\p{M}\d]*(?:'\p{L}+)?/u;
 const TOKEN = new RegExp(`(${PLACEHOLDER.source})|(${NUMBER.source})|(${WORD.source})|\\S`, 'gu');
 const PLAIN_NUMBER = /^(\d+(?:[.,]\d+)?)([a-z]{2})?$/i;
 const MIN_COLUMN_GAP = 2;

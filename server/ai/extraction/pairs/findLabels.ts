@@ -77,12 +77,17 @@ function parseLabelBeforeColon(
   );
   if (runStart === end) return undefined;
   const [first, preceding] = [tokens[runStart], tokens[runStart - 1]?.key];
+  // The wrapped value of the left column precedes the label in "z bukální sliznice Tel.:".
+  const followsWrappedValue =
+    isLowerCase(first) &&
+    tokens.slice(runStart, end).some(({ text }) => /^\p{Lu}\p{Ll}/u.test(text));
   const startsSegment =
     first?.startsLine ||
     (first?.startsCell && preceding !== ':') ||
     preceding === '.' ||
     (preceding === ',' && isUpperCase(first) && !isUpperCase(tokens[runStart - 2]));
-  const start = startsSegment ? runStart : findEmbeddedLabelStart(tokens, end);
+  const start =
+    startsSegment && !followsWrappedValue ? runStart : findEmbeddedLabelStart(tokens, end);
   return createLabel(
     tokens,
     { start: Math.max(start, runStart, minStart), end: colonIndex + 1 },
@@ -91,7 +96,7 @@ function parseLabelBeforeColon(
 }
 
 /** Returns whether `next` can start the value of a `label` that has no delimiter. */
-function startsValue(label: Label, first: Token, next: Token): boolean {
+function startsValue(label: Label, first: Token, next: Token, hasCapitals: boolean): boolean {
   if (next.kind === 'number' || next.kind === 'placeholder')
     return !hasType(first, 'procedureName');
   if (hasType(next, 'title')) return true;
@@ -100,7 +105,7 @@ function startsValue(label: Label, first: Token, next: Token): boolean {
   if (label.category === 'staff')
     return isCapitalized(next) && hasType(label, 'operator', 'assistant', 'doctor');
   const isClinical = label.category === 'procedure' || label.category === 'diagnosis';
-  return isClinical && (isCapitalized(first) || isCapitalized(next));
+  return isClinical && (isCapitalized(first) || isCapitalized(next) || !hasCapitals);
 }
 
 /** Returns whether the token at `index` continues a label that has no colon. */
@@ -152,7 +157,7 @@ function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefin
   }
   if (['-', ';', '='].includes(next.key)) return createLabel(tokens, { start, end: end + 1 }, true);
   const label = createLabel(tokens, { start, end }, false);
-  return startsValue(label, first, next) ? label : undefined;
+  return startsValue(label, first, next, !isLowerCase(tokens[0])) ? label : undefined;
 }
 
 /** Returns the labels of a printed document, in reading order. */

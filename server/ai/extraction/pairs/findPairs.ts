@@ -24,15 +24,13 @@ export interface SourceDocument extends NormalizedText {
 /** A line with more labels is running text, whose values do not wrap. */
 const MAX_WRAPPING_LABEL_COUNT = 4;
 const MAX_VALUE_LENGTH = 400;
+const FIELD_TYPES = ['operator', 'assistant', 'anaesthetist', 'duration', 'diagnosis'] as const;
 
-/** In "Diagnóza Hematóm vľavo Sála 4", only a capital letter marks the second label. */
-function startsNextField(token: Token, label: Label): boolean {
-  return (
-    !label.isDelimited &&
-    /^\p{Lu}\p{Ll}{2}/u.test(token.text) &&
-    isLabelKeyword(token) &&
-    !hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier')
-  );
+/** The second label has no colon in "Diagnóza Hematóm Sála 4" and in "Výkon: TURP, operatér Kos". */
+function startsNextField(token: Token, previous: Token | undefined, label: Label): boolean {
+  if (hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier')) return false;
+  if ([',', ';', '/'].includes(previous?.key ?? '') && hasType(token, ...FIELD_TYPES)) return true;
+  return !label.isDelimited && /^\p{Lu}\p{Ll}{2}/u.test(token.text) && isLabelKeyword(token);
 }
 
 /** A value ends at a column gap, unless only a code or a title precedes the gap. */
@@ -49,7 +47,8 @@ function findValueEnd(tokens: Token[], label: Label, { start, end }: Span): numb
     start,
     end - start,
     (token, index) =>
-      index <= firstWordIndex || !(token.startsCell || startsNextField(token, label)),
+      index <= firstWordIndex ||
+      !(token.startsCell || startsNextField(token, tokens[index - 1], label)),
   );
 }
 

@@ -80,5 +80,5 @@ export const labels: LabelTerms = {
     physical`,
   labelFiller: `name, names, type, nature, code, codes, icd, cpt, opcs, of, the, for, and, by, on,
     pre, post, main, primary, principal, lead, clinical, total, service, bedside, endoscopic,
-    resident, electronically, technical, times, role, in minutes|mins`,
+    resident, electronically, technical, times, role, in minutes|mins, desc, text, txt`,
 };
