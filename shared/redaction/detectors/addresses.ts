@@ -1,5 +1,5 @@
 import { readDate } from '../parsing/dates';
-import { isQuantity } from '../parsing/digits';
+import { continuesNumber, isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel, startsField } from '../parsing/fields';
 import {
   isFollowedByColon,
@@ -41,6 +41,18 @@ function isAddressPart(token: Token): boolean {
   return token.isCapitalized && !MEDICAL_TITLES.hasWord(token) && !COMMON_WORDS.hasWord(token);
 }
 
+/** In `Nižný koniec 41, Odorín`, a label's word precedes a house number. */
+function isStreetName(token: Token): boolean {
+  const precedesHouseNumber = token.next?.type === 'number' && token.next.next?.gap === ', ';
+  return (
+    STREET_NOUNS.hasWord(token) ||
+    (token.label?.kind === 'other' &&
+      precedesHouseNumber &&
+      token.previous?.type === 'word' &&
+      token.gap === ' ')
+  );
+}
+
 function readCell(first: Token | undefined, predicate: (token: Token) => boolean): Token[] {
   return takeTokens(
     first,
@@ -48,7 +60,7 @@ function readCell(first: Token | undefined, predicate: (token: Token) => boolean
     (token, index) =>
       (index === 0 || !token.isCellStart) &&
       isUnredacted(token) &&
-      !(startsField(token) && !STREET_NOUNS.hasWord(token)) &&
+      (!startsField(token) || isStreetName(token)) &&
       !isFollowedByColon(token) &&
       predicate(token),
   );
@@ -112,6 +124,7 @@ function markStreet(first: Token): void {
 /** A postcode or a noun such as `ulica` vouches for the whole clause, whatever its other words. */
 function markPostalClause(first: Token): void {
   if (!startsClause(first) && !/\d/.test(first.text) && !STREET_NOUNS.hasWord(first)) return;
+  if (continuesNumber(first)) return;
   // An address reaches its first word within a house number and a postcode.
   if (
     takeTokens(first, MAX_LEADING_NUMBER_COUNT + 1, ({ text }) => /^\d+$/.test(text)).length >

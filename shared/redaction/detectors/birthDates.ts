@@ -1,5 +1,5 @@
 import { estimateDocumentYear, isMonthName, isWellFormedDate, readDate } from '../parsing/dates';
-import { isQuantity } from '../parsing/digits';
+import { continuesNumber, isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { countDigits, joinTokens, markTokens, takeTokens, type Token } from '../parsing/tokens';
 import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';
@@ -41,8 +41,7 @@ export function markBirthDates(tokens: Token[]): void {
     if (hasBirthSign && /^(19|20)\d\d$/.test(token.text)) markTokens([token], 'birthDate');
     const date = readDate(token);
     if (!date || (hasNonPatientLabel(token) && token.field?.kind !== 'staff')) continue;
-    const continuesNumber = /^[.:/–-]$/.test(token.gap) && token.previous?.type === 'number';
-    if (continuesNumber || token.previous?.label?.kind === 'id') continue;
+    if (continuesNumber(token) || token.previous?.label?.kind === 'id') continue;
     const isOld = date.year <= maxBirthYear && isWellFormedDate(date);
     const hasAge = AGE_IN_PARENTHESES.test(
       joinTokens(takeTokens(date.tokens.at(-1), 4, () => true)),

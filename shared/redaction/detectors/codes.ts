@@ -14,7 +14,7 @@ const MAX_SEGMENT_COUNT = 6;
 const MAX_PREFIX_COUNT = 2;
 const MIN_GROUP_COUNT = 3;
 
-/** A code of several segments needs one digit more, which spares `120/80`. */
+/** A code of several segments and no letter needs one digit more, which spares `120/80`. */
 const MIN_DIGIT_COUNT = 5;
 
 const SEGMENT_SEPARATOR = /^[/_–-]$/;
@@ -65,7 +65,8 @@ function readSegments(first: Token, dateTokens: Set<Token>): Token[] {
 function isIdentifyingCode(segments: Token[]): boolean {
   const text = joinTokens(segments);
   const numbers = segments.filter(hasDigit);
-  if (countDigits(text) < MIN_DIGIT_COUNT + (numbers.length > 1 ? 1 : 0)) return false;
+  const couldBeRatio = numbers.length > 1 && !/^[A-Z]/.test(text);
+  if (countDigits(text) < MIN_DIGIT_COUNT + (couldBeRatio ? 1 : 0)) return false;
   const next = segments.at(-1)?.next;
   // Five digits before a word are a billing code or a dose: `51371 Cholecystektomie`, `25000 IU`.
   if (/^\d{5}$/.test(text) && next?.type === 'word' && !next.isLineStart && !next.label)

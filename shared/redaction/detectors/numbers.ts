@@ -1,5 +1,11 @@
 import { readDate } from '../parsing/dates';
-import { isQuantity, readCode, readDigitGroups, repairDigits } from '../parsing/digits';
+import {
+  continuesNumber,
+  isQuantity,
+  readCode,
+  readDigitGroups,
+  repairDigits,
+} from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import {
   countDigits,
@@ -16,7 +22,8 @@ const MAX_SEGMENT_COUNT = 5;
 const MIN_SPOKEN_WORD_COUNT = 4;
 const MAX_SPOKEN_WORD_COUNT = 16;
 
-const BIRTH_NUMBER = /^[a-zč]{0,2}(\d ?){5,7}\/ ?\d{3,4}\b|^\d\d[0-35-8]\d[0-3]\d[ –-]?\d{3,4}\b/i;
+const BIRTH_NUMBER =
+  /^[a-zč]{0,2}(\d ?){5,7}\s?\/\s*\d{3,4}\b|^\d\d[0-35-8]\d[0-3]\d[ –-]?\d{3,4}\b/i;
 
 /** Formats that identify without a label. The first match decides. */
 const NUMBER_FORMATS = [
@@ -58,7 +65,7 @@ function markFormattedNumber(first: Token): void {
   }
   markTokens(matchTokens(groups, BIRTH_NUMBER, text), 'id');
   if (hasNonPatientLabel(first) || /^[0-2]\d[0-5]\d[ –-][0-2]\d[0-5]\d\b/.test(text)) return;
-  if (readDate(first) || (/^[./:-]$/.test(first.gap) && first.previous?.type === 'number')) return;
+  if (readDate(first) || continuesNumber(first)) return;
   const format = NUMBER_FORMATS.find(({ pattern }) => pattern.test(text));
   if (format) markTokens(matchTokens(groups, format.pattern, text), format.kind);
 }

@@ -73,13 +73,23 @@ function isNameWord(token: Token): boolean {
   return token.isCapitalized && !isVocabularyWord(token);
 }
 
+/** A narrow label or column breaks a name between the given name and the surname. */
+function isWrappedName(previous: Token, token: Token): boolean {
+  if (!previous.field && isGivenName(previous)) return true;
+  const fillsCell = token.next?.gap !== ' ' && !isFollowedByColon(token);
+  if (!fillsCell || !isPossibleProperNoun(token)) return false;
+  return previous.field
+    ? previous.field.kind === 'name'
+    : previous.isLineStart && isGivenName(token);
+}
+
 /** A comma or a column gap is part of a name only after the surname: `NOVÁK, Ján`. */
 function continuesName(token: Token, index: number): boolean {
   const { gap, previous } = token;
   if (index === 0 || /^[ \u00a0'’^-]$/.test(gap)) return true;
   if (!previous) return false;
   if (isInitial(previous)) return /^\. ?$/.test(gap);
-  if (gap === '\n') return index === 1 && isGivenName(previous) && !previous.field;
+  if (/^\r?\n *$/.test(gap)) return index === 1 && isWrappedName(previous, token);
   const followsSurname = index === 1 || previous.gap === '-' || isUpperCase(previous);
   if (!followsSurname) return false;
   if (/^, ?$/.test(gap)) {

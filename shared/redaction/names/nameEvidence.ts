@@ -159,9 +159,12 @@ export function precedesIdentifier(name: NameCandidate): boolean {
 }
 
 /** Matches a name after an identifier, or alone in its cell on the line above or below one. */
-export function isNearIdentifier({ start, last, tokens }: NameCandidate): boolean {
-  if (tokens.length < 2 || isFollowedByColon(last)) return false;
-  const maxLineBreakCount = start.isCellStart && last.next?.gap !== ' ' ? 1 : 0;
+export function isNearIdentifier(name: NameCandidate): boolean {
+  const { start, last, tokens } = name;
+  const fillsCell = start.isCellStart && last.next?.gap !== ' ';
+  const isName = tokens.length > 1 || (fillsCell && hasNameShape(name));
+  if (!isName || isFollowedByColon(last)) return false;
+  const maxLineBreakCount = fillsCell ? 1 : 0;
   return (
     isPersonalIdentifier(findAdjacentIdentifier(last, 'next', maxLineBreakCount)) ||
     isPersonalIdentifier(findAdjacentIdentifier(start, 'previous', maxLineBreakCount))

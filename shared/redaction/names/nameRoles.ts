@@ -97,7 +97,10 @@ function isProbablyStaff(
   known: KnownNames,
 ): boolean {
   const couldBeSignature = !start.field && (start.isCellStart || start.gap.includes(':'));
+  const isAttribution =
+    titles.length > 0 && start.gap.endsWith('(') && known.patientTokens.length > 0;
   return (
+    isAttribution ||
     (known.isPatientFound && (couldBeSignature || titles.length > 0)) ||
     STAFF_PREPOSITIONS.hasWord(start.previous) ||
     isInitial(first) ||

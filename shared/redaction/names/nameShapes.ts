@@ -1,9 +1,10 @@
 import { readDate } from '../parsing/dates';
 import { hasNonPatientLabel } from '../parsing/fields';
 import { isFollowedByColon, isUpperCase, type Token } from '../parsing/tokens';
+import { EPONYMS } from '../vocabulary/eponyms';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
 import { SHORT_NAMES, SURNAME_SHAPES } from '../vocabulary/people';
-import { isGivenName } from './inflection';
+import { isGivenName, isUnambiguousGivenName } from './inflection';
 import type { NameCandidate } from './nameCandidates';
 import { isAbbreviation, isInitial, isPossibleProperNoun, isUnlistedWord } from './nameWords';
 
@@ -36,16 +37,21 @@ export function isUnexplainedName({ tokens, first, last }: NameCandidate): boole
   const isOneWord = tokens.slice(1).every(({ gap }) => gap === '-');
   if (!first.isCapitalized || hasNonPatientLabel(first)) return false;
   const words = tokens.filter((token) => !SHORT_NAMES.hasWord(token) && !isInitial(token));
-  if (isFollowedByColon(last) || !words.every(isUnlistedWord) || !words.some(isPossibleProperNoun))
-    return false;
+  // After a first name, an eponym is a surname like any other.
+  const areUnlisted = words.every(
+    (word, index) => isUnlistedWord(word) || (index > 0 && !isOneWord && EPONYMS.hasWord(word)),
+  );
+  if (isFollowedByColon(last) || !areUnlisted || !words.some(isPossibleProperNoun)) return false;
+  const fillsCell = (first.isCellStart || first.gap.includes(':')) && next?.gap !== ' ';
   if (isOneWord)
     return (
       !isUpperCase(first) &&
-      (followsShortHonorific(first) || (first.gap === ' ' && isGivenName(first)))
+      (followsShortHonorific(first) ||
+        (first.gap === ' ' && isGivenName(first)) ||
+        (fillsCell && isUnambiguousGivenName(first)))
     );
   if (last.gap === '^') return true;
   if (precedesNonPersonalText(last) || words.every(isAbbreviation)) return false;
-  const fillsCell = (first.isCellStart || first.gap.includes(':')) && next?.gap !== ' ';
   return fillsCell || words.filter((word) => !isUpperCase(word)).length > 1;
 }
 

@@ -14,12 +14,17 @@ export function isQuantity({ next, text }: Token): boolean {
   return (next.gap === ':' && next.type === 'number') || UNITS.hasWord(next);
 }
 
+/** Returns true for a later part of a date, a time or a code. */
+export function continuesNumber({ gap, previous }: Token): boolean {
+  return /^[.:/–-]$/.test(gap) && previous?.type === 'number';
+}
+
 /** Reads the digit groups of one number, such as `999 418 2207` or `2026/04417`. */
 export function readDigitGroups(first: Token | undefined): Token[] {
   return takeTokens(first, MAX_GROUP_COUNT, (token, index) => {
     const isNumeric = token.type === 'number' || /^(?=.*\d)[\dOolISB]+$/.test(token.text);
     if (!isNumeric || !isUnredacted(token)) return false;
-    if (index === 0 || /^( ?\/ ?|[.–-]|\) ?| \()$/.test(token.gap)) return true;
+    if (index === 0 || /^(\s?\/\s{0,40}|[.–-]|\) ?| \()$/.test(token.gap)) return true;
     const startsDate = token.text.length <= 2 && /^[./] ?$/.test(token.next?.gap ?? '');
     return (
       /^[ \u00a0]$/.test(token.gap) &&

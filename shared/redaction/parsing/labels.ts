@@ -9,6 +9,7 @@ const MAX_LABEL_TOKEN_COUNT = 4;
 const MIN_FUZZY_LENGTH_WITH_COLON = 6;
 const MIN_FUZZY_LENGTH = 10;
 const MAX_FUZZY_LENGTH = 24;
+const MIN_ABBREVIATION_LENGTH = 4;
 
 const getKindByKey = createLazyGetter(
   () =>
@@ -27,6 +28,24 @@ const getKindByDeletion = createLazyGetter(
         .flatMap(([key, kind]) => listDeletions(key).map((deletion) => [deletion, kind] as const)),
     ),
 );
+
+const getKindsByPrefix = createLazyGetter(() => {
+  const kindsByPrefix = new Map<string, Set<FieldKind>>();
+  for (const [key, kind] of getKindByKey()) {
+    for (let length = MIN_ABBREVIATION_LENGTH; length < key.length; length++) {
+      const prefix = key.slice(0, length);
+      kindsByPrefix.set(prefix, (kindsByPrefix.get(prefix) ?? new Set<FieldKind>()).add(kind));
+    }
+  }
+  return kindsByPrefix;
+});
+
+/** Reads `Priezv.:` as the labels that start with it, when they are all of one kind. */
+function findAbbreviatedKind(key: string, last: Token): FieldKind | undefined {
+  if (key.length < MIN_ABBREVIATION_LENGTH || !last.next?.gap.startsWith('.:')) return undefined;
+  const [kind, ...otherKinds] = getKindsByPrefix().get(key) ?? [];
+  return otherKinds.length === 0 ? kind : undefined;
+}
 
 function findFuzzyKind(key: string, last: Token): FieldKind | undefined {
   const minLength = isFollowedByColon(last) ? MIN_FUZZY_LENGTH_WITH_COLON : MIN_FUZZY_LENGTH;
@@ -59,7 +78,10 @@ function readLabel(first: Token): Label | undefined {
     const continuesSentence =
       last.next?.gap === ' ' && last.next.type === 'word' && !last.next.isCapitalized;
     const isFuzzy = allowsFuzzyMatch && last.key.length > 1 && !continuesSentence;
-    const kind = getKindByKey().get(key) ?? (isFuzzy ? findFuzzyKind(key, last) : undefined);
+    const kind =
+      getKindByKey().get(key) ??
+      findAbbreviatedKind(key, last) ??
+      (isFuzzy ? findFuzzyKind(key, last) : undefined);
     if (kind) label = { kind, first, last };
     else if (label && label.last === last.previous && isNumberLabelEnd(label, last))
       label.last = last;
