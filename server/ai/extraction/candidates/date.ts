@@ -4,10 +4,8 @@ import type { DateMention } from '../mentions/dateMention';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isLabelKeyword } from '../pairs/label';
-import { isNarrative } from '../pairs/valueItems';
-import { hasType, sliceSpan, type Span, type Token } from '../token';
+import { hasType, skipBackward, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
-import type { TermType } from '../vocabulary/types';
 import {
   containsSpan,
   containsTerm,
@@ -17,75 +15,80 @@ import {
   type Context,
 } from './context';
 import { applyCorrections } from './corrections';
+import {
+  datesOtherNoun,
+  fillsLine,
+  followsOtherEvent,
+  isInNarrative,
+  isLetterheadDate,
+  namesOtherProcedure,
+  precedesOwnAction,
+  precedesPerformedVerb,
+  precedesTimeRange,
+} from './dateCues';
 import { inferDateOrder, listReadings, selectPrintedDates } from './dateReadings';
 
 interface DateEvidence {
   procedure: Span | undefined;
   isInLetter: boolean;
+  /** The last date that starts a line before the procedure, as in a series of progress notes. */
+  entryDate: Span | undefined;
 }
 
 const SCORES = {
   procedureLabel: 0.96,
   startLabel: 0.92,
+  spokenOwnAction: 0.92,
   spokenDate: 0.9,
   procedureSentence: 0.88,
+  performedLabel: 0.87,
   dateLabel: 0.85,
   spokenRelativeDay: 0.85,
+  procedureSentenceDetail: 0.8,
   spokenWeekday: 0.8,
   procedureWord: 0.75,
+  entryDate: 0.72,
   unlabelled: 0.7,
   endLabel: 0.66,
   documentDate: 0.62,
+  spokenPastPlan: 0.61,
   otherDate: 0.4,
   none: 0,
 };
-const EVENT_TYPES: TermType[] = [
-  'otherEvent',
-  'planned',
-  'past',
-  'performed',
-  'operator',
-  'assistant',
-];
-const LETTERHEAD_LINE_COUNT = 3;
-const STEM_LENGTH = 6;
+/** Decides between dates with equal evidence. */
+const TIME_RANGE_BONUS = 0.005;
 
-/** In a sentence, the nearest cue before a date says what happened on it. */
-function followsOtherEvent(context: Context): boolean {
-  const cue = context.types.findLast((type) => EVENT_TYPES.includes(type));
-  return cue !== undefined && isOtherEvent({ ...context, types: [cue] });
-}
-
-/** Returns whether `sentence` names a procedure that is not the one at `procedure`. */
-function namesOtherProcedure(
+/** Scores a date that neither a known label nor the procedure's sentence explains. */
+function scoreDateline(
   tokens: Token[],
-  sentence: Span,
-  procedure: Span | undefined,
-): boolean {
-  const listStems = (span: Span): string[] =>
-    sliceSpan(tokens, span).flatMap((token) =>
-      hasType(token, 'procedureName')
-        ? token.key.split(' ').map((key) => key.slice(0, STEM_LENGTH))
-        : [],
-    );
-  const [stems, ownStems] = [listStems(sentence), procedure ? listStems(procedure) : []];
-  return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
-}
-
-/** Returns whether `mention` dates the note itself: "ORL 15.6.2026", "Denní záznam - 6.8.2026". */
-function isLetterheadDate(tokens: Token[], mention: Span, context: Context): boolean {
-  const lineIndex = tokens[mention.start]?.lineIndex ?? 0;
-  if (hasType(context, 'document', 'institution')) return lineIndex < LETTERHEAD_LINE_COUNT;
-  return lineIndex === 0 && !isNarrative(sliceSpan(tokens, findSentence(tokens, mention)));
+  mention: DateMention,
+  context: Context,
+  { entryDate }: DateEvidence,
+): number {
+  const score = mention === entryDate ? SCORES.entryDate : SCORES.unlabelled;
+  if (!context.isLabelled && fillsLine(tokens, mention)) return score;
+  const hasUnknownLabel = context.isLabelled && !isLabelKeyword(context);
+  if (context.hasUnknownWord && !hasUnknownLabel && isLetterheadDate(tokens, mention, context))
+    return SCORES.documentDate;
+  if (
+    isInNarrative(tokens, mention) ||
+    hasType(context, 'procedureName', 'modifier', 'diagnosis', 'indication', 'patient')
+  )
+    return SCORES.otherDate;
+  return context.hasUnknownWord || hasUnknownLabel ? SCORES.otherDate : score;
 }
 
 function scorePrintedDate(
   { tokens, labelsByIndex }: SourceDocument,
-  mention: Span,
+  mention: DateMention,
   context: Context,
-  { procedure, isInLetter }: DateEvidence,
+  evidence: DateEvidence,
 ): number {
-  if (context.isLabelled ? isOtherEvent(context) : followsOtherEvent(context)) return SCORES.none;
+  const { procedure, isInLetter } = evidence;
+  const datesOtherEvent = context.isLabelled
+    ? isOtherEvent(context)
+    : followsOtherEvent(context) && !precedesPerformedVerb(tokens, mention);
+  if (datesOtherEvent) return SCORES.none;
   const label = labelsByIndex.get(mention.start)?.label;
   if (hasType(label, 'past', 'planned')) return SCORES.none;
   // "Biopsy date" on the note of an excision.
@@ -96,7 +99,12 @@ function scorePrintedDate(
     namesOtherProcedure(tokens, label, procedure)
   )
     return SCORES.otherDate;
-  if (hasType(context, 'documentEvent', 'from', 'until') && !hasType(context, 'procedure'))
+  const boundsPeriod = hasType(
+    context.isLabelled ? context : tokens[mention.start - 1],
+    'from',
+    'until',
+  );
+  if ((boundsPeriod || hasType(context, 'documentEvent')) && !hasType(context, 'procedure'))
     return SCORES.otherDate;
   if (hasType(context, 'end') || hasType(tokens[mention.start - 1], 'until'))
     return SCORES.endLabel;
@@ -106,11 +114,15 @@ function scorePrintedDate(
     hasType(context, 'procedure', 'performed') ||
     (isDateLabel && hasType(context, 'method', 'procedureName'));
   if (namesProcedure && context.isLabelled && (isDateLabel || !context.hasUnknownWord))
-    return SCORES.procedureLabel;
+    return isDateLabel || hasType(context, 'procedure')
+      ? SCORES.procedureLabel
+      : SCORES.performedLabel;
 
   const sentence = findSentence(tokens, mention);
   if (procedure && containsSpan(findSentence(tokens, procedure), mention))
-    return SCORES.procedureSentence;
+    return datesOtherNoun(tokens, mention, procedure) && !hasType(context, 'performed')
+      ? SCORES.procedureSentenceDetail
+      : SCORES.procedureSentence;
   if (!context.isLabelled && namesOtherProcedure(tokens, sentence, procedure))
     return SCORES.otherDate;
   if (namesProcedure) return SCORES.procedureWord;
@@ -119,13 +131,7 @@ function scorePrintedDate(
     return context.hasUnknownWord || hasType(context, 'document')
       ? SCORES.documentDate
       : SCORES.dateLabel;
-  if (context.isLabelled && !isLabelKeyword(context)) return SCORES.otherDate;
-  if (context.hasUnknownWord && isLetterheadDate(tokens, mention, context))
-    return SCORES.documentDate;
-  const isDateline =
-    !isNarrative(sliceSpan(tokens, sentence)) &&
-    !hasType(context, 'procedureName', 'modifier', 'diagnosis', 'indication', 'patient');
-  return isDateline && !context.hasUnknownWord ? SCORES.unlabelled : SCORES.otherDate;
+  return scoreDateline(tokens, mention, context, evidence);
 }
 
 function scoreSpokenDate(
@@ -135,7 +141,15 @@ function scoreSpokenDate(
 ): number {
   const previous = tokens[mention.start - 1];
   const isDenied = hasType(previous, 'negation') && !hasType(previous, 'weakCorrection');
-  if (isDenied || followsOtherEvent(context)) return SCORES.none;
+  if (isDenied) return SCORES.none;
+  if (followsOtherEvent(context)) {
+    // "Měl být včera Whipple" also dates what was done instead.
+    const isPastPlan =
+      hasType(context, 'planned') &&
+      hasType(tokens[mention.start], 'yesterday', 'dayBeforeYesterday');
+    return isPastPlan ? SCORES.spokenPastPlan : SCORES.none;
+  }
+  if (precedesOwnAction(tokens, mention)) return SCORES.spokenOwnAction;
   if (mention.form === 'weekday') return SCORES.spokenWeekday;
   return mention.form === 'relative' ? SCORES.spokenRelativeDay : SCORES.spokenDate;
 }
@@ -159,10 +173,15 @@ export function collectDates(
   mentions: Mentions,
   procedure: Span | undefined,
 ): Candidate<LocalDate>[] {
-  const { kind, referenceDate } = document;
+  const { tokens, kind, referenceDate } = document;
   const dates = kind === 'scan' ? selectPrintedDates(mentions.dates) : mentions.dates;
   const order = inferDateOrder(document, dates);
   const isInLetter = containsTerm(document, 'letter', 'dischargeSummary');
+  const entryDate = dates.findLast(
+    ({ start }) =>
+      start < (procedure?.start ?? 0) &&
+      tokens[skipBackward(tokens, start, 1, ({ key }) => key === '[')]?.startsLine,
+  );
   const minReliableScore = hasIllegibleDate(document, mentions) ? SCORES.procedureSentence : 0;
   const candidates = dates.flatMap((mention) => {
     const [value, alternative] = listReadings(mention, order, referenceDate);
@@ -170,14 +189,15 @@ export function collectDates(
     const context = getContext(document, mentions, mention);
     const score =
       kind === 'scan'
-        ? scorePrintedDate(document, mention, context, { procedure, isInLetter })
+        ? scorePrintedDate(document, mention, context, { procedure, isInLetter, entryDate })
         : scoreSpokenDate(document, mention, context);
     const isUnreliable =
       score < minReliableScore ||
       alternative !== undefined ||
       value > referenceDate ||
       value < EARLIEST_ENTRY_DATE;
-    return [{ start: mention.start, end: mention.end, value, score, isUnreliable }];
+    const bonus = score > 0 && precedesTimeRange(tokens, mentions, mention) ? TIME_RANGE_BONUS : 0;
+    return [{ start: mention.start, end: mention.end, value, score: score + bonus, isUnreliable }];
   });
   return applyCorrections(document, candidates);
 }

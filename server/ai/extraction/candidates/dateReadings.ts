@@ -4,6 +4,16 @@ import type { SourceDocument } from '../pairs/findPairs';
 import { hasType } from '../token';
 
 const MIN_USAGE_DIFFERENCE = 2;
+const MIN_SAME_MONTH_COUNT = 3;
+
+/** 01/10, 08/10 and 09/10 are three days of one month rather than the tenth of three months. */
+function findSameMonthOrder(dates: DateMention[]): DateOrder | undefined {
+  return (['dayFirst', 'monthFirst'] as const).find((order) => {
+    const days = new Set(dates.flatMap(({ readings }) => readings[order] ?? []));
+    const months = new Set([...days].map((day) => day.slice(0, 7)));
+    return days.size >= MIN_SAME_MONTH_COUNT && months.size === 1;
+  });
+}
 
 /** Returns the order shown by the other dates of the document, or else by its language. */
 export function inferDateOrder(
@@ -15,7 +25,8 @@ export function inferDateOrder(
     new Set(tokens.filter((token) => hasType(token, type)).map((token) => token.key)).size;
   const difference = countUsages('americanUsage') - countUsages('britishUsage');
   const usualOrder = difference > 0 ? 'monthFirst' : 'dayFirst';
-  const shownOrder = detectDateOrder(dates.map(({ readings }) => readings));
+  const shownOrder =
+    detectDateOrder(dates.map(({ readings }) => readings)) ?? findSameMonthOrder(dates);
   return shownOrder ?? (Math.abs(difference) >= MIN_USAGE_DIFFERENCE ? usualOrder : null);
 }
 

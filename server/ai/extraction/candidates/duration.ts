@@ -20,6 +20,9 @@ const SCORES = {
   none: 0,
 };
 const MAX_DISAGREEMENT_MINUTES = 2;
+const MAX_CLAUSE_LENGTH = 8;
+/** "á 2 hod." The vocabulary ignores the accent that tells it from the conjunction. */
+const FREQUENCY_MARKER = /^[áàq]$/;
 
 function scoreContext(context: Context, isSpeech: boolean): number {
   if (isOtherEvent(context)) return SCORES.none;
@@ -56,6 +59,7 @@ function measuresOtherEvent({ tokens, kind }: SourceDocument, mention: DurationM
   const [next, second, third] = tokens.slice(mention.end, mention.end + 3);
   if (
     hasType(previous, 'offset') ||
+    FREQUENCY_MARKER.test(previous?.text ?? '') ||
     (hasType(previous, 'negation') && !hasType(previous, 'weakCorrection'))
   )
     return true;
@@ -71,6 +75,22 @@ function measuresOtherEvent({ tokens, kind }: SourceDocument, mention: DurationM
   );
 }
 
+function isDelimiter(token: Token | undefined): boolean {
+  return /^[.,;()]$/.test(token?.key ?? '');
+}
+
+/** Returns the words of the clause that ends at the comma before `mention`, if there is one. */
+function getPrecedingClause(tokens: Token[], { start }: Span): Token[] {
+  if (tokens[start - 1]?.key !== ',') return [];
+  const clauseStart = skipBackward(
+    tokens,
+    start - 1,
+    MAX_CLAUSE_LENGTH,
+    (token, index) => !isDelimiter(token) && !tokens[index + 1]?.startsCell,
+  );
+  return tokens.slice(clauseStart, start).filter(({ kind }) => kind === 'word');
+}
+
 /** Returns whether `mention` is a whole clause that starts a sentence or is in that of `procedure`. */
 function isStandalone(
   { tokens }: SourceDocument,
@@ -84,7 +104,6 @@ function isStandalone(
     mention.start - sentence.start,
     (token) => hasType(token, 'stopWord') || token.key === '~',
   );
-  const isDelimiter = (token: Token | undefined): boolean => /^[.,;()]$/.test(token?.key ?? '');
   const endsClause = mention.end === sentence.end || isDelimiter(tokens[mention.end]);
   const followsProcedure =
     procedure !== undefined && containsSpan(sentence, procedure) && isDelimiter(tokens[start - 1]);
@@ -104,7 +123,13 @@ function scoreMention(
   if (measuresOtherEvent(document, mention)) return SCORES.none;
   const context = getContext(document, mentions, mention);
   const score = scoreContext(context, document.kind === 'voice');
-  if (score === SCORES.otherDuration && isStandalone(document, mention, procedure))
+  // "turniket 250 mmHg, 52 min" and "operatér MUDr. Vlk, 40 minút" continue the clause before.
+  const [subject] = document.kind === 'scan' ? getPrecedingClause(document.tokens, mention) : [];
+  if (hasType(subject, 'otherEvent')) return SCORES.none;
+  if (
+    score === SCORES.otherDuration &&
+    (hasType(subject, 'operator', 'assistant') || isStandalone(document, mention, procedure))
+  )
     return SCORES.standalone;
   // "110 minutes in total"
   const [next, second] = document.tokens.slice(mention.end, mention.end + 2);

@@ -177,8 +177,7 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
   const cue = tokens[cueIndex];
   const start = skipLinksAfter(document, cueIndex);
   // Without "som", a singular "robila" is in the third person.
-  const isThirdPerson =
-    kind === 'voice' && document.language !== 'en' && /la?$/.test(cue?.key ?? '');
+  const isThirdPerson = document.language !== 'en' && /la?$/.test(cue?.key ?? '');
   const takesObject =
     hasType(cue, 'transitiveVerb', 'observer') || (getDuty(cue) === 'performed' && !isThirdPerson);
   if (takesObject && !hasType(tokens[start - 1], 'agentMarker')) return undefined;

@@ -1,5 +1,6 @@
-import { isTitle } from '../mentions/people';
+import { isNameWord, isTitle } from '../mentions/people';
 import { isProcedureHead } from '../mentions/phraseBounds';
+import { toNominativeName } from '../morphology/personalNames';
 import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
 import { isListMarker } from '../pairs/valueItems';
 import {
@@ -7,11 +8,13 @@ import {
   isCapitalized,
   isWrappedLineStart,
   joinTokens,
+  skipBackward,
   skipForward,
   sliceSpan,
   type Span,
   type Token,
 } from '../token';
+import { findSentence } from './context';
 import { getDuty, getRank, type Assignment, type Duty } from './duty';
 import { getOwnDuty, hasTitle, isSeparator, splitEntries, type StaffEntry } from './staffLists';
 
@@ -64,15 +67,39 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
     hasType(label, 'assistant') &&
     sliceSpan(document.tokens, label).some(isSeparator);
   const duty = isCombined ? 'operator' : getDuty(label);
-  // A "consultant surgeon" ranks below an operating surgeon.
-  return duty === 'operator' && hasType(label, 'seniorDoctor') ? 'doctor' : duty;
+  if (duty !== 'operator') return duty;
+  // A "consultant surgeon" ranks below a "resident surgeon", and both below any other surgeon.
+  if (hasType(label, 'seniorDoctor')) return 'doctor';
+  return hasType(label, 'degree') && !hasType(label, 'primaryRole') ? 'performed' : duty;
+}
+
+/** In a table of names and duties, the duty ends the row and the name precedes it. */
+function getStaffTokens({ tokens, labelsByIndex }: SourceDocument, pair: Pair): Token[] {
+  const { start, end } = pair.label;
+  const rowStart = skipBackward(
+    tokens,
+    start,
+    MAX_SIGNATURE_LENGTH,
+    (_, index) => !tokens[index + 1]?.startsLine,
+  );
+  const row = tokens.slice(rowStart, start);
+  const followsName =
+    tokens[end]?.startsLine !== false &&
+    tokens[end - 1]?.key !== ':' &&
+    row[0]?.startsLine === true &&
+    labelsByIndex.get(rowStart)?.label.start !== rowStart &&
+    row.every(
+      (token) =>
+        isTitle(token) || isNameWord(token) || hasType(token, 'degree') || token.key === ',',
+    );
+  return followsName ? row : getValueTokens(tokens, pair);
 }
 
 function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   const { tokens, language } = document;
   const { label } = pair;
   const labelDuty = getLabelDuty(document, pair);
-  const value = getValueTokens(tokens, pair);
+  const value = getStaffTokens(document, pair);
   if (!labelDuty || (value[0]?.kind === 'number' && !isListMarker(value, 0))) return [];
   const end = skipForward(
     value,
@@ -105,6 +132,16 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   });
 }
 
+/** "Registrar to Miss Holroyd" and "předán dr. Maškové" are not signed by the person named. */
+function isObject(words: Token[], { titles, name }: StaffEntry, isEnglish: boolean): boolean {
+  const preceding = words[words.findIndex((word) => word === titles[0]) - 1];
+  const surname = name.at(-1)?.text ?? '';
+  return (
+    hasType(preceding, 'preposition', 'reason') ||
+    (!isEnglish && toNominativeName([surname], 'unknown')[0] !== surname)
+  );
+}
+
 /** Reads a line of names without a label: a signature, or "MUDr. Novák (operatér)". */
 function readNameLine(
   { tokens, language }: SourceDocument,
@@ -118,9 +155,14 @@ function readNameLine(
   return splitEntries(words, language === 'en').flatMap((entry) => {
     const hasShortRemarks =
       entry.remarks.filter((token) => token.kind === 'word').length <= MAX_REMARK_LENGTH;
-    const duty = getOwnDuty(entry) ?? (isSignature ? 'signature' : undefined);
+    const duty =
+      getOwnDuty(entry) ??
+      (isSignature && !isObject(words, entry, language === 'en') ? 'signature' : undefined);
     const isInitialed =
-      /^\p{Lu}\.$/u.test(entry.name[0]?.text ?? '') && entry.name.length === words.length;
+      /^\p{Lu}\.$/u.test(entry.name[0]?.text ?? '') &&
+      entry.name[0] === words[0] &&
+      (entry.name.length === words.length ||
+        entry.remarks.some((token) => hasType(token, 'degree') || getDuty(token)));
     // "Urology Registrar" is a grade without a name.
     const isFullName = hasTitle(entry) && entry.titles.length + entry.name.length > 1;
     return (isFullName || isInitialed) && hasShortRemarks && duty
@@ -131,7 +173,7 @@ function readNameLine(
 
 /** Returns the staff that a printed document lists under labels, beside duties or as signatures. */
 export function findLabelledStaff(document: SourceDocument): Assignment[] {
-  const { lines, pairs, labelsByIndex } = document;
+  const { tokens, lines, pairs, labelsByIndex } = document;
   const firstSignatureIndex = Math.max(lines.length / 2, lines.length - SIGNATURE_LINE_COUNT);
   const unlabelled = lines.flatMap(({ cells }, index) =>
     cells.flatMap(({ start, end }) => {
@@ -145,5 +187,16 @@ export function findLabelledStaff(document: SourceDocument): Assignment[] {
       );
     }),
   );
-  return [...pairs.flatMap((pair) => readPair(document, pair)), ...unlabelled];
+  // A note of one paragraph is signed after its last sentence.
+  const closing = findSentence(tokens, { start: tokens.length - 1, end: tokens.length });
+  const isInlineSignature =
+    tokens[closing.start]?.startsCell === false &&
+    labelsByIndex.get(closing.start)?.label.category !== 'staff' &&
+    !unlabelled.some(({ end }) => end === closing.end);
+  const inline = isInlineSignature ? readNameLine(document, closing, true) : [];
+  return [
+    ...pairs.flatMap((pair) => readPair(document, pair)),
+    ...unlabelled,
+    ...inline.filter(({ duty }) => duty === 'signature'),
+  ];
 }

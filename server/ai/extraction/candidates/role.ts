@@ -24,6 +24,16 @@ function isSubjectlessActiveVerb(tokens: Token[], index: number): boolean {
   return startsClause && /^(?:did|\w+ed|\w+ (?:in|out))$/.test(tokens[index]?.key ?? '');
 }
 
+/** "Lateral canthotomy by me". */
+function isProcedureBySpeaker(tokens: Token[], index: number): boolean {
+  const [head, marker, agent] = tokens.slice(index, index + 3);
+  return (
+    hasType(head, 'procedureName', 'procedureAction', 'procedure') &&
+    hasType(marker, 'agentMarker') &&
+    hasType(agent, 'firstPerson')
+  );
+}
+
 function getOwnRole(
   tokens: Token[],
   { duty, rank, speaker, start }: Assignment,
@@ -77,7 +87,7 @@ export function collectRoles(
     return evidence && !isDenied ? [{ start, end, value: evidence[0], score: evidence[1] }] : [];
   });
   const unaided = tokens.flatMap((token, start): Candidate<Role>[] =>
-    hasType(token, 'unaided')
+    hasType(token, 'unaided') || isProcedureBySpeaker(tokens, start)
       ? [{ start, end: start + 1, value: 'operator', score: SCORES.indirect }]
       : [],
   );

@@ -28,11 +28,13 @@ const ANAESTHETIC_DUTY_SCORES: Partial<Record<Duty, number>> = {
 const SCORES = {
   assistants: 0.85,
   ownName: 0.8,
+  abbreviatedOperator: 0.8,
   companion: 0.72,
   procedureSentence: 0.68,
   otherPerson: 0.4,
 };
 const MAX_ASSISTANT_COUNT = 8;
+const MAX_REMARK_LENGTH = 6;
 
 function toCandidate({ start, end, name }: PersonMention, score: number): Candidate<string> {
   return { start, end, value: name, score };
@@ -73,9 +75,12 @@ function scorePersonWithoutDuty(
       'seniorDoctor',
       'doctor',
     ) || hasType(tokens[person.start - 2], 'assistant');
-  // Without such a word, "Mrs Hargreaves" may be the patient.
-  if (hasType(tokens[person.start], 'civilTitle') && !isIntroduced) return 0;
+  const isAttribution = kind === 'scan' && introducer?.key === '(';
+  // Without such a cue, "Mrs Hargreaves" may be the patient.
+  if (hasType(tokens[person.start], 'civilTitle') && !isIntroduced && !isAttribution) return 0;
   if (kind === 'scan') {
+    if (introducer?.key === 'op' && !person.isOblique && !tokens[person.start]?.startsLine)
+      return SCORES.abbreviatedOperator;
     const isListed = labelsByIndex.get(person.start)?.label.category === 'staff';
     return containsSpan(sentence, person) && !isListed ? SCORES.procedureSentence : 0;
   }
@@ -124,7 +129,8 @@ function isAboutStep(
     containsSpan(procedureSentence, assignment)
   )
     return false;
-  const { start } = findSentence(tokens, assignment);
+  const maxCount = assignment.start - findSentence(tokens, assignment).start;
+  const start = skipBackward(tokens, assignment.start, maxCount, ({ key }) => key !== ';');
   const subject = tokens
     .slice(start, assignment.start)
     .filter((_, offset) => mentions.reservedIndexes.get(start + offset) !== 'person');
@@ -137,6 +143,21 @@ function isAboutStep(
     assignment.start > start &&
     (subject.some(isUnknownWord) || !namesProcedure)
   );
+}
+
+/** In "V CA (dr. Malá) provedena kardioverze", the name annotates the anaesthesia. */
+function annotatesOtherEvent(
+  { tokens }: SourceDocument,
+  { start }: Span,
+  procedure: Span | undefined,
+): boolean {
+  const remarkStart = skipBackward(
+    tokens,
+    start,
+    MAX_REMARK_LENGTH,
+    ({ key }) => key !== '(' && key !== ')',
+  );
+  return tokens[remarkStart - 1]?.key === '(' && start < (procedure?.start ?? 0);
 }
 
 export function collectOperators(
@@ -169,11 +190,8 @@ export function collectOperators(
         ? [{ start, end, value: name, score }]
         : [];
     });
-  // In "V CA (dr. Malá) provedena kardioverze", the name annotates the anaesthesia.
-  const annotatesOtherEvent = ({ start }: Span): boolean =>
-    document.tokens[start - 1]?.key === '(' && start < (procedure?.start ?? 0);
   const unassigned = people
-    .filter((person) => !annotatesOtherEvent(person))
+    .filter((person) => !annotatesOtherEvent(document, person, procedure))
     .map((person) => toCandidate(person, scorePersonWithoutDuty(document, person, role, sentence)));
   return [...applyCorrections(document, assigned), ...applyCorrections(document, unassigned)];
 }

@@ -3,6 +3,7 @@ import { isLabelWord } from '../pairs/label';
 import {
   hasType,
   isLowerCase,
+  isUnknownWord,
   isUpperCase,
   skipForward,
   sliceSpan,
@@ -50,7 +51,14 @@ function parseEntry(segment: Token[]): StaffEntry {
     MAX_NAME_LENGTH,
     (token) => isTitle(token) || token.key === '.',
   );
-  const nameEnd = skipForward(segment, nameStart, MAX_NAME_LENGTH, isNameWord);
+  // Only a title vouches for a name in lower case: "dr zubal".
+  const nameEnd = skipForward(
+    segment,
+    nameStart,
+    MAX_NAME_LENGTH,
+    (token, index) =>
+      isNameWord(token) || (isUnknownWord(token) && hasType(segment[index - 1], 'title')),
+  );
   return {
     titles: segment.slice(start, nameStart),
     name: segment.slice(nameStart, nameEnd),

@@ -27,8 +27,12 @@ function findComplementIndex(tokens: Token[], cueIndex: number): number {
 
 /** The verb in "robil som prvú asistenciu" states no duty of its own, nor does "operating time". */
 function statesDuty({ tokens, labelsByIndex }: SourceDocument, index: number): boolean {
-  if (!isDutyWord(tokens[index]) || labelsByIndex.get(index)?.label.category === 'staff')
-    return false;
+  const label = labelsByIndex.get(index)?.label;
+  // The value of "Team" or "Provedeno" can be running text.
+  const isListed =
+    label?.category === 'staff' &&
+    (index < label.end || !['team', 'performed'].includes(getDuty(label) ?? ''));
+  if (!isDutyWord(tokens[index]) || isListed) return false;
   const complement = tokens[findComplementIndex(tokens, index)];
   const isLightVerb = getDuty(tokens[index]) === 'performed' && hasType(complement, 'dutyNoun');
   return !isLightVerb && !hasType(tokens[index + 1], 'time');

@@ -49,7 +49,11 @@ function applyWordCorrection(tokens: Token[], index: number, output: Token[]): n
   if (offset === -1) return index;
   const tail = recent.slice(offset + 1);
   const restatesTail = tail[0]?.key === next?.key;
-  if (tail.length > 0 && !restatesTail && hasType(next, 'hourUnit', 'minuteUnit')) return index;
+  // "two hours twenty, sorry, two hours forty" replaces a whole duration, not one number.
+  const hasUnit =
+    tail.length > 0 ||
+    recent.some((token) => hasType(token, 'hourUnit') && hasType(next, 'hourUnit'));
+  if (hasUnit && !restatesTail && hasType(next, 'hourUnit', 'minuteUnit')) return index;
   output.splice(offset - recent.length, Infinity, replacement, ...(restatesTail ? [] : tail));
   return markerEnd + 1;
 }

@@ -75,15 +75,22 @@ function continuesValue(
 function continuesStaff(value: Token[], fragment: Token[]): boolean {
   const endsWithTitle =
     hasType(value.at(-1), 'title') && (hasType(value[0], 'title') || value.length === 1);
-  const isIndentedSurname =
-    (fragment[0]?.column ?? 0) > 0 &&
+  const lacksSurname = hasType(value.at(-2), 'title') && !isUpperCase(fragment[0]);
+  const isSurname =
+    ((fragment[0]?.column ?? 0) > 0 || lacksSurname) &&
     fragment[0]?.lineIndex === (value.at(-1)?.lineIndex ?? 0) + 1 &&
     [value.at(-1), fragment[0]].every((token) => isUnknownWord(token) && isCapitalized(token)) &&
-    fragment.slice(1).every((token) => token.kind === 'punctuation' || hasType(token, 'degree'));
+    fragment
+      .slice(1)
+      .every(
+        (token) =>
+          token.kind === 'punctuation' || token.separator === '-' || hasType(token, 'degree'),
+      ) &&
+    fragment[1]?.key !== '.';
   const isList = isListMarker(value, 0) && isListMarker(fragment, 0);
   return (
     fragment.length <= 2 * MAX_FRAGMENT_LENGTH &&
-    (endsWithTitle || isIndentedSurname || isList || value.at(-1)?.key === ',')
+    (endsWithTitle || isSurname || isList || value.at(-1)?.key === ',')
   );
 }
 

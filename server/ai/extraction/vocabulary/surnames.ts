@@ -3,7 +3,7 @@
  * "Vránovi" is Vrána and "Belkovi" is Belko, while "Tomanovi" is Toman.
  */
 export const IRREGULAR_SURNAMES = `Svoboda, Sloboda, Procházka, Procháska, Kučera, Fiala, Růžička,
-  Sýkora, Vrána, Straka, Liška, Bláha, Šmída, Vávra, Janda, Kafka, Bárta, Skála, Hruška, Červenka,
+  Sýkora, Vrána, Straka, Liška, Bláha, Vávra, Janda, Kafka, Bárta, Skála, Hruška, Červenka,
   Kuchta, Malina, Vlna, Smetana, Kopřiva, Ryba, Sova, Koza, Mucha, Moucha, Klíma, Šíma, Tůma, Mára,
   Průša, Průcha, Říha, Vácha, Mácha, Pešta, Kubala, Kalina, Slanina, Homola, Matula, Mikula,
   Neruda, Valenta, Zima, Sláma, Brázda, Otruba, Vondra, Ondra, Kuba, Douša, Houska, Kostka, Trnka,

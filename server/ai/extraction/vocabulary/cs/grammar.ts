@@ -48,7 +48,9 @@ export const grammar: GrammarTerms = {
     respektive, chci říct, chtěl|chtěla jsem říct, blbost, nesmysl, omyl, sorry, kecám`,
   weakCorrection: `ne, teda, tedy, čili, myslím`,
 
-  title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, as mudr, odb as mudr`,
+  title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, as mudr, odb as mudr,
+    mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr, mudr|mddr ing|rndr|phdr|judr|pharmdr,
+    dr med`,
   spokenTitle: `doktor*, docent*, profesor*, primář, primáře, primáři, primářovi, primářem,
     primářk*, primářce, přednost*, kolega, kolegou, kolegovi, kolegy, kolegyn*`,
   nominativeTitle: `doktor, doktorka, docent, docentka, profesor, profesorka, primář, primářka,
@@ -70,7 +72,8 @@ export const grammar: GrammarTerms = {
     nebyl|nebyla jsem umytý|umytá|umytej, mrknout, kouknout, podíval*, okukoval*, přihlížet, čuměl*,
     jen|jenom stál|stála`,
   unaided: `sám, sama, samostatně, dovolil*, nechal|nechala mě, mě nechal|nechala, můj výkon,
-    celé|celý moje`,
+    celé|celý moje, mě to|ho|ji nechal|nechala|nechali, nechali mě, mě nechali,
+    pustil|pustila|pustili mě k tomu, mě k tomu pustil|pustila|pustili, vlastnoručně, sólo`,
   primaryRole: `hlavní`,
 
   today: `dnes, dneska, dnešn*, právě jsem, teď jsem, před chvílí`,

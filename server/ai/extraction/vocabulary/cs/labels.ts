@@ -1,7 +1,7 @@
 import type { LabelTerms } from '../types';
 
 export const labels: LabelTerms = {
-  date: `datum, dat, dne, den, ze dne, termín, kdy`,
+  date: `datum, dat, dne, den, ze dne, termín, kdy, návštěva, návštěvy`,
   time: `čas, časy, času`,
   duration: `trvání, trval, trvala, trvalo, délka, délce, doba, zabral*, dohromady, celkem, celkově,
     čistý čas, čistého času, od kůže ke kůži, kůže kůže, řez sutura, trv, dél, minutáž`,
@@ -21,7 +21,7 @@ export const labels: LabelTerms = {
     uskutečn*, udělal*, udělán*, dělal*, dělá, operován*, podstoupil*, absolvoval*, zavedl*,
     zaváděl*, zaveden, zavedena, píchal*, píchl*, píchnul*, napíchl*, založil*, zakládal*, dával*,
     šil, šila, odrodil*, vyšetřen, vyšetřena, vyšetřeno, ošetřen, ošetřena, ošetřeno, implantován,
-    založen, založena, naložen, naložena`,
+    založen, založena, naložen, naložena, prov`,
   planned: `plánovaný|plánovaná|plánované výkon|operace|zákrok|datum|termín|délka|čas|začátek, plán,
     plánujeme, plánoval*, naplánov*, v plánu, původně, navrhovan*, navržen*, předpokládan*,
     doporuč*, dop, objednán*, objednat, zítra, pozítří, příští, bude, budu, budeme, zvážit,
@@ -77,7 +77,8 @@ export const labels: LabelTerms = {
   document: `protokol, záznam, zpráva, zprávy, nález, nálezu, zápis, zápisu, list, vložka, kniha`,
   documentEvent: `tisk, tisku, vytiš*, vytisk*, zapsa*, vystav*, vyhotov*, uzavřeno, schválil*,
     schválen*, kontroloval*, validov*, podepsán*, za správnost, export*, diktov*, přepsán*,
-    vytvořen*, platnost, platné od, rev`,
+    vytvořen*, platnost, platné od, rev, upravil, upravila, změněno, autorizov*, vytvořil,
+    vytvořila`,
   otherLabel: `pacient, pacientka, pacienta, jméno, příjmení, rodné číslo, číslo pojištěnce, rč,
     r č, id, bydliště, adresa, pojišťovna, zp, věk, pohlaví, oddělení, pracoviště, sál, průběh,
     popis, postup, komplikace, poloha, materiál, histologie, alergie, medikace, přístroj, poznámka,

@@ -44,9 +44,11 @@ export const grammar: GrammarTerms = {
   spokenColon: `dvojbodka`,
   correction: `pardon, oprava, opravujem, oprav, vlastne, počkať, počkaj, prepáč*, respektíve,
     chcel|chcela som povedať, blbosť, hlúposť, somarina, omyl, sorry, kecám`,
-  weakCorrection: `nie, teda, čiže, vlastne nie, myslím`,
+  weakCorrection: `nie, teda, čiže, myslím`,
 
-  title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc`,
+  title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc,
+    mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr, mudr|mddr ing|rndr|phdr|judr|pharmdr,
+    dr med`,
   spokenTitle: `doktor*, docent*, profesor*, primár, primára, primárovi, primárom, primárk*,
     prednost*, kolega, kolegom, kolegovi, kolegu, kolegyň*`,
   nominativeTitle: `doktor, doktorka, docent, docentka, profesor, profesorka, primár, primárka,
@@ -67,7 +69,8 @@ export const grammar: GrammarTerms = {
     pozorovanie, kukal*, kukať, observoval*, divák, videl, videla, nebol|nebola som umytý|umytá,
     pozrieť, pozrel*, kuknúť, kukol, kukla, okukoval*, len stál|stála`,
   unaided: `sám, sama, samostatne, dovolil*, nechal|nechala ma, ma nechal|nechala, môj výkon,
-    celé moje`,
+    celé moje, ma to|ho|ju nechal|nechala|nechali, nechali ma, ma nechali,
+    pustil|pustila|pustili ma k tomu, ma k tomu pustil|pustila|pustili, vlastnoručne, sólo`,
   primaryRole: `hlavný, hlavná`,
 
   today: `dnes, dneska, dnešn*, práve som, teraz som, pred chvíľou`,

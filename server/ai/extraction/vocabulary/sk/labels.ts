@@ -1,7 +1,7 @@
 import type { LabelTerms } from '../types';
 
 export const labels: LabelTerms = {
-  date: `dátum, dát, dňa, deň, zo dňa, termín, kedy`,
+  date: `dátum, dát, dňa, deň, zo dňa, termín, kedy, návšteva, návštevy`,
   time: `čas, časy, času`,
   duration: `trvanie, trvania, trvaní, trval, trvala, trvalo, dĺžka, doba, zabral*, dokopy, celkovo,
     celkom, spolu, čistý čas, čistého času, od kože po|ku kožu|koži, koža koža, rez sutúra, dížka,
@@ -83,7 +83,7 @@ export const labels: LabelTerms = {
   document: `protokol, záznam, správa, správy, nález, nálezu, zápis, zápisu, list, vložka, kniha`,
   documentEvent: `tlač, tlače, vytlač*, zapísa*, vystav*, vyhotov*, uzavret*, schválil*, schválen*,
     kontroloval*, validov*, podpísan*, za správnosť, export*, diktov*, prepísan*, vytvoren*,
-    platnosť, platné od, rev`,
+    platnosť, platné od, rev, upravil, upravila, zmenené, autorizov*, vytvoril, vytvorila`,
   otherLabel: `pacient, pacientka, pacienta, meno, priezvisko, rodné číslo, rč, r č, id, bydlisko,
     adresa, poisťovňa, zp, vek, pohlavie, oddelenie, pracovisko, sála, priebeh, popis, opis, postup,
     komplikácie, poloha, materiál, histológia, alergie, medikácia, prístroj, poznámka, režim, počet,

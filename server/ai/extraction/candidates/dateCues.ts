@@ -1,0 +1,123 @@
+import type { Mentions } from '../mentions/findMentions';
+import { isNarrative } from '../pairs/valueItems';
+import {
+  hasType,
+  isLowerCase,
+  isUnknownWord,
+  skipBackward,
+  skipForward,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
+import type { TermType } from '../vocabulary/types';
+import { containsSpan, findSentence, isOtherEvent, type Context } from './context';
+import { isDutyWord } from './dutySubjects';
+
+const EVENT_TYPES: TermType[] = [
+  'otherEvent',
+  'planned',
+  'past',
+  'performed',
+  'operator',
+  'assistant',
+];
+const LETTERHEAD_LINE_COUNT = 3;
+const STEM_LENGTH = 6;
+const MAX_CUE_DISTANCE = 3;
+
+/** In a sentence, the nearest cue before a date says what happened on it. */
+export function followsOtherEvent(context: Context): boolean {
+  const cue = context.types.findLast((type) => EVENT_TYPES.includes(type));
+  return cue !== undefined && isOtherEvent({ ...context, types: [cue] });
+}
+
+/** Returns whether `sentence` names a procedure that is not the one at `procedure`. */
+export function namesOtherProcedure(
+  tokens: Token[],
+  sentence: Span,
+  procedure: Span | undefined,
+): boolean {
+  const listStems = (span: Span): string[] =>
+    sliceSpan(tokens, span).flatMap((token) =>
+      hasType(token, 'procedureName')
+        ? token.key.split(' ').map((key) => key.slice(0, STEM_LENGTH))
+        : [],
+    );
+  const [stems, ownStems] = [listStems(sentence), procedure ? listStems(procedure) : []];
+  return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
+}
+
+/** A placeholder beside a date belongs to the patient's sticker, not to a sentence. */
+export function isInNarrative(tokens: Token[], mention: Span): boolean {
+  return isNarrative(
+    sliceSpan(tokens, findSentence(tokens, mention)).filter(({ kind }) => kind !== 'placeholder'),
+  );
+}
+
+/** Returns whether `mention` dates the note itself: "ORL 15.6.2026", "Denní záznam - 6.8.2026". */
+export function isLetterheadDate(tokens: Token[], mention: Span, context: Context): boolean {
+  const lineIndex = tokens[mention.start]?.lineIndex ?? 0;
+  if (hasType(context, 'document', 'institution')) return lineIndex < LETTERHEAD_LINE_COUNT;
+  return lineIndex === 0 && !isInNarrative(tokens, mention);
+}
+
+/** "Po príprave sme 24.6. realizovali": the verb after the date outranks the cue before it. */
+export function precedesPerformedVerb(tokens: Token[], { end }: Span): boolean {
+  const [verb, next] = tokens.slice(end, end + 2);
+  return (
+    hasType(verb, 'performed') &&
+    isLowerCase(verb) &&
+    !verb?.startsCell &&
+    next?.kind === 'word' &&
+    !hasType(next, 'date')
+  );
+}
+
+/** "z biopsie 6.10." and "CT of 3 May" date the noun before them, unless it is the procedure. */
+export function datesOtherNoun(tokens: Token[], mention: Span, procedure: Span): boolean {
+  const start = skipBackward(tokens, mention.start, MAX_CUE_DISTANCE, (token) =>
+    hasType(token, 'preposition', 'date'),
+  );
+  const noun = tokens[start - 1];
+  return (
+    !tokens[start]?.startsCell &&
+    !containsSpan(procedure, { start: start - 1, end: start }) &&
+    (isUnknownWord(noun) || hasType(noun, 'procedureName', 'ancillary', 'condition'))
+  );
+}
+
+/** Returns whether only times and punctuation share the line with `mention`. */
+export function fillsLine(tokens: Token[], { start, end }: Span): boolean {
+  const next =
+    tokens[
+      skipForward(
+        tokens,
+        end,
+        2 * MAX_CUE_DISTANCE,
+        (token) => !token.startsLine && token.kind !== 'word' && token.key !== '.',
+      )
+    ];
+  return tokens[start]?.startsLine === true && next?.startsLine !== false;
+}
+
+export function precedesTimeRange(
+  tokens: Token[],
+  { reservedIndexes }: Mentions,
+  { end }: Span,
+): boolean {
+  const start = skipForward(tokens, end, 2, (token) => token.key === ',' || hasType(token, 'from'));
+  return [start, start + 2].every((index) => reservedIndexes.get(index) === 'time');
+}
+
+/** "today I performed", "včera som asistoval". */
+export function precedesOwnAction(tokens: Token[], { end }: Span): boolean {
+  const words = tokens.slice(
+    end,
+    skipForward(tokens, end, MAX_CUE_DISTANCE, ({ kind }) => kind === 'word'),
+  );
+  return (
+    words.some(isDutyWord) &&
+    words.slice(0, 2).some((word) => hasType(word, 'firstPerson', 'firstPersonAuxiliary'))
+  );
+}
