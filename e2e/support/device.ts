@@ -8,6 +8,13 @@ import { BLANK_PAGE_PATH, type ExportedPreview } from '@dev/testing/exportedPrev
 import type { Account } from './account';
 import type { ErrorMonitor } from './errorMonitor';
 
+const LOADED_TEST_IDS = ['screen-welcome', 'screen-setup', 'state-empty-logbook', 'row-entry'];
+// On a wide window, the screen is inside the preview's frame.
+const LOADED_SCREEN_SELECTOR = [
+  'iframe',
+  ...LOADED_TEST_IDS.map((testId) => `[data-testid="${testId}"]`),
+].join();
+
 /** One installation of the app: a browser context with its own storage and connectivity. */
 export class Device {
   constructor(
@@ -16,17 +23,14 @@ export class Device {
     private readonly errorMonitor: ErrorMonitor,
   ) {}
 
-  /** Launches the app. With `account`, it is signed in and has received its last sync reply. */
+  /** Launches the app. With `account`, it is signed in and has completed its first sync. */
   async openApp(account?: Pick<Account, 'email'>) {
     if (account) await this.storeSession(account.email);
     await Promise.all([
       account && this.page.waitForResponse(isLastSyncReply, { timeout: 120_000 }),
       this.page.goto(this.preview.url),
     ]);
-    // On a wide window, the screen is inside the preview's frame.
-    await expect(
-      this.page.locator('[data-testid^="screen-"]:visible, iframe').first(),
-    ).toBeVisible();
+    await expect(this.page.locator(LOADED_SCREEN_SELECTOR).first()).toBeVisible();
     await expect(this.page.getByTestId('banner-first-sync')).toBeHidden();
   }
 
