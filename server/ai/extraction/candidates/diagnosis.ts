@@ -5,14 +5,14 @@ import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { isIcdCode, joinItems } from '../pairs/valueItems';
-import { hasType, sliceSpan, type Span, type Token } from '../token';
+import { hasType, isClauseSeparator, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import { containsSpan, findSentence } from './context';
 import { applyCorrections } from './corrections';
 import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './conditionPhrases';
 import { isHeading } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
-import { findIntroducer, listPrecedingWords, toCandidate } from './phraseCues';
+import { findIntroducer, isGenericPhrase, listPrecedingWords, toCandidate } from './phraseCues';
 
 const SCORES = {
   postoperativeLabel: 0.97,
@@ -23,6 +23,7 @@ const SCORES = {
   reasonForProcedure: 0.82,
   reasonInSentence: 0.78,
   reason: 0.76,
+  icdCode: 0.74,
   unknownReason: 0.72,
   presentation: 0.7,
   spokenMention: 0.68,
@@ -99,6 +100,16 @@ function isAboutCase({ tokens, labelsByIndex }: SourceDocument, phrase: Span): b
   );
 }
 
+/** A note without labels opens the line above or below its `procedure` with the diagnosis. */
+function isBesideHeading(document: SourceDocument, phrase: Span, procedure: Span): boolean {
+  const { tokens } = document;
+  const isClause =
+    tokens[phrase.start]?.startsLine === true && isClauseSeparator(tokens[phrase.end]);
+  const isAdjacent =
+    phrase.start === procedure.end || findSentence(tokens, phrase).end === procedure.start;
+  return isClause && isAdjacent && isHeading(document, procedure);
+}
+
 function scorePrintedPhrase(
   document: SourceDocument,
   phrase: Span,
@@ -113,8 +124,10 @@ function scorePrintedPhrase(
   }
   if (hasType(introducer, 'presentation') && isAboutCase(document, phrase))
     return SCORES.presentation;
-  // The first line names the service: "Trauma list".
   const [first, next] = [tokens[phrase.start], tokens[phrase.end]];
+  if (first?.startsCell && isIcdCode(first)) return SCORES.icdCode;
+  if (procedure && isBesideHeading(document, phrase, procedure)) return SCORES.heading;
+  // The first line names the service: "Trauma list".
   const fillsLine =
     first?.startsLine && first.lineIndex > 0 && (next?.startsLine || next?.key === '(');
   return fillsLine && isHeading(document, phrase) ? SCORES.heading : SCORES.narrativeMention;
@@ -136,6 +149,7 @@ function scorePhrase(
       : listPrecedingWords(document, mentions, phrase).slice(-3);
   const cueTypes = { types: cues.flatMap((word) => word.types) };
   if (
+    isGenericPhrase(tokens, phrase) ||
     hasType(introducer, 'negation') ||
     hasType(cueTypes, 'past') ||
     hasType(label, 'planned', 'secondary')

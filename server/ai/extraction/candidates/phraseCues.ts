@@ -51,19 +51,20 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
   const label = labelsByIndex.get(span.start)?.label;
   if (document.kind === 'scan' && (hasType(words[0], 'past') || hasType(label, 'planned', 'past')))
     return true;
-  const cue = words.findLast((word) =>
-    hasType(
-      word,
-      'planned',
-      'past',
-      'performed',
-      'conversion',
-      'outcome',
-      'operator',
-      'assistant',
-      'today',
-      'yesterday',
-    ),
+  const cue = words.findLast(
+    (word, index) =>
+      // "Měl být včera Whipple" dates the plan.
+      (hasType(word, 'today', 'yesterday') && !hasType(words[index - 1], 'planned')) ||
+      hasType(
+        word,
+        'planned',
+        'past',
+        'performed',
+        'conversion',
+        'outcome',
+        'operator',
+        'assistant',
+      ),
   );
   if (hasType(cue, 'planned', 'past')) return true;
   const nextIndex = skipForward(
@@ -77,6 +78,10 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
   if (tokens[nextIndex]?.startsLine) return false;
   const isYear = /^(?:19|20)\d\d$/.test(tokens[nextIndex]?.key ?? '');
   return isYear || hasType(tokens[nextIndex], 'otherOccasion');
+}
+
+export function isGenericPhrase(tokens: Token[], { start, end }: Span): boolean {
+  return end - start === 1 && hasType(tokens[start], 'genericTerm');
 }
 
 export function toCandidate(

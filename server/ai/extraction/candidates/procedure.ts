@@ -6,19 +6,26 @@ import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
 import type { Pair, SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { isNarrative, joinItems } from '../pairs/valueItems';
-import { hasType, joinTokens, sliceSpan, type Span, type Token } from '../token';
+import { hasType, joinTokens, skipBackward, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate, MentionKind } from '../types';
 import { containsTerm, findSentence, isShortNote } from './context';
 import { applyCorrections } from './corrections';
-import { isHeading, isUnknownLabelValue } from './headings';
+import { isHeading, isUnknownLabelValue, mergeHeadingPhrases } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
-import { findIntroducer, isNonCurrent, listPrecedingWords, toCandidate } from './phraseCues';
+import {
+  findIntroducer,
+  isGenericPhrase,
+  isNonCurrent,
+  listPrecedingWords,
+  toCandidate,
+} from './phraseCues';
 
 const SCORES = {
   performedLabel: 0.97,
   label: 0.95,
   conversion: 0.9,
   spokenLabel: 0.88,
+  performedToday: 0.84,
   performedVerb: 0.82,
   unknownNameUnderLabel: 0.8,
   otherLabel: 0.78,
@@ -34,6 +41,7 @@ const SCORES = {
 };
 /** Subtracted from the score of a phrase that is less likely than others to be the main one. */
 const PENALTIES = {
+  genericTerm: 0.25,
   ancillary: 0.18,
   unspecific: 0.14,
   reason: 0.06,
@@ -41,6 +49,7 @@ const PENALTIES = {
   anaesthetic: 0.02,
 };
 const MAX_CONVERSION_LENGTH = 4;
+const MAX_REASON_LENGTH = 10;
 
 function scoreLabel(label: Label, value: Token[]): number {
   if (hasType(label, 'planned', 'past')) return SCORES.none;
@@ -107,6 +116,21 @@ function isLogEntry(words: Token[], firstMention: MentionKind | undefined): bool
   );
 }
 
+/** Returns whether a reason separates `phrase` from its verb: "provedli pro kýlu plastiku". */
+function followsVerbAndReason(tokens: Token[], phrase: Span): boolean {
+  const start = skipBackward(
+    tokens,
+    phrase.start,
+    MAX_REASON_LENGTH,
+    (token) => !hasType(token, 'reason') && !isProcedureHead(token) && token.key !== '.',
+  );
+  const { start: sentenceStart } = findSentence(tokens, phrase);
+  return (
+    hasType(tokens[start - 1], 'reason') &&
+    tokens.slice(sentenceStart, start).some((word) => hasType(word, 'performed'))
+  );
+}
+
 function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
   const { tokens } = document;
   if (isHeading(document, phrase)) return SCORES.heading;
@@ -117,6 +141,7 @@ function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase
     listPrecedingWords(document, mentions, phrase).some((word) =>
       hasType(word, 'performed', 'operator', 'start'),
     ) ||
+    followsVerbAndReason(tokens, phrase) ||
     following.some((word) => hasType(word, 'performed')) ||
     isLogEntry(words, mentions.reservedIndexes.get(sentence.start));
   const isAboutCase = words.some(
@@ -140,6 +165,7 @@ function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase:
   const hasVerb = words.some((word) =>
     hasType(word, 'performed', 'operator', 'assistant', 'observer'),
   );
+  if (hasVerb && words.some((word) => hasType(word, 'today'))) return SCORES.performedToday;
   // Speakers name the procedure first, and its steps afterwards.
   return hasVerb || phrase === mentions.procedures[0] ? SCORES.performedVerb : SCORES.spokenMention;
 }
@@ -148,10 +174,14 @@ function calculatePenalty({ tokens, kind }: SourceDocument, phrase: Span): numbe
   const heads = sliceSpan(tokens, phrase).filter(isProcedureHead);
   const isTimingWord =
     phrase.end - phrase.start === 1 && hasType(heads[0], 'start', 'end', 'otherEvent');
+  if (isGenericPhrase(tokens, phrase)) return PENALTIES.genericTerm;
   if (isTimingWord || heads.every((head) => hasType(head, 'ancillary'))) return PENALTIES.ancillary;
   if (heads.every((head) => hasType(head, 'procedure')) && kind === 'voice')
     return PENALTIES.unspecific;
-  if (hasType(findIntroducer(tokens, phrase), 'reason')) return PENALTIES.reason;
+  const introducer = findIntroducer(tokens, phrase);
+  // "HSIL z biopsie" gives the source of the diagnosis.
+  const isSource = kind === 'scan' && hasType(introducer, 'preposition');
+  if (isSource || hasType(introducer, 'reason')) return PENALTIES.reason;
   if (hasType(heads[0], 'anaestheticProcedure')) return PENALTIES.anaesthetic;
   return heads.some((head) => hasType(head, 'procedureName')) ? 0 : PENALTIES.generic;
 }
@@ -186,7 +216,7 @@ export function collectProcedures(
   document: SourceDocument,
   mentions: Mentions,
 ): Candidate<string>[] {
-  const phrases = mentions.procedures.map((phrase) =>
+  const phrases = mergeHeadingPhrases(document, mentions.procedures).map((phrase) =>
     toCandidate(phrase, scorePhrase(document, mentions, phrase)),
   );
   const actions = mentions.describedActions.map((action) =>

@@ -4,6 +4,8 @@ import { splitKeys } from './phraseList';
 
 const MIN_AFFIX_LENGTH = 3;
 const MAX_AFFIX_LENGTH = 22;
+/** Types that add to those of a word's suffix instead of replacing them. */
+const ANNOTATION_TYPES: TermType[] = ['eponymHead', 'genericTerm'];
 
 interface TrieNode {
   /** Keyed by a word, a `stem*` or a `*suffix`. */
@@ -37,7 +39,9 @@ function findChildren({ children }: TrieNode, key: string): TrieNode[] {
   }
   const isListed = matches.some((node, index) =>
     // An anatomical stem does not hide a suffix: "prostat*" and "prostatektómia".
-    node?.types.some((type) => index === 0 || type !== 'modifier'),
+    node?.types.some(
+      (type) => !ANNOTATION_TYPES.includes(type) && (index === 0 || type !== 'modifier'),
+    ),
   );
   return [...matches, isListed ? undefined : suffixMatch].filter((node) => node !== undefined);
 }

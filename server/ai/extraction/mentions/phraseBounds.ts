@@ -1,5 +1,6 @@
 import { canModify } from '../morphology/adjectives';
 import { isObliqueNoun } from '../morphology/nominative';
+import { isIcdCode } from '../pairs/valueItems';
 import {
   hasType,
   isCapitalized,
@@ -20,6 +21,8 @@ export interface PhraseContext extends NormalizedText {
 const MAX_PREMODIFIER_COUNT = 7;
 const MAX_PHRASE_LENGTH = 24;
 const MAX_PATIENT_NAME_LENGTH = 2;
+const MAX_MODIFIER_NUMBER = 12;
+const POSSESSIVE_ENDING = /(?:'s|ho|ov[aoue]j?u?|ův)$/;
 const DESCRIPTIVE_TYPES: TermType[] = ['modifier', 'laterality', 'urgency'];
 /** Types that do not end a noun phrase when a word has no other. */
 const NEUTRAL_TYPES: TermType[] = [
@@ -58,9 +61,12 @@ function isPossibleName(
   const isTitleCase =
     head !== undefined && isCapitalized(head) && !isUpperCase(head) && !head.startsLine;
   const isEponym =
-    /(?:'s|ho|ov[aoue]j?u?)$/.test(token.text) || hasType(tokens[index - 1], 'attribution');
+    POSSESSIVE_ENDING.test(token.text) ||
+    hasType(tokens[index - 1], 'attribution', 'laterality', 'article') ||
+    hasType(tokens[index + 1], 'eponymHead');
   return (
     !isEponym &&
+    !isIcdCode(tokens[index - 1]) &&
     !(isTitleCase && isCapitalized(tokens[index - 1]) && isCapitalized(tokens[index + 1]))
   );
 }
@@ -94,10 +100,11 @@ function isPremodifier(context: PhraseContext, index: number, head: Token | unde
   const { tokens, language, reservedIndexes } = context;
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || reservedIndexes.has(index) || next?.startsBlock) return false;
-  // "my twelfth phaco"
+  // "my twelfth phaco", "pressure fifty two lateral canthotomy"
+  const isMeasurement = isLowerCase(token) && (token.value ?? 0) > MAX_MODIFIER_NUMBER;
   if (
     token.kind === 'number' &&
-    (language !== 'en' || next === head || hasType(tokens[index - 1], 'stopWord'))
+    (language !== 'en' || next === head || isMeasurement || hasType(tokens[index - 1], 'stopWord'))
   )
     return false;
   if (language === 'en') {
@@ -109,8 +116,12 @@ function isPremodifier(context: PhraseContext, index: number, head: Token | unde
       );
     return isDescriptor(context, index, head);
   }
+  // A loanword is not declined: "tarzálna strip plastika".
+  const isLoanword =
+    isUnknownWord(token) && /[^aeiouyjm]$/.test(token.key) && isProcedureHead(next);
   const isAdjectival =
-    canModify(token.text, head?.text ?? '') ||
+    canModify((isLoanword ? tokens[index - 1] : token)?.text ?? '', head?.text ?? '') ||
+    (isCapitalized(token) && POSSESSIVE_ENDING.test(token.text)) ||
     isUpperCase(token) ||
     next?.separator === '-' ||
     /^(?:lap|lsk|ask)$/.test(token.key);
@@ -180,6 +191,7 @@ export function findPhraseEnd(context: PhraseContext, headIndex: number): number
   for (let index = end; index < headIndex + MAX_PHRASE_LENGTH; index++) {
     const token = tokens[index];
     if (!token || token.startsBlock || reservedIndexes.has(index)) break;
+    if (hasType(token, 'start', 'end') && reservedIndexes.get(index + 1) === 'time') break;
     if (isProcedureHead(token) || isConditionHead(token)) {
       const start = findPhraseStart(context, index, lastHeadEnd);
       const link = tokens[skipBackward(tokens, start, 2, isLink)];

@@ -52,6 +52,8 @@ export function toNominativeAdjective(word: string, gender: Gender, language: Lo
   if (!ending || ending === 'i' || isAdverb || !isAdjective(word)) return word;
   if (ending.startsWith('i')) return replaceEnding(word, ending.length, 'í');
   // The Slovak rhythmic law shortens an ending after a long syllable.
-  const isShort = language === 'sk' && LONG_FINAL_SYLLABLE.test(word.slice(0, -ending.length));
+  const stem = word.slice(0, -ending.length);
+  const isPossessive = gender === 'feminine' && /^\p{Lu}.*ovu$/u.test(word);
+  const isShort = isPossessive || (language === 'sk' && LONG_FINAL_SYLLABLE.test(stem));
   return replaceEnding(word, ending.length, NOMINATIVE_ENDINGS[gender][isShort ? 'short' : 'long']);
 }

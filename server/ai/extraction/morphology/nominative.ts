@@ -61,7 +61,9 @@ function convertNounPhrase(
   // Elsewhere, "-y" and "-e" are the endings of a plural.
   if (!isOblique && (nominative === noun || /[ye]$/i.test(noun))) return words;
   return [
-    ...adjectives.map((word) => toNominativeAdjective(word, form.gender, language)),
+    ...adjectives.map((word) =>
+      word.replace(/[^-]+/g, (part) => toNominativeAdjective(part, form.gender, language)),
+    ),
     nominative,
     ...words.slice(nounIndex + 1),
   ];

@@ -56,6 +56,7 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<=: {1,3})1(?=\d\d\.\d \p{Lu}\p{Ll}{3})/gu, () => 'I'],
   // Similar glyphs: "disIocation", "CIosed", "lll. st.", "vl'avo", "Dg,:".
   [/(?<=\p{L}\p{Ll})(?<!Ma?c)I(?![\p{Lu}\d])|(?<=\b[A-HJ-NP-Z])I(?=\p{Ll}{2})/gu, () => 'l'],
+  [/(?<=\b[Dd])l(?=agn)/g, () => 'i'],
   [/(?<= )lll?(?=[. ])/g, (numeral) => 'I'.repeat(numeral.length)],
   [/l'(?=[aou]\p{Ll})/gu, () => 'ľ'],
   [/(?<=\p{L}),(?=:)/gu, () => '.'],

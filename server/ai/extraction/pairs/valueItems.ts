@@ -51,8 +51,8 @@ function startsUnmarkedItem(value: Token[], index: number): boolean {
   );
 }
 
-export function isIcdCode(token: Token): boolean {
-  return /^[a-z]\d\d\b/.test(token.key);
+export function isIcdCode(token: Token | undefined): boolean {
+  return /^[a-z]\d\d\b/.test(token?.key ?? '');
 }
 
 function isEdgeToken(token: Token): boolean {

@@ -15,7 +15,12 @@ export const latinTerms: TermTable = {
     descensus, prolapsus, polypus, neoplasma, uterus myomatosus, sinus pilonidalis,
     unguis incarnatus, dens retentus, corpus alienum, haemorrhagia, contusio, distorsio,
     dehiscentia, occlusio, obstructio, strictura, fissura, phlegmone, gangraena, residua,
-    placenta adhaerens|accreta`,
+    placenta adhaerens|accreta,
+    ca mammae|recti|coli|ventriculi|prostatae|pulmonis|vulvae|cervicis|ovarii|endometrii|renis|laryngis|vesicae|sigmoidei|caeci,
+    ca prsu|prsníka|rekta|sigmy|prostaty|plic|pľúc|vulvy|ovaria|endometria|pankreatu|pankreasu|žaludku|žalúdka,
+    coxa vara|valga, pes equinovarus|planus|planovalgus, genu varum|valgum, digitus malleus|saltans,
+    partus praematurus, cicatrix, stenosis, syndroma, dystopia, deviatio, degeneratio, invaginatio,
+    incontinentia, abruptio, radix relicta`,
   laterality: `l dx|sin|dex|utr, o dx|sin, dx, sin, bilat`,
 };
 

@@ -156,6 +156,10 @@ export interface MedicalTerms {
   condition: PhraseList;
   /** Anatomy, devices, approaches and eponyms. */
   modifier?: PhraseList;
+  /** A capitalized word before it is an eponym, not a patient: "Burkitt lymphoma". */
+  eponymHead?: PhraseList;
+  /** Says too little without a modifier: "disease". */
+  genericTerm?: PhraseList;
   laterality?: PhraseList;
   urgency?: PhraseList;
   /** Refers to the preceding value: "same". */
@@ -180,6 +184,7 @@ export interface NounLemmas {
   procedureAction: PhraseList;
   condition: PhraseList;
   modifier: PhraseList;
+  genericTerm: PhraseList;
 }
 
 /** Each list holds the space-separated forms of the number that is its key. */

@@ -13,7 +13,7 @@ export const grammar: GrammarTerms = {
     v|ve anestezii|narkóze|lokále|lokálu|lokálce|celkovce|spinále|analgosedaci|sedaci|ca|la, doma,
     třeba, takov*, nějak*, fakt, opravdu, super, hrozn*, strašn*, pořádn*, konečně, bohužel,
     naštěstí, možná, tuším, snad, rychle, rychlovka, rutina, pohodička, paráda, fuška, dřina,
-    brnkačka`,
+    brnkačka, v krátké|krátkodobé ca|anestezii|narkóze`,
   narrative: `byl, byla, bylo, byli, byly, je, jsou, jsme, jsem, nebyl*, měl, měla, měli, má, kter*,
     šlo, šel, šla, jde, jeli, přišel, přišla, přichází, proběh*, pacient, pacientka, *ujeme, *íme,
     *áme, *oval, *ovala, *ovali, *ovalo, *ili, *ilo, *alo, letý, letá, letého, leté, *iletý, *iletá,

@@ -13,7 +13,7 @@ export const grammar: GrammarTerms = {
     v anestézii|narkóze|lokálke|celkovke|spináli|analgosedácii|sedácii|ca|la, doma, oboma, treba,
     taký, taká, také, takú, takých, nejak*, fakt, naozaj, super, hrozn*, strašn*, riadne, konečne,
     bohužiaľ, našťastie, možno, tuším, hádam, rýchlo, rýchlovka, rutina, pohodička, paráda, fuška,
-    drina`,
+    drina, v krátkej|krátkodobej ca|anestézii|narkóze`,
   narrative: `bol, bola, bolo, boli, je, sú, sa, sme, som, nebol*, mal, mali, má, ktor*, išlo,
     išiel, išla, šlo, prišiel, prišla, prichádza, prebeh*, pacient, pacientka, *ujeme, *ávame,
     *ádzame, *íme, *áme, *neme, *oval, *ovala, *ovali, *ovalo, *ili, *ilo, *alo`,
