@@ -17,11 +17,17 @@ export function usePremiumGate(): (feature: GatedFeature) => Promise<boolean> {
     return feature === 'export' ? allowance.isPremium : allowance[feature].remainingCount > 0;
   }
 
-  function showPaywall(reason: GatedFeature): Promise<void> {
+  /** Resolves to whether a local write, such as a purchase, happened while it was open. */
+  function showPaywall(reason: GatedFeature): Promise<boolean> {
     return new Promise((resolve) => {
+      let hasLocalWrite = false;
+      const unsubscribe = database.subscribe((topic) => {
+        if (topic === 'local') hasLocalWrite = true;
+      });
       const removeListener = navigation.addListener('focus', () => {
         removeListener();
-        resolve();
+        unsubscribe();
+        resolve(hasLocalWrite);
       });
       navigation.navigate('Paywall', { reason });
     });
@@ -29,7 +35,7 @@ export function usePremiumGate(): (feature: GatedFeature) => Promise<boolean> {
 
   return async function requireAllowance(feature) {
     if (await isAllowed(feature)) return true;
-    await showPaywall(feature);
-    return isAllowed(feature);
+    // The calling control ignores presses until this settles, so a dismissal waits for no read.
+    return (await showPaywall(feature)) && isAllowed(feature);
   };
 }
