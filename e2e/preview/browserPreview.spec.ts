@@ -26,3 +26,16 @@ test('a second tab waits with a message until the first one closes', async ({
   await page.close();
   await expect(secondTab.getByTestId('screen-logbook')).toBeVisible();
 });
+
+test('Tab skips suggestions, and Space selects an option', async ({ page, openAccount }) => {
+  await openAccount();
+  await page.getByTestId('button-add-manual').click();
+  await page.getByTestId('input-procedure').fill('append');
+  await expect(page.getByTestId('button-suggestion').first()).toBeVisible();
+
+  await page.keyboard.press('Tab');
+  await expect(page.getByTestId('input-date')).toBeFocused();
+
+  await page.getByRole('radio', { name: 'Operator' }).press('Space');
+  await expect(page.getByRole('radio', { name: 'Operator' })).toBeChecked();
+});

@@ -1,9 +1,11 @@
 import './notices.css';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { App } from '@/App';
+import { i18n } from '@/lib/i18n';
 import type { PreviewConfig } from '../previewConfig';
 import { createBrowserServices } from '../services';
 import { installFakeMicrophone } from './fakeMicrophone';
+import { installKeyboardBehavior } from './keyboardBehavior';
 import { SampleTranscriptNotice } from './SampleTranscriptNotice';
 import { emulateTouchBehavior } from './touchBehavior';
 
@@ -34,7 +36,9 @@ export function createPreviewApp(config: PreviewConfig): ComponentType {
   const services = createBrowserServices(config);
   const databaseLock = acquireDatabaseLock();
   emulateTouchBehavior();
+  installKeyboardBehavior();
   installFakeMicrophone();
+  i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
 
   return function PreviewApp(): ReactElement {
     const [hasLock, setHasLock] = useState(false);

@@ -30,6 +30,7 @@
   font-size: 12px;
   line-height: 14px;
   text-align: center;
+  text-wrap: balance;
 }
 
 #root:has([data-testid='screen-dictate']) .transcript-notice,

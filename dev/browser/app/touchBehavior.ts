@@ -1,5 +1,4 @@
-const TOGGLE_SELECTOR = '[role="checkbox"], [role="radio"], [role="switch"]';
-const CONTROL_SELECTOR = `[role="button"], ${TOGGLE_SELECTOR}`;
+const CONTROL_SELECTOR = '[role="button"], [role="checkbox"], [role="radio"]';
 const SCREEN_SELECTOR = '[data-testid^="screen-"]';
 
 function findClosest({ target }: Event, selector: string): Element | null {
@@ -38,34 +37,7 @@ function confineDoubleClickToScreen(): void {
   );
 }
 
-/** react-native-web ignores `submitBehavior`, with which Return closes a multiline input. */
-function blurOnDoneKey(): void {
-  document.addEventListener(
-    'keydown',
-    (event) => {
-      const { target, key } = event;
-      if (!(target instanceof HTMLTextAreaElement) || target.enterKeyHint !== 'done') return;
-      if (key !== 'Enter') return;
-      event.preventDefault();
-      target.blur();
-    },
-    { capture: true },
-  );
-}
-
-/** react-native-web presses only buttons with Space. */
-function toggleOnSpaceKey(): void {
-  document.addEventListener('keydown', (event) => {
-    const { target, key } = event;
-    if (key !== ' ' || !(target instanceof HTMLElement) || !target.matches(TOGGLE_SELECTOR)) return;
-    event.preventDefault();
-    target.click();
-  });
-}
-
 export function emulateTouchBehavior(): void {
   keepInputFocusOnPress();
   confineDoubleClickToScreen();
-  blurOnDoneKey();
-  toggleOnSpaceKey();
 }

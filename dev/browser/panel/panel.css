@@ -128,7 +128,7 @@
 
 .choice-row {
   display: grid;
-  grid-template-columns: 76px 1fr;
+  grid-template-columns: 84px 1fr;
   align-items: center;
   color: var(--text-secondary);
 }
