@@ -1,3 +1,5 @@
+import { waitForDelay } from './waitForDelay';
+
 const SLICE_DURATION_MS = 30;
 
 /** Receives the completed fraction, from 0 to 1. It can throw to stop the work. */
@@ -15,7 +17,7 @@ export async function mapInSlices<Item, Result>(
     results.push(mapItem(item, results.length));
     if (performance.now() - sliceStartTime < SLICE_DURATION_MS) continue;
     onProgress?.(results.length / items.length);
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await waitForDelay(0);
     sliceStartTime = performance.now();
   }
   onProgress?.(1);

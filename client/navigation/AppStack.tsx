@@ -7,11 +7,9 @@ import type { ReactNode } from 'react';
 import { useActiveScheme, useColors } from '@/hooks/useColors';
 import type { StackRoutes } from './routes';
 
-export const {
-  Navigator,
-  Group: RouteGroup,
-  Screen: Route,
-} = createNativeStackNavigator<StackRoutes>();
+const NativeStack = createNativeStackNavigator<StackRoutes>();
+
+export const { Group: RouteGroup, Screen: Route } = NativeStack;
 
 /**
  * Tasks slide up like modals but remain cards. A native modal would cover the toast, and no card
@@ -33,7 +31,9 @@ export function AppStack({ children }: { children: ReactNode }): ReactNode {
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Navigator screenOptions={{ headerShown: false }}>{children}</Navigator>
+      <NativeStack.Navigator screenOptions={{ headerShown: false }}>
+        {children}
+      </NativeStack.Navigator>
     </NavigationContainer>
   );
 }

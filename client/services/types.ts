@@ -84,7 +84,7 @@ export interface DatePickerService {
   Picker: ComponentType<DatePickerProps>;
 }
 
-export interface SystemLinks {
+interface SystemLinks {
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
 }

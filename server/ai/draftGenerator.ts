@@ -9,7 +9,7 @@ import type { Transcriber } from './transcription/transcriber';
 
 export type Capture = { kind: 'scan'; text: string } | { kind: 'voice'; audio: Audio };
 
-export interface DraftRequest {
+interface DraftRequest {
   accountId: string;
   capture: Capture;
   locale: Locale;

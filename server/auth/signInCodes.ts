@@ -9,6 +9,7 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MIN,
 } from '@shared/api';
+import { MINUTE_MS } from '@shared/date';
 
 function createCodeDigest(keyring: Keyring, email: string, code: string): Buffer {
   return keyring.createDigest('sign-in-code', `${code}:${email}`);
@@ -25,7 +26,7 @@ export async function issueSignInCode(
     emailDigest: createEmailDigest(keyring, email),
     codeDigest: createCodeDigest(keyring, email, code),
     attemptCount: 0,
-    expiresAt: new Date(now.getTime() + SIGN_IN_CODE_LIFETIME_MIN * 60_000),
+    expiresAt: new Date(now.getTime() + SIGN_IN_CODE_LIFETIME_MIN * MINUTE_MS),
   };
   await database
     .insert(signInCodes)

@@ -9,8 +9,7 @@ import {
   isPremiumActive,
   type Entitlement,
 } from '@shared/billing';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '@shared/date';
 
 export type PremiumColumns = Pick<AccountRow, 'premiumSource' | 'premiumExpiresAt' | 'trialEndsAt'>;
 

@@ -1,9 +1,10 @@
 import { lte } from 'drizzle-orm';
 import type { AppDependencies } from '@server/dependencies';
+import { MINUTE_MS } from '@shared/date';
 import type { Queryable } from './database';
 import { rateLimits, requestDigests, sessions, signInCodes } from './schema';
 
-const CLEANUP_INTERVAL_MS = 5 * 60_000;
+const CLEANUP_INTERVAL_MS = 5 * MINUTE_MS;
 
 export async function deleteExpiredRows(database: Queryable, now: Date): Promise<void> {
   for (const table of [signInCodes, sessions, requestDigests]) {

@@ -1,17 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { RecordType, Tombstone } from '@shared/api';
-import { ENTRY_DEFAULTS, entryFieldsSchema } from '@shared/entry';
-import { MILESTONE_DEFAULTS, milestoneFieldsSchema } from '@shared/milestone';
+import { CONTENT_FIELDS_BY_TYPE, type RecordType, type Tombstone } from '@shared/api';
+import { ENTRY_DEFAULTS } from '@shared/entry';
+import { MILESTONE_DEFAULTS } from '@shared/milestone';
 import type { RecordVersion } from './storedRecords';
 import type { RecordWrite } from './validateRecords';
 
 const DEFAULTS_BY_TYPE = { entry: ENTRY_DEFAULTS, milestone: MILESTONE_DEFAULTS };
-
-/** The fields that the user edits. Timestamps and derived values never cause a conflict. */
-const CONTENT_FIELDS_BY_TYPE = {
-  entry: entryFieldsSchema.keyof().options,
-  milestone: milestoneFieldsSchema.keyof().options,
-};
 
 /** Returns the complete version that `write` describes. Omitted fields come from `stored`. */
 export function createVersion(

@@ -10,7 +10,7 @@ import { conflictSchema } from './sync';
 export const EXPORT_FORMAT_VERSION = 1;
 
 /** The members that every JSON export has. */
-export const logbookExportSchema = z.object({
+const logbookExportSchema = z.object({
   formatVersion: z.literal(EXPORT_FORMAT_VERSION),
   exportedAt: timestampSchema,
   notice: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { entitlementSchema, usageSchema } from '@shared/billing';
-import { ENTRY_DEFAULTS, entrySchema, entrySourceSchema } from '@shared/entry';
-import { MILESTONE_DEFAULTS, milestoneSchema } from '@shared/milestone';
+import { ENTRY_DEFAULTS, entryFieldsSchema, entrySchema, entrySourceSchema } from '@shared/entry';
+import { MILESTONE_DEFAULTS, milestoneFieldsSchema, milestoneSchema } from '@shared/milestone';
 import { profileSchema } from '@shared/profile';
 import { badgeSchema, progressSchema } from '@shared/progress';
 import { countSchema, idSchema, localDateSchema, timestampSchema } from '@shared/validation';
@@ -9,15 +9,21 @@ import { countSchema, idSchema, localDateSchema, timestampSchema } from '@shared
 /** The most entries and milestones, together, in one request or reply. */
 export const MAX_SYNC_RECORD_COUNT = 500;
 
-export const RECORD_TYPES = ['entry', 'milestone'] as const;
+const RECORD_TYPES = ['entry', 'milestone'] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
+
+/** The fields that the user edits. Timestamps and derived values never cause a conflict. */
+export const CONTENT_FIELDS_BY_TYPE = {
+  entry: entryFieldsSchema.keyof().options,
+  milestone: milestoneFieldsSchema.keyof().options,
+};
 
 function createKeyMask<Key extends string>(defaults: Record<Key, unknown>): Record<Key, true> {
   return Object.fromEntries(Object.keys(defaults).map((key) => [key, true])) as Record<Key, true>;
 }
 
 /** A deleted record. An entry keeps `createdLocalDate` and `source`, on which streaks depend. */
-export const tombstoneSchema = z.object({
+const tombstoneSchema = z.object({
   id: idSchema,
   updatedAt: timestampSchema,
   deletedAt: timestampSchema,
@@ -37,7 +43,7 @@ export const liveEntryWriteSchema = entrySchema
 export const liveMilestoneWriteSchema = milestoneSchema
   .partial(createKeyMask(MILESTONE_DEFAULTS))
   .extend(liveWriteShape);
-export type TombstoneWrite = z.infer<typeof tombstoneWriteSchema>;
+type TombstoneWrite = z.infer<typeof tombstoneWriteSchema>;
 export type EntryWrite = z.infer<typeof liveEntryWriteSchema> | TombstoneWrite;
 export type MilestoneWrite = z.infer<typeof liveMilestoneWriteSchema> | TombstoneWrite;
 
@@ -45,11 +51,8 @@ export type MilestoneWrite = z.infer<typeof liveMilestoneWriteSchema> | Tombston
 
 const liveRecordShape = { revision: countSchema, deletedAt: z.null() };
 const tombstoneRecordSchema = tombstoneSchema.extend({ revision: countSchema });
-export const entryRecordSchema = z.union([
-  entrySchema.extend(liveRecordShape),
-  tombstoneRecordSchema,
-]);
-export const milestoneRecordSchema = z.union([
+const entryRecordSchema = z.union([entrySchema.extend(liveRecordShape), tombstoneRecordSchema]);
+const milestoneRecordSchema = z.union([
   milestoneSchema.extend(liveRecordShape),
   tombstoneRecordSchema,
 ]);
@@ -76,7 +79,7 @@ export type Conflict = z.infer<typeof conflictSchema>;
 /** The time of the last change, by profile field name. A missing time means the server's now. */
 const changedAtSchema = z.record(z.string().max(40), timestampSchema);
 
-export const profilePatchSchema = profileSchema.extend({ changedAt: changedAtSchema }).partial();
+const profilePatchSchema = profileSchema.extend({ changedAt: changedAtSchema }).partial();
 export type ProfilePatch = z.infer<typeof profilePatchSchema>;
 
 // The elements are validated one by one, so that an invalid record is rejected alone.
@@ -111,7 +114,7 @@ export interface SyncRequest extends z.input<typeof syncEnvelopeSchema> {
   badges?: z.input<typeof badgeSchema>[];
 }
 
-export const syncResultSchema = z.object({
+const syncResultSchema = z.object({
   id: idSchema,
   recordType: z.enum(RECORD_TYPES),
   outcome: z.enum(['applied', 'replayed', 'superseded']),
@@ -120,7 +123,7 @@ export const syncResultSchema = z.object({
 });
 export type SyncResult = z.infer<typeof syncResultSchema>;
 
-export const syncRejectionSchema = z.object({
+const syncRejectionSchema = z.object({
   id: z.string().nullable(),
   recordType: z.enum([...RECORD_TYPES, 'badge']),
   code: z.string(),

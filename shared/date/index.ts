@@ -3,3 +3,4 @@ export * from './calendarNames';
 export * from './parseClockTime';
 export * from './parseDate';
 export * from './parseDuration';
+export * from './timeUnits';

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
+import { DAY_MS } from './timeUnits';
 
 // Calendar arithmetic uses dayjs's UTC mode because it has no daylight saving. A LocalDate is
 // never converted between time zones.
@@ -12,7 +13,6 @@ export type LocalDate = string;
 export type YearMonth = string;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
-const MS_PER_DAY = 86_400_000;
 
 /** Returns the calendar day of `instant` in the time zone of this process. */
 export function toLocalDate(instant: Date): LocalDate {
@@ -40,7 +40,7 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 /** Returns the signed number of days from `startDate` to `endDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   // A date-only string parses as midnight UTC.
-  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** Returns the signed, fractional number of calendar months from `startDate` to `endDate`. */

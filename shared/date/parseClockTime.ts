@@ -1,4 +1,5 @@
 import { normalizeText } from '@shared/text';
+import { MINUTES_PER_DAY } from './timeUnits';
 
 const CLOCK_TIME = /^(\d{1,2})(?:[:.h]?(\d\d)(?::\d\d)?)? ?(?:([ap])\.? ?m|h|hod|hrs?)?\.?$/;
 
@@ -11,7 +12,7 @@ export function parseClockTime(text: string): number | null {
   if (minuteText === undefined && meridiem === undefined) return null;
   const hour = Number(hourText);
   const minute = Number(minuteText ?? 0);
-  if (minute > 59 || hour * 60 + minute > 24 * 60) return null;
+  if (minute > 59 || hour * 60 + minute > MINUTES_PER_DAY) return null;
   if (meridiem === undefined || hour > 12) return (hour % 24) * 60 + minute;
   return ((hour % 12) + (meridiem === 'p' ? 12 : 0)) * 60 + minute;
 }

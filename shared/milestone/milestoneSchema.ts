@@ -10,7 +10,7 @@ import {
 export const MILESTONE_TYPES = ['curriculum', 'requirement', 'portfolio'] as const;
 export type MilestoneType = (typeof MILESTONE_TYPES)[number];
 
-export const MAX_TARGET_COUNT = 10_000;
+const MAX_TARGET_COUNT = 10_000;
 export const MAX_MILESTONE_NAME_LENGTH = 200;
 export const MAX_KEYWORD_COUNT = 100;
 
@@ -19,7 +19,7 @@ const keywordsSchema = z
   .max(MAX_KEYWORD_COUNT, 'too_many_items');
 
 /** The fields that decide which entries match. */
-export const milestoneRulesSchema = z.object({
+const milestoneRulesSchema = z.object({
   /** Match anywhere in the procedure, ignoring case and accents. */
   keywords: keywordsSchema,
   /** Match only at word boundaries: `OS` must not match "laparoskopie". */

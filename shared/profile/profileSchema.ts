@@ -7,7 +7,6 @@ export const localeSchema = z.enum(LOCALES);
 export type Locale = z.infer<typeof localeSchema>;
 
 export const STAGES = ['trainee', 'specialist'] as const;
-export type Stage = (typeof STAGES)[number];
 
 /** Increment when the notice, terms or privacy notice changes: every user then accepts again. */
 export const TERMS_VERSION = 1;

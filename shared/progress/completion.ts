@@ -1,3 +1,5 @@
+import { calculateSum } from '../statistics';
+
 export interface OverallProgress {
   count: number;
   targetCount: number;
@@ -15,8 +17,8 @@ export function calculatePercentage(count: number, targetCount: number): number 
 export function calculateOverallProgress(
   milestones: readonly { count: number; targetCount: number }[],
 ): OverallProgress {
-  const count = milestones.reduce((sum, item) => sum + Math.min(item.count, item.targetCount), 0);
-  const targetCount = milestones.reduce((sum, item) => sum + item.targetCount, 0);
+  const count = calculateSum(milestones, (item) => Math.min(item.count, item.targetCount));
+  const targetCount = calculateSum(milestones, (item) => item.targetCount);
   return {
     count,
     targetCount,

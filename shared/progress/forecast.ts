@@ -1,6 +1,6 @@
 import { addDays, countDaysBetween, countMonthsBetween, type LocalDate } from '@shared/date';
 
-export const PACE_DAY_COUNT = 90;
+const PACE_DAY_COUNT = 90;
 const MIN_PACE_DAY_COUNT = 14;
 const MIN_PACE_ENTRY_COUNT = 3;
 

@@ -1,5 +1,6 @@
 export * from './badges';
 export * from './completion';
+export * from './cumulativeCurve';
 export * from './forecast';
 export * from './matching';
 export * from './progressSchema';

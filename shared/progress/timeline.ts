@@ -1,4 +1,4 @@
-import { addDays, addMonths, toYearMonth, type LocalDate, type YearMonth } from '@shared/date';
+import { addMonths, toYearMonth, type LocalDate, type YearMonth } from '@shared/date';
 import { ROLES, type Role } from '@shared/entry';
 
 const MIN_TIMELINE_MONTH_COUNT = 12;
@@ -20,17 +20,6 @@ export interface Timeline {
   /** From the first entry on. Empty years are included. */
   years: TimelineBucket[];
   totals: EntryTotals;
-}
-
-export interface CurveInterval {
-  startDate: LocalDate;
-  endDate: LocalDate;
-  entryCount: number;
-}
-
-export interface CurvePoint {
-  date: LocalDate;
-  count: number;
 }
 
 export function sumEntryTotals(items: readonly EntryTotals[]): EntryTotals {
@@ -88,22 +77,4 @@ export function buildTimeline(
     years: fillPeriods(usedYears, listYears([today, ...usedYears.map(({ period }) => period)])),
     totals: sumEntryTotals(usedYears),
   };
-}
-
-/**
- * Returns a milestone's running count: `initialCount` on the day before the first of `intervals`,
- * a point at the end of each, and the final count at `today`.
- */
-export function buildCumulativeCurve(
-  initialCount: number,
-  intervals: readonly CurveInterval[],
-  today: LocalDate,
-): CurvePoint[] {
-  let lastPoint = { date: addDays(intervals[0]?.startDate ?? today, -1), count: initialCount };
-  const points = [lastPoint];
-  for (const { endDate, entryCount } of intervals) {
-    lastPoint = { date: endDate, count: lastPoint.count + entryCount };
-    points.push(lastPoint);
-  }
-  return lastPoint.date < today ? [...points, { ...lastPoint, date: today }] : points;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField, type ChoiceFieldProps } from '@/components/ui';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { ROLES, type Role } from '@shared/entry';
+import { calculateSum } from '@shared/statistics';
 
 /** The total label length that fits on one line of a regular phone. */
 const MAX_SINGLE_LINE_LENGTH = 36;
@@ -11,7 +12,7 @@ export function RoleField(props: Omit<ChoiceFieldProps<Role>, 'options'>): React
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const options = ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) }));
-  const totalLength = options.reduce((sum, { label }) => sum + label.length, 0);
+  const totalLength = calculateSum(options, ({ label }) => label.length);
   return (
     <ChoiceField
       options={options}

@@ -2,6 +2,7 @@ import type { CameraView } from 'expo-camera';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { Photo } from '@/lib/capture';
+import { waitForDelay } from '@/lib/waitForDelay';
 
 /** A limit on the area keeps the text of a long, narrow screenshot legible too. */
 const MAX_PIXEL_COUNT = 1500 * 2000;
@@ -21,7 +22,7 @@ export async function takePhoto(camera: CameraView): Promise<Photo> {
     } catch (error) {
       const isStarting = (error as { code?: string }).code === 'ERR_CAMERA_NOT_READY';
       if (!isStarting || attemptCount === MAX_SHUTTER_ATTEMPT_COUNT) throw error;
-      await new Promise((resolve) => setTimeout(resolve, SHUTTER_RETRY_DELAY_MS));
+      await waitForDelay(SHUTTER_RETRY_DELAY_MS);
     }
   }
 }

@@ -18,7 +18,7 @@ import { createJsonBody } from './sendRequest';
 /** Three minutes of audio cannot be uploaded and transcribed within the default timeout. */
 const VOICE_TIMEOUT_MS = 60_000;
 
-export interface VoiceRequest extends CaptureContext {
+interface VoiceRequest extends CaptureContext {
   audio: Uint8Array;
   mimeType: AudioMimeType;
 }

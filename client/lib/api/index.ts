@@ -1,4 +1,4 @@
-export { createApiClient, type ApiClient, type VoiceRequest } from './apiClient';
+export { createApiClient, type ApiClient } from './apiClient';
 export { ApiError, hasApiErrorCode, type ApiErrorCode } from './ApiError';
 export type { SessionEndReason } from './authenticatedSender';
 export { createPublicApi, type PublicApi } from './publicApi';

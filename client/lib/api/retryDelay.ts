@@ -1,8 +1,9 @@
+import { HOUR_MS, MINUTE_MS } from '@shared/date';
 import { ApiError } from './ApiError';
 
 const INITIAL_BACKOFF_MS = 2000;
-const MAX_BACKOFF_MS = 5 * 60_000;
-const MAX_RETRY_AFTER_MS = 60 * 60_000;
+const MAX_BACKOFF_MS = 5 * MINUTE_MS;
+const MAX_RETRY_AFTER_MS = HOUR_MS;
 
 /** Returns 0 when `error` carries no `Retry-After`. */
 export function getRetryAfterMs(error: unknown): number {

@@ -7,7 +7,7 @@ import { getPlanStatus, type PlanStatus } from './planStatus';
 
 export type LimitName = keyof typeof FREE_LIMITS;
 
-export interface LimitUsage {
+interface LimitUsage {
   usedCount: number;
   /** Infinity with Premium. */
   remainingCount: number;

@@ -1,2 +1,2 @@
 export * from './allowance';
-export type { PlanStatus } from './planStatus';
+export { getPlanStatus } from './planStatus';

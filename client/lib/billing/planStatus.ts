@@ -1,6 +1,5 @@
 import { TRIAL_DAY_COUNT, isPremiumActive, type Entitlement } from '@shared/billing';
-
-const DAY_MS = 86_400_000;
+import { DAY_MS } from '@shared/date';
 
 export interface PlanStatus {
   state: 'free' | 'trial' | 'active' | 'expired';

@@ -1,6 +1,7 @@
+import { DAY_MS, MINUTE_MS } from '@shared/date';
 import type { Capture } from './types';
 
-const CAPTURE_LIFETIME_MS = 24 * 60 * 60_000;
+const CAPTURE_LIFETIME_MS = DAY_MS;
 
 /** Returns true while `capture` holds content to upload. */
 export function isPendingCapture({ status }: Capture): boolean {
@@ -25,6 +26,6 @@ export function isThrottledCapture({ failureCode }: Capture): boolean {
 
 /** Returns the time until expiry for display: at least 1, and whole hours from 60 upward. */
 export function getRemainingMinutes(capture: Capture, now: number): number {
-  const minutes = Math.max(1, Math.ceil((getExpiryTime(capture) - now) / 60_000));
+  const minutes = Math.max(1, Math.ceil((getExpiryTime(capture) - now) / MINUTE_MS));
   return minutes < 60 ? minutes : minutes - (minutes % 60);
 }

@@ -8,7 +8,7 @@ export {
   listCaptures,
 } from './captureRepository';
 export { getRemainingMinutes } from './captureSchedule';
-export type { Capture, CaptureContent, CaptureDraft } from './types';
+export type { Capture, CaptureContent } from './types';
 export { deleteTemporaryFiles } from './deleteTemporaryFiles';
 export { createScanContent, readPhotos, type Photo, type PhotoProblem } from './readPhotos';
 export { readRecording } from './readRecording';

@@ -15,7 +15,7 @@ export type CaptureContent =
  * - `ready`: has a draft, which waits for review and does not expire.
  * - `failed`: was refused or has expired, and remains as a notice until it is dismissed.
  */
-export type CaptureStatus = 'queued' | 'over_quota' | 'ready' | 'failed';
+type CaptureStatus = 'queued' | 'over_quota' | 'ready' | 'failed';
 
 export type CaptureFailureCode = ApiErrorCode | 'expired';
 

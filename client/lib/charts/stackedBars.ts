@@ -9,7 +9,7 @@ const SEGMENT_GAP = 1;
 const MIN_SEGMENT_HEIGHT = 2;
 const MIN_SEGMENT_EXTENT = MIN_SEGMENT_HEIGHT + SEGMENT_GAP;
 
-export interface BarSegment {
+interface BarSegment {
   role: Role;
   y: number;
   height: number;

@@ -27,7 +27,7 @@ export interface KeyValues {
   hasProfile: boolean;
   entitlement: Entitlement;
   usage: Usage | null;
-  /** The unfinished entry form. Its reader validates it. */
+  /** The autosaves of unfinished entry forms. Their reader validates them. */
   formAutosave: unknown;
 }
 

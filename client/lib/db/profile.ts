@@ -1,5 +1,4 @@
 import type { SqlConnection } from '@/services/types';
-import { getUsageMonth, type Usage } from '@shared/billing';
 import { findOpenSetupStep, profileSchema, type Profile } from '@shared/profile';
 import { getValue, getValues, setValues } from './keyValues';
 import { createLaterTimestamp } from './records/storeRecords';
@@ -37,14 +36,4 @@ export async function updateProfile(
     profile: { values, changedAt, pendingFields: [...pendingFields] },
   });
   return values;
-}
-
-/** Returns the cached usage, or zero usage when the cache is from a month before `now`. */
-export async function getCurrentUsage(
-  connection: SqlConnection,
-  now: Date = new Date(),
-): Promise<Usage> {
-  const usage = await getValue(connection, 'usage');
-  const month = getUsageMonth(now);
-  return usage !== null && usage.month >= month ? usage : { month, scans: 0, voice: 0 };
 }

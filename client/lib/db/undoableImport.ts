@@ -1,5 +1,6 @@
 import type { SqlConnection } from '@/services/types';
 import type { EntryRecord, MilestoneRecord, Tombstone } from '@shared/api';
+import { splitIntoBatches } from '@shared/collections';
 import type { Entry } from '@shared/entry';
 import type { Milestone } from '@shared/milestone';
 import { runWithReward, type Reward } from './progress/reward';
@@ -22,10 +23,9 @@ async function processBatches<Item>(
   processBatch: (batch: Item[]) => Promise<void>,
   onProgress?: ProgressListener,
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
-    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+  for (const [batchIndex, batch] of splitIntoBatches(items, BATCH_SIZE).entries()) {
     await processBatch(batch);
-    onProgress?.(startIndex + batch.length, items.length);
+    onProgress?.(batchIndex * BATCH_SIZE + batch.length, items.length);
   }
 }
 

@@ -1,17 +1,16 @@
-import { TERM_FIELDS } from '@/lib/db';
+import { TEXT_FIELDS } from '@/lib/db';
 import type { EntryFields } from '@shared/entry';
 import { hasBirthNumber, removeBirthNumbers } from '@shared/redaction';
 
-const FREE_TEXT_FIELD_NAMES = [...TERM_FIELDS, 'notes'] as const;
-type FreeTextFieldName = (typeof FREE_TEXT_FIELD_NAMES)[number];
+type TextField = (typeof TEXT_FIELDS)[number];
 
-export function listFieldsWithBirthNumber(fields: EntryFields): FreeTextFieldName[] {
-  return FREE_TEXT_FIELD_NAMES.filter((name) => hasBirthNumber(fields[name] ?? ''));
+export function listFieldsWithBirthNumber(fields: EntryFields): TextField[] {
+  return TEXT_FIELDS.filter((name) => hasBirthNumber(fields[name] ?? ''));
 }
 
 export function removeEntryBirthNumbers(fields: EntryFields): EntryFields {
   const redactedFields = { ...fields };
-  for (const name of FREE_TEXT_FIELD_NAMES) {
+  for (const name of TEXT_FIELDS) {
     const text = fields[name];
     if (text !== null) redactedFields[name] = removeBirthNumbers(text);
   }

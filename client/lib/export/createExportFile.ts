@@ -7,7 +7,7 @@ import type { DataExport } from '@shared/api';
 import { toLocalDate } from '@shared/date';
 import { buildCsv } from './buildCsv';
 import { buildJson, createFilteredExport, createFullExport } from './buildJson';
-import { buildPdfHtml } from './pdf/buildPdfHtml';
+import { buildPrintDocument } from './pdf/buildPrintDocument';
 import { readAccount } from './readAccount';
 import { readLogbook } from './readLogbook';
 import type { ExportFile, ExportFormat, ExportProgress, ExportRequest, ExportStage } from './types';
@@ -90,7 +90,7 @@ async function buildFilteredContent(
     readLogbook(connection, request.filter, startStage('reading', options)),
   );
   const onProgress = startStage('building', options);
-  if (request.format === 'pdf') return buildPdfHtml(logbook, request, onProgress);
+  if (request.format === 'pdf') return buildPrintDocument(logbook, request, onProgress);
   if (request.format === 'csv') return buildCsv(logbook.entries, request.locale, onProgress);
   return buildJson(createFilteredExport(logbook, request), onProgress);
 }

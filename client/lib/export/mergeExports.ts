@@ -1,7 +1,7 @@
 import type { Conflict, DataExport, RecordType } from '@shared/api';
 import type { Entry } from '@shared/entry';
 import type { Milestone } from '@shared/milestone';
-import type { Badge } from '@shared/progress';
+import { getBadgeKey, type Badge } from '@shared/progress';
 import type { DeviceChanges, RowChange } from './readAccount';
 
 interface MergedRecords<Live> {
@@ -44,7 +44,7 @@ function mergeRecords<Live extends Entry | Milestone>(
 function mergeBadges(badges: Badge[]): Badge[] {
   return removeDuplicates(
     badges.sort((left, right) => Date.parse(left.earnedAt) - Date.parse(right.earnedAt)),
-    ({ code, milestoneId }) => `${code} ${milestoneId}`,
+    getBadgeKey,
   );
 }
 

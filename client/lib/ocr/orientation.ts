@@ -1,4 +1,5 @@
 import type { WordBox } from '@/services/types';
+import { calculateSum } from '@shared/statistics';
 
 /** The words of one printed line, in reading order. */
 type WordLine = readonly WordBox[];
@@ -22,7 +23,7 @@ function getCenterX(word: WordBox | undefined): number {
 
 /** Sums how far each line's last word lies to the right of its first. */
 function measureAdvance(lines: readonly WordLine[]): number {
-  return lines.reduce((sum, line) => sum + getCenterX(line.at(-1)) - getCenterX(line[0]), 0);
+  return calculateSum(lines, (line) => getCenterX(line.at(-1)) - getCenterX(line[0]));
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { WordBox } from '@/services/types';
+import { calculateSum } from '@shared/statistics';
 
 const MIN_WORD_CHARACTER_COUNT = 16;
 const MIN_PLAUSIBLE_SHARE = 0.55;
@@ -15,7 +16,7 @@ const TRIPLED_LETTER = /(.)\1\1/i;
 const NUMBER = /^\d[\d.,:/-]+$/;
 
 function countCharacters(texts: string[]): number {
-  return texts.reduce((sum, text) => sum + text.length, 0);
+  return calculateSum(texts, (text) => text.length);
 }
 
 /**

@@ -13,7 +13,7 @@ import type { UnsyncedCounts } from './types';
 
 const KEY_BYTE_COUNT = 32;
 
-function generateKeyHex(): string {
+function generateDatabaseKey(): string {
   const bytes = crypto.getRandomValues(new Uint8Array(KEY_BYTE_COUNT));
   return Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
@@ -24,7 +24,7 @@ async function getOrCreateKey({ secretStore, databaseOpener }: SessionContext): 
   if (storedKey !== null) return storedKey;
   // A database restored from a device backup without its key can never be read again.
   await databaseOpener.deleteDatabase();
-  const keyHex = generateKeyHex();
+  const keyHex = generateDatabaseKey();
   await secretStore.setSecret('databaseKey', keyHex);
   return keyHex;
 }

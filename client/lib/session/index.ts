@@ -1,3 +1,2 @@
 export { createSessionManager } from './sessionManager';
-export type { ErasureReason } from './storedSession';
 export type * from './types';

@@ -16,7 +16,7 @@ export interface SignedInState {
   captureQueue: CaptureQueue;
 }
 
-export interface SignedOutState {
+interface SignedOutState {
   status: 'signed_out';
   reason: 'none' | SessionEndReason;
   /** The email of the account whose data is still on the device, if any. */

@@ -1,9 +1,9 @@
 import { awardBadges, getValues, querySingleRow, setValues } from '@/lib/db';
+import { isSameJson } from '@/lib/isSameJson';
 import type { SqlConnection } from '@/services/types';
 import type { SyncReply } from '@shared/api';
 import { confirmBadges, mergeBadges } from './badgeSync';
 import { confirmResolutions, mergeConflicts } from './conflictSync';
-import { isSameJson } from './isSameJson';
 import { mergeProfile } from './profileSync';
 import { applyRecords } from './recordSync';
 import { ACCOUNT_VALUE_KEYS, type AccountValues, type SyncBatch } from './syncBatch';

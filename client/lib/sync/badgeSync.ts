@@ -1,15 +1,12 @@
-import { runBatch } from '@/lib/db';
+import { SELECT_BADGES, runBatch } from '@/lib/db';
 import type { SqlConnection } from '@/services/types';
 import { MAX_SYNC_RECORD_COUNT } from '@shared/api';
 import type { Badge } from '@shared/progress';
 
 export function readPendingBadges(connection: SqlConnection): Promise<Badge[]> {
-  return connection.queryRows<Badge>(
-    `SELECT code, earned_at AS earnedAt, nullif(milestone_id, '') AS milestoneId,
-       milestone_name AS milestoneName
-     FROM badges WHERE is_pending = 1 LIMIT ?`,
-    [MAX_SYNC_RECORD_COUNT],
-  );
+  return connection.queryRows<Badge>(`${SELECT_BADGES} WHERE is_pending = 1 LIMIT ?`, [
+    MAX_SYNC_RECORD_COUNT,
+  ]);
 }
 
 export function confirmBadges(connection: SqlConnection, sentBadges: Badge[]): Promise<void> {

@@ -8,20 +8,15 @@ import {
   type RecordTable,
   type RecordVersion,
 } from '@/lib/db';
+import { isSameJson } from '@/lib/isSameJson';
 import type { SqlConnection } from '@/services/types';
-import type { RecordType, Tombstone } from '@shared/api';
-import { entryFieldsSchema, type Entry, type EntryFields } from '@shared/entry';
-import { milestoneFieldsSchema, type Milestone, type MilestoneFields } from '@shared/milestone';
-import { isSameJson } from './isSameJson';
+import { CONTENT_FIELDS_BY_TYPE, type RecordType, type Tombstone } from '@shared/api';
+import type { Entry, EntryFields } from '@shared/entry';
+import type { Milestone, MilestoneFields } from '@shared/milestone';
 import { TABLE_BY_RECORD_TYPE } from './recordSync';
 
 /** Must never change: devices with different app versions have to derive the same id. */
 const COPY_ID_NAMESPACE = '5b7e1f64-2a9d-4c53-8e0f-6d41c9a3b782';
-
-const FIELDS_BY_RECORD_TYPE = {
-  entry: entryFieldsSchema.keyof().options,
-  milestone: milestoneFieldsSchema.keyof().options,
-};
 
 interface ConflictOf<Type extends RecordType, Live, Fields> {
   id: string;
@@ -61,7 +56,7 @@ function listDifferingFields(
   left: Record<string, unknown>,
   right: Record<string, unknown>,
 ): string[] {
-  return FIELDS_BY_RECORD_TYPE[recordType].filter(
+  return CONTENT_FIELDS_BY_TYPE[recordType].filter(
     (field) => !isSameJson(left[field], right[field]),
   );
 }

@@ -1,3 +1,4 @@
+import { addToGroup } from '@shared/collections';
 import { normalizeText, splitWords } from '@shared/text';
 import { createLazyGetter } from '@shared/lazy';
 import { listProcedures, listTerms, listWithVariants } from '../procedures';
@@ -26,9 +27,7 @@ const getProceduresByStemKey = createLazyGetter(() => {
     const stemKeys = [...listTerms(procedure), ...keywords, ...wholeWordKeywords]
       .filter((term) => !procedure.ambiguousAbbreviations.includes(term))
       .map(toStemKey);
-    for (const stemKey of new Set(stemKeys)) {
-      proceduresByStemKey.set(stemKey, [...(proceduresByStemKey.get(stemKey) ?? []), procedure]);
-    }
+    for (const stemKey of new Set(stemKeys)) addToGroup(proceduresByStemKey, stemKey, procedure);
   }
   return proceduresByStemKey;
 });

@@ -6,9 +6,7 @@ import { isLiveRecord, type RecordVersion } from '../records/recordTypes';
 import { runBatch } from '../sql';
 import { listIndexedRules } from './milestoneIndex';
 import { updateStreakDays } from './streakDays';
-import { TERM_FIELDS, updateTerms } from './terms';
-
-const SEARCH_FIELDS = [...TERM_FIELDS, 'notes'] as const;
+import { TEXT_FIELDS, updateTerms } from './terms';
 
 /** The primary key of `entry_index`, which is also the list order. */
 export type EntryKey = [date: string, createdTime: number, entryId: string];
@@ -21,7 +19,7 @@ export function getEntryKey(entry: Entry): EntryKey {
 function createIndexRow(entry: Entry, normalized: NormalizedEntry): (string | number)[] {
   return [
     ...getEntryKey(entry),
-    normalizeText(SEARCH_FIELDS.map((field) => entry[field]).join(' ')),
+    normalizeText(TEXT_FIELDS.map((field) => entry[field]).join(' ')),
     entry.role,
     entry.source,
     entry.durationMin ?? 0,

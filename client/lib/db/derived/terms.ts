@@ -3,6 +3,7 @@ import type { Entry } from '@shared/entry';
 import { normalizeText } from '@shared/text';
 import { runBatch } from '../sql';
 
+/** The entry fields that have autocomplete. */
 export const TERM_FIELDS = [
   'procedure',
   'diagnosis',
@@ -11,6 +12,9 @@ export const TERM_FIELDS = [
   'setting',
 ] as const;
 export type TermField = (typeof TERM_FIELDS)[number];
+
+/** The entry fields that hold free text. */
+export const TEXT_FIELDS = [...TERM_FIELDS, 'notes'] as const;
 
 interface TermChange {
   field: TermField;

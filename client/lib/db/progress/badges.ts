@@ -18,6 +18,11 @@ import { listMilestoneCounts } from '../milestones/milestoneQueries';
 import { runBatch } from '../sql';
 import { getStatistics, getStreaks } from './statistics';
 
+export const SELECT_BADGES = `
+  SELECT code, earned_at AS earnedAt, nullif(milestone_id, '') AS milestoneId,
+    milestone_name AS milestoneName
+  FROM badges`;
+
 /** The counts on which XP and badges depend. */
 export interface ProgressSnapshot {
   statistics: BadgeStatistics;
@@ -37,11 +42,7 @@ export async function getProgressSnapshot(connection: SqlConnection): Promise<Pr
 
 /** Returns the earned badges, oldest first. */
 export function listBadges(connection: SqlConnection): Promise<Badge[]> {
-  return connection.queryRows<Badge>(
-    `SELECT code, earned_at AS earnedAt, nullif(milestone_id, '') AS milestoneId,
-       milestone_name AS milestoneName
-     FROM badges ORDER BY earned_at`,
-  );
+  return connection.queryRows<Badge>(`${SELECT_BADGES} ORDER BY earned_at`);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { isSameJson } from '@/lib/isSameJson';
 import type { SqlConnection } from '@/services/types';
 import { getStoredRecords } from './readRecords';
 import { isLiveRecord, type LiveRecords, type RecordTable } from './recordTypes';
@@ -7,9 +8,7 @@ function pickChangedFields<Value extends object>(
   fields: Partial<Value>,
 ): Partial<Value> {
   return Object.fromEntries(
-    Object.entries(fields).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(base[name as keyof Value]),
-    ),
+    Object.entries(fields).filter(([name, value]) => !isSameJson(value, base[name as keyof Value])),
   ) as Partial<Value>;
 }
 

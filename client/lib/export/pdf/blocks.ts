@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { calculateSum } from '@shared/statistics';
 import {
   COLUMN_GAP,
   CONTENT_WIDTH,
@@ -41,7 +42,7 @@ export function createBlock(className: string, height: number, innerHtml: string
 export function joinBlocks(blocks: readonly Block[]): Block {
   return {
     html: blocks.map(({ html }) => html).join(''),
-    height: blocks.reduce((sum, { height }) => sum + height, 0),
+    height: calculateSum(blocks, ({ height }) => height),
   };
 }
 

@@ -1,5 +1,6 @@
 import { mapInSlices, type FractionListener } from '@/lib/mapInSlices';
 import type { Entry } from '@shared/entry';
+import { calculateSum } from '@shared/statistics';
 import { createCell, createParagraph, createRow, type Block, type Cell } from './blocks';
 import type { DocumentContext } from './documentContext';
 import type { Section } from './paginateSections';
@@ -10,7 +11,7 @@ const COLUMNS = [44, 90, 272, 122, 156].map((width) => ({ width }));
 const PROCEDURE_COLUMN_INDEX = 2;
 /** Notes start in the procedure column and extend over the columns after it. */
 const NOTES_COLUMN = {
-  width: COLUMNS.slice(PROCEDURE_COLUMN_INDEX).reduce((sum, { width }) => sum + width, 0),
+  width: calculateSum(COLUMNS.slice(PROCEDURE_COLUMN_INDEX), ({ width }) => width),
 };
 
 type CellTexts = [text: string, detail?: string | null];

@@ -1,4 +1,5 @@
 import { mapInSlices, type FractionListener } from '@/lib/mapInSlices';
+import { addToGroup } from '@shared/collections';
 import { ROLES, type Entry } from '@shared/entry';
 import { normalizeText } from '@shared/text';
 import { createCell, createRow, createTextRow, type Block } from './blocks';
@@ -9,12 +10,6 @@ const PROCEDURE_COLUMN = { width: 320 };
 const ROLE_COLUMN = { width: 76, isRightAligned: true };
 const TOTAL_COLUMN = { width: 60, isRightAligned: true };
 const COLUMNS = [PROCEDURE_COLUMN, ...ROLES.map(() => ROLE_COLUMN), TOTAL_COLUMN];
-
-function addToGroup(groups: Map<string, Entry[]>, key: string, entry: Entry): void {
-  const group = groups.get(key);
-  if (group) group.push(entry);
-  else groups.set(key, [entry]);
-}
 
 /** Returns the groups by descending size, and then by key. */
 function sortGroups(groups: Map<string, Entry[]>): [key: string, entries: Entry[]][] {

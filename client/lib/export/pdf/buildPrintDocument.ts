@@ -90,7 +90,7 @@ function renderPages(
 }
 
 /** Returns the logbook as a self-contained HTML document of A4 pages. */
-export async function buildPdfHtml(
+export async function buildPrintDocument(
   logbook: LogbookSnapshot,
   options: PdfOptions,
   onProgress: FractionListener,
