@@ -1,3 +1,4 @@
+import { waitForDelay } from '@/lib/waitForDelay';
 import { PurchaseRefusedError, TRIAL_PLAN_ID } from '@/services/billing';
 import type { ApiRequester, BillingService, SubscriptionPlan } from '@/services/types';
 import type { Entitlement } from '@shared/billing';
@@ -38,7 +39,7 @@ export class FakeBilling implements BillingService {
 
   async restore(): Promise<Entitlement> {
     if (this.options.getScenario() === 'slowRestore') {
-      await new Promise((resolve) => setTimeout(resolve, SLOW_RESTORE_DELAY_MS));
+      await waitForDelay(SLOW_RESTORE_DELAY_MS);
     }
     return this.options.serverBilling.restore();
   }

@@ -1,8 +1,8 @@
-import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { createApiClient } from '@/lib/api';
 import { PurchaseRefusedError, TRIAL_PLAN_ID } from '@/services/billing';
 import { SUBSCRIPTION_PAGE_URLS, createServerBilling } from '@/services/device/serverBilling';
-import { startTestServer, type TestServer } from '@dev/testing/testServer';
+import { registerTestServer } from '@dev/testing/suiteServer';
 import { FREE_ENTITLEMENT } from '@shared/billing';
 import {
   FAKE_PLANS,
@@ -11,12 +11,8 @@ import {
   type BillingScenario,
 } from '../FakeBilling';
 
-let server: TestServer;
+const server = registerTestServer({ overrides: { getNow: () => new Date('2026-03-01T10:00Z') } });
 
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { getNow: () => new Date('2026-03-01T10:00Z') } });
-});
-afterAll(() => server.close());
 afterEach(() => vi.useRealTimers());
 
 async function createBilling(scenario: BillingScenario = 'normal') {

@@ -1,5 +1,4 @@
-import { chromium } from '@playwright/test';
-import { findChromiumPath } from '@dev/testing/chromium';
+import { launchChromium } from '@dev/testing/chromium';
 import { REPORT_CSS, formatReportHtml } from './reportHtml';
 
 /** The size to which the app scales a 3:4 photo before recognition. */
@@ -66,7 +65,7 @@ function formatPhotoHtml(text: string, conditions: PhotoConditions): string {
 
 /** Starts a headless Chromium that draws reports as skewed, shadowed, slightly blurred photos. */
 export async function createPhotoRenderer(): Promise<PhotoRenderer> {
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await launchChromium();
   const page = await browser.newPage({ viewport: PHOTO_SIZE });
   return {
     async renderPhoto(text, conditions) {

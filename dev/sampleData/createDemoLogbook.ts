@@ -8,7 +8,7 @@ import { createDemoMilestones } from './demoMilestones';
 import { replayBadges } from './replayBadges';
 import { createTimestamp } from './sampleDates';
 
-export interface DemoLogbook {
+interface DemoLogbook {
   profile: Profile;
   entries: Entry[];
   milestones: Milestone[];

@@ -1,3 +1,3 @@
-export { createDemoLogbook, type DemoLogbook } from './createDemoLogbook';
+export { createDemoLogbook } from './createDemoLogbook';
 export { generateEntries } from './generateEntries';
 export { generateMilestones } from './generateMilestones';

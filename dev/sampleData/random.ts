@@ -2,6 +2,7 @@ import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { mersenne } from 'pure-rand/generator/mersenne';
 import { v4 as createUuid } from 'uuid';
+import { calculateSum } from '@shared/statistics';
 
 /** A deterministic source of random values. */
 export class SeededRandom {
@@ -35,7 +36,7 @@ export class SeededRandom {
     items: readonly Item[],
     getWeight: (item: Item, index: number) => number,
   ): Item {
-    const totalWeight = items.reduce((sum, item, index) => sum + getWeight(item, index), 0);
+    const totalWeight = calculateSum(items, getWeight);
     let remainingWeight = uniformFloat64(this.generator) * totalWeight;
     for (const [index, item] of items.entries()) {
       remainingWeight -= getWeight(item, index);

@@ -1,9 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
 import { MARK_STITCH_PATH, MARK_TALLY_PATH } from '@/constants/mark';
 import { THEME_COLORS, type ThemeColors } from '@/constants/theme';
-import { findChromiumPath } from '@dev/testing/chromium';
+import { launchChromium } from '@dev/testing/chromium';
 import { REPOSITORY_ROOT } from '../../scripts/expoCli';
 
 const MARK_SIZE = 48;
@@ -49,7 +48,7 @@ async function renderIcons(): Promise<void> {
   const faviconPath = path.join(REPOSITORY_ROOT, 'dev/browser/public/favicon.svg');
   await writeFile(faviconPath, createIconSvg(FAVICON_DESIGN));
 
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await launchChromium();
   const page = await browser.newPage({ viewport: { width: IMAGE_SIZE_PX, height: IMAGE_SIZE_PX } });
   for (const [fileName, design] of Object.entries(DESIGN_BY_FILE_NAME)) {
     await page.setContent(`<body style="margin: 0">${createIconSvg(design)}</body>`);

@@ -6,7 +6,7 @@ const STORE_NAME = 'fake_store';
 const SUBSCRIPTION_DAY_COUNT = 30;
 
 export const ENTITLEMENT_STATES = ['free', 'trial', 'active', 'expired'] as const;
-type EntitlementState = (typeof ENTITLEMENT_STATES)[number];
+export type EntitlementState = (typeof ENTITLEMENT_STATES)[number];
 
 function getPremiumColumns(state: EntitlementState, now: Date): Partial<PremiumColumns> {
   const trialEndsAt = calculateExpiry(now, TRIAL_DAY_COUNT);

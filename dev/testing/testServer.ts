@@ -1,9 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { startDevServer, type DevServer, type DevServerOptions } from '@dev/server/devServer';
 import { createSession } from '@server/auth/sessions';
 import { createLogger } from '@server/http/logger';
 import type { SignInReply } from '@shared/api';
+import { createEmail } from './testAccounts';
 import { createTestDatabase } from './testDatabase';
+
+export type TestServerOptions = Omit<DevServerOptions, 'databaseUrl'>;
 
 export interface TestServer extends DevServer {
   databaseUrl: string;
@@ -19,9 +21,7 @@ export interface TestServer extends DevServer {
  * Starts the dev server on a free port and its own database, which `close` drops. Pass
  * `overrides.getNow` to replace the system clock.
  */
-export async function startTestServer(
-  options: Omit<DevServerOptions, 'databaseUrl'> = {},
-): Promise<TestServer> {
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const database = await createTestDatabase();
   const logLines: string[] = [];
   const getBaseTime = options.overrides?.getNow ?? (() => new Date());
@@ -40,7 +40,7 @@ export async function startTestServer(
     ...server,
     databaseUrl: database.url,
     logLines,
-    signIn: (email = `${randomUUID()}@example.test`) => createSession(server.dependencies, email),
+    signIn: (email = createEmail()) => createSession(server.dependencies, email),
     advanceClock: (durationMs) => {
       clockOffsetMs += durationMs;
     },

@@ -1,7 +1,5 @@
 import writeXlsxFile, { type Cell, type SheetData } from 'write-excel-file/node';
-import type { LocalDate } from '@shared/date';
-
-const MINUTES_PER_DAY = 1440;
+import { MINUTES_PER_DAY, type LocalDate } from '@shared/date';
 
 export function createDateCell(date: LocalDate, rowSpan?: number): Cell {
   return { value: new Date(date), format: 'd.m.yyyy', rowSpan };

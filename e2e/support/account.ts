@@ -1,18 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
-import { createApiClient, type ApiClient } from '@/lib/api';
+import type { ApiClient } from '@/lib/api';
+import type { EntitlementState } from '@dev/server/devEntitlement';
+import { createEmail, createTestApiClient } from '@dev/testing/testAccounts';
 import type { TestServer } from '@dev/testing/testServer';
 import { monthlyUsage } from '@server/db/schema';
 import { MAX_SYNC_RECORD_COUNT, type SyncRequest } from '@shared/api';
 import { getUsageMonth } from '@shared/billing';
+import { splitIntoBatches } from '@shared/collections';
 import { getToday } from '@shared/date';
 import { ENTRY_DEFAULTS, ROLES, type Entry } from '@shared/entry';
 import { MILESTONE_DEFAULTS, type Milestone } from '@shared/milestone';
 import { TERMS_VERSION, type Profile } from '@shared/profile';
 import type { Badge } from '@shared/progress';
-import { createEmail } from './signIn';
-
-type EntitlementState = 'free' | 'trial' | 'active' | 'expired';
 
 interface AiSettings {
   mode?: 'normal' | 'fixed' | 'slow' | 'unavailable';
@@ -74,9 +74,7 @@ function createMilestone(fields: Partial<Milestone>, now: string): Milestone {
 
 function splitIntoWriteBatches<Item>(records: Item[]) {
   const writes = records.map((record) => ({ ...record, baseRevision: 0 }));
-  return Array.from({ length: Math.ceil(writes.length / MAX_SYNC_RECORD_COUNT) }, (_, index) =>
-    writes.slice(index * MAX_SYNC_RECORD_COUNT, (index + 1) * MAX_SYNC_RECORD_COUNT),
-  );
+  return splitIntoBatches(writes, MAX_SYNC_RECORD_COUNT);
 }
 
 async function seedRecords(account: Account, { profile, badges }: AccountSeed, now: string) {
@@ -102,12 +100,7 @@ async function seedRecords(account: Account, { profile, badges }: AccountSeed, n
 
 export async function createSeededAccount(server: TestServer, seed: AccountSeed) {
   const { user, ...tokens } = await server.signIn(createEmail());
-  const api = createApiClient({
-    apiUrl: server.url,
-    tokens,
-    saveTokens: async () => {},
-    onSessionEnd: () => {},
-  });
+  const api = createTestApiClient(server.url, tokens);
   const now = new Date().toISOString();
   const account: Account = {
     email: user.email,

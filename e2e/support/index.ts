@@ -1,8 +1,8 @@
 export { expect } from '@playwright/test';
+export { createEmail } from '@dev/testing/testAccounts';
 export { expectAccessible } from './accessibility';
-export type { Account, AccountSeed } from './account';
-export type { Device } from './device';
+export type { Account } from './account';
 export * from './entryForm';
 export { test } from './fixtures';
 export { getSamplePhotoPath } from './launchOptions';
-export { createEmail, requestCode, signIn } from './signIn';
+export { requestCode, signIn } from './signIn';

@@ -1,9 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
-
-export function createEmail() {
-  return `doctor-${randomUUID().slice(0, 8)}@example.com`;
-}
 
 export async function requestCode(page: Page, email: string) {
   await page.getByTestId('input-email').fill(email);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { SyncRequest } from '@shared/api';
+import { HOUR_MS } from '@shared/date';
 import type { Account } from '../support';
 
 /** Returns an older, changed version of a seeded record, which the server keeps as a conflict. */
@@ -7,7 +8,7 @@ export function createStaleWrite<Version extends { updatedAt: string }>(
   record: Version,
   changes: Partial<Version>,
 ) {
-  const updatedAt = new Date(Date.parse(record.updatedAt) - 3_600_000).toISOString();
+  const updatedAt = new Date(Date.parse(record.updatedAt) - HOUR_MS).toISOString();
   return { ...record, ...changes, updatedAt, baseRevision: 0 };
 }
 

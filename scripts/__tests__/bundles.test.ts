@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { isBuiltin } from 'node:module';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { MINUTE_MS } from '@shared/date';
 import { dependencies, devDependencies } from '../../package.json';
 import { PLATFORMS, buildApp, buildServer, getBundlePath } from '../bundles';
 
-const COLD_EXPORT_TIMEOUT_MS = 15 * 60_000;
+const COLD_EXPORT_TIMEOUT_MS = 15 * MINUTE_MS;
 
 function getPackageName(modulePath: string) {
   return /^(@[^/]+\/)?[^/]+/.exec(modulePath.split('node_modules/').at(-1))[0];

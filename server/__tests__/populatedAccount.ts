@@ -1,7 +1,7 @@
+import { createEmail } from '@dev/testing/testAccounts';
 import type { TestServer } from '@dev/testing/testServer';
 import {
   createDevice,
-  createEmail,
   createEntry,
   createMilestone,
   getTimestamp,

@@ -7,17 +7,11 @@ import { startDevServer } from '@dev/server/devServer';
 import { startSmtpSink, type SmtpSink } from '@dev/server/smtpSink';
 import { createReleaseEnv, generateSecret } from '@dev/testing/releaseEnv';
 import { spawnServer, type ServerProcess } from '@dev/testing/serverProcess';
+import { createEmail } from '@dev/testing/testAccounts';
 import { createTestDatabase, type TestDatabase } from '@dev/testing/testDatabase';
 import { parseEnv, serverEnvSchema } from '../env';
 import { holdAccountLock } from './accountLock';
-import {
-  createDevice,
-  createEmail,
-  createMilestone,
-  expectError,
-  requestCode,
-  verifyCode,
-} from './testClient';
+import { createDevice, createMilestone, expectError, requestCode, verifyCode } from './testClient';
 
 describe('environment', () => {
   const VALID_ENV = createReleaseEnv('postgres://database.invalid/sutura', 'smtp://mail.invalid');

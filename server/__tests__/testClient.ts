@@ -1,25 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import request from 'supertest';
-import { afterAll, beforeAll, expect } from 'vitest';
-import { startTestServer, type TestServer } from '@dev/testing/testServer';
+import { expect } from 'vitest';
+import { registerTestServer } from '@dev/testing/suiteServer';
+import type { TestServer, TestServerOptions } from '@dev/testing/testServer';
 import { syncReplySchema } from '@shared/api';
+import { MINUTE_MS } from '@shared/date';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
 export const SERVER_TIME = '2026-11-10T09:00:00.000Z';
 
 /** Returns a server for the enclosing suite. Its clock stands at SERVER_TIME until advanced. */
-export function setUpServer(options: Parameters<typeof startTestServer>[0] = {}) {
-  const server = {} as TestServer;
-  beforeAll(async () => {
-    const overrides = { getNow: () => new Date(SERVER_TIME), ...options.overrides };
-    Object.assign(server, await startTestServer({ ...options, overrides }));
-  });
-  afterAll(() => server.close());
-  return server;
+export function setUpServer(options: TestServerOptions = {}) {
+  const overrides = { getNow: () => new Date(SERVER_TIME), ...options.overrides };
+  return registerTestServer({ ...options, overrides });
 }
-
-export const createEmail = () => `${randomUUID()}@example.test`;
 
 /** Returns a timestamp `minute` minutes after a fixed instant before SERVER_TIME. */
 export const getTimestamp = (minute: number) =>

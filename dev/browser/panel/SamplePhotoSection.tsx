@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { SAMPLE_REPORTS } from '@dev/ocr/sampleReports';
 import { LOCALES, type Locale } from '@shared/profile';
 import { chooseAppFile, findAppElement, waitForAppElement } from './appFrame';
-import { PanelSection, usePanelAction } from './PanelSection';
+import { PanelSection } from './PanelSection';
+import { usePanelAction } from './usePanelAction';
 
 const LANGUAGE_NAMES: Record<Locale, string> = { sk: 'Slovak', cs: 'Czech', en: 'English' };
 

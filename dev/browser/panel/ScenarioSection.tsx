@@ -1,11 +1,13 @@
 import { type ReactElement, useState } from 'react';
+import { getPlanStatus } from '@/lib/billing';
 import type { ApiRequester } from '@/services/types';
 import type { Entitlement } from '@shared/billing';
 import { type FakeSettings, getFakeSetting, setFakeSetting } from '../fakeSettings';
 import { getSecretKey } from '../storageKeys';
 import { getAppWindow } from './appFrame';
 import { ChoiceRow } from './ChoiceRow';
-import { PanelSection, usePanelAction } from './PanelSection';
+import { PanelSection } from './PanelSection';
+import { usePanelAction } from './usePanelAction';
 import { usePolledValue } from './usePolledValue';
 
 const ENTITLEMENT_LABELS = { free: 'Free', trial: 'Trial', active: 'Active', expired: 'Expired' };
@@ -26,12 +28,8 @@ const requestAsAccount: ApiRequester = async (...request) => {
 };
 
 async function fetchEntitlementState(): Promise<keyof typeof ENTITLEMENT_LABELS> {
-  const { premium, source, expiresAt } = (await requestAsAccount(
-    'GET',
-    '/entitlement',
-  )) as Entitlement;
-  if (premium) return source === 'trial' ? 'trial' : 'active';
-  return expiresAt ? 'expired' : 'free';
+  const entitlement = (await requestAsAccount('GET', '/entitlement')) as Entitlement;
+  return getPlanStatus(entitlement, new Date()).state;
 }
 
 async function changeEntitlement(state: string): Promise<void> {

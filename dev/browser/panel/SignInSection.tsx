@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { DEMO_EMAIL } from '@dev/demoEmail';
 import { fillAppInput, findAppElement, waitForAppElement } from './appFrame';
-import { PanelSection, usePanelAction } from './PanelSection';
+import { PanelSection } from './PanelSection';
+import { usePanelAction } from './usePanelAction';
 import { usePolledValue } from './usePolledValue';
 
 const MAILBOX_POLL_INTERVAL_MS = 500;

@@ -1,3 +1,5 @@
+import { waitForDelay } from '@/lib/waitForDelay';
+
 export const APP_FRAME_ID = 'preview-app-frame';
 
 const POLL_INTERVAL_MS = 100;
@@ -20,7 +22,7 @@ export function findAppElement(testId: string): HTMLInputElement | undefined {
 
 export async function waitForAppElement(testId: string): Promise<HTMLInputElement> {
   for (let elapsedMs = 0; elapsedMs < ELEMENT_TIMEOUT_MS; elapsedMs += POLL_INTERVAL_MS) {
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+    await waitForDelay(POLL_INTERVAL_MS);
     const element = findAppElement(testId);
     if (element && element.ariaDisabled !== 'true') return element;
   }

@@ -1,16 +1,15 @@
 import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { DEMO_EMAIL } from '@dev/demoEmail';
+import { createEmail } from '@dev/testing/testAccounts';
 import {
-  DAY_MS,
-  createEmail,
   createEntry,
   expectError,
   requestCode,
   setUpServer,
   signInDevice,
 } from '@server/__tests__/testClient';
-import { toLocalDate } from '@shared/date';
+import { DAY_MS, toLocalDate } from '@shared/date';
 import { seedDemoAccount } from '../demoAccount';
 
 describe('dev routes', () => {

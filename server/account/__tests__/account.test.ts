@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { dumpDatabase } from '@dev/testing/databaseDump';
 import { populateAccount } from '@server/__tests__/populatedAccount';
 import {
-  DAY_MS,
   createEntry,
   createTombstone,
   expectError,
@@ -12,6 +11,7 @@ import {
   signInTwoDevices,
 } from '@server/__tests__/testClient';
 import { dataExportSchema } from '@shared/api';
+import { DAY_MS } from '@shared/date';
 import { formatShortNotice } from '@shared/notice';
 import { PROFILE_DEFAULTS } from '@shared/profile';
 

@@ -1,23 +1,19 @@
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
-import { startTestServer } from '@dev/testing/testServer';
+import { beforeEach, expect, it } from 'vitest';
+import { registerTestServer } from '@dev/testing/suiteServer';
 import { createWav } from '@dev/testing/wav';
 import { requestDigests } from '@server/db/schema';
+import { HOUR_MS } from '@shared/date';
 import { createAiClient, createReport } from './aiClient';
 
-const HOUR_MS = 60 * 60 * 1000;
 const START_TIME = Date.parse('2026-03-29T00:00:00Z');
 
-let server;
+const server = registerTestServer({ overrides: { getNow: () => new Date(START_TIME) } });
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer({ overrides: { getNow: () => new Date(START_TIME) } });
-});
 beforeEach(async () => {
   server.advanceClock(START_TIME - server.dependencies.getNow().getTime());
   client = await createAiClient(server);
 });
-afterAll(() => server.close());
 
 /** Sends `requestCount` requests in parallel and returns the number of replies by status. */
 async function countStatuses(requestCount, sendRequest) {

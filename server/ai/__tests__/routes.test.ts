@@ -1,21 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
-import { startTestServer } from '@dev/testing/testServer';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { registerTestServer } from '@dev/testing/suiteServer';
 import { createWav } from '@dev/testing/wav';
 import { MAX_AUDIO_BYTES, MAX_SCAN_TEXT_LENGTH } from '@shared/api';
 import { structuredDraftSchema } from '@shared/draft';
 import { createAiClient, createReport, readFixture } from './aiClient';
 
-let server;
+const server = registerTestServer();
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   client = await createAiClient(server);
 });
-afterAll(() => server.close());
 
 it.each(['/ai/scan', '/ai/voice'])('POST %s requires a bearer token', async (path) => {
   expect((await fetch(server.url + path, { method: 'POST' })).status).toBe(401);

@@ -1,8 +1,6 @@
 import request from 'supertest';
 import { describe, expect, it } from 'vitest';
 import {
-  DAY_MS,
-  MINUTE_MS,
   createDevice,
   expectError,
   refreshTokens,
@@ -11,6 +9,7 @@ import {
   signInTwoDevices,
 } from '@server/__tests__/testClient';
 import { generateKey } from '@server/crypto/cipher';
+import { DAY_MS, MINUTE_MS } from '@shared/date';
 import { createTokenSigner } from '../tokens';
 
 const server = setUpServer();

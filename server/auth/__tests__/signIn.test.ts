@@ -1,17 +1,12 @@
 import request from 'supertest';
 import { describe, expect, it } from 'vitest';
-import {
-  MINUTE_MS,
-  createEmail,
-  expectError,
-  requestCode,
-  setUpServer,
-  verifyCode,
-} from '@server/__tests__/testClient';
+import { createEmail } from '@dev/testing/testAccounts';
+import { expectError, requestCode, setUpServer, verifyCode } from '@server/__tests__/testClient';
 import { createEmailDigest } from '@server/account/accounts';
 import { deleteExpiredRows } from '@server/db/expiredRows';
 import { signInCodes } from '@server/db/schema';
 import { signInReplySchema } from '@shared/api';
+import { MINUTE_MS } from '@shared/date';
 import { PROFILE_DEFAULTS } from '@shared/profile';
 
 const server = setUpServer();

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
-import { DAY_MS, expectError, setUpServer, signInDevice } from '@server/__tests__/testClient';
+import { expectError, setUpServer, signInDevice } from '@server/__tests__/testClient';
 import { FREE_ENTITLEMENT } from '@shared/billing';
+import { DAY_MS } from '@shared/date';
 
 const server = setUpServer();
 

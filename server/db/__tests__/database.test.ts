@@ -2,13 +2,12 @@ import request from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startDevServer } from '@dev/server/devServer';
 import { dumpDatabase } from '@dev/testing/databaseDump';
+import { createEmail } from '@dev/testing/testAccounts';
 import { createTestDatabase } from '@dev/testing/testDatabase';
 import { holdAccountLock } from '@server/__tests__/accountLock';
 import { populateAccount } from '@server/__tests__/populatedAccount';
 import {
-  DAY_MS,
   createDevice,
-  createEmail,
   createMilestone,
   expectError,
   requestCode,
@@ -18,6 +17,7 @@ import {
 import { createSession } from '@server/auth/sessions';
 import { createLogger } from '@server/http/logger';
 import { createRateLimiter } from '@server/http/rateLimit';
+import { DAY_MS } from '@shared/date';
 import { deleteExpiredRows } from '../expiredRows';
 import { startDatabaseProxy } from './tcpProxy';
 

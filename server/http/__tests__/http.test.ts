@@ -6,6 +6,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { expectError, setUpServer, signInDevice } from '@server/__tests__/testClient';
 import { createApp } from '@server/app';
 import { rateLimits } from '@server/db/schema';
+import { HOUR_MS } from '@shared/date';
 import { startHttpServer } from '../httpServer';
 
 const server = setUpServer();
@@ -40,7 +41,7 @@ it('allows an account 1,200 syncs per window, whatever other accounts do', async
   const phone = await signInDevice(server);
   await server.dependencies.database
     .insert(rateLimits)
-    .values({ key: `sync:${phone.user.id}`, points: 1199, expire: Date.now() + 3_600_000 });
+    .values({ key: `sync:${phone.user.id}`, points: 1199, expire: Date.now() + HOUR_MS });
   await phone.sync();
   expectError(await phone.postSync().expect('Retry-After', /^\d+$/), 429, 'rate_limited');
   await (await signInDevice(server)).sync();

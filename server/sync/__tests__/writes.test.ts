@@ -9,6 +9,7 @@ import {
   signInDevice,
   signInTwoDevices,
 } from '@server/__tests__/testClient';
+import { HOUR_MS } from '@shared/date';
 import { ENTRY_DEFAULTS } from '@shared/entry';
 import { MILESTONE_DEFAULTS } from '@shared/milestone';
 
@@ -194,7 +195,7 @@ describe('validation', () => {
   it('accepts a date as soon as it has begun at UTC+14', async () => {
     const entries = [createEntry({ date: '2026-11-11' })];
     const earlyReply = await (await signInDevice(server)).sync({ entries });
-    server.advanceClock(60 * 60_000);
+    server.advanceClock(HOUR_MS);
     const lateReply = await (await signInDevice(server)).sync({ entries });
     expect(earlyReply.rejected).toMatchObject([{ field: 'date', reason: 'date_in_future' }]);
     expect(lateReply.results).toMatchObject([{ outcome: 'applied' }]);

@@ -3,13 +3,10 @@ import path from 'node:path';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { ApiError } from '@/lib/api';
 import { getValue, setValues } from '@/lib/db';
-import {
-  deliverRequest,
-  dropReply,
-  dropRequest,
-  registerTestServer,
-} from '@/lib/sync/__tests__/SyncDevice';
+import { deliverRequest, dropReply, dropRequest } from '@/lib/sync/__tests__/SyncDevice';
+import { registerTestServer } from '@dev/testing/suiteServer';
 import { createWav } from '@dev/testing/wav';
+import { DAY_MS, MINUTE_MS } from '@shared/date';
 import {
   countQueuedCaptures,
   deleteCapture,
@@ -19,12 +16,10 @@ import {
 } from '..';
 import { QueueDevice } from './QueueDevice';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const SCAN = { kind: 'scan', redactedText: 'Patient: [NAME]\nProcedure: Open appendectomy' };
 const VOICE = { kind: 'voice', audio: createWav(2), mimeType: 'audio/wav' };
 
-const server = registerTestServer({});
+const server = registerTestServer();
 
 // Freezes Date for client and server: a retry becomes due only through advanceClock.
 beforeEach(() => void vi.setSystemTime(new Date(2026, 10, 10, 23, 30)));
@@ -219,10 +214,9 @@ describe('a stored capture', () => {
   it('is unreadable in the database files', async () => {
     const { device } = await queueOffline(SCAN);
     expect(await device.countStoredContents()).toBe(1);
-    for (const fileName of readdirSync(device.directory)) {
-      expect(readFileSync(path.join(device.directory, fileName)).includes('appendectomy')).toBe(
-        false,
-      );
+    const directory = path.dirname(device.databasePath);
+    for (const fileName of readdirSync(directory)) {
+      expect(readFileSync(path.join(directory, fileName)).includes('appendectomy')).toBe(false);
     }
   });
 

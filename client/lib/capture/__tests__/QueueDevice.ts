@@ -1,10 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { onTestFinished } from 'vitest';
-import { createApiClient } from '@/lib/api';
+import { createDatabasePath } from '@/lib/db/__tests__/fixtures';
 import { deliverRequest } from '@/lib/sync/__tests__/SyncDevice';
 import { openTestDatabase } from '@dev/testing/sqlcipher';
+import { createTestApiClient } from '@dev/testing/testAccounts';
 import { CaptureQueue, getCapture } from '..';
 
 /** A capture queue on an encrypted database file, signed in to a new account on `server`. */
@@ -12,22 +10,14 @@ export class QueueDevice {
   /** Takes the place of every upload. */
   interceptor = deliverRequest;
   uploadCount = 0;
-  directory = mkdtempSync(path.join(tmpdir(), 'sutura-captures-'));
+  databasePath = createDatabasePath();
 
   static async open(server) {
     const device = new QueueDevice();
     const tokens = await server.signIn();
-    device.api = createApiClient({
-      apiUrl: server.url,
-      tokens,
-      async saveTokens() {},
-      onSessionEnd() {},
-    });
+    device.api = createTestApiClient(server.url, tokens);
     await device.launchApp();
-    onTestFinished(async () => {
-      await device.closeApp();
-      rmSync(device.directory, { recursive: true });
-    });
+    onTestFinished(() => device.closeApp());
     return device;
   }
 
@@ -40,7 +30,7 @@ export class QueueDevice {
       structureScan: interceptMethod('structureScan'),
       structureVoice: interceptMethod('structureVoice'),
     };
-    this.database = await openTestDatabase(path.join(this.directory, 'sutura.db'));
+    this.database = await openTestDatabase(this.databasePath);
     this.queue = new CaptureQueue({ database: this.database, api });
     await waitForDatabaseWork();
   }

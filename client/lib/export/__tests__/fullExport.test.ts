@@ -4,11 +4,12 @@ import { addMilestone } from '@/lib/db/__tests__/fixtures';
 import { createFixedHandler, dropConnection } from '@/lib/session/__tests__/faultProxy';
 import { REFRESH_TOKEN_EXPIRY_MS, TestApp } from '@/lib/session/__tests__/TestApp';
 import { listConflicts, resolveConflict } from '@/lib/sync';
-import { addMinutes, createBackup, registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
+import { createBackup, setUpServer } from '@/lib/sync/__tests__/serverFixtures';
+import { addMinutes } from '@/lib/sync/__tests__/SyncDevice';
 import { fullExportFileSchema } from '@shared/api';
 import { exportFile } from './fixtures';
 
-const server = registerTestServer();
+const server = setUpServer();
 
 async function exportAllData(source) {
   const { content, lacksServerData } = await exportFile(source, 'allData');

@@ -4,16 +4,17 @@ import { setValues } from '@/lib/db';
 import { getFormatters } from '@/lib/format/formatters';
 import { i18n } from '@/lib/i18n';
 import { generateEntries, generateMilestones } from '@dev/sampleData';
+import { launchChromium } from '@dev/testing/chromium';
 import { ROLES, TEXT_LIMITS } from '@shared/entry';
 import { SHORT_NOTICE } from '@shared/notice';
 import { DISPLAY_NAME, exportFile, openLogbook } from './fixtures';
-import { launchBrowser, printPdf } from './printPdf';
+import { printPdf } from './printPdf';
 
 /** A summary row: a procedure, four role counts and their total. */
 const SUMMARY_ROW = /^(\S.*?)((?: +(?:\d+|–)){5})$/gm;
 
 let browser;
-beforeAll(async () => void (browser = await launchBrowser()));
+beforeAll(async () => void (browser = await launchChromium()));
 afterAll(() => browser.close());
 
 /** Prints the logbook and checks what must hold for every page. */

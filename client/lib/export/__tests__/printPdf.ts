@@ -1,10 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { chromium } from '@playwright/test';
-import { findChromiumPath } from '@dev/testing/chromium';
-
-export function launchBrowser() {
-  return chromium.launch({ executablePath: findChromiumPath() });
-}
 
 /** Runs in the page. Describes each text that leaves its row, overlaps another or leaves the body. */
 function listLayoutFaults() {

@@ -1,19 +1,16 @@
-import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { expect, onTestFinished, vi } from 'vitest';
 import { countEntries } from '@/lib/db';
 import { addEntry, createDatabasePath } from '@/lib/db/__tests__/fixtures';
 import { createSqlcipherOpener } from '@dev/testing/sqlcipher';
+import { createEmail } from '@dev/testing/testAccounts';
+import { DAY_MS, MINUTE_MS } from '@shared/date';
 import { createSessionManager } from '..';
 import { dropConnection, startFaultProxy } from './faultProxy';
 
-export const ACCESS_TOKEN_EXPIRY_MS = 16 * 60_000;
-export const REFRESH_TOKEN_EXPIRY_MS = 91 * 24 * 3_600_000;
-
-export function createEmail() {
-  return `${randomUUID()}@example.test`;
-}
+export const ACCESS_TOKEN_EXPIRY_MS = 16 * MINUTE_MS;
+export const REFRESH_TOKEN_EXPIRY_MS = 91 * DAY_MS;
 
 export function waitUntil(predicate) {
   return vi.waitUntil(predicate, { timeout: 60_000, interval: 10 });

@@ -1,10 +1,10 @@
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { getProfile, updateProfile } from '@/lib/db';
-import { registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
+import { setUpServer } from '@/lib/sync/__tests__/serverFixtures';
 import { createFixedHandler, dropConnection, replaceReply } from './faultProxy';
 import { ACCESS_TOKEN_EXPIRY_MS, REFRESH_TOKEN_EXPIRY_MS, TestApp, waitUntil } from './TestApp';
 
-const server = registerTestServer();
+const server = setUpServer();
 
 describe('on the device that deletes', () => {
   it('erases the server and the device, so that the next sign-in starts afresh', async () => {

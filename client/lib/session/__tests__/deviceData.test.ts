@@ -5,10 +5,12 @@ import { updateProfile } from '@/lib/db';
 import { TODAY } from '@/lib/db/__tests__/fixtures';
 import { i18n } from '@/lib/i18n';
 import { describeUnsyncedData } from '@/lib/i18n/describeUnsyncedData';
-import { registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
-import { TestApp, createEmail } from './TestApp';
+import { setUpServer } from '@/lib/sync/__tests__/serverFixtures';
+import { createEmail } from '@dev/testing/testAccounts';
+import { HOUR_MS } from '@shared/date';
+import { TestApp } from './TestApp';
 
-const server = registerTestServer();
+const server = setUpServer();
 
 it('counts a profile change and a conflict resolution until they are synced', async () => {
   const app = await TestApp.createSignedIn(server);
@@ -37,7 +39,7 @@ it('erases a capture after 24 hours while the session is expired', async () => {
   const { database } = app.state;
   await app.expireSession();
   for (const ageHours of [1, 25]) {
-    const createdAt = new Date(Date.now() - ageHours * 3_600_000).toISOString();
+    const createdAt = new Date(Date.now() - ageHours * HOUR_MS).toISOString();
     const capture = { id: randomUUID(), locale: 'sk', referenceDate: TODAY, createdAt };
     await database.write('captures', (connection) =>
       insertCapture(connection, capture, { kind: 'scan', redactedText: 'Apendektómia' }),

@@ -3,11 +3,12 @@ import { createPublicApi } from '@/lib/api';
 import { getProfile, isSetupRequired, updateProfile } from '@/lib/db';
 import { FormStorage, loadEntryForm } from '@/lib/entry';
 import { NOW } from '@/lib/db/__tests__/fixtures';
-import { createBackup, registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
+import { createBackup, setUpServer } from '@/lib/sync/__tests__/serverFixtures';
+import { createEmail } from '@dev/testing/testAccounts';
 import { createFixedHandler, dropConnection, replaceReply } from './faultProxy';
-import { ACCESS_TOKEN_EXPIRY_MS, TestApp, createEmail, waitUntil } from './TestApp';
+import { ACCESS_TOKEN_EXPIRY_MS, TestApp, waitUntil } from './TestApp';
 
-const server = registerTestServer();
+const server = setUpServer();
 const ZERO_COUNTS = {
   recordCount: 0,
   captureCount: 0,

@@ -2,11 +2,11 @@ import { readFileSync } from 'node:fs';
 import { describe, expect, it, vi } from 'vitest';
 import { getProfile, isSetupRequired, updateProfile } from '@/lib/db';
 import { addMilestone } from '@/lib/db/__tests__/fixtures';
-import { registerTestServer } from '@/lib/sync/__tests__/SyncDevice';
+import { setUpServer } from '@/lib/sync/__tests__/serverFixtures';
 import { decodeDump, dumpDatabase } from '@dev/testing/databaseDump';
 import { TestApp } from './TestApp';
 
-const server = registerTestServer();
+const server = setUpServer();
 const STORAGE_ERROR = new Error('disk I/O error');
 
 describe('opening the storage', () => {

@@ -1,5 +1,5 @@
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
-import { ApiError, createApiClient } from '@/lib/api';
+import { onTestFinished } from 'vitest';
+import { ApiError } from '@/lib/api';
 import {
   deleteEntry,
   getEntryDetail,
@@ -11,30 +11,11 @@ import {
   updateEntry,
 } from '@/lib/db';
 import { NOW, TODAY, addEntry, buildTestEntry } from '@/lib/db/__tests__/fixtures';
-import { dumpDatabase, restoreDatabase } from '@dev/testing/databaseDump';
 import { openTestDatabase } from '@dev/testing/sqlcipher';
-import { startTestServer } from '@dev/testing/testServer';
-import { completeRestore } from '@server/admin/restore';
+import { createTestApiClient } from '@dev/testing/testAccounts';
+import { MINUTE_MS } from '@shared/date';
 import { countUnsyncedRecords, listConflicts, resolveConflict } from '..';
 import { runSync } from '../runSync';
-
-/** Returns a server that runs during the tests of the calling file. Its clock stays at NOW. */
-export function registerTestServer(overrides = { getNow: () => NOW }) {
-  const server = {};
-  beforeAll(async () => void Object.assign(server, await startTestServer({ overrides })));
-  afterAll(() => server.close());
-  return server;
-}
-
-/** Returns a function that restores the server to its current state. */
-export async function createBackup(server) {
-  const { database } = server.dependencies;
-  const dump = await dumpDatabase(database);
-  return async ({ changesEpoch = true } = {}) => {
-    await restoreDatabase(database, dump);
-    if (changesEpoch) await completeRestore(database, []);
-  };
-}
 
 // An interceptor takes the place of one request; `sendRequest` delivers that request to the server.
 
@@ -55,7 +36,7 @@ export class SyncDevice {
 
   /** Without `filePath`, the database is in memory. */
   static async open(apiUrl, tokens, filePath) {
-    const api = createApiClient({ apiUrl, tokens, async saveTokens() {}, onSessionEnd() {} });
+    const api = createTestApiClient(apiUrl, tokens);
     const database = await openTestDatabase(filePath);
     return Object.assign(new SyncDevice(), { api, database, filePath });
   }
@@ -159,7 +140,7 @@ export async function syncInOrder(...devices) {
 }
 
 export function addMinutes(minuteCount) {
-  return new Date(NOW.getTime() + minuteCount * 60_000);
+  return new Date(NOW.getTime() + minuteCount * MINUTE_MS);
 }
 
 export const MINUTES_PER_YEAR = 365 * 24 * 60;

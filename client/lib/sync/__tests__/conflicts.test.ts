@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 import { getProgress, updateEntry, updateMilestone } from '@/lib/db';
 import { TODAY, addMilestone } from '@/lib/db/__tests__/fixtures';
-import { addMinutes, openDevices, registerTestServer, syncInOrder } from './SyncDevice';
+import { setUpServer } from './serverFixtures';
+import { addMinutes, openDevices, syncInOrder } from './SyncDevice';
 
-const server = registerTestServer();
+const server = setUpServer();
 
 async function openDevicesWithEntry() {
   const [phone, tablet] = await openDevices(server, 2);

@@ -1,9 +1,10 @@
 import { expect, it } from 'vitest';
 import { importRecords, undoImport } from '@/lib/db';
 import { addMilestone } from '@/lib/db/__tests__/fixtures';
-import { openDevices, registerTestServer, syncInOrder } from './SyncDevice';
+import { setUpServer } from './serverFixtures';
+import { openDevices, syncInOrder } from './SyncDevice';
 
-const server = registerTestServer();
+const server = setUpServer();
 
 it.each([
   ['after', (device) => device.runSync().then(() => device.write(undoImport))],

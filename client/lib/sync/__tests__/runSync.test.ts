@@ -11,7 +11,8 @@ import {
   updateProfile,
 } from '@/lib/db';
 import { NOW, TODAY, addMilestone, buildTestEntry } from '@/lib/db/__tests__/fixtures';
-import { addDays, toLocalDate } from '@shared/date';
+import { DAY_MS, addDays, toLocalDate } from '@shared/date';
+import { setUpServer } from './serverFixtures';
 import {
   MINUTES_PER_YEAR,
   addMinutes,
@@ -19,11 +20,10 @@ import {
   dropReply,
   dropRequest,
   openDevices,
-  registerTestServer,
   syncInOrder,
 } from './SyncDevice';
 
-const server = registerTestServer();
+const server = setUpServer();
 
 describe('uploading and pulling', () => {
   it('keeps an entry pending while offline and marks it synced afterwards', async () => {
@@ -201,7 +201,7 @@ describe('rejected records and wrong clocks', () => {
     expect(phone.requests.flatMap(({ entries }) => entries)).toHaveLength(600);
     expect(await phone.countUnsyncedRecords()).toBe(600);
 
-    const durationMs = 3 * 24 * 3_600_000;
+    const durationMs = 3 * DAY_MS;
     server.advanceClock(durationMs);
     onTestFinished(() => server.advanceClock(-durationMs));
     await phone.runSync();

@@ -4,20 +4,14 @@ import { storeLocalRecords, updateProfile } from '@/lib/db';
 import { NOW, addMilestone } from '@/lib/db/__tests__/fixtures';
 import { generateEntries } from '@dev/sampleData';
 import { startServerProcess } from '@dev/testing/serverProcess';
+import { registerTestServer } from '@dev/testing/suiteServer';
 import { runTransaction } from '@server/db/database';
-import {
-  addMinutes,
-  createBackup,
-  deliverRequest,
-  dropRequest,
-  openDevices,
-  registerTestServer,
-  syncInOrder,
-} from './SyncDevice';
+import { createBackup, setUpServer } from './serverFixtures';
+import { addMinutes, deliverRequest, dropRequest, openDevices, syncInOrder } from './SyncDevice';
 
 describe('a killed server', () => {
   // Its tokens must be valid on the system clock, which the child process uses.
-  const server = registerTestServer({});
+  const server = registerTestServer();
 
   async function hasBlockedStatement() {
     const { rowCount } = await server.dependencies.database.execute(sql`
@@ -68,7 +62,7 @@ describe('a killed server', () => {
 });
 
 describe('a server restored from an older backup', () => {
-  const server = registerTestServer();
+  const server = setUpServer();
 
   it.each([
     ['with a new epoch', true],

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { createBackup, setUpServer } from './serverFixtures';
 import { Simulation } from './Simulation';
-import { MINUTES_PER_YEAR, createBackup, registerTestServer } from './SyncDevice';
+import { MINUTES_PER_YEAR } from './SyncDevice';
 
 const SCHEDULE_COUNT = Number(process.env.SYNC_SCHEDULE_COUNT ?? 10);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
 
-const server = registerTestServer();
+const server = setUpServer();
 
 function defineStep(weight, action, parameters = {}) {
   const shape = { action: fc.constant(action), deviceIndex: fc.nat(2), ...parameters };

@@ -1,20 +1,16 @@
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
-import { startTestServer } from '@dev/testing/testServer';
+import { beforeEach, expect, it } from 'vitest';
+import { registerTestServer } from '@dev/testing/suiteServer';
 import { createWav } from '@dev/testing/wav';
 import { createAiClient, createReport } from '@server/ai/__tests__/aiClient';
 import { createAiStub } from '../aiStub';
 import { FIXED_DRAFTS } from '../samples';
 
-let server;
+const server = registerTestServer();
 let client;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
 beforeEach(async () => {
   client = await createAiClient(server);
 });
-afterAll(() => server.close());
 
 const updateSettings = (settings) => client.sendJson('PUT', '/dev/ai', settings);
 
