@@ -8,7 +8,6 @@ import type { SqlConnection } from '@/services/types';
 import { useSession } from './useSession';
 
 interface DatabaseQueryOptions {
-  isEnabled?: boolean;
   /** Keeps the data of the previous `queryKey` while the next one loads. */
   keepsPreviousData?: boolean;
   /** Reads once and ignores later changes, for the record that a form starts from. */
@@ -22,13 +21,12 @@ interface DatabaseQueryOptions {
 export function useDatabaseQuery<Data>(
   queryKey: QueryKey,
   readData: (connection: SqlConnection) => Promise<Data>,
-  { isEnabled = true, keepsPreviousData = false, isSnapshot = false }: DatabaseQueryOptions = {},
+  { keepsPreviousData = false, isSnapshot = false }: DatabaseQueryOptions = {},
 ): UseQueryResult<Data> {
   const { database } = useSession();
   return useQuery({
     queryKey,
     queryFn: () => database.read(readData),
-    enabled: isEnabled,
     staleTime: isSnapshot ? 'static' : Infinity,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });

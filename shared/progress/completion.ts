@@ -1,4 +1,4 @@
-import { calculateSum } from '../statistics';
+import { calculateSum } from '@shared/statistics';
 
 export interface OverallProgress {
   count: number;

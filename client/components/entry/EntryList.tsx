@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, RefreshControl, StyleSheet } from 'react-native';
 import { AppText, QueryView, Row, Stack } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useEntryPages, type EntryListRow } from '@/hooks/logbook/useEntryPages';
+import { useEntryPages, type EntryListRow } from '@/hooks/entry/useEntryPages';
 import { useColors } from '@/hooks/useColors';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useFormatters } from '@/hooks/useLocale';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { describeCountChange } from '@/components/entryForm/describeCountChange';
-import { MilestoneChangeBar } from '@/components/entryForm/MilestoneChangeBar';
+import { describeCountChange } from '@/components/progress/describeCountChange';
+import { MilestoneChangeBar } from '@/components/progress/MilestoneChangeBar';
 import { Note, PressableCard, SectionHeader } from '@/components/ui';
 import type { EntryDetail } from '@/lib/db';
 

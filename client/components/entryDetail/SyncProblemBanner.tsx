@@ -3,8 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import GitCompare from 'lucide-react-native/icons/git-compare';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BannerActions } from '@/components/capture/queue/BannerParts';
-import { Banner, TextButton } from '@/components/ui';
+import { Banner, BannerActions, TextButton } from '@/components/ui';
 import type { EntryDetail } from '@/lib/db';
 import { VALIDATION_CODES } from '@shared/validation';
 

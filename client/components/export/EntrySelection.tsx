@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterBar, type ChipFilter } from '@/components/logbook/FilterBar';
+import { FilterBar, type ChipFilter } from '@/components/entry/FilterBar';
 import { AppText, Note, Stack } from '@/components/ui';
 import { useFormatters } from '@/hooks/useLocale';
 import type { ExportSelection } from '@/lib/export';

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MilestoneChangeBar } from '@/components/entryForm/MilestoneChangeBar';
+import { MilestoneChangeBar } from '@/components/progress/MilestoneChangeBar';
 import { Button, Card, ListGroup, Note, SectionHeader, Stack, StatusView } from '@/components/ui';
 import type { ImportResult, RejectedRow } from '@/lib/import';
 import { ImportFrame } from './ImportFrame';

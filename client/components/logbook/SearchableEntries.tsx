@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { EntryList } from '@/components/entry/EntryList';
+import { EMPTY_CHIP_FILTER, FilterBar } from '@/components/entry/FilterBar';
 import { AppText, Button, SearchField, Stack, StatusView } from '@/components/ui';
 import { DURATION_MS, SPACING } from '@/constants/theme';
 import { isFilterActive, type LogbookMetrics } from '@/lib/db';
 import type { Milestone } from '@shared/milestone';
-import { EMPTY_CHIP_FILTER, FilterBar } from './FilterBar';
 import { LogbookBanners } from './LogbookBanners';
 import { MetricCards } from './MetricCards';
 

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import {
   AppText,
   Banner,
@@ -59,7 +59,7 @@ export function TemplatePicker({
     // After a save the screen is no longer focused, so a second press adds nothing.
     if (!navigation.isFocused()) return;
     const milestones = selectedRows.map((row) => ({
-      id: createId(),
+      id: createUuid(),
       fields: { ...createTemplateMilestone(row, locale), dueDate },
     }));
     const reward = await database.write('local', (connection) =>

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner, Note, ProgressBar, Stack, TextButton } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useIsServerUnreachable, useSyncOverview } from '@/hooks/sync/useSyncOverview';
+import { useIsServerUnreachable } from '@/hooks/sync/useIsServerUnreachable';
+import { useSyncOverview } from '@/hooks/sync/useSyncOverview';
 import { useSession, useSyncStatus } from '@/hooks/useSession';
 import { SYNC_MARKS } from './SyncMark';
 

@@ -2,6 +2,7 @@ export { AccessoryRow } from './AccessoryRow';
 export { ActionCard } from './ActionCard';
 export { AppText } from './AppText';
 export { Banner } from './Banner';
+export { BannerActions, BannerRow } from './BannerParts';
 export { Button } from './Button';
 export { Card, Divider, PressableCard } from './Card';
 export { Chip, ChipGroup } from './Chip';

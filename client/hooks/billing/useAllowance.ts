@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useClockValue } from '@/hooks/useToday';
 import { getAllowance, type Allowance } from '@/lib/billing';
 
 const REFRESH_INTERVAL_MS = 600_000;

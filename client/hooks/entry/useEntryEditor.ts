@@ -4,7 +4,7 @@ import { useForm, useFormState, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { confirmBirthNumbers } from '@/components/entryForm/confirmBirthNumbers';
-import { hideSaveFeedback, showSaveFeedback } from '@/components/entryForm/showSaveFeedback';
+import { hideSaveFeedback, showSaveFeedback } from '@/components/progress/showSaveFeedback';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useFormatters } from '@/hooks/useLocale';
 import { useSession } from '@/hooks/useSession';

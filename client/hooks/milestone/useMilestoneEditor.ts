@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm, useFormState, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { v4 as createId } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { usePremiumGate } from '@/hooks/billing/usePremiumGate';
 import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useLocale } from '@/hooks/useLocale';
@@ -45,7 +45,7 @@ export function useMilestoneEditor(
   const locale = useLocale();
   const { database } = useSession();
   const requireAllowance = usePremiumGate();
-  const [id] = useState(() => original?.id ?? createId());
+  const [id] = useState(() => original?.id ?? createUuid());
   const { control, getValues, setValue, handleSubmit } = useForm({
     defaultValues: createFormValues(original ?? initialFields),
     resolver: zodResolver(milestoneFormSchema),

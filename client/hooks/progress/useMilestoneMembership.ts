@@ -1,6 +1,6 @@
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useTranslation } from 'react-i18next';
-import { showSaveFeedback } from '@/components/entryForm/showSaveFeedback';
+import { showSaveFeedback } from '@/components/progress/showSaveFeedback';
 import { useSession } from '@/hooks/useSession';
 import { setMilestoneMembership, type Reward } from '@/lib/db';
 import { requestConfirmation } from '@/stores/dialogStore';

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useClockValue } from '@/hooks/useClockValue';
 import { useFormatters } from '@/hooks/useLocale';
 import { useSyncStatus } from '@/hooks/useSession';
-import { useClockValue, useToday } from '@/hooks/useToday';
+import { useToday } from '@/hooks/useToday';
 import { toLocalDate } from '@shared/date';
 
 const RECENT_SYNC_MS = 60_000;

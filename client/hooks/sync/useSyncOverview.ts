@@ -1,6 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useSyncStatus } from '@/hooks/useSession';
 import {
   countUnsyncedRecords,
   listConflicts,
@@ -9,7 +8,6 @@ import {
   type RejectedRecord,
 } from '@/lib/sync';
 import type { SqlConnection } from '@/services/types';
-import { useIsOnline } from '@/stores/networkStore';
 
 export interface SyncOverview {
   pendingCount: number;
@@ -29,10 +27,4 @@ async function readSyncOverview(connection: SqlConnection): Promise<SyncOverview
 
 export function useSyncOverview(): UseQueryResult<SyncOverview> {
   return useDatabaseQuery(['syncOverview'], readSyncOverview);
-}
-
-/** Returns true when the device has no network or the last sync could not reach the server. */
-export function useIsServerUnreachable(): boolean {
-  const isOnline = useIsOnline();
-  return useSyncStatus((status) => status.failure === 'offline') || !isOnline;
 }

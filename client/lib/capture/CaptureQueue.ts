@@ -1,4 +1,4 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { getValue } from '@/lib/db';
 import { createScheduler } from '@/lib/scheduler';
 import { isPremiumActive } from '@shared/billing';
@@ -47,7 +47,7 @@ export class CaptureQueue {
   /** Stores `content`, starts its upload ahead of older captures, and returns the capture's id. */
   readonly enqueueCapture = async (content: CaptureContent, locale: Locale): Promise<string> => {
     const now = new Date();
-    const id = generateUuid();
+    const id = createUuid();
     const capture = { id, locale, referenceDate: toLocalDate(now), createdAt: now.toISOString() };
     await this.dependencies.database.write('captures', (connection) =>
       insertCapture(connection, capture, content),

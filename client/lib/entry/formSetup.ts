@@ -1,4 +1,4 @@
-import { v4 as generateUuid } from 'uuid';
+import { v4 as createUuid } from 'uuid';
 import { getCaptureDraft } from '@/lib/capture';
 import { getLiveRecords, getProfile } from '@/lib/db';
 import type { SqlConnection } from '@/services/types';
@@ -32,7 +32,7 @@ export interface EntryFormTarget {
 /** Returns the setup of a new entry, dated today unless `fields` has a date. */
 function createNewFormSetup(fields: Partial<EntryFields> & Pick<EntryFields, 'role'>): FormSetup {
   return {
-    entryId: generateUuid(),
+    entryId: createUuid(),
     initialValues: createFormValues({ date: getToday(), ...fields }),
   };
 }

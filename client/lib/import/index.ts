@@ -1,7 +1,7 @@
 export { formatColumnName } from './columns/columnNames';
 export { listOmittedSheetNames } from './columns/detectTables';
 export { assignColumn, COLUMN_TARGETS, hasRequiredColumns } from './columns/mapping';
-export type { ColumnMapping, ColumnTarget } from './columns/mapping';
+export type { ColumnTarget } from './columns/mapping';
 export { convertFile, createSettings, listTables } from './convertFile';
 export { assertFileSize, readImportFile } from './files/readImportFile';
 export { ImportFileError, toImportFileError } from './ImportFileError';

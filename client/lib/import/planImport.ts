@@ -2,7 +2,8 @@ import { getLiveRecords, visitEntryPages } from '@/lib/db';
 import { mapInSlices } from '@/lib/mapInSlices';
 import type { SqlConnection } from '@/services/types';
 import type { Milestone } from '@shared/milestone';
-import { createCaseKey, createContentKey, Multiset } from './entryKeys';
+import { createCaseKey, createContentKey } from './entryKeys';
+import { Multiset } from './Multiset';
 import { Rejection } from './rows/Rejection';
 import type { AcceptedRow, Answers, Conversion } from './types';
 

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EMPTY_CHIP_FILTER, type ChipFilter } from '@/components/entry/FilterBar';
 import { CompletenessBanner } from '@/components/export/CompletenessBanner';
 import { DocumentOptions } from '@/components/export/DocumentOptions';
 import { EntrySelection } from '@/components/export/EntrySelection';
 import { ExportFooter } from '@/components/export/ExportFooter';
 import { FormatPicker } from '@/components/export/FormatPicker';
 import { MissingNameSheet } from '@/components/export/MissingNameSheet';
-import { EMPTY_CHIP_FILTER, type ChipFilter } from '@/components/logbook/FilterBar';
 import { Note, QueryView, Screen, ScreenHeader, Stack } from '@/components/ui';
 import { usePremiumGate } from '@/hooks/billing/usePremiumGate';
 import { useExport } from '@/hooks/export/useExport';

@@ -8,11 +8,8 @@ import { SYNC_MARKS } from '@/components/sync/SyncMark';
 import { SyncProblemList } from '@/components/sync/SyncProblemList';
 import { SyncStatusRow } from '@/components/sync/SyncStatusRow';
 import { Button, ListGroup, QueryView, Screen, ScreenHeader, StatusView } from '@/components/ui';
-import {
-  useIsServerUnreachable,
-  useSyncOverview,
-  type SyncOverview,
-} from '@/hooks/sync/useSyncOverview';
+import { useIsServerUnreachable } from '@/hooks/sync/useIsServerUnreachable';
+import { useSyncOverview, type SyncOverview } from '@/hooks/sync/useSyncOverview';
 import { useSession, useSyncStatus } from '@/hooks/useSession';
 
 const STATE_ICONS = {

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MilestoneChangeBar } from '@/components/entryForm/MilestoneChangeBar';
 import { EntryPicker } from '@/components/progress/detail/EntryPicker';
 import { MilestoneQueryView } from '@/components/progress/detail/MilestoneQueryView';
+import { MilestoneChangeBar } from '@/components/progress/MilestoneChangeBar';
 import { Button, Screen, ScreenHeader } from '@/components/ui';
 import { useMilestoneDetail } from '@/hooks/progress/useMilestoneDetail';
 import { useMilestoneMembership } from '@/hooks/progress/useMilestoneMembership';

@@ -5,7 +5,7 @@ import type { Locale } from '@shared/profile';
  * last 224 tokens.
  *
  * Adjacent terms come from unrelated specialties, so that no real dictation contains a run of
- * them and `removeHallucinations` can recognise an echo of the prompt.
+ * them and `removeHallucinations` can recognize an echo of the prompt.
  */
 export const VOCABULARY_PROMPTS: Record<Locale, string> = {
   sk:

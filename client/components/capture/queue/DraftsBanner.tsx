@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, TextButton } from '@/components/ui';
+import { Banner, BannerRow, TextButton } from '@/components/ui';
 import { useCaptureName } from '@/hooks/capture/useCaptureName';
 import type { Capture } from '@/lib/capture';
-import { BannerRow } from './BannerParts';
 
 function ReviewButton({ captureId }: { captureId: string }): ReactNode {
   const { t } = useTranslation();

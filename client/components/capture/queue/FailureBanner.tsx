@@ -4,13 +4,12 @@ import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, IconButton, TextButton } from '@/components/ui';
+import { Banner, BannerActions, IconButton, TextButton } from '@/components/ui';
 import { useCaptureName } from '@/hooks/capture/useCaptureName';
 import { useStartCapture } from '@/hooks/capture/useStartCapture';
 import { useSession } from '@/hooks/useSession';
 import type { Capture } from '@/lib/capture';
 import { describeFailure } from '../captureMessages';
-import { BannerActions } from './BannerParts';
 
 /** The only reminder of an unlogged procedure, so nothing but Dismiss removes it. */
 export function FailureBanner({ capture }: { capture: Capture }): ReactNode {

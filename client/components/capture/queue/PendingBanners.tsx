@@ -5,13 +5,12 @@ import Crown from 'lucide-react-native/icons/crown';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Banner, TextButton } from '@/components/ui';
+import { Banner, BannerActions, TextButton } from '@/components/ui';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useSession } from '@/hooks/useSession';
 import type { Capture } from '@/lib/capture';
-import { BannerActions } from './BannerParts';
 import { PendingCaptureRow } from './PendingCaptureRow';
 
 interface PendingBannerProps {

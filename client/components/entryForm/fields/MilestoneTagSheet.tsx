@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describeCountChange } from '@/components/progress/describeCountChange';
 import { Button, ListGroup, Note, OptionRow, SearchField, Sheet } from '@/components/ui';
 import type { MilestonePreview } from '@/lib/entry';
 import { normalizeText } from '@shared/text';
-import { describeCountChange } from '../describeCountChange';
 
 const MIN_SEARCHABLE_COUNT = 8;
 

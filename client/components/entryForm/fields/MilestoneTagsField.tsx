@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { describeCountChange } from '@/components/progress/describeCountChange';
 import { AppText, Chip, ChipGroup, Field, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -15,7 +16,6 @@ import {
   type MilestonePreview,
 } from '@/lib/entry';
 import { calculateMilestoneTags } from '@shared/progress';
-import { describeCountChange } from '../describeCountChange';
 import { MilestoneTagSheet } from './MilestoneTagSheet';
 
 const MAX_CHIP_COUNT = 4;

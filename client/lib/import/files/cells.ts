@@ -1,10 +1,8 @@
-import { addDays, type LocalDate } from '@shared/date';
+import { MINUTES_PER_DAY, addDays, type LocalDate } from '@shared/date';
 
 /** The day whose serial number is 0 in each of Excel's date systems. */
 export const DATE_EPOCH_1900: LocalDate = '1899-12-30';
 export const DATE_EPOCH_1904: LocalDate = '1904-01-01';
-
-const MINUTES_PER_DAY = 1440;
 
 /** A date cell with a serial number up to this one is a time of day or an elapsed time. */
 const MAX_TIME_SERIAL = 1000;

@@ -1,6 +1,7 @@
 import readXlsxFile from 'read-excel-file/universal';
 import { mapInSlices } from '@/lib/mapInSlices';
 import type { LocalDate } from '@shared/date';
+import { calculateSum } from '@shared/statistics';
 import { ImportFileError } from '../ImportFileError';
 import { MAX_CELL_COUNT, MAX_RAW_ROW_COUNT } from '../limits';
 import type { Sheet, SheetRow, Workbook } from '../types';
@@ -9,8 +10,8 @@ import { hasDateSystem1904, repackArchive, unpackArchive } from './xlsxArchive';
 import { readSheetLayouts, type MergedRange, type SheetLayout } from './xlsxLayout';
 
 function assertWorkbookSize(layouts: SheetLayout[]): void {
-  const rowCount = layouts.reduce((sum, layout) => sum + layout.nonEmptyRowCount, 0);
-  const cellCount = layouts.reduce((sum, layout) => sum + layout.cellCount, 0);
+  const rowCount = calculateSum(layouts, (layout) => layout.nonEmptyRowCount);
+  const cellCount = calculateSum(layouts, (layout) => layout.cellCount);
   if (rowCount > MAX_RAW_ROW_COUNT) throw new ImportFileError('too_many_rows');
   if (cellCount > MAX_CELL_COUNT) throw new ImportFileError('workbook_too_large');
 }

@@ -1,9 +1,10 @@
 import { mapInSlices } from '@/lib/mapInSlices';
 import { createEntryDateSchema, entryFieldsSchema, type EntryFields } from '@shared/entry';
 import { getCell, hasRequiredColumns } from '../columns/mapping';
-import { createContentKey, Multiset } from '../entryKeys';
+import { createContentKey } from '../entryKeys';
 import { ImportFileError } from '../ImportFileError';
 import { MAX_ROW_COUNT } from '../limits';
+import { Multiset } from '../Multiset';
 import type {
   AcceptedRow,
   Conversion,

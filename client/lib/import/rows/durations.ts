@@ -1,4 +1,4 @@
-import { parseClockTime, parseDuration } from '@shared/date';
+import { MINUTES_PER_DAY, parseClockTime, parseDuration } from '@shared/date';
 import { durationSchema } from '@shared/entry';
 import { findDurationUnit } from '../columns/headings';
 import { getCell } from '../columns/mapping';
@@ -11,8 +11,6 @@ import {
   type ReaderInput,
 } from './fieldReader';
 import { Rejection } from './Rejection';
-
-const MINUTES_PER_DAY = 1440;
 
 /** A larger number without a unit is minutes, and a longer span over midnight is a typing error. */
 const MAX_PLAUSIBLE_HOURS = 12;

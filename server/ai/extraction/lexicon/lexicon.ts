@@ -1,5 +1,4 @@
 import { listProcedures } from '@shared/catalog';
-import { addToGroup } from '@shared/collections';
 import type { Locale } from '@shared/profile';
 import { listNounForms } from '../morphology/declension';
 import { cs } from '../vocabulary/cs';
@@ -95,7 +94,7 @@ function createLexicon(ownVocabularies: Vocabulary[]): Omit<Lexicon, 'actions'> 
   const labelWords = new Map<string, TermType[]>();
   for (const [phrase, type] of labelTerms) {
     const key = toKey(phrase);
-    if (/^[a-z]+$/.test(key)) addToGroup(labelWords, key, type);
+    if (/^[a-z]+$/.test(key)) labelWords.set(key, [...(labelWords.get(key) ?? []), type]);
   }
 
   const abbreviations = [latinAbbreviations, ...vocabularies.map((table) => table.abbreviations)];

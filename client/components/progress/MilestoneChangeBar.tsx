@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MilestoneBar } from '@/components/progress/MilestoneBar';
 import { AccessoryRow, AppText, Stack } from '@/components/ui';
 import type { MilestoneChange } from '@/lib/db';
 import { calculatePercentage } from '@shared/progress';
 import { describeCountChange } from './describeCountChange';
+import { MilestoneBar } from './MilestoneBar';
 
 export function MilestoneChangeBar({ change }: { change: MilestoneChange }): ReactNode {
   const { t } = useTranslation();

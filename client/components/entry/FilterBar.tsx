@@ -1,17 +1,13 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  DateRangeFields,
-  findPresetName,
-  type DateRange,
-} from '@/components/entry/DateRangeFields';
 import { Button, Chip, ChipGroup, ListGroup, OptionRow, OptionSheet, Sheet } from '@/components/ui';
 import { useFormatters } from '@/hooks/useLocale';
 import { useToday } from '@/hooks/useToday';
 import { isFilterActive } from '@/lib/db';
 import { ROLES, toggleRole, type Role } from '@shared/entry';
 import type { Milestone } from '@shared/milestone';
+import { DateRangeFields, findPresetName, type DateRange } from './DateRangeFields';
 
 export interface ChipFilter extends DateRange {
   roles: Role[];

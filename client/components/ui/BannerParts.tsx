@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Divider, Row, Stack } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Divider } from './Card';
+import { Row, Stack } from './Stack';
 
 interface BannerRowProps {
   title: string;
@@ -9,7 +11,7 @@ interface BannerRowProps {
   action: ReactNode;
 }
 
-/** One capture in a banner's list. */
+/** One item in a banner's list. */
 export function BannerRow({ title, description, action }: BannerRowProps): ReactNode {
   return (
     <>
