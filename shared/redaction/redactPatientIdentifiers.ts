@@ -5,6 +5,7 @@ import { markEmails } from './detectors/emails';
 import { markNames } from './detectors/names';
 import { markNumbers } from './detectors/numbers';
 import { markPatientBlock } from './detectors/patientBlock';
+import { markWrappedParts } from './detectors/wrappedParts';
 import { assignFields } from './parsing/fields';
 import { assignLabels } from './parsing/labels';
 import { tokenizeText, type Token } from './parsing/tokens';
@@ -24,6 +25,7 @@ const DETECTORS = [
   markCodes,
   markNames,
   markPatientBlock,
+  markWrappedParts,
 ];
 
 /** Bounds the running time. Reports need one pass, and one more that finds nothing. */

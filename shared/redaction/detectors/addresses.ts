@@ -9,7 +9,7 @@ import {
   takeTokens,
   type Token,
 } from '../parsing/tokens';
-import { readStreet, startsClause } from '../parsing/streets';
+import { readLocality, readStreet, startsClause } from '../parsing/streets';
 import { ADDRESS_CONNECTORS, STREET_NOUNS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { COMMON_WORDS } from '../vocabulary/commonWords';
 import { MEDICAL_TITLES } from '../vocabulary/people';
@@ -114,6 +114,20 @@ function markAddress(address: Token[]): void {
   markTokens([...address, ...readContinuation(address)], 'address');
 }
 
+/** Reads the town below a labeled address, whatever the other columns of its line hold. */
+function readWrappedLocality(valueStart: Token): Token[] {
+  if (!valueStart.identifier || !valueStart.field?.first.isCellStart) return [];
+  const line = takeTokens(
+    valueStart,
+    2 * MAX_ADDRESS_TOKEN_COUNT,
+    ({ isLineStart }, index) => index === 0 || !isLineStart,
+  );
+  const first = line.at(-1)?.next;
+  const words = first && !first.field ? readLocality(first) : [];
+  const last = words.at(-1);
+  return last && last.next?.gap !== ' ' && !isFollowedByColon(last) ? words : [];
+}
+
 function markStreet(first: Token): void {
   const street = readStreet(first);
   if (street && (street.isCertain || readContinuation(street.tokens).length > 0)) {
@@ -141,7 +155,10 @@ function markPostalClause(first: Token): void {
 
 /** A hospital's address is marked too: nothing needs it, and it cannot be told from a patient's. */
 export function markAddresses(tokens: Token[]): void {
-  findValueStarts(tokens, 'address').map(readLabeledAddress).forEach(markAddress);
+  for (const valueStart of findValueStarts(tokens, 'address')) {
+    markAddress(readLabeledAddress(valueStart));
+    markTokens(readWrappedLocality(valueStart), 'address');
+  }
   const unlabeledTokens = tokens.filter((token) => !hasNonPatientLabel(token));
   for (const token of unlabeledTokens) {
     markPostalClause(token);

@@ -2,7 +2,7 @@ import { findValueStarts } from '../parsing/fields';
 import { isUnredacted, markTokens, takeTokens, type Token } from '../parsing/tokens';
 
 const MAX_PART_COUNT = 8;
-const AT_SIGN = /^ ?@ ?$|^\(?[©®]$/;
+const AT_SIGN = /^\s?@\s?$|^\(?[©®]$/;
 const PART_SEPARATOR = /^[._+-]+$/;
 
 function readEmailAround(domainStart: Token): Token[] {

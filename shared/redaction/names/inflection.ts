@@ -13,7 +13,10 @@ const SURNAME_ENDINGS = [
 
 /** Returns `key` without its ending, and without the vowel that drops out in Pavel, Pavla. */
 function listStems(key: string): string[] {
-  const stem = key.replace(/(?<=...)(ov(a|ej|e|u|ou|i)|eho|emu|ej|ou|[aeouy])$/, '');
+  const stem = key.replace(
+    /(?<=...)(ov(a|ej|e|u|ou|i)|eho|emu|(?<=[iy])(ho|mu|m)|ej|ou|[aeouy])$/,
+    '',
+  );
   return [key, stem, stem.replace(/(?<=..)[eo]([ckir])$/, '$1')];
 }
 

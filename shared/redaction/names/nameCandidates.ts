@@ -86,7 +86,7 @@ function isWrappedName(previous: Token, token: Token): boolean {
 /** A comma or a column gap is part of a name only after the surname: `NOVÁK, Ján`. */
 function continuesName(token: Token, index: number): boolean {
   const { gap, previous } = token;
-  if (index === 0 || /^[ \u00a0'’^-]$/.test(gap)) return true;
+  if (index === 0 || /^[ \u00a0'’^;-]$/.test(gap)) return true;
   if (!previous) return false;
   if (isInitial(previous)) return /^\. ?$/.test(gap);
   if (/^\r?\n *$/.test(gap)) return index === 1 && isWrappedName(previous, token);

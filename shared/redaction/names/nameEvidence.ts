@@ -162,7 +162,11 @@ export function precedesIdentifier(name: NameCandidate): boolean {
 export function isNearIdentifier(name: NameCandidate): boolean {
   const { start, last, tokens } = name;
   const fillsCell = start.isCellStart && last.next?.gap !== ' ';
-  const isName = tokens.length > 1 || (fillsCell && hasNameShape(name));
+  const isName =
+    tokens.length > 1 ||
+    (fillsCell &&
+      (hasNameShape(name) ||
+        (isPossibleProperNoun(last) && last.text.length > 3 && !isAbbreviation(last))));
   if (!isName || isFollowedByColon(last)) return false;
   const maxLineBreakCount = fillsCell ? 1 : 0;
   return (

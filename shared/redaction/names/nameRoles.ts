@@ -1,6 +1,7 @@
 import { takeTokens, type Token } from '../parsing/tokens';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import {
+  COMPANION_PREPOSITIONS,
   HONORIFICS,
   NAME_CONJUNCTIONS,
   STAFF_PREPOSITIONS,
@@ -23,7 +24,7 @@ import {
   precedesStaffCue,
 } from './nameEvidence';
 import { hasNameShape, isFullName, isStandaloneName, isUnexplainedName } from './nameShapes';
-import { isAbbreviation, isInitial, isPossibleProperNoun } from './nameWords';
+import { isAbbreviation, isInitial, isUnlistedWord } from './nameWords';
 
 /** An `unknown` name stays, unless it turns out to be a mention of the patient. */
 type NameRole = 'patient' | 'probablePatient' | 'staff' | 'unknown';
@@ -103,6 +104,7 @@ function isProbablyStaff(
     isAttribution ||
     (known.isPatientFound && (couldBeSignature || titles.length > 0)) ||
     STAFF_PREPOSITIONS.hasWord(start.previous) ||
+    (COMPANION_PREPOSITIONS.hasWord(start.previous) && !titles.some(SURGEON_HONORIFICS.hasWord)) ||
     isInitial(first) ||
     known.staffKeys.has(last.key)
   );
@@ -111,7 +113,7 @@ function isProbablyStaff(
 /** Matches `Xiaoming Zhao is a 54-year-old`, in which neither word is a known name. */
 function isDescribedAsPatient(name: NameCandidate): boolean {
   const isSubject = !isClinicalTerm(name) || name.last.next?.key === 'is';
-  const isUnknownWord = isPossibleProperNoun(name.first) && !isAbbreviation(name.first);
+  const isUnknownWord = isUnlistedWord(name.first) && !isAbbreviation(name.first);
   const couldBePerson =
     hasHonorific(name) ||
     hasNameShape(name) ||

@@ -3,7 +3,8 @@ import { createVocabulary } from '../parsing/vocabulary';
 const SURGEON_HONORIFIC_TABLE = 'Mr, Mrs, Ms, Miss, Mx, mister, missus';
 const LAY_HONORIFIC_TABLE = `pán, pána, pánovi, pánom, panu, panem, pane, pani, slečna, slečny,
   slečne, slečnu, slečnou, master, madam`;
-const DEGREE_TABLE = 'Ing, Mgr, Bc, JUDr, PhDr, RNDr, PaedDr, PharmDr, MVDr, ThDr, Rev, Sir, Dame';
+const DEGREE_TABLE = `Ing, Mgr, Bc, JUDr, PhDr, RNDr, PaedDr, PharmDr, MVDr, ThDr, Rev, Sir, Dame,
+  Col, Maj, Capt, Cdr, Ldr, Sgt, Cpl, LCpl, Pte, plk, pplk, mjr, kpt, npor`;
 
 export const SURGEON_HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE);
 export const HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE, LAY_HONORIFIC_TABLE);
@@ -47,7 +48,10 @@ export const ACTIVITY_VERBS = createVocabulary(`
   leading, signed, verified, authorised, closed, taught, took, talked, showed, perform, operate`);
 
 /** Before an English honorific these more often introduce a colleague than a patient. */
-export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside, s, so, se');
+export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside');
+
+/** Slovak and Czech for `with`. Before an English honorific, `so` is the English word. */
+export const COMPANION_PREPOSITIONS = createVocabulary('s, so, se');
 
 const RELATIVE_TABLE = `matka, matky, matke, matce, matkou, mama, mamka, maminka, otec, otca, otce,
   otcom, otcem, syn, syna, synom, synem, synovi, dcéra, dcéry, dcére, dcérou, manžel*, družka,
