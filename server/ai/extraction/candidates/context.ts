@@ -5,8 +5,9 @@ import {
   hasType,
   isCapitalized,
   isClauseSeparator,
+  isLowerCase,
   isUnknownWord,
-  isWrappedLineStart,
+  isUpperCase,
   skipBackward,
   skipForward,
   type Span,
@@ -44,6 +45,7 @@ function startsInlineLabel(tokens: Token[], index: number): boolean {
   if (!previous || !token || !isCapitalized(token) || !isLabelKeyword(token)) return false;
   return (
     previous.kind === 'number' ||
+    (isLowerCase(previous) && !isLabelWord(previous) && !isUpperCase(token)) ||
     (tokens[index - 2]?.kind === 'number' && previous.kind === 'word' && !isLabelWord(previous))
   );
 }
@@ -56,7 +58,7 @@ export function getContext(document: SourceDocument, mentions: Mentions, span: S
   const isInNarrative =
     valueLine?.label.category === 'procedure' &&
     valueLine.start > valueLine.label.end &&
-    isWrappedLineStart(tokens, valueLine.start);
+    tokens[valueLine.start]?.startsLine;
   const value = isInNarrative ? undefined : valueLine;
   const start = skipBackward(tokens, span.start, MAX_CONTEXT_LENGTH, (token, index) => {
     const next = tokens[index + 1];

@@ -19,6 +19,7 @@ import {
   datesOtherNoun,
   fillsLine,
   followsOtherEvent,
+  hasPlaceholder,
   isInNarrative,
   isLetterheadDate,
   namesOtherProcedure,
@@ -33,6 +34,8 @@ interface DateEvidence {
   isInLetter: boolean;
   /** The last date that starts a line before the procedure, as in a series of progress notes. */
   entryDate: Span | undefined;
+  /** The index of the first procedure or condition. A date before it is not part of the history. */
+  headerEnd: number;
 }
 
 const SCORES = {
@@ -49,8 +52,10 @@ const SCORES = {
   procedureWord: 0.75,
   entryDate: 0.72,
   unlabelled: 0.7,
+  theatreEvent: 0.68,
   endLabel: 0.66,
   documentDate: 0.62,
+  unknownHeading: 0.61,
   spokenPastPlan: 0.61,
   otherDate: 0.4,
   none: 0,
@@ -63,7 +68,7 @@ function scoreDateline(
   tokens: Token[],
   mention: DateMention,
   context: Context,
-  { entryDate }: DateEvidence,
+  { entryDate, headerEnd }: DateEvidence,
 ): number {
   const score = mention === entryDate ? SCORES.entryDate : SCORES.unlabelled;
   if (!context.isLabelled && fillsLine(tokens, mention)) return score;
@@ -75,7 +80,12 @@ function scoreDateline(
     hasType(context, 'procedureName', 'modifier', 'diagnosis', 'indication', 'patient')
   )
     return SCORES.otherDate;
-  return context.hasUnknownWord || hasUnknownLabel ? SCORES.otherDate : score;
+  if (!context.hasUnknownWord && !hasUnknownLabel)
+    return hasPlaceholder(tokens, mention) ? SCORES.documentDate : score;
+  const isInHeader = mention.form === 'complete' && mention.start < headerEnd;
+  return isInHeader && !hasType(context, 'ancillary', 'condition')
+    ? SCORES.unknownHeading
+    : SCORES.otherDate;
 }
 
 function scorePrintedDate(
@@ -88,7 +98,8 @@ function scorePrintedDate(
   const datesOtherEvent = context.isLabelled
     ? isOtherEvent(context)
     : followsOtherEvent(context) && !precedesPerformedVerb(tokens, mention);
-  if (datesOtherEvent) return SCORES.none;
+  const isTheatreDate = hasType(context, 'theatre') && !hasType(context, 'planned', 'past');
+  if (datesOtherEvent) return isTheatreDate ? SCORES.theatreEvent : SCORES.none;
   const label = labelsByIndex.get(mention.start)?.label;
   if (hasType(label, 'past', 'planned')) return SCORES.none;
   // "Biopsy date" on the note of an excision.
@@ -125,7 +136,11 @@ function scorePrintedDate(
       : SCORES.procedureSentence;
   if (!context.isLabelled && namesOtherProcedure(tokens, sentence, procedure))
     return SCORES.otherDate;
-  if (namesProcedure) return SCORES.procedureWord;
+  // "A chest catheter placed on 14 July"
+  const hasOtherObject =
+    hasType(context, 'modifier') && !hasType(context, 'procedure', 'procedureName');
+  if (namesProcedure) return hasOtherObject ? SCORES.otherDate : SCORES.procedureWord;
+  if (isTheatreDate && isInNarrative(tokens, mention)) return SCORES.theatreEvent;
   if (isInLetter) return SCORES.otherDate;
   if (isDateLabel)
     return context.hasUnknownWord || hasType(context, 'document')
@@ -182,6 +197,8 @@ export function collectDates(
       start < (procedure?.start ?? 0) &&
       tokens[skipBackward(tokens, start, 1, ({ key }) => key === '[')]?.startsLine,
   );
+  const headerEnd = Math.min(procedure?.start ?? 0, mentions.conditions[0]?.start ?? Infinity);
+  const evidence = { procedure, isInLetter, entryDate, headerEnd };
   const minReliableScore = hasIllegibleDate(document, mentions) ? SCORES.procedureSentence : 0;
   const candidates = dates.flatMap((mention) => {
     const [value, alternative] = listReadings(mention, order, referenceDate);
@@ -189,7 +206,7 @@ export function collectDates(
     const context = getContext(document, mentions, mention);
     const score =
       kind === 'scan'
-        ? scorePrintedDate(document, mention, context, { procedure, isInLetter, entryDate })
+        ? scorePrintedDate(document, mention, context, evidence)
         : scoreSpokenDate(document, mention, context);
     const isUnreliable =
       score < minReliableScore ||

@@ -48,6 +48,12 @@ export function namesOtherProcedure(
   return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
 }
 
+export function hasPlaceholder(tokens: Token[], mention: Span): boolean {
+  return sliceSpan(tokens, findSentence(tokens, mention)).some(
+    ({ kind }) => kind === 'placeholder',
+  );
+}
+
 /** A placeholder beside a date belongs to the patient's sticker, not to a sentence. */
 export function isInNarrative(tokens: Token[], mention: Span): boolean {
   return isNarrative(

@@ -43,9 +43,9 @@ function scoreContext(context: Context, isSpeech: boolean): number {
       ? SCORES.duration
       : SCORES.spokenMention;
   const isTimingLabel =
-    (namesProcedure || (context.isLabelled && hasType(context, 'time'))) &&
+    (hasType(context, 'procedure') || (context.isLabelled && hasType(context, 'time', 'date'))) &&
     !hasType(context, 'narrative', 'procedureName', 'otherLabel', 'offset', 'stopWord');
-  return (isDuration || isTimingLabel) && !context.hasUnknownWord
+  return (isDuration || isTimingLabel) && !context.hasUnknownWord && !hasType(context, 'condition')
     ? SCORES.duration
     : SCORES.otherDuration;
 }
@@ -64,7 +64,7 @@ function measuresOtherEvent({ tokens, kind }: SourceDocument, mention: DurationM
   )
     return true;
   if (!next || next.startsCell) return false;
-  if (kind === 'scan' && hasType(next, 'beforeHour')) return true;
+  if (kind === 'scan' && hasType(next, 'beforeHour', 'offset')) return true;
   if (next.key === 'of') return !hasType(second, 'procedure', 'duration');
   const hasOwnValue = [second, third].some(
     (token) => token?.kind === 'number' || hasType(token, 'oneHour', 'duration', 'planned'),
@@ -79,19 +79,26 @@ function isDelimiter(token: Token | undefined): boolean {
   return /^[.,;()]$/.test(token?.key ?? '');
 }
 
-/** Returns the words of the clause that ends at the comma before `mention`, if there is one. */
-function getPrecedingClause(tokens: Token[], { start }: Span): Token[] {
-  if (tokens[start - 1]?.key !== ',') return [];
-  const clauseStart = skipBackward(
+/** Returns the words of the clause before the comma or parenthesis at `index`, if there is one. */
+function getPrecedingClause(tokens: Token[], index: number): Token[] {
+  if (![',', '('].includes(tokens[index]?.key ?? '')) return [];
+  const start = skipBackward(
     tokens,
-    start - 1,
+    index,
     MAX_CLAUSE_LENGTH,
-    (token, index) => !isDelimiter(token) && !tokens[index + 1]?.startsCell,
+    (token, tokenIndex) => !isDelimiter(token) && !tokens[tokenIndex + 1]?.startsCell,
   );
-  return tokens.slice(clauseStart, start).filter(({ kind }) => kind === 'word');
+  return tokens.slice(start, index).filter(({ kind }) => kind === 'word');
 }
 
-/** Returns whether `mention` is a whole clause that starts a sentence or is in that of `procedure`. */
+/** "Turniket 250 mmHg, 52 min" times the tourniquet, but "local anaesthetic, 20 min" the procedure. */
+function continuesOtherEvent(tokens: Token[], start: number): boolean {
+  return getPrecedingClause(tokens, start - 1).some(
+    (word, index) => hasType(word, 'otherEvent') && (index === 0 || !hasType(word, 'anaesthetist')),
+  );
+}
+
+/** Returns whether `mention` is a whole clause that starts a sentence, or is in the procedure's or operator's. */
 function isStandalone(
   { tokens }: SourceDocument,
   mention: Span,
@@ -104,14 +111,13 @@ function isStandalone(
     mention.start - sentence.start,
     (token) => hasType(token, 'stopWord') || token.key === '~',
   );
-  const endsClause = mention.end === sentence.end || isDelimiter(tokens[mention.end]);
-  const followsProcedure =
-    procedure !== undefined && containsSpan(sentence, procedure) && isDelimiter(tokens[start - 1]);
-  return (
-    endsClause &&
-    (start === sentence.start || followsProcedure) &&
-    !sliceSpan(tokens, sentence).some((token) => hasType(token, 'otherEvent'))
-  );
+  if (mention.end !== sentence.end && !isDelimiter(tokens[mention.end])) return false;
+  const words = sliceSpan(tokens, sentence);
+  if (start === sentence.start) return !words.some((word) => hasType(word, 'otherEvent'));
+  const isAboutProcedure =
+    (procedure !== undefined && containsSpan(sentence, procedure)) ||
+    words.some((word) => hasType(word, 'operator'));
+  return isAboutProcedure && isDelimiter(tokens[start - 1]) && !continuesOtherEvent(tokens, start);
 }
 
 function scoreMention(
@@ -123,13 +129,9 @@ function scoreMention(
   if (measuresOtherEvent(document, mention)) return SCORES.none;
   const context = getContext(document, mentions, mention);
   const score = scoreContext(context, document.kind === 'voice');
-  // "turniket 250 mmHg, 52 min" and "operatér MUDr. Vlk, 40 minút" continue the clause before.
-  const [subject] = document.kind === 'scan' ? getPrecedingClause(document.tokens, mention) : [];
-  if (hasType(subject, 'otherEvent')) return SCORES.none;
-  if (
-    score === SCORES.otherDuration &&
-    (hasType(subject, 'operator', 'assistant') || isStandalone(document, mention, procedure))
-  )
+  if (document.kind === 'scan' && continuesOtherEvent(document.tokens, mention.start))
+    return SCORES.none;
+  if (score === SCORES.otherDuration && isStandalone(document, mention, procedure))
     return SCORES.standalone;
   // "110 minutes in total"
   const [next, second] = document.tokens.slice(mention.end, mention.end + 2);

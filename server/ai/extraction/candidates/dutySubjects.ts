@@ -49,6 +49,29 @@ export function isLink(token: Token): boolean {
   );
 }
 
+/** Matches each token of ", PhD." in "MUDr. Vlk, PhD. (operatér)". */
+function isDegreePart(tokens: Token[], index: number): boolean {
+  const key = tokens[index]?.key;
+  if (key === ',') return hasType(tokens[index + 1], 'degree');
+  return hasType(tokens[key === '.' ? index - 1 : index], 'degree');
+}
+
+/** Returns whether the duty at `cueIndex` annotates the word before it: "Vlk (operatér)". */
+function isApposition(tokens: Token[], cueIndex: number): boolean {
+  const next = tokens[cueIndex + 1];
+  const endsClause = !next || next.startsCell || next.key === ')' || isClauseSeparator(next);
+  return (
+    ['(', '-'].includes(tokens[cueIndex - 1]?.key ?? '') &&
+    !tokens[cueIndex - 1]?.startsLine &&
+    endsClause
+  );
+}
+
+/** "Hargreaves did a resection" has an agent, whereas "Hargreaves did well" has a patient. */
+function isActiveWithObject(tokens: Token[], cueIndex: number): boolean {
+  return hasType(tokens[cueIndex], 'transitiveVerb') && hasType(tokens[cueIndex + 1], 'article');
+}
+
 function findSubjectBefore(state: SearchState, cueIndex: number): Subject | undefined {
   const { tokens } = state.document;
   const index =
@@ -56,8 +79,9 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
       tokens,
       cueIndex,
       MAX_LINK_COUNT,
-      (token) =>
+      (token, tokenIndex) =>
         isLink(token) ||
+        (isApposition(tokens, cueIndex) && isDegreePart(tokens, tokenIndex)) ||
         getDuty(token) === 'performed' ||
         (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
     ) - 1;
@@ -74,25 +98,36 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
   if (tokens.slice(index, cueIndex).some((word) => hasType(word, 'thirdPerson', 'nominativeTitle')))
     return 'unnamed';
   const isBareName =
-    state.document.kind === 'voice' &&
     isUnknownWord(token) &&
     isCapitalized(token) &&
     !isUpperCase(token) &&
-    !isSentenceStart(tokens, index);
+    !state.mentions.reservedIndexes.has(index);
+  return isBareName && isAgent(state, index, cueIndex)
+    ? createPerson(state.document, { start: index, end: index + 1 })
+    : undefined;
+}
+
+/** Returns whether the untitled name at `index` has the duty at `cueIndex`. */
+function isAgent(state: SearchState, index: number, cueIndex: number): boolean {
+  const { tokens, kind } = state.document;
+  const isPerformed = getDuty(tokens[cueIndex]) === 'performed';
+  if (kind === 'scan') return !isPerformed && isApposition(tokens, cueIndex);
+  if (isSentenceStart(tokens, index)) return false;
+  if (isPerformed)
+    return (
+      index + 1 === cueIndex &&
+      isActiveWithObject(tokens, cueIndex) &&
+      (isClauseSeparator(tokens[index - 1]) ||
+        hasType(tokens[index - 1], 'stopWord', 'conjunction'))
+    );
   // Without a comma before it, the name may be the patient's, unless the verb has no other subject.
-  const isSubject =
+  return (
     isClauseSeparator(tokens[index - 1]) ||
     (/ovala?$/.test(tokens[cueIndex]?.key ?? '') &&
       !hasType(tokens[index - 1], 'patient') &&
       !findSubjectAfter(state, cueIndex) &&
-      !findBareName(state, cueIndex));
-  const isAgent =
-    isBareName &&
-    getDuty(tokens[cueIndex]) !== 'performed' &&
-    !state.mentions.reservedIndexes.has(index);
-  return isAgent && isSubject
-    ? createPerson(state.document, { start: index, end: index + 1 })
-    : undefined;
+      !findBareName(state, cueIndex))
+  );
 }
 
 /** Returns the index of the first token after the cue that can be its subject. */
@@ -194,7 +229,7 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
   );
   const isLowerCaseName =
     kind === 'voice' &&
-    hasType(cue, 'operator') &&
+    (hasType(cue, 'operator') || /(?:sk[ýá]|ová)$/.test(tokens[start]?.text ?? '')) &&
     skipForward(tokens, start, 2, isName) === start + 1;
   if (end === start && !isLowerCaseName) return undefined;
   const person = createPerson(document, { start, end: Math.max(end, start + 1) });

@@ -1,3 +1,4 @@
+import { PLACEHOLDERS } from '@shared/redaction';
 import { isNameWord, isTitle } from '../mentions/people';
 import { isProcedureHead } from '../mentions/phraseBounds';
 import { toNominativeName } from '../morphology/personalNames';
@@ -67,6 +68,7 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
     hasType(label, 'assistant') &&
     sliceSpan(document.tokens, label).some(isSeparator);
   const duty = isCombined ? 'operator' : getDuty(label);
+  if (!duty && hasType(document.tokens[label.start], 'agentMarker')) return 'doctor';
   if (duty !== 'operator') return duty;
   // A "consultant surgeon" ranks below a "resident surgeon", and both below any other surgeon.
   if (hasType(label, 'seniorDoctor')) return 'doctor';
@@ -92,7 +94,12 @@ function getStaffTokens({ tokens, labelsByIndex }: SourceDocument, pair: Pair): 
       (token) =>
         isTitle(token) || isNameWord(token) || hasType(token, 'degree') || token.key === ',',
     );
-  return followsName ? row : getValueTokens(tokens, pair);
+  if (followsName) return row;
+  // A redacted staff code or the rank of "Surgeon 1" can precede the name.
+  const value = getValueTokens(tokens, pair);
+  return value[0]?.text === PLACEHOLDERS.id || (value[0]?.text === '1' && value[1]?.kind === 'word')
+    ? value.slice(1)
+    : value;
 }
 
 function readPair(document: SourceDocument, pair: Pair): Assignment[] {

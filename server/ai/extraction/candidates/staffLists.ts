@@ -1,4 +1,4 @@
-import { isNameWord, isTitle } from '../mentions/people';
+import { isNameWord, isTitle, startsName } from '../mentions/people';
 import { isLabelWord } from '../pairs/label';
 import {
   hasType,
@@ -18,6 +18,8 @@ export interface StaffEntry {
   name: Token[];
   /** The words around the name: degrees, grades, a duty in parentheses. */
   remarks: Token[];
+  /** The `remarks` that are about this person, not about a colleague or the anaesthesia. */
+  ownRemarks: Token[];
 }
 
 const MAX_NAME_LENGTH = 5;
@@ -43,7 +45,10 @@ function parseEntry(segment: Token[]): StaffEntry {
         3,
         (token) =>
           token.key !== '(' &&
-          (token.kind !== 'word' || isSeparator(token) || getDuty(token) !== undefined),
+          (token.kind !== 'word' ||
+            isSeparator(token) ||
+            getDuty(token) !== undefined ||
+            (hasType(token, 'degree') && token === segment[0])),
       );
   const nameStart = skipForward(
     segment,
@@ -57,12 +62,19 @@ function parseEntry(segment: Token[]): StaffEntry {
     nameStart,
     MAX_NAME_LENGTH,
     (token, index) =>
-      isNameWord(token) || (isUnknownWord(token) && hasType(segment[index - 1], 'title')),
+      isNameWord(token) || (startsName(token) && hasType(segment[index - 1], 'title')),
+  );
+  const ownEnd = skipForward(
+    segment,
+    nameEnd,
+    segment.length,
+    (token, index) => !isTitle(token) || !isUnknownWord(segment[index + 1]),
   );
   return {
     titles: segment.slice(start, nameStart),
     name: segment.slice(nameStart, nameEnd),
     remarks: [...segment.slice(0, start), ...segment.slice(nameEnd)],
+    ownRemarks: [...segment.slice(0, start), ...segment.slice(nameEnd, ownEnd)],
   };
 }
 
@@ -77,6 +89,12 @@ function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean
   return (
     isSurname && hasGivenNameCase && entry.titles.length === 0 && entry.remarks[0]?.key === ','
   );
+}
+
+function appendRemarks(entry: StaffEntry, remarks: Token[]): void {
+  entry.remarks.push(...remarks);
+  if (!remarks.some((token) => isUnknownWord(token) || token.kind === 'placeholder'))
+    entry.ownRemarks.push(...remarks);
 }
 
 export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
@@ -109,8 +127,9 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
     if (previous && entry.name.length > 0 && isGivenName(previous, entry, isEnglish)) {
       previous.name.push(...entry.remarks.slice(0, 1), ...entry.name);
       previous.remarks.push(...entry.remarks);
+      previous.ownRemarks.push(...entry.ownRemarks);
     } else if (isName) entries.push(entry);
-    else previous?.remarks.push(...entry.name, ...entry.remarks);
+    else if (previous) appendRemarks(previous, [...entry.name, ...entry.remarks]);
   }
   return entries;
 }
@@ -133,9 +152,9 @@ function refersToOtherPerson(remarks: Token[], index: number): boolean {
 }
 
 /** Returns the duty that is written beside a name. A grade such as "consultant" is not one. */
-export function getOwnDuty({ remarks }: StaffEntry): Duty | undefined {
-  const types = remarks.flatMap((token, index) =>
-    refersToOtherPerson(remarks, index) ? [] : token.types,
+export function getOwnDuty({ ownRemarks }: StaffEntry): Duty | undefined {
+  const types = ownRemarks.flatMap((token, index) =>
+    refersToOtherPerson(ownRemarks, index) ? [] : token.types,
   );
   const isJobTitle = types.includes('seniorDoctor') && !types.includes('supervisor');
   const duty = isJobTitle ? undefined : getDuty({ types });

@@ -1,7 +1,7 @@
 import type { Mentions } from '../mentions/findMentions';
 import { MINUTES_PER_HALF_DAY, type TimeMention } from '../mentions/times';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, isClauseSeparator, skipForward } from '../token';
+import { hasType, isClauseSeparator, skipBackward, skipForward, type Token } from '../token';
 import type { Candidate } from '../types';
 import { getContext, isOtherEvent, type Context } from './context';
 import { isCorrection } from './corrections';
@@ -13,6 +13,7 @@ interface TimedEvent extends TimeMention {
 const SCORES = { procedureTimes: 0.9, genericTimes: 0.8, bareRange: 0.7, none: 0 };
 const MAX_RANGE_GAP = 4;
 const MAX_EXPLANATION_LENGTH = 4;
+const MAX_LOG_LINE_LENGTH = 16;
 /** A longer interval that passes midnight or noon more probably comes from a misread time. */
 const MAX_WRAPPED_MINUTES = 10 * 60;
 
@@ -77,6 +78,33 @@ function scoreRange({ kind }: SourceDocument, { context }: TimedEvent): number {
   return hasType(context, 'time', 'date', 'from') ? SCORES.genericTimes : SCORES.bareRange;
 }
 
+/** Returns the index of "koniec výkonu" in the log line "14:14 kanyla fixovaná, koniec výkonu". */
+function findLoggedBoundary(
+  tokens: Token[],
+  { reservedIndexes }: Mentions,
+  time: TimeMention,
+): number | undefined {
+  if (!tokens[time.start]?.startsLine) return undefined;
+  const namesBoundary = (index: number): boolean => {
+    const words = tokens.slice(index, index + 3).filter(({ startsLine }) => !startsLine);
+    return (
+      isClauseSeparator(tokens[index - 1]) &&
+      words[0] === tokens[index] &&
+      !words.some(({ kind }) => kind === 'number') &&
+      words.some((word) => hasType(word, 'start', 'end')) &&
+      words.some((word) => hasType(word, 'procedure'))
+    );
+  };
+  const index = skipForward(
+    tokens,
+    time.end,
+    MAX_LOG_LINE_LENGTH,
+    (token, tokenIndex) =>
+      !token.startsLine && reservedIndexes.get(tokenIndex) !== 'time' && !namesBoundary(tokenIndex),
+  );
+  return namesBoundary(index) ? index : undefined;
+}
+
 /** A time that opens its clause is explained by what follows: "09:48 knife to skin". */
 function getTimeContext(document: SourceDocument, mentions: Mentions, time: TimeMention): Context {
   const { tokens } = document;
@@ -86,13 +114,14 @@ function getTimeContext(document: SourceDocument, mentions: Mentions, time: Time
     tokens[start]?.startsBlock || isClauseSeparator(tokens[start - 1]) || document.kind === 'voice';
   if (!opensClause || hasType(context, 'start', 'end', 'otherEvent', 'from', 'until'))
     return context;
+  const wordsStart = findLoggedBoundary(tokens, mentions, time) ?? time.end;
   const end = skipForward(
     tokens,
-    time.end,
+    wordsStart,
     MAX_EXPLANATION_LENGTH,
     (token) => token.kind !== 'number' && !token.startsLine && !isClauseSeparator(token),
   );
-  const words = tokens.slice(time.end, end);
+  const words = tokens.slice(wordsStart, end);
   if (words.some(({ key }, index) => key === ':' && index > 0)) return context;
   return { ...context, types: [...context.types, ...words.flatMap((word) => word.types)] };
 }
@@ -151,6 +180,21 @@ function selectMostSpecific(events: TimedEvent[]): TimedEvent[] {
   return tiers.find((tier) => tier.length > 0) ?? [];
 }
 
+/** "Punkce 9:12, konec 9:53": a step that is timed beside the end is the start. */
+function findFirstStep(
+  { tokens }: SourceDocument,
+  events: TimedEvent[],
+  end: TimedEvent | undefined,
+): TimedEvent | undefined {
+  const step = end && events[events.indexOf(end) - 1];
+  if (!step || getBoundary(step) || end.start - step.end > MAX_RANGE_GAP) return undefined;
+  const word =
+    tokens[
+      skipBackward(tokens, step.start, 1, (token) => token.key === ':' || hasType(token, 'at')) - 1
+    ];
+  return hasType(word, 'procedureName', 'procedureAction', 'procedure') ? step : undefined;
+}
+
 /** Returns the minutes between the times at which the procedure started and ended. */
 export function collectIntervals(
   document: SourceDocument,
@@ -168,11 +212,10 @@ export function collectIntervals(
     document,
     events.filter((event) => !rangeEvents.has(event)),
   );
-  const start = selectMostSpecific(
-    singleEvents.filter((event) => getBoundary(event) === 'start'),
-  ).at(0);
-  const end = selectMostSpecific(singleEvents.filter((event) => getBoundary(event) === 'end')).at(
-    -1,
+  const [starts = [], ends = []] = ['start', 'end'].map((boundary) =>
+    selectMostSpecific(singleEvents.filter((event) => getBoundary(event) === boundary)),
   );
+  const end = ends.at(-1);
+  const start = starts[0] ?? findFirstStep(document, singleEvents, end);
   return start && end ? [...ranges, createInterval(start, end, SCORES.procedureTimes)] : ranges;
 }

@@ -13,6 +13,8 @@ export interface DurationMention extends Span {
   minutes: number;
 }
 
+const MAX_ELISION_DISTANCE = 4;
+
 function isMinuteUnit(token: Token | undefined): boolean {
   return hasType(token, 'minuteUnit') || (token?.key === "'" && token.separator === '');
 }
@@ -57,7 +59,11 @@ function parseDurationAt(tokens: Token[], start: number): DurationMention | unde
   if (hasType(first, 'halfHour')) return { start, end: start + 1, minutes: 30 };
   if (hasType(first, 'quarterHour')) return { start, end: start + 1, minutes: 15 };
   const unitIndex = tokens[start + 1]?.key === '-' ? start + 2 : start + 1;
-  if (first?.value !== undefined && isMinuteUnit(tokens[unitIndex])) {
+  // Without a label, "45m" may be a distance or a patient's age and sex.
+  const isLabelled = [1, 2].some((offset) => hasType(tokens[start - offset], 'time', 'duration'));
+  const hasUnit =
+    isMinuteUnit(tokens[unitIndex]) || (tokens[unitIndex]?.text === 'm' && isLabelled);
+  if (first?.value !== undefined && hasUnit) {
     return { start, end: unitIndex + 1, minutes: first.value };
   }
   const hours = parseHours(tokens, start);
@@ -67,12 +73,29 @@ function parseDurationAt(tokens: Token[], start: number): DurationMention | unde
     : hours;
 }
 
+/** "anestézia 70 minút, samotný výkon 45" repeats the unit that ends at `previousEnd`. */
+function parseElidedMinutes(
+  tokens: Token[],
+  start: number,
+  previousEnd: number,
+): DurationMention | undefined {
+  const [minutes, next] = [tokens[start]?.value, tokens[start + 1]];
+  const isElided =
+    start - previousEnd <= MAX_ELISION_DISTANCE &&
+    isMinuteUnit(tokens[previousEnd - 1]) &&
+    hasType(tokens[start - 1], 'procedure', 'duration') &&
+    (!next || isClauseSeparator(next));
+  return minutes && isElided ? { start, end: start + 1, minutes } : undefined;
+}
+
 /** Returns the durations with a unit that start outside `reservedIndexes`. */
 export function findDurations(
   tokens: Token[],
   reservedIndexes: ReservedIndexes,
 ): DurationMention[] {
-  return scanSpans(tokens, (start) =>
-    reservedIndexes.has(start) ? undefined : parseDurationAt(tokens, start),
+  return scanSpans(tokens, (start, previousEnd) =>
+    reservedIndexes.has(start)
+      ? undefined
+      : (parseDurationAt(tokens, start) ?? parseElidedMinutes(tokens, start, previousEnd)),
   );
 }

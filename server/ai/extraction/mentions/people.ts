@@ -73,7 +73,8 @@ export function createPerson({ tokens, language }: NormalizedText, span: Span): 
   };
 }
 
-function startsName(token: Token | undefined): boolean {
+/** Returns whether `token` can be the first word of a name after a title. */
+export function startsName(token: Token | undefined): boolean {
   if (token?.kind !== 'word') return token?.kind === 'number' && isCapitalized(token);
   if (isCapitalized(token)) return isNameWord(token) && token.text !== 'I';
   const isOrdinaryWord = token.types.every(

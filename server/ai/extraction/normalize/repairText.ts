@@ -67,6 +67,10 @@ const OCR_REPAIRS: Repair[] = [
 
 /** "11. 3. 2026", "2. 5, 2024" and "17 / 11 / 26" become one token. */
 const DATE_REPAIRS: Repair[] = [
+  // The formats of exported records: "2026-03-16T08:35", "20260316", "16MAR2026".
+  [/(?<=\d{4}-\d\d-\d\d)T(?=\d\d:)/g, () => ' '],
+  [/\b(20[1-3]\d)(0[1-9]|1[0-2])([0-3]\d)\b/g, (_, year, month, day) => `${year}-${month}-${day}`],
+  [/\b(\d\d)([A-Za-z]{3})(20\d\d)\b/g, (_, day, month, year) => `${day} ${month} ${year}`],
   [
     /(?<![\d.,:/-])\d\d? ?([/-]) ?\d\d? ?\1 ?(?:20)?\d\d(?![\d:/-])/g,
     (date) => date.replaceAll(' ', ''),

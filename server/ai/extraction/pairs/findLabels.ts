@@ -3,6 +3,7 @@ import {
   indexSpans,
   isCapitalized,
   isLowerCase,
+  isUnknownWord,
   isUpperCase,
   scanSpans,
   skipBackward,
@@ -50,13 +51,26 @@ function skipRemarkBackward(tokens: Token[], end: number): number {
 
 /** Returns the start of a label that follows the value of another one without a column gap. */
 function findEmbeddedLabelStart(tokens: Token[], end: number): number {
-  const knownStart = skipBackwardInCell(tokens, end, isLabelPart);
+  const knownStart = skipBackwardInCell(
+    tokens,
+    end,
+    (token) =>
+      isLabelPart(token) && (isRank(token) || !isUnknownWord(token) || token === tokens[end - 1]),
+  );
   const capitalOffset = tokens.slice(knownStart, end).findIndex((token) => !isLowerCase(token));
   if (capitalOffset !== -1) return knownStart + capitalOffset;
   const start = skipBackward(tokens, end, MAX_UNKNOWN_LABEL_LENGTH - 1, isLowerCase) - 1;
   const isValue = tokens[start - 1]?.key === ':' || hasType(tokens[start - 1], 'title');
   if (knownStart === end && isCapitalized(tokens[start]) && !isValue) return start;
   return Math.min(knownStart, end - 1);
+}
+
+/** "Malá" below "MUDr." or "MUDr. Eva". */
+function isWrappedSurname(tokens: Token[], index: number): boolean {
+  // An English label can have two capitalized words, but no accents.
+  const followsGivenName =
+    hasType(tokens[index - 2], 'title') && /\P{ASCII}/u.test(tokens[index]?.text ?? '');
+  return isUnknownWord(tokens[index]) && (followsGivenName || hasType(tokens[index - 1], 'title'));
 }
 
 function parseLabelBeforeColon(
@@ -79,8 +93,8 @@ function parseLabelBeforeColon(
   const [first, preceding] = [tokens[runStart], tokens[runStart - 1]?.key];
   // The wrapped value of the left column precedes the label in "z bukální sliznice Tel.:".
   const followsWrappedValue =
-    isLowerCase(first) &&
-    tokens.slice(runStart, end).some(({ text }) => /^\p{Lu}\p{Ll}/u.test(text));
+    (isLowerCase(first) || isWrappedSurname(tokens, runStart)) &&
+    tokens.slice(runStart + 1, end).some(({ text }) => /^\p{Lu}\p{Ll}/u.test(text));
   const startsSegment =
     first?.startsLine ||
     (first?.startsCell && preceding !== ':') ||
@@ -103,7 +117,7 @@ function startsValue(label: Label, first: Token, next: Token, hasCapitals: boole
   if (next.kind !== 'word' || !first.startsLine || hasType(label, 'method')) return false;
   if (hasType(next, 'narrative', 'stopWord', 'preposition', 'negation')) return false;
   if (label.category === 'staff')
-    return isCapitalized(next) && hasType(label, 'operator', 'assistant', 'doctor');
+    return isCapitalized(next) && hasType(label, 'operator', 'assistant', 'doctor', 'agentMarker');
   const isClinical = label.category === 'procedure' || label.category === 'diagnosis';
   return isClinical && (isCapitalized(first) || isCapitalized(next) || !hasCapitals);
 }
@@ -133,7 +147,19 @@ function skipRemarkForward(tokens: Token[], start: number): number {
   return tokens[end]?.key === ')' ? end + 1 : start;
 }
 
+/** "Od" and "Do" are labels only as column headings. */
+function isRangeHeading(tokens: Token[], index: number): boolean {
+  const token = tokens[index];
+  return (
+    hasType(token, 'from', 'until') &&
+    isCapitalized(token) &&
+    token?.startsCell === true &&
+    tokens[index + 1]?.startsCell === true
+  );
+}
+
 function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
+  if (isRangeHeading(tokens, start)) return createLabel(tokens, { start, end: start + 1 }, true);
   const first = tokens[start];
   if (!first?.startsCell || !isLabelPart(first)) return undefined;
   if (tokens[start - 1]?.key === ':' && !first.startsLine) return undefined;

@@ -49,7 +49,7 @@ export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): 
     // "Last" dates an event in a sentence ("last Monday"), but marks a past one in a label.
     types: allWords.flatMap((word) => (hasType(word, 'previous') ? ['past'] : word.types)),
     hasUnknownWord: words.some(
-      (word) => word.kind === 'word' && word.key.length > 2 && !isLabelWord(word),
+      (word) => word.kind === 'word' && !/^(?:..?|[ivx]+)$/.test(word.key) && !isLabelWord(word),
     ),
     isDelimited,
   };

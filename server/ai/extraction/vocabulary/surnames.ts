@@ -11,4 +11,4 @@ export const IRREGULAR_SURNAMES = `Svoboda, Sloboda, Procházka, Procháska, Ku�
   Baňa, Chalupa, Kapusta, Polievka, Repka, Žiga, Ondrejka, Hlinka, Belko, Benko, Janko, Jurko,
   Lacko, Hraško, Leško, Miško, Ďurko, Palko, Pavelko, Danko, Fedorko, Vasko, Rusko, Sabo, Szabó,
   Šebo, Ivančo, Ferko, Tomko, Šimko, Petko, Mikloško, Matejko, Michalko, Havel, Pavel, Karel, Orel,
-  Kozel, Vrábel, Orol, Peter`;
+  Kozel, Vrábel, Orol, Peter, Vaverka, Veverka, Večerka, Peterka`;

@@ -76,6 +76,8 @@ export interface GrammarTerms {
   offset: PhraseList;
   /** Marks the directly preceding procedure as past, planned or omitted: "next week". */
   otherOccasion: PhraseList;
+  /** Locates an event in the operating theatre, and so on the day of the procedure. */
+  theatre: PhraseList;
 
   hesitation: PhraseList;
   spokenComma: PhraseList;

@@ -2,11 +2,11 @@ import type { LabelTerms } from '../types';
 
 export const labels: LabelTerms = {
   date: `date, dated, dos, attended, date of delivery, date of service, service date, visit,
-    encounter, attendance`,
+    encounter, attendance, dop`,
   time: `time, timing, timings`,
   duration: `duration, length, took, lasted, lasting, time taken, elapsed, total time, in total,
     altogether, overall, skin to skin, start to finish, incision|cut to close|closure,
-    knife to close|closure, whole|entire thing|case, took me, dur`,
+    knife to close|closure, whole|entire thing|case, took me, dur, completed|finished in`,
   start: `start, started, starting, began, begun, begin, commenced, incision, skin incision,
     knife to skin, kts, scope|needle in, scope inserted, needle to skin, cut, kicked off,
     groin|arterial|femoral|radial puncture, puncture|access time, sheath in, kos, knife on skin,
