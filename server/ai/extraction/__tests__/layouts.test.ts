@@ -46,6 +46,23 @@ it.each([
     'Dlagnosis: Patellar disIocation\nProcedure: CIosed reductlon',
     { diagnosis: 'Patellar dislocation', procedure: 'Closed reduction' },
   ],
+  [
+    'numbered fields',
+    '1 Date  3.3.2026\n2 Ward  B\n3 Diagnosis  Phimosis\n4 Operation  Circumcision',
+    ENGLISH_VALUES,
+  ],
+  ['split label words', 'Diagnos is: Phimosis\nProceclure: Circumcision', ENGLISH_VALUES],
+  [
+    'the last performed row of a log',
+    'Date  Procedure  Surgeon\n2.2.2026  Meatotomy  Dr Lee\n3.3.2026  Circumcision  Dr Cho\n4.4.2026  Cystoscopy  planned',
+    { procedure: 'Circumcision', date: '2026-03-03' },
+  ],
+  [
+    'CSV',
+    'Date,Ward,Diagnosis,Procedure\n3.3.2026,"B, east",Phimosis,Circumcision',
+    ENGLISH_VALUES,
+  ],
+  ['questions as labels', 'Aký výkon? Cirkumcízia\nAká bola diagnóza? Fimóza', SLOVAK_VALUES],
 ])('reads %s', (_, text, expected) => {
   expect(extractValues('scan', text, expected)).toEqual(expected);
 });

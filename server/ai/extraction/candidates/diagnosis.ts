@@ -10,7 +10,7 @@ import type { Candidate } from '../types';
 import { containsSpan, findSentence } from './context';
 import { applyCorrections } from './corrections';
 import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './conditionPhrases';
-import { isHeading } from './headings';
+import { isHeading, isUnknownLabelValue } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
 import { findIntroducer, isGenericPhrase, listPrecedingWords, toCandidate } from './phraseCues';
 
@@ -30,6 +30,8 @@ const SCORES = {
   otherLabel: 0.65,
   heading: 0.64,
   treatedCondition: 0.62,
+  unknownLabel: 0.61,
+  incidental: 0.61,
   narrativeMention: 0.4,
   none: 0,
 };
@@ -82,9 +84,10 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
     });
 }
 
-function scoreSpokenPhrase(introducer: Token | undefined): number {
+function scoreSpokenPhrase(introducer: Token | undefined, words: Token[]): number {
   if (hasType(introducer, 'offset')) return SCORES.narrativeMention;
   if (hasType(introducer, 'reason')) return SCORES.reason;
+  if (hasType(words.find(isConditionHead), 'incidental')) return SCORES.incidental;
   return hasType(introducer, 'presentation') ? SCORES.presentation : SCORES.spokenMention;
 }
 
@@ -125,7 +128,12 @@ function scorePrintedPhrase(
   if (hasType(introducer, 'presentation') && isAboutCase(document, phrase))
     return SCORES.presentation;
   const [first, next] = [tokens[phrase.start], tokens[phrase.end]];
-  if (first?.startsCell && isIcdCode(first)) return SCORES.icdCode;
+  const label = document.labelsByIndex.get(phrase.start)?.label;
+  const startsValue = label?.end === phrase.start;
+  if (hasType(label, 'past')) return SCORES.narrativeMention;
+  if ((first?.startsCell || startsValue) && isIcdCode(first)) return SCORES.icdCode;
+  if (startsValue && hasType(label, 'complaint')) return SCORES.otherLabel;
+  if (isUnknownLabelValue(document, phrase)) return SCORES.unknownLabel;
   if (procedure && isBesideHeading(document, phrase, procedure)) return SCORES.heading;
   // The first line names the service: "Trauma list".
   const fillsLine =
@@ -149,7 +157,7 @@ function scorePhrase(
       : listPrecedingWords(document, mentions, phrase).slice(-3);
   const cueTypes = { types: cues.flatMap((word) => word.types) };
   if (
-    isGenericPhrase(tokens, phrase) ||
+    (isGenericPhrase(tokens, phrase) && !hasType(introducer, 'reason', 'diagnosis')) ||
     hasType(introducer, 'negation') ||
     hasType(cueTypes, 'past') ||
     hasType(label, 'planned', 'secondary')
@@ -162,7 +170,9 @@ function scorePhrase(
   if (hasType(introducer, 'reason') && distance > 0 && distance <= 3)
     return SCORES.reasonForProcedure;
   if (kind === 'voice')
-    return distance > MAX_SPOKEN_DISTANCE ? SCORES.narrativeMention : scoreSpokenPhrase(introducer);
+    return distance > MAX_SPOKEN_DISTANCE
+      ? SCORES.narrativeMention
+      : scoreSpokenPhrase(introducer, sliceSpan(tokens, phrase));
   return scorePrintedPhrase(document, phrase, procedure);
 }
 

@@ -1,8 +1,7 @@
-import type { PhraseMention } from '../mentions/clinicalPhrases';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isLabelKeyword } from '../pairs/label';
 import { isNarrative } from '../pairs/valueItems';
-import { hasType, isNumericDate, isUnknownWord, joinTokens, sliceSpan, type Span } from '../token';
+import { hasType, isNumericDate, isUnknownWord, sliceSpan, type Span } from '../token';
 import { containsSpan, findSentence } from './context';
 
 const MAX_HEADING_LINE_COUNT = 14;
@@ -31,25 +30,6 @@ export function isHeading({ tokens, lines, labelsByIndex }: SourceDocument, phra
     !words.some((word) => hasType(word, 'institution') || word.key === '.') &&
     otherWords.filter(isUnknownWord).length <= MAX_EXTRA_WORD_COUNT
   );
-}
-
-/** Joins the `phrases` that one heading lists: "URS, litotripsia, inzercia stentu". */
-export function mergeHeadingPhrases(
-  document: SourceDocument,
-  phrases: PhraseMention[],
-): PhraseMention[] {
-  if (document.kind === 'voice') return phrases;
-  const merged: PhraseMention[] = [];
-  for (const phrase of phrases) {
-    const previous = merged.at(-1);
-    const isListed =
-      previous?.end === phrase.start - 1 && document.tokens[previous.end]?.key === ',';
-    if (isListed && isHeading(document, { start: previous.start, end: phrase.end })) {
-      const addition = joinTokens(document.tokens.slice(previous.end, phrase.end));
-      merged.splice(-1, 1, { ...previous, end: phrase.end, wording: previous.wording + addition });
-    } else merged.push(phrase);
-  }
-  return merged;
 }
 
 /** Returns whether `phrase` starts the value of a label that the vocabulary lacks. */

@@ -65,6 +65,10 @@ function isDescription(item: Token[]): boolean {
   return isAdverbial || hasType(first, 'preposition', 'offset', 'at');
 }
 
+function isFollowUp([first]: Token[]): boolean {
+  return first !== undefined && hasType(first, 'otherEvent') && !isClinicalTerm(first);
+}
+
 /**
  * Returns the items of the procedure or diagnosis in the value of `pair`. Outside a list, a
  * further sentence is an item only when it has a token for which `isHead` holds.
@@ -85,7 +89,10 @@ export function readClinicalItems(
   const remarkIndex = items.findIndex(
     (item, index) =>
       index > 0 &&
-      (!item.some(isHead) || isDescription(item) || hasType(item[0], 'negation', 'planned')),
+      (!item.some(isHead) ||
+        isDescription(item) ||
+        hasType(item[0], 'negation', 'planned') ||
+        isFollowUp(item)),
   );
   return remarkIndex === -1 ? items : items.slice(0, remarkIndex);
 }

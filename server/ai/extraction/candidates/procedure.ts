@@ -1,17 +1,18 @@
 import { TEXT_LIMITS } from '@shared/entry';
 import { capitalizeText } from '@shared/text';
-import type { PhraseMention } from '../mentions/clinicalPhrases';
+import { mergeListedPhrases, type PhraseMention } from '../mentions/clinicalPhrases';
 import type { Mentions } from '../mentions/findMentions';
-import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
+import { isProcedureHead } from '../mentions/phraseBounds';
 import type { Pair, SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
-import { isNarrative, joinItems } from '../pairs/valueItems';
-import { hasType, joinTokens, skipBackward, sliceSpan, type Span, type Token } from '../token';
-import type { Candidate, MentionKind } from '../types';
+import { joinItems } from '../pairs/valueItems';
+import { hasType, joinTokens, sliceSpan, type Span, type Token } from '../token';
+import type { Candidate } from '../types';
 import { containsTerm, findSentence, isShortNote } from './context';
 import { applyCorrections } from './corrections';
-import { isHeading, isUnknownLabelValue, mergeHeadingPhrases } from './headings';
+import { isHeading, isUnknownLabelValue } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
+import { isStatedAsPerformed } from './performedCues';
 import {
   findIntroducer,
   isGenericPhrase,
@@ -36,6 +37,8 @@ const SCORES = {
   describedAction: 0.66,
   performedStep: 0.64,
   unknownLabel: 0.63,
+  datedMention: 0.62,
+  unknownName: 0.61,
   narrativeMention: 0.45,
   none: 0,
 };
@@ -49,7 +52,6 @@ const PENALTIES = {
   anaesthetic: 0.02,
 };
 const MAX_CONVERSION_LENGTH = 4;
-const MAX_REASON_LENGTH = 10;
 
 function scoreLabel(label: Label, value: Token[]): number {
   if (hasType(label, 'planned', 'past')) return SCORES.none;
@@ -103,47 +105,12 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
   });
 }
 
-/** A log entry needs no verb: "4.6. pro apendicitidu apendektomie". */
-function isLogEntry(words: Token[], firstMention: MentionKind | undefined): boolean {
-  const startsEntry =
-    firstMention === 'date' || firstMention === 'time' || hasType(words[0], 'reason');
-  return (
-    startsEntry &&
-    !isNarrative(words) &&
-    words.some((word) => hasType(word, 'reason')) &&
-    words.some(isConditionHead) &&
-    !words.some((word) => hasType(word, 'admission'))
-  );
-}
-
-/** Returns whether a reason separates `phrase` from its verb: "provedli pro kýlu plastiku". */
-function followsVerbAndReason(tokens: Token[], phrase: Span): boolean {
-  const start = skipBackward(
-    tokens,
-    phrase.start,
-    MAX_REASON_LENGTH,
-    (token) => !hasType(token, 'reason') && !isProcedureHead(token) && token.key !== '.',
-  );
-  const { start: sentenceStart } = findSentence(tokens, phrase);
-  return (
-    hasType(tokens[start - 1], 'reason') &&
-    tokens.slice(sentenceStart, start).some((word) => hasType(word, 'performed'))
-  );
-}
-
 function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
   const { tokens } = document;
   if (isHeading(document, phrase)) return SCORES.heading;
   const sentence = findSentence(tokens, phrase);
   const words = sliceSpan(tokens, sentence);
-  const following = tokens.slice(phrase.end, Math.min(sentence.end, phrase.end + 3));
-  const isPerformed =
-    listPrecedingWords(document, mentions, phrase).some((word) =>
-      hasType(word, 'performed', 'operator', 'start'),
-    ) ||
-    followsVerbAndReason(tokens, phrase) ||
-    following.some((word) => hasType(word, 'performed')) ||
-    isLogEntry(words, mentions.reservedIndexes.get(sentence.start));
+  const isPerformed = isStatedAsPerformed(document, mentions, phrase);
   const isAboutCase = words.some(
     (word, offset) =>
       hasType(word, 'admission', 'today', 'conclusion') ||
@@ -153,6 +120,7 @@ function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase
   // Each step of a long narrative "was performed".
   if (!isShortNote(document)) return SCORES.narrativeMention;
   if (isPerformed) return SCORES.performedStep;
+  if (isAboutCase && findIntroducer(tokens, phrase)?.key === 'had') return SCORES.datedMention;
   return isUnknownLabelValue(document, phrase) && !isAboutCase
     ? SCORES.unknownLabel
     : SCORES.narrativeMention;
@@ -216,19 +184,23 @@ export function collectProcedures(
   document: SourceDocument,
   mentions: Mentions,
 ): Candidate<string>[] {
-  const phrases = mergeHeadingPhrases(document, mentions.procedures).map((phrase) =>
+  // After a comma, a speaker lists the steps of the procedure.
+  const procedures =
+    document.kind === 'scan'
+      ? mergeListedPhrases(document.tokens, mentions.procedures)
+      : mentions.procedures;
+  const phrases = procedures.map((phrase) =>
     toCandidate(phrase, scorePhrase(document, mentions, phrase)),
   );
-  const actions = mentions.describedActions.map((action) =>
-    toCandidate(
-      action,
-      isNonCurrent(document, mentions, action) ? SCORES.none : SCORES.describedAction,
-    ),
-  );
+  const scoreCurrent = (items: PhraseMention[], score: number): Candidate<string>[] =>
+    items.map((item) =>
+      toCandidate(item, isNonCurrent(document, mentions, item) ? SCORES.none : score),
+    );
   return [
     ...collectLabelled(document, mentions),
     ...applyCorrections(document, phrases),
     ...collectConversion(document, mentions),
-    ...actions,
+    ...scoreCurrent(mentions.describedActions, SCORES.describedAction),
+    ...scoreCurrent(mentions.unknownProcedures, SCORES.unknownName),
   ];
 }

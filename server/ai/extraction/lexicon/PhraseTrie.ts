@@ -5,7 +5,7 @@ import { splitKeys } from './phraseList';
 const MIN_AFFIX_LENGTH = 3;
 const MAX_AFFIX_LENGTH = 22;
 /** Types that add to those of a word's suffix instead of replacing them. */
-const ANNOTATION_TYPES: TermType[] = ['eponymHead', 'genericTerm'];
+const ANNOTATION_TYPES: TermType[] = ['eponymHead', 'genericTerm', 'incidental'];
 
 interface TrieNode {
   /** Keyed by a word, a `stem*` or a `*suffix`. */

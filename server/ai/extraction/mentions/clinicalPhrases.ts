@@ -8,6 +8,8 @@ export interface PhraseMention extends Span {
   wording: string;
 }
 
+const MAX_LIST_LENGTH = 20;
+
 function getGovernedCase(introducer: Token | undefined): GovernedCase {
   if (hasType(introducer, 'accusativeReason')) return 'accusative';
   return hasType(introducer, 'companion', 'reason', 'preposition', 'offset')
@@ -55,4 +57,18 @@ export function findPhrases(
       ? createPhrase(context, index, previousEnd)
       : undefined,
   );
+}
+
+/** Joins the `phrases` that only commas separate: "URS, litotripsia, inzercia stentu". */
+export function mergeListedPhrases(tokens: Token[], phrases: PhraseMention[]): PhraseMention[] {
+  const merged: PhraseMention[] = [];
+  for (const phrase of phrases) {
+    const previous = merged.at(-1);
+    const isListed = previous?.end === phrase.start - 1 && tokens[previous.end]?.key === ',';
+    if (isListed && phrase.end - previous.start <= MAX_LIST_LENGTH) {
+      const addition = joinTokens(tokens.slice(previous.end, phrase.end));
+      merged.splice(-1, 1, { ...previous, end: phrase.end, wording: previous.wording + addition });
+    } else merged.push(phrase);
+  }
+  return merged;
 }

@@ -9,6 +9,7 @@ import { findDurations, type DurationMention } from './durations';
 import { findPeople, type PersonMention } from './people';
 import { isConditionHead, isProcedureHead } from './phraseBounds';
 import { findTimes, type TimeMention } from './times';
+import { findUnknownProcedures } from './unknownProcedures';
 
 /** Everything in the text that has the form of a value, whatever it refers to. */
 export interface Mentions {
@@ -18,6 +19,7 @@ export interface Mentions {
   people: PersonMention[];
   procedures: PhraseMention[];
   describedActions: PhraseMention[];
+  unknownProcedures: PhraseMention[];
   conditions: PhraseMention[];
   /** What each token index is a part of. */
   reservedIndexes: ReservedIndexes;
@@ -85,6 +87,7 @@ export function findMentions(document: SourceDocument): Mentions {
     people,
     procedures,
     describedActions,
+    unknownProcedures: document.kind === 'voice' ? findUnknownProcedures(context, conditions) : [],
     conditions,
     reservedIndexes,
   };

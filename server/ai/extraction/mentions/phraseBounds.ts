@@ -23,7 +23,7 @@ const MAX_PHRASE_LENGTH = 24;
 const MAX_PATIENT_NAME_LENGTH = 2;
 const MAX_MODIFIER_NUMBER = 12;
 const POSSESSIVE_ENDING = /(?:'s|ho|ov[aoue]j?u?|ův)$/;
-const DESCRIPTIVE_TYPES: TermType[] = ['modifier', 'laterality', 'urgency'];
+const DESCRIPTIVE_TYPES: TermType[] = ['modifier', 'direction', 'laterality', 'urgency'];
 /** Types that do not end a noun phrase when a word has no other. */
 const NEUTRAL_TYPES: TermType[] = [
   'labelFiller',
@@ -63,6 +63,9 @@ function isPossibleName(
   const isEponym =
     POSSESSIVE_ENDING.test(token.text) ||
     hasType(tokens[index - 1], 'attribution', 'laterality', 'article') ||
+    (tokens[index - 1]?.key === 'with' &&
+      isUnknownWord(tokens[index + 1]) &&
+      isLowerCase(tokens[index + 1])) ||
     hasType(tokens[index + 1], 'eponymHead');
   return (
     !isEponym &&
@@ -108,6 +111,9 @@ function isPremodifier(context: PhraseContext, index: number, head: Token | unde
   )
     return false;
   if (language === 'en') {
+    // "anterior and lateral fasciotomies"
+    if (hasType(token, 'conjunction'))
+      return hasType(tokens[index - 1], 'direction') && hasType(next, 'direction');
     // "hernia repair", but not "appendicitis appendectomy".
     if (isConditionHead(token))
       return (
@@ -153,7 +159,9 @@ function isComplement(
 ): boolean {
   const [head, token] = [tokens[headIndex], tokens[index]];
   if (!isProcedureHead(head)) return isConditionHead(token);
-  if (isProcedureHead(token)) return true;
+  // "s intubáciou repozíciu": an accusative after an instrumental is the object of the verb.
+  if (isProcedureHead(token))
+    return link !== undefined || !(head?.key.endsWith('ou') && /[^o]u\b/.test(token?.key ?? ''));
   if (link) return !hasType(link, 'conjunction');
   // Czech nouns in "-e" and "-í" have one form for the nominative and the genitive.
   const mayBeGenitive =

@@ -3,6 +3,10 @@ import { COLUMN_GAP, applyRepairs, type Repair } from './repairs';
 const CHECKBOX = /(\[[ xX✓✔_]?\]|\([ xX]\)|[☐□☒☑⊠■])/;
 const CHECKED_BOX = /[xX✓✔☒☑⊠■]/;
 const OPTION_END = / {2}|$/;
+const CSV_HEADER_AND_ROW =
+  /^(?:"?\p{L}[\p{L}\d_ ]{0,30}"?,){3,12}"?\p{L}[\p{L}\d_ ]{0,30}"?\n.{1,400}$/gmu;
+/** A comma outside quotation marks. */
+const CSV_SEPARATOR = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
 const MIN_RECORD_FIELD_COUNT = 4;
 
 /** "DG_TEXT", "procedureName" and "ASIST1" become separate words. */
@@ -11,6 +15,11 @@ function splitIdentifier(identifier: string): string {
 }
 
 const MARKUP_REPAIRS: Repair[] = [
+  // Longer than any placeholder, or not in ASCII capitals.
+  [/^\[(?![A-Z]{2,7}\])(\p{L}[\p{L} ]{2,30})\]:?/gmu, (_, label) => `${label}:`],
+  [/^> /gm, () => ''],
+  [/(?<=[^\s:]) [•·] /g, () => COLUMN_GAP],
+  [/(?<=^\p{Lu}[\p{L} ]{2,40})\?(?= |$)/gmu, () => ':'],
   [/<(\w{2,40})>([^<\n]{0,300})<\/\1>/g, (_, key, value) => `${key}: ${value}${COLUMN_GAP}`],
   [
     /"([\p{L}\d_ ]{2,40})": ?(?:"([^"\n]{0,300})",?)?/gu,
@@ -46,16 +55,26 @@ function resolveCheckboxes(line: string): string[] {
   return resolved.trim() === '' ? [] : [resolved];
 }
 
-/** Semicolons separate fields in a CSV row, and in a line where a label follows one of them. */
+/** Semicolons separate fields in a CSV row, and in a line where a label or a date field follows one. */
 function splitRecord(line: string): string {
   const fields = line.split(';');
-  const isRecord = !line.includes('; ') || /; [\p{L}. ]{2,30}:/u.test(line);
+  const isRecord =
+    !line.includes('; ') || /; [\p{L}. ]{2,30}(?::|\d\d?[./]\d\d?[./]\d{2,4};)/u.test(line);
   return isRecord && fields.length >= MIN_RECORD_FIELD_COUNT ? fields.join(COLUMN_GAP) : line;
+}
+
+/** Turns a comma-separated header and a row of as many values into a table. */
+function splitCsvRows(text: string): string {
+  return text.replace(CSV_HEADER_AND_ROW, (rows) => {
+    const cells = rows.split('\n').map((row) => row.split(CSV_SEPARATOR));
+    if (cells[0]?.length !== cells[1]?.length) return rows;
+    return cells.map((row) => row.join(COLUMN_GAP).replaceAll('"', '')).join('\n');
+  });
 }
 
 /** Rewrites checkboxes, database exports and markup as plain labels and values. */
 export function flattenLayout(text: string): string {
-  return applyRepairs(text, MARKUP_REPAIRS)
+  return applyRepairs(splitCsvRows(text), MARKUP_REPAIRS)
     .split('\n')
     .flatMap(resolveCheckboxes)
     .map(splitRecord)

@@ -2,6 +2,7 @@ import { LEXICONS } from '../lexicon/lexicon';
 import type { ExtractionInput, NormalizedText } from '../types';
 import { cleanSpeech } from './cleanSpeech';
 import { detectLanguage } from './detectLanguage';
+import { joinSplitLabels, removeFieldNumbers } from './repairLabels';
 import { repairText } from './repairText';
 import { tagNumbers } from './tagNumbers';
 import { repairMisreadWords, tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
@@ -20,9 +21,9 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
     abbreviations: lexicon.abbreviations,
     hasSentenceCase: !isSpeech,
   });
-  if (!isSpeech) tokens = repairMisreadWords(tokens, lexicon);
+  if (!isSpeech) tokens = repairMisreadWords(joinSplitLabels(tokens, lexicon), lexicon);
   tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
   tokens = tagAcronyms(tokens, lexicon, isSpeech);
-  tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(tokens, lexicon);
+  tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(removeFieldNumbers(tokens), lexicon);
   return { tokens, kind, language, referenceDate };
 }

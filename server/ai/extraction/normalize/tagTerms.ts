@@ -21,6 +21,7 @@ const MAX_WORD_LENGTH = 30;
 const MISREAD_GLYPHS: [misread: RegExp, glyph: string][] = [
   // "Pokorná" and "odborná" are not tumours in "-oma".
   [/rn(?!á$|(?<=^\p{Lu}.*)a$)/gu, 'm'],
+  [/(?<=.{3})cl/g, 'd'],
   [/(?<=.{3}[cmstz])l(?=[aes]$|on$)/g, 'i'],
 ];
 

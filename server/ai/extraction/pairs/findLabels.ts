@@ -114,12 +114,17 @@ function startsValue(label: Label, first: Token, next: Token, hasCapitals: boole
   if (next.kind === 'number' || next.kind === 'placeholder')
     return !hasType(first, 'procedureName');
   if (hasType(next, 'title')) return true;
-  if (next.kind !== 'word' || !first.startsLine || hasType(label, 'method')) return false;
+  const isClinical = label.category === 'procedure' || label.category === 'diagnosis';
+  // A field of a one-line record: "datum 24.6.26; vykon fenestracia cysty".
+  const isRecordField = !first.startsLine && (isLowerCase(first) || isClinical);
+  if (next.kind !== 'word' || !(first.startsLine || isRecordField) || hasType(label, 'method'))
+    return false;
   if (hasType(next, 'narrative', 'stopWord', 'preposition', 'negation')) return false;
   if (label.category === 'staff')
     return isCapitalized(next) && hasType(label, 'operator', 'assistant', 'doctor', 'agentMarker');
-  const isClinical = label.category === 'procedure' || label.category === 'diagnosis';
-  return isClinical && (isCapitalized(first) || isCapitalized(next) || !hasCapitals);
+  return (
+    isClinical && (isCapitalized(first) || isCapitalized(next) || !hasCapitals || isRecordField)
+  );
 }
 
 /** Returns whether the token at `index` continues a label that has no colon. */

@@ -1,4 +1,4 @@
-import { sliceSpan, type Span, type Token } from '../token';
+import { hasType, isNumericDate, sliceSpan, type Span, type Token } from '../token';
 import type { Label } from './label';
 import { startsWithLabel, type Line } from './lines';
 
@@ -11,6 +11,7 @@ export interface Cell {
 }
 
 const MAX_COLUMN_COUNT = 12;
+const MAX_ROW_COUNT = 12;
 
 function isHeaderRow(tokens: Token[], line: Line): boolean {
   const { cells, labels } = line;
@@ -43,13 +44,34 @@ function findCellBelow(tokens: Token[], header: Line, row: Line, label: Label): 
     : undefined;
 }
 
-/** Pairs a row of column headings at `rowIndex` with the row below it. */
-export function readHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): Cell[] {
-  const [header, row] = lines.slice(rowIndex, rowIndex + 2);
-  if (!header || !row || row.cells.length < 2 || !isHeaderRow(tokens, header)) return [];
+/** Returns the index of the row to read. In a log of dated rows, it is the last that is no plan. */
+function findCurrentRowIndex(tokens: Token[], lines: Line[], firstIndex: number): number {
+  const rows = lines.slice(firstIndex, firstIndex + MAX_ROW_COUNT);
+  const endOffset = rows.findIndex(
+    (row) =>
+      row.cells.length !== rows[0]?.cells.length ||
+      startsWithLabel(row) ||
+      !sliceSpan(tokens, row).some(isNumericDate),
+  );
+  const offset = rows
+    .slice(0, endOffset === -1 ? undefined : endOffset)
+    .findLastIndex(
+      (row) =>
+        !sliceSpan(tokens, row).some((token) => hasType(token, 'planned', 'past', 'otherOccasion')),
+    );
+  return firstIndex + Math.max(0, offset);
+}
+
+/** Pairs a row of column headings at `headerIndex` with a row below it. */
+export function readHeaderRow(tokens: Token[], lines: Line[], headerIndex: number): Cell[] {
+  const header = lines[headerIndex];
+  if (!header || !isHeaderRow(tokens, header)) return [];
+  const rowIndex = findCurrentRowIndex(tokens, lines, headerIndex + 1);
+  const row = lines[rowIndex];
+  if (!row || row.cells.length < 2) return [];
   if (startsWithLabel(row) && row.labels[0]?.isDelimited) return [];
   return header.labels.flatMap((label) => {
     const value = findCellBelow(tokens, header, row, label);
-    return value ? [{ label, value, rowIndex: rowIndex + 1 }] : [];
+    return value ? [{ label, value, rowIndex }] : [];
   });
 }

@@ -97,6 +97,7 @@ function continuesStaff(value: Token[], fragment: Token[]): boolean {
 /** Returns the part of `line` that can continue the value of `cell`. */
 function findFragment(tokens: Token[], cell: Cell, valueLine: Line, line: Line): Span | undefined {
   const isTableRow = valueLine.labels.length === 0 && valueLine.cells.length > 1;
+  if (isTableRow && sliceSpan(tokens, line).some(isNumericDate)) return undefined;
   if (isTableRow && line.cells.length === valueLine.cells.length && line.labels.length === 0) {
     const column = valueLine.cells.findIndex(
       ({ start, end }) => start === cell.value.start && end === cell.value.end,

@@ -26,4 +26,4 @@ export const latinTerms: TermTable = {
 
 export const latinAbbreviations = `dx, dex, sin, lat, bilat, utr, sec, fr, fract, disloc, gr, dig,
   lig, med, inf, sup, ant, post, dist, prox, ext, extr, int, art, reg, ac, chr, ca, tu, aa, vv, nn,
-  sy`;
+  sy, gl, gll, lob, segm, vert, oss, dors, superf, ing, abd, cerv, lumb, later, bilater, vuln, lac`;

@@ -20,6 +20,8 @@ export interface LabelTerms {
   diagnosis: PhraseList;
   indication: PhraseList;
   conclusion: PhraseList;
+  /** Heads a diagnosis only when the value names one: "Condition". */
+  complaint: PhraseList;
   preoperative: PhraseList;
   postoperative: PhraseList;
   secondary: PhraseList;
@@ -65,6 +67,8 @@ export interface GrammarTerms {
   presentation: PhraseList;
   /** Marks a sentence as being about why the patient came. */
   admission: PhraseList;
+  /** Marks the procedure beside it as performed: "under GA". */
+  underAnaesthesia: PhraseList;
   suspicion: PhraseList;
   conversion: PhraseList;
   /** Introduces what was done instead of the plan: "ended up". */
@@ -162,6 +166,10 @@ export interface MedicalTerms {
   eponymHead?: PhraseList;
   /** Says too little without a modifier: "disease". */
   genericTerm?: PhraseList;
+  /** A modifier that "and" may join to another: "medial and lateral". */
+  direction?: PhraseList;
+  /** A condition that speakers often mention beside the diagnosis: "hypertension". */
+  incidental?: PhraseList;
   laterality?: PhraseList;
   urgency?: PhraseList;
   /** Refers to the preceding value: "same". */
@@ -187,6 +195,7 @@ export interface NounLemmas {
   condition: PhraseList;
   modifier: PhraseList;
   genericTerm: PhraseList;
+  incidental: PhraseList;
 }
 
 /** Each list holds the space-separated forms of the number that is its key. */

@@ -28,7 +28,7 @@ export const grammar: GrammarTerms = {
   accusativeReason: `pro`,
   attribution: `podle, dle, sec`,
   presentation: `s, se, při, měl, měla, šlo|jde o, jedná|jednalo se o, byl|byla|bylo to, potvrd*,
-    potvrz*, prokáza*, verifikován*, diagnostikován*`,
+    potvrz*, prokáza*, verifikován*, diagnostikován*, s nálezem, s obrazem`,
   admission: `přijat*, přijali, hospitalizován*, přichází, přišel, přišla, přivezen*, odeslán*,
     indikován*, operován*, klinicky, potvrd*, potvrz*, prokáza*, verifikován*, diagnostikován*`,
   suspicion: `podezření|podezřením na, susp, suspektn*`,
@@ -102,6 +102,8 @@ export const grammar: GrammarTerms = {
   christmasEve: `štědrý den|večer`,
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
+  underAnaesthesia: `v celkové|lokální|spinální|místní|svodné|topické|oberstově|krátké anestezii|ca,
+    v narkóze|analgosedaci|ca|la`,
 };
 
 export const numbers: NumberWords = {

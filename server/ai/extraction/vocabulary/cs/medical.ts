@@ -51,13 +51,14 @@ export const nouns: NounLemmas = {
     myastenie, obrna, eroze, malrotace, koarktace, rozštěp, nezralost, prematurita, žloutenka,
     rejekce, malfunkce, migrace, útlak, opařenina, opaření, poleptání, proleženina, oděrka,
     ulcerace, alopecie, veruka, kondylom, xantelazma, kaz, deprese, schizofrenie, chrapot,
-    inkarcerace, strangulace, eventrace, instabilita, kolekce, deficit, poškození,
-    zvětšení`,
+    inkarcerace, strangulace, eventrace, instabilita, kolekce, deficit, poškození, zvětšení,
+    ischemie, *kalcifikace, paronychium`,
   modifier: `řez, porod, katétr, drén, kanyla, stent, port, blok, blokáda, anestezie, analgezie,
     lalok, štěp, diagnóza, narkóza, glukóza, prognóza, analýza, anatomie, fotografie, sonografie,
     ultrasonografie, tomografie, mamografie, skiaskopie, dermatoskopie, konverze, verze, extenze`,
   genericTerm: `choroba, nemoc, onemocnění, porucha, syndrom, selhání, uzávěr, defekt, recidiva,
-    rána, deficit, poškození, plastika`,
+    rána, deficit, poškození, plastika, krvácení, bolest, otok`,
+  incidental: `hypertenze, hypotenze, obezita, fibrilace, krvácení, bolest`,
 };
 
 export const medical: MedicalTerms = {
@@ -93,7 +94,7 @@ export const medical: MedicalTerms = {
     karpál*, ledvin*, měchýř*, močov*, prostat*, varl*, děloh*, vaječník*, čípk*, placent*, dutin*,
     srdc*, chlopn*, aort*, tepn*, žíl*, plic*, hrudn*, nos*, mandl*, ucha, oka, sítnic*, čočk*,
     zub*, uzlin*, nerv*, kovu, šroub*, dlah*, implantát*, sond*, kardiostimul*, laparoskopick*,
-    otevřen*, roboticky, lsk, lap, ask, uz, ct, při vědomí`,
+    otevřen*, roboticky, lsk, lap, ask, uz, ct, při vědomí, tělísk*, osmičk*, surfaktant*`,
   laterality: `vlevo, vpravo, oboustranně, levý, levá, levou, levého, levé, levém, levostrann*,
     pravý, pravá, pravou, pravého, pravé, pravém, pravostrann*, nalevo, napravo`,
   urgency: `akutní, akutně, urgentn*, plánovan*, elektivn*, neodkladn*, ambulantn*`,
@@ -113,6 +114,7 @@ export const medical: MedicalTerms = {
 
 export const verbs: ActionVerbs = {
   withObject: {
+    extrakce: `trhal*, vytrhl*, extrahoval*`,
     operace: `operoval*, odoperoval*, dělal*`,
     odstranění: `odstranil*, odstraňoval*, vyndal*, vyndával*`,
     excize: `excidoval*, vyřízl*, vyřezával*`,

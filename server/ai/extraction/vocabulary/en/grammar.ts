@@ -12,7 +12,7 @@ export const grammar: GrammarTerms = {
     under ga|la|local|general|sedation|spinal,
     under general|local|spinal|regional anaesthetic|anaesthesia|anesthesia|anesthetic, needed,
     required, requiring, in theatre|theater|theatres, to theatre|theater,
-    to|into the operating room`,
+    to|into the operating room, in bed|bay|room|cubicle`,
   narrative: `was, were, is, are, has, had, have, been, be, we, he, she, they, patient, went, came,
     got, presents, presented, showed, shows, revealed, found, see, tolerated, didn't, wasn't,
     couldn't, would, could, should, can, this is, year old, it was, was not,
@@ -102,6 +102,8 @@ export const grammar: GrammarTerms = {
   boxingDay: `boxing day`,
   newYearsEve: `new year's eve`,
   newYearsDay: `new year's day`,
+  underAnaesthesia: `under ga|la|local|general|sedation|spinal,
+    under general|local|spinal|regional anaesthetic|anaesthesia|anesthesia|anesthetic`,
 };
 
 export const numbers: NumberWords = {

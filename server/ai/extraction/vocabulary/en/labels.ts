@@ -27,7 +27,7 @@ export const labels: LabelTerms = {
     anticipated, estimated, recommend*, consider, will, tomorrow, next, originally, remind*,
     meant|supposed|going to, due for|to have, may|might need|require, awaiting, waiting list,
     read up, need|needs to, remember to, risks, alternatives, possible, possibility, offered,
-    could|might have been`,
+    could|might have been, is|was planned|scheduled|booked, consented for, down for`,
   past: `previous, previously, prior, history, pmh, psh, status post, s / p, h / o, comparison,
     he'd|she'd|had had, earlier, former, prev, hx, pmhx, pshx, background`,
   diagnosis: `diagnosis, diagnoses, dx, diag, δ, dg, problem`,
@@ -87,4 +87,5 @@ export const labels: LabelTerms = {
   labelFiller: `name, names, type, nature, code, codes, icd, cpt, opcs, of, the, for, and, by, on,
     pre, post, main, primary, principal, lead, clinical, total, service, bedside, endoscopic,
     resident, electronically, technical, times, role, in minutes|mins, desc, text, txt`,
+  complaint: `condition, complaint, pathology, presentation`,
 };

@@ -26,7 +26,7 @@ export const grammar: GrammarTerms = {
   accusativeReason: `pre`,
   attribution: `podľa, sec`,
   presentation: `s, so, pri, mal, mala, išlo|ide|šlo o, jedná|jednalo sa o, bol|bola|bolo to,
-    potvrd*, preukáza*, verifikovan*, diagnostikovan*`,
+    potvrd*, preukáza*, verifikovan*, diagnostikovan*, s nálezom, s obrazom`,
   admission: `prijat*, prijali, hospitalizovan*, prichádza, prišiel, prišla, privezen*, odoslan*,
     indikovan*, operovan*, klinicky, potvrd*, preukáza*, verifikovan*, diagnostikovan*`,
   suspicion: `podozrenie|podozrením|podozreniu|podozrení na, susp, suspektn*`,
@@ -100,6 +100,8 @@ export const grammar: GrammarTerms = {
   christmasEve: `štedrý deň|večer`,
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
+  underAnaesthesia: `v celkovej|lokálnej|spinálnej|miestnej|zvodovej|topickej|oberstovej|krátkej anestézii|anestéze|ca,
+    v narkóze|analgosedácii|ca|la`,
 };
 
 export const numbers: NumberWords = {

@@ -14,7 +14,7 @@ export const nouns: NounLemmas = {
     *kortikácia, fenestrácia, brachyterapia, kryoterapia, skleroterapia, *odeštrukcia, *sukcia,
     *feréza, *ostimulácia, *odilatácia, *oinjekcia, *okauterizácia, kauterizácia, denervácia,
     dermabrázia, eviscerácia, defibrilácia, plikácia, plombáž, hemisekcia, egalizácia, dekapsulácia,
-    *lapaxia, *klázia, lapcholka, cholka, gastroška, kolonoška`,
+    *lapaxia, *klázia, lapcholka, cholka, gastroška, kolonoška, intravitreálka`,
   procedureAction: `operácia, revízia, rekonštrukcia, náhrada, výmena, odstránenie, zavedenie,
     založenie, ošetrenie, uvoľnenie, vybratie, vybavenie, zošitie, šitie, zrušenie, zanorenie,
     evakuácia, dilatácia, stabilizácia, korekcia, redukcia, augmentácia, transpozícia, explorácia,
@@ -54,12 +54,13 @@ export const nouns: NounLemmas = {
     rázštep, nezrelosť, prematurita, žltačka, rejekcia, malfunkcia, migrácia, útlak, obarenina,
     obarenie, poleptanie, preležanina, odrenina, ulcerácia, *dermia, alopécia, veruka, kondylóm,
     xantelazma, kaz, depresia, schizofrénia, chrapot, inkarcerácia, strangulácia, eventrácia,
-    instabilita, kolekcia, deficit, poškodenie, zväčšenie`,
+    instabilita, kolekcia, deficit, poškodenie, zväčšenie, ischémia, *kalcifikácia`,
   modifier: `rez, pôrod, katéter, drén, kanyla, stent, port, blok, blokáda, anestézia, analgézia,
     lalok, štep, diagnóza, narkóza, glukóza, prognóza, analýza, anatómia, fotografia, sonografia,
     ultrasonografia, tomografia, mamografia, skiaskopia, dermatoskopia, konverzia, verzia`,
   genericTerm: `choroba, ochorenie, porucha, syndróm, zlyhanie, uzáver, defekt, recidíva, rana,
-    deficit, poškodenie, plastika`,
+    deficit, poškodenie, plastika, krvácanie, bolesť, opuch`,
+  incidental: `hypertenzia, hypotenzia, obezita, fibrilácia, krvácanie, bolesť`,
 };
 
 export const medical: MedicalTerms = {
@@ -95,7 +96,7 @@ export const medical: MedicalTerms = {
     semenník*, maternic*, vaječník*, krčk*, placent*, dutin*, srdc*, chlopn*, aort*, tepn*, žil*,
     pľúc*, hrudn*, nos*, mandl*, ucha, oka, sietnic*, šošovk*, zub*, uzlin*, nerv*, kovov*, skrutk*,
     dlah*, implantát*, sond*, kardiostimul*, stómi*, laparoskopick*, otvoren*, roboticky, lsk, lap,
-    ask, usg, ct, pri vedomí`,
+    ask, usg, ct, pri vedomí, teliesk*, osmičk*, surfaktant*`,
   laterality: `vľavo, vpravo, obojstranne, ľav*, pravý, pravá, pravú, pravého, pravej, pravom,
     pravostrann*, naľavo, napravo`,
   urgency: `akútny, akútna, akútne, urgentn*, plánovan*, elektívn*, neodkladn*, ambulantn*`,
@@ -115,6 +116,7 @@ export const medical: MedicalTerms = {
 
 export const verbs: ActionVerbs = {
   withObject: {
+    extrakcia: `trhal*, vytrhol, vytrhla, extrahoval*`,
     operácia: `operoval*, odoperoval*, zoperoval*, robil*`,
     odstránenie: `odstránil*, odstraňoval*, vybral*, vyberal*`,
     excízia: `excidoval*, vyrezal*, vyrezával*`,
