@@ -1,5 +1,5 @@
 export * from './database';
-export { TERM_FIELDS, TEXT_FIELDS, type TermField } from './derived/terms';
+export { TEXT_FIELDS, type TermField } from './derived/terms';
 export { isFilterActive, type EntryFilter } from './entries/entryFilter';
 export * from './entries/entryQueries';
 export * from './entries/entryWrites';

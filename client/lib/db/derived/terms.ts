@@ -4,7 +4,7 @@ import { normalizeText } from '@shared/text';
 import { runBatch } from '../sql';
 
 /** The entry fields that have autocomplete. */
-export const TERM_FIELDS = [
+const TERM_FIELDS = [
   'procedure',
   'diagnosis',
   'operatorName',
