@@ -37,6 +37,26 @@ it.each([
     'Dne 3.3.2026 v CA vaginální hysterektomie. Průběh klidný.',
     { procedure: 'Vaginální hysterektomie' },
   ],
+  [
+    'a specific procedure under a general title',
+    'BIOPSY RECORD\nA punch biopsy was performed for dermatitis.',
+    { procedure: 'Punch biopsy', diagnosis: 'Dermatitis' },
+  ],
+  [
+    'one line of a log',
+    '3.3.2026 [NAME] hydrokéla - hydrokelektómia - 40 min',
+    { procedure: 'Hydrokelektómia', diagnosis: 'Hydrokéla' },
+  ],
+  [
+    'no remark in a value',
+    'Výkon: artroskopia v SA, bez komplikácií',
+    { procedure: 'Artroskopia v SA' },
+  ],
+  [
+    'no family history as the diagnosis',
+    'RA: karcinom prsu\nVýkon: apendektomie',
+    { diagnosis: undefined },
+  ],
 ])('reads %s in a report', (_, text, expected) => {
   expect(extractValues('scan', text, expected)).toEqual(expected);
 });

@@ -12,7 +12,13 @@ import { applyCorrections } from './corrections';
 import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './conditionPhrases';
 import { isHeading, isUnknownLabelValue } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
-import { findIntroducer, isGenericPhrase, listPrecedingWords, toCandidate } from './phraseCues';
+import {
+  findIntroducer,
+  isGenericPhrase,
+  isLogLine,
+  listPrecedingWords,
+  toCandidate,
+} from './phraseCues';
 
 const SCORES = {
   postoperativeLabel: 0.97,
@@ -133,7 +139,10 @@ function scorePrintedPhrase(
   if (hasType(label, 'past')) return SCORES.narrativeMention;
   if ((first?.startsCell || startsValue) && isIcdCode(first)) return SCORES.icdCode;
   if (startsValue && hasType(label, 'complaint')) return SCORES.otherLabel;
-  if (isUnknownLabelValue(document, phrase)) return SCORES.unknownLabel;
+  // Of the initials that head the sections of a note ("S:", "FH:"), only "A:" gives a diagnosis.
+  const isSection = /^(?!a$).{1,3}$/.test(tokens[phrase.start - 2]?.key ?? '');
+  if ((isUnknownLabelValue(document, phrase) && !isSection) || isLogLine(document))
+    return SCORES.unknownLabel;
   if (procedure && isBesideHeading(document, phrase, procedure)) return SCORES.heading;
   // The first line names the service: "Trauma list".
   const fillsLine =

@@ -65,6 +65,17 @@ function isDescription(item: Token[]): boolean {
   return isAdverbial || hasType(first, 'preposition', 'offset', 'at');
 }
 
+/** Returns `item` without a closing remark: "Appendectomy, no complications". */
+function removeRemark(item: Token[]): Token[] {
+  const end = item.findIndex(
+    (token, index) =>
+      token.key === ',' &&
+      hasType(item[index + 1], 'negation') &&
+      /^[ck]ompli[ck]/.test(item[index + 2]?.key ?? ''),
+  );
+  return end === -1 ? item : item.slice(0, end);
+}
+
 function isFollowUp([first]: Token[]): boolean {
   return first !== undefined && hasType(first, 'otherEvent') && !isClinicalTerm(first);
 }
@@ -80,7 +91,7 @@ export function readClinicalItems(
   isHead: (token: Token) => boolean,
 ): Token[][] {
   const value = listClinicalTokens(document, mentions, pair);
-  const items = splitItems(value);
+  const items = splitItems(value).map(removeRemark);
   const [first = []] = items;
   const isEmpty = hasType(first[0], 'emptyValue', 'degree') && !first.some(isClinicalTerm);
   const hasWord = first.some((token) => /^\p{L}[\p{L}\d]/u.test(token.key));

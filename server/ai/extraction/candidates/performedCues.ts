@@ -6,6 +6,7 @@ import {
   hasType,
   isClauseSeparator,
   skipBackward,
+  skipForward,
   sliceSpan,
   type Span,
   type Token,
@@ -70,4 +71,16 @@ export function isStatedAsPerformed(
     precedesOperator(tokens, phrase) ||
     isLogEntry(words, mentions.reservedIndexes.get(sentence.start))
   );
+}
+
+/** Returns whether a condition follows `phrase` as its reason: "laparotomy for an obstruction". */
+export function precedesReason(tokens: Token[], phrase: Span): boolean {
+  const end = skipForward(tokens, phrase.end, 2, (token) => hasType(token, 'copula', 'performed'));
+  const index = skipForward(
+    tokens,
+    end + 1,
+    MAX_REASON_LENGTH,
+    (token) => !isConditionHead(token) && !isClauseSeparator(token) && !token.startsBlock,
+  );
+  return hasType(tokens[end], 'reason') && isConditionHead(tokens[index]);
 }

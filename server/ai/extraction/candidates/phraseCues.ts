@@ -4,6 +4,7 @@ import type { SourceDocument } from '../pairs/findPairs';
 import {
   hasType,
   isClauseSeparator,
+  isNumericDate,
   skipBackward,
   skipForward,
   type Span,
@@ -13,6 +14,7 @@ import type { Candidate } from '../types';
 import { findSentence } from './context';
 
 const MAX_CUE_DISTANCE = 6;
+const MAX_LOG_LINE_LENGTH = 40;
 
 /** Returns the word that introduces `span`, past articles and hedges: "for a nice big ...". */
 export function findIntroducer(tokens: Token[], span: Span): Token | undefined {
@@ -78,6 +80,15 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
   if (tokens[nextIndex]?.startsLine) return false;
   const isYear = /^(?:19|20)\d\d$/.test(tokens[nextIndex]?.key ?? '');
   return isYear || hasType(tokens[nextIndex], 'otherOccasion');
+}
+
+/** Returns whether the whole text is one line of a log, which is read like a dictation. */
+export function isLogLine({ tokens, lines }: SourceDocument): boolean {
+  return (
+    lines.length === 1 &&
+    tokens.length <= MAX_LOG_LINE_LENGTH &&
+    tokens.slice(0, 2).some(isNumericDate)
+  );
 }
 
 export function isGenericPhrase(tokens: Token[], { start, end }: Span): boolean {

@@ -10,12 +10,13 @@ import { hasType, joinTokens, sliceSpan, type Span, type Token } from '../token'
 import type { Candidate } from '../types';
 import { containsTerm, findSentence, isShortNote } from './context';
 import { applyCorrections } from './corrections';
-import { isHeading, isUnknownLabelValue } from './headings';
+import { isDocumentTitle, isHeading, isUnknownLabelValue } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
-import { isStatedAsPerformed } from './performedCues';
+import { isStatedAsPerformed, precedesReason } from './performedCues';
 import {
   findIntroducer,
   isGenericPhrase,
+  isLogLine,
   isNonCurrent,
   listPrecedingWords,
   toCandidate,
@@ -32,6 +33,7 @@ const SCORES = {
   otherLabel: 0.78,
   heading: 0.76,
   performedSentence: 0.72,
+  documentTitle: 0.71,
   spokenMention: 0.7,
   anaesthesiaLabel: 0.68,
   describedAction: 0.66,
@@ -52,6 +54,7 @@ const PENALTIES = {
   anaesthetic: 0.02,
 };
 const MAX_CONVERSION_LENGTH = 4;
+const ADJECTIVE_ENDING = /[áéý]$/;
 
 function scoreLabel(label: Label, value: Token[]): number {
   if (hasType(label, 'planned', 'past')) return SCORES.none;
@@ -68,6 +71,7 @@ function scoreLabel(label: Label, value: Token[]): number {
       (token) =>
         token.kind === 'word' &&
         token.key.length > 2 &&
+        !ADJECTIVE_ENDING.test(token.text) &&
         !hasType(token, 'urgency', 'hourUnit', 'minuteUnit', 'start', 'end'),
     );
     const isQuantity = value[0]?.kind === 'number' || hasType(value[0], 'title', 'from');
@@ -107,7 +111,8 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
 
 function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
   const { tokens } = document;
-  if (isHeading(document, phrase)) return SCORES.heading;
+  if (isHeading(document, phrase))
+    return isDocumentTitle(document, phrase) ? SCORES.documentTitle : SCORES.heading;
   const sentence = findSentence(tokens, phrase);
   const words = sliceSpan(tokens, sentence);
   const isPerformed = isStatedAsPerformed(document, mentions, phrase);
@@ -119,7 +124,9 @@ function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase
   if (isPerformed && isAboutCase) return SCORES.performedSentence;
   // Each step of a long narrative "was performed".
   if (!isShortNote(document)) return SCORES.narrativeMention;
-  if (isPerformed) return SCORES.performedStep;
+  const hasReason = precedesReason(tokens, phrase);
+  if (isPerformed && hasReason) return SCORES.performedSentence;
+  if (isPerformed || hasReason || isLogLine(document)) return SCORES.performedStep;
   if (isAboutCase && findIntroducer(tokens, phrase)?.key === 'had') return SCORES.datedMention;
   return isUnknownLabelValue(document, phrase) && !isAboutCase
     ? SCORES.unknownLabel

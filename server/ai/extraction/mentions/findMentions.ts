@@ -87,7 +87,10 @@ export function findMentions(document: SourceDocument): Mentions {
     people,
     procedures,
     describedActions,
-    unknownProcedures: document.kind === 'voice' ? findUnknownProcedures(context, conditions) : [],
+    unknownProcedures:
+      document.kind === 'voice' && durations.length > 0
+        ? findUnknownProcedures(context, conditions)
+        : [],
     conditions,
     reservedIndexes,
   };

@@ -1,4 +1,4 @@
-import { hasType, isLowerCase, joinTokens, splitSpan, type Token } from '../token';
+import { hasType, isLowerCase, isUpperCase, joinTokens, splitSpan, type Token } from '../token';
 
 const BULLETS = ['-', '•', '*', '·', '>'];
 const BILLING_CODE = /^\d{4,6}$/;
@@ -24,10 +24,12 @@ export function isListMarker(tokens: Token[], index: number): boolean {
 
 /** Returns whether `tokens` form a sentence rather than the name of a procedure or diagnosis. */
 export function isNarrative(tokens: Token[]): boolean {
-  return tokens.some(
-    (token) =>
-      token.kind === 'placeholder' || (hasType(token, 'narrative') && !token.text.endsWith('.')),
-  );
+  return tokens.some((token, index) => {
+    // "SA" in "v SA" is spinal anaesthesia, not the pronoun.
+    const isAbbreviation =
+      token.text.endsWith('.') || (isUpperCase(token) && isLowerCase(tokens[index - 1]));
+    return token.kind === 'placeholder' || (hasType(token, 'narrative') && !isAbbreviation);
+  });
 }
 
 /** Returns whether `value` ends where more must follow. */

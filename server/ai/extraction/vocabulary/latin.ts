@@ -9,7 +9,7 @@ export const latinTerms: TermTable = {
     excisio, incisio, exstirpatio, extirpatio, amputatio, repositio, extractio, punctio, revisio,
     ablatio, abrasio, conisatio, circumcisio, evacuatio, discisio, enucleatio, sectio,
     sectio caesarea, trepanatio, reconstructio, decompressio, exploratio, excochleatio,
-    exarticulatio`,
+    exarticulatio, kasai, norwood, bentall*, fontan, latarjet*, sistrunk*, karydakis*, delorme`,
   condition: `fractura, ruptura, luxatio, laesio, ulcus, vulnus, abscessus, cystis, morbus,
     perforatio, retentio, torsio, combustio, insufficientia, graviditas, abortus, cataracta, amotio,
     descensus, prolapsus, polypus, neoplasma, uterus myomatosus, sinus pilonidalis,

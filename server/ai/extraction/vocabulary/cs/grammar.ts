@@ -24,7 +24,7 @@ export const grammar: GrammarTerms = {
     celou, hlavní, pan, paní, panu, dnes, dneska, včera, tentokrát, taky, u toho, role, výkon,
     operaci, na`,
   negation: `bez, ne, ani, místo, namísto, nedělal*, neproved*, vyloučen*, žádn*`,
-  reason: `pro, kvůli, z důvodu|indikace`,
+  reason: `pro, kvůli, z důvodu|indikace, vzhledem k|ke`,
   accusativeReason: `pro`,
   attribution: `podle, dle, sec`,
   presentation: `s, se, při, měl, měla, šlo|jde o, jedná|jednalo se o, byl|byla|bylo to, potvrd*,
