@@ -67,8 +67,6 @@ export interface FileExporter {
 
 export interface DatePickerProps {
   value: LocalDate;
-  minDate?: LocalDate;
-  maxDate?: LocalDate;
   /** The accessible name of the picker. */
   label: string;
   onChange: (date: LocalDate) => void;

@@ -38,8 +38,7 @@ function DatePrompt(pickerProps: DatePickerProps): ReactNode {
   );
 }
 
-interface DateFieldProps
-  extends FieldProps, Pick<DatePickerProps, 'minDate' | 'maxDate' | 'onChange'> {
+interface DateFieldProps extends FieldProps, Pick<DatePickerProps, 'onChange'> {
   value: LocalDate | null;
   placeholder?: string;
   onOpen?: () => void;
@@ -49,8 +48,6 @@ interface DateFieldProps
 export function DateField({
   value,
   placeholder,
-  minDate,
-  maxDate,
   onChange,
   onOpen,
   ...field
@@ -89,8 +86,6 @@ export function DateField({
         <DatePrompt
           label={field.label}
           value={value || getToday()}
-          minDate={minDate}
-          maxDate={maxDate}
           onChange={confirmDate}
           onDismiss={() => setIsOpen(false)}
         />

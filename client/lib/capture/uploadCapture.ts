@@ -1,7 +1,7 @@
 import { ApiError, calculateRetryDelayMs, type ApiClient, type ApiErrorCode } from '@/lib/api';
-import { getValue, setValues, type LocalDatabase } from '@/lib/db';
+import { getCurrentUsage, setValues, type LocalDatabase } from '@/lib/db';
 import type { SqlConnection } from '@/services/types';
-import { USAGE_KEY_BY_KIND, getUsageMonth } from '@shared/billing';
+import { USAGE_KEY_BY_KIND } from '@shared/billing';
 import type { CaptureKind, StructuredDraft } from '@shared/draft';
 import { completeCapture, deferCapture, failCapture } from './captureRepository';
 import type { Capture, CaptureContent } from './types';
@@ -34,9 +34,7 @@ function requestDraft(
 
 /** Keeps the limit current until the next sync brings the server's count. */
 async function incrementUsage(connection: SqlConnection, kind: CaptureKind): Promise<void> {
-  const month = getUsageMonth(new Date());
-  const storedUsage = await getValue(connection, 'usage');
-  const usage = storedUsage?.month === month ? storedUsage : { month, scans: 0, voice: 0 };
+  const usage = await getCurrentUsage(connection);
   const key = USAGE_KEY_BY_KIND[kind];
   await setValues(connection, { usage: { ...usage, [key]: usage[key] + 1 } });
 }

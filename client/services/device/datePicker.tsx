@@ -9,27 +9,13 @@ import { useLocale } from '@/hooks/useLocale';
 import { toLocalDate, toLocalNoon } from '@shared/date';
 import type { DatePickerProps, DatePickerService } from '../types';
 
-interface PickerDates {
-  value: Date;
-  minimumDate?: Date;
-  maximumDate?: Date;
-}
-
-function toPickerDates({ value, minDate, maxDate }: DatePickerProps): PickerDates {
-  return {
-    value: toLocalNoon(value),
-    minimumDate: minDate ? toLocalNoon(minDate) : undefined,
-    maximumDate: maxDate ? toLocalNoon(maxDate) : undefined,
-  };
-}
-
 function InlineCalendar(props: DatePickerProps): ReactNode {
   const locale = useLocale();
   const scheme = useActiveScheme();
   const colors = useColors();
   return (
     <DateTimePicker
-      {...toPickerDates(props)}
+      value={toLocalNoon(props.value)}
       mode="date"
       display="inline"
       locale={locale}
@@ -44,7 +30,7 @@ function InlineCalendar(props: DatePickerProps): ReactNode {
 
 /** Uses the imperative API, because the component resets the dialog when a callback changes. */
 function CalendarDialog(props: DatePickerProps): ReactNode {
-  const getPickerDates = useEffectEvent(() => toPickerDates(props));
+  const getInitialValue = useEffectEvent(() => toLocalNoon(props.value));
   const handleDismiss = useEffectEvent(() => props.onDismiss());
   const handleValueChange = useEffectEvent((_event: DateTimePickerChangeEvent, date: Date) =>
     props.onChange(toLocalDate(date)),
@@ -52,7 +38,7 @@ function CalendarDialog(props: DatePickerProps): ReactNode {
 
   useEffect(() => {
     DateTimePickerAndroid.open({
-      ...getPickerDates(),
+      value: getInitialValue(),
       mode: 'date',
       onValueChange: handleValueChange,
       onDismiss: handleDismiss,

@@ -1,13 +1,7 @@
 import type { CSSProperties, ReactElement } from 'react';
 import type { DatePickerProps } from '@/services/types';
 
-export function DateInput({
-  value,
-  minDate,
-  maxDate,
-  label,
-  onChange,
-}: DatePickerProps): ReactElement {
+export function DateInput({ value, label, onChange }: DatePickerProps): ReactElement {
   return (
     <input
       type="date"
@@ -15,8 +9,7 @@ export function DateInput({
       data-testid="input-date-picker"
       // Uncontrolled, because the value is empty while a date is partly typed.
       defaultValue={value}
-      min={minDate}
-      max={maxDate ?? '9999-12-31'}
+      max="9999-12-31"
       onChange={({ target }) => target.value && onChange(target.value)}
       style={style}
     />

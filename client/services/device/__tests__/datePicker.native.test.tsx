@@ -31,13 +31,11 @@ test('the picker is a dialog on Android and inline on iOS', () => {
   expect(datePicker.presentation).toBe(isAndroid ? 'dialog' : 'inline');
 });
 
-test('the date and its bounds are passed as local noon', () => {
-  render(createPicker({ minDate: '1950-01-01', maxDate: '2026-03-31' }));
+test('the date is passed as local noon', () => {
+  render(createPicker({}));
   expect(getNativeProps()).toMatchObject({
     mode: 'date',
     value: new Date(2026, 2, 29, 12),
-    minimumDate: new Date(1950, 0, 1, 12),
-    maximumDate: new Date(2026, 2, 31, 12),
   });
 });
 
