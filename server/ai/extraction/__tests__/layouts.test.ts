@@ -21,6 +21,11 @@ it.each([
     ENGLISH_VALUES,
   ],
   ['no unchecked option', 'Procedure: [ ] Meatotomy [ ] Circumcision', { procedure: undefined }],
+  [
+    'a final checkbox without text',
+    'Procedure: ☐ Meatotomy ☒ Circumcision ☐',
+    { procedure: 'Circumcision' },
+  ],
   ['a database export', 'DG_TEXT=fimóza\nVYKON_TEXT=cirkumcízia', SLOVAK_VALUES],
   [
     'JSON',

@@ -39,8 +39,9 @@ function resolveCheckboxes(line: string): string[] {
   const boxes = parts.filter((_, index) => index % 2 === 0);
   const texts = parts.filter((_, index) => index % 2 === 1).map((text) => text.trim());
   // In "Side: left ☐ right ☒", each box follows its option.
-  const labelEnd = texts.at(-1) === '' ? prefix.lastIndexOf(':') + 1 : prefix.length;
-  if (texts.at(-1) === '') texts.unshift(prefix.slice(labelEnd).trim());
+  const followsOption = texts.at(-1) === '' && /[^:]$/.test(prefix.trim());
+  const labelEnd = followsOption ? prefix.lastIndexOf(':') + 1 : prefix.length;
+  if (followsOption) texts.unshift(prefix.slice(labelEnd).trim());
   const label = prefix.slice(0, labelEnd);
   let separator = label.trim() === '' ? '- ' : ' ';
   const options = boxes.map((box, index) => {
