@@ -1,6 +1,7 @@
 import { readDate } from '../parsing/dates';
 import { continuesNumber, isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel, startsField } from '../parsing/fields';
+import { endsValue } from '../parsing/neighbors';
 import {
   isFollowedByColon,
   isUnredacted,
@@ -125,7 +126,7 @@ function readWrappedLocality(valueStart: Token): Token[] {
   const first = line.at(-1)?.next;
   const words = first && !first.field ? readLocality(first) : [];
   const last = words.at(-1);
-  return last && last.next?.gap !== ' ' && !isFollowedByColon(last) ? words : [];
+  return last && endsValue(last) && !isFollowedByColon(last) ? words : [];
 }
 
 function markStreet(first: Token): void {

@@ -64,7 +64,15 @@ function markLocality(token: Token, isAdjacent: boolean): void {
   const words = readLocality(token);
   const startsListItem = token.isCellStart || /[,:/(–-]/.test(token.gap);
   const isListItem = isAdjacent && startsListItem && words.slice(-1).some(endsListItem);
-  if (isListItem || ORIGIN_PHRASES.hasPhraseEndingAt(token.previous)) markTokens(words, 'address');
+  const next = words.at(-1)?.next;
+  const adjoinsAddress =
+    (token.gap === ', ' &&
+      token.previous?.identifier === 'address' &&
+      next?.gap === ' ' &&
+      next.type === 'word') ||
+    (isAdjacent && next?.gap === ', ' && next.identifier === 'address');
+  if (isListItem || adjoinsAddress || ORIGIN_PHRASES.hasPhraseEndingAt(token.previous))
+    markTokens(words, 'address');
 }
 
 function markDetail(token: Token, dates: DocumentDates): void {

@@ -4,8 +4,8 @@ import { markTokens, type Token } from '../parsing/tokens';
 function continuesPreviousLine({ gap, text, previous, next }: Token): boolean {
   if (/^-\r?\n *$/.test(gap)) return /^[\p{Ll}\d]/u.test(text);
   const followsNumber = previous?.identifier === 'id' || previous?.identifier === 'phone';
-  const endsValue = next?.isLineStart || /^([,;)]|\.?$|\. )/.test(next?.gap ?? '');
-  return followsNumber && /^\r?\n *$/.test(gap) && /^\d{3,4}$/.test(text) && endsValue;
+  const endsClause = next?.isLineStart || /^([,;)]|\.?$|\. )/.test(next?.gap ?? '');
+  return followsNumber && /^\r?\n *$/.test(gap) && /^\d{3,4}$/.test(text) && endsClause;
 }
 
 /** Marks the end of an identifier that a narrow column has moved to the next line. */

@@ -1,4 +1,4 @@
-import { findAdjacentIdentifier } from '../parsing/neighbors';
+import { endsValue, findAdjacentIdentifier } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
 import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
 import { HONORIFICS, NAME_PARTICLES, SHORT_NAMES } from '../vocabulary/people';
@@ -76,8 +76,7 @@ function isNameWord(token: Token): boolean {
 /** A narrow label or column breaks a name between the given name and the surname. */
 function isWrappedName(previous: Token, token: Token): boolean {
   if (!previous.field && isGivenName(previous)) return true;
-  const fillsCell = token.next?.gap !== ' ' && !isFollowedByColon(token);
-  if (!fillsCell || !isPossibleProperNoun(token)) return false;
+  if (!endsValue(token) || isFollowedByColon(token) || !isPossibleProperNoun(token)) return false;
   return previous.field
     ? previous.field.kind === 'name'
     : previous.isLineStart && isGivenName(token);
@@ -89,7 +88,11 @@ function continuesName(token: Token, index: number): boolean {
   if (index === 0 || /^[ \u00a0'’^;-]$/.test(gap)) return true;
   if (!previous) return false;
   if (isInitial(previous)) return /^\. ?$/.test(gap);
-  if (/^\r?\n *$/.test(gap)) return index === 1 && isWrappedName(previous, token);
+  if (/^\r?\n *$/.test(gap)) {
+    const lacksSurname =
+      index === 1 || (previous.field !== undefined && token.next?.label?.kind === 'id');
+    return lacksSurname && isWrappedName(previous, token);
+  }
   const followsSurname = index === 1 || previous.gap === '-' || isUpperCase(previous);
   if (!followsSurname) return false;
   if (/^, ?$/.test(gap)) {

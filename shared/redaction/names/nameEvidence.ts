@@ -1,5 +1,5 @@
 import { readDate } from '../parsing/dates';
-import { findAdjacentIdentifier } from '../parsing/neighbors';
+import { endsValue, findAdjacentIdentifier } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
 import { EPONYMS, EPONYM_NOUNS, EPONYM_PREFIXES, INSTITUTIONS } from '../vocabulary/eponyms';
 import { AGE_UNITS, DEMOGRAPHIC_WORDS, NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
@@ -67,7 +67,11 @@ export function isNameFieldValue(name: NameCandidate): boolean {
   if (previous?.field === field)
     return isFollowedByColon(field.last) && name.titles.length === 0 && hasNameShape(name);
   return (
-    /[:=_-]|\.\./.test(gap) || isCellStart || !name.tokens.every(isUpperCase) || hasNameShape(name)
+    /[:=_-]|\.\./.test(gap) ||
+    isCellStart ||
+    !name.tokens.every(isUpperCase) ||
+    hasNameShape(name) ||
+    (name.tokens.every(isPossibleProperNoun) && endsValue(name.last))
   );
 }
 
@@ -161,7 +165,8 @@ export function precedesIdentifier(name: NameCandidate): boolean {
 /** Matches a name after an identifier, or alone in its cell on the line above or below one. */
 export function isNearIdentifier(name: NameCandidate): boolean {
   const { start, last, tokens } = name;
-  const fillsCell = start.isCellStart && last.next?.gap !== ' ';
+  const fillsCell =
+    start.isCellStart && (tokens.length > 1 ? endsValue(last) : last.next?.gap !== ' ');
   const isName =
     tokens.length > 1 ||
     (fillsCell &&

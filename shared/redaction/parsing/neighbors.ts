@@ -14,6 +14,11 @@ function isFiller(token: Token): boolean {
   );
 }
 
+/** Returns true when only a label, or a sticker's age, sex or insurer, can follow in the cell. */
+export function endsValue({ next }: Token): boolean {
+  return next?.gap !== ' ' || (next.label !== undefined && next.isCapitalized) || isFiller(next);
+}
+
 /** Returns the marked token next to `token`, at most `maxLineBreakCount` lines away. */
 export function findAdjacentIdentifier(
   token: Token,

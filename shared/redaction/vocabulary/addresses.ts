@@ -3,7 +3,7 @@ import { createVocabulary } from '../parsing/vocabulary';
 /** Nouns that occur in addresses only. */
 export const STREET_NOUNS = createVocabulary(`
   ul., ulica, ulice, ulici, námestie, náměstí, trieda, třída, tř., nábrežie, nábřeží, nábr.,
-  sídlisko, sídliště, sídl., osada, ubytovňa, utca, čp., SNP, flat, apt, apartment`);
+  sídlisko, sídliště, sídl., štvrť, čtvrť, osada, ubytovňa, utca, čp., SNP, flat, apt, apartment`);
 
 /** Ordinary English words that end the name of a street. */
 export const STREET_SUFFIXES = createVocabulary(`
