@@ -62,6 +62,15 @@ export function isClauseSeparator(token: Token | undefined): boolean {
   return CLAUSE_SEPARATORS.includes(token?.key ?? '');
 }
 
+export function hasOpenParenthesis(tokens: Token[]): boolean {
+  return tokens.findLast(({ key }) => key === '(' || key === ')')?.key === '(';
+}
+
+/** Excludes the "no" with which a speaker corrects the value before it. */
+export function isDenial(token: Token | undefined): boolean {
+  return hasType(token, 'negation') && !hasType(token, 'weakCorrection');
+}
+
 export function isSentenceStart(tokens: Token[], index: number): boolean {
   return tokens[index]?.startsBlock === true || ['.', ':'].includes(tokens[index - 1]?.key ?? '.');
 }

@@ -4,7 +4,7 @@ import type { DateMention } from '../mentions/dateMention';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isLabelKeyword } from '../pairs/label';
-import { hasType, skipBackward, sliceSpan, type Span, type Token } from '../token';
+import { hasType, isDenial, skipBackward, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import {
   containsSpan,
@@ -154,9 +154,7 @@ function scoreSpokenDate(
   mention: DateMention,
   context: Context,
 ): number {
-  const previous = tokens[mention.start - 1];
-  const isDenied = hasType(previous, 'negation') && !hasType(previous, 'weakCorrection');
-  if (isDenied) return SCORES.none;
+  if (isDenial(tokens[mention.start - 1])) return SCORES.none;
   if (followsOtherEvent(context)) {
     // "Měl být včera Whipple" also dates what was done instead.
     const isPastPlan =

@@ -4,6 +4,7 @@ import {
   hasType,
   isLowerCase,
   isUnknownWord,
+  isUpperCase,
   skipBackward,
   skipForward,
   sliceSpan,
@@ -12,7 +13,7 @@ import {
 } from '../token';
 import type { TermType } from '../vocabulary/types';
 import { containsSpan, findSentence, isOtherEvent, type Context } from './context';
-import { isDutyWord } from './dutySubjects';
+import { isDutyWord } from './dutyCues';
 
 const EVENT_TYPES: TermType[] = [
   'otherEvent',
@@ -73,7 +74,7 @@ export function precedesPerformedVerb(tokens: Token[], { end }: Span): boolean {
   const [verb, next] = tokens.slice(end, end + 2);
   return (
     hasType(verb, 'performed') &&
-    isLowerCase(verb) &&
+    (isLowerCase(verb) || isUpperCase(verb)) &&
     !verb?.startsCell &&
     next?.kind === 'word' &&
     !hasType(next, 'date')

@@ -4,7 +4,15 @@ import type { DurationMention } from '../mentions/durations';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { selectBest } from '../rankCandidates';
-import { hasType, isUnknownWord, skipBackward, sliceSpan, type Span, type Token } from '../token';
+import {
+  hasType,
+  isDenial,
+  isUnknownWord,
+  skipBackward,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
 import type { Candidate } from '../types';
 import { containsSpan, findSentence, getContext, isOtherEvent, type Context } from './context';
 import { applyCorrections } from './corrections';
@@ -60,7 +68,7 @@ function measuresOtherEvent({ tokens, kind }: SourceDocument, mention: DurationM
   if (
     hasType(previous, 'offset') ||
     FREQUENCY_MARKER.test(previous?.text ?? '') ||
-    (hasType(previous, 'negation') && !hasType(previous, 'weakCorrection'))
+    isDenial(previous)
   )
     return true;
   if (!next || next.startsCell) return false;

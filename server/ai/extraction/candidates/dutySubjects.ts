@@ -12,7 +12,8 @@ import {
   skipForward,
   type Token,
 } from '../token';
-import { getDuty, getRank, type Duty } from './duty';
+import { getDuty } from './duty';
+import { isActiveWithObject, isApposition, isDegreePart, isDutyWord, isLink } from './dutyCues';
 
 export type Subject = PersonMention | 'speaker' | 'unnamed';
 
@@ -24,53 +25,9 @@ export interface SearchState {
   consumedEnd: number;
 }
 
-const SPOKEN_DUTIES: (Duty | undefined)[] = [
-  'operator',
-  'performed',
-  'assistant',
-  'observer',
-  'supervisor',
-  'anaesthetist',
-  'otherStaff',
-  'documentEvent',
-];
 const MAX_LINK_COUNT = 5;
+const MAX_ACRONYM_LENGTH = 4;
 const MAX_AUXILIARY_DISTANCE = 9;
-
-export function isDutyWord(token: Token | undefined): boolean {
-  return SPOKEN_DUTIES.includes(getDuty(token));
-}
-
-export function isLink(token: Token): boolean {
-  return (
-    hasType(token, 'copula') ||
-    (token.isOrdinal === true && getRank(token) !== undefined) ||
-    [':', '-', '('].includes(token.key)
-  );
-}
-
-/** Matches each token of ", PhD." in "MUDr. Vlk, PhD. (operatér)". */
-function isDegreePart(tokens: Token[], index: number): boolean {
-  const key = tokens[index]?.key;
-  if (key === ',') return hasType(tokens[index + 1], 'degree');
-  return hasType(tokens[key === '.' ? index - 1 : index], 'degree');
-}
-
-/** Returns whether the duty at `cueIndex` annotates the word before it: "Vlk (operatér)". */
-function isApposition(tokens: Token[], cueIndex: number): boolean {
-  const next = tokens[cueIndex + 1];
-  const endsClause = !next || next.startsCell || next.key === ')' || isClauseSeparator(next);
-  return (
-    ['(', '-'].includes(tokens[cueIndex - 1]?.key ?? '') &&
-    !tokens[cueIndex - 1]?.startsLine &&
-    endsClause
-  );
-}
-
-/** "Hargreaves did a resection" has an agent, whereas "Hargreaves did well" has a patient. */
-function isActiveWithObject(tokens: Token[], cueIndex: number): boolean {
-  return hasType(tokens[cueIndex], 'transitiveVerb') && hasType(tokens[cueIndex + 1], 'article');
-}
 
 function findSubjectBefore(state: SearchState, cueIndex: number): Subject | undefined {
   const { tokens } = state.document;
@@ -225,7 +182,9 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
     (token, index) =>
       isName(token, index) &&
       isCapitalized(token) &&
-      (!isUpperCase(token) || token.key.length === 1),
+      (!isUpperCase(token) ||
+        token.key.length === 1 ||
+        (isUpperCase(cue) && token.key.length > MAX_ACRONYM_LENGTH && isThirdPerson)),
   );
   const isLowerCaseName =
     kind === 'voice' &&

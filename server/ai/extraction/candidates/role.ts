@@ -1,6 +1,6 @@
 import type { Role } from '@shared/entry';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, isClauseSeparator, type Token } from '../token';
+import { hasType, isDenial, isClauseSeparator, type Token } from '../token';
 import type { Candidate } from '../types';
 import { applyCorrections } from './corrections';
 import type { Assignment } from './duty';
@@ -82,9 +82,9 @@ export function collectRoles(
     const { start, end, speaker } = assignment;
     const evidence =
       (speaker && getOwnRole(tokens, assignment)) ?? getIndirectRole(tokens, assignment);
-    const isDenied =
-      hasType(tokens[start - 1], 'negation') && !hasType(tokens[start - 1], 'weakCorrection');
-    return evidence && !isDenied ? [{ start, end, value: evidence[0], score: evidence[1] }] : [];
+    return evidence && !isDenial(tokens[start - 1])
+      ? [{ start, end, value: evidence[0], score: evidence[1] }]
+      : [];
   });
   const unaided = tokens.flatMap((token, start): Candidate<Role>[] =>
     hasType(token, 'unaided') || isProcedureBySpeaker(tokens, start)

@@ -11,7 +11,8 @@ import {
 } from '../token';
 import { isCorrection } from './corrections';
 import { getDuty, getRank, type Assignment } from './duty';
-import { findSubject, isDutyWord, isLink, type SearchState, type Subject } from './dutySubjects';
+import { isDutyWord, isLink } from './dutyCues';
+import { findSubject, type SearchState, type Subject } from './dutySubjects';
 
 const MAX_COMPLEMENT_DISTANCE = 5;
 const MAX_RETRACTION_LENGTH = 8;

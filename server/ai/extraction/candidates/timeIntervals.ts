@@ -126,6 +126,12 @@ function getTimeContext(document: SourceDocument, mentions: Mentions, time: Time
   return { ...context, types: [...context.types, ...words.flatMap((word) => word.types)] };
 }
 
+/** Matches both numbers of "21 JUL 26 0912-0956". */
+function isInDatedRange(tokens: Token[], { reservedIndexes }: Mentions, index: number): boolean {
+  const start = tokens[index - 1]?.key === '-' ? index - 2 : index;
+  return reservedIndexes.get(start - 1) === 'date' && tokens[start + 1]?.key === '-';
+}
+
 function listEvents(document: SourceDocument, mentions: Mentions): TimedEvent[] {
   const events: TimedEvent[] = [];
   for (const time of mentions.times) {
@@ -136,7 +142,8 @@ function listEvents(document: SourceDocument, mentions: Mentions): TimedEvent[] 
     const isBareNumber = /^\d+$/.test(key) && time.end - time.start === 1;
     const isTimed =
       key.length === 4 &&
-      hasType(context, 'time', 'start', 'end', 'at', 'from', 'until', 'procedure');
+      (hasType(context, 'time', 'start', 'end', 'at', 'from', 'until', 'procedure') ||
+        isInDatedRange(document.tokens, mentions, time.start));
     if (document.kind === 'scan' && (isBareHour || (isBareNumber && !isTimed))) continue;
     const previous = events.at(-1);
     const isReplacement =

@@ -88,8 +88,13 @@ export function startsName(token: Token | undefined): boolean {
   );
 }
 
-function continuesName(token: Token, previous: Token | undefined): boolean {
-  if (token.startsBlock || token.kind !== 'word') return false;
+function continuesName(tokens: Token[], index: number): boolean {
+  const [title, previous, token, next] = tokens.slice(index - 2, index + 2);
+  const isWrappedSurname =
+    isTitle(title) &&
+    token?.lineIndex === (previous?.lineIndex ?? 0) + 1 &&
+    next?.startsLine !== false;
+  if (token?.kind !== 'word' || (token.startsBlock && !isWrappedSurname)) return false;
   if (token.separator === '-' || hasType(previous, 'nameParticle')) return true;
   if (!isNameWord(token)) return false;
   if (/^\p{Lu}\.$/u.test(token.text) || previous?.key.length === 1) return true;
@@ -128,7 +133,7 @@ export function findPeople(
       tokens,
       nameStart + 1,
       MAX_NAME_LENGTH - 1,
-      (token, index) => !reservedIndexes.has(index) && continuesName(token, tokens[index - 1]),
+      (_, index) => !reservedIndexes.has(index) && continuesName(tokens, index),
     );
     return createPerson(text, { start, end });
   });

@@ -2,6 +2,7 @@ import { LEXICONS } from '../lexicon/lexicon';
 import type { ExtractionInput, NormalizedText } from '../types';
 import { cleanSpeech } from './cleanSpeech';
 import { detectLanguage } from './detectLanguage';
+import { joinWrappedLines } from './joinWrappedLines';
 import { joinSplitLabels, removeFieldNumbers } from './repairLabels';
 import { repairText } from './repairText';
 import { tagNumbers } from './tagNumbers';
@@ -25,5 +26,6 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
   tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
   tokens = tagAcronyms(tokens, lexicon, isSpeech);
   tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(removeFieldNumbers(tokens), lexicon);
+  if (!isSpeech) tokens = joinWrappedLines(tokens);
   return { tokens, kind, language, referenceDate };
 }

@@ -1,5 +1,5 @@
 import { toKey } from '../lexicon/phraseList';
-import { isLowerCase, type Token } from '../token';
+import { hasOpenParenthesis, isLowerCase, type Token } from '../token';
 
 const PLACEHOLDER = /\[[A-Z]{2,12}\](?:'s)?/;
 const NUMBER = /\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:(?:st|nd|rd|th|ST|ND|RD|TH)\b)?/;
@@ -82,7 +82,7 @@ function isWrapped(previousLine: Token[], line: Token[]): boolean {
     .slice(0, 4)
     .some((token, index) => token.key === ':' || (index > 0 && token.startsCell));
   if (previousLine.length === 0 || startsWithField) return false;
-  if (isLowerCase(line[0])) return true;
+  if (isLowerCase(line[0]) || hasOpenParenthesis(previousLine)) return true;
   const isProse =
     previousLine.filter(isLowerCase).length * 3 >
       previousLine.filter(({ kind }) => kind === 'word').length &&

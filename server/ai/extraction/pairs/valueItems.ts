@@ -1,4 +1,12 @@
-import { hasType, isLowerCase, isUpperCase, joinTokens, splitSpan, type Token } from '../token';
+import {
+  hasOpenParenthesis,
+  hasType,
+  isLowerCase,
+  isUpperCase,
+  joinTokens,
+  splitSpan,
+  type Token,
+} from '../token';
 
 const BULLETS = ['-', '•', '*', '·', '>'];
 const BILLING_CODE = /^\d{4,6}$/;
@@ -35,9 +43,8 @@ export function isNarrative(tokens: Token[]): boolean {
 /** Returns whether `value` ends where more must follow. */
 export function isIncomplete(value: Token[]): boolean {
   const last = value.at(-1);
-  const hasOpenParenthesis = value.findLast(({ key }) => key === '(' || key === ')')?.key === '(';
   return (
-    hasOpenParenthesis ||
+    hasOpenParenthesis(value) ||
     [',', ';', '+', '-', '/', '&'].includes(last?.key ?? '') ||
     hasType(last, 'conjunction', 'preposition', 'article', 'reason')
   );

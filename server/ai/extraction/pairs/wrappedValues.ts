@@ -75,7 +75,8 @@ function continuesValue(
 function continuesStaff(value: Token[], fragment: Token[]): boolean {
   const endsWithTitle =
     hasType(value.at(-1), 'title') && (hasType(value[0], 'title') || value.length === 1);
-  const lacksSurname = hasType(value.at(-2), 'title') && !isUpperCase(fragment[0]);
+  const lacksSurname =
+    hasType(value.at(-2), 'title') && isUpperCase(fragment[0]) === isUpperCase(value.at(-1));
   const isSurname =
     ((fragment[0]?.column ?? 0) > 0 || lacksSurname) &&
     fragment[0]?.lineIndex === (value.at(-1)?.lineIndex ?? 0) + 1 &&

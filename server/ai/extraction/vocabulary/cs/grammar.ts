@@ -51,7 +51,7 @@ export const grammar: GrammarTerms = {
 
   title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, as mudr, odb as mudr,
     mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr, mudr|mddr ing|rndr|phdr|judr|pharmdr,
-    dr med`,
+    dr med, plk, pplk, mjr, kpt, npor, por mudr`,
   spokenTitle: `doktor*, docent*, profesor*, primář, primáře, primáři, primářovi, primářem,
     primářk*, primářce, přednost*, kolega, kolegou, kolegovi, kolegy, kolegyn*`,
   nominativeTitle: `doktor, doktorka, docent, docentka, profesor, profesorka, primář, primářka,
@@ -176,4 +176,4 @@ export const abbreviations = `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, ing
   asist, anest, instr, op, oper, předop, poop, dg, klin, dat, nar, zač, zah, kon, ukonč, hl, pac,
   odd, dop, st, stp, susp, tzv, např, ev, event, resp, vs, chron, ak, lap, radiol, sv, výk, vyš,
   ind, indik, trv, záv, zákr, zákl, th, lek, operat, ass, neonat, pozit, negat, amb, hosp, perf,
-  recid, oboustr, dif`;
+  recid, oboustr, dif, plk, pplk, mjr, kpt, npor, por`;

@@ -49,7 +49,7 @@ export const grammar: GrammarTerms = {
 
   title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc,
     mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr, mudr|mddr ing|rndr|phdr|judr|pharmdr,
-    dr med`,
+    dr med, plk, pplk, mjr, kpt, npor, por mudr`,
   spokenTitle: `doktor*, docent*, profesor*, primár, primára, primárovi, primárom, primárk*,
     prednost*, kolega, kolegom, kolegovi, kolegu, kolegyň*`,
   nominativeTitle: `doktor, doktorka, docent, docentka, profesor, profesorka, primár, primárka,
@@ -174,4 +174,4 @@ export const abbreviations = `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, ing
   asis, anest, inštr, op, oper, predop, poop, dg, dgn, diag, klin, dát, nar, zač, zah, kon, ukonč,
   hl, pac, odd, odp, st, stp, susp, tzv, napr, ev, event, resp, vs, chron, ak, lap, rádiol, sv, výk,
   vyš, ind, indik, trv, záv, zákr, zákl, th, lek, operat, ass, neonat, pozit, negat, amb, hosp,
-  perf, recid, obojstr, dif`;
+  perf, recid, obojstr, dif, plk, pplk, mjr, kpt, npor, por`;
