@@ -23,7 +23,7 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
   const procedures = collectProcedures(document, mentions);
   const procedure = selectBest(procedures.filter(({ score }) => score >= MIN_CONFIDENCE));
   const assignments = [
-    ...(document.kind === 'scan' ? findLabelledStaff(document) : []),
+    ...(document.kind === 'scan' ? findLabelledStaff(document, mentions.people) : []),
     ...findStatedDuties(document, mentions),
   ];
   const roles = collectRoles(document, assignments);

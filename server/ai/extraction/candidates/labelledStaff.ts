@@ -1,11 +1,12 @@
 import { PLACEHOLDERS } from '@shared/redaction';
-import { isNameWord, isTitle } from '../mentions/people';
+import { isNameWord, isTitle, type PersonMention } from '../mentions/people';
 import { isProcedureHead } from '../mentions/phraseBounds';
 import { toNominativeName } from '../morphology/personalNames';
 import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
 import { isListMarker } from '../pairs/valueItems';
 import {
   hasType,
+  indexSpans,
   isCapitalized,
   isWrappedLineStart,
   joinTokens,
@@ -179,17 +180,19 @@ function readNameLine(
 }
 
 /** Returns the staff that a printed document lists under labels, beside duties or as signatures. */
-export function findLabelledStaff(document: SourceDocument): Assignment[] {
+export function findLabelledStaff(document: SourceDocument, people: PersonMention[]): Assignment[] {
   const { tokens, lines, pairs, labelsByIndex } = document;
   const firstSignatureIndex = Math.max(lines.length / 2, lines.length - SIGNATURE_LINE_COUNT);
+  const peopleByIndex = indexSpans(people);
   const unlabelled = lines.flatMap(({ cells }, index) =>
     cells.flatMap(({ start, end }) => {
       const label = labelsByIndex.get(end - 1)?.label;
       if (label && (label.category === 'staff' || hasType(label, 'documentEvent', 'patient')))
         return [];
+      // The last name of the cell can wrap onto the next line.
       return readNameLine(
         document,
-        { start: Math.max(start, label?.end ?? 0), end },
+        { start: Math.max(start, label?.end ?? 0), end: peopleByIndex.get(end - 1)?.end ?? end },
         index >= firstSignatureIndex,
       );
     }),
