@@ -13,6 +13,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** The main actions. They stay at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** An absolutely positioned control that does not scroll with the content. */
+  floatingAction?: ReactNode;
   /** False for a footer that continues the content, which normally fits without scrolling. */
   hasFooterDivider?: boolean;
   /** False for content that scrolls itself, such as a FlashList. It then gets no side padding. */
@@ -27,6 +29,7 @@ interface ScreenProps {
 export function Screen({
   header,
   footer,
+  floatingAction,
   hasFooterDivider = true,
   isScrollable = true,
   inputAccessoryHeight = 0,
@@ -61,6 +64,7 @@ export function Screen({
             {children}
           </Stack>
         )}
+        {floatingAction}
         {footer && (
           <KeyboardStickyView offset={{ opened: bottomInset }}>
             <View

@@ -24,10 +24,12 @@ export function LogbookScreen(): ReactNode {
     { keepsPreviousData: true },
   );
   const { entryCount = 0, currentStreak = 0 } = query.data ?? {};
+  const isEmpty = entryCount === 0 && !query.data?.isDownloading;
 
   return (
     <Screen
       header={<LogbookHeader currentStreak={currentStreak} />}
+      floatingAction={!isEmpty && <SpeedDial />}
       isScrollable={entryCount === 0}
       testID="screen-logbook"
     >
@@ -39,8 +41,7 @@ export function LogbookScreen(): ReactNode {
             ) : (
               <LogbookBanners />
             )}
-            {entryCount === 0 && metrics.isDownloading && <EntryListSkeleton />}
-            {entryCount > 0 || metrics.isDownloading ? <SpeedDial /> : <EmptyLogbook />}
+            {entryCount === 0 && (isEmpty ? <EmptyLogbook /> : <EntryListSkeleton />)}
           </>
         )}
       </QueryView>
