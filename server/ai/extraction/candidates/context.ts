@@ -50,6 +50,10 @@ function startsInlineLabel(tokens: Token[], index: number): boolean {
   );
 }
 
+export function startsWithUnknownSubject([first]: Token[]): boolean {
+  return isUnknownWord(first) && isCapitalized(first);
+}
+
 /** Returns the words of the clause before `span`, and the label when they name no subject. */
 export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
   const { tokens, labelsByIndex } = document;
@@ -85,7 +89,7 @@ export function getContext(document: SourceDocument, mentions: Mentions, span: S
     types: [...(label?.types ?? []), ...words.flatMap((word) => word.types)],
     hasUnknownWord: label?.hasUnknownWord === true || words.some(isUnknownWord),
     isLabelled: label !== undefined,
-    hasUnknownSubject: isUnknownWord(words[0]) && isCapitalized(words[0]),
+    hasUnknownSubject: startsWithUnknownSubject(words),
   };
 }
 

@@ -22,7 +22,9 @@ import {
   hasPlaceholder,
   isInNarrative,
   isLetterheadDate,
+  isStatedAsToday,
   namesOtherProcedure,
+  precedesNightTime,
   precedesOwnAction,
   precedesPerformedVerb,
   precedesTimeRange,
@@ -31,6 +33,7 @@ import { inferDateOrder, listReadings, selectPrintedDates } from './dateReadings
 
 interface DateEvidence {
   procedure: Span | undefined;
+  /** The document is a letter that may have been written after the day of the procedure. */
   isInLetter: boolean;
   /** The last date that starts a line before the procedure, as in a series of progress notes. */
   entryDate: Span | undefined;
@@ -62,6 +65,7 @@ const SCORES = {
 };
 /** Decides between dates with equal evidence. */
 const TIME_RANGE_BONUS = 0.005;
+const LATE_EVENING_MINUTES = 21 * 60;
 
 /** Scores a date that neither a known label nor the procedure's sentence explains. */
 function scoreDateline(
@@ -70,6 +74,8 @@ function scoreDateline(
   context: Context,
   { entryDate, headerEnd }: DateEvidence,
 ): number {
+  const isEarlierEntry = mention.form === 'withoutYear' && mention.start < (entryDate?.start ?? 0);
+  if (isEarlierEntry) return SCORES.otherDate;
   const score = mention === entryDate ? SCORES.entryDate : SCORES.unlabelled;
   if (!context.isLabelled && fillsLine(tokens, mention)) return score;
   const hasUnknownLabel = context.isLabelled && !isLabelKeyword(context);
@@ -110,6 +116,7 @@ function scorePrintedDate(
     namesOtherProcedure(tokens, label, procedure)
   )
     return SCORES.otherDate;
+  if (hasType(label, 'performed') && hasType(label, 'signature')) return SCORES.documentDate;
   const boundsPeriod = hasType(
     context.isLabelled ? context : tokens[mention.start - 1],
     'from',
@@ -189,7 +196,8 @@ export function collectDates(
   const { tokens, kind, referenceDate } = document;
   const dates = kind === 'scan' ? selectPrintedDates(mentions.dates) : mentions.dates;
   const order = inferDateOrder(document, dates);
-  const isInLetter = containsTerm(document, 'letter', 'dischargeSummary');
+  const isInLetter =
+    containsTerm(document, 'letter', 'dischargeSummary') && !isStatedAsToday(tokens, procedure);
   const entryDate = dates.findLast(
     ({ start }) =>
       start < (procedure?.start ?? 0) &&
@@ -198,6 +206,7 @@ export function collectDates(
   const headerEnd = Math.min(procedure?.start ?? 0, mentions.conditions[0]?.start ?? Infinity);
   const evidence = { procedure, isInLetter, entryDate, headerEnd };
   const minReliableScore = hasIllegibleDate(document, mentions) ? SCORES.procedureSentence : 0;
+  const eveningTime = mentions.times.find(({ minutes }) => minutes >= LATE_EVENING_MINUTES);
   const candidates = dates.flatMap((mention) => {
     const [value, alternative] = listReadings(mention, order, referenceDate);
     if (!value) return [];
@@ -206,12 +215,17 @@ export function collectDates(
       kind === 'scan'
         ? scorePrintedDate(document, mention, context, evidence)
         : scoreSpokenDate(document, mention, context);
+    const hasTimeRange = precedesTimeRange(tokens, mentions, mention);
+    // A procedure that was finished or signed after midnight may have started the day before.
+    const followsEvening = mention.start > (eveningTime?.start ?? Infinity);
+    const mayBeNextDay = followsEvening && !hasTimeRange && precedesNightTime(tokens, mention);
     const isUnreliable =
+      (mayBeNextDay && score < SCORES.entryDate) ||
       score < minReliableScore ||
       alternative !== undefined ||
       value > referenceDate ||
       value < EARLIEST_ENTRY_DATE;
-    const bonus = score > 0 && precedesTimeRange(tokens, mentions, mention) ? TIME_RANGE_BONUS : 0;
+    const bonus = score > 0 && hasTimeRange ? TIME_RANGE_BONUS : 0;
     return [{ start: mention.start, end: mention.end, value, score: score + bonus, isUnreliable }];
   });
   return applyCorrections(document, candidates);

@@ -49,6 +49,14 @@ export function namesOtherProcedure(
   return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
 }
 
+export function isStatedAsToday(tokens: Token[], procedure: Span | undefined): boolean {
+  const words = procedure ? sliceSpan(tokens, findSentence(tokens, procedure)) : [];
+  return (
+    words.some((word) => hasType(word, 'today')) &&
+    !words.some((word) => hasType(word, 'offset', 'ago', 'past', 'previous', 'yesterday'))
+  );
+}
+
 export function hasPlaceholder(tokens: Token[], mention: Span): boolean {
   return sliceSpan(tokens, findSentence(tokens, mention)).some(
     ({ kind }) => kind === 'placeholder',
@@ -71,7 +79,10 @@ export function isLetterheadDate(tokens: Token[], mention: Span, context: Contex
 
 /** "Po príprave sme 24.6. realizovali": the verb after the date outranks the cue before it. */
 export function precedesPerformedVerb(tokens: Token[], { end }: Span): boolean {
-  const [verb, next] = tokens.slice(end, end + 2);
+  const verbIndex = skipForward(tokens, end, MAX_CUE_DISTANCE, (token) =>
+    hasType(token, 'beforeNoon', 'afterNoon', 'urgency', 'underAnaesthesia'),
+  );
+  const [verb, next] = tokens.slice(verbIndex, verbIndex + 2);
   return (
     hasType(verb, 'performed') &&
     (isLowerCase(verb) || isUpperCase(verb)) &&
@@ -115,6 +126,12 @@ export function precedesTimeRange(
 ): boolean {
   const start = skipForward(tokens, end, 2, (token) => token.key === ',' || hasType(token, 'from'));
   return [start, start + 2].every((index) => reservedIndexes.get(index) === 'time');
+}
+
+/** Returns whether a time between 00:00 and 03:59 follows the date. */
+export function precedesNightTime(tokens: Token[], { end }: Span): boolean {
+  const index = skipForward(tokens, end, 1, (token) => token.key === ',' || hasType(token, 'at'));
+  return /^(?:0[0-3]|0)[:.]\d\d$/.test(tokens[index]?.key ?? '');
 }
 
 /** "today I performed", "včera som asistoval". */

@@ -121,6 +121,10 @@ function isStandalone(
   );
   if (mention.end !== sentence.end && !isDelimiter(tokens[mention.end])) return false;
   const words = sliceSpan(tokens, sentence);
+  // The cell on the left names another event, or is another duration.
+  const leftWord =
+    tokens[start]?.startsCell && !tokens[start].startsLine ? tokens[start - 1] : undefined;
+  if (hasType(leftWord, 'otherEvent', 'minuteUnit')) return false;
   if (start === sentence.start) return !words.some((word) => hasType(word, 'otherEvent'));
   const isAboutProcedure =
     (procedure !== undefined && containsSpan(sentence, procedure)) ||
@@ -144,9 +148,7 @@ function scoreMention(
   // "110 minutes in total"
   const [next, second] = document.tokens.slice(mention.end, mention.end + 2);
   const isTotal = hasType(next, 'duration') && !next?.startsCell && second?.kind !== 'number';
-  return isTotal && document.kind === 'voice' && score > 0
-    ? Math.max(score, SCORES.duration)
-    : score;
+  return isTotal && score > 0 ? Math.max(score, SCORES.duration) : score;
 }
 
 /** Returns the values without a unit under a label: "Trvanie (min): 45", "Skin to skin 3:40". */
@@ -194,8 +196,16 @@ export function collectDurations(
   const [duration, interval] = [stated, intervals].map((candidates) =>
     selectBest(candidates.filter(({ score }) => score >= MIN_CONFIDENCE)),
   );
+  // A bare duration in a cell of its own times something else, unless it follows the times.
+  const isOtherCell =
+    duration?.score === SCORES.standalone &&
+    document.tokens[duration.start]?.startsCell === true &&
+    duration.start !== interval?.end;
   const isContradicted =
-    duration && interval && Math.abs(duration.value - interval.value) > MAX_DISAGREEMENT_MINUTES;
+    duration &&
+    interval &&
+    !isOtherCell &&
+    Math.abs(duration.value - interval.value) > MAX_DISAGREEMENT_MINUTES;
   return [...stated, ...intervals].map((candidate) =>
     isContradicted ? { ...candidate, isUnreliable: true } : candidate,
   );

@@ -59,9 +59,11 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
     isCapitalized(token) &&
     !isUpperCase(token) &&
     !state.mentions.reservedIndexes.has(index);
-  return isBareName && isAgent(state, index, cueIndex)
-    ? createPerson(state.document, { start: index, end: index + 1 })
-    : undefined;
+  if (isBareName && isAgent(state, index, cueIndex))
+    return createPerson(state.document, { start: index, end: index + 1 });
+  // "Lim was first assistant" is not about the speaker, whoever Lim is.
+  const isStatement = tokens[index + 1]?.key === 'was' && hasType(tokens[cueIndex], 'assistant');
+  return isBareName && isStatement ? 'unnamed' : undefined;
 }
 
 /** Returns whether the untitled name at `index` has the duty at `cueIndex`. */

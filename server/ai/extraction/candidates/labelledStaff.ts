@@ -43,9 +43,11 @@ function isAbbreviatedOperator({ tokens, labelsByIndex }: SourceDocument, pair: 
   const next = tokens[skipForward(tokens, nameEnd, 1, isSeparator)];
   // Of two consecutive lines with the label "Op.", the first holds the procedure.
   const isRepeated = labelsByIndex.get(pair.label.start - 1)?.label.category === 'procedure';
-  const precedesAssistant =
-    nameEnd > start && hasType(next, 'assistant') && (!next?.startsLine || isRepeated);
-  return hasType(pair.label, 'procedure') && (isTitle(tokens[start]) || precedesAssistant);
+  const precedesStaff =
+    nameEnd > start &&
+    hasType(next, 'assistant', 'otherStaff') &&
+    (!next?.startsLine || isRepeated);
+  return hasType(pair.label, 'procedure') && (isTitle(tokens[start]) || precedesStaff);
 }
 
 /** Returns the duty of a one-letter label, unless its value is a text, as in a SOAP note. */

@@ -4,9 +4,25 @@ import { isListMarker, splitItems } from '../pairs/valueItems';
 import { hasType, skipBackward, skipForward, type Token } from '../token';
 
 const MAX_NAME_LENGTH = 8;
+const CLOCK_DIGITS = /^(?:\d\d?\.|0\d|1[0-8])\d\d$/;
 
 function isClinicalTerm(token: Token): boolean {
   return hasType(token, 'procedureName', 'condition');
+}
+
+/** "11.20" may be a size or a code, unless it has a unit of time or is part of a range. */
+function isClockTime(tokens: Token[], index: number): boolean {
+  const isTimeAt = (offset: number): boolean =>
+    CLOCK_DIGITS.test(tokens[index + offset]?.key ?? '');
+  const isInRange = [-1, 1].some(
+    (step) =>
+      (tokens[index + step]?.key === '-' || hasType(tokens[index + step], 'until')) &&
+      isTimeAt(2 * step),
+  );
+  return (
+    /^\d+:\d/.test(tokens[index]?.key ?? '') ||
+    (isTimeAt(0) && (isInRange || hasType(tokens[index + 1], 'hourUnit')))
+  );
 }
 
 /** Removes the `omitted` tokens, and each ")" whose "(" is one of them. */
@@ -34,7 +50,7 @@ function listClinicalTokens(
       const isTiming =
         kind === 'date' ||
         (kind === 'duration' && pair.label.category === 'procedure') ||
-        (kind === 'time' && /^\d+:\d/.test(tokens[index]?.key ?? ''));
+        (kind === 'time' && isClockTime(tokens, index));
       if (!isTiming && !isName) continue;
       const start = skipBackward(
         tokens,
@@ -42,9 +58,15 @@ function listClinicalTokens(
         3,
         (token) =>
           [',', '(', '-'].includes(token.key) ||
-          hasType(token, 'date', 'performed', 'operator', 'agentMarker', 'preposition'),
+          hasType(token, 'date', 'performed', 'operator', 'agentMarker', 'preposition') ||
+          (kind === 'time' && hasType(token, 'at', 'from', 'until')),
       );
-      const end = skipForward(tokens, index + 1, 1, ({ key }) => key === ':');
+      const end = skipForward(
+        tokens,
+        index + 1,
+        1,
+        (token) => token.key === ':' || hasType(token, 'hourUnit'),
+      );
       for (const token of tokens.slice(start, end)) omitted.add(token);
     }
   }

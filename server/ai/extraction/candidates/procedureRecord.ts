@@ -1,6 +1,6 @@
 import type { SourceDocument } from '../pairs/findPairs';
 import { isNarrative } from '../pairs/valueItems';
-import { hasType, sliceSpan } from '../token';
+import { hasType, isUpperCase, sliceSpan } from '../token';
 
 const TITLE_LINE_COUNT = 5;
 
@@ -8,7 +8,12 @@ const TITLE_LINE_COUNT = 5;
 function hasOtherDocumentTitle({ tokens, lines }: SourceDocument): boolean {
   return lines.slice(0, TITLE_LINE_COUNT).some((line) => {
     const words = sliceSpan(tokens, line.cells[0] ?? line);
+    // "Žiadanka" before a date or a number is a field of the report.
+    const next = line.cells[1] && tokens[line.cells[1].start];
+    const isField =
+      next !== undefined && next.kind !== 'word' && next.lineIndex > 1 && !isUpperCase(words[0]);
     const isHeading =
+      !isField &&
       !isNarrative(words) &&
       !words.some((word) => [':', '.'].includes(word.key) || word.kind === 'number');
     return isHeading && words.slice(0, 3).some((word) => hasType(word, 'otherDocument'));

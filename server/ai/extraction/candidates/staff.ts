@@ -1,4 +1,5 @@
 import type { Role } from '@shared/entry';
+import { splitWords } from '@shared/text';
 import type { Mentions } from '../mentions/findMentions';
 import type { PersonMention } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
@@ -35,6 +36,7 @@ const SCORES = {
 };
 const MAX_ASSISTANT_COUNT = 8;
 const MAX_REMARK_LENGTH = 6;
+const MAX_TEAM_LINE_DISTANCE = 2;
 
 function toCandidate({ start, end, name }: PersonMention, score: number): Candidate<string> {
   return { start, end, value: name, score };
@@ -160,6 +162,25 @@ function annotatesOtherEvent(
   return tokens[remarkStart - 1]?.key === '(' && start < (procedure?.start ?? 0);
 }
 
+/** Returns whether operator labels in separate parts of a form name different people. */
+function hasConflictingOperators({ tokens }: SourceDocument, assignments: Assignment[]): boolean {
+  const [first, second] = assignments.filter(
+    ({ duty, source }) => duty === 'operator' && source === 'label',
+  );
+  const [firstLabel, secondLabel] = [first, second].map(
+    (span) => span && sliceSpan(tokens, span).find((token) => hasType(token, 'operator')),
+  );
+  if (!firstLabel || firstLabel.key !== secondLabel?.key) return false;
+  const [words = [], otherWords = []] = [first, second].map((assignment) =>
+    splitWords(assignment?.name ?? ''),
+  );
+  const isSamePerson =
+    words.includes(otherWords.at(-1) ?? '') || otherWords.includes(words.at(-1) ?? '');
+  return (
+    !isSamePerson && Math.abs(secondLabel.lineIndex - firstLabel.lineIndex) > MAX_TEAM_LINE_DISTANCE
+  );
+}
+
 export function collectOperators(
   document: SourceDocument,
   mentions: Mentions,
@@ -181,13 +202,14 @@ export function collectOperators(
     ? ['doctor', 'signature']
     : [];
   if (!canUseSignature(document, assignments, sentence)) excludedDuties.push('signature');
+  const isUnreliable = hasConflictingOperators(document, assignments);
   const assigned = assignments
     .filter((assignment) => !isAboutStep(document, mentions, assignment, sentence))
     .flatMap(({ start, end, name, duty, source }) => {
       const score =
         (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
       return name && score && !excludedDuties.includes(duty)
-        ? [{ start, end, value: name, score }]
+        ? [{ start, end, value: name, score, isUnreliable }]
         : [];
     });
   const unassigned = people

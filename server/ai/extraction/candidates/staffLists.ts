@@ -153,8 +153,9 @@ function refersToOtherPerson(remarks: Token[], index: number): boolean {
 
 /** Returns the duty that is written beside a name. A grade such as "consultant" is not one. */
 export function getOwnDuty({ ownRemarks }: StaffEntry): Duty | undefined {
+  // "DO" is an osteopath's degree, not the verb.
   const types = ownRemarks.flatMap((token, index) =>
-    refersToOtherPerson(ownRemarks, index) ? [] : token.types,
+    token.text === 'DO' || refersToOtherPerson(ownRemarks, index) ? [] : token.types,
   );
   const isJobTitle = types.includes('seniorDoctor') && !types.includes('supervisor');
   const duty = isJobTitle ? undefined : getDuty({ types });

@@ -3,7 +3,7 @@ import { MINUTES_PER_HALF_DAY, type TimeMention } from '../mentions/times';
 import type { SourceDocument } from '../pairs/findPairs';
 import { hasType, isClauseSeparator, skipBackward, skipForward, type Token } from '../token';
 import type { Candidate } from '../types';
-import { getContext, isOtherEvent, type Context } from './context';
+import { getContext, isOtherEvent, startsWithUnknownSubject, type Context } from './context';
 import { isCorrection } from './corrections';
 
 interface TimedEvent extends TimeMention {
@@ -109,9 +109,20 @@ function findLoggedBoundary(
 function getTimeContext(document: SourceDocument, mentions: Mentions, time: TimeMention): Context {
   const { tokens } = document;
   const context = getContext(document, mentions, time);
-  const start = hasType(tokens[time.start - 1], 'at') ? time.start - 1 : time.start;
+  const start = skipBackward(
+    tokens,
+    time.start,
+    MAX_RANGE_GAP,
+    (token, index) =>
+      !tokens[index + 1]?.startsBlock &&
+      (hasType(token, 'at') || mentions.reservedIndexes.get(index) === 'date'),
+  );
+  // A Slovak or Czech verb can follow its time anywhere in a sentence: "sme o 23.20 začali".
+  const hasFreeOrder =
+    document.kind === 'voice' ||
+    (document.language !== 'en' && hasType(tokens[time.start - 1], 'at'));
   const opensClause =
-    tokens[start]?.startsBlock || isClauseSeparator(tokens[start - 1]) || document.kind === 'voice';
+    hasFreeOrder || tokens[start]?.startsBlock || isClauseSeparator(tokens[start - 1]);
   if (!opensClause || hasType(context, 'start', 'end', 'otherEvent', 'from', 'until'))
     return context;
   const wordsStart = findLoggedBoundary(tokens, mentions, time) ?? time.end;
@@ -123,7 +134,11 @@ function getTimeContext(document: SourceDocument, mentions: Mentions, time: Time
   );
   const words = tokens.slice(wordsStart, end);
   if (words.some(({ key }, index) => key === ':' && index > 0)) return context;
-  return { ...context, types: [...context.types, ...words.flatMap((word) => word.types)] };
+  return {
+    ...context,
+    types: [...context.types, ...words.flatMap((word) => word.types)],
+    hasUnknownSubject: context.hasUnknownSubject === true || startsWithUnknownSubject(words),
+  };
 }
 
 /** Matches both numbers of "21 JUL 26 0912-0956". */

@@ -179,14 +179,19 @@ function isComplement(
 /** A Slovak or Czech complement is in the genitive, so a nominative or a verb ends the phrase. */
 function startsNextClause({ tokens, language, kind }: PhraseContext, index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
-  if (language === 'en' || !token || !isUnknownWord(token) || !isLowerCase(token)) return false;
+  if (language === 'en' || !token || !isLowerCase(token)) return false;
+  // "šesť krúžkov", but not the genitive "šiestich zubov".
+  if (token.kind === 'number')
+    return !token.isOrdinal && isUnknownWord(next) && !/(?:ch|ou|i|ho|ej|ne|yr)$/.test(token.key);
+  if (!isUnknownWord(token)) return false;
   const isVerb = /\p{L}{2}[ai]l[io]?$/u.test(token.text);
   const isNominativeAdjective =
     /[áý]$/.test(token.text) && isUnknownWord(next) && !next?.startsBlock;
   // A genitive plural may end in a consonant too: "žlčových ciest".
   const isUninflected =
     kind === 'voice' && /.{3}[bdgkprt]$/.test(token.text) && !tokens[index - 1]?.key.endsWith('ch');
-  return isVerb || isNominativeAdjective || isUninflected;
+  const isSerialNumber = /^[cč]\.$/.test(token.text) && next?.kind === 'number';
+  return isSerialNumber || isVerb || isNominativeAdjective || isUninflected;
 }
 
 /** Returns the end of the noun phrase whose head is at `headIndex`. */

@@ -1,3 +1,4 @@
+import { isProcedureHead } from '../mentions/phraseBounds';
 import { hasType, skipForward, type Token } from '../token';
 
 const SPOKEN_PUNCTUATION = [
@@ -49,6 +50,11 @@ function applyWordCorrection(tokens: Token[], index: number, output: Token[]): n
   if (offset === -1) return index;
   const tail = recent.slice(offset + 1);
   const restatesTail = tail[0]?.key === next?.key;
+  // "left blepharoplasty, sorry, left ptosis repair" replaces the whole procedure.
+  const following = tokens.slice(markerEnd + 1, markerEnd + MAX_REPLACED_LENGTH);
+  const namesProcedures = tail.some(isProcedureHead) && following.some(isProcedureHead);
+  if (namesProcedures && !restatesTail && !hasType(next, 'conjunction', 'preposition'))
+    return index;
   // "two hours twenty, sorry, two hours forty" replaces a whole duration, not one number.
   const hasUnit =
     tail.length > 0 ||

@@ -18,6 +18,7 @@ const MARKUP_REPAIRS: Repair[] = [
   // Longer than any placeholder, or not in ASCII capitals.
   [/^\[(?![A-Z]{2,7}\])(\p{L}[\p{L} ]{2,30})\]:?/gmu, (_, label) => `${label}:`],
   [/^> /gm, () => ''],
+  [/^"(.{1,40}";".{0,400})"$/gm, (_, fields = '') => fields.replaceAll('";"', COLUMN_GAP)],
   [/(?<=[^\s:]) [•·] /g, () => COLUMN_GAP],
   [/(?<=^\p{Lu}[\p{L} ]{2,40})\?(?= |$)/gmu, () => ':'],
   [/<(\w{2,40})>([^<\n]{0,300})<\/\1>/g, (_, key, value) => `${key}: ${value}${COLUMN_GAP}`],

@@ -20,7 +20,8 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
 
   let tokens = tokenizeText(text, {
     abbreviations: lexicon.abbreviations,
-    hasSentenceCase: !isSpeech,
+    // Slovak and Czech notes abbreviate freely, in lower case too.
+    hasSentenceCase: !isSpeech && (language !== 'en' || /\p{Lu}\p{Ll}/u.test(text)),
   });
   if (!isSpeech) tokens = repairMisreadWords(joinSplitLabels(tokens, lexicon), lexicon);
   tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);

@@ -42,8 +42,11 @@ const OCR_REPAIRS: Repair[] = [
   // Dot leaders, rules and emphasis.
   [/\.{3,}|\.\.(?= ?:)|_{2,}|[-=]{3,}|\*{2,}/g, () => COLUMN_GAP],
   [/(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})/gu, () => ''],
+  [/(?<=\p{Ll}{2}-)\n {0,40}(?=\p{Lu}\p{Ll}{1,20}(?![\p{L}:]))/gu, () => ''],
   // A date that wraps after its day or month.
   [/(?<=[ .]\d\d?\.)\n(?=(?:\p{Ll}{3,9} |\d\d?\. ?)?20\d\d[ ,.)])/gu, () => ' '],
+  // The letter of an ICD code: "l63.4".
+  [/(?<= )l(?=\d\d\.\d\d? \p{L}{4})/gu, () => 'I'],
   // Letters read for digits: "2O26", "l5".
   [/(?<![\p{L}\d.:/])[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairDigits],
   [/(?<=\b[A-Z]\d\d\.\d?)O\b/g, () => '0'],
@@ -53,16 +56,16 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<=\p{Lu})(?<!\d[a-d]?N)0(?=\p{Lu})|(?<![\p{L}\d.,:/-])0(?=\p{L}{4})/gu, () => 'O'],
   [/(?<=\p{L})0(?=\p{Ll}{2})|(?<=\p{Ll}{2})0(?=\p{Ll})/gu, () => 'o'],
   [/(?<=\p{Ll}{2})6(?=\p{Ll}{2})/gu, () => 'ó'],
-  [/(?<=: {1,3})1(?=\d\d\.\d \p{Lu}\p{Ll}{3})/gu, () => 'I'],
+  [/(?<=: {1,3})[01](?=\d\d\.\d \p{Lu}\p{Ll}{3})/gu, (digit) => (digit === '0' ? 'O' : 'I')],
   // Similar glyphs: "disIocation", "CIosed", "lll. st.", "vl'avo", "Dg,:".
   [/(?<=\p{L}\p{Ll})(?<!Ma?c)I(?![\p{Lu}\d])|(?<=\b[A-HJ-NP-Z])I(?=\p{Ll}{2})/gu, () => 'l'],
   [/(?<=\b[Dd])l(?=agn)/g, () => 'i'],
-  [/(?<= )lll?(?=[. ])/g, (numeral) => 'I'.repeat(numeral.length)],
+  [/(?<= )(?:lll?|l[VX]|Vlll?)(?=[., ])/g, (numeral) => numeral.replaceAll('l', 'I')],
   [/l'(?=[aou]\p{Ll})/gu, () => 'ľ'],
   [/(?<=\p{L}),(?=:)/gu, () => '.'],
   [/(?<=\p{L}) (?=\.:)/gu, () => ''],
   [/(?<=\bMUD[rR]),(?= \p{Lu}\p{Ll})/gu, () => '.'],
-  [/(?<!\p{L})rn(?=\p{Ll})/gu, () => 'm'],
+  [/(?<!\p{L})rn(?=\p{Ll})|rn(?=[bp])(?<= \p{Ll}{3,20})/gu, () => 'm'],
 ];
 
 /** "11. 3. 2026", "2. 5, 2024" and "17 / 11 / 26" become one token. */

@@ -6,6 +6,8 @@ const NUMBER = /\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:(?:st|nd|rd|th|ST|ND
 const WORD = /[A-Z]\d\d\.\d+|[A-Z][A-Za-z]:YAG|\p{L}[\p{L}\p{M}\d]*(?:'\p{L}+)?/u;
 const TOKEN = new RegExp(`(${PLACEHOLDER.source})|(${NUMBER.source})|(${WORD.source})|\\S`, 'gu');
 const PLAIN_NUMBER = /^(\d+(?:[.,]\d+)?)([a-z]{2})?$/i;
+const TIMESTAMP = /^\d\d?[:./]?\d\d/;
+const MAX_REMARK_LENGTH = 4;
 const MIN_COLUMN_GAP = 2;
 const MIN_FULL_LINE_LENGTH = 60;
 
@@ -33,6 +35,11 @@ function includesPeriod(token: Token, following: string, options: TokenizerOptio
   return options.hasSentenceCase && /^,? \p{Ll}/u.test(following);
 }
 
+/** No sentence ends after the first words of a remark: "(kreat. 118)". */
+function isInRemark(tokens: Token[]): boolean {
+  return isLowerCase(tokens.at(-1)) && hasOpenParenthesis(tokens.slice(-MAX_REMARK_LENGTH));
+}
+
 function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions): Token[] {
   const tokens: Token[] = [];
   for (const match of line.matchAll(TOKEN)) {
@@ -42,7 +49,7 @@ function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions
     const following = line.slice(column + text.length, column + text.length + 4);
     if (previous && gap === '') {
       if (text === '-' && previous.kind === 'word' && /^[\p{L}\d]/u.test(following)) continue;
-      if (text === '.' && includesPeriod(previous, following, options)) {
+      if (text === '.' && (includesPeriod(previous, following, options) || isInRemark(tokens))) {
         previous.text += text;
         previous.isOrdinal = previous.kind === 'number';
         continue;
@@ -81,7 +88,8 @@ function isWrapped(previousLine: Token[], line: Token[]): boolean {
   const startsWithField = line
     .slice(0, 4)
     .some((token, index) => token.key === ':' || (index > 0 && token.startsCell));
-  if (previousLine.length === 0 || startsWithField) return false;
+  const isLogEntry = [previousLine, line].every(([first]) => TIMESTAMP.test(first?.key ?? ''));
+  if (previousLine.length === 0 || startsWithField || isLogEntry) return false;
   if (isLowerCase(line[0]) || hasOpenParenthesis(previousLine)) return true;
   const isProse =
     previousLine.filter(isLowerCase).length * 3 >

@@ -10,7 +10,7 @@ import {
   skipForward,
   type Token,
 } from '../token';
-import { createLabel, isLabelKeyword, isLabelWord, type Label } from './label';
+import { createLabel, isLabelKeyword, isLabelWord, skipQualifier, type Label } from './label';
 
 const MAX_LABEL_LENGTH = 7;
 const MAX_REMARK_LENGTH = 6;
@@ -122,9 +122,8 @@ function startsValue(label: Label, first: Token, next: Token, hasCapitals: boole
   if (hasType(next, 'narrative', 'stopWord', 'preposition', 'negation')) return false;
   if (label.category === 'staff')
     return isCapitalized(next) && hasType(label, 'operator', 'assistant', 'doctor', 'agentMarker');
-  return (
-    isClinical && (isCapitalized(first) || isCapitalized(next) || !hasCapitals || isRecordField)
-  );
+  const isMarked = isCapitalized(first) || first.text.endsWith('.') || isCapitalized(next);
+  return isClinical && (isMarked || !hasCapitals || isRecordField);
 }
 
 /** Returns whether the token at `index` continues a label that has no colon. */
@@ -152,19 +151,19 @@ function skipRemarkForward(tokens: Token[], start: number): number {
   return tokens[end]?.key === ')' ? end + 1 : start;
 }
 
-/** "Od" and "Do" are labels only as column headings. */
-function isRangeHeading(tokens: Token[], index: number): boolean {
+/** "Od", "Do" and "By" are labels only when they fill a cell. */
+function isPrepositionLabel(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   return (
-    hasType(token, 'from', 'until') &&
-    isCapitalized(token) &&
+    (hasType(token, 'from') || (hasType(token, 'until', 'agentMarker') && isCapitalized(token))) &&
     token?.startsCell === true &&
     tokens[index + 1]?.startsCell === true
   );
 }
 
 function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
-  if (isRangeHeading(tokens, start)) return createLabel(tokens, { start, end: start + 1 }, true);
+  if (isPrepositionLabel(tokens, start))
+    return createLabel(tokens, { start, end: start + 1 }, true);
   const first = tokens[start];
   if (!first?.startsCell || !isLabelPart(first)) return undefined;
   if (tokens[start - 1]?.key === ':' && !first.startsLine) return undefined;
@@ -172,7 +171,10 @@ function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefin
     continuesLabel(tokens, index),
   );
   if (!tokens.slice(start, wordsEnd).some(isLabelKeyword)) return undefined;
-  let end = skipRemarkForward(tokens, wordsEnd);
+  let end = skipRemarkForward(
+    tokens,
+    isCapitalized(first) ? skipQualifier(tokens, wordsEnd) : wordsEnd,
+  );
   // OCR reads a colon as a period.
   const following = tokens[end + 1];
   const isMisreadColon = following?.startsCell

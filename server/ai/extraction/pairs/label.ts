@@ -1,4 +1,4 @@
-import { hasType, sliceSpan, type Span, type Token } from '../token';
+import { hasType, skipForward, sliceSpan, type Span, type Token } from '../token';
 import { en } from '../vocabulary/en';
 import type { TermType } from '../vocabulary/types';
 
@@ -34,6 +34,14 @@ export function isLabelWord(token: Token | undefined): boolean {
 /** Returns whether `types` include that of a label word with a meaning of its own. */
 export function isLabelKeyword({ types }: Pick<Token, 'types'>): boolean {
   return types.some((type) => type !== 'labelFiller' && LABEL_TYPES.includes(type));
+}
+
+/** Returns the index after a qualifier that ends a heading ("at operation"), or else `start`. */
+export function skipQualifier(tokens: Token[], start: number): number {
+  if (!hasType(tokens[start - 1], 'diagnosis') || !hasType(tokens[start], 'at', 'offset'))
+    return start;
+  const end = skipForward(tokens, start + 1, 2, (token) => !token.startsCell && isLabelWord(token));
+  return tokens[end]?.startsCell && !tokens[start]?.startsCell ? end : start;
 }
 
 export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): Label {

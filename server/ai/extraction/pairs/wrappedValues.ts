@@ -23,7 +23,8 @@ function isAnnotation(fragment: Token[]): boolean {
   const [first, second] = fragment;
   const isResultList = second?.kind === 'number' && fragment.some(({ key }) => key === ',');
   const isHistory = first?.key === '(' && hasType(second, 'past');
-  return isResultList || isHistory || fragment.some(isNumericDate);
+  const isTimed = fragment.some((token) => isNumericDate(token) || /^\d\d?:\d\d$/.test(token.key));
+  return isResultList || isHistory || isTimed;
 }
 
 /** Returns whether the first clinical term of `fragment` suits a label of `category`. */
@@ -49,6 +50,13 @@ function continuesValue(
     (!isListMarker(fragment, 0) && fragment.some((token) => hasType(token, 'title')))
   )
     return false;
+  // A checked procedure below the diagnosis is rewritten as a bullet.
+  const isProcedureOption =
+    category === 'diagnosis' &&
+    first.key === '-' &&
+    namesTerm(fragment, 'procedure') &&
+    !namesTerm(fragment, 'diagnosis');
+  if (isProcedureOption && !isListMarker(value, 0)) return false;
   if (isListMarker(fragment, 0) || isIcdCode(first)) return first.lineIndex - last.lineIndex <= 2;
   const maxLineDistance = isIncomplete(value) ? 2 : 1;
   if (
@@ -133,6 +141,8 @@ export function collectWrappedValue(tokens: Token[], lines: Line[], cell: Cell):
     const continues = cell.label.category === 'staff' ? continuesStaff : continuesValue;
     if (!continues(value, sliceSpan(tokens, fragment), cell.label.category, precedesLabel)) break;
     spans.push(fragment);
+    // In a wrapped record, the lines after "; label:" continue that label's value.
+    if (fragment.end < line.end && tokens[fragment.end - 1]?.key === ';') break;
   }
   return spans;
 }
