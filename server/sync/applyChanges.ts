@@ -3,7 +3,7 @@ import { v5 as createNameBasedId } from 'uuid';
 import type { Conflict, SyncResult } from '@shared/api';
 import type { Badge } from '@shared/progress';
 import type { ChangeSet } from './ChangeSet';
-import { decideWrite } from './decideWrite';
+import { decideWrite, type WriteDecision } from './decideWrite';
 import { createVersion } from './recordVersions';
 import type { RecordKey } from './storedRecords';
 import { isLater } from './timestamps';
@@ -31,11 +31,14 @@ function applyWrite(
 ): SyncResult {
   const { id, baseRevision } = write;
   const stored = changes.getValue(type, id);
-  const version = createVersion(type, write, stored?.current, changes.nextRevision);
-  const decision = decideWrite(stored, { type, deviceId, baseRevision, version });
-  const { outcome, state, losingVersion } = decision;
 
-  if (outcome !== 'replayed') changes.setValue(type, id, state, state.current.revision);
+  function decideAtNextRevision(): WriteDecision {
+    const version = createVersion(type, write, stored?.current, changes.nextRevision);
+    return decideWrite(stored, { type, deviceId, baseRevision, version });
+  }
+
+  const decision = decideAtNextRevision();
+  const { losingVersion } = decision;
   if (losingVersion) {
     const conflict = {
       id: randomUUID(),
@@ -46,6 +49,10 @@ function applyWrite(
     };
     changes.setValue('conflict', conflict.id, conflict as Conflict);
   }
+  // The winner's revision follows the copy's, so that a device has pulled the copy of its version
+  // by the time it replaces that version.
+  const { outcome, state } = losingVersion ? decideAtNextRevision() : decision;
+  if (outcome !== 'replayed') changes.setValue(type, id, state, state.current.revision);
   return { id, recordType: type, outcome, record: state.current };
 }
 

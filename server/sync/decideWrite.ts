@@ -11,7 +11,7 @@ interface IncomingWrite {
   version: RecordVersion;
 }
 
-interface WriteDecision {
+export interface WriteDecision {
   outcome: SyncResult['outcome'];
   /** The record's state after the write. */
   state: RecordState;

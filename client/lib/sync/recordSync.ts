@@ -140,7 +140,13 @@ export async function applyRecords(
     return !row || (!row.isPending && row.revision < revision);
   }
 
-  const acceptedRecords = reply.results.filter(isCurrentOutcome).map(({ record }) => record);
+  // A version that may have lost stays pending until the pull has delivered its conflict copy.
+  // Otherwise only the server would hold it, and restoring a backup there would lose it.
+  const acceptedRecords = reply.results
+    .filter(
+      (result) => isCurrentOutcome(result) && (result.outcome === 'applied' || !reply.hasMore),
+    )
+    .map(({ record }) => record);
   await storeRemoteRecords(connection, {
     [table]: [...acceptedRecords, ...pulledRecords.filter(canReplaceRow)],
   });

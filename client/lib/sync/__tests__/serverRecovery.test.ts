@@ -88,6 +88,36 @@ describe('a server restored from an older backup', () => {
     expect(await newPhone.getSnapshot()).toEqual(expectedSnapshot);
   });
 
+  it.each([
+    ['before', true],
+    ['after', false],
+  ])(
+    'keeps a losing edit sent %s the winner, wherever the pull stops',
+    async (_order, isLoserFirst) => {
+      for (const deliveredCount of [1, 2]) {
+        const [phone, tablet] = await openDevices(server, 2);
+        const id = await phone.addEntry();
+        await syncInOrder(phone, tablet);
+        const restoreBackup = await createBackup(server);
+        await phone.editEntry(id, { notes: 'later' }, addMinutes(2));
+        await tablet.editEntry(id, { notes: 'earlier' }, addMinutes(1));
+        if (isLoserFirst) await tablet.runSync();
+        await phone.runSync();
+        tablet.maxByteCount = 1;
+        await tablet
+          .runSync(...Array(deliveredCount).fill(deliverRequest), dropRequest)
+          .catch(() => undefined);
+
+        await restoreBackup();
+        await syncInOrder(tablet, phone, tablet);
+
+        expect(await tablet.listConflicts()).toContainEqual(
+          expect.objectContaining({ other: expect.objectContaining({ notes: 'earlier' }) }),
+        );
+      }
+    },
+  );
+
   it('does not reopen a conflict that was resolved after the backup', async () => {
     const [phone, tablet, newPhone] = await openDevices(server, 3);
     const id = await phone.addEntry();
