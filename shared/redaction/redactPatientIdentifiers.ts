@@ -6,6 +6,7 @@ import { markNames } from './detectors/names';
 import { markNumbers } from './detectors/numbers';
 import { markPatientBlock } from './detectors/patientBlock';
 import { markWrappedParts } from './detectors/wrappedParts';
+import { restoreLetterCase } from './names/letterCase';
 import { assignFields } from './parsing/fields';
 import { assignLabels } from './parsing/labels';
 import { tokenizeText, type Token } from './parsing/tokens';
@@ -16,13 +17,15 @@ export interface RedactionResult {
   redactionCount: number;
 }
 
-/** Each sets `Token.identifier`. Later detectors use the marks of earlier ones as evidence. */
-const DETECTORS = [
+/** Later steps use each `Token.identifier` that earlier ones have set as evidence. */
+const DETECTION_STEPS = [
   markEmails,
   markBirthDates,
   markNumbers,
+  restoreLetterCase,
   markAddresses,
   markCodes,
+  restoreLetterCase,
   markNames,
   markPatientBlock,
   markWrappedParts,
@@ -51,7 +54,7 @@ function runRedactionPass(text: string): RedactionResult {
   const tokens = tokenizeText(text);
   assignLabels(tokens);
   assignFields(tokens);
-  for (const markIdentifiers of DETECTORS) markIdentifiers(tokens);
+  for (const runStep of DETECTION_STEPS) runStep(tokens);
   return {
     text: tokens.map(formatToken).join(''),
     redactionCount: tokens.filter((token) => token.identifier && !continuesIdentifier(token))

@@ -21,7 +21,7 @@ const MAX_LEADING_NUMBER_COUNT = 4;
 
 const POSTCODE_FORMATS = [
   /(^\d{3} |, ?\d{3} ?|\d \d{3} )\d\d,? \p{Lu}\p{L}{2}|\p{L}{3},? \d{3} \d\d$/u, // Slovakia, Czechia
-  /\b[A-Z]{1,2}[\dOl][A-Z\d]?( [\dOl]|(?<=\d)\d)(?!ST|ND|RD|TH|FR|X)[ABD-HJLNP-UW-Z]{2}\b/, // United Kingdom
+  /\b[A-Z]{1,2}[\dOl][A-Z\dl]?( [\dOl]|(?<=\d)\d)(?!ST|ND|RD|TH|FR|X)[ABD-HJLNP-UW-Z]{2}\b/, // United Kingdom
   /, [A-Z]{2} \d{5}\b/, // United States
   /\b[AC-FHKNPRTV-Y]\d[\dW] (?![A-Z]\d{3})[AC-FHKNPRTV-Y](?=[A-Z]*\d)[\dAC-FHKNPRTV-Y]{3}\b/, // Ireland, unless two ICD codes
 ];

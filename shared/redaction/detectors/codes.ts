@@ -17,6 +17,10 @@ const MIN_GROUP_COUNT = 3;
 /** A code of several segments and no letter needs one digit more, which spares `120/80`. */
 const MIN_DIGIT_COUNT = 5;
 
+/** Four digits suffice after a letter prefix, unless they are a clock time or a year. */
+const SHORT_CODE =
+  /^\p{Lu}{1,4}[/_–-](?!([01]\d|2[0-3])[0-5]\d)\d{4}$|^(\p{Lu}{2,4}\d{4}|\p{Lu}\d{4}\p{Lu}{2})$/u;
+
 const SEGMENT_SEPARATOR = /^[/_–-]$/;
 const CLOCK_TIMES = /^[0-2]?\d[0-5]\d(h|hrs)?([ –-][0-2]?\d[0-5]\d(h|hrs)?)+$/;
 
@@ -62,11 +66,17 @@ function readSegments(first: Token, dateTokens: Set<Token>): Token[] {
   return [...prefix.reverse(), ...segments];
 }
 
+/** Counts a letter that OCR returns for a digit when it stands between digits: `55O27`. */
+function countRepairedDigits(text: string): number {
+  return countDigits(text.replace(/\d[OolI]{1,2}(?=\d)/g, repairDigits));
+}
+
 function isIdentifyingCode(segments: Token[]): boolean {
   const text = joinTokens(segments);
+  if (SHORT_CODE.test(text)) return true;
   const numbers = segments.filter(hasDigit);
   const couldBeRatio = numbers.length > 1 && !/^[A-Z]/.test(text);
-  if (countDigits(text) < MIN_DIGIT_COUNT + (couldBeRatio ? 1 : 0)) return false;
+  if (countRepairedDigits(text) < MIN_DIGIT_COUNT + (couldBeRatio ? 1 : 0)) return false;
   const next = segments.at(-1)?.next;
   // Five digits before a word are a billing code or a dose: `51371 Cholecystektomie`, `25000 IU`.
   if (/^\d{5}$/.test(text) && next?.type === 'word' && !next.isLineStart && !next.label)

@@ -29,7 +29,7 @@ const BIRTH_NUMBER =
 const NUMBER_FORMATS = [
   { kind: 'phone', pattern: /^0\d{1,4}([ /)-]{0,3}\d){7,10}\b/ }, // national, with a trunk prefix
   { kind: 'id', pattern: /^\d{3} \d{3} \d{4}\b/ }, // NHS number
-  { kind: 'phone', pattern: /^\d{3}(\) ?|[ .-])\d{3}[ .-]\d{3,4}\b/ }, // Czech, North American
+  { kind: 'phone', pattern: /^\d{3}(\)\s?|[ .-])\d{3}[ .-]\d{3,4}\b/ }, // Czech, North American
 ] as const;
 
 function readLabeledNumber(valueStart: Token, minDigitCount: number): Token[] {

@@ -5,7 +5,7 @@ import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { findAdjacentIdentifier } from '../parsing/neighbors';
 import { readLocality, readStreet } from '../parsing/streets';
 import { isUnredacted, joinTokens, markTokens, type Token } from '../parsing/tokens';
-import { ORIGIN_PHRASES } from '../vocabulary/addresses';
+import { LOCATION_PREPOSITIONS, ORIGIN_PHRASES } from '../vocabulary/addresses';
 import { PROCEDURE_DATE_LABELS } from '../vocabulary/labels';
 
 const MIN_DIGIT_COUNT = 5;
@@ -57,12 +57,21 @@ function isBirthDate(date: DateMatch, neighbor: Token | undefined, dates: Docume
 /** A word before a value, or an abbreviation before more words, is an unknown label instead. */
 function endsListItem({ next }: Token): boolean {
   if (!next || next.type === 'end' || next.isLineStart) return true;
-  return /[,;)]/.test(next.gap) || (next.isCellStart && next.type === 'word');
+  return /[,;)|•·]/.test(next.gap) || (next.isCellStart && next.type === 'word');
+}
+
+/** A bare preposition counts only directly after an identifier: `nar. 1950 v`, `Mr Quill of`. */
+function followsOriginPhrase({ previous }: Token): boolean {
+  const followsIdentifier = previous?.gap === ' ' && previous.previous?.identifier !== undefined;
+  return (
+    ORIGIN_PHRASES.hasPhraseEndingAt(previous) ||
+    (followsIdentifier && LOCATION_PREPOSITIONS.hasWord(previous))
+  );
 }
 
 function markLocality(token: Token, isAdjacent: boolean): void {
   const words = readLocality(token);
-  const startsListItem = token.isCellStart || /[,:/(–-]/.test(token.gap);
+  const startsListItem = token.isCellStart || /[,:;/(^•·–-]/.test(token.gap);
   const isListItem = isAdjacent && startsListItem && words.slice(-1).some(endsListItem);
   const next = words.at(-1)?.next;
   const adjoinsAddress =
@@ -71,8 +80,7 @@ function markLocality(token: Token, isAdjacent: boolean): void {
       next?.gap === ' ' &&
       next.type === 'word') ||
     (isAdjacent && next?.gap === ', ' && next.identifier === 'address');
-  if (isListItem || adjoinsAddress || ORIGIN_PHRASES.hasPhraseEndingAt(token.previous))
-    markTokens(words, 'address');
+  if (isListItem || adjoinsAddress || followsOriginPhrase(token)) markTokens(words, 'address');
 }
 
 function markDetail(token: Token, dates: DocumentDates): void {

@@ -11,6 +11,9 @@ const SURNAME_ENDINGS = [
   ...parseKeys('ého, ému, ým, ej, ho, mu, m, ov, ův, ová, ovej, ové, ovú, ovou, ovo, ovho, ovy, s'),
 ];
 
+const DIMINUTIVE_ENDINGS = parseKeys('ka, ko, ku, ky, ke, kom, kem, kou, kovi');
+const MIN_DIMINUTIVE_BASE_LENGTH = 5;
+
 /** Returns `key` without its ending, and without the vowel that drops out in Pavel, Pavla. */
 function listStems(key: string): string[] {
   const stem = key.replace(
@@ -34,6 +37,9 @@ const getGivenNameForms = createLazyGetter(
     new Set([
       ...parseKeys(ENGLISH_GIVEN_NAMES),
       ...parseKeys(SLAVIC_GIVEN_NAMES).flatMap((key) => listForms(key, NOUN_ENDINGS)),
+      ...parseKeys(SLAVIC_GIVEN_NAMES)
+        .filter((key) => key.length >= MIN_DIMINUTIVE_BASE_LENGTH)
+        .flatMap((key) => listForms(key, DIMINUTIVE_ENDINGS)),
     ]),
 );
 

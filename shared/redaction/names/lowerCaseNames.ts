@@ -29,7 +29,7 @@ function isUnknownWord(token: Token): boolean {
 /** A name has two words unless it has a particle, and only a given name follows a surname. */
 function continuesName(token: Token, index: number, isCaseless: boolean): boolean {
   const { previous } = token;
-  if (token.gap !== ' ') return false;
+  if (token.gap !== ' ') return token.gap === '-';
   if (NAME_PARTICLES.hasWord(token) || NAME_PARTICLES.hasWord(previous)) return true;
   if (index > 1) return false;
   if (isGivenName(token) || isGivenName(previous)) return true;
@@ -63,7 +63,9 @@ function startsPersonalDetail(token: Token | undefined): boolean {
  */
 export function readLowerCaseName(first: Token, hasTitle: boolean, isCaseless: boolean): Token[] {
   if (hasTitle || NAMING_PHRASES.hasPhraseEndingAt(first.previous)) {
-    return first.gap === ' ' ? readWords(first, isCaseless) : [];
+    return first.gap === ' ' || (isCaseless && hasTitle && first.gap === '. ')
+      ? readWords(first, isCaseless)
+      : [];
   }
   const followsPatientWord = PATIENT_WORDS.hasWord(first.previous);
   if (!isCaseless && !followsPatientWord && !isGivenName(first)) return [];

@@ -13,6 +13,10 @@ function listFuzzyKeys(key: string): string[] {
   return key.length >= MIN_FUZZY_LENGTH && key.length <= MAX_FUZZY_LENGTH ? listDeletions(key) : [];
 }
 
+function isInFileName({ gap, next }: Token): boolean {
+  return gap === '_' || next?.gap === '_';
+}
+
 /** Tells `Malá panva` and `Hartmann's procedure` from Mrs Malá and Mr Hartmann. */
 function isOrdinaryUse(token: Token): boolean {
   if (HONORIFICS.hasWord(token.previous)) return false;
@@ -31,11 +35,11 @@ export function findMentions(tokens: Token[], nameTokens: Token[]): Token[] {
   );
   const forms = new Set(keys.flatMap(listNameForms));
   const fuzzyKeys = new Set(keys.flatMap(listFuzzyKeys));
-  const isCaseSignificant = nameTokens.some(({ isCapitalized }) => isCapitalized);
+  const isCaseSignificant = nameTokens.some(({ text }) => text !== text.toLowerCase());
 
   const matchesName = (token: Token | undefined): boolean =>
     token?.type === 'word' &&
-    (token.isCapitalized || !isCaseSignificant) &&
+    (token.isCapitalized || !isCaseSignificant || isInFileName(token)) &&
     (forms.has(token.key) || listFuzzyKeys(token.key).some((key) => fuzzyKeys.has(key)));
 
   const endsFullName = (token: Token | undefined): boolean =>

@@ -3,8 +3,10 @@ import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsi
 import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
 import { HONORIFICS, NAME_PARTICLES, SHORT_NAMES } from '../vocabulary/people';
 import { isGivenName } from './inflection';
+import { isCaselessText } from './letterCase';
 import { readLowerCaseName } from './lowerCaseNames';
 import {
+  isAbbreviation,
   isFreeWord,
   isInitial,
   isPossibleProperNoun,
@@ -15,6 +17,9 @@ import {
 
 const MAX_NAME_TOKEN_COUNT = 8;
 const MAX_TITLE_COUNT = 4;
+
+/** Matches the gaps of `Oddie / Tobias` and `Tobias "Toby" Oddie`. */
+const NAME_PART_SEPARATOR = /^( ?\/ ?| ["„“'‘]|["“”'’] )$/;
 
 /** A run of words that could be a person's name. */
 export interface NameCandidate {
@@ -85,8 +90,10 @@ function isWrappedName(previous: Token, token: Token): boolean {
 /** A comma or a column gap is part of a name only after the surname: `NOVÁK, Ján`. */
 function continuesName(token: Token, index: number): boolean {
   const { gap, previous } = token;
-  if (index === 0 || /^[ \u00a0'’^;-]$/.test(gap)) return true;
+  if (index === 0 || /^[ \u00a0'’^;_-]$/.test(gap)) return true;
   if (!previous) return false;
+  if (token.field?.kind === 'name' && NAME_PART_SEPARATOR.test(gap))
+    return isPossibleProperNoun(token) && !isAbbreviation(token) && !isFollowedByColon(token);
   if (isInitial(previous)) return /^\. ?$/.test(gap);
   if (/^\r?\n *$/.test(gap)) {
     const lacksSurname =
@@ -152,13 +159,8 @@ function readCandidate(first: Token, isCaseless: boolean): NameCandidate | undef
   return last && { tokens, first, last, titles, start };
 }
 
-/** Some transcribers capitalize nothing but abbreviations and the first word of a sentence. */
-function showsLetterCase({ gap, text }: Token): boolean {
-  return /^:? $/.test(gap) && /^\p{Lu}\p{Ll}/u.test(text);
-}
-
 export function findNameCandidates(tokens: Token[]): NameCandidate[] {
-  const isCaseless = !tokens.some(showsLetterCase);
+  const isCaseless = isCaselessText(tokens);
   const candidates: NameCandidate[] = [];
   let token = tokens[0];
   while (token) {

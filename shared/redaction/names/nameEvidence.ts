@@ -1,8 +1,13 @@
-import { readDate } from '../parsing/dates';
-import { endsValue, findAdjacentIdentifier } from '../parsing/neighbors';
+import { endsValue } from '../parsing/neighbors';
 import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
 import { EPONYMS, EPONYM_NOUNS, EPONYM_PREFIXES, INSTITUTIONS } from '../vocabulary/eponyms';
-import { AGE_UNITS, DEMOGRAPHIC_WORDS, NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
+import {
+  AGE_ADJECTIVES,
+  AGE_UNITS,
+  DEMOGRAPHIC_WORDS,
+  NUMBER_WORDS,
+  UNITS,
+} from '../vocabulary/numbers';
 import {
   ABBREVIATIONS,
   ACTIVITY_VERBS,
@@ -16,6 +21,7 @@ import {
   PATIENT_PREFIXES,
   PATIENT_WORDS,
   RELATIVES,
+  SIBLINGS,
   SPEAKER_CONJUNCTIONS,
   STAFF_ROLES,
   STAFF_VERBS,
@@ -28,6 +34,7 @@ import {
   isInitial,
   isPossibleProperNoun,
   isTitle,
+  isUnlistedWord,
   startsQualification,
 } from './nameWords';
 
@@ -79,16 +86,26 @@ export function hasStaffTitle({ titles, last: { next } }: NameCandidate): boolea
   return titles.some(MEDICAL_TITLES.hasWord) || (!next?.isLineStart && startsQualification(next));
 }
 
+function followsIntroduction(token: Token): boolean {
+  const { gap, previous } = token;
+  return (
+    PATIENT_WORDS.hasWord(previous) ||
+    NAMING_PHRASES.hasPhraseEndingAt(previous) ||
+    (SIBLINGS.hasWord(previous) && gap === ' (') ||
+    (AGE_ADJECTIVES.hasWord(previous) && gap === ' ' && isPossibleProperNoun(token))
+  );
+}
+
 export function followsPatientCue(name: NameCandidate): boolean {
   const { start, titles, tokens } = name;
   if (startsSentence(start)) return false;
   if (PATIENT_PREFIXES.hasPhraseEndingAt(start.previous)) {
     return titles.length > 0 || isFullName(name);
   }
-  const hasCue =
-    PATIENT_WORDS.hasWord(start.previous) || NAMING_PHRASES.hasPhraseEndingAt(start.previous);
+  const hasCue = followsIntroduction(start);
   if (!hasCue || titles.length > 0 || hasNameShape(name)) return hasCue;
-  const isApposition = tokens.every(isPossibleProperNoun) && !precedesStaffCue(name);
+  const isProperNoun = name.last.next?.identifier ? isUnlistedWord : isPossibleProperNoun;
+  const isApposition = tokens.every(isProperNoun) && !precedesStaffCue(name);
   if (tokens.every((token) => isUpperCase(token) || isInitial(token))) {
     return isApposition && (tokens.length > 1 || !isAbbreviation(start));
   }
@@ -127,6 +144,13 @@ export function precedesStaffCue({ last }: NameCandidate): boolean {
   );
 }
 
+/** Matches ` (otec)`, `, father.` and `, sestra pacienta`, but not `, mother Jane present`. */
+export function precedesRelationship({ last: { next } }: NameCandidate): boolean {
+  if (!next || !/^( \(|, | [–-] )$/.test(next.gap) || isFollowedByColon(next)) return false;
+  if (next.next?.gap !== ' ') return RELATIVES.hasWord(next);
+  return (RELATIVES.hasWord(next) || SIBLINGS.hasWord(next)) && PATIENT_WORDS.hasWord(next.next);
+}
+
 /** Matches `, 67 rokov`, `is a 54-year-old`, `(54)`, `, female`, `'s wife` and `was admitted`. */
 export function precedesPatientCue({ last }: NameCandidate): boolean {
   const word = last.next?.isLineStart ? undefined : (findContentWord(last, 'next') ?? last.next);
@@ -144,40 +168,8 @@ export function precedesPatientCue({ last }: NameCandidate): boolean {
   const unit = number.at(-1)?.next;
   if (!unit) return AGE_UNITS.hasWord(word) && word.text.length > 6;
   const isEnclosed = /[,(]/.test(word.gap) && /^(, |\))/.test(unit.gap) && !UNITS.hasWord(unit);
-  return AGE_UNITS.hasWord(unit) || isEnclosed;
-}
-
-function isPersonalIdentifier(token: Token | undefined): boolean {
-  return token?.identifier === 'id' || token?.identifier === 'birthDate';
-}
-
-/** A phone number or an address is weaker evidence than the others: a letterhead has them too. */
-export function precedesIdentifier(name: NameCandidate): boolean {
-  const { start, last, tokens, titles } = name;
-  if (isFollowedByColon(last)) return false;
-  const neighbor = findAdjacentIdentifier(last, 'next', 0);
-  const date = last.next?.isLineStart === false ? readDate(last.next) : undefined;
-  const isPersonal = isPersonalIdentifier(neighbor) || (date !== undefined && date.year < 2000);
-  if (hasNameShape(name) || titles.length > 0) return isPersonal || neighbor !== undefined;
-  return isPersonal && (tokens.length > 1 || (start.isCellStart && start.text.length > 3));
-}
-
-/** Matches a name after an identifier, or alone in its cell on the line above or below one. */
-export function isNearIdentifier(name: NameCandidate): boolean {
-  const { start, last, tokens } = name;
-  const fillsCell =
-    start.isCellStart && (tokens.length > 1 ? endsValue(last) : last.next?.gap !== ' ');
-  const isName =
-    tokens.length > 1 ||
-    (fillsCell &&
-      (hasNameShape(name) ||
-        (isPossibleProperNoun(last) && last.text.length > 3 && !isAbbreviation(last))));
-  if (!isName || isFollowedByColon(last)) return false;
-  const maxLineBreakCount = fillsCell ? 1 : 0;
-  return (
-    isPersonalIdentifier(findAdjacentIdentifier(last, 'next', maxLineBreakCount)) ||
-    isPersonalIdentifier(findAdjacentIdentifier(start, 'previous', maxLineBreakCount))
-  );
+  const isInfantAge = word !== last.next && unit.next?.text.toLowerCase() === 'old';
+  return AGE_UNITS.hasWord(unit) || isInfantAge || isEnclosed;
 }
 
 /** Matches `podľa Lichtensteina`, `Hartmann's procedure` and `Ivor Lewis oesophagectomy`. */

@@ -1,4 +1,4 @@
-import { takeTokens, type Token } from '../parsing/tokens';
+import { joinTokens, takeTokens, type Token } from '../parsing/tokens';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import {
   COMPANION_PREPOSITIONS,
@@ -7,6 +7,7 @@ import {
   STAFF_PREPOSITIONS,
   SURGEON_HONORIFICS,
 } from '../vocabulary/people';
+import { isNearIdentifier, precedesIdentifier, startsInlineSticker } from './identifierEvidence';
 import { isUnambiguousGivenName } from './inflection';
 import type { NameCandidate } from './nameCandidates';
 import {
@@ -18,13 +19,12 @@ import {
   isEponymUse,
   isInstitutionName,
   isNameFieldValue,
-  isNearIdentifier,
-  precedesIdentifier,
   precedesPatientCue,
+  precedesRelationship,
   precedesStaffCue,
 } from './nameEvidence';
 import { hasNameShape, isFullName, isStandaloneName, isUnexplainedName } from './nameShapes';
-import { isAbbreviation, isInitial, isUnlistedWord } from './nameWords';
+import { isAbbreviation, isInitial, isPossibleProperNoun, isUnlistedWord } from './nameWords';
 
 /** An `unknown` name stays, unless it turns out to be a mention of the patient. */
 type NameRole = 'patient' | 'probablePatient' | 'staff' | 'unknown';
@@ -36,6 +36,9 @@ interface KnownNames {
   patientTokens: Token[];
   staffKeys: Set<string>;
 }
+
+/** Matches a word before a predicate or an age that only a person can have. */
+const PERSONAL_DESCRIPTION = /^\S+ (is |underwent |tolerated the|\d\d[MF]\b|\(\d\d? ?(r|let|y))/i;
 
 type NamePredicate = (name: NameCandidate, known: KnownNames) => boolean;
 
@@ -97,7 +100,9 @@ function isProbablyStaff(
   { start, first, last, titles }: NameCandidate,
   known: KnownNames,
 ): boolean {
-  const couldBeSignature = !start.field && (start.isCellStart || start.gap.includes(':'));
+  const isSubject = start === last && last.next?.gap === ' ' && /^\p{Ll}/u.test(last.next.text);
+  const couldBeSignature =
+    !isSubject && !start.field && (start.isCellStart || start.gap.includes(':'));
   const isAttribution =
     titles.length > 0 && start.gap.endsWith('(') && known.patientTokens.length > 0;
   return (
@@ -117,9 +122,14 @@ function isDescribedAsPatient(name: NameCandidate): boolean {
   const couldBePerson =
     hasHonorific(name) ||
     hasNameShape(name) ||
-    (isUnknownWord && name.last.next?.key === 'is') ||
+    (isUnknownWord &&
+      PERSONAL_DESCRIPTION.test(joinTokens(takeTokens(name.last, 3, () => true)))) ||
     (name.tokens.length === 2 && isSubject);
   return couldBePerson && precedesPatientCue(name);
+}
+
+function isDescribedAsRelative(name: NameCandidate): boolean {
+  return precedesRelationship(name) && (isPerson(name) || name.tokens.every(isPossibleProperNoun));
 }
 
 /** Ordered from the strongest evidence to the weakest. The first rule that applies decides. */
@@ -128,6 +138,8 @@ const ROLE_RULES: [NamePredicate, NameRole][] = [
   [startsPatientLine, 'patient'],
   [hasStaffTitle, 'staff'],
   [followsPatientCue, 'probablePatient'],
+  [(name, known) => !known.isPatientFound && startsInlineSticker(name), 'patient'],
+  [isDescribedAsRelative, 'probablePatient'],
   [({ first }) => first.field?.kind === 'staff', 'staff'],
   [hasLayHonorific, 'probablePatient'],
   [isDativeObject, 'probablePatient'],

@@ -16,9 +16,10 @@ export function isFullName({ tokens }: NameCandidate): boolean {
   return tokens.filter((token) => !isInitial(token)).length > 1 && tokens.some(isGivenName);
 }
 
-/** `p.` stands for `pán` or `pani`, except in `st. p.`, status post. */
+/** Matches `p.`, `pí` and `sl.`, whose keys are ambiguous, but not `st. p.`, status post. */
 function followsShortHonorific({ gap, previous }: Token): boolean {
-  return gap === '. ' && previous?.text === 'p' && !previous.gap.includes('.');
+  if (previous?.text === 'p') return gap === '. ' && !previous.gap.includes('.');
+  return /^([Ss][l1]\.|(pi|[Pp]í)\.?) $/.test(`${previous?.text}${gap}`);
 }
 
 /** Matches the rest of a heading, the time after a label, and the date after a town. */
@@ -48,7 +49,7 @@ export function isUnexplainedName({ tokens, first, last }: NameCandidate): boole
       !isUpperCase(first) &&
       (followsShortHonorific(first) ||
         (first.gap === ' ' && isGivenName(first)) ||
-        (fillsCell && isUnambiguousGivenName(first)))
+        ((first.isCellStart || /[.:]/.test(first.gap)) && isUnambiguousGivenName(first)))
     );
   if (last.gap === '^') return true;
   if (precedesNonPersonalText(last) || words.every(isAbbreviation)) return false;

@@ -24,7 +24,7 @@ export function readDigitGroups(first: Token | undefined): Token[] {
   return takeTokens(first, MAX_GROUP_COUNT, (token, index) => {
     const isNumeric = token.type === 'number' || /^(?=.*\d)[\dOolISB]+$/.test(token.text);
     if (!isNumeric || !isUnredacted(token)) return false;
-    if (index === 0 || /^(\s?\/\s{0,40}|[.–-]|\)| \()$/.test(token.gap)) return true;
+    if (index === 0 || /^(\s?\/\s{0,40}|[.–-]|\)\n?| \()$/.test(token.gap)) return true;
     const startsDate = token.text.length <= 2 && /^[./] ?$/.test(token.next?.gap ?? '');
     return (
       /^\)?[ \u00a0]$/.test(token.gap) &&

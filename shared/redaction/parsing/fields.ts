@@ -38,9 +38,15 @@ function assignValue(label: Label | undefined, first: Token | undefined): void {
   for (const token of value) token.field = label;
 }
 
+/** In prose, a line break can separate the label of a number or an address from its value. */
+function canWrapValue({ kind, first, last }: Label): boolean {
+  const isInProse = !first.isCellStart && !isFollowedByColon(last);
+  return isInProse && ['id', 'phone', 'birthDate', 'address'].includes(kind);
+}
+
 function assignInlineValues(row: Row): void {
   for (const token of row.flat()) {
-    if (token.label?.last === token && !token.next?.isLineStart) {
+    if (token.label?.last === token && (!token.next?.isLineStart || canWrapValue(token.label))) {
       if (!token.field || token.label.kind !== 'other') assignValue(token.label, token.next);
     }
   }

@@ -21,7 +21,7 @@ const MAX_LOCALITY_COUNT = 3;
 
 /** Slovak and Czech streets are mostly possessives and adjectives: `Štúrova`, `Libušská`. */
 const STREET_NAME_ENDING = /..(ov[aáo]|[sc]k[aá]|n[aáí]|[eé]ho)$/i;
-const ADJECTIVE_ENDING = /([áéíý]|ých|ov[ao]|[cs]ka)$/;
+const ADJECTIVE_ENDING = /([áéíý]|ých|ov[aoy]|[cs]k[ay])$/;
 const HOUSE_NUMBER = /^[1-9l][\dOl]{0,4}[A-Za-e]?$/;
 const CLOCK_TIME = /^[0-2]\d[0-5]\d$/;
 
@@ -109,7 +109,7 @@ function appendLocalities(street: Token[]): Token[] {
   const address = [...street];
   for (let count = 0; count < MAX_LOCALITY_COUNT; count++) {
     const next = address.at(-1)?.next;
-    const words = /^,? $/.test(next?.gap ?? '') ? readLocality(next) : [];
+    const words = /^(,\s| )$/.test(next?.gap ?? '') ? readLocality(next) : [];
     if (words.slice(-1).some(endsClause)) address.push(...words);
   }
   return address;
@@ -156,7 +156,9 @@ function readNameAndNumber(first: Token): Street | undefined {
   const tokens = appendLocalities([...words, ...number]);
   const hasStreetEnding = STREET_NAME_ENDING.test(last.text) && !isMedicalTerm(last);
   const isCertain = words.some(isStreetNoun) || (hasStreetEnding && startsClause(last));
-  const isClockTime = !hasStreetEnding && CLOCK_TIME.test(repairDigits(end.text));
+  const isListItem =
+    first.gap === ', ' && first.previous?.identifier !== undefined && isPossibleProperNoun(last);
+  const isClockTime = !hasStreetEnding && !isListItem && CLOCK_TIME.test(repairDigits(end.text));
   const isPossible = tokens.at(-1) !== end || (endsClause(end) && !isClockTime);
   return isCertain || isPossible ? { tokens, isCertain } : undefined;
 }

@@ -122,8 +122,9 @@ export function isUpperCase({ text }: Token): boolean {
   return text.length > 1 && text === text.toUpperCase();
 }
 
+/** Also accepts the `=` of an exported `key=value` pair. */
 export function isFollowedByColon({ next }: Token): boolean {
-  return next !== undefined && /^[ .)#_]*:/.test(next.gap);
+  return next !== undefined && /^([ .)#_]*:|=$)/.test(next.gap);
 }
 
 export function markTokens(tokens: Token[], kind: IdentifierKind): void {

@@ -3,7 +3,8 @@ import { createVocabulary } from '../parsing/vocabulary';
 /** Nouns that occur in addresses only. */
 export const STREET_NOUNS = createVocabulary(`
   ul., ulica, ulice, ulici, námestie, náměstí, trieda, třída, tř., nábrežie, nábřeží, nábr.,
-  sídlisko, sídliště, sídl., štvrť, čtvrť, osada, ubytovňa, utca, čp., SNP, flat, apt, apartment`);
+  sídlisko, sídliště, sídl., štvrť, čtvrť, osada, ubytovňa, utca, čp., SNP, flat, apt, apartment,
+  vul., *strasse, *gasse`);
 
 /** Ordinary English words that end the name of a street. */
 export const STREET_SUFFIXES = createVocabulary(`
@@ -22,4 +23,7 @@ export const LOCALITY_QUALIFIERS = createVocabulary(`
 
 /** Phrases that introduce the town of the person just named. */
 export const ORIGIN_PHRASES = createVocabulary(`
-  z, zo, ze, býva v, býva vo, bydlí v, bydlí ve, from, lives in`);
+  z, zo, ze, býva v, býva vo, bydlí v, bydlí ve, from, lives in, v obci, z obce, žije v, okr., okres,
+  DSS, Co., county, resident of, lives near`);
+
+export const LOCATION_PREPOSITIONS = createVocabulary('v, vo, ve, in, of');

@@ -32,7 +32,16 @@ export const SLAVIC_GIVEN_NAMES = `Adam, Adrián, Albert, Albín, Aleš, Alexand
   András, Balázs, Béla, Csaba, Dezső, Ferenc, Gábor, Gyula, Imre, István, János, József, Kálmán,
   Lajos, László, Sándor, Zsolt, Aranka, Enikő, Erzsébet, Ibolya, Ildikó, Katalin, Piroska, Réka,
   Zsuzsanna, Andrij, Dmytro, Jurij, Mykola, Mychajlo, Oleh, Serhij, Taras, Vasyl, Volodymyr, Halyna,
-  Iryna, Olha, Svitlana, Tetiana`;
+  Iryna, Olha, Svitlana, Tetiana,
+  Bartolomej, Belo, Blahoslav, Bohuš, Boleslav, Bonifác, Bořek, Bořivoj, Bystrík, Ctirad, Čestmír,
+  Dionýz, Dobroslav, Florián, Gašpar, Horymír, Hubert, Izidor, Jarolím, Kazimír, Klement, Kvetoslav,
+  Lumír, Ľuboslav, Medard, Melichar, Metoděj, Pankrác, Pravoslav, Prokop, Radúz, Servác, Silvester,
+  Svatoslav, Svetozár, Tichomír, Vavřinec, Vlastislav, Záviš, Zbyšek, Zikmund, Žigmund,
+  Albína, Alojzia, Anastázia, Apolena, Blahoslava, Bohdana, Bohuslava, Bronislava, Dobromila,
+  Drahomíra, Drahoslava, Drahuše, Eleonóra, Elvíra, Filoména, Henrieta, Hermína, Jaroslava,
+  Jindřiška, Kornélia, Květuše, Leona, Liběna, Ľubomíra, Ľudomila, Lujza, Malvína, Miloslava,
+  Miroslava, Oldřiška, Perla, Petronela, Radmila, Sidónia, Stanislava, Svatava, Svetlana, Uršuľa,
+  Věnceslava, Vladimíra, Vlastimila, Xénia, Zdislava, Želmíra`;
 
 export const ENGLISH_GIVEN_NAMES = `Cian, Ciarán, Eoin, Oisín, Pádraig, Seamus, Tadhg, Bernadette,
   Gráinne, Róisín, Saoirse, Sinéad, Abdullah, Bilal, Hamza, Khalid, Mustafa, Tariq,
@@ -70,4 +79,13 @@ export const ENGLISH_GIVEN_NAMES = `Cian, Ciarán, Eoin, Oisín, Pádraig, Seamu
   Nora, Norma, Olivia, Pamela, Paula, Pauline, Peggy, Penelope, Phoebe, Phyllis, Poppy, Priya,
   Rachel, Rebecca, Rita, Rosa, Rose, Rosemary, Rosie, Ruby, Ruth, Sally, Samantha, Sarah, Sharon,
   Sheila, Shirley, Siobhan, Sophia, Sophie, Stephanie, Susan, Sylvia, Teresa, Theresa, Tina, Tracy,
-  Valerie, Vanessa, Victoria, Violet, Virginia, Wendy, Winifred, Yvonne, Zainab, Zara, Zoe`;
+  Valerie, Vanessa, Victoria, Violet, Virginia, Wendy, Winifred, Yvonne, Zainab, Zara, Zoe,
+  Alaric, Alasdair, Ambrose, Barnaby, Caleb, Cathal, Cecil, Cedric, Colm, Cormac, Cornelius, Dafydd,
+  Darragh, Dermot, Diarmuid, Donal, Eamon, Emeka, Emrys, Ezekiel, Ezra, Fergal, Fergus, Fintan,
+  Gethin, Gideon, Hamish, Horace, Idris, Ignatius, Isaiah, Jamal, Jasper, Jeremiah, Kofi, Kwame,
+  Lachlan, Levi, Lionel, Lorcan, Malachy, Niall, Percival, Quentin, Ronan, Rufus, Rupert, Silas,
+  Thaddeus, Tyrone, Vernon, Winston,
+  Aisling, Angharad, Bronwen, Caoimhe, Carys, Cerys, Ciara, Clodagh, Cordelia, Deirdre, Eilidh,
+  Eimear, Enid, Eunice, Ffion, Gertrude, Gwendolyn, Keisha, Latoya, Maeve, Mairead, Marisol, Morag,
+  Morwenna, Myfanwy, Ngozi, Nuala, Oonagh, Orla, Philomena, Rhiannon, Rosalind, Shona, Sorcha,
+  Tabitha, Tamsin, Tanisha, Tanya, Thelma, Wilhelmina`;

@@ -18,9 +18,15 @@ export const NUMBER_WORDS = createVocabulary(
 export const UNITS = createVocabulary(`
   min, mins, minút*, hod, hodin*, hour*, hrs, ml, mg, kg, mm, cm, mmHg, IU, Fr, rok*, let, year*`);
 
-export const AGE_UNITS = createVocabulary(`
-  r., rok, roky, rokov, roků, let, *ročný, *ročná, *ročného, *ročnej, *ročnú, *letý, *letá,
-  *letého, *leté, *letou, y, yo, yr, yrs, year, years, old`);
+const AGE_ADJECTIVE_TABLE = `*ročný, *ročná, *ročného, *ročnej, *ročnú, *letý, *letá, *letého,
+  *leté, *letou`;
+
+export const AGE_ADJECTIVES = createVocabulary(AGE_ADJECTIVE_TABLE);
+
+export const AGE_UNITS = createVocabulary(
+  AGE_ADJECTIVE_TABLE,
+  'r., rok, roky, rokov, roků, let, y, yo, yr, yrs, year, years, old',
+);
 
 /** Sex, age and filler words that are printed between a patient's identifiers. */
 export const DEMOGRAPHIC_WORDS = createVocabulary(`

@@ -57,10 +57,17 @@ const RELATIVE_TABLE = `matka, matky, matke, matce, matkou, mama, mamka, maminka
   otcom, otcem, syn, syna, synom, synem, synovi, dcéra, dcéry, dcére, dcérou, manžel*, družka,
   partnerka, priateľk*, přítelkyn*, brat, bratr, vnuk, vnučk*, neter, synovec, nevesta, snacha,
   teta, strýko, babk*, babičk*, dedko*, dědeč*, opatrovní*, pestún*, pěstoun*,
+  otcovi, dcéru, brata, bratom, bratra, bratrem, vnuka, vnukom, vnukem, priateľ, přítel, zať, zeť,
+  tatínek, rodičia, rodiče, švagr*, svokra, tchyně, sused, suseda, soused, sousedka, sesternica,
+  sestřenice, bratranec, stepmother, stepfather, stepson, stepdaughter, grandma, grandad, fiancé,
+  fiancée, boyfriend, girlfriend, neighbour, neighbor, spouse, parents,
   mother, mum, mom, father, dad, wife, husband, partner, son, daughter, brother, niece, nephew,
   aunt, uncle, cousin, grandson, granddaughter, grandmother, grandfather, friend, carer, guardian`;
 
 export const RELATIVES = createVocabulary(RELATIVE_TABLE);
+
+/** Directly before a name, these are a nurse's title instead. */
+export const SIBLINGS = createVocabulary('sister, sestra, sestry, sestre, sestrou');
 
 /** Words that introduce the name of a patient or a relative. */
 export const PATIENT_WORDS = createVocabulary(
@@ -78,7 +85,9 @@ export const NAMING_PHRASES = createVocabulary(`
   jméno pacientky, named, patient called, lady called, man called, woman called, boy called,
   girl called, chap called, gentleman called, lad called, patient name, his name is, her name is,
   his name was, her name was, patient name is, 's name is, 's name was, za slobodna, za svobodna,
-  baby of, b/o, his sister, her sister, jeho sestra, jej sestra, její sestra`);
+  baby of, b/o, to be called, goes by, known as, daughter-in-law, son-in-law, mother-in-law,
+  father-in-law, brother-in-law, sister-in-law, u malého, u malej, u malé,
+  his sister, her sister, jeho sestra, jej sestra, její sestra`);
 
 /** Phrases whose object is the patient. */
 export const PATIENT_PREFIXES = createVocabulary(`

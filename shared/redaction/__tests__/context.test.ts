@@ -1,0 +1,82 @@
+import { describe, it } from 'vitest';
+import { expectRedaction } from './annotatedText';
+
+const SLOVAK_HEADER = 'Pacient: [NAME Ján Hruška], [ID 560923/6140]';
+const ENGLISH_HEADER = 'Patient: [NAME John Quill]  MRN [ID 4471203]\nProcedure: Appendicectomy';
+
+describe('short, misread and wrapped codes', () => {
+  it.each([
+    'Register: [ID E-7291]',
+    'Štúdia: [ID TX-4O718]',
+    'HMP [ID A1234BC]',
+    'Wristband [ID 4471] checked.',
+    'She (hospital number\n[ID OS 229 407]) was taken to theatre.',
+    'Phone [PHONE (218])\n[PHONE 555-0147]',
+    'KTS-0835',
+  ])('%j', expectRedaction);
+});
+
+describe('relatives', () => {
+  it.each([
+    'Consent signed by [NAME Tobias Oddie], father.',
+    'Súhlas podpísal: [NAME Ervín Zboja] (otec)',
+    'Rozhovor tlmočila [NAME Oksana Hrynko], sestra pacienta.',
+    '[NAME Perpetua] (wife) will collect.',
+    'Consent: sister ([NAME Chipo]) by phone',
+    'Daughter-in-law [NAME Perpetua] informed.',
+    'Phoned son, [NAME Ulric], [PHONE 07700 900123]',
+    'Surgeon: Mr Reed, mother present',
+  ])('%j', (line) => expectRedaction(`${ENGLISH_HEADER}\n${line}`));
+});
+
+describe('names of one word in prose', () => {
+  it.each([
+    'INDICATIONS: [NAME Zebulon] is a 5-week-old infant.',
+    '[NAME Perpetua] tolerated the procedure well.',
+    'Bed 4 [NAME Oddie] 67F',
+    '67-ročný [NAME Zboja] bol operovaný',
+    'U malého [NAME Samuelka] sme vykonali adenotómiu.',
+    'Nekrvácí. Sl. [NAME Zbojovou] si odváží přítel.',
+    `${SLOVAK_HEADER}\nVýkon: Apendektómia\n[NAME Janko] výkon zvládol dobre.`,
+    'Portoenterostomy by Mr Young, seven week old with biliary atresia.',
+  ])('%j', expectRedaction);
+});
+
+describe('names with unusual separators', () => {
+  it.each([
+    'Name: [NAME Wilberforce "Wilf" Oddie]  DOB [DOB 1/2/1950]',
+    'Pt [NAME Oddie / Perpetua] / [DOB 01-Feb-50]',
+    'Prijmeni=[NAME Zboja]; Jmeno=[NAME Ervín];',
+    '[NAME ZBOJOVÁ]\n[NAME Perpetua]   27\n[ID 626130/6409]',
+    'Súbor: [NAME zboja_ervin]_op.pdf\nPacient: [NAME Zboja Ervín]',
+  ])('%j', expectRedaction);
+});
+
+describe('a sticker joined to another field', () => {
+  it.each([
+    'Dg.: T31.3, X00.0 [NAME Zboja Luboš], [ID 560923/6140]',
+    'Surgeon: Mr Reed, 09:52 [NAME Oisín Oddie] | [ID H2204816]',
+    'Surgeon: Peter Oddie [ID 7012345]',
+  ])('%j', expectRedaction);
+});
+
+describe('towns beside identifiers', () => {
+  it.each([
+    `${SLOVAK_HEADER}, [ADDRESS Návsí 1044]`,
+    `${SLOVAK_HEADER}; [ADDRESS Kojšov]; ZP 25`,
+    `${SLOVAK_HEADER}, [ADDRESS Kojšov 12], okr. [ADDRESS Gelnica]`,
+    '[NAME Ervín Zboja] nar. [DOB 1.2.1950] v [ADDRESS Gelnici]',
+    'Mr [NAME Oddie] of [ADDRESS Otley] had a colonoscopy.',
+  ])('%j', expectRedaction);
+});
+
+describe('reports in lower case', () => {
+  it.each([
+    '[NAME perpetua oddie-marsh] [ID 4471203]',
+    '[NAME oddie, perpetua]   dob [DOB 1/2/1950]',
+    'history: ms. [NAME yellowhorse] is a 31-year-old female',
+    'r. č. [ID 560923/6140], [ADDRESS štúrova 41]',
+    'bytom [ADDRESS pod vinicou 31]',
+    'dob [DOB 1/2/1950], [ADDRESS 22 larch close]',
+  ])('%j', expectRedaction);
+});

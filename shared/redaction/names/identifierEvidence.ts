@@ -1,0 +1,54 @@
+import { readDate } from '../parsing/dates';
+import { endsValue, findAdjacentIdentifier } from '../parsing/neighbors';
+import { isFollowedByColon, type Token } from '../parsing/tokens';
+import type { NameCandidate } from './nameCandidates';
+import { hasNameShape, isFullName } from './nameShapes';
+import { isAbbreviation, isPossibleProperNoun } from './nameWords';
+
+function isPersonalIdentifier(token: Token | undefined): boolean {
+  return token?.identifier === 'id' || token?.identifier === 'birthDate';
+}
+
+/** A phone number or an address is weaker evidence than the others: a letterhead has them too. */
+export function precedesIdentifier(name: NameCandidate): boolean {
+  const { start, last, tokens, titles } = name;
+  if (isFollowedByColon(last)) return false;
+  const neighbor = findAdjacentIdentifier(last, 'next', 0);
+  const date = last.next?.isLineStart === false ? readDate(last.next) : undefined;
+  const isPersonal = isPersonalIdentifier(neighbor) || (date !== undefined && date.year < 2000);
+  const hasBirthYear = last.next?.isCellStart === false && /^19[2-9]\d$/.test(last.next.text);
+  if (hasBirthYear && tokens.length > 1 && start.isCellStart && tokens.every(isPossibleProperNoun))
+    return true;
+  if (hasNameShape(name) || titles.length > 0) return isPersonal || neighbor !== undefined;
+  return isPersonal && (tokens.length > 1 || (start.isCellStart && start.text.length > 3));
+}
+
+/** Matches a sticker that OCR has joined to the end of another field's value. */
+export function startsInlineSticker(name: NameCandidate): boolean {
+  const { first, last, titles } = name;
+  return (
+    titles.length === 0 &&
+    first.previous?.field === first.field &&
+    isFullName(name) &&
+    name.tokens.every(isPossibleProperNoun) &&
+    isPersonalIdentifier(findAdjacentIdentifier(last, 'next', 0))
+  );
+}
+
+/** Matches a name after an identifier, or alone in its cell on the line above or below one. */
+export function isNearIdentifier(name: NameCandidate): boolean {
+  const { start, last, tokens } = name;
+  const fillsCell =
+    start.isCellStart && (tokens.length > 1 ? endsValue(last) : last.next?.gap !== ' ');
+  const isName =
+    tokens.length > 1 ||
+    (fillsCell &&
+      (hasNameShape(name) ||
+        (isPossibleProperNoun(last) && last.text.length > 3 && !isAbbreviation(last))));
+  if (!isName || isFollowedByColon(last)) return false;
+  const maxLineBreakCount = fillsCell ? 1 : 0;
+  return (
+    isPersonalIdentifier(findAdjacentIdentifier(last, 'next', maxLineBreakCount)) ||
+    isPersonalIdentifier(findAdjacentIdentifier(start, 'previous', maxLineBreakCount))
+  );
+}
