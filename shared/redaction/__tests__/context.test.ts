@@ -46,6 +46,8 @@ describe('names with unusual separators', () => {
   it.each([
     'Name: [NAME Wilberforce "Wilf" Oddie]  DOB [DOB 1/2/1950]',
     'Pt [NAME Oddie / Perpetua] / [DOB 01-Feb-50]',
+    '[NAME Min-jun Oh] | [ID 4471203]',
+    '[NAME June Ward] | [ID 4471203]',
     'Prijmeni=[NAME Zboja]; Jmeno=[NAME Ervín];',
     '[NAME ZBOJOVÁ]\n[NAME Perpetua]   27\n[ID 626130/6409]',
     'Súbor: [NAME zboja_ervin]_op.pdf\nPacient: [NAME Zboja Ervín]',
@@ -66,6 +68,9 @@ describe('towns beside identifiers', () => {
     `${SLOVAK_HEADER}; [ADDRESS Kojšov]; ZP 25`,
     `${SLOVAK_HEADER}, [ADDRESS Kojšov 12], okr. [ADDRESS Gelnica]`,
     '[NAME Ervín Zboja] nar. [DOB 1.2.1950] v [ADDRESS Gelnici]',
+    `${SLOVAK_HEADER}, [ADDRESS Sad pionierov 9]`,
+    '[NAME Tobias Oddie] (born [DOB 1/2/1950]), of [ADDRESS Bath], had surgery.',
+    'Patient: [NAME Tobias Oddie], DOB [DOB 1/2/1950], [ADDRESS Sunnyside Care Home]',
     'Mr [NAME Oddie] of [ADDRESS Otley] had a colonoscopy.',
   ])('%j', expectRedaction);
 });

@@ -62,7 +62,8 @@ function endsListItem({ next }: Token): boolean {
 
 /** A bare preposition counts only directly after an identifier: `nar. 1950 v`, `Mr Quill of`. */
 function followsOriginPhrase({ previous }: Token): boolean {
-  const followsIdentifier = previous?.gap === ' ' && previous.previous?.identifier !== undefined;
+  const followsIdentifier =
+    previous?.previous?.identifier !== undefined && /^\)?,? $/.test(previous.gap);
   return (
     ORIGIN_PHRASES.hasPhraseEndingAt(previous) ||
     (followsIdentifier && LOCATION_PREPOSITIONS.hasWord(previous))

@@ -68,6 +68,11 @@ function isParticle(token: Token): boolean {
   );
 }
 
+/** Matches `jun` in `Min-jun Park`. */
+function isHyphenatedSyllable({ gap, next, text }: Token): boolean {
+  return gap === '-' && text.length <= 4 && next?.gap === ' ' && next.isCapitalized;
+}
+
 function isNameWord(token: Token): boolean {
   if (isParticle(token)) return true;
   if (!isFreeWord(token)) return false;
@@ -75,7 +80,7 @@ function isNameWord(token: Token): boolean {
   if (isProcedureAfterSurname(token)) return false;
   if (token.gap === ', ' && startsQualification(token)) return false;
   if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isVocabularyWord(token);
-  return token.isCapitalized && !isVocabularyWord(token);
+  return (token.isCapitalized || isHyphenatedSyllable(token)) && !isVocabularyWord(token);
 }
 
 /** A narrow label or column breaks a name between the given name and the surname. */

@@ -1,3 +1,4 @@
+import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { DOCUMENT_NOUNS, LABELS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
 import { HONORIFICS } from '../vocabulary/people';
@@ -114,12 +115,20 @@ function includeQualifier(label: Label): Label {
   return last && isFollowedByColon(last) ? { ...label, last } : label;
 }
 
+/** Matches `Ward` in `June Ward | 4471203`, but not in `Surgical Ward 7`. */
+function isSurname(token: Token): boolean {
+  const { gap, next, previous } = token;
+  if (gap !== ' ' || !previous?.isCapitalized || previous.label) return false;
+  return WORD_SURNAMES.hasWord(token) && /^(,|\s*\|)|\d{4}/.test(`${next?.gap}${next?.text}`);
+}
+
 /** Words such as `patient`, `name` and `operation` are labels only where a form would put one. */
 function isInLabelPosition({ kind, first, last }: Label): boolean {
   if (kind === 'clinical' && DOCUMENT_NOUNS.hasWord(last.next)) return false;
   // `MR` is also the label of a medical record number.
   if (HONORIFICS.hasWord(last) && !/\d/.test(last.next?.text ?? '') && !isFollowedByColon(last))
     return false;
+  if (isSurname(last)) return false;
   if (!['name', 'staff', 'clinical'].includes(kind) || first.isCellStart) return true;
   const followsWord = first.gap === ' ' && first.previous?.type === 'word';
   if (kind === 'name') return isFollowedByColon(last) && (first.isCapitalized || !followsWord);

@@ -22,6 +22,7 @@ const MAX_LOCALITY_COUNT = 3;
 /** Slovak and Czech streets are mostly possessives and adjectives: `Štúrova`, `Libušská`. */
 const STREET_NAME_ENDING = /..(ov[aáo]|[sc]k[aá]|n[aáí]|[eé]ho)$/i;
 const ADJECTIVE_ENDING = /([áéíý]|ých|ov[aoy]|[cs]k[ay])$/;
+const GENITIVE_PLURAL_ENDING = /(ier|ýr|ník|án|din)(ov|ů)$/;
 const HOUSE_NUMBER = /^[1-9l][\dOl]{0,4}[A-Za-e]?$/;
 const CLOCK_TIME = /^[0-2]\d[0-5]\d$/;
 
@@ -132,7 +133,12 @@ function isStreetName(words: Token[]): boolean {
   const last = words.at(-1);
   if (!first || !last || !hasProperNoun(words)) return false;
   if (words.some(isStreetNoun) || [first, last].some(ADDRESS_CONNECTORS.hasWord)) return true;
-  return last.isCapitalized || last.gap === '. ' || ADJECTIVE_ENDING.test(first.text);
+  return (
+    last.isCapitalized ||
+    last.gap === '. ' ||
+    GENITIVE_PLURAL_ENDING.test(last.text) ||
+    ADJECTIVE_ENDING.test(first.text)
+  );
 }
 
 /** Streets are also named after anniversaries: `17. listopadu`. */

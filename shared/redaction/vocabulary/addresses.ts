@@ -19,7 +19,8 @@ export const ADDRESS_CONNECTORS = createVocabulary(`
 
 /** Words in the names of towns that are also medical terms or labels. */
 export const LOCALITY_QUALIFIERS = createVocabulary(`
-  veľk*, malá, malé, malý, horn*, doln*, nová, nové, nový, mesto, great, little, upper, lower`);
+  veľk*, malá, malé, malý, horn*, doln*, nová, nové, nový, mesto, great, little, upper, lower,
+  care, nursing, home, wells`);
 
 /** Phrases that introduce the town of the person just named. */
 export const ORIGIN_PHRASES = createVocabulary(`

@@ -72,4 +72,4 @@ export const WORD_SURNAMES = createVocabulary(`
   voľn*, pokojn*, kožn*, kost*, žil*, hlav*, kolen*, palec, prst*, noh*, brad*, kameň*, mal, dan*,
   long, short, small, little, white, black, brown, green, grey, gray, sharp, blunt, strong, good,
   young, head, hand, foot, bone, burn*, stone*, cross, frank, mark*, will, may, day, case, wall, ring,
-  bill, rose, dawn, amber, violet, jack`);
+  bill, rose, dawn, amber, violet, jack, ward, page`);

@@ -133,7 +133,7 @@ export const NAME_PARTICLES = createVocabulary(`
 
 /** Asian and Irish names that are spelled like function words. */
 export const SHORT_NAMES = createVocabulary(
-  'An, Do, He, Ho, Ma, My, O, Pak, Sai, So, Tam, To, Tu, Vo',
+  'An, Do, He, Ho, Ma, My, O, Oh, Pak, Sai, So, Tam, To, Tu, Vo',
 );
 
 /** Typical endings of surnames, and frequent surnames that have none. */
