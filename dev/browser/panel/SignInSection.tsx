@@ -13,6 +13,8 @@ async function fetchSignInCode(apiUrl: string, email: string): Promise<string | 
 }
 
 async function signInToDemoAccount(apiUrl: string): Promise<void> {
+  // The panel appears before the app has launched.
+  await waitForAppElement('screen-');
   if (!findAppElement('input-email')) throw new Error('Go to the Welcome screen first.');
   await fillAppInput('input-email', DEMO_EMAIL);
   (await waitForAppElement('button-send-code')).click();

@@ -12,9 +12,9 @@ export function getAppWindow(): Window & typeof globalThis {
   return appWindow as Window & typeof globalThis;
 }
 
-/** Returns the visible element of the app with `testId`, if any. */
+/** Returns the app's visible element whose test id is `testId`, or begins with it if it ends in `-`. */
 export function findAppElement(testId: string): HTMLInputElement | undefined {
-  const selector = `[data-testid="${testId}"]`;
+  const selector = `[data-testid${testId.endsWith('-') ? '^=' : '='}"${testId}"]`;
   return [...getAppWindow().document.querySelectorAll<HTMLInputElement>(selector)].find((element) =>
     element.checkVisibility(),
   );
