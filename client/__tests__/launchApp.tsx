@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { createTestServices } from './createTestServices';
 
@@ -11,6 +11,11 @@ export async function flushUpdates() {
   for (let roundIndex = 0; roundIndex < 6; roundIndex++) {
     await act(() => jest.advanceTimersByTimeAsync(50));
   }
+}
+
+export async function pressControl(testID: string, nativeEvent = {}) {
+  fireEvent.press(screen.getAllByTestId(testID)[0], { nativeEvent });
+  await flushUpdates();
 }
 
 /** Renders the whole app, offline and on fake timers. */

@@ -14,18 +14,13 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { showDialog } from '@/stores/dialogStore';
 import { eraseSettings, updateSettings } from '@/stores/settingsStore';
 import { App } from '../App';
-import { flushUpdates, launchApp } from './launchApp';
+import { flushUpdates, launchApp, pressControl } from './launchApp';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 const TopmostLayer = Platform.OS === 'ios' ? FullWindowOverlay : Modal;
 
 beforeEach(eraseSettings);
-
-async function pressControl(testID: string, nativeEvent = {}) {
-  fireEvent.press(screen.getAllByTestId(testID)[0], { nativeEvent });
-  await flushUpdates();
-}
 
 function getTopmostLayer(testID: string) {
   return screen

@@ -38,6 +38,37 @@ test('creates, edits and deletes a milestone with a live count', async ({ page, 
   await expect(page.getByText('Create your first milestone')).toBeVisible();
 });
 
+test('an excluded word stops removals from counting', async ({ page, openAccount }) => {
+  const procedures = [
+    'Chest drain',
+    'Chest drain removal',
+    'Chest drain removal; chest drain insertion',
+  ];
+  const account = await openAccount({
+    entries: procedures.map((procedure) => ({ procedure })),
+    milestones: [{ name: 'Chest drains', keywords: ['chest drain'] }],
+  });
+  const preview = page.getByTestId('card-match-preview');
+  const detail = page.getByTestId('screen-milestone-detail');
+  await page.getByTestId('tab-progress').click();
+  await page.getByTestId('card-milestone').click();
+  await page.getByTestId('button-edit-milestone').click();
+  await expect(preview).toContainText('3 entries count now');
+
+  await page.getByTestId('button-exclude-procedures').click();
+  await expect(page.getByTestId('input-excluded-keyword')).toBeFocused();
+  await page.keyboard.type('removal');
+  await expect(preview).toContainText('2 entries count now');
+  await expect(page.getByTestId('list-excluded-procedures')).toContainText('Chest drain removal');
+  await page.getByTestId('button-save-milestone').click();
+
+  await expect(detail).toContainText('20%');
+  await expect(detail).toContainText('except “removal”');
+  await expect
+    .poll(async () => (await account.api.exportData()).milestones)
+    .toMatchObject([{ excludedKeywords: ['removal'] }]);
+});
+
 test('a free user picks template rows up to the limit', async ({ page, openAccount }) => {
   await openAccount({ milestones: [{}] });
   await page.getByTestId('tab-progress').click();

@@ -1,6 +1,7 @@
 import type { AccountCipher } from '@server/crypto/accountCipher';
 import type { records } from '@server/db/schema';
 import type { Conflict, EntryRecord, MilestoneRecord, RecordType } from '@shared/api';
+import { MILESTONE_DEFAULTS } from '@shared/milestone';
 import type { Badge } from '@shared/progress';
 
 export type RecordVersion = EntryRecord | MilestoneRecord;
@@ -52,11 +53,27 @@ export function encryptRecord(cipher: AccountCipher, { value, ...row }: StoredRe
   return { ...row, ciphertext: cipher.encryptJson(formatRecordKey(row), value) };
 }
 
+function completeMilestone<Version extends RecordVersion>(version: Version): Version {
+  return version.deletedAt ? version : { ...MILESTONE_DEFAULTS, ...version };
+}
+
+/** Adds the fields that did not exist when `record` was stored. SQL cannot migrate ciphertext. */
+function migrateRecord(record: StoredRecord): StoredRecord {
+  if (record.type === 'milestone') {
+    const state = record.value as RecordState;
+    return { ...record, value: { ...state, current: completeMilestone(state.current) } };
+  }
+  if (record.type !== 'conflict') return record;
+  const conflict = record.value as Conflict;
+  if (conflict.recordType !== 'milestone' || !conflict.record) return record;
+  return { ...record, value: { ...conflict, record: completeMilestone(conflict.record) } };
+}
+
 export function decryptRecord(
   cipher: AccountCipher,
   { ciphertext, ...row }: RecordRow,
 ): StoredRecord {
-  return { ...row, value: cipher.decryptJson(formatRecordKey(row), ciphertext) };
+  return migrateRecord({ ...row, value: cipher.decryptJson(formatRecordKey(row), ciphertext) });
 }
 
 export function groupRecords(storedRecords: StoredRecord[]): RecordGroups {

@@ -41,6 +41,8 @@ export const liveEntryWriteSchema = entrySchema
   .partial(createKeyMask(ENTRY_DEFAULTS))
   .extend(liveWriteShape);
 export const liveMilestoneWriteSchema = milestoneSchema
+  // The default would overwrite the stored list when a write omits the field.
+  .extend({ excludedKeywords: milestoneFieldsSchema.shape.excludedKeywords })
   .partial(createKeyMask(MILESTONE_DEFAULTS))
   .extend(liveWriteShape);
 type TombstoneWrite = z.infer<typeof tombstoneWriteSchema>;

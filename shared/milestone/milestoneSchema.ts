@@ -24,6 +24,8 @@ const milestoneRulesSchema = z.object({
   keywords: keywordsSchema,
   /** Match only at word boundaries: `OS` must not match "laparoskopie". */
   wholeWordKeywords: keywordsSchema,
+  /** Each cancels the listed procedure that contains it. */
+  excludedKeywords: keywordsSchema,
   matchesAnyProcedure: z.boolean(),
   roles: z.array(roleSchema).min(1, 'role_required').max(ROLES.length, 'too_many_items'),
 });
@@ -48,6 +50,8 @@ export type MilestoneFields = z.infer<typeof milestoneFieldsSchema>;
 
 export const milestoneSchema = milestoneFieldsSchema.extend({
   id: idSchema,
+  /** Absent in older exports and in the replies of an older server. */
+  excludedKeywords: keywordsSchema.default([]),
   /** Derived on each device; it never causes a sync conflict. */
   completedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
@@ -59,6 +63,7 @@ export type Milestone = z.infer<typeof milestoneSchema>;
 export const MILESTONE_DEFAULTS = {
   keywords: [],
   wholeWordKeywords: [],
+  excludedKeywords: [],
   matchesAnyProcedure: false,
   initialCount: 0,
   dueDate: null,

@@ -1,6 +1,7 @@
 import type { EntryFields, Role } from '@shared/entry';
 import type { MilestoneRules } from '@shared/milestone';
 import { normalizeText, splitWords } from '@shared/text';
+import { removeExcludedItems } from './exclusions';
 
 export type MilestoneTags = Pick<EntryFields, 'milestoneIds' | 'excludedMilestoneIds'>;
 export type MatchableEntry = Pick<EntryFields, 'procedure' | 'role'> & Partial<MilestoneTags>;
@@ -23,6 +24,8 @@ export interface NormalizedRules {
   keyPatterns: string[];
   /** Substrings of `procedureWords`. */
   wordPatterns: string[];
+  /** The normalized `excludedKeywords`. */
+  excludedPatterns: string[];
 }
 
 function delimitWords(text: string): string {
@@ -50,7 +53,25 @@ export function normalizeRules(milestone: MatchableMilestone): NormalizedRules {
     matchesAnyProcedure: milestone.matchesAnyProcedure ?? false,
     keyPatterns: milestone.keywords.map(normalizeText).filter(isNonBlank),
     wordPatterns: (milestone.wholeWordKeywords ?? []).map(delimitWords).filter(isNonBlank),
+    excludedPatterns: (milestone.excludedKeywords ?? []).map(normalizeText).filter(isNonBlank),
   };
+}
+
+function matchesProcedure(key: string, words: string, rules: NormalizedRules): boolean {
+  return (
+    rules.matchesAnyProcedure ||
+    rules.keyPatterns.some((pattern) => key.includes(pattern)) ||
+    rules.wordPatterns.some((pattern) => words.includes(pattern))
+  );
+}
+
+/** Returns whether `procedureKey` has an excluded keyword and lists no other matching procedure. */
+export function isProcedureExcluded(procedureKey: string, rules: NormalizedRules): boolean {
+  const remainingTexts = removeExcludedItems(procedureKey, rules.excludedPatterns);
+  return (
+    remainingTexts !== null &&
+    !remainingTexts.some((text) => matchesProcedure(text, delimitWords(text), rules))
+  );
 }
 
 /** `matchesMilestone` for callers that normalize once and compare many pairs. */
@@ -61,9 +82,8 @@ export function matchesNormalizedRules(entry: NormalizedEntry, rules: Normalized
   }
   return (
     rules.roles.includes(entry.role) &&
-    (rules.matchesAnyProcedure ||
-      rules.keyPatterns.some((pattern) => entry.procedureKey.includes(pattern)) ||
-      rules.wordPatterns.some((pattern) => entry.procedureWords.includes(pattern)))
+    matchesProcedure(entry.procedureKey, entry.procedureWords, rules) &&
+    !isProcedureExcluded(entry.procedureKey, rules)
   );
 }
 

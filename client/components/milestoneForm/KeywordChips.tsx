@@ -2,11 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import WholeWord from 'lucide-react-native/icons/whole-word';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ChipGroup, ListGroup, OptionRow, Sheet, TextButton } from '@/components/ui';
+import { Button, Chip, ListGroup, OptionRow, Sheet } from '@/components/ui';
 import { KEYWORD_KINDS, listKeywords, type KeywordKind } from '@/lib/milestone';
 import type { KeywordSet } from '@shared/catalog';
-
-const COLLAPSED_KEYWORD_COUNT = 8;
+import { KeywordList } from './KeywordList';
 
 interface KeywordChipsProps {
   set: KeywordSet;
@@ -17,9 +16,6 @@ interface KeywordChipsProps {
 /** The confirmed keywords. Each opens a sheet that changes how it matches or removes it. */
 export function KeywordChips({ set, onChangeKind }: KeywordChipsProps): ReactNode {
   const { t } = useTranslation();
-  const keywords = [...new Set(listKeywords(set))];
-  // Only keywords present on mount are collapsed, so that an added one is always visible.
-  const [hiddenKeywords, setHiddenKeywords] = useState(keywords.slice(COLLAPSED_KEYWORD_COUNT));
   const [openKeyword, setOpenKeyword] = useState<string | null>(null);
 
   function changeKind(keyword: string, kind: KeywordKind | null): void {
@@ -28,10 +24,9 @@ export function KeywordChips({ set, onChangeKind }: KeywordChipsProps): ReactNod
   }
 
   return (
-    <ChipGroup>
-      {keywords
-        .filter((keyword) => !hiddenKeywords.includes(keyword))
-        .map((keyword) => {
+    <>
+      <KeywordList keywords={listKeywords(set)}>
+        {(keyword) => {
           const isWholeWord = set.wholeWordKeywords.includes(keyword);
           return (
             <Chip
@@ -46,13 +41,8 @@ export function KeywordChips({ set, onChangeKind }: KeywordChipsProps): ReactNod
               testID={isWholeWord ? 'chip-whole-word-keyword' : 'chip-keyword'}
             />
           );
-        })}
-      {hiddenKeywords.length > 0 && (
-        <TextButton
-          label={t('milestone.form.showAllKeywords', { keywordCount: keywords.length })}
-          onPress={() => setHiddenKeywords([])}
-        />
-      )}
+        }}
+      </KeywordList>
       {openKeyword !== null && (
         <Sheet title={openKeyword} onClose={() => setOpenKeyword(null)} testID="sheet-keyword">
           <ListGroup role="radiogroup" aria-label={openKeyword}>
@@ -76,6 +66,6 @@ export function KeywordChips({ set, onChangeKind }: KeywordChipsProps): ReactNod
           />
         </Sheet>
       )}
-    </ChipGroup>
+    </>
   );
 }

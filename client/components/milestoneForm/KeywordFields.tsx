@@ -1,18 +1,9 @@
 import Languages from 'lucide-react-native/icons/languages';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
-import {
-  AppText,
-  IconButton,
-  IconCircle,
-  PressableCard,
-  Row,
-  Stack,
-  TextField,
-} from '@/components/ui';
+import { AppText, IconCircle, PressableCard, Row, Stack } from '@/components/ui';
 import { DURATION_MS } from '@/constants/theme';
 import type { MilestoneEditor } from '@/hooks/milestone/useMilestoneEditor';
 import { useLocale } from '@/hooks/useLocale';
@@ -25,6 +16,7 @@ import {
 } from '@/lib/milestone';
 import type { KeywordSet } from '@shared/catalog';
 import { KeywordChips } from './KeywordChips';
+import { KeywordInput } from './KeywordInput';
 
 interface SuggestionCardProps extends KeywordSet {
   keywordText: string;
@@ -86,7 +78,6 @@ export function KeywordFields({
   const wholeWordKeywords = useWatch({ control, name: 'wholeWordKeywords' });
   const { field: typed } = useController({ control, name: 'typedKeywords' });
   const [confirmedText, setConfirmedText] = useState('');
-  const error = errors.keywords ?? errors.wholeWordKeywords;
 
   function appendKeywords(additions: KeywordSet): void {
     updateKeywords((set) => addKeywords(set, additions));
@@ -100,30 +91,16 @@ export function KeywordFields({
 
   return (
     <Stack gap="xs">
-      <TextField
+      <KeywordInput
         ref={ref}
         label={t('milestone.fields.keywords')}
         hint={t('milestone.hints.keywords')}
         placeholder={t('milestone.form.keywordPlaceholder')}
         value={typed.value}
         onChangeText={typed.onChange}
-        onSubmitEditing={confirmTypedKeywords}
-        submitBehavior="submit"
-        // An error without a message belongs to one keyword, whose only rule is its length.
-        error={error && (error.message ?? 'too_long')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        trailing={
-          typed.value !== '' && (
-            <IconButton
-              icon={Plus}
-              color="accent"
-              label={t('milestone.form.add')}
-              onPress={confirmTypedKeywords}
-              testID="button-add-keyword"
-            />
-          )
-        }
+        onConfirm={confirmTypedKeywords}
+        error={errors.keywords ?? errors.wholeWordKeywords}
+        confirmTestID="button-add-keyword"
         testID="input-keyword"
       />
       <KeywordChips

@@ -8,24 +8,45 @@ import { DURATION_MS } from '@/constants/theme';
 import type { MilestoneControl } from '@/hooks/milestone/useMilestoneEditor';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useLocale';
-import { previewRules, type RulePreview } from '@/lib/db';
+import { previewExcludedEntries, previewRules, type RulePreview } from '@/lib/db';
 import { listKeywords, toMilestoneFields, type MilestoneFormValues } from '@/lib/milestone';
 import type { SqlConnection } from '@/services/types';
 import { ROLES } from '@shared/entry';
 import type { MilestoneRules } from '@shared/milestone';
 
 function selectRules(values: MilestoneFormValues): MilestoneRules {
-  const { keywords, wholeWordKeywords, matchesAnyProcedure, roles } = toMilestoneFields(values);
-  return { keywords, wholeWordKeywords, matchesAnyProcedure, roles };
+  const { keywords, wholeWordKeywords, excludedKeywords, matchesAnyProcedure, roles } =
+    toMilestoneFields(values);
+  return { keywords, wholeWordKeywords, excludedKeywords, matchesAnyProcedure, roles };
 }
 
 async function readPreview(
   connection: SqlConnection,
   rules: MilestoneRules & { id?: string },
-): Promise<RulePreview & { otherRoleCount: number }> {
+): Promise<RulePreview & { otherRoleCount: number; excluded: RulePreview }> {
   const preview = await previewRules(connection, rules);
   const allRolesPreview = await previewRules(connection, { ...rules, roles: [...ROLES] });
-  return { ...preview, otherRoleCount: allRolesPreview.entryCount - preview.entryCount };
+  return {
+    ...preview,
+    otherRoleCount: allRolesPreview.entryCount - preview.entryCount,
+    excluded: await previewExcludedEntries(connection, rules),
+  };
+}
+
+function ExampleRows({ examples }: Pick<RulePreview, 'examples'>): ReactNode {
+  const { formatNumber } = useFormatters();
+  return examples.map((example) => (
+    <Row key={example.text} gap="md" accessible>
+      <Stack isFlexible>
+        <AppText variant="small" color="textSecondary" numberOfLines={1}>
+          {example.text}
+        </AppText>
+      </Stack>
+      <AppText variant="smallStrong" isTabular>
+        {formatNumber(example.entryCount)}
+      </AppText>
+    </Row>
+  ));
 }
 
 interface MatchPreviewProps {
@@ -37,7 +58,6 @@ interface MatchPreviewProps {
 /** A live count of the entries that the form's rules match, with the most frequent of them. */
 export function MatchPreview({ control, milestoneId }: MatchPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const [rules] = useDebounce(useWatch({ control, compute: selectRules }), DURATION_MS.debounce);
   const query = useDatabaseQuery(
     ['rulePreview', milestoneId, rules],
@@ -47,7 +67,7 @@ export function MatchPreview({ control, milestoneId }: MatchPreviewProps): React
   const isManualOnly = !rules.matchesAnyProcedure && listKeywords(rules).length === 0;
   return (
     <QueryView query={query}>
-      {({ entryCount, examples, otherRoleCount }) => (
+      {({ entryCount, examples, otherRoleCount, excluded }) => (
         <Card testID="card-match-preview">
           <Row gap="md">
             <IconCircle icon={ListChecks} />
@@ -57,18 +77,7 @@ export function MatchPreview({ control, milestoneId }: MatchPreviewProps): React
               </AppText>
             </Stack>
           </Row>
-          {examples.map((example) => (
-            <Row key={example.text} gap="md" accessible>
-              <Stack isFlexible>
-                <AppText variant="small" color="textSecondary" numberOfLines={1}>
-                  {example.text}
-                </AppText>
-              </Stack>
-              <AppText variant="smallStrong" isTabular>
-                {formatNumber(example.entryCount)}
-              </AppText>
-            </Row>
-          ))}
+          <ExampleRows examples={examples} />
           {isManualOnly && <Note text={t('milestone.preview.manualOnly')} />}
           {otherRoleCount > 0 && (
             <Note
@@ -76,6 +85,16 @@ export function MatchPreview({ control, milestoneId }: MatchPreviewProps): React
                 entries: t('common.entryCount', { count: otherRoleCount }),
               })}
             />
+          )}
+          {excluded.entryCount > 0 && (
+            <Stack gap="sm" testID="list-excluded-procedures">
+              <AppText variant="smallStrong">
+                {t('milestone.preview.excluded', {
+                  entries: t('common.entryCount', { count: excluded.entryCount }),
+                })}
+              </AppText>
+              <ExampleRows examples={excluded.examples} />
+            </Stack>
           )}
         </Card>
       )}

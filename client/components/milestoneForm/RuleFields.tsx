@@ -5,6 +5,7 @@ import { RoleField } from '@/components/entry/RoleField';
 import { ListGroup, OptionRow } from '@/components/ui';
 import type { MilestoneEditor } from '@/hooks/milestone/useMilestoneEditor';
 import { toggleRole } from '@shared/entry';
+import { ExcludedKeywordFields } from './ExcludedKeywordFields';
 import { KeywordFields } from './KeywordFields';
 
 /** The fields that decide which entries count. */
@@ -37,6 +38,7 @@ export function RuleFields({ editor }: { editor: MilestoneEditor }): ReactNode {
         />
       </ListGroup>
       {!anyProcedure.value && <KeywordFields editor={editor} />}
+      <ExcludedKeywordFields editor={editor} />
     </>
   );
 }

@@ -31,6 +31,7 @@ export interface MilestoneEditor {
   control: MilestoneControl;
   /** Replaces the confirmed keywords with the result of `update`. */
   updateKeywords: (update: (set: KeywordSet) => KeywordSet) => void;
+  setExcludedKeywords: (excludedKeywords: string[]) => void;
   saveMilestone: () => Promise<void>;
   confirmDeletion: () => Promise<void>;
 }
@@ -63,6 +64,10 @@ export function useMilestoneEditor(
     const set = update(getValues());
     for (const kind of KEYWORD_KINDS)
       setValue(kind, set[kind], { shouldDirty: true, shouldValidate: true });
+  }
+
+  function setExcludedKeywords(excludedKeywords: string[]): void {
+    setValue('excludedKeywords', excludedKeywords, { shouldDirty: true, shouldValidate: true });
   }
 
   async function storeFields(fields: MilestoneFields): Promise<void> {
@@ -113,5 +118,5 @@ export function useMilestoneEditor(
     showToast({ title: t('milestone.deletion.done') });
   }
 
-  return { control, updateKeywords, saveMilestone, confirmDeletion };
+  return { control, updateKeywords, setExcludedKeywords, saveMilestone, confirmDeletion };
 }

@@ -6,7 +6,11 @@ export * from './entries/entryWrites';
 export * from './entries/suggestions';
 export * from './keyValues';
 export * from './milestones/milestoneProgress';
-export { listMilestones, previewRules } from './milestones/milestoneQueries';
+export {
+  listMilestones,
+  previewExcludedEntries,
+  previewRules,
+} from './milestones/milestoneQueries';
 export type { CountedMilestone, RulePreview } from './milestones/milestoneQueries';
 export * from './milestones/milestoneWrites';
 export * from './profile';

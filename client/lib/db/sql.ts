@@ -19,6 +19,10 @@ export function joinConditions(conditions: SqlFragment[], operator: 'AND' | 'OR'
   };
 }
 
+export function negateCondition({ sql, parameters }: SqlFragment): SqlFragment {
+  return { sql: `NOT (${sql})`, parameters };
+}
+
 /** Uses `instr` and not `LIKE`, so that `%` and `_` in `substring` are ordinary characters. */
 export function createContainsCondition(column: string, substring: string): SqlFragment {
   return createFragment(`instr(${column}, ?) > 0`, substring);

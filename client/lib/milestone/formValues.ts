@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { MILESTONE_DEFAULTS, milestoneFieldsSchema, type MilestoneFields } from '@shared/milestone';
-import { addKeywords, parseKeywords } from './keywords';
+import { addExcludedKeywords, addKeywords, parseKeywords } from './keywords';
 
 export interface MilestoneFormValues extends Omit<MilestoneFields, 'targetCount' | 'initialCount'> {
   targetCount: string;
   initialCount: string;
   /** The text in the keyword input. It counts without being confirmed. */
   typedKeywords: string;
+  /** The same for the input of `excludedKeywords`. */
+  typedExcludedKeywords: string;
 }
 
 export function createFormValues({
@@ -23,6 +25,7 @@ export function createFormValues({
     targetCount: targetCount ? String(targetCount) : '',
     initialCount: initialCount ? String(initialCount) : '',
     typedKeywords: '',
+    typedExcludedKeywords: '',
   };
 }
 
@@ -34,11 +37,13 @@ function parseCount(text: string): number {
 /** Converts the form's text to fields, without validating them. */
 export function toMilestoneFields({
   typedKeywords,
+  typedExcludedKeywords,
   ...values
 }: MilestoneFormValues): MilestoneFields {
   return {
     ...values,
     ...addKeywords(values, parseKeywords(typedKeywords)),
+    excludedKeywords: addExcludedKeywords(values.excludedKeywords, typedExcludedKeywords),
     targetCount: parseCount(values.targetCount),
     initialCount: parseCount(values.initialCount),
   };

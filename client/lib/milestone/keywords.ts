@@ -21,15 +21,20 @@ function filterKeywords(set: KeywordSet, isKept: (keyword: string) => boolean): 
   };
 }
 
-/** Returns the distinct members of `additions` that `set` has in neither kind. */
-function findNewKeywords(set: KeywordSet, additions: KeywordSet): KeywordSet {
-  const seenKeys = new Set(listKeywords(set).map(normalizeText));
-  return filterKeywords(additions, (keyword) => {
+/** Returns a predicate that accepts each keyword once, and none of `existingKeywords`. */
+function createDuplicateFilter(existingKeywords: string[]): (keyword: string) => boolean {
+  const seenKeys = new Set(existingKeywords.map(normalizeText));
+  return (keyword) => {
     const key = normalizeText(keyword);
     if (seenKeys.has(key)) return false;
     seenKeys.add(key);
     return true;
-  });
+  };
+}
+
+/** Returns the distinct members of `additions` that `set` has in neither kind. */
+function findNewKeywords(set: KeywordSet, additions: KeywordSet): KeywordSet {
+  return filterKeywords(additions, createDuplicateFilter(listKeywords(set)));
 }
 
 export function addKeywords(set: KeywordSet, additions: KeywordSet): KeywordSet {
@@ -50,12 +55,24 @@ export function setKeywordKind(
   return kind ? { ...remainder, [kind]: [...remainder[kind], keyword] } : remainder;
 }
 
-/** Splits `text` at commas and semicolons. An abbreviation becomes a whole-word keyword. */
-export function parseKeywords(text: string): KeywordSet {
-  const items = text
+function splitKeywords(text: string): string[] {
+  return text
     .split(/[,;\n]/)
     .map((item) => item.trim())
     .filter((item) => normalizeText(item) !== '');
+}
+
+/** Returns `excludedKeywords` followed by the new ones among those that `text` lists. */
+export function addExcludedKeywords(excludedKeywords: string[], text: string): string[] {
+  return [
+    ...excludedKeywords,
+    ...splitKeywords(text).filter(createDuplicateFilter(excludedKeywords)),
+  ];
+}
+
+/** Splits `text` at commas and semicolons. An abbreviation becomes a whole-word keyword. */
+export function parseKeywords(text: string): KeywordSet {
+  const items = splitKeywords(text);
   return {
     keywords: items.filter((item) => !isAbbreviation(item)),
     wholeWordKeywords: items.filter(isAbbreviation),

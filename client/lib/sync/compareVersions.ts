@@ -53,6 +53,7 @@ function describeMilestone(
     dueDate: milestone.dueDate && formatters.formatDate(milestone.dueDate),
     keywords: milestone.keywords.join(', '),
     wholeWordKeywords: milestone.wholeWordKeywords.join(', '),
+    excludedKeywords: milestone.excludedKeywords.join(', '),
     matchesAnyProcedure: t(
       milestone.matchesAnyProcedure ? 'sync.conflict.yes' : 'sync.conflict.no',
     ),

@@ -7,6 +7,7 @@ export const milestone = {
     dueDate: 'Termín',
     keywords: 'Klíčová slova',
     wholeWordKeywords: 'Celá slova',
+    excludedKeywords: 'Vyloučená slova',
     matchesAnyProcedure: 'Libovolný výkon',
     roles: 'Role',
   },
@@ -15,6 +16,8 @@ export const milestone = {
     initialCount: 'Výkony zapsané jinde',
     dueDate: 'Podle termínu zkoušky uvidíte, zda stíháte.',
     keywords: 'Záznam se počítá, pokud název výkonu obsahuje některé z nich.',
+    excludedKeywords:
+      'Výkon, který některé obsahuje, se nepočítá. Výkony oddělené čárkou, středníkem, „+“ nebo „a“ se posuzují každý zvlášť.',
     matchesAnyProcedure: 'Například 500 operací celkem',
   },
   form: {
@@ -30,6 +33,9 @@ export const milestone = {
     suggestion: '{{name}}: další názvy a zkratky',
     showAllKeywords: 'Zobrazit všechna ({{keywordCount}})',
     removeKeyword: 'Odebrat klíčové slovo',
+    excludeProcedures: 'Vyloučit některé výkony',
+    excludedKeywordPlaceholder: 'Například extrakce',
+    removeExcludedKeyword: 'Odebrat vyloučené slovo',
     removeDueDate: 'Odebrat termín',
   },
   keywordKinds: {
@@ -55,6 +61,7 @@ export const milestone = {
     matchCount_many: 'Nyní se počítá {{count, number}} záznamu',
     matchCount_other: 'Nyní se počítá {{count, number}} záznamů',
     manualOnly: 'Bez klíčového slova se počítají jen ručně přiřazené záznamy.',
+    excluded: 'Nezapočítáno kvůli vyloučenému slovu: {{entries}}',
     otherRoles: 'Nezapočítáno kvůli jiné roli: {{entries}}',
   },
   deletion: {

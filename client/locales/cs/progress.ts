@@ -91,6 +91,7 @@ export const progress = {
   rules: {
     keyword: '„{{keyword}}“',
     wholeWord: 'celé slovo „{{keyword}}“',
+    excluded: 'kromě „{{keyword}}“',
     anyProcedure: 'Libovolný výkon',
     anyRole: 'Libovolná role',
     manualOnly: 'Jen ručně přiřazené záznamy',

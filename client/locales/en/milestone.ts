@@ -7,6 +7,7 @@ export const milestone = {
     dueDate: 'Due date',
     keywords: 'Keywords',
     wholeWordKeywords: 'Whole words',
+    excludedKeywords: 'Excluded words',
     matchesAnyProcedure: 'Any procedure',
     roles: 'Roles',
   },
@@ -15,6 +16,8 @@ export const milestone = {
     initialCount: 'Done, but not logged here',
     dueDate: 'With your exam date, Sutura shows whether you’re on track.',
     keywords: 'An entry counts when its procedure contains one of them.',
+    excludedKeywords:
+      'A procedure that contains one doesn’t count. Procedures separated by a comma, semicolon, “+” or “and” are checked one by one.',
     matchesAnyProcedure: 'For a goal like 500 as operator',
   },
   form: {
@@ -30,6 +33,9 @@ export const milestone = {
     suggestion: 'More spellings of {{name}}',
     showAllKeywords: 'Show all ({{keywordCount}})',
     removeKeyword: 'Remove keyword',
+    excludeProcedures: 'Exclude some procedures',
+    excludedKeywordPlaceholder: 'For example removal',
+    removeExcludedKeyword: 'Remove excluded word',
     removeDueDate: 'Remove due date',
   },
   keywordKinds: {
@@ -53,6 +59,7 @@ export const milestone = {
     matchCount_one: '{{count, number}} entry counts now',
     matchCount_other: '{{count, number}} entries count now',
     manualOnly: 'Without a keyword, only the entries that you tag count.',
+    excluded: 'Not counted because of an excluded word: {{entries}}',
     otherRoles: 'Not counted because of the role: {{entries}}',
   },
   deletion: {

@@ -81,6 +81,7 @@ export const progress = {
   rules: {
     keyword: '“{{keyword}}”',
     wholeWord: 'whole word “{{keyword}}”',
+    excluded: 'except “{{keyword}}”',
     anyProcedure: 'Any procedure',
     anyRole: 'Any role',
     manualOnly: 'Only entries that you tag',

@@ -7,6 +7,7 @@ export const milestone = {
     dueDate: 'Termín',
     keywords: 'Kľúčové slová',
     wholeWordKeywords: 'Celé slová',
+    excludedKeywords: 'Vylúčené slová',
     matchesAnyProcedure: 'Ľubovoľný výkon',
     roles: 'Roly',
   },
@@ -15,6 +16,8 @@ export const milestone = {
     initialCount: 'Výkony zapísané inde',
     dueDate: 'Podľa termínu atestácie uvidíte, či stíhate.',
     keywords: 'Záznam sa počíta, ak názov výkonu obsahuje niektoré z nich.',
+    excludedKeywords:
+      'Výkon, ktorý niektoré obsahuje, sa nepočíta. Výkony oddelené čiarkou, bodkočiarkou, „+“ alebo „a“ sa posudzujú každý zvlášť.',
     matchesAnyProcedure: 'Napríklad 500 operácií celkovo',
   },
   form: {
@@ -30,6 +33,9 @@ export const milestone = {
     suggestion: '{{name}}: ďalšie názvy a skratky',
     showAllKeywords: 'Zobraziť všetky ({{keywordCount}})',
     removeKeyword: 'Odstrániť kľúčové slovo',
+    excludeProcedures: 'Vylúčiť niektoré výkony',
+    excludedKeywordPlaceholder: 'Napríklad extrakcia',
+    removeExcludedKeyword: 'Odstrániť vylúčené slovo',
     removeDueDate: 'Odstrániť termín',
   },
   keywordKinds: {
@@ -55,6 +61,7 @@ export const milestone = {
     matchCount_many: 'Teraz sa počíta {{count, number}} záznamu',
     matchCount_other: 'Teraz sa počíta {{count, number}} záznamov',
     manualOnly: 'Bez kľúčového slova sa počítajú len ručne priradené záznamy.',
+    excluded: 'Nezapočítané pre vylúčené slovo: {{entries}}',
     otherRoles: 'Nezapočítané pre inú rolu: {{entries}}',
   },
   deletion: {

@@ -91,6 +91,7 @@ export const progress = {
   rules: {
     keyword: '„{{keyword}}“',
     wholeWord: 'celé slovo „{{keyword}}“',
+    excluded: 'okrem „{{keyword}}“',
     anyProcedure: 'Ľubovoľný výkon',
     anyRole: 'Ľubovoľná rola',
     manualOnly: 'Len ručne priradené záznamy',

@@ -48,10 +48,21 @@ describe('writes', () => {
     expect(reply.entries).toMatchObject([{ notes: null, supervisorName: 'Novák' }]);
   });
 
+  it('keeps excludedKeywords when a write omits them', async () => {
+    const phone = await signInDevice(server);
+    const milestone = createMilestone();
+    await phone.sync({ milestones: [{ ...milestone, excludedKeywords: ['disk'] }] });
+    const reply = await phone.sync({
+      milestones: [{ ...milestone, baseRevision: 1, updatedAt: getTimestamp(1), targetCount: 5 }],
+    });
+    expect(reply.milestones).toMatchObject([{ targetCount: 5, excludedKeywords: ['disk'] }]);
+  });
+
   it('clears lists, flags and counts with null', async () => {
     const phone = await signInDevice(server);
     const milestone = createMilestone({
       keywords: ['hern'],
+      excludedKeywords: ['disk'],
       matchesAnyProcedure: true,
       initialCount: 3,
     });

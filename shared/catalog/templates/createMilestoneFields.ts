@@ -20,6 +20,7 @@ export function createTemplateMilestone(row: TemplateRow, locale: Locale): Miles
     type: 'curriculum',
     targetCount,
     roles: [...roles],
+    excludedKeywords: [],
     matchesAnyProcedure: false,
     initialCount: 0,
     dueDate: null,

@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import TagIcon from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -10,11 +11,13 @@ import type { Milestone } from '@shared/milestone';
 import { Collapsible } from '../Collapsible';
 
 const COLLAPSED_KEYWORD_COUNT = 4;
+const COLLAPSED_EXCLUDED_KEYWORD_COUNT = 2;
 
 /** What counts toward a milestone, as tags. */
 export function MilestoneRules({ milestone }: { milestone: Milestone }): ReactNode {
   const { t } = useTranslation();
-  const { keywords, wholeWordKeywords, matchesAnyProcedure, initialCount } = milestone;
+  const { keywords, wholeWordKeywords, excludedKeywords, matchesAnyProcedure, initialCount } =
+    milestone;
   const roles = ROLES.filter((role) => milestone.roles.includes(role));
   const procedureLabels = matchesAnyProcedure
     ? [t('progress.rules.anyProcedure')]
@@ -33,23 +36,40 @@ export function MilestoneRules({ milestone }: { milestone: Milestone }): ReactNo
   }
 
   return (
-    <Row canWrap style={styles.rules} testID="list-rules">
-      {renderRoles()}
-      {initialCount > 0 && (
-        <Tag
-          icon={BookOpen}
-          color="info"
-          label={t('progress.rules.initialCount', { initialCount })}
-        />
+    <>
+      <Row canWrap style={styles.rules} testID="list-rules">
+        {renderRoles()}
+        {initialCount > 0 && (
+          <Tag
+            icon={BookOpen}
+            color="info"
+            label={t('progress.rules.initialCount', { initialCount })}
+          />
+        )}
+        <Collapsible
+          items={procedureLabels}
+          collapsedCount={COLLAPSED_KEYWORD_COUNT}
+          testID="button-expand-keywords"
+        >
+          {(labels) => labels.map((label, index) => <Tag key={index} label={label} />)}
+        </Collapsible>
+      </Row>
+      {procedureLabels.length > 0 && excludedKeywords.length > 0 && (
+        <Row canWrap style={styles.rules} testID="list-excluded-keywords">
+          <Collapsible
+            items={excludedKeywords}
+            collapsedCount={COLLAPSED_EXCLUDED_KEYWORD_COUNT}
+            testID="button-expand-excluded-keywords"
+          >
+            {(visibleKeywords) =>
+              visibleKeywords.map((keyword, index) => (
+                <Tag key={index} icon={Ban} label={t('progress.rules.excluded', { keyword })} />
+              ))
+            }
+          </Collapsible>
+        </Row>
       )}
-      <Collapsible
-        items={procedureLabels}
-        collapsedCount={COLLAPSED_KEYWORD_COUNT}
-        testID="button-expand-keywords"
-      >
-        {(labels) => labels.map((label, index) => <Tag key={index} label={label} />)}
-      </Collapsible>
-    </Row>
+    </>
   );
 }
 

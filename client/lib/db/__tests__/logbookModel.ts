@@ -9,15 +9,23 @@ export function foldText(text) {
   return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }
 
-export function matchesRules(entry, milestone) {
-  const procedure = foldText(entry.procedure);
+function matchesProcedure(procedure, milestone) {
+  const containsKeyword = (keyword) => procedure.includes(foldText(keyword));
   return (
-    milestone.roles.includes(entry.role) &&
+    !milestone.excludedKeywords.some(containsKeyword) &&
     (milestone.matchesAnyProcedure ||
-      milestone.keywords.some((keyword) => procedure.includes(foldText(keyword))) ||
+      milestone.keywords.some(containsKeyword) ||
       milestone.wholeWordKeywords.some((keyword) =>
         new RegExp(`\\b${foldText(keyword)}\\b`).test(procedure),
       ))
+  );
+}
+
+export function matchesRules(entry, milestone) {
+  const procedures = foldText(entry.procedure).split(',');
+  return (
+    milestone.roles.includes(entry.role) &&
+    procedures.some((procedure) => matchesProcedure(procedure, milestone))
   );
 }
 

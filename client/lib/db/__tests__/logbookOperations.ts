@@ -28,6 +28,8 @@ const newEntry = fc.record({
         'Laparoskopie',
         'OS, hernia',
         'Herniae 20%',
+        'Revízia OS',
+        'Revize OS, apendektomie',
       ),
       role: fc.constantFrom(...ROLES),
       setting: fc.constantFrom(null, 'Sála 1', 'sala 1', 'JIS'),
@@ -44,6 +46,7 @@ const newMilestone = fc.record({
     .record({
       keywords,
       wholeWordKeywords: keywords,
+      excludedKeywords: fc.subarray(['REVÍZ', 'hernia', 'tomia']),
       matchesAnyProcedure: fc.constantFrom(false, false, true),
       roles: fc.subarray([...ROLES], { minLength: 1 }),
       targetCount: fc.integer({ min: 1, max: 6 }),

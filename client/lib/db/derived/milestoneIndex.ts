@@ -1,21 +1,41 @@
 import type { SqlConnection } from '@/services/types';
 import type { Milestone } from '@shared/milestone';
-import { normalizeRules, type NormalizedRules } from '@shared/progress';
+import { isProcedureExcluded, normalizeRules, type NormalizedRules } from '@shared/progress';
 import { isLiveRecord, type RecordVersion } from '../records/recordTypes';
 import {
   createContainsCondition,
   createFragment,
   createInCondition,
   joinConditions,
+  negateCondition,
   runBatch,
   type SqlFragment,
 } from '../sql';
 
+/** Returns the logbook's distinct procedure keys for which `isProcedureExcluded` is true. */
+async function listExcludedProcedureKeys(
+  connection: SqlConnection,
+  rules: NormalizedRules,
+): Promise<string[]> {
+  const condition = joinConditions(
+    rules.excludedPatterns.map((pattern) => createContainsCondition('term_key', pattern)),
+    'OR',
+  );
+  const rows = await connection.queryRows<{ key: string }>(
+    `SELECT term_key AS key FROM terms WHERE field = 'procedure' AND ${condition.sql}`,
+    condition.parameters,
+  );
+  return rows.map(({ key }) => key).filter((key) => isProcedureExcluded(key, rules));
+}
+
 /**
  * Returns `matchesNormalizedRules` as a condition on `entry_index`, so that applying `rules` to
- * the whole logbook transfers no rows out of SQLite.
+ * the whole logbook transfers only the distinct procedures with an excluded keyword out of SQLite.
  */
-export function createMatchCondition(rules: NormalizedRules): SqlFragment {
+export async function createMatchCondition(
+  connection: SqlConnection,
+  rules: NormalizedRules,
+): Promise<SqlFragment> {
   const conditions = [createInCondition('role', rules.roles)];
   if (!rules.matchesAnyProcedure) {
     const keywordConditions = [
@@ -23,6 +43,10 @@ export function createMatchCondition(rules: NormalizedRules): SqlFragment {
       ...rules.wordPatterns.map((pattern) => createContainsCondition('procedure_words', pattern)),
     ];
     conditions.push(joinConditions(keywordConditions, 'OR'));
+  }
+  if (rules.excludedPatterns.length > 0) {
+    const excludedKeys = await listExcludedProcedureKeys(connection, rules);
+    conditions.push(negateCondition(createInCondition('procedure_key', excludedKeys)));
   }
   if (rules.milestoneId === null) return joinConditions(conditions, 'AND');
   conditions.push(createFragment('instr(excluded_milestone_ids, ?) = 0', rules.milestoneId));
@@ -64,7 +88,7 @@ export async function updateMilestoneTables(
     ruleSets,
   );
   for (const rules of ruleSets) {
-    const condition = createMatchCondition(rules);
+    const condition = await createMatchCondition(connection, rules);
     await connection.runStatement(
       `INSERT INTO milestone_matches
        SELECT ?, date, created_time, entry_id FROM entry_index WHERE ${condition.sql}`,

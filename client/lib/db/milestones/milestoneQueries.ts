@@ -4,6 +4,7 @@ import { MILESTONE_BADGE_CODE, normalizeRules, type MilestoneCount } from '@shar
 import { createMatchCondition } from '../derived/milestoneIndex';
 import type { TermCount } from '../entries/suggestions';
 import { parseRecord } from '../records/recordTypes';
+import { joinConditions, negateCondition, type SqlFragment } from '../sql';
 
 const PREVIEW_EXAMPLE_COUNT = 5;
 
@@ -59,12 +60,10 @@ export function listMilestoneCounts(connection: SqlConnection): Promise<Mileston
   );
 }
 
-/** With the `id` of an existing milestone, its manual tags and exclusions apply too. */
-export async function previewRules(
+async function previewCondition(
   connection: SqlConnection,
-  rules: MilestoneRules & { id?: string },
+  condition: SqlFragment,
 ): Promise<RulePreview> {
-  const condition = createMatchCondition(normalizeRules(rules));
   const rows = await connection.queryRows<TermCount & { totalCount: number }>(
     `SELECT text, entryCount, totalCount FROM (
        SELECT procedure_key, count(*) AS entryCount, sum(count(*)) OVER () AS totalCount
@@ -78,4 +77,27 @@ export async function previewRules(
     entryCount: rows[0]?.totalCount ?? 0,
     examples: rows.map(({ text, entryCount }) => ({ text, entryCount })),
   };
+}
+
+/** With the `id` of an existing milestone, its manual tags and exclusions apply too. */
+export async function previewRules(
+  connection: SqlConnection,
+  rules: MilestoneRules & { id?: string },
+): Promise<RulePreview> {
+  const condition = await createMatchCondition(connection, normalizeRules(rules));
+  return previewCondition(connection, condition);
+}
+
+/** Previews the entries that would count if `rules` had no `excludedKeywords`, and now do not. */
+export async function previewExcludedEntries(
+  connection: SqlConnection,
+  rules: MilestoneRules & { id?: string },
+): Promise<RulePreview> {
+  if (rules.excludedKeywords.length === 0) return { entryCount: 0, examples: [] };
+  const normalizedRules = normalizeRules(rules);
+  const conditions = [
+    await createMatchCondition(connection, { ...normalizedRules, excludedPatterns: [] }),
+    negateCondition(await createMatchCondition(connection, normalizedRules)),
+  ];
+  return previewCondition(connection, joinConditions(conditions, 'AND'));
 }

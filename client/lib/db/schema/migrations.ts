@@ -4,8 +4,19 @@ import { querySingleRow, runTransaction } from '../sql';
 import { INITIAL_DERIVED_TABLES } from './initialDerivedTables';
 import { INITIAL_TABLES } from './initialTables';
 
+const ADD_EXCLUDED_KEYWORDS = `
+  UPDATE milestones SET record = json_insert(record, '$.excludedKeywords', json_array())
+  WHERE deleted_at IS NULL;
+
+  UPDATE conflicts SET record = json_insert(record, '$.excludedKeywords', json_array())
+  WHERE record_type = 'milestone' AND record IS NOT NULL AND record ->> 'deletedAt' IS NULL;
+`;
+
 /** The script at index N migrates version N to N + 1. Released scripts never change. */
-export const MIGRATIONS: readonly string[] = [INITIAL_TABLES + INITIAL_DERIVED_TABLES];
+export const MIGRATIONS: readonly string[] = [
+  INITIAL_TABLES + INITIAL_DERIVED_TABLES,
+  ADD_EXCLUDED_KEYWORDS,
+];
 
 /** The database was written by a newer version of the app. */
 export class NewerSchemaError extends Error {

@@ -112,6 +112,7 @@ describe('round trip', () => {
   ];
   const options = { seed: 8, endDate: TODAY, monthCount: 12, locale: 'sk' };
   const milestones = generateMilestones({ ...options, count: 6 });
+  milestones[0].excludedKeywords = ['výmena', 'removal'];
   const entries = generateEntries({ ...options, count: 100 }).map((entry, index) => {
     const text = TEXTS[index];
     if (text === undefined) return entry;
@@ -178,6 +179,17 @@ describe('round trip', () => {
       });
     },
   );
+
+  it('accepts an exported milestone without excludedKeywords', async () => {
+    const { excludedKeywords, ...milestone } = milestones[0];
+    const json = JSON.stringify({
+      formatVersion: 1,
+      entries: [entries[0]],
+      milestones: [milestone],
+    });
+    const { plan } = await importContent(json);
+    expect(plan.milestones).toEqual([{ ...milestone, excludedKeywords: [] }]);
+  });
 
   it('rejects the invalid records of an export one by one', async () => {
     const records = [entries[0], null, { ...entries[1], date: '2026-07-01' }, entries[0]];

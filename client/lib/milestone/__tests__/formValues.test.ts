@@ -26,6 +26,18 @@ it('keeps unconfirmed keywords, once each, with abbreviations as whole words', (
   });
 });
 
+it('keeps unconfirmed excluded keywords, once each, and rejects an overlong one', () => {
+  const values = { ...VALID_VALUES, excludedKeywords: ['výmena'] };
+  expect(
+    milestoneFormSchema.parse({ ...values, typedExcludedKeywords: 'Vymena; extrakcia,, ex ' }),
+  ).toMatchObject({ excludedKeywords: ['výmena', 'extrakcia', 'ex'] });
+  const { error } = milestoneFormSchema.safeParse({
+    ...values,
+    typedExcludedKeywords: 'x'.repeat(201),
+  });
+  expect(error.issues).toMatchObject([{ path: ['excludedKeywords', 1], message: 'too_long' }]);
+});
+
 it('reads counts with spaces, and a blank initial count as 0', () => {
   expect(milestoneFormSchema.parse({ ...VALID_VALUES, targetCount: ' 1 000' })).toMatchObject({
     targetCount: 1000,

@@ -115,15 +115,25 @@ it('lists and resolves a milestone conflict', async () => {
   const { milestone } = await phone.write(addMilestone);
   await syncInOrder(phone, tablet);
   await phone.write(updateMilestone, milestone, { ...milestone, targetCount: 30 }, addMinutes(1));
-  await tablet.write(updateMilestone, milestone, { ...milestone, keywords: ['a'] }, addMinutes(2));
+  await tablet.write(
+    updateMilestone,
+    milestone,
+    { ...milestone, keywords: ['a'], excludedKeywords: ['b'] },
+    addMinutes(2),
+  );
   await syncInOrder(phone, tablet);
   const [conflict] = await tablet.listConflicts();
-  expect(conflict.differingFields).toEqual(['keywords', 'targetCount']);
+  expect(conflict.differingFields).toEqual(['keywords', 'excludedKeywords', 'targetCount']);
 
   await tablet.resolveConflict(conflict, 'keep_both');
   await syncInOrder(tablet, phone);
   const milestones = await phone.listRecords('milestones');
-  expect(milestones.map(({ targetCount }) => targetCount).sort()).toEqual([2, 30]);
+  expect(
+    milestones.map(({ targetCount, excludedKeywords }) => [targetCount, excludedKeywords]).sort(),
+  ).toEqual([
+    [2, ['b']],
+    [30, []],
+  ]);
 });
 
 it.each([

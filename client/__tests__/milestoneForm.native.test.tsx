@@ -1,0 +1,25 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flushUpdates, launchApp, pressControl } from './launchApp';
+
+test('excluded words are hidden until asked for, and shown on the saved milestone', async () => {
+  await launchApp('signedIn');
+  for (const testID of ['tab-progress', 'button-new-milestone']) await pressControl(testID);
+  fireEvent.changeText(screen.getByTestId('input-milestone-name'), 'Operations');
+  fireEvent.changeText(screen.getByTestId('input-target-count'), '500');
+  await pressControl('input-any-procedure');
+  expect(screen.queryByTestId('input-excluded-keyword')).toBeNull();
+
+  await pressControl('button-exclude-procedures');
+  fireEvent.changeText(screen.getByTestId('input-excluded-keyword'), 'removal, preväz');
+  fireEvent(screen.getByTestId('input-excluded-keyword'), 'submitEditing');
+  await flushUpdates();
+  expect(screen.getAllByTestId('chip-excluded-keyword')).toHaveLength(2);
+  await pressControl('chip-excluded-keyword');
+  await pressControl('button-save-milestone');
+
+  fireEvent.press(screen.getByText('Operations'));
+  await flushUpdates();
+  expect(screen.getByTestId('list-excluded-keywords')).toHaveTextContent('except “preväz”');
+  await pressControl('button-edit-milestone');
+  expect(screen.getByTestId('chip-excluded-keyword')).toHaveTextContent('preväz');
+});
