@@ -1,6 +1,6 @@
 import { waitForDelay } from './waitForDelay';
 
-const SLICE_DURATION_MS = 30;
+export const SLICE_DURATION_MS = 30;
 
 /** Receives the completed fraction, from 0 to 1. It can throw to stop the work. */
 export type FractionListener = (fraction: number) => void;

@@ -74,7 +74,7 @@ test('sync and conflicts', async ({ page, device, language, createAccount, captu
 
   for (const [name, title] of [
     ['entry', account.entries[0].procedure],
-    ['milestone', 'APPE'],
+    ['milestone', /APPE/],
   ]) {
     await page.getByTestId('row-conflict').filter({ hasText: title }).click();
     await expect(page.getByTestId('card-version-other')).toBeVisible();

@@ -16,10 +16,11 @@ interface ImportFlowProps {
   file: ImportFile;
   fileName: string;
   onPickFile: () => Promise<void>;
+  onCancel: () => void;
 }
 
 /** The steps for one parsed file. Its settings survive a failed import and an Undo. */
-export function ImportFlow({ file, fileName, onPickFile }: ImportFlowProps): ReactNode {
+export function ImportFlow({ file, fileName, onPickFile, onCancel }: ImportFlowProps): ReactNode {
   const [settings, setSettings] = useState(() => createSettings(file));
   const [editorName, setEditorName] = useState<EditorName | null>(null);
   const { data: preview, error, refetch, isPlaceholderData } = useImportPreview(file, settings);
@@ -35,7 +36,7 @@ export function ImportFlow({ file, fileName, onPickFile }: ImportFlowProps): Rea
       </ImportFrame>
     );
   }
-  if (!preview) return <ProgressStep activity="reading" fileName={fileName} />;
+  if (!preview) return <ProgressStep activity="reading" fileName={fileName} onCancel={onCancel} />;
 
   const stepProps = { plan: preview.plan, settings, onChangeSettings: setSettings };
   const closeEditor = (): void => setEditorName(null);

@@ -2,7 +2,16 @@ import { usePreventRemove } from '@react-navigation/native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, LoadingView, ProgressBar, Row, Stack, StatusView } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Card,
+  LoadingView,
+  ProgressBar,
+  Row,
+  Stack,
+  StatusView,
+} from '@/components/ui';
 import { useFormatters } from '@/hooks/useLocale';
 import { ImportFrame } from './ImportFrame';
 
@@ -10,15 +19,29 @@ interface ProgressStepProps {
   activity: 'reading' | 'importing' | 'undoing';
   fileName: string;
   percentage?: number;
+  onCancel?: () => void;
 }
 
-export function ProgressStep({ activity, fileName, percentage }: ProgressStepProps): ReactNode {
+export function ProgressStep({
+  activity,
+  fileName,
+  percentage,
+  onCancel,
+}: ProgressStepProps): ReactNode {
   const { t } = useTranslation();
   const { formatPercentage } = useFormatters();
   const title = t(`dataImport.progress.${activity}`);
   usePreventRemove(activity !== 'reading', () => undefined);
+  const footer = onCancel && (
+    <Button
+      variant="secondary"
+      label={t('common.cancel')}
+      onPress={onCancel}
+      testID="button-cancel-import"
+    />
+  );
   return (
-    <ImportFrame>
+    <ImportFrame footer={footer}>
       <StatusView
         icon={FileSpreadsheet}
         title={title}

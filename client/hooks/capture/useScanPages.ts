@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { useCancellation } from '@/hooks/useCancellation';
 import { useServices } from '@/hooks/useServices';
 import {
   createScanContent,
@@ -36,18 +37,12 @@ export function useScanPages(onSubmit: (content: CaptureContent) => Promise<void
   const [state, setState] = useState<ScanState>({ step: 'camera' });
   const [pageTexts, setPageTexts] = useState<string[]>([]);
   const [isMultiPage, setIsMultiPage] = useState(false);
-  const controllerRef = useRef(new AbortController());
+  const { getSignal, cancelTasks } = useCancellation();
   const pageCount = pageTexts.length;
   const maxPhotoCount = MAX_SCAN_PAGE_COUNT - pageCount;
 
-  useEffect(() => {
-    controllerRef.current = new AbortController();
-    return () => controllerRef.current.abort();
-  }, []);
-
   function showCamera(): void {
-    controllerRef.current.abort();
-    controllerRef.current = new AbortController();
+    cancelTasks();
     setState({ step: 'camera' });
   }
 
@@ -59,7 +54,7 @@ export function useScanPages(onSubmit: (content: CaptureContent) => Promise<void
   }
 
   async function addPhotos(photos: Photo[]): Promise<void> {
-    const { signal } = controllerRef.current;
+    const signal = getSignal();
     const result = await readPhotos(photos, {
       textRecognizer,
       cacheStorage,

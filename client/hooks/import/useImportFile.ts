@@ -1,6 +1,8 @@
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { useState } from 'react';
+import { useCancellation } from '@/hooks/useCancellation';
 import { useServices } from '@/hooks/useServices';
+import { assertNotAborted } from '@/lib/assertNotAborted';
 import { deleteTemporaryFiles } from '@/lib/capture';
 import {
   assertFileSize,
@@ -21,13 +23,13 @@ type FileState =
 async function readAsset(
   cacheStorage: CacheStorage,
   { uri, name, size = 0 }: DocumentPickerAsset,
+  signal: AbortSignal,
 ): Promise<FileState> {
   try {
     assertFileSize(size);
     const bytes = await cacheStorage.readBytes(uri);
-    // Lets the progress view render before the parser blocks the JavaScript thread.
-    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
-    return { status: 'ready', fileName: name, file: await readImportFile(bytes) };
+    const file = await readImportFile(bytes, () => assertNotAborted(signal));
+    return { status: 'ready', fileName: name, file };
   } catch (error) {
     return { status: 'failed', error: toImportFileError(error) };
   } finally {
@@ -35,7 +37,15 @@ async function readAsset(
   }
 }
 
-export function useImportFile(): { state: FileState; pickFile: () => Promise<void> } {
+interface ImportFilePicker {
+  state: FileState;
+  pickFile: () => Promise<void>;
+  /** Cancels the reading, if any, and returns to `idle`. */
+  closeFile: () => void;
+}
+
+export function useImportFile(): ImportFilePicker {
+  const { getSignal, cancelTasks } = useCancellation();
   const { cacheStorage } = useServices();
   const [state, setState] = useState<FileState>({ status: 'idle' });
 
@@ -45,8 +55,15 @@ export function useImportFile(): { state: FileState; pickFile: () => Promise<voi
     const asset = assets?.[0];
     if (!asset) return;
     setState({ status: 'reading', fileName: asset.name });
-    setState(await readAsset(cacheStorage, asset));
+    const signal = getSignal();
+    const nextState = await readAsset(cacheStorage, asset, signal);
+    if (!signal.aborted) setState(nextState);
   }
 
-  return { state, pickFile };
+  function closeFile(): void {
+    cancelTasks();
+    setState({ status: 'idle' });
+  }
+
+  return { state, pickFile, closeFile };
 }

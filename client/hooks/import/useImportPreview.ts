@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useId } from 'react';
 import { useProfile } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useSession';
+import { assertNotAborted } from '@/lib/assertNotAborted';
 import {
   convertFile,
   planImport,
@@ -31,9 +32,7 @@ export function useImportPreview(
       const conversion = await convertFile(file, settings, {
         today: getToday(),
         displayName,
-        assertActive() {
-          if (signal.aborted) throw new Error('The import preview was cancelled.');
-        },
+        assertActive: () => assertNotAborted(signal),
       });
       const plan = await database.read((connection) =>
         planImport(connection, conversion, settings.answers),

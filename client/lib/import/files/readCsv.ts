@@ -1,5 +1,7 @@
-import Papa from 'papaparse';
+import Papa, { type ParseConfig, type Parser, type ParseStepResult } from 'papaparse';
 import { unescapeCsvText } from '@/lib/export/csvFormat';
+import { SLICE_DURATION_MS } from '@/lib/mapInSlices';
+import { waitForDelay } from '@/lib/waitForDelay';
 import { SHORT_NOTICE } from '@shared/notice';
 import { countKnownHeadings } from '../columns/headings';
 import { ImportFileError } from '../ImportFileError';
@@ -44,30 +46,52 @@ function hasExportNotice(text: string): boolean {
   return Object.values(SHORT_NOTICE).some(({ body }) => text.includes(body));
 }
 
-export function readCsv(fileText: string): Workbook {
+/** Calls `visitRow` for each row of `text`, and yields to the event loop regularly. */
+async function visitRows(
+  text: string,
+  config: Pick<ParseConfig, 'delimiter' | 'newline'>,
+  visitRow: (result: ParseStepResult<string[]>) => void,
+): Promise<void> {
+  const pausedParsers: Parser[] = [];
+  let sliceStartTime = performance.now();
+  Papa.parse<string[]>(text, {
+    ...config,
+    // Fast mode splits the whole text before the first step, and so before any limit applies.
+    fastMode: false,
+    step(result, parser) {
+      visitRow(result);
+      if (performance.now() - sliceStartTime < SLICE_DURATION_MS) return;
+      parser.pause();
+      pausedParsers.push(parser);
+    },
+  });
+  while (pausedParsers.length > 0) {
+    await waitForDelay(0);
+    sliceStartTime = performance.now();
+    pausedParsers.pop()?.resume();
+  }
+}
+
+export async function readCsv(fileText: string, assertActive?: () => void): Promise<Workbook> {
   const directive = DELIMITER_DIRECTIVE.exec(fileText);
   const text = fileText.slice(directive?.[0].length);
   const sample = text.slice(0, SAMPLE_LENGTH);
+  const delimiter = directive?.[1] ?? detectDelimiter(sample);
   const isVerbatim = hasExportNotice(text);
   const rows: SheetRow[] = [];
   let rowNumber = 0;
 
-  Papa.parse<string[]>(text, {
-    delimiter: directive?.[1] ?? detectDelimiter(sample),
-    newline: detectNewline(sample),
-    // Fast mode splits the whole text before the first step, and so before any limit applies.
-    fastMode: false,
-    step({ data, errors }) {
-      rowNumber++;
-      if (errors.length > 0) throw new ImportFileError('invalid_quotes', { rowNumber });
-      const cells = data.map((cell) =>
-        unescapeCsvText(isVerbatim ? cell.trim() : normalizeCell(removePaddedQuotes(cell))),
-      );
-      if (cells.some(Boolean)) rows.push({ rowNumber, cells });
-      if (rows.length > MAX_RAW_ROW_COUNT || rowNumber > MAX_ROW_NUMBER + 1) {
-        throw new ImportFileError('too_many_rows');
-      }
-    },
+  await visitRows(text, { delimiter, newline: detectNewline(sample) }, ({ data, errors }) => {
+    assertActive?.();
+    rowNumber++;
+    if (errors.length > 0) throw new ImportFileError('invalid_quotes', { rowNumber });
+    const cells = data.map((cell) =>
+      unescapeCsvText(isVerbatim ? cell.trim() : normalizeCell(removePaddedQuotes(cell))),
+    );
+    if (cells.some(Boolean)) rows.push({ rowNumber, cells });
+    if (rows.length > MAX_RAW_ROW_COUNT || rowNumber > MAX_ROW_NUMBER + 1) {
+      throw new ImportFileError('too_many_rows');
+    }
   });
   return { sheets: [{ name: '', rows }], dateEpoch: DATE_EPOCH_1900, isVerbatim };
 }

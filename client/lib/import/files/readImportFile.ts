@@ -5,8 +5,9 @@ import { detectTables } from '../columns/detectTables';
 import { ImportFileError, toImportFileError } from '../ImportFileError';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../limits';
 import type { ExportContent, ImportFile, Workbook } from '../types';
+import { mapByteChunks } from './mapByteChunks';
 import { readCsv } from './readCsv';
-import { readXlsx } from './readXlsx';
+import { readXlsx } from './xlsx/readXlsx';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -22,12 +23,17 @@ const exportEnvelopeSchema = z.object({
   milestones: z.array(z.unknown()).default([]),
 });
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw new ImportFileError('unsupported_encoding', { cause });
+/** Decodes in chunks, because on a phone TextDecoder is implemented in JavaScript. */
+async function decodeText(bytes: Uint8Array, assertActive?: () => void): Promise<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  function decodeChunk(chunk: Uint8Array, isLast: boolean): string {
+    try {
+      return decoder.decode(chunk, { stream: !isLast });
+    } catch (cause) {
+      throw new ImportFileError('unsupported_encoding', { cause });
+    }
   }
+  return (await mapByteChunks(bytes, decodeChunk, assertActive)).join('');
 }
 
 function readExport(text: string): ExportContent {
@@ -46,9 +52,11 @@ function createSpreadsheetFile(workbook: Workbook): ImportFile {
   return { kind: 'spreadsheet', tables: [firstTable, ...otherTables] };
 }
 
-async function parseFile(bytes: Uint8Array): Promise<ImportFile> {
+async function parseFile(bytes: Uint8Array, assertActive?: () => void): Promise<ImportFile> {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
-  if (signature === ZIP_SIGNATURE) return createSpreadsheetFile(await readXlsx(bytes));
+  if (signature === ZIP_SIGNATURE) {
+    return createSpreadsheetFile(await readXlsx(bytes, assertActive));
+  }
   if (signature === COMPOUND_FILE_SIGNATURE) {
     const isEncrypted = strFromU8(bytes, true).includes(ENCRYPTED_STREAM_NAME_UTF16);
     throw new ImportFileError(isEncrypted ? 'password_protected' : 'unsupported_format');
@@ -56,23 +64,29 @@ async function parseFile(bytes: Uint8Array): Promise<ImportFile> {
   if (DOCUMENT_SIGNATURES.some((prefix) => signature.startsWith(prefix))) {
     throw new ImportFileError('unsupported_format');
   }
-  const text = decodeText(bytes);
+  const text = await decodeText(bytes, assertActive);
   // UTF-16 without accents or a byte order mark is valid UTF-8.
   if (signature.includes('\0')) throw new ImportFileError('unsupported_encoding');
   if (MARKUP_START.test(text)) throw new ImportFileError('unsupported_format');
   if (/^[\s[]*\{/.test(text)) return { kind: 'export', content: readExport(text) };
-  return createSpreadsheetFile(readCsv(text));
+  return createSpreadsheetFile(await readCsv(text, assertActive));
 }
 
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) throw new ImportFileError('file_too_large');
 }
 
-/** Reads XLSX, CSV or a JSON export, going by content alone. Rejects with an ImportFileError. */
-export async function readImportFile(bytes: Uint8Array): Promise<ImportFile> {
+/**
+ * Reads XLSX, CSV or a JSON export, going by content alone. Rejects with an ImportFileError.
+ * `assertActive` is called regularly, and throws to cancel.
+ */
+export async function readImportFile(
+  bytes: Uint8Array,
+  assertActive?: () => void,
+): Promise<ImportFile> {
   assertFileSize(bytes.length);
   try {
-    return await parseFile(bytes);
+    return await parseFile(bytes, assertActive);
   } catch (error) {
     throw toImportFileError(error);
   }

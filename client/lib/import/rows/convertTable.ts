@@ -16,7 +16,7 @@ import type {
   Table,
 } from '../types';
 import { createCaseCountReader } from './caseCounts';
-import { createDateReader } from './dates';
+import { createDateParser, createDateReader } from './dates';
 import { createDurationReader } from './durations';
 import type { DataRow, ReaderInput } from './fieldReader';
 import { createValidationRejection, Rejection } from './Rejection';
@@ -97,9 +97,10 @@ export async function convertTable(
   settings: ImportSettings,
   context: ImportContext,
 ): Promise<Conversion> {
-  const rows = await selectDataRows(table, settings.mapping, context.assertActive);
+  const input = { ...settings, table, parseDateCell: createDateParser(table.dateEpoch) };
+  const rows = await selectDataRows(input, context.assertActive);
   if (rows.length > MAX_ROW_COUNT) throw new ImportFileError('too_many_rows');
-  const reader = createRowReader({ ...settings, table, rows }, context);
+  const reader = createRowReader({ ...input, rows }, context);
   const isDuplicate = createDuplicateDetector();
   const acceptedRows: AcceptedRow[] = [];
   const rejectedRows: RejectedRow[] = [];

@@ -43,8 +43,7 @@ export function createDateParser(dateEpoch: LocalDate): (text: string) => Parsed
 }
 
 export function createDateReader(input: ReaderInput): FieldReader<LocalDate> {
-  const { table, rows, mapping, answers } = input;
-  const parseDateCell = createDateParser(table.dateEpoch);
+  const { rows, mapping, answers, parseDateCell } = input;
   const texts = listDistinctCells(rows, mapping, 'date');
   const detectedOrder = detectDateOrder(texts.flatMap((text) => parseDateCell(text) ?? []));
   const yearFirstTexts = findYearFirstTexts(texts);

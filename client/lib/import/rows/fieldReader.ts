@@ -1,3 +1,4 @@
+import type { ParsedDate } from '@shared/date';
 import type { ColumnMapping, ColumnTarget } from '../columns/mapping';
 import type { ImportSettings, Question, RowLocation, Table } from '../types';
 import type { Rejection } from './Rejection';
@@ -12,9 +13,14 @@ export interface DataRow {
   rejection: Rejection | null;
 }
 
-/** A reader sees all rows first, because a date order or a unit belongs to the whole column. */
-export interface ReaderInput extends ImportSettings {
+export interface TableInput extends ImportSettings {
   table: Table;
+  /** Memoized, so that the dates are parsed while the rows are selected in slices. */
+  parseDateCell: (text: string) => ParsedDate | null;
+}
+
+/** A reader sees all rows first, because a date order or a unit belongs to the whole column. */
+export interface ReaderInput extends TableInput {
   rows: DataRow[];
 }
 

@@ -5,9 +5,8 @@ import { splitWords } from '@shared/text';
 import { matchHeading } from '../columns/headings';
 import { getCell, hasRequiredColumns, type ColumnMapping } from '../columns/mapping';
 import { memoizeParser } from '../memoizeParser';
-import type { SheetRow, Table, TableSheet } from '../types';
-import { createDateParser } from './dates';
-import type { DataRow } from './fieldReader';
+import type { SheetRow, TableSheet } from '../types';
+import type { DataRow, TableInput } from './fieldReader';
 import { Rejection } from './Rejection';
 
 const DITTO_MARK = /^([-–—] ?)?(["“”„〃]|''|,,|\|\||\/\/|d[ei]?tto\.?)( ?[-–—])?$|^-(ii|ll)-$/i;
@@ -41,11 +40,9 @@ function resolveDittoMarks(cells: string[], previousCells: string[]): string[] {
 
 /** Returns a function to call on each row of `sheet` in order. It gives null for a row to ignore. */
 function createRowSelector(
-  table: Table,
+  { table, mapping, parseDateCell }: TableInput,
   { name, rows, headerRow }: TableSheet,
-  mapping: ColumnMapping,
 ): (row: SheetRow) => DataRow | null {
-  const parseDateCell = createDateParser(table.dateEpoch);
   const getTarget = memoizeParser((cell) => matchHeading(cell)?.target ?? null);
   const usualCellCount = calculateMedian(rows.map(({ cells }) => cells.length));
   const headingCount = headerRow?.cells.length ?? usualCellCount;
@@ -91,13 +88,12 @@ function createRowSelector(
 
 /** Returns the rows of `table` other than titles, headings, separators and totals. */
 export async function selectDataRows(
-  table: Table,
-  mapping: ColumnMapping,
+  input: TableInput,
   assertActive?: () => void,
 ): Promise<DataRow[]> {
   const rowsBySheet: (DataRow | null)[][] = [];
-  for (const sheet of table.sheets) {
-    const selectRow = createRowSelector(table, sheet, mapping);
+  for (const sheet of input.table.sheets) {
+    const selectRow = createRowSelector(input, sheet);
     rowsBySheet.push(await mapInSlices(sheet.rows, selectRow, assertActive));
   }
   return rowsBySheet.flat().filter((row) => row !== null);
