@@ -15,9 +15,11 @@ export interface RejectedRecord {
 export async function listRejectedRecords(connection: SqlConnection): Promise<RejectedRecord[]> {
   const rows = await connection.queryRows<Omit<RejectedRecord, 'record'> & { record: string }>(
     `SELECT recordType, record, rejection ->> 'reason' AS reason FROM (
-       SELECT 'entry' AS recordType, * FROM entries WHERE is_pending = 1
-       UNION ALL SELECT 'milestone', * FROM milestones WHERE is_pending = 1
-     ) WHERE rejection IS NOT NULL AND deleted_at IS NULL`,
+       SELECT 'entry' AS recordType, * FROM entries INDEXED BY entries_rejected
+       WHERE rejection IS NOT NULL
+       UNION ALL SELECT 'milestone', * FROM milestones INDEXED BY milestones_rejected
+       WHERE rejection IS NOT NULL
+     ) WHERE is_pending = 1 AND deleted_at IS NULL`,
   );
   return rows.map((row) => ({ ...row, record: parseRecord<Entry | Milestone>(row.record) }));
 }

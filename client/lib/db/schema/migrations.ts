@@ -12,10 +12,16 @@ const ADD_EXCLUDED_KEYWORDS = `
   WHERE record_type = 'milestone' AND record IS NOT NULL AND record ->> 'deletedAt' IS NULL;
 `;
 
+const INDEX_REJECTED_RECORDS = `
+  CREATE INDEX entries_rejected ON entries (id) WHERE rejection IS NOT NULL;
+  CREATE INDEX milestones_rejected ON milestones (id) WHERE rejection IS NOT NULL;
+`;
+
 /** The script at index N migrates version N to N + 1. Released scripts never change. */
 export const MIGRATIONS: readonly string[] = [
   INITIAL_TABLES + INITIAL_DERIVED_TABLES,
   ADD_EXCLUDED_KEYWORDS,
+  INDEX_REJECTED_RECORDS,
 ];
 
 /** The database was written by a newer version of the app. */
