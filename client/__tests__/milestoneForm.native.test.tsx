@@ -3,10 +3,10 @@ import { flushUpdates, launchApp, pressControl } from './launchApp';
 
 test('excluded words are hidden until asked for, and shown on the saved milestone', async () => {
   await launchApp('signedIn');
-  for (const testID of ['tab-progress', 'button-new-milestone']) await pressControl(testID);
-  fireEvent.changeText(screen.getByTestId('input-milestone-name'), 'Operations');
-  fireEvent.changeText(screen.getByTestId('input-target-count'), '500');
-  await pressControl('input-any-procedure');
+  await pressControl('tab-progress');
+  fireEvent.press(screen.getByText('200 cases as operator'));
+  await flushUpdates();
+  await pressControl('button-edit-milestone');
   expect(screen.queryByTestId('input-excluded-keyword')).toBeNull();
 
   await pressControl('button-exclude-procedures');
@@ -17,9 +17,8 @@ test('excluded words are hidden until asked for, and shown on the saved mileston
   await pressControl('chip-excluded-keyword');
   await pressControl('button-save-milestone');
 
-  fireEvent.press(screen.getByText('Operations'));
-  await flushUpdates();
   expect(screen.getByTestId('list-excluded-keywords')).toHaveTextContent('except “preväz”');
   await pressControl('button-edit-milestone');
+  fireEvent.press(screen.getByText('Excluded words (1)'));
   expect(screen.getByTestId('chip-excluded-keyword')).toHaveTextContent('preväz');
 });

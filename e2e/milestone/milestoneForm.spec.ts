@@ -88,7 +88,9 @@ test('a milestone named after a procedure is offered its keywords', async ({
   page,
   openAccount,
 }) => {
-  await openAccount({ entries: [{ procedure: 'APPE', role: 'operator' }] });
+  await openAccount({
+    entries: ['APPE', 'Revize po APPE'].map((procedure) => ({ procedure, role: 'operator' })),
+  });
   await page.getByTestId('tab-progress').click();
   await page.getByTestId('button-new-milestone').click();
   await page.getByTestId('input-milestone-name').fill('Appendectomies');

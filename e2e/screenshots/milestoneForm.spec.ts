@@ -1,4 +1,5 @@
 import { generateEntries } from '@dev/sampleData';
+import { createProcedureMilestone } from '@shared/catalog';
 import { getToday } from '@shared/date';
 import { expect, test } from './fixtures';
 
@@ -34,4 +35,28 @@ test('milestone form and templates', async ({ page, language, openAccount, captu
   await captureScreen('milestone-form-keywords');
   await page.getByTestId('input-milestone-type').scrollIntoViewIfNeeded();
   await captureScreen('milestone-form-plan');
+});
+
+test('excluded words', async ({ page, language, openAccount, captureScreen }) => {
+  const procedures = [
+    'Hrudná drenáž',
+    'Chest drain',
+    'Zrušenie hrudnej drenáže',
+    'Chest drain removal',
+    'Pokus o drenáž hrudníka',
+  ];
+  await openAccount({
+    entries: procedures.map((procedure) => ({ procedure })),
+    milestones: [createProcedureMilestone('chest_drain_insertion', language)],
+  });
+  await page.getByTestId('tab-progress').click();
+  await page.getByTestId('card-milestone').click();
+  await page.getByTestId('list-excluded-keywords').scrollIntoViewIfNeeded();
+  await captureScreen('milestone-detail-exclusions');
+  await page.getByTestId('button-edit-milestone').click();
+  await page.getByTestId('button-exclude-procedures').click();
+  await page.getByTestId('chip-excluded-keyword').last().scrollIntoViewIfNeeded();
+  await captureScreen('milestone-form-exclusions');
+  await page.getByTestId('list-excluded-procedures').scrollIntoViewIfNeeded();
+  await captureScreen('milestone-form-exclusions-preview');
 });

@@ -1,3 +1,4 @@
+export { deriveExcludedKeywords } from './keywords/deriveExclusions';
 export { resolveProcedures } from './keywords/resolveProcedures';
 export { isAbbreviation, suggestKeywords } from './keywords/suggestKeywords';
 export { getProcedure, listProcedures } from './procedures';

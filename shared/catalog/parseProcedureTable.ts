@@ -12,7 +12,7 @@ export interface ProcedureRow {
   definition: Omit<Procedure, 'variantIds'> | null;
 }
 
-function splitList(cell: string): string[] {
+export function splitList(cell: string): string[] {
   return cell
     .split(';')
     .map((item) => item.trim())

@@ -15,14 +15,20 @@ interface TextRange {
   end: number;
 }
 
-/** Returns the range of each procedure that `procedureKey` lists. */
-function listItemRanges(procedureKey: string): TextRange[] {
+function overlapsAny({ start, end }: TextRange, ranges: TextRange[]): boolean {
+  return ranges.some((range) => range.start < end && range.end > start);
+}
+
+/** Returns the range of each listed procedure. A separator in `occurrences` does not split. */
+function listItemRanges(procedureKey: string, occurrences: TextRange[]): TextRange[] {
   const ranges: TextRange[] = [];
   let start = 0;
   for (const { 1: separator, index } of procedureKey.matchAll(SEPARATOR_SCANNER)) {
     if (separator === undefined) continue;
+    const end = index + separator.length;
+    if (overlapsAny({ start: index, end }, occurrences)) continue;
     ranges.push({ start, end: index });
-    start = index + separator.length;
+    start = end;
   }
   return [...ranges, { start, end: procedureKey.length }];
 }
@@ -53,8 +59,8 @@ export function removeExcludedItems(
   if (occurrences.length === 0) return null;
   const remainingRanges: TextRange[] = [];
   let openRange: TextRange | null = null;
-  for (const item of listItemRanges(procedureKey)) {
-    if (occurrences.some(({ start, end }) => start < item.end && end > item.start)) {
+  for (const item of listItemRanges(procedureKey, occurrences)) {
+    if (overlapsAny(item, occurrences)) {
       openRange = null;
     } else if (openRange) {
       openRange.end = item.end;

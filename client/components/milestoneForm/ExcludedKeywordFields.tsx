@@ -5,11 +5,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Chip, Row, Stack, TextButton } from '@/components/ui';
 import type { MilestoneEditor } from '@/hooks/milestone/useMilestoneEditor';
-import { addExcludedKeywords } from '@/lib/milestone';
+import { addExcludedKeywords, splitKeywords } from '@/lib/milestone';
 import { KeywordInput } from './KeywordInput';
 import { KeywordList } from './KeywordList';
 
-/** The excluded keywords. While there are none, a button stands in for the input. */
+/** The excluded keywords, collapsed into one button until it is pressed. */
 export function ExcludedKeywordFields({
   editor: { control, setExcludedKeywords },
 }: {
@@ -21,27 +21,30 @@ export function ExcludedKeywordFields({
     fieldState,
   } = useController({ control, name: 'excludedKeywords' });
   const { field: typed } = useController({ control, name: 'typedExcludedKeywords' });
-  // A removal keeps the input open without focusing it.
-  const [openedBy, setOpenedBy] = useState<'button' | 'removal' | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const keywordCount = excludedKeywords.length;
 
   function confirmTypedKeywords(): void {
-    const keywords = addExcludedKeywords(excludedKeywords, typed.value);
+    const keywords = addExcludedKeywords(excludedKeywords, splitKeywords(typed.value));
     typed.onChange('');
     setExcludedKeywords(keywords);
   }
 
   function removeKeyword(keyword: string): void {
-    setOpenedBy('removal');
     setExcludedKeywords(excludedKeywords.filter((other) => other !== keyword));
   }
 
-  if (openedBy === null && excludedKeywords.length === 0 && typed.value === '') {
+  if (!isExpanded) {
     return (
       <Row>
         <TextButton
           icon={Ban}
-          label={t('milestone.form.excludeProcedures')}
-          onPress={() => setOpenedBy('button')}
+          label={
+            keywordCount === 0
+              ? t('milestone.form.excludeProcedures')
+              : `${t('milestone.fields.excludedKeywords')} (${keywordCount})`
+          }
+          onPress={() => setIsExpanded(true)}
           testID="button-exclude-procedures"
         />
       </Row>
@@ -58,7 +61,7 @@ export function ExcludedKeywordFields({
         onChangeText={typed.onChange}
         onConfirm={confirmTypedKeywords}
         error={fieldState.error}
-        autoFocus={openedBy === 'button'}
+        autoFocus={keywordCount === 0}
         confirmTestID="button-add-excluded-keyword"
         testID="input-excluded-keyword"
       />

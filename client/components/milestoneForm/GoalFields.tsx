@@ -24,7 +24,7 @@ interface NameFieldProps {
 }
 
 export function NameField({
-  editor: { control, updateKeywords },
+  editor: { control, updateKeywords, setExcludedKeywords },
   hasSuggestions,
 }: NameFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +43,9 @@ export function NameField({
 
   function applyProcedure({ id, name }: CatalogOption): void {
     onChange(name);
-    updateKeywords(() => createProcedureMilestone(id, locale));
+    const fields = createProcedureMilestone(id, locale);
+    updateKeywords(() => fields);
+    setExcludedKeywords(fields.excludedKeywords);
   }
 
   return (

@@ -96,7 +96,9 @@ export function useMilestoneEditor(
       alternativeLabel: t('milestone.noKeywords.manual'),
     });
     if (result === 'cancel') return undefined;
-    return storeFields(result === 'confirm' ? { ...fields, ...suggestion.additions } : fields);
+    if (result !== 'confirm') return storeFields(fields);
+    const { excludedKeywords } = fields.excludedKeywords.length > 0 ? fields : suggestion;
+    return storeFields({ ...fields, ...suggestion.additions, excludedKeywords });
   }
 
   async function saveMilestone(): Promise<void> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MILESTONE_DEFAULTS, milestoneFieldsSchema, type MilestoneFields } from '@shared/milestone';
-import { addExcludedKeywords, addKeywords, parseKeywords } from './keywords';
+import { addExcludedKeywords, addKeywords, parseKeywords, splitKeywords } from './keywords';
 
 export interface MilestoneFormValues extends Omit<MilestoneFields, 'targetCount' | 'initialCount'> {
   targetCount: string;
@@ -43,7 +43,10 @@ export function toMilestoneFields({
   return {
     ...values,
     ...addKeywords(values, parseKeywords(typedKeywords)),
-    excludedKeywords: addExcludedKeywords(values.excludedKeywords, typedExcludedKeywords),
+    excludedKeywords: addExcludedKeywords(
+      values.excludedKeywords,
+      splitKeywords(typedExcludedKeywords),
+    ),
     targetCount: parseCount(values.targetCount),
     initialCount: parseCount(values.initialCount),
   };

@@ -1,4 +1,5 @@
 import {
+  deriveExcludedKeywords,
   isAbbreviation,
   resolveProcedures,
   suggestKeywords,
@@ -55,22 +56,19 @@ export function setKeywordKind(
   return kind ? { ...remainder, [kind]: [...remainder[kind], keyword] } : remainder;
 }
 
-function splitKeywords(text: string): string[] {
+/** Splits `text` at commas and semicolons. */
+export function splitKeywords(text: string): string[] {
   return text
     .split(/[,;\n]/)
     .map((item) => item.trim())
     .filter((item) => normalizeText(item) !== '');
 }
 
-/** Returns `excludedKeywords` followed by the new ones among those that `text` lists. */
-export function addExcludedKeywords(excludedKeywords: string[], text: string): string[] {
-  return [
-    ...excludedKeywords,
-    ...splitKeywords(text).filter(createDuplicateFilter(excludedKeywords)),
-  ];
+export function addExcludedKeywords(excludedKeywords: string[], additions: string[]): string[] {
+  return [...excludedKeywords, ...additions.filter(createDuplicateFilter(excludedKeywords))];
 }
 
-/** Splits `text` at commas and semicolons. An abbreviation becomes a whole-word keyword. */
+/** An abbreviation in `text` becomes a whole-word keyword. */
 export function parseKeywords(text: string): KeywordSet {
   const items = splitKeywords(text);
   return {
@@ -83,6 +81,8 @@ export interface KeywordSuggestion {
   /** The catalog procedures that the keywords count. */
   procedureNames: string[];
   additions: KeywordSet;
+  /** Empty for several procedures, since the list of one could exclude another. */
+  excludedKeywords: string[];
 }
 
 /** Returns the catalog's missing keywords for the first of `texts` that has any. */
@@ -94,9 +94,12 @@ export function findKeywordSuggestion(
   for (const text of texts.filter(Boolean)) {
     const additions = findNewKeywords(set, suggestKeywords(text));
     if (listKeywords(additions).length > 0) {
+      const procedures = resolveProcedures(text);
       return {
-        procedureNames: resolveProcedures(text).map(({ names }) => names[locale]),
+        procedureNames: procedures.map(({ names }) => names[locale]),
         additions,
+        excludedKeywords:
+          procedures.length === 1 ? deriveExcludedKeywords(procedures.map(({ id }) => id)) : [],
       };
     }
   }

@@ -1,5 +1,6 @@
 import type { MilestoneFields } from '@shared/milestone';
 import type { Locale } from '@shared/profile';
+import { deriveExcludedKeywords } from '../keywords/deriveExclusions';
 import { deriveKeywords } from '../keywords/deriveKeywords';
 import { removeRedundantKeywords, toKeywordList, toKeywordSet } from '../keywords/keywordSets';
 import { parseKeywordList } from '../parseProcedureTable';
@@ -20,7 +21,7 @@ export function createTemplateMilestone(row: TemplateRow, locale: Locale): Miles
     type: 'curriculum',
     targetCount,
     roles: [...roles],
-    excludedKeywords: [],
+    excludedKeywords: deriveExcludedKeywords(procedureIds, row.exclusionList),
     matchesAnyProcedure: false,
     initialCount: 0,
     dueDate: null,
@@ -31,7 +32,11 @@ export function createTemplateMilestone(row: TemplateRow, locale: Locale): Miles
 export function createProcedureMilestone(
   procedureId: string,
   locale: Locale,
-): KeywordSet & { name: string } {
+): KeywordSet & Pick<MilestoneFields, 'name' | 'excludedKeywords'> {
   const procedure = getProcedure(procedureId);
-  return { ...toKeywordSet(deriveKeywords([procedure])), name: procedure.names[locale] };
+  return {
+    ...toKeywordSet(deriveKeywords([procedure])),
+    excludedKeywords: deriveExcludedKeywords([procedureId]),
+    name: procedure.names[locale],
+  };
 }

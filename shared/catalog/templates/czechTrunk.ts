@@ -1,4 +1,5 @@
 import type { Role } from '@shared/entry';
+import { ATTEMPT_LIST, SUTURE_REMOVAL_LIST } from '../keywords/exclusionLists';
 import type { MilestoneTemplate, TemplateRow } from './types';
 
 export const OPERATOR_ROLES: Role[] = ['operator'];
@@ -23,6 +24,10 @@ export const WOUND_KEYWORD_LIST = `
   řezné rány; reznej rany; zhmožděné rány; kousné rány; toaleta rány; sutura VLC; wound treatment;
   scalp laceration; facial laceration; hand laceration; forearm laceration; leg laceration`;
 
+export const WOUND_EXCLUSION_LIST = `
+  ${SUTURE_REMOVAL_LIST}; převaz tržn; převaz řezn; převaz kousn; převaz zhmožd; kontrola tržn;
+  kontrola řezn; kontrola kousn; dressing change of; wound check`;
+
 export const JOINT_INJURY_KEYWORD_LIST = `
   distorz-; distors-; podvrtnut-; sprain-; reduction of dislocat-; dislocation reduction;
   repozice luxovan-; repozícia luxovan-; repozice vykloub-; repozícia vykĺb-; repositio luxat-;
@@ -30,6 +35,10 @@ export const JOINT_INJURY_KEYWORD_LIST = `
   reduction of patellar dislocat-; ošetření kontuz-; ošetrenie kontúz-; strapping; taping;
   tejpován-; elastická bandáž; konzervativní ošetření poranění; konzervatívne ošetrenie poranenia;
   conservative treatment of joint; conservative treatment of soft tissue`;
+
+export const JOINT_INJURY_EXCLUSION_LIST = `
+  otevřená repozice; otvorená repozícia; open reduction; ${ATTEMPT_LIST}; failed shoulder;
+  failed reduction of; removal of strapping; kontrola po; sejmutí ortézy; zloženie ortézy`;
 
 export const CONSERVATIVE_FRACTURE_ROW: Omit<TemplateRow, 'targetCount'> = {
   id: 'conservative_fractures',
@@ -47,6 +56,11 @@ export const CONSERVATIVE_FRACTURE_ROW: Omit<TemplateRow, 'targetCount'> = {
     konzervatívne ošetrenie zlomenin-; imobilizace zlomenin-; imobilizácia zlomenin-; sádra;
     sádrován-; přiložení sádr-; priloženie sadr-; closed reduction of distal radius;
     conservative fracture; casting`,
+  // A leading separator also cancels the reduction that is listed before the fixation.
+  exclusionList: `
+    osteosynt; transfixac; wire fixation; pinning; a osteosynt; , osteosynt; + osteosynt;
+    a transfixac; + transfixac; and K-wir; and percutaneous pinning; zrušení skelet;
+    odstranění skelet; removal of skeletal; traction removal`,
 };
 
 export const FIXATION_KEYWORD_LIST = 'screw fixation; K-wiring; zevní fixát-; externý fixátor';

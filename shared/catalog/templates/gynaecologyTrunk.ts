@@ -1,3 +1,4 @@
+import { ATTEMPT_LIST } from '../keywords/exclusionLists';
 import { OPERATOR_ROLES, citeDecree } from './czechTrunk';
 import type { MilestoneTemplate } from './types';
 
@@ -43,6 +44,7 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       keywordList: `
         revize dělohy po porodu; revízia maternice po pôrode; kyretáž po porodu;
         kyretáž po pôrode`,
+      exclusionList: ATTEMPT_LIST,
     },
     {
       id: 'gynaecological_ultrasound',
@@ -97,6 +99,9 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       keywordList: `
         vakutáž-; vakuumaspirac-; vakuová aspirac-; vacuum aspiration; suction curettage;
         RCUI pro missed; RCUI pre missed; RCUI pro abort-; RCUI pre abort-`,
+      exclusionList: `
+        farmakologická; farmakologické UPT; farmakologické UUT; farmakologické umělé;
+        medikamentózna; medikamentózní interrupce; kontrola po`,
     },
     {
       id: 'adnexal_laparoscopy',
@@ -122,6 +127,7 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
         laparoscopic tubal; laparoscopic left salping-; laparoscopic right salping-;
         laparoscopic bilateral salping-; laparoscopic left ovar-; laparoscopic right ovar-;
         laparoscopic BSO`,
+      exclusionList: `${ATTEMPT_LIST}; laparotomy after`,
     },
     {
       id: 'operative_delivery',

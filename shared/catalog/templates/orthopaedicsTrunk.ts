@@ -1,9 +1,12 @@
+import { AFTERCARE_LIST } from '../keywords/exclusionLists';
 import {
   ASSISTANT_ROLES,
   CONSERVATIVE_FRACTURE_ROW,
   FIXATION_KEYWORD_LIST,
+  JOINT_INJURY_EXCLUSION_LIST,
   JOINT_INJURY_KEYWORD_LIST,
   OPERATOR_ROLES,
+  WOUND_EXCLUSION_LIST,
   WOUND_KEYWORD_LIST,
   citeDecree,
 } from './czechTrunk';
@@ -29,7 +32,11 @@ const MINOR_OPERATION_RULES = {
     operace přednoží; operácia prednožia; forefoot surgery; hallux rigidus; extrakce dlahy;
     extrakcia dlahy; extrakce šroub-; extrakcia skrut-; extrakce hřebu; extrakcia klinca;
     extrakce K-drát-; extrakcia K-drôt-; plate removal; screw removal; removal of plate;
-    removal of screw-; metalwork removal`,
+    removal of screw-; metalwork removal; removal of K-wire-; K-wire removal; removal of DHS;
+    removal of PFN-; extrakce DHS; extrakcia DHS; extrakce PFN-; extrakcia PFN-; extrakcia kovu;
+    odstranění kovu; odstránenie kovu; odstránenie kovov; odstranění dlahy; odstránenie dlahy;
+    odstranění osteosynt-; odstránenie osteosynt-`,
+  exclusionList: `obstřik; obstrek; injection for; ${AFTERCARE_LIST}`,
 };
 
 export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
@@ -53,6 +60,7 @@ export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
       roles: OPERATOR_ROLES,
       procedureIds: ['wound_suture'],
       keywordList: WOUND_KEYWORD_LIST,
+      exclusionList: WOUND_EXCLUSION_LIST,
     },
     {
       id: 'joint_injuries',
@@ -65,6 +73,7 @@ export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
       roles: OPERATOR_ROLES,
       procedureIds: ['reduction_of_dislocation', 'splinting'],
       keywordList: JOINT_INJURY_KEYWORD_LIST,
+      exclusionList: JOINT_INJURY_EXCLUSION_LIST,
     },
     { ...CONSERVATIVE_FRACTURE_ROW, targetCount: 50 },
     {
@@ -86,6 +95,7 @@ export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
         artroskopická rekonstruk-; artroskopická stabiliz-; arthroscopic stabili-;
         arthroscopic shoulder stabili-; ASK stabiliz-; Bankart-; náhrada LCA; plastika LCP;
         PCL reconstruction`,
+      exclusionList: `removal after; meniscectomy after; punkce; punkcia; ${AFTERCARE_LIST}`,
     },
     {
       id: 'assist_minor_operations',
@@ -118,6 +128,9 @@ export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
       keywordList: `
         endoprotéz-; hip replacement; knee replacement; náhrada kyčel-; náhrada kolen-;
         valgizační osteotom-; valgizačná osteotóm-`,
+      exclusionList: `
+        extrakce dlahy; extrakcia dlahy; extrakce kov; extrakcia kov; plate removal after;
+        hardware removal after; metalwork after`,
     },
     {
       id: 'assist_fixation',

@@ -1,4 +1,5 @@
-import { OPERATOR_ROLES, WOUND_KEYWORD_LIST } from './czechTrunk';
+import { AFTERCARE_LIST } from '../keywords/exclusionLists';
+import { OPERATOR_ROLES, WOUND_EXCLUSION_LIST, WOUND_KEYWORD_LIST } from './czechTrunk';
 import type { TemplateRow } from './types';
 
 /** The surgical trunk's first rows: minor and bedside procedures. */
@@ -19,6 +20,7 @@ export const SURGERY_MINOR_ROWS: TemplateRow[] = [
       'negative_pressure_wound_therapy',
     ],
     keywordList: WOUND_KEYWORD_LIST,
+    exclusionList: WOUND_EXCLUSION_LIST,
   },
   {
     id: 'hand',
@@ -41,6 +43,8 @@ export const SURGERY_MINOR_ROWS: TemplateRow[] = [
       ruky; ruce; ruke; dlaně; fingertip; thumb; index finger; middle finger; ring finger;
       little finger; of finger; finger laceration; left hand; right hand; of hand;
       hand laceration; ganglia zápěstí; ganglia zápästia; wrist ganglion; panarit-; panaríc-`,
+    exclusionList: `
+      ${AFTERCARE_LIST}; sádrová; sejmutí sádry; zloženie sadry; spica; IV cannula; kanyla`,
   },
   {
     id: 'central_venous_catheter',
@@ -79,5 +83,6 @@ export const SURGERY_MINOR_ROWS: TemplateRow[] = [
       podkožního abscesu; podkožného abscesu; incision and drainage; I&D; hlízy; furunk-;
       furunc-; karbunk-; carbunc-; ateromu; sebaceous cyst; excize kožní-; excízia kožn-;
       excize fibromu; excízia fibrómu; excision of skin; skin lesion excision`,
+    exclusionList: `${AFTERCARE_LIST}; peritonsil; peritonzil`,
   },
 ];

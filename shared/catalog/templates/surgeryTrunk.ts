@@ -1,5 +1,7 @@
+import { AFTERCARE_LIST, ATTEMPT_LIST, POSTOPERATIVE_LIST } from '../keywords/exclusionLists';
 import {
   CONSERVATIVE_FRACTURE_ROW,
+  JOINT_INJURY_EXCLUSION_LIST,
   JOINT_INJURY_KEYWORD_LIST,
   OPERATOR_ROLES,
   citeDecree,
@@ -107,6 +109,7 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       keywordList: `
         hemoroid-; haemorrhoid-; hemorrhoid-; perianál-; periprokt-; anal fissure; anální fisur-;
         análnej fisúr-; divulze anu; divulzia anu`,
+      exclusionList: `${AFTERCARE_LIST}; ${ATTEMPT_LIST}`,
     },
     {
       id: 'pilonidal_sinus',
@@ -131,6 +134,7 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       roles: OPERATOR_ROLES,
       procedureIds: ['reduction_of_dislocation', 'splinting'],
       keywordList: JOINT_INJURY_KEYWORD_LIST,
+      exclusionList: JOINT_INJURY_EXCLUSION_LIST,
     },
     {
       id: 'tendon',
@@ -145,6 +149,7 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       keywordList: `
         poranění šlach-; poranenia šliach; poranenia šľach-; reinzerce šlach-; reinzercia šľach-;
         sutúra šliach`,
+      exclusionList: `tenolysis after; tenolýza po; ${AFTERCARE_LIST}`,
     },
     { ...CONSERVATIVE_FRACTURE_ROW, targetCount: 20 },
     {
@@ -175,6 +180,11 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       keywordList: `
         kolostom-; colostom-; ileostomy; ileostomie; ileostómia; sigmoideostom-; sigmoidostom-;
         transverzostom-; enterotom-; gastrotom-; pyloroplast-; sutura žaludku; sutúra žalúdka`,
+      exclusionList: `
+        sáčku; vrecka; bag; ošetření kolostom; ošetrenie kolostóm; ošetření ileostom;
+        ošetrenie ileostóm; stomy care; koloskopie; kolonoskopia; colonoscopy via;
+        colonoscopy after; gastroskopie; gastroskopia; gastroscopy after; irigace; irigácia; relaparotomy after;
+        ${POSTOPERATIVE_LIST}`,
     },
     {
       id: 'breast',
@@ -190,6 +200,7 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
         abscesu prsu; abscesu prsníka; abscesu mammy; breast abscess; fibroadenom-; breast lump;
         tumoru mammy; tumoru pravého prsu; tumoru levého prsu; tumoru pravého prsníka;
         tumoru ľavého prsníka`,
+      exclusionList: AFTERCARE_LIST,
     },
     {
       id: 'regional_anaesthesia',

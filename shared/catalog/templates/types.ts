@@ -12,6 +12,8 @@ export interface TemplateRow {
   procedureIds?: string[];
   /** Further keywords, separated by semicolons: `stem-` is a substring, any other a whole word. */
   keywordList?: string;
+  /** Excluded keywords beyond those of `procedureIds`, separated by semicolons. */
+  exclusionList?: string;
 }
 
 export interface MilestoneTemplate {

@@ -1,3 +1,4 @@
+import { AFTERCARE_LIST } from '../keywords/exclusionLists';
 import { OPERATOR_ROLES, citeDecree } from './czechTrunk';
 import type { MilestoneTemplate } from './types';
 
@@ -85,7 +86,7 @@ export const UROLOGY_TRUNK: MilestoneTemplate = {
       procedureIds: ['transurethral_resection_of_bladder_tumour', 'cystolitholapaxy'],
       keywordList: `
         TUR měchýře; TUR mechúra; TUR močového; TUR tumoru moč-; TUR tumoru měch-;
-        transurethral resection of bladder`,
+        transurethral resection of bladder; reTURB; reTURBT`,
     },
     {
       id: 'external_genitalia',
@@ -114,6 +115,7 @@ export const UROLOGY_TRUNK: MilestoneTemplate = {
         fimózy; fimózu; phimosis; plastika frenula; prepucioplastik-; preputioplast-;
         dorsal slit; dorzální discize; dorzálna discízia; operace spermatokély;
         operácia spermatokély; operace kondylomat; excize kondylomat`,
+      exclusionList: `${AFTERCARE_LIST}; spermiogram; semen analysis`,
     },
   ],
 };

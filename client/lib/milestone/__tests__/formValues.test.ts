@@ -50,6 +50,13 @@ it.each(['', '0', '10001', '2,5', '1e3', '-4'])('rejects the target count "%s"',
   expect(error.issues).toMatchObject([{ path: ['targetCount'], message: 'invalid_target_count' }]);
 });
 
+it('suggests the excluded keywords of a single named procedure', () => {
+  const { excludedKeywords } = findKeywordSuggestion(VALID_VALUES, ['Chest drains'], 'en');
+  expect(excludedKeywords).toContain('removal');
+  const names = ['Osteosynthesis and removal of metalwork'];
+  expect(findKeywordSuggestion(VALID_VALUES, names, 'en').excludedKeywords).toEqual([]);
+});
+
 it('suggests the other spellings until they are added', () => {
   const set = { keywords: ['apendektómia'], wholeWordKeywords: [] };
   const suggestion = findKeywordSuggestion(set, ['My goal', 'apendektómia'], 'en');

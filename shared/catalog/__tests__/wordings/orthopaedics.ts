@@ -1,0 +1,82 @@
+export const ORTHOPAEDICS_WORDINGS = `
+# wounds
++ Extrakcia cudzieho telesa a sutúra rany | Laceration repair with removal of glass
++ Sutura rány, převaz
+- Převaz řezné rány | Odstránenie stehov z tržnej rany | Removal of sutures from leg laceration
+
+# joint_injuries
++ Zloženie sadry a naloženie ortézy | Closed reduction of dislocated hip prosthesis
+- Open reduction of elbow dislocation | Attempted shoulder reduction | Kontrola po podvrtnutí členka
+
+# conservative_fractures
++ Sejmutí ortézy, sádrová fixace | Fracture manipulation and plaster cast
++ Extrakce K-drátů, sádrová dlaha | Rerepozícia a sadrová fixácia
+- Osteosyntéza hlezna, sádrová dlaha | Zavřená repozice zlomeniny radia + transfixace K-dráty
+- Removal of below-knee plaster cast | Removal of plaster cast | Sadrová dlaha ex
+- Odstranění skeletální trakce
+
+# assist_reconstructive_arthroscopy
++ Revision ACL reconstruction | Extrakce šroubu a plastika LCA | Resutúra menisku
++ ASK, odstranění volného tělíska, sutura menisku | Revision ACL reconstruction with screw removal
+- Screw removal after ACL reconstruction | Meniscectomy after failed meniscal repair
+- Punkce kolena po ACLR
+
+# assist_minor_operations
++ Extrakcia osteosyntetického materiálu | Removal of metalwork | Revision carpal tunnel release
++ Extrakce kovu a reosteosyntéza | Extrakce kovu po osteosyntéze hlezna
++ Odstránenie osteosyntetického materiálu | Extrakce PFN | Removal of DHS | Removal of K-wires
++ Odstranění dlahy a šroubů z klíčku
+- Převaz po operaci hallux valgus | Suture removal after carpal tunnel release | Obstřik SKT
+- Collagenase injection for Dupuytren contracture
+
+# assist_major_operations
++ Revize TEP kyčle s výměnou hlavice | TEP kolena po HTO | Conversion of DHS to THR
++ Total knee replacement with hardware removal | Extrakce TEP kyčle, spacer
++ Revision hip replacement | Výměna vložky TEP kolena | Reimplantácia TEP
++ Extrakce PFN a implantace TEP | Removal of DHS and total hip replacement
++ Konverze CKP na TEP kyčle | Otevřená repozice luxace TEP kyčle
+- Repozice luxované TEP kyčle | MUA after TKR | Punkcia TEP kolena
+- Zavřená repozice luxace TEP kyčle | Zatvorená repozícia luxovanej endoprotézy
+- Closed reduction of dislocated THR | Punkce TEP kolena | Aspiration of total knee replacement
+- Manipulation under anaesthesia of TKR | Redres po TEP kolena | Převaz po TEP kyčle
+- Extrakce dlahy po HTO | Plate removal after tibial osteotomy
+
+# assist_fixation
++ Sejmutí zevního fixátoru a hřebování tibie | Revision ORIF | Exchange nailing
+- Extrakcia DHS | Removal of ex-fix | Extrakce kovu po osteosyntéze
+
+# minor_operations
++ Extrakce dlahy po osteosyntéze | Screw removal after ORIF | Reoperácia karpálneho tunela
++ Extrakcia kovu
+- Preväz po operácii Dupuytrenovej kontraktúry | Odstranění stehů po operaci hallux valgus
+
+# fixation
++ Extrakcia klinca + dlahová osteosyntéza | Revision plate fixation with removal of broken screws
++ Reosteosyntéza pakloubu po osteosyntéze | Hřebování tibie po sejmutí zevního fixátoru
++ Hardware removal and revision ORIF | Osteosyntéza po extrakcii klinca | MIPO osteosyntéza tibie
++ Extrakce kovu a reosteosyntéza | Extrakcia kovu, reosteosyntéza tíbie
++ Reosteosyntéza s extrakcí kovu | Reosteosyntéza po selhání osteosyntézy
++ Reosteosyntéza po extrakci kovu | Konverze zevní fixace na hřebování
++ Removal of ex-fix + tibial nailing | ORIF ankle with removal of external fixator
++ Revision of failed DHS to PFNA | ORIF after failed closed reduction
++ Osteosyntéza pod RTG kontrolou | Zavřená repozice a transfixace K-dráty
++ Pokus o zavřenou repozici, ORIF | Osteosyntéza pately s odstránením úlomkov
++ Debridement and external fixation
+- Extrakce zevního fixátoru | Odstránenie skrutiek po osteosyntéze | Removal of tension band wiring
+- Plate removal following ORIF | Odstranění šroubu z DHS | Extrakce tahové cerkláže
+- Syndesmosis screw removal after ankle ORIF | Zrušení zevní fixace
+- Extrakcia osteosyntetického materiálu | Extrakce kovu po osteosyntéze hlezna
+- Odstranění osteosyntézy | Extrakce PFN | Odstránenie DHS | Vynětí šroubu po OS hlezna
+- Sejmutí zevního fixátoru | Demontáž zevní fixace | Snesení zevního fixátoru | Externý fixátor ex
+- Úprava zevní fixace | Dynamizace PFN | Převaz po osteosyntéze | Removal of dynamic hip screw
+- Ex-fix removal | Removal of internal fixation | Hardware removal after ORIF
+- Removal of osteosynthesis material | Wound washout after ORIF | Revízia rany po osteosyntéze
+- Ex-fix adjustment | Extrakce kovů (DHS, TBW) | TEP kyčle po selhání osteosyntézy
+- Removal of plate and screws after ORIF | Extrakce dlahy a šroubů po osteosyntéze
+
+# arthroscopy
++ Revízna ASK po plastike LCA | Arthroscopic washout after ACL reconstruction | Reartroskopie kolena
++ Arthroscopic removal of loose body | ASK s extrakciou voľného telieska | Extrakce šroubu + ASK
++ Diagnostická artroskopie a meniskektomie | Diagnostic arthroscopy with partial meniscectomy
+- Odstranění stehů po ASK | Knee aspiration after arthroscopy | Punkce kolena po artroskopii
+- Preväz po ASK | Suture removal after arthroscopy`;
