@@ -17,7 +17,7 @@ export const milestone = {
     dueDate: 'Podle termínu zkoušky uvidíte, zda stíháte.',
     keywords: 'Záznam se počítá, pokud název výkonu obsahuje některé z nich.',
     excludedKeywords:
-      'Výkon, který některé obsahuje, se nepočítá. Výkony oddělené čárkou, středníkem, „+“ nebo „a“ se posuzují každý zvlášť.',
+      'Výkon, který obsahuje některé z nich, se nepočítá. Výkony oddělené čárkou, středníkem, „+“ nebo „a“ se posuzují každý zvlášť.',
     matchesAnyProcedure: 'Například 500 operací celkem',
   },
   form: {
@@ -34,7 +34,7 @@ export const milestone = {
     showAllKeywords: 'Zobrazit všechna ({{keywordCount}})',
     removeKeyword: 'Odebrat klíčové slovo',
     excludeProcedures: 'Vyloučit některé výkony',
-    excludedKeywordPlaceholder: 'Například extrakce',
+    excludedKeywordPlaceholder: 'Například „extrakce“',
     removeExcludedKeyword: 'Odebrat vyloučené slovo',
     removeDueDate: 'Odebrat termín',
   },
@@ -61,7 +61,7 @@ export const milestone = {
     matchCount_many: 'Nyní se počítá {{count, number}} záznamu',
     matchCount_other: 'Nyní se počítá {{count, number}} záznamů',
     manualOnly: 'Bez klíčového slova se počítají jen ručně přiřazené záznamy.',
-    excluded: 'Nezapočítáno kvůli vyloučenému slovu: {{entries}}',
+    excluded: 'Vyloučeno: {{entries}}',
     otherRoles: 'Nezapočítáno kvůli jiné roli: {{entries}}',
   },
   deletion: {

@@ -34,7 +34,7 @@ export const milestone = {
     showAllKeywords: 'Show all ({{keywordCount}})',
     removeKeyword: 'Remove keyword',
     excludeProcedures: 'Exclude some procedures',
-    excludedKeywordPlaceholder: 'For example removal',
+    excludedKeywordPlaceholder: 'For example “removal”',
     removeExcludedKeyword: 'Remove excluded word',
     removeDueDate: 'Remove due date',
   },
@@ -59,7 +59,7 @@ export const milestone = {
     matchCount_one: '{{count, number}} entry counts now',
     matchCount_other: '{{count, number}} entries count now',
     manualOnly: 'Without a keyword, only the entries that you tag count.',
-    excluded: 'Not counted because of an excluded word: {{entries}}',
+    excluded: 'Excluded: {{entries}}',
     otherRoles: 'Not counted because of the role: {{entries}}',
   },
   deletion: {

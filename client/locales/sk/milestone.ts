@@ -17,7 +17,7 @@ export const milestone = {
     dueDate: 'Podľa termínu atestácie uvidíte, či stíhate.',
     keywords: 'Záznam sa počíta, ak názov výkonu obsahuje niektoré z nich.',
     excludedKeywords:
-      'Výkon, ktorý niektoré obsahuje, sa nepočíta. Výkony oddelené čiarkou, bodkočiarkou, „+“ alebo „a“ sa posudzujú každý zvlášť.',
+      'Výkon, ktorý obsahuje niektoré z nich, sa nepočíta. Výkony oddelené čiarkou, bodkočiarkou, „+“ alebo „a“ sa posudzujú každý zvlášť.',
     matchesAnyProcedure: 'Napríklad 500 operácií celkovo',
   },
   form: {
@@ -34,7 +34,7 @@ export const milestone = {
     showAllKeywords: 'Zobraziť všetky ({{keywordCount}})',
     removeKeyword: 'Odstrániť kľúčové slovo',
     excludeProcedures: 'Vylúčiť niektoré výkony',
-    excludedKeywordPlaceholder: 'Napríklad extrakcia',
+    excludedKeywordPlaceholder: 'Napríklad „extrakcia“',
     removeExcludedKeyword: 'Odstrániť vylúčené slovo',
     removeDueDate: 'Odstrániť termín',
   },
@@ -61,7 +61,7 @@ export const milestone = {
     matchCount_many: 'Teraz sa počíta {{count, number}} záznamu',
     matchCount_other: 'Teraz sa počíta {{count, number}} záznamov',
     manualOnly: 'Bez kľúčového slova sa počítajú len ručne priradené záznamy.',
-    excluded: 'Nezapočítané pre vylúčené slovo: {{entries}}',
+    excluded: 'Vylúčené: {{entries}}',
     otherRoles: 'Nezapočítané pre inú rolu: {{entries}}',
   },
   deletion: {

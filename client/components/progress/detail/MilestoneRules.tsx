@@ -11,7 +11,7 @@ import type { Milestone } from '@shared/milestone';
 import { Collapsible } from '../Collapsible';
 
 const COLLAPSED_KEYWORD_COUNT = 4;
-const COLLAPSED_EXCLUDED_KEYWORD_COUNT = 2;
+const COLLAPSED_EXCLUDED_KEYWORD_COUNT = 1;
 
 /** What counts toward a milestone, as tags. */
 export function MilestoneRules({ milestone }: { milestone: Milestone }): ReactNode {
