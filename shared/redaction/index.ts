@@ -1,4 +1,4 @@
 export { hasBirthNumber, removeBirthNumbers } from './birthNumber';
-export { isGivenName } from './names/inflection';
+export { isGivenName } from './parsing/inflection';
 export { PLACEHOLDERS } from './placeholders';
 export { redactPatientIdentifiers, type RedactionResult } from './redactPatientIdentifiers';

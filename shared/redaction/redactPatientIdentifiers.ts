@@ -2,13 +2,14 @@ import { markAddresses } from './detectors/addresses';
 import { markBirthDates } from './detectors/birthDates';
 import { markCodes } from './detectors/codes';
 import { markEmails } from './detectors/emails';
-import { markNames } from './detectors/names';
+import { markAddressMentions, markNames, markUnexplainedWords } from './detectors/names';
 import { markNumbers } from './detectors/numbers';
 import { markPatientBlock } from './detectors/patientBlock';
+import { markRecentBirthDates } from './detectors/recentBirthDates';
 import { markWrappedParts } from './detectors/wrappedParts';
-import { restoreLetterCase } from './names/letterCase';
 import { assignFields } from './parsing/fields';
 import { assignLabels } from './parsing/labels';
+import { restoreLetterCase } from './parsing/letterCase';
 import { tokenizeText, type Token } from './parsing/tokens';
 import { PLACEHOLDERS } from './placeholders';
 
@@ -27,7 +28,10 @@ const DETECTION_STEPS = [
   markCodes,
   restoreLetterCase,
   markNames,
+  markRecentBirthDates,
   markPatientBlock,
+  markAddressMentions,
+  markUnexplainedWords,
   markWrappedParts,
 ];
 
@@ -39,15 +43,22 @@ function continuesIdentifier({ identifier, previous, isCellStart }: Token): bool
 }
 
 /** The `+` of `+421` and the `(` of `(312) 555-0147` are part of the number. */
-function removePhonePrefix({ gap, next }: Token): string {
-  return gap.replace(next?.gap.startsWith(')') && next.identifier ? /\(?\+?$/ : /\+$/, '');
+function removePhonePrefix({ rawGap, next }: Token): string {
+  return rawGap.replace(next?.gap.startsWith(')') && next.identifier ? /\(?\+?$/ : /\+$/, '');
+}
+
+/** Returns the text before each placeholder that replaces `token`. Each line gets its own. */
+function listPlaceholderGaps(token: Token): string[] {
+  if (!token.identifier) return [];
+  const lineBreaks = token.text.match(/-\r?\n */g) ?? [];
+  if (continuesIdentifier(token)) return lineBreaks;
+  return [token.identifier === 'phone' ? removePhonePrefix(token) : token.rawGap, ...lineBreaks];
 }
 
 function formatToken(token: Token): string {
-  if (!token.identifier) return token.gap + token.text;
-  if (continuesIdentifier(token)) return '';
-  const gap = token.identifier === 'phone' ? removePhonePrefix(token) : token.gap;
-  return gap + PLACEHOLDERS[token.identifier];
+  const { rawGap, identifier, text } = token;
+  if (!identifier) return rawGap + text;
+  return [...listPlaceholderGaps(token), ''].join(PLACEHOLDERS[identifier]);
 }
 
 function runRedactionPass(text: string): RedactionResult {
@@ -57,8 +68,7 @@ function runRedactionPass(text: string): RedactionResult {
   for (const runStep of DETECTION_STEPS) runStep(tokens);
   return {
     text: tokens.map(formatToken).join(''),
-    redactionCount: tokens.filter((token) => token.identifier && !continuesIdentifier(token))
-      .length,
+    redactionCount: tokens.flatMap(listPlaceholderGaps).length,
   };
 }
 

@@ -36,7 +36,7 @@ describe('names of one word in prose', () => {
     'Bed 4 [NAME Oddie] 67F',
     '67-ročný [NAME Zboja] bol operovaný',
     'U malého [NAME Samuelka] sme vykonali adenotómiu.',
-    'Nekrvácí. Sl. [NAME Zbojovou] si odváží přítel.',
+    'Bez potíží. Sl. [NAME Zbojovou] si odváží přítel.',
     `${SLOVAK_HEADER}\nVýkon: Apendektómia\n[NAME Janko] výkon zvládol dobre.`,
     'Portoenterostomy by Mr Young, seven week old with biliary atresia.',
   ])('%j', expectRedaction);

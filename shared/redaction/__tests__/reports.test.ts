@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { redactPatientIdentifiers } from '..';
 import { expectRedaction } from './annotatedText';
 
-describe('labeled values', () => {
+describe('labelled values', () => {
   it.each([
     'Meno a priezvisko: Ing. [NAME Kvetoslav Brezina], PhD.    RČ: [ID 550312 / 6148]',
     'Pacient: MUDr. [NAME Ján Hraško]\nOperatér: MUDr. Ján Kováč',

@@ -1,7 +1,9 @@
 import { readDate } from '../parsing/dates';
 import { continuesNumber, isQuantity } from '../parsing/digits';
-import { findValueStarts, hasNonPatientLabel, startsField } from '../parsing/fields';
-import { endsValue } from '../parsing/neighbors';
+import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
+import { startsField } from '../parsing/labels';
+import { endsValue } from '../parsing/neighbours';
+import { readLocality, readStreet, startsClause } from '../parsing/streets';
 import {
   isFollowedByColon,
   isUnredacted,
@@ -10,7 +12,6 @@ import {
   takeTokens,
   type Token,
 } from '../parsing/tokens';
-import { readLocality, readStreet, startsClause } from '../parsing/streets';
 import { ADDRESS_CONNECTORS, STREET_NOUNS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { COMMON_WORDS } from '../vocabulary/commonWords';
 import { MEDICAL_TITLES } from '../vocabulary/people';
@@ -88,7 +89,8 @@ function hasStreetNoun(parts: Token[]): boolean {
 }
 
 /** A form's value fills its cell. In prose, the address ends where the sentence goes on. */
-function readLabeledAddress(first: Token): Token[] {
+function readLabelledAddress(first: Token): Token[] {
+  if (readDate(first)) return [];
   if (first.gap.includes(':') && !first.isLineStart) return readCell(first, () => true);
   const parts = readAddressParts(first);
   const street = readStreet(first)?.tokens ?? [];
@@ -115,7 +117,7 @@ function markAddress(address: Token[]): void {
   markTokens([...address, ...readContinuation(address)], 'address');
 }
 
-/** Reads the town below a labeled address, whatever the other columns of its line hold. */
+/** Reads the town below a labelled address, whatever the other columns of its line hold. */
 function readWrappedLocality(valueStart: Token): Token[] {
   if (!valueStart.identifier || !valueStart.field?.first.isCellStart) return [];
   const line = takeTokens(
@@ -157,11 +159,11 @@ function markPostalClause(first: Token): void {
 /** A hospital's address is marked too: nothing needs it, and it cannot be told from a patient's. */
 export function markAddresses(tokens: Token[]): void {
   for (const valueStart of findValueStarts(tokens, 'address')) {
-    markAddress(readLabeledAddress(valueStart));
+    markAddress(readLabelledAddress(valueStart));
     markTokens(readWrappedLocality(valueStart), 'address');
   }
-  const unlabeledTokens = tokens.filter((token) => !hasNonPatientLabel(token));
-  for (const token of unlabeledTokens) {
+  const unlabelledTokens = tokens.filter((token) => !hasNonPatientLabel(token));
+  for (const token of unlabelledTokens) {
     markPostalClause(token);
     markStreet(token);
   }

@@ -6,7 +6,7 @@ import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/num
 
 const MAX_SPOKEN_TOKEN_COUNT = 9;
 
-/** An unlabeled date this much older than the document is taken for a date of birth. */
+/** An unlabelled date this much older than the document is taken for a date of birth. */
 const MIN_UNLABELED_AGE_YEARS = 15;
 
 const AGE_IN_PARENTHESES = /^\S+ \((aged? |vek |věk )?\d{1,3} ?(y|r|let|mo|mes|měs)/i;
@@ -30,6 +30,12 @@ function readIrregularDate(first: Token): Token[] {
   return isDate && !isBirthNumber ? parts : [];
 }
 
+/** Matches `*1950` and `b. 1950`. */
+function followsBirthSign({ gap, isLineStart, previous }: Token): boolean {
+  if (previous?.text === 'b') return gap === '. ' && !previous.isLineStart;
+  return /\* ?$/.test(gap) && !isLineStart;
+}
+
 export function markBirthDates(tokens: Token[]): void {
   const maxBirthYear = estimateDocumentYear(tokens) - MIN_UNLABELED_AGE_YEARS;
   for (const valueStart of findValueStarts(tokens, 'birthDate')) {
@@ -37,7 +43,7 @@ export function markBirthDates(tokens: Token[]): void {
     markTokens(readDate(first)?.tokens ?? readIrregularDate(first), 'birthDate');
   }
   for (const token of tokens) {
-    const hasBirthSign = /\* ?$/.test(token.gap) && !token.isLineStart;
+    const hasBirthSign = followsBirthSign(token);
     if (hasBirthSign && /^(19|20)\d\d$/.test(token.text)) markTokens([token], 'birthDate');
     const date = readDate(token);
     if (!date || (hasNonPatientLabel(token) && token.field?.kind !== 'staff')) continue;

@@ -1,25 +1,37 @@
-import { readDate } from '../parsing/dates';
-import { readDigitGroups, repairDigits } from '../parsing/digits';
+import { findDateTokens } from '../parsing/dates';
+import { continuesNumber, readDigitGroups, repairDigits } from '../parsing/digits';
 import { hasNonPatientLabel } from '../parsing/fields';
+import { readLineContext } from '../parsing/phrases';
 import {
   countDigits,
+  hasDigit,
   isUnredacted,
   joinTokens,
   markTokens,
   takeTokens,
   type Token,
 } from '../parsing/tokens';
+import { isClinicalWord } from '../parsing/wordClasses';
+import { NUMBER_NOUNS, UNITS } from '../vocabulary/numbers';
 
 const MAX_SEGMENT_COUNT = 6;
 const MAX_PREFIX_COUNT = 2;
-const MIN_GROUP_COUNT = 3;
 
 /** A code of several segments and no letter needs one digit more, which spares `120/80`. */
 const MIN_DIGIT_COUNT = 5;
 
 /** Four digits suffice after a letter prefix, unless they are a clock time or a year. */
 const SHORT_CODE =
-  /^\p{Lu}{1,4}[/_–-](?!([01]\d|2[0-3])[0-5]\d)\d{4}$|^(\p{Lu}{2,4}\d{4}|\p{Lu}\d{4}\p{Lu}{2})$/u;
+  /^\p{Lu}{1,4}[/_–-](?!([01]\d|2[0-3])[0-5]\d)\d{4}$|^\p{Lu}{2,4}\d{4}$|^\p{Lu}{1,4}\d{4}\p{Lu}{1,2}$/u;
+
+/** Letters and digits alternate, as in `4TR7-KD2-HN58`. A tumour stage such as `T2N0M0` does too. */
+const MIXED_CODE = /^(?!T\d)[A-Z]*(\d+-?(?!X)[A-Z]+-?){2,}\d+[A-Z]*$/;
+
+/** `08-44-19` and `0 8 4 4 1 9`. Dates are excluded beforehand. */
+const SHORT_GROUPS = /^\d\d(-\d\d){2,}$|^\d( \d){5,}$/;
+
+/** No procedure, diagnosis or time has a number of this length. */
+const LONG_NUMBER = /\d{6}/;
 
 const SEGMENT_SEPARATOR = /^[/_–-]$/;
 const CLOCK_TIMES = /^[0-2]?\d[0-5]\d(h|hrs)?([ –-][0-2]?\d[0-5]\d(h|hrs)?)+$/;
@@ -30,7 +42,7 @@ const CLINICAL_SEGMENT_FORMATS = [
   /^20[0-3]\d[01]\d[0-3]\d(T\d+)?$|^\d\dT\d\d$/, // ISO 8601
   /^([0-2]\d|3[01])(0[1-9]|1[0-2]|[a-z]{3})(20)?[12]\d$/i, // a date without separators
   /^[A-Z]\d{1,4}$/, // ICD-10, OPCS, a vertebra
-  /^\d+(x\d+)*(x\d+|[a-z]{1,4})$/, // dimensions, or a number with its unit
+  /^\d+([xX]\d{1,3})*([xX]\d{1,3}|[a-z]{1,4}|[CM]M|M[GL]|IU)$/, // dimensions, or a number with its unit
 ];
 
 function isClinicalSegment({ text }: Token): boolean {
@@ -40,10 +52,6 @@ function isClinicalSegment({ text }: Token): boolean {
 
 function isLetterSegment({ text, label }: Token): boolean {
   return !label && /^\p{Lu}{1,4}$/u.test(text);
-}
-
-function hasDigit({ text }: Token): boolean {
-  return /\d/.test(text);
 }
 
 /** Reads the code whose first digit is in `first`, such as `RVI-26-0417` or `1234/CHIR/26`. */
@@ -71,30 +79,51 @@ function countRepairedDigits(text: string): number {
   return countDigits(text.replace(/\d[OolI]{1,2}(?=\d)/g, repairDigits));
 }
 
+function followsNumberSign({ gap, previous }: Token): boolean {
+  return gap.includes('#') || (NUMBER_NOUNS.hasWord(previous) && /^\.?:? ?$/.test(gap));
+}
+
+/** Matches `25 000 IU` and `51371 Cholecystektomie`. */
+function isDoseOrBillingCode(segments: Token[]): boolean {
+  const last = segments.at(-1);
+  if (!last) return false;
+  if (UNITS.hasWord(last.next) && last.next?.gap === ' ') return true;
+  const words = readLineContext(last, 'next', 3);
+  return /^\d{5}$/.test(joinTokens(segments)) && !last.next?.label && words.some(isClinicalWord);
+}
+
 function isIdentifyingCode(segments: Token[]): boolean {
   const text = joinTokens(segments);
-  if (SHORT_CODE.test(text)) return true;
+  const [first] = segments;
+  if (!first) return false;
+  if (SHORT_CODE.test(text) || MIXED_CODE.test(text) || SHORT_GROUPS.test(text)) return true;
+  if (/^\d{4,5}$/.test(text) && followsNumberSign(first)) return true;
   const numbers = segments.filter(hasDigit);
   const couldBeRatio = numbers.length > 1 && !/^[A-Z]/.test(text);
   if (countRepairedDigits(text) < MIN_DIGIT_COUNT + (couldBeRatio ? 1 : 0)) return false;
-  const next = segments.at(-1)?.next;
-  // Five digits before a word are a billing code or a dose: `51371 Cholecystektomie`, `25000 IU`.
-  if (/^\d{5}$/.test(text) && next?.type === 'word' && !next.isLineStart && !next.label)
-    return false;
+  if (isDoseOrBillingCode(segments)) return false;
   return !CLOCK_TIMES.test(repairDigits(text)) && !numbers.every(isClinicalSegment);
+}
+
+/** Reads `260 294`, `88 41 07` and `8 8 4 1 0 7`. */
+function readSpacedGroups(first: Token, dateTokens: Set<Token>): Token[] {
+  const groups = continuesNumber(first) ? [] : readDigitGroups(first);
+  const minLength = Math.ceil((MIN_DIGIT_COUNT + 1) / groups.length);
+  const isOneNumber =
+    groups.length > 1 &&
+    groups.every((group) => group.text.length >= minLength && !dateTokens.has(group)) &&
+    groups.slice(1).every(({ gap }) => gap === ' ');
+  return isOneNumber ? groups : [];
 }
 
 /** Marks every number or code that is long enough to identify and has no clinical format. */
 export function markCodes(tokens: Token[]): void {
-  const dateTokens = new Set(tokens.flatMap((token) => readDate(token)?.tokens ?? []));
+  const dateTokens = findDateTokens(tokens);
   for (const token of tokens.filter(hasDigit)) {
-    if (hasNonPatientLabel(token) && token.field?.kind !== 'staff') continue;
-    const groups = token.text.length > 1 ? readDigitGroups(token) : [];
-    const isGrouped =
-      groups.length >= MIN_GROUP_COUNT &&
-      groups.every((group) => group.text.length > 1 && !dateTokens.has(group)) &&
-      groups.slice(1).every(({ gap }) => gap === ' ');
-    const code = isGrouped ? groups : readSegments(token, dateTokens);
+    const isClinicalValue = hasNonPatientLabel(token) && token.field?.kind !== 'staff';
+    if (isClinicalValue && !LONG_NUMBER.test(token.text)) continue;
+    const groups = readSpacedGroups(token, dateTokens);
+    const code = groups.length > 0 ? groups : readSegments(token, dateTokens);
     if (isIdentifyingCode(code)) markTokens(code, 'id');
   }
 }

@@ -1,47 +1,70 @@
-import { isGivenName } from '../names/inflection';
 import { findMentions } from '../names/mentions';
 import { findNameCandidates } from '../names/nameCandidates';
-import { classifyNames } from '../names/nameRoles';
-import { isAbbreviation, isPossibleProperNoun, isUnlistedWord } from '../names/nameWords';
+import { markNameParts } from '../names/nameParts';
+import { assignNameRoles } from '../names/nameRoles';
 import { hasNonPatientLabel } from '../parsing/fields';
-import { isFollowedByColon, markTokens, type Token } from '../parsing/tokens';
+import { isLowerCase, isUnredacted, markTokens, type Token } from '../parsing/tokens';
+import { isAbbreviation, isUnknownWord } from '../parsing/wordClasses';
 import { PLACEHOLDERS } from '../placeholders';
+import { STREET_SUFFIXES } from '../vocabulary/addresses';
 
-function isMarkedSurname(token: Token): boolean {
-  return token.identifier === 'name' && !isGivenName(token);
+const MIN_WORD_LENGTH = 3;
+
+/** Matches `C4a` and `NsP`, but not a name with a letter misread as `0`, `1` or `5`. */
+const CODE = /[2-46-9]|\d\d|^(?=.{3,4}$).+\p{Lu}/u;
+
+/** Marks the names that evidence gives to the patient or a relative, and their other mentions. */
+export function markNames(tokens: Token[]): void {
+  const isPatientFound = tokens.some(({ text }) => text === PLACEHOLDERS.name);
+  assignNameRoles(findNameCandidates(tokens), isPatientFound);
+  markTokens(
+    tokens.filter(({ nameRole }) => nameRole === 'patient'),
+    'name',
+  );
+  markNameParts(tokens);
+  const nameTokens = tokens.filter(({ identifier }) => identifier === 'name');
+  markTokens(findMentions(tokens, nameTokens), 'name');
+  markNameParts(tokens);
 }
 
-/** Matches a name of one word, which a slash, a column or a line break has cut from the rest. */
-function isPartialName({ identifier, previous, next }: Token): boolean {
-  return identifier === 'name' && previous?.identifier !== 'name' && next?.identifier !== 'name';
-}
-
-function isDetachedNamePart(token: Token): boolean {
-  const { gap, isCapitalized, isCellStart, isStaffName, next, previous } = token;
-  const isDelimited = (isCellStart || gap === '/') && (next?.isCellStart || next?.gap === '/');
-  if (!isDelimited || !isCapitalized || isStaffName || isFollowedByColon(token)) return false;
-  return (
-    [previous, next].some((neighbor) => neighbor && isPartialName(neighbor)) &&
-    isPossibleProperNoun(token) &&
-    !isAbbreviation(token) &&
-    !hasNonPatientLabel(token)
+/** Marks a street or a town of the patient's address wherever else it stands. */
+export function markAddressMentions(tokens: Token[]): void {
+  const toponyms = tokens.filter(
+    (token) =>
+      token.identifier === 'address' &&
+      token.isCapitalized &&
+      isUnknownWord({ ...token, identifier: undefined }) &&
+      !STREET_SUFFIXES.hasWord(token),
+  );
+  const mentions = findMentions(tokens, toponyms);
+  markTokens(
+    mentions.filter((token) => token.nameRole !== 'probableStaff' && !hasNonPatientLabel(token)),
+    'address',
   );
 }
 
-/** Marks the names of the patient and relatives, their other mentions, and the rest of each. */
-export function markNames(tokens: Token[]): void {
-  const isPatientFound = tokens.some(({ text }) => text === PLACEHOLDERS.name);
-  const candidates = findNameCandidates(tokens);
-  const patientTokens = classifyNames(candidates, isPatientFound);
-  markTokens(patientTokens, 'name');
-  const otherTokens = tokens.filter(({ isStaffName }) => !isStaffName);
-  markTokens(findMentions(otherTokens, patientTokens), 'name');
-  for (const { tokens: words } of candidates) {
-    if (!words.some(isMarkedSurname)) continue;
-    markTokens(
-      words.filter((word) => isUnlistedWord(word) && !isAbbreviation(word)),
-      'name',
-    );
-  }
-  markTokens(tokens.filter(isDetachedNamePart), 'name');
+/**
+ * Marks each unknown capitalized word that has no role. A word also counts as known when the same
+ * text uses it in lower case, in a clinical field or for a colleague.
+ */
+export function markUnexplainedWords(tokens: Token[]): void {
+  const knownKeys = new Set(
+    tokens
+      .filter(
+        (token) =>
+          isLowerCase(token) || token.nameRole === 'staff' || token.field?.kind === 'clinical',
+      )
+      .filter(isUnredacted)
+      .map(({ key }) => key),
+  );
+  const words = tokens.filter(
+    (token) =>
+      token.nameRole === 'unexplained' &&
+      token.text.length >= MIN_WORD_LENGTH &&
+      !knownKeys.has(token.key) &&
+      !isAbbreviation(token) &&
+      !CODE.test(token.text) &&
+      isUnknownWord(token),
+  );
+  markTokens(words, 'name');
 }

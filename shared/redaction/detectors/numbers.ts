@@ -23,7 +23,7 @@ const MIN_SPOKEN_WORD_COUNT = 4;
 const MAX_SPOKEN_WORD_COUNT = 16;
 
 const BIRTH_NUMBER =
-  /^[a-zč]{0,2}(\d ?){5,7}\s?\/\s*\d{3,4}\b|^\d\d[0-35-8]\d[0-3]\d[ –-]?\d{3,4}\b/i;
+  /^[a-zč]{0,2}(\d\s?){5,7}\s?\/\s*(\d{3,4}|\d( \d){2,3})\b|^\d\d[0-35-8]\d[0-3]\d[ –-]?\d{3,4}\b/i;
 
 /** Formats that identify without a label. The first match decides. */
 const NUMBER_FORMATS = [
@@ -32,9 +32,10 @@ const NUMBER_FORMATS = [
   { kind: 'phone', pattern: /^\d{3}(\)\s?|[ .-])\d{3}[ .-]\d{3,4}\b/ }, // Czech, North American
 ] as const;
 
-function readLabeledNumber(valueStart: Token, minDigitCount: number): Token[] {
+function readLabelledNumber(valueStart: Token, minDigitCount: number): Token[] {
   const first = takeTokens(valueStart, 2, LABEL_SUFFIXES.hasWord).at(-1)?.next ?? valueStart;
-  if (readDate(first) && first.next?.gap.includes('.')) return [];
+  const date = readDate(first);
+  if (date && (first.next?.gap.includes('.') || date.tokens.at(-1)?.text.length === 4)) return [];
   const words = takeTokens(
     first,
     MAX_SPOKEN_WORD_COUNT,
@@ -56,11 +57,11 @@ function readLabeledNumber(valueStart: Token, minDigitCount: number): Token[] {
   return isSegmented ? segments : code;
 }
 
-function markFormattedNumber(first: Token): void {
-  const groups = readDigitGroups(first);
+function markFormattedNumber(first: Token, canWrap: boolean): void {
+  const groups = readDigitGroups(first, canWrap);
   if (groups.length === 0) return;
   const text = repairDigits(joinTokens(groups));
-  if (first.gap.endsWith('+')) {
+  if (first.gap.endsWith('+') || /^00[1-9]\d{1,2} /.test(text)) {
     markTokens(matchTokens(groups, /^\d([ ()/-]{0,2}\d){9,13}\b/, text), 'phone');
   }
   markTokens(matchTokens(groups, BIRTH_NUMBER, text), 'id');
@@ -74,8 +75,10 @@ function markFormattedNumber(first: Token): void {
 export function markNumbers(tokens: Token[]): void {
   for (const kind of ['phone', 'id'] as const) {
     for (const valueStart of findValueStarts(tokens, kind)) {
-      markTokens(readLabeledNumber(valueStart, MIN_LABELED_DIGIT_COUNT[kind]), kind);
+      markTokens(readLabelledNumber(valueStart, MIN_LABELED_DIGIT_COUNT[kind]), kind);
     }
   }
-  tokens.forEach(markFormattedNumber);
+  for (const canWrap of [false, true]) {
+    for (const token of tokens) markFormattedNumber(token, canWrap);
+  }
 }

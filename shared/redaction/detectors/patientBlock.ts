@@ -1,64 +1,40 @@
-import { hasBirthNumber } from '../birthNumber';
-import { estimateDocumentYear, readDate, type DateMatch } from '../parsing/dates';
-import { readCode } from '../parsing/digits';
-import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
-import { findAdjacentIdentifier } from '../parsing/neighbors';
-import { readLocality, readStreet } from '../parsing/streets';
-import { isUnredacted, joinTokens, markTokens, type Token } from '../parsing/tokens';
-import { LOCATION_PREPOSITIONS, ORIGIN_PHRASES } from '../vocabulary/addresses';
-import { PROCEDURE_DATE_LABELS } from '../vocabulary/labels';
+import { findDateTokens, readDate } from '../parsing/dates';
+import { continuesNumber, readCode } from '../parsing/digits';
+import { hasNonPatientLabel } from '../parsing/fields';
+import { isUnambiguousGivenName } from '../parsing/inflection';
+import { findAdjacentIdentifier, findSurroundingIdentifiers } from '../parsing/neighbours';
+import { endsItem, startsItem } from '../parsing/phrases';
+import { readHouseNumber, readLocality, readStreet } from '../parsing/streets';
+import {
+  hasDigit,
+  isFollowedByColon,
+  isLowerCase,
+  isUnredacted,
+  markTokens,
+  takeTokens,
+  type Token,
+} from '../parsing/tokens';
+import {
+  isAbbreviation,
+  isClinicalWord,
+  isUnknownWord,
+  isUnlistedWord,
+} from '../parsing/wordClasses';
+import {
+  LOCALITY_QUALIFIERS,
+  LOCATION_PREPOSITIONS,
+  ORIGIN_PHRASES,
+  STREET_SUFFIXES,
+} from '../vocabulary/addresses';
+import { FUNCTION_WORDS } from '../vocabulary/commonWords';
+import { EPONYMS, INSTITUTIONS } from '../vocabulary/eponyms';
 
 const MIN_DIGIT_COUNT = 5;
-
-/** A newer date beside a patient's name may be the date of the procedure. */
-const MIN_AGE_YEARS = 2;
+const MAX_ITEM_TOKEN_COUNT = 7;
+const MAX_LOWER_CASE_WORD_COUNT = 2;
 
 /** The block ends this many tokens, such as the insurer and the ward, after its last identifier. */
 const MAX_DISTANCE = 12;
-
-interface DocumentDates {
-  latestYear: number;
-  /** False when neither a date of birth nor a birth number has been found. */
-  hasBirthDate: boolean;
-  hasProcedureDate: boolean;
-}
-
-function isProcedureDate(valueStart: Token): boolean {
-  const { field } = valueStart;
-  return (
-    field?.first.isCapitalized === true &&
-    PROCEDURE_DATE_LABELS.hasPhraseEndingAt(field.last) &&
-    readDate(valueStart) !== undefined
-  );
-}
-
-function readDateOrYear(token: Token): DateMatch | undefined {
-  const isBareYear =
-    /^(19|20)\d\d$/.test(token.text) &&
-    findAdjacentIdentifier(token, 'previous', 0)?.identifier === 'name';
-  return (
-    readDate(token) ?? (isBareYear ? { tokens: [token], year: Number(token.text) } : undefined)
-  );
-}
-
-/** A child's date of birth is recent, so only its position or another date can reveal it. */
-function isBirthDate(date: DateMatch, neighbor: Token | undefined, dates: DocumentDates): boolean {
-  const ageYears = dates.latestYear - date.year;
-  if (!neighbor) return ageYears >= MIN_AGE_YEARS && dates.hasProcedureDate;
-  const completesSticker = neighbor.identifier === 'id' && !dates.hasBirthDate;
-  if (ageYears >= (completesSticker ? 1 : MIN_AGE_YEARS)) return true;
-  const next = date.tokens.at(-1)?.next;
-  if (!next || next.isLineStart) return dates.hasProcedureDate;
-  const startsSentence = next.gap === ' ' && !next.isCapitalized && !next.identifier;
-  const precedesAddress = next.identifier === 'address' || readStreet(next) !== undefined;
-  return (precedesAddress && !dates.hasBirthDate) || (dates.hasProcedureDate && !startsSentence);
-}
-
-/** A word before a value, or an abbreviation before more words, is an unknown label instead. */
-function endsListItem({ next }: Token): boolean {
-  if (!next || next.type === 'end' || next.isLineStart) return true;
-  return /[,;)|•·]/.test(next.gap) || (next.isCellStart && next.type === 'word');
-}
 
 /** A bare preposition counts only directly after an identifier: `nar. 1950 v`, `Mr Quill of`. */
 function followsOriginPhrase({ previous }: Token): boolean {
@@ -70,54 +46,93 @@ function followsOriginPhrase({ previous }: Token): boolean {
   );
 }
 
-function markLocality(token: Token, isAdjacent: boolean): void {
-  const words = readLocality(token);
-  const startsListItem = token.isCellStart || /[,:;/(^•·–-]/.test(token.gap);
-  const isListItem = isAdjacent && startsListItem && words.slice(-1).some(endsListItem);
-  const next = words.at(-1)?.next;
-  const adjoinsAddress =
-    (token.gap === ', ' &&
-      token.previous?.identifier === 'address' &&
-      next?.gap === ' ' &&
-      next.type === 'word') ||
-    (isAdjacent && next?.gap === ', ' && next.identifier === 'address');
-  if (isListItem || adjoinsAddress || followsOriginPhrase(token)) markTokens(words, 'address');
+function isClaimed(token: Token): boolean {
+  return token.nameRole === 'staff' || hasNonPatientLabel(token) || !isUnredacted(token);
 }
 
-function markDetail(token: Token, dates: DocumentDates): void {
-  const neighbor = findAdjacentIdentifier(token, 'previous', 1);
-  const date = readDateOrYear(token);
-  if (date) {
-    if (isBirthDate(date, neighbor, dates)) markTokens(date.tokens, 'birthDate');
-    return;
-  }
-  const precedesDate = token.next !== undefined && readDate(token.next) !== undefined;
-  if (neighbor && !precedesDate) markTokens(readCode(token, MIN_DIGIT_COUNT), 'id');
-  markTokens(readStreet(token)?.tokens ?? [], 'address');
-  markLocality(token, neighbor !== undefined);
-}
-
-/** Marks the unlabeled dates, numbers, streets and towns that closely follow an identifier. */
-export function markPatientBlock(tokens: Token[]): void {
-  const dates = {
-    latestYear: estimateDocumentYear(tokens),
-    hasBirthDate:
-      tokens.some(({ identifier }) => identifier === 'birthDate') ||
-      hasBirthNumber(joinTokens(tokens)),
-    hasProcedureDate: findValueStarts(tokens, 'other').some(isProcedureDate),
-  };
-  const innerDateTokens = new Set(
-    tokens.flatMap((token) => readDate(token)?.tokens.slice(1) ?? []),
+/** Reads an item that consists of a proper noun and at most a house number. */
+function readProperNounItem(first: Token): Token[] {
+  if (!startsItem(first) || isLowerCase(first) || continuesNumber(first)) return [];
+  const item = takeTokens(
+    first,
+    MAX_ITEM_TOKEN_COUNT + 1,
+    (token, index) =>
+      index === 0 ||
+      continuesNumber(token) ||
+      !(endsItem(token.previous ?? token) || readDate(token)),
   );
+  const words = item.filter(({ type }) => type === 'word');
+  const numberStart = item.find(({ type }) => type === 'number');
+  const isProperNoun =
+    item.length <= MAX_ITEM_TOKEN_COUNT &&
+    item.length === words.length + readHouseNumber(numberStart).length &&
+    words.filter(isLowerCase).length <= MAX_LOWER_CASE_WORD_COUNT &&
+    !isLowerCase(item.at(-1)) &&
+    words.some(
+      (word) =>
+        word.isCapitalized && word.text.length > 2 && !isAbbreviation(word) && !hasDigit(word),
+    );
+  const isFree = (token: Token): boolean =>
+    !isClaimed(token) &&
+    !token.label &&
+    token.nameRole !== 'probableStaff' &&
+    token.nameRole !== 'term' &&
+    !isFollowedByColon(token);
+  return isProperNoun && item.every(isFree) ? item : [];
+}
+
+function isPossibleItemWord(token: Token): boolean {
+  if (token.type === 'number' || FUNCTION_WORDS.hasWord(token) || isUnlistedWord(token))
+    return true;
+  return [EPONYMS, STREET_SUFFIXES, LOCALITY_QUALIFIERS].some((words) => words.hasWord(token));
+}
+
+/** A proper noun beside an identifier is a name or a part of the address. */
+function markProperNounItem(first: Token): void {
+  const item = readProperNounItem(first);
+  const last = item.at(-1);
+  if (!last) return;
+  const neighbours = findSurroundingIdentifiers(first, last);
+  const continuesAddress =
+    (first.previous?.identifier === 'address' && /^,\s?$/.test(first.gap)) ||
+    (last.next?.identifier === 'address' && /^,\s?$/.test(last.next.gap));
+  if (
+    continuesAddress
+      ? item.every(isClinicalWord) || item.some(INSTITUTIONS.hasWord)
+      : !item.every(isPossibleItemWord)
+  )
+    return;
+  const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(last);
+  const isUnknown = item.some((word) => word.isCapitalized && isUnknownWord(word));
+  if (neighbours.length === 0 || !(continuesAddress || isStreet || isUnknown)) return;
+  if (item.some(isLowerCase) && last.type === 'number' && !continuesAddress && first.isLineStart)
+    return;
+  const isName =
+    first.below?.identifier === 'name' ||
+    (item.length > 1 && item.some(isUnambiguousGivenName) && !item.some(hasDigit));
+  markTokens(item, isName && !isStreet ? 'name' : 'address');
+}
+
+function markDetail(token: Token): void {
+  const precedesDate = token.next !== undefined && readDate(token.next) !== undefined;
+  if (findAdjacentIdentifier(token, 'previous', 1) && !precedesDate) {
+    markTokens(readCode(token, MIN_DIGIT_COUNT), 'id');
+  }
+  markTokens(readStreet(token)?.tokens ?? [], 'address');
+  if (followsOriginPhrase(token)) markTokens(readLocality(token), 'address');
+}
+
+/** Marks the unlabelled numbers, streets and proper nouns that stand among the identifiers. */
+export function markPatientBlock(tokens: Token[]): void {
+  const dateTokens = findDateTokens(tokens);
   let distance = Infinity;
   for (const token of tokens) {
-    const isClaimed = token.label || token.isStaffName || hasNonPatientLabel(token);
-    const isInsideDate = innerDateTokens.has(token) && !token.previous?.identifier;
-    if (distance < MAX_DISTANCE && isUnredacted(token) && !isClaimed && !isInsideDate) {
-      markDetail(token, dates);
-      // An unlabeled date that stays starts the account of the procedure.
-      if (readDate(token)) distance = Infinity;
-    }
+    // An unlabelled date that stays starts the account of the procedure.
+    if (dateTokens.has(token) && !token.field) distance = Infinity;
+    if (distance < MAX_DISTANCE && !token.label && !isClaimed(token) && !dateTokens.has(token))
+      markDetail(token);
+    markProperNounItem(token);
     distance = token.identifier ? 0 : distance + 1;
   }
+  [...tokens].reverse().forEach(markProperNounItem);
 }

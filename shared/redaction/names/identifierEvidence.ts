@@ -1,9 +1,14 @@
 import { readDate } from '../parsing/dates';
-import { endsValue, findAdjacentIdentifier } from '../parsing/neighbors';
-import { isFollowedByColon, type Token } from '../parsing/tokens';
+import { endsValue, findAdjacentIdentifier } from '../parsing/neighbours';
+import { startsSentence } from '../parsing/phrases';
+import { isFollowedByColon, isTitleCase, takeTokens, type Token } from '../parsing/tokens';
+import { isAbbreviation, isPossibleProperNoun, isUnknownWord } from '../parsing/wordClasses';
+import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
+import { PATIENT_WORDS } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
 import { hasNameShape, isFullName } from './nameShapes';
-import { isAbbreviation, isPossibleProperNoun } from './nameWords';
+
+const MAX_OWNER_DISTANCE = 12;
 
 function isPersonalIdentifier(token: Token | undefined): boolean {
   return token?.identifier === 'id' || token?.identifier === 'birthDate';
@@ -13,14 +18,16 @@ function isPersonalIdentifier(token: Token | undefined): boolean {
 export function precedesIdentifier(name: NameCandidate): boolean {
   const { start, last, tokens, titles } = name;
   if (isFollowedByColon(last)) return false;
-  const neighbor = findAdjacentIdentifier(last, 'next', 0);
+  const neighbour = findAdjacentIdentifier(last, 'next', 0);
   const date = last.next?.isLineStart === false ? readDate(last.next) : undefined;
-  const isPersonal = isPersonalIdentifier(neighbor) || (date !== undefined && date.year < 2000);
+  const isPersonal = isPersonalIdentifier(neighbour) || (date !== undefined && date.year < 2000);
   const hasBirthYear = last.next?.isCellStart === false && /^19[2-9]\d$/.test(last.next.text);
-  if (hasBirthYear && tokens.length > 1 && start.isCellStart && tokens.every(isPossibleProperNoun))
+  if (hasBirthYear && tokens.length > 1 && start.isCellStart && tokens.every(isUnknownWord))
     return true;
-  if (hasNameShape(name) || titles.length > 0) return isPersonal || neighbor !== undefined;
-  return isPersonal && (tokens.length > 1 || (start.isCellStart && start.text.length > 3));
+  if (hasNameShape(name) || titles.length > 0) return isPersonal || neighbour !== undefined;
+  if (!isPersonal) return false;
+  if (tokens.length > 1) return true;
+  return start.isCellStart && start.text.length > 3 && !ORDINARY_WORDS.hasWord(start);
 }
 
 /** Matches a sticker that OCR has joined to the end of another field's value. */
@@ -50,5 +57,22 @@ export function isNearIdentifier(name: NameCandidate): boolean {
   return (
     isPersonalIdentifier(findAdjacentIdentifier(last, 'next', maxLineBreakCount)) ||
     isPersonalIdentifier(findAdjacentIdentifier(start, 'previous', maxLineBreakCount))
+  );
+}
+
+/** Matches the person named last before a date of birth in one sentence, even a doctor. */
+export function ownsBirthDate(name: NameCandidate): boolean {
+  const { first, last, titles } = name;
+  if (first.field?.kind === 'staff' || !/^(,| \()/.test(last.next?.gap ?? '')) return false;
+  const details = takeTokens(
+    last.next,
+    MAX_OWNER_DISTANCE,
+    (token) =>
+      token.identifier !== undefined ||
+      !(startsSentence(token) || isTitleCase(token) || PATIENT_WORDS.hasWord(token)),
+  );
+  return (
+    (titles.length > 0 || isFullName(name)) &&
+    details.some(({ identifier }) => identifier === 'birthDate')
   );
 }

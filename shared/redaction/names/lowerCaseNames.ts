@@ -1,15 +1,20 @@
+import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
 import { takeTokens, type Token } from '../parsing/tokens';
+import {
+  isFreeWord,
+  isPossibleProperNoun,
+  isUnknownWord,
+  isVocabularyWord,
+} from '../parsing/wordClasses';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
 import { NUMBER_WORDS } from '../vocabulary/numbers';
 import {
   DATIVE_SURNAMES,
-  NAMING_PHRASES,
   NAME_PARTICLES,
+  NAMING_PHRASES,
   PATIENT_WORDS,
   SURNAME_SHAPES,
 } from '../vocabulary/people';
-import { isGivenName, isUnambiguousGivenName } from './inflection';
-import { isFreeWord, isPossibleProperNoun, isVocabularyWord } from './nameWords';
 
 const MAX_WORD_COUNT = 4;
 const MIN_UNKNOWN_WORD_LENGTH = 4;
@@ -17,12 +22,12 @@ const MIN_UNKNOWN_WORD_LENGTH = 4;
 /** Slovak and Czech adjectives and past tenses: `tržná`, `vybral`. */
 const INFLECTIONAL_SUFFIX = /(n[áéýú]|ou|ho|[áíýú]m|[eí]me|[aeiě]l[aio]?|[dkstz]o?l)$/;
 
-function isUnknownWord(token: Token): boolean {
+function isPossibleName(token: Token): boolean {
   const { text } = token;
   return (
     text.length >= MIN_UNKNOWN_WORD_LENGTH &&
     !INFLECTIONAL_SUFFIX.test(text) &&
-    isPossibleProperNoun(token)
+    isUnknownWord(token)
   );
 }
 
@@ -33,7 +38,7 @@ function continuesName(token: Token, index: number, isCaseless: boolean): boolea
   if (NAME_PARTICLES.hasWord(token) || NAME_PARTICLES.hasWord(previous)) return true;
   if (index > 1) return false;
   if (isGivenName(token) || isGivenName(previous)) return true;
-  return isCaseless && !SURNAME_SHAPES.hasWord(previous) && isUnknownWord(token);
+  return isCaseless && !SURNAME_SHAPES.hasWord(previous) && isPossibleName(token);
 }
 
 function readWords(first: Token, isCaseless: boolean): Token[] {
@@ -80,6 +85,8 @@ export function readLowerCaseName(first: Token, hasTitle: boolean, isCaseless: b
     DATIVE_SURNAMES.hasWord(first) ||
     (SURNAME_SHAPES.hasWord(first) && words.some(isUnambiguousGivenName)) ||
     ((followsPatientWord || words.length > 1) && startsPersonalDetail(words.at(-1)?.next));
-  const isName = SURNAME_SHAPES.hasWord(first) ? isPossibleProperNoun(first) : isUnknownWord(first);
+  const isName = SURNAME_SHAPES.hasWord(first)
+    ? isPossibleProperNoun(first)
+    : isPossibleName(first);
   return isCaseless && isInNamePosition && isName ? words : [];
 }

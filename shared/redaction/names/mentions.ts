@@ -1,51 +1,146 @@
+import { listNameForms } from '../parsing/inflection';
+import { endsItem, startsItem } from '../parsing/phrases';
 import { isUpperCase, type Token } from '../parsing/tokens';
 import { listDeletions } from '../parsing/vocabulary';
+import { isClinicalWord, isUnknownWord } from '../parsing/wordClasses';
 import { COMMON_WORDS, WORD_SURNAMES } from '../vocabulary/commonWords';
-import { HONORIFICS } from '../vocabulary/people';
-import { listNameForms } from './inflection';
-import { isEponymUse } from './nameEvidence';
+import {
+  AUXILIARY_WORDS,
+  HONORIFICS,
+  MEDICAL_TITLES,
+  PERSONAL_PREDICATES,
+} from '../vocabulary/people';
+import { followsShortHonorific } from './nameShapes';
+import { isEponymUse } from './termEvidence';
 
 const MIN_NAME_LENGTH = 3;
-const MIN_FUZZY_LENGTH = 7;
+const MIN_AFFIX_LENGTH = 4;
+const MIN_FUZZY_LENGTH = 5;
 const MAX_FUZZY_LENGTH = 24;
 
-function listFuzzyKeys(key: string): string[] {
-  return key.length >= MIN_FUZZY_LENGTH && key.length <= MAX_FUZZY_LENGTH ? listDeletions(key) : [];
+/** The spellings by which the words of the known identifiers can return. */
+interface NameIndex {
+  keys: Set<string>;
+  inflectedForms: Set<string>;
+  deletions: Set<string>;
+  affixes: Set<string>;
+  outlines: Set<string>;
 }
 
-function isInFileName({ gap, next }: Token): boolean {
-  return gap === '_' || next?.gap === '_';
+function listFuzzyKeys(key: string): string[] {
+  return key.length >= MIN_FUZZY_LENGTH && key.length <= MAX_FUZZY_LENGTH
+    ? listDeletions(key)
+    : [key];
+}
+
+/** Returns the beginnings and the ends of `key` that have at least `minLength` characters. */
+function listAffixes(key: string, minLength: number): string[] {
+  const affixes: string[] = [];
+  for (let length = minLength; length < Math.min(key.length, MAX_FUZZY_LENGTH); length++) {
+    affixes.push(key.slice(0, length), key.slice(-length));
+  }
+  return affixes;
+}
+
+/** Returns what two damaged letters inside a word leave intact: its ends and its length. */
+function createOutline(key: string): string {
+  return `${key.slice(0, 2)}${key.length}${key.slice(key.endsWith('ova') ? -5 : -2)}`;
+}
+
+function createNameIndex(nameTokens: Token[]): NameIndex {
+  const keys = [...new Set(nameTokens.map(({ key }) => key))].filter(
+    (key) => key.length >= MIN_NAME_LENGTH,
+  );
+  return {
+    keys: new Set(keys),
+    inflectedForms: new Set(keys.flatMap(listNameForms)),
+    deletions: new Set(keys.flatMap(listFuzzyKeys)),
+    outlines: new Set(keys.map(createOutline)),
+    affixes: new Set(keys.flatMap((key) => listAffixes(key, MIN_AFFIX_LENGTH))),
+  };
+}
+
+function isMisreadName(key: string, index: NameIndex): boolean {
+  return listFuzzyKeys(key).some((deletion) => index.deletions.has(deletion));
+}
+
+/** Matches a misread name, a shortened one such as `Seun`, and a joined one such as `jnovak`. */
+function resemblesName(token: Token, index: NameIndex): boolean {
+  const { key } = token;
+  const isSimilar =
+    listAffixes(key, MIN_FUZZY_LENGTH).some((affix) => index.keys.has(affix)) ||
+    isMisreadName(key, index) ||
+    (token.isCapitalized && (index.affixes.has(key) || index.outlines.has(createOutline(key))));
+  return (
+    isSimilar &&
+    isUnknownWord(token) &&
+    (token.nameRole !== 'probableStaff' || HONORIFICS.hasWord(token.previous)) &&
+    (token.isCapitalized || isDelimited(token))
+  );
+}
+
+/** Matches the first part of a name that OCR has split: `Hrn čiar`. */
+function startsSplitName(token: Token | undefined, index: NameIndex): boolean {
+  const next = token?.next;
+  if (!token || next?.type !== 'word' || !/^([ |!.'-]|-\s+)$/.test(next.gap)) return false;
+  if (!token.isCapitalized || index.inflectedForms.has(token.key)) return false;
+  const key = token.key + next.key;
+  return index.keys.has(key) || (/[|!]/.test(next.gap) && isMisreadName(key, index));
+}
+
+function isDelimited(token: Token): boolean {
+  return (startsItem(token) && endsItem(token)) || token.gap === '_' || token.next?.gap === '_';
 }
 
 /** Tells `Malá panva` and `Hartmann's procedure` from Mrs Malá and Mr Hartmann. */
 function isOrdinaryUse(token: Token): boolean {
-  if (HONORIFICS.hasWord(token.previous)) return false;
+  if (HONORIFICS.hasWord(token.previous) || followsShortHonorific(token)) return false;
   if (token.label || COMMON_WORDS.hasWord(token) || isEponymUse(token, token)) return true;
   const isCapitalizedByPosition =
     !/^(,| [–-])? $/.test(token.gap) || token.previous?.type !== 'word' || isUpperCase(token);
   if (token.isCapitalized && !isCapitalizedByPosition) return false;
-  const modifiesNextWord = WORD_SURNAMES.hasWord(token) && token.next?.gap === ' ';
-  return modifiesNextWord || token.field?.kind === 'clinical';
+  const modifiesNextWord =
+    (WORD_SURNAMES.hasWord(token) || isClinicalWord(token)) &&
+    token.next?.gap === ' ' &&
+    token.next.type === 'word' &&
+    !AUXILIARY_WORDS.hasWord(token.next) &&
+    !PERSONAL_PREDICATES.hasWord(token.next);
+  return modifiesNextWord || (token.field?.kind === 'clinical' && !isUnknownWord(token));
 }
 
-/** Returns the members of `tokens` that repeat one of `nameTokens`, inflected or misread. */
+/**
+ * Returns the members of `tokens` that repeat one of `nameTokens`. A colleague keeps a surname or
+ * a given name that the patient shares, unless the patient has a medical title too.
+ */
 export function findMentions(tokens: Token[], nameTokens: Token[]): Token[] {
-  const keys = [...new Set(nameTokens.map(({ key }) => key))].filter(
-    (key) => key.length >= MIN_NAME_LENGTH,
-  );
-  const forms = new Set(keys.flatMap(listNameForms));
-  const fuzzyKeys = new Set(keys.flatMap(listFuzzyKeys));
+  const index = createNameIndex(nameTokens);
+  if (index.keys.size === 0) return [];
   const isCaseSignificant = nameTokens.some(({ text }) => text !== text.toLowerCase());
 
-  const matchesName = (token: Token | undefined): boolean =>
+  const titledKeys = new Set(
+    nameTokens
+      .filter(({ previous }) => [previous, previous?.previous].some(MEDICAL_TITLES.hasWord))
+      .map(({ key }) => key),
+  );
+
+  const isInflectedName = (token: Token | undefined): boolean =>
     token?.type === 'word' &&
-    (token.isCapitalized || !isCaseSignificant || isInFileName(token)) &&
-    (forms.has(token.key) || listFuzzyKeys(token.key).some((key) => fuzzyKeys.has(key)));
+    index.inflectedForms.has(token.key) &&
+    (token.isCapitalized ||
+      !isCaseSignificant ||
+      isDelimited(token) ||
+      (index.keys.has(token.key) && isUnknownWord(token) && !WORD_SURNAMES.hasWord(token)));
 
   const endsFullName = (token: Token | undefined): boolean =>
-    token?.isCellStart === false && matchesName(token) && matchesName(token.previous);
+    token?.isCellStart === false && isInflectedName(token) && isInflectedName(token.previous);
 
-  return tokens
-    .filter(matchesName)
-    .filter((token) => endsFullName(token) || endsFullName(token.next) || !isOrdinaryUse(token));
+  return tokens.filter((token) => {
+    if (token.type !== 'word' || token.identifier) return false;
+    const fullNameEnd = [token, token.next].find(endsFullName);
+    if (fullNameEnd && !MEDICAL_TITLES.hasWord(fullNameEnd.previous?.previous)) return true;
+    if (token.nameRole === 'staff')
+      return titledKeys.has(token.key) && token.field?.kind !== 'staff';
+    if (startsSplitName(token, index) || startsSplitName(token.previous, index)) return true;
+    return (isInflectedName(token) || resemblesName(token, index)) && !isOrdinaryUse(token);
+  });
 }

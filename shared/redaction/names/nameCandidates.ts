@@ -1,19 +1,27 @@
-import { endsValue, findAdjacentIdentifier } from '../parsing/neighbors';
-import { isFollowedByColon, isUpperCase, takeTokens, type Token } from '../parsing/tokens';
-import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
-import { HONORIFICS, NAME_PARTICLES, SHORT_NAMES } from '../vocabulary/people';
-import { isGivenName } from './inflection';
-import { isCaselessText } from './letterCase';
-import { readLowerCaseName } from './lowerCaseNames';
+import { isGivenName } from '../parsing/inflection';
+import { isCaselessText } from '../parsing/letterCase';
+import { endsValue, findAdjacentIdentifier } from '../parsing/neighbours';
+import {
+  isFollowedByColon,
+  isLowerCase,
+  isTitleCase,
+  isUpperCase,
+  takeTokens,
+  type Token,
+} from '../parsing/tokens';
 import {
   isAbbreviation,
   isFreeWord,
   isInitial,
   isPossibleProperNoun,
   isTitle,
+  isUnknownWord,
   isVocabularyWord,
   startsQualification,
-} from './nameWords';
+} from '../parsing/wordClasses';
+import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
+import { HONORIFICS, NAME_PARTICLES, SHORT_NAMES } from '../vocabulary/people';
+import { readLowerCaseName } from './lowerCaseNames';
 
 const MAX_NAME_TOKEN_COUNT = 8;
 const MAX_TITLE_COUNT = 4;
@@ -53,8 +61,8 @@ function isProcedureAfterSurname(token: Token): boolean {
 function isShortName(token: Token): boolean {
   if (!token.isCapitalized || !SHORT_NAMES.hasWord(token)) return false;
   if (token.field?.kind === 'name') return true;
-  const neighbor = token.gap === ' ' ? token.previous : token.next;
-  return !isUpperCase(token) && token.gap !== '/' && neighbor?.isCapitalized === true;
+  const neighbour = token.gap === ' ' ? token.previous : token.next;
+  return !isUpperCase(token) && token.gap !== '/' && neighbour?.isCapitalized === true;
 }
 
 /** In the value of a name label, any short word between capitalized ones is a particle. */
@@ -86,6 +94,13 @@ function isNameWord(token: Token): boolean {
 /** A narrow label or column breaks a name between the given name and the surname. */
 function isWrappedName(previous: Token, token: Token): boolean {
   if (!previous.field && isGivenName(previous)) return true;
+  if (
+    !previous.field &&
+    token.next?.gap === ', ' &&
+    isUnknownWord(token) &&
+    isUnknownWord(previous)
+  )
+    return isTitleCase(token) && isLowerCase(token.next);
   if (!endsValue(token) || isFollowedByColon(token) || !isPossibleProperNoun(token)) return false;
   return previous.field
     ? previous.field.kind === 'name'
@@ -95,17 +110,23 @@ function isWrappedName(previous: Token, token: Token): boolean {
 /** A comma or a column gap is part of a name only after the surname: `NOVÁK, Ján`. */
 function continuesName(token: Token, index: number): boolean {
   const { gap, previous } = token;
-  if (index === 0 || /^[ \u00a0'’^;_-]$/.test(gap)) return true;
+  if (index === 0 || /^[ '’^;_-]$/.test(gap)) return true;
   if (!previous) return false;
   if (token.field?.kind === 'name' && NAME_PART_SEPARATOR.test(gap))
     return isPossibleProperNoun(token) && !isAbbreviation(token) && !isFollowedByColon(token);
   if (isInitial(previous)) return /^\. ?$/.test(gap);
-  if (/^\r?\n *$/.test(gap)) {
+  if (/^\n$/.test(gap)) {
     const lacksSurname =
       index === 1 || (previous.field !== undefined && token.next?.label?.kind === 'id');
-    return lacksSurname && isWrappedName(previous, token);
+    return (
+      (lacksSurname && isWrappedName(previous, token)) ||
+      (isLowerCase(previous) && isParticle(previous))
+    );
   }
-  const followsSurname = index === 1 || previous.gap === '-' || isUpperCase(previous);
+  const hasParticle =
+    index === 2 && [SHORT_NAMES, NAME_PARTICLES].some((words) => words.hasWord(previous.previous));
+  const followsSurname =
+    index === 1 || hasParticle || previous.gap === '-' || isUpperCase(previous);
   if (!followsSurname) return false;
   if (/^, ?$/.test(gap)) {
     const startsValue = previous.isCellStart || previous.gap.includes(':');

@@ -1,62 +1,62 @@
-import { joinTokens, takeTokens, type Token } from '../parsing/tokens';
-import { isMedicalTerm } from '../vocabulary/medicalTerms';
+import { hasNonPatientLabel } from '../parsing/fields';
+import { endsItem, startsItem } from '../parsing/phrases';
+import { isLowerCase, type NameRole } from '../parsing/tokens';
+import { isInitial, isUnknownWord } from '../parsing/wordClasses';
+import { FUNCTION_WORDS } from '../vocabulary/commonWords';
+import { PERSONAL_PREDICATES } from '../vocabulary/people';
 import {
-  COMPANION_PREPOSITIONS,
-  HONORIFICS,
-  NAME_CONJUNCTIONS,
-  STAFF_PREPOSITIONS,
-  SURGEON_HONORIFICS,
-} from '../vocabulary/people';
-import { isNearIdentifier, precedesIdentifier, startsInlineSticker } from './identifierEvidence';
-import { isUnambiguousGivenName } from './inflection';
+  isNearIdentifier,
+  ownsBirthDate,
+  precedesIdentifier,
+  startsInlineSticker,
+} from './identifierEvidence';
 import type { NameCandidate } from './nameCandidates';
+import { hasHonorific, hasNameShape, isFullName, isPerson, isStandaloneName } from './nameShapes';
+import {
+  followsPatientCue,
+  hasLayHonorific,
+  isDativeObject,
+  isDescribedAsPatient,
+  isDescribedAsRelative,
+  isNameFieldValue,
+  isTitledRelative,
+} from './patientEvidence';
 import {
   adjoinsActivityVerb,
-  followsPatientCue,
+  continuesStaffList,
   followsStaffCue,
+  followsStaffPreposition,
+  followsVerb,
   hasStaffTitle,
-  isDativeObject,
-  isEponymUse,
-  isInstitutionName,
-  isNameFieldValue,
-  precedesPatientCue,
-  precedesRelationship,
+  isAmongStaff,
+  isSignature,
   precedesStaffCue,
-} from './nameEvidence';
-import { hasNameShape, isFullName, isStandaloneName, isUnexplainedName } from './nameShapes';
-import { isAbbreviation, isInitial, isPossibleProperNoun, isUnlistedWord } from './nameWords';
+  startsWithInitial,
+} from './staffEvidence';
+import {
+  isCapitalizedByPosition,
+  isClinicalTerm,
+  isEponymUse,
+  isInClinicalPhrase,
+  isInstitutionName,
+  isModifier,
+  isUnknownLabel,
+} from './termEvidence';
 
-/** An `unknown` name stays, unless it turns out to be a mention of the patient. */
-type NameRole = 'patient' | 'probablePatient' | 'staff' | 'unknown';
-
-/** What the names earlier in the text have established. */
+/** What the names that already have a role have established. */
 interface KnownNames {
-  /** Once the patient is certain, a name without other evidence is more likely a colleague's. */
+  /** True once a label or a sticker has given the patient's name. */
   isPatientFound: boolean;
-  patientTokens: Token[];
+  /** True once any evidence has given the name of the patient or of a relative. */
+  isLayPersonFound: boolean;
   staffKeys: Set<string>;
 }
 
-/** Matches a word before a predicate or an age that only a person can have. */
-const PERSONAL_DESCRIPTION = /^\S+ (is |underwent |tolerated the|\d\d[MF]\b|\(\d\d? ?(r|let|y))/i;
-
 type NamePredicate = (name: NameCandidate, known: KnownNames) => boolean;
-
-function hasHonorific({ titles }: NameCandidate): boolean {
-  return titles.some(HONORIFICS.hasWord);
-}
-
-/** British surgeons are Mr or Miss, whereas a bare `pán` or `paní` is never a doctor. */
-function hasLayHonorific(name: NameCandidate): boolean {
-  return hasHonorific(name) && !name.titles.some(SURGEON_HONORIFICS.hasWord);
-}
-
-function isPerson(name: NameCandidate): boolean {
-  return hasHonorific(name) || isFullName(name) || isUnexplainedName(name);
-}
+type RoleRule = [NamePredicate, NameRole];
 
 /** The patient can be a doctor, but a later `Name: Dr …` belongs to a signature. */
-function isLabeledPatient(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
+function isLabelledPatient(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
   return isNameFieldValue(name) && (!hasStaffTitle(name) || !isPatientFound);
 }
 
@@ -65,116 +65,132 @@ function startsPatientLine(name: NameCandidate, { isPatientFound }: KnownNames):
   return !isPatientFound && name.first.isLineStart && precedesIdentifier(name);
 }
 
-function isNonPerson(name: NameCandidate): boolean {
-  if (name.titles.length > 0) return false;
-  return (
-    isEponymUse(name.first, name.last) || (isInstitutionName(name) && !precedesIdentifier(name))
-  );
-}
-
-function isClinicalTerm({ titles, first, tokens }: NameCandidate): boolean {
-  const isMedical = tokens.every((token) => isMedicalTerm(token) && !isUnambiguousGivenName(token));
-  return titles.length === 0 && (first.field?.kind === 'clinical' || isMedical);
+function startsFirstSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
+  return !isPatientFound && startsInlineSticker(name);
 }
 
 function isOnPatientSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
   if (isClinicalTerm(name)) return false;
+  if (precedesIdentifier(name)) return true;
   const isPlausible = !isPatientFound || hasNameShape(name);
-  return precedesIdentifier(name) || (isPlausible && isNearIdentifier(name));
-}
-
-/** Matches the second name of `Mr Grant and Miss Lee` and of `Mr Dawson, no, sorry, Mr Rahman`. */
-function continuesStaffList({ start }: NameCandidate, { staffKeys }: KnownNames): boolean {
-  const isStaffName = ({ key }: Token): boolean => staffKeys.has(key);
-  const words = takeTokens(
-    start.previous,
-    5,
-    (token) => isStaffName(token) || NAME_CONJUNCTIONS.hasWord(token),
-    'previous',
-  );
-  const isJoined = words.some(NAME_CONJUNCTIONS.hasWord) || /^ ?[,/&+] ?$/.test(start.gap);
-  return isJoined && words.some(isStaffName);
-}
-
-function isProbablyStaff(
-  { start, first, last, titles }: NameCandidate,
-  known: KnownNames,
-): boolean {
-  const isSubject = start === last && last.next?.gap === ' ' && /^\p{Ll}/u.test(last.next.text);
-  const couldBeSignature =
-    !isSubject && !start.field && (start.isCellStart || start.gap.includes(':'));
-  const isAttribution =
-    titles.length > 0 && start.gap.endsWith('(') && known.patientTokens.length > 0;
   return (
-    isAttribution ||
-    (known.isPatientFound && (couldBeSignature || titles.length > 0)) ||
-    STAFF_PREPOSITIONS.hasWord(start.previous) ||
-    (COMPANION_PREPOSITIONS.hasWord(start.previous) && !titles.some(SURGEON_HONORIFICS.hasWord)) ||
-    isInitial(first) ||
-    known.staffKeys.has(last.key)
+    isPlausible &&
+    isNearIdentifier(name) &&
+    !(name.last.next?.gap === ', ' && precedesStaffCue(name))
   );
 }
 
-/** Matches `Xiaoming Zhao is a 54-year-old`, in which neither word is a known name. */
-function isDescribedAsPatient(name: NameCandidate): boolean {
-  const isSubject = !isClinicalTerm(name) || name.last.next?.key === 'is';
-  const isUnknownWord = isUnlistedWord(name.first) && !isAbbreviation(name.first);
-  const couldBePerson =
-    hasHonorific(name) ||
-    hasNameShape(name) ||
-    (isUnknownWord &&
-      PERSONAL_DESCRIPTION.test(joinTokens(takeTokens(name.last, 3, () => true)))) ||
-    (name.tokens.length === 2 && isSubject);
-  return couldBePerson && precedesPatientCue(name);
+/** Once the patient is known, another `Mr` is a surgeon, unless he does what a patient does. */
+function isOtherTitledPerson(name: NameCandidate, known: KnownNames): boolean {
+  const { start, last, titles } = name;
+  if (titles.length === 0 || PERSONAL_PREDICATES.hasPhraseStartingAt(last.next)) return false;
+  const isObject =
+    isLowerCase(start.previous) && start.gap === ' ' && !FUNCTION_WORDS.hasWord(start.previous);
+  const standsAlone = startsItem(start) && endsItem(last);
+  return (known.isPatientFound && !isObject) || (known.isLayPersonFound && standsAlone);
 }
 
-function isDescribedAsRelative(name: NameCandidate): boolean {
-  return precedesRelationship(name) && (isPerson(name) || name.tokens.every(isPossibleProperNoun));
+/** Once the patient is known, a name that starts a cell or a value is more likely a colleague's. */
+function isPossibleSignature({ start, last }: NameCandidate, known: KnownNames): boolean {
+  const isSubject = start === last && last.next?.gap === ' ' && isLowerCase(last.next);
+  const startsValue = start.isCellStart || start.gap.includes(':');
+  return known.isPatientFound && startsValue && !isSubject && !start.field;
 }
 
-/** Ordered from the strongest evidence to the weakest. The first rule that applies decides. */
-const ROLE_RULES: [NamePredicate, NameRole][] = [
-  [isLabeledPatient, 'patient'],
-  [startsPatientLine, 'patient'],
-  [hasStaffTitle, 'staff'],
-  [followsPatientCue, 'probablePatient'],
-  [(name, known) => !known.isPatientFound && startsInlineSticker(name), 'patient'],
-  [isDescribedAsRelative, 'probablePatient'],
-  [({ first }) => first.field?.kind === 'staff', 'staff'],
-  [hasLayHonorific, 'probablePatient'],
-  [isDativeObject, 'probablePatient'],
-  [isNonPerson, 'unknown'],
-  [isOnPatientSticker, 'patient'],
-  [followsStaffCue, 'staff'],
-  [(name) => hasHonorific(name) && adjoinsActivityVerb(name), 'unknown'],
-  [isDescribedAsPatient, 'probablePatient'],
-  [isClinicalTerm, 'unknown'],
-  [(name) => isPerson(name) && precedesStaffCue(name), 'staff'],
-  [continuesStaffList, 'staff'],
-  [(name, known) => adjoinsActivityVerb(name) || isProbablyStaff(name, known), 'unknown'],
-  [isPerson, 'probablePatient'],
-  [isStandaloneName, 'probablePatient'],
+/** Restricts weak evidence against a person to texts that name the patient elsewhere. */
+function requireKnownPatient(predicate: NamePredicate): NamePredicate {
+  return (name, known) => (known.isLayPersonFound || !isPerson(name)) && predicate(name, known);
+}
+
+/** A name that one of these matches is the patient's own. */
+const OWN_NAME_PREDICATES = [
+  isLabelledPatient,
+  startsPatientLine,
+  startsFirstSticker,
+  isOnPatientSticker,
 ];
 
+/** Rules on the words around a name, from the strongest to the weakest. The first match decides. */
+const EVIDENCE_RULES: RoleRule[] = [
+  [isLabelledPatient, 'patient'],
+  [startsPatientLine, 'patient'],
+  [(name, known) => !known.isPatientFound && ownsBirthDate(name), 'patient'],
+  [isTitledRelative, 'patient'],
+  [hasStaffTitle, 'staff'],
+  [followsPatientCue, 'patient'],
+  [startsFirstSticker, 'patient'],
+  [isDescribedAsRelative, 'patient'],
+  [({ first }) => first.field?.kind === 'staff', 'staff'],
+  [hasLayHonorific, 'patient'],
+  [isDativeObject, 'patient'],
+  [({ first, last, titles }) => titles.length === 0 && isEponymUse(first, last), 'term'],
+  [(name) => isInstitutionName(name) && !precedesIdentifier(name), 'doubtful'],
+  [isOnPatientSticker, 'patient'],
+  [followsStaffCue, 'staff'],
+  [(name) => hasHonorific(name) && adjoinsActivityVerb(name), 'probableStaff'],
+  [isDescribedAsPatient, 'patient'],
+  [(name) => isClinicalTerm(name) && name.first.field?.kind === 'clinical', 'term'],
+  [isClinicalTerm, 'doubtful'],
+  [(name) => isPerson(name) && precedesStaffCue(name), 'staff'],
+  [continuesStaffList, 'staff'],
+];
+
+/** Rules for the remaining names, which use what `EVIDENCE_RULES` have found in the whole text. */
+const FALLBACK_RULES: RoleRule[] = [
+  [({ last }, { staffKeys }) => staffKeys.has(last.key), 'probableStaff'],
+  [adjoinsActivityVerb, 'probableStaff'],
+  [followsStaffPreposition, 'probableStaff'],
+  [isOtherTitledPerson, 'doubtful'],
+  [startsWithInitial, 'doubtful'],
+  [requireKnownPatient(isAmongStaff), 'probableStaff'],
+  [precedesStaffCue, 'probableStaff'],
+  [(name) => !isPerson(name) && !hasNameShape(name) && isUnknownLabel(name), 'term'],
+  [isPossibleSignature, 'doubtful'],
+  [(name) => hasHonorific(name) || isFullName(name), 'patient'],
+  [requireKnownPatient(isInClinicalPhrase), 'doubtful'],
+  [
+    (name, known) => !known.isLayPersonFound && (isPerson(name) || isStandaloneName(name)),
+    'patient',
+  ],
+  [followsVerb, 'probableStaff'],
+  [isSignature, 'doubtful'],
+  [({ first }) => hasNonPatientLabel(first), 'term'],
+  [(name, known) => known.isLayPersonFound && isCapitalizedByPosition(name), 'doubtful'],
+  [isUnknownLabel, 'doubtful'],
+  [isModifier, 'doubtful'],
+];
+
+function assignRole({ tokens }: NameCandidate, role: NameRole): void {
+  for (const token of tokens) token.nameRole = role;
+}
+
 /**
- * Sets `Token.isStaffName` and returns the tokens that name the patient or a relative.
- * `isPatientFound` is true when an earlier redaction has already replaced the patient's name.
+ * Sets `Token.nameRole`. `isPatientFound` is true when an earlier redaction has already replaced
+ * the patient's name.
  */
-export function classifyNames(candidates: NameCandidate[], isPatientFound: boolean): Token[] {
+export function assignNameRoles(candidates: NameCandidate[], isPatientFound: boolean): void {
   const known: KnownNames = {
     isPatientFound,
-    patientTokens: [],
+    isLayPersonFound: isPatientFound,
     staffKeys: new Set(),
   };
   for (const name of candidates) {
-    const role = ROLE_RULES.find(([applies]) => applies(name, known))?.[1];
-    if (role === 'patient') known.isPatientFound = true;
-    if (role === 'patient' || role === 'probablePatient') known.patientTokens.push(...name.tokens);
-    if (role !== 'staff') continue;
-    for (const token of name.tokens) {
-      token.isStaffName = true;
-      if (!isInitial(token)) known.staffKeys.add(token.key);
+    const [predicate, role] = EVIDENCE_RULES.find(([applies]) => applies(name, known)) ?? [];
+    if (!predicate || !role) continue;
+    const words = name.tokens.filter((token) => !isInitial(token));
+    // A stray word beside a number must not pass for the patient.
+    if (role === 'patient' && (words.some(isUnknownWord) || name.titles.length > 0)) {
+      const isComplete = words.length > 1 || predicate === isLabelledPatient || hasNameShape(name);
+      const isOwnName = OWN_NAME_PREDICATES.includes(predicate);
+      known.isLayPersonFound ||= isComplete || !isOwnName;
+      known.isPatientFound ||= isComplete && isOwnName;
     }
+    if (role === 'staff') for (const { key } of words) known.staffKeys.add(key);
+    assignRole(name, role);
   }
-  return known.patientTokens;
+  for (const name of candidates.filter(({ first }) => !first.nameRole)) {
+    const role = FALLBACK_RULES.find(([applies]) => applies(name, known))?.[1] ?? 'unexplained';
+    known.isLayPersonFound ||= role === 'patient' && (isFullName(name) || hasHonorific(name));
+    assignRole(name, role);
+  }
 }

@@ -1,12 +1,11 @@
-import { readDate } from '../parsing/dates';
 import { hasNonPatientLabel } from '../parsing/fields';
-import { isFollowedByColon, isUpperCase, type Token } from '../parsing/tokens';
+import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
+import { isFollowedByColon, isTitleCase, isUpperCase, type Token } from '../parsing/tokens';
+import { isAbbreviation, isInitial, isUnknownWord, isUnlistedWord } from '../parsing/wordClasses';
 import { EPONYMS } from '../vocabulary/eponyms';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
-import { SHORT_NAMES, SURNAME_SHAPES } from '../vocabulary/people';
-import { isGivenName, isUnambiguousGivenName } from './inflection';
+import { HONORIFICS, SHORT_NAMES, SURNAME_SHAPES } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
-import { isAbbreviation, isInitial, isPossibleProperNoun, isUnlistedWord } from './nameWords';
 
 export function hasNameShape({ tokens }: NameCandidate): boolean {
   return tokens.some((token) => isGivenName(token) || SURNAME_SHAPES.hasWord(token));
@@ -17,23 +16,16 @@ export function isFullName({ tokens }: NameCandidate): boolean {
 }
 
 /** Matches `p.`, `pí` and `sl.`, whose keys are ambiguous, but not `st. p.`, status post. */
-function followsShortHonorific({ gap, previous }: Token): boolean {
+export function followsShortHonorific({ gap, previous }: Token): boolean {
   if (previous?.text === 'p') return gap === '. ' && !previous.gap.includes('.');
   return /^([Ss][l1]\.|(pi|[Pp]í)\.?) $/.test(`${previous?.text}${gap}`);
-}
-
-/** Matches the rest of a heading, the time after a label, and the date after a town. */
-function precedesNonPersonalText({ next }: Token): boolean {
-  if (!next || next.isLineStart) return false;
-  if (next.type === 'word') return next.gap === ' ' && next.isCapitalized && !next.label;
-  return next.next?.gap === ':' || (next.gap === ', ' && readDate(next) !== undefined);
 }
 
 /**
  * Matches a given name, or several capitalized words that no vocabulary lists. A run in upper case
  * must fill its cell.
  */
-export function isUnexplainedName({ tokens, first, last }: NameCandidate): boolean {
+function isUnexplainedName({ tokens, first, last }: NameCandidate): boolean {
   const { next } = last;
   const isOneWord = tokens.slice(1).every(({ gap }) => gap === '-');
   if (!first.isCapitalized || hasNonPatientLabel(first)) return false;
@@ -42,7 +34,7 @@ export function isUnexplainedName({ tokens, first, last }: NameCandidate): boole
   const areUnlisted = words.every(
     (word, index) => isUnlistedWord(word) || (index > 0 && !isOneWord && EPONYMS.hasWord(word)),
   );
-  if (isFollowedByColon(last) || !areUnlisted || !words.some(isPossibleProperNoun)) return false;
+  if (isFollowedByColon(last) || !areUnlisted || !words.some(isUnknownWord)) return false;
   const fillsCell = (first.isCellStart || first.gap.includes(':')) && next?.gap !== ' ';
   if (isOneWord)
     return (
@@ -52,8 +44,8 @@ export function isUnexplainedName({ tokens, first, last }: NameCandidate): boole
         ((first.isCellStart || /[.:]/.test(first.gap)) && isUnambiguousGivenName(first)))
     );
   if (last.gap === '^') return true;
-  if (precedesNonPersonalText(last) || words.every(isAbbreviation)) return false;
-  return fillsCell || words.filter((word) => !isUpperCase(word)).length > 1;
+  if (words.every(isAbbreviation)) return false;
+  return fillsCell || words.some(isTitleCase);
 }
 
 /** Matches a cell such as `HRAŠKOVÁ Svetlana`, whose given name is not in the tables. */
@@ -64,4 +56,12 @@ export function isStandaloneName(name: NameCandidate): boolean {
   const hasUpperCaseSurname =
     isUpperCase(first) !== isUpperCase(last) && tokens.every(({ text }) => text.length > 4);
   return hasUpperCaseSurname || hasNameShape(name) || last.next?.identifier === 'address';
+}
+
+export function hasHonorific({ titles }: NameCandidate): boolean {
+  return titles.some(HONORIFICS.hasWord);
+}
+
+export function isPerson(name: NameCandidate): boolean {
+  return hasHonorific(name) || isFullName(name) || isUnexplainedName(name);
 }

@@ -1,5 +1,6 @@
 import { parseMonthName } from '@shared/date';
 import { normalizeText } from '@shared/text';
+import { FUTURE_DATE_CUES } from '../vocabulary/numbers';
 import { repairDigits } from './digits';
 import { isUnredacted, takeTokens, type Token } from './tokens';
 
@@ -8,6 +9,8 @@ const CENTURY_PIVOT = 36;
 
 /** Applies when the only date in a text is the date of birth. */
 const MIN_DOCUMENT_YEAR = 2010;
+
+const MAX_TABLE_ROW_COUNT = 8;
 
 export interface DateMatch {
   tokens: Token[];
@@ -19,7 +22,9 @@ export function isMonthName({ type, text }: Token): boolean {
 }
 
 function isDayOrMonth(token: Token): boolean {
-  return /^([0-3OlI]?[\dOlISB](st|nd|rd|th)?|[IVX]{1,4})$/i.test(token.text) || isMonthName(token);
+  return (
+    /^([0-3OlIZ]?[\dOlISBZ](st|nd|rd|th)?|[IVX]{1,4})$/i.test(token.text) || isMonthName(token)
+  );
 }
 
 function parseYear({ text }: Token): number | undefined {
@@ -45,7 +50,9 @@ export function readDate(first: Token): DateMatch | undefined {
   const isSplit = isYearFirst
     ? middle.gap.trim() === ''
     : /[/-]/.test(middle.gap) && last.gap.trim() === '' && last.text.length === 2;
-  if (isSplit) return undefined;
+  // `9.18-10.00` is a time range.
+  const isTimeRange = middle.gap === '.' && last.gap.trim() === '-';
+  if (isSplit || isTimeRange) return undefined;
   const year = parseYear(isYearFirst ? first : last);
   return year && isDayOrMonth(isYearFirst ? last : first) ? { tokens, year } : undefined;
 }
@@ -59,11 +66,28 @@ export function isWellFormedDate({ tokens, year }: DateMatch): boolean {
   );
 }
 
-/** Returns the year of the newest plausible date. */
+function isFutureDate(first: Token): boolean {
+  const precedingWords = takeTokens(
+    first.previous,
+    3,
+    ({ next }) => !next?.isLineStart,
+    'previous',
+  );
+  const headings = takeTokens(first.above, MAX_TABLE_ROW_COUNT, () => true, 'above');
+  return [...precedingWords, ...(first.isLineStart ? [] : headings)].some(
+    FUTURE_DATE_CUES.hasPhraseStartingAt,
+  );
+}
+
+/** Returns the year of the newest plausible date, apart from follow-ups and expiry dates. */
 export function estimateDocumentYear(tokens: Token[]): number {
   return tokens.reduce((latestYear, token) => {
     const date = readDate(token);
-    const isReliable = date && isWellFormedDate(date) && date.year < 2000 + CENTURY_PIVOT;
-    return isReliable ? Math.max(latestYear, date.year) : latestYear;
+    const isNewer = date && date.year > latestYear && date.year < 2000 + CENTURY_PIVOT;
+    return isNewer && isWellFormedDate(date) && !isFutureDate(token) ? date.year : latestYear;
   }, MIN_DOCUMENT_YEAR);
+}
+
+export function findDateTokens(tokens: Token[]): Set<Token> {
+  return new Set(tokens.flatMap((token) => readDate(token)?.tokens ?? []));
 }

@@ -5,7 +5,12 @@ const MAX_GROUP_COUNT = 12;
 
 /** Replaces the letters that OCR returns for digits. The length of `text` is preserved. */
 export function repairDigits(text: string): string {
-  return text.replace(/[OoQ]/g, '0').replace(/[lIi]/g, '1').replace(/S/g, '5').replace(/B/g, '8');
+  return text
+    .replace(/[OoQ]/g, '0')
+    .replace(/[lIi]/g, '1')
+    .replace(/S/g, '5')
+    .replace(/B/g, '8')
+    .replace(/Z/g, '2');
 }
 
 /** Returns true for a number that starts a clock time or has a unit: `9:20`, `45 minút`. */
@@ -20,14 +25,14 @@ export function continuesNumber({ gap, previous }: Token): boolean {
 }
 
 /** Reads the digit groups of one number, such as `999 418 2207` or `2026/04417`. */
-export function readDigitGroups(first: Token | undefined): Token[] {
+export function readDigitGroups(first: Token | undefined, canWrap = false): Token[] {
   return takeTokens(first, MAX_GROUP_COUNT, (token, index) => {
-    const isNumeric = token.type === 'number' || /^(?=.*\d)[\dOolISB]+$/.test(token.text);
+    const isNumeric = token.type === 'number' || /^(?=.*\d)[\dOolISBZ]+$/.test(token.text);
     if (!isNumeric || !isUnredacted(token)) return false;
     if (index === 0 || /^(\s?\/\s{0,40}|[.–-]|\)\n?| \()$/.test(token.gap)) return true;
     const startsDate = token.text.length <= 2 && /^[./] ?$/.test(token.next?.gap ?? '');
     return (
-      /^\)?[ \u00a0]$/.test(token.gap) &&
+      (/^\)? $/.test(token.gap) || (canWrap && /^\n$/.test(token.gap))) &&
       !isQuantity(token) &&
       !(startsDate && token.next?.type === 'number')
     );

@@ -1,10 +1,34 @@
-import { isFollowedByColon, takeTokens, type FieldKind, type Label, type Token } from './tokens';
+import { isGivenName } from './inflection';
+import { inferLabel, startsField } from './labels';
+import {
+  hasDigit,
+  isFollowedByColon,
+  takeTokens,
+  type FieldKind,
+  type Label,
+  type Token,
+} from './tokens';
+import { isUnknownWord } from './wordClasses';
 
 /** A label can head a whole narrative; only its beginning counts as the value. */
 const MAX_VALUE_TOKEN_COUNT = 16;
 
+const MAX_BODY_ROW_COUNT = 12;
+const MIN_TABLE_COLUMN_COUNT = 3;
+
 type Cell = Token[];
 type Row = Cell[];
+
+/** Restores the cells of `Patient Surgeon`, a row of labels whose column gaps are lost. */
+function splitMergedHeader(row: Row): Row {
+  const tokens = row.flat();
+  const isMerged = tokens.every(({ label }) => label?.first.isCapitalized);
+  if (!isMerged) return row;
+  const labelStarts = tokens.filter((token) => token.label?.first === token);
+  return labelStarts.map((first) =>
+    takeTokens(first, Infinity, ({ label }) => label === first.label),
+  );
+}
 
 function splitRows(tokens: Token[]): Row[] {
   const rows: Row[] = [];
@@ -13,20 +37,13 @@ function splitRows(tokens: Token[]): Row[] {
     if (token.isCellStart) rows.at(-1)?.push([]);
     rows.at(-1)?.at(-1)?.push(token);
   }
-  return rows;
+  return rows.map(splitMergedHeader);
 }
 
 /** Returns the label of a cell that holds nothing else, apart from an ordinal as in `1. asistent`. */
 function getCellLabel(cell: Cell | undefined): Label | undefined {
   const words = cell?.filter((token, index) => index > 0 || !/^\d(st|nd|rd)?$/.test(token.text));
   return words?.every((token) => token.label) ? words[0]?.label : undefined;
-}
-
-/** Without a colon or a number after it, a label's word can be part of a value: `Mr Ward`. */
-export function startsField({ label }: Token): boolean {
-  return (
-    label !== undefined && (isFollowedByColon(label.last) || label.last.next?.type === 'number')
-  );
 }
 
 function assignValue(label: Label | undefined, first: Token | undefined): void {
@@ -52,25 +69,63 @@ function assignInlineValues(row: Row): void {
   }
 }
 
+function isHeadingWord(token: Token): boolean {
+  return token.type === 'word' && !isUnknownWord(token) && !isGivenName(token);
+}
+
 function isHeaderRow(row: Row): boolean {
   const labels = row.map(getCellLabel);
   const labelCount = labels.filter(Boolean).length;
-  return labelCount >= 2 && (labelCount * 2 > row.length || Boolean(labels[0] && labels[1]));
+  const hasNoValue =
+    row.length > MIN_TABLE_COLUMN_COUNT &&
+    labels.some((label, index) => label && labels[index + 1]) &&
+    !row.flat().some(hasDigit);
+  return (
+    labelCount >= 2 &&
+    (labelCount * 2 > row.length || Boolean(labels[0] && labels[1]) || hasNoValue)
+  );
+}
+
+/** Returns the rows of the table that the row at `headerIndex` heads. The first may be irregular. */
+function readTableBody(rows: Row[], headerIndex: number): Row[] {
+  const columnCount = rows[headerIndex]?.length ?? 0;
+  const body = rows.slice(headerIndex + 1, headerIndex + 1 + MAX_BODY_ROW_COUNT);
+  const endIndex = body.findIndex(
+    (row, index) =>
+      index > 0 &&
+      (columnCount < MIN_TABLE_COLUMN_COUNT ||
+        row.length !== columnCount ||
+        row.some(([first]) => first?.label)),
+  );
+  return endIndex < 0 ? body : body.slice(0, endIndex);
 }
 
 /** When the cell counts differ, only the first column and the protection of staff are reliable. */
 function assignColumnValues(headerRow: Row, valueRow: Row): void {
-  headerRow.map(getCellLabel).forEach((label, index) => {
-    if (headerRow.length === valueRow.length || index === 0 || label?.kind === 'staff') {
+  const isAligned = headerRow.length === valueRow.length;
+  headerRow.forEach((cell, index) => {
+    const label = getCellLabel(cell) ?? (isAligned ? inferLabel(cell) : undefined);
+    if (isAligned || index === 0 || label?.kind === 'staff') {
       assignValue(label, valueRow[index]?.[0]);
     }
   });
 }
 
-function isLabelRow([cell, ...otherCells]: Row): boolean {
-  const last = cell?.at(-1);
+/** Inside a block of labels, a short line of ordinary words is a label that no table lists. */
+function isLabelRow([cell = [], ...otherCells]: Row, precedingLabelCount: number): boolean {
+  const last = cell.at(-1);
   if (!last || otherCells.length > 0) return false;
-  return getCellLabel(cell) !== undefined || isFollowedByColon(last);
+  if (getCellLabel(cell) || isFollowedByColon(last)) return true;
+  return precedingLabelCount >= 2 && cell.length <= 3 && cell.every(isHeadingWord);
+}
+
+/** A label that has no value beside it heads the cell below, whatever the other columns hold. */
+function assignValueBelow(cell: Cell): void {
+  const label = getCellLabel(cell);
+  const value = cell[0]?.below;
+  if (!label || !value || value.field || value.label || label.kind === 'other') return;
+  const { next } = label.last;
+  if (next?.isLineStart || next?.label) assignValue(label, value);
 }
 
 /**
@@ -81,15 +136,19 @@ export function assignFields(tokens: Token[]): void {
   const rows = splitRows(tokens);
   let blockLabels: (Label | undefined)[] = [];
   rows.forEach((row, rowIndex) => {
-    if (isLabelRow(row)) {
+    if (isLabelRow(row, blockLabels.length)) {
       blockLabels.push(getCellLabel(row[0]));
     } else {
       blockLabels.forEach((label, index) => assignValue(label, rows[rowIndex + index]?.[0]?.[0]));
       blockLabels = [];
     }
-    if (isHeaderRow(row)) assignColumnValues(row, rows[rowIndex + 1] ?? []);
-    else assignInlineValues(row);
+    if (!isHeaderRow(row)) assignInlineValues(row);
+    else for (const valueRow of readTableBody(rows, rowIndex)) assignColumnValues(row, valueRow);
   });
+  rows
+    .filter((row) => row.length > 1)
+    .flat()
+    .forEach(assignValueBelow);
 }
 
 /** Returns the first token of each value whose label is of `kind`. */

@@ -1,8 +1,8 @@
+import { createLazyGetter } from '@shared/lazy';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
-import { DOCUMENT_NOUNS, LABELS } from '../vocabulary/labels';
+import { DOCUMENT_NOUNS, LABELS, LABEL_KEYWORDS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
 import { HONORIFICS } from '../vocabulary/people';
-import { createLazyGetter } from '@shared/lazy';
 import { isFollowedByColon, takeTokens, type FieldKind, type Label, type Token } from './tokens';
 import { listDeletions, parseKeys } from './vocabulary';
 
@@ -64,17 +64,20 @@ function isNumberLabelEnd({ kind }: Label, token: Token): boolean {
   return (kind === 'id' || kind === 'phone') && NUMBER_NOUNS.hasWord(token);
 }
 
-/** Returns the longest entry of the label tables that starts at `first`. */
-function readLabel(first: Token): Label | undefined {
-  const words = takeTokens(
+function readLabelWords(first: Token): Token[] {
+  return takeTokens(
     first,
     MAX_LABEL_TOKEN_COUNT,
     (token, index) => token.type === 'word' && (index === 0 || canContinueLabel(token)),
   );
+}
+
+/** Returns the longest entry of the label tables that starts at `first`. */
+function readLabel(first: Token): Label | undefined {
   const allowsFuzzyMatch = first.isCellStart || first.isCapitalized;
   let label: Label | undefined;
   let key = '';
-  for (const last of words) {
+  for (const last of readLabelWords(first)) {
     key += last.key;
     const continuesSentence =
       last.next?.gap === ' ' && last.next.type === 'word' && !last.next.isCapitalized;
@@ -90,6 +93,11 @@ function readLabel(first: Token): Label | undefined {
   return label;
 }
 
+/** Matches the last label of `Patient Surgeon`, whose values are on the next line. */
+function endsHeaderRow({ first, last }: Label): boolean {
+  return first.isCapitalized && last.next?.isLineStart === true && !isFollowedByColon(last);
+}
+
 /** Joins pairs such as `DOB/Age`, `Surgeon name` and `Patient address`. */
 function readCompoundLabel(first: Token): Label | undefined {
   const head = readLabel(first);
@@ -98,6 +106,7 @@ function readCompoundLabel(first: Token): Label | undefined {
   if (!head || !tail) return head;
   if (tail.first.gap.trim() === '/') return { ...head, last: tail.last };
   if (head.kind !== 'name' && tail.kind !== 'name') return head;
+  if (tail.kind === 'staff' && endsHeaderRow(tail)) return head;
   const isComplete = isFollowedByColon(tail.last) || tail.last.next?.isCellStart;
   if (!isComplete && head.kind !== tail.kind) return head;
   return { kind: head.kind === 'name' ? tail.kind : head.kind, first, last: tail.last };
@@ -123,25 +132,56 @@ function isSurname(token: Token): boolean {
 }
 
 /** Words such as `patient`, `name` and `operation` are labels only where a form would put one. */
-function isInLabelPosition({ kind, first, last }: Label): boolean {
+function isInLabelPosition(label: Label): boolean {
+  const { kind, first, last } = label;
   if (kind === 'clinical' && DOCUMENT_NOUNS.hasWord(last.next)) return false;
   // `MR` is also the label of a medical record number.
   if (HONORIFICS.hasWord(last) && !/\d/.test(last.next?.text ?? '') && !isFollowedByColon(last))
     return false;
   if (isSurname(last)) return false;
   if (!['name', 'staff', 'clinical'].includes(kind) || first.isCellStart) return true;
+  if (first.previous?.label?.first.isLineStart && endsHeaderRow(label)) return true;
   const followsWord = first.gap === ' ' && first.previous?.type === 'word';
   if (kind === 'name') return isFollowedByColon(last) && (first.isCapitalized || !followsWord);
   return isFollowedByColon(last) || first.previous?.type === 'number';
 }
 
+/** Returns `words` as a label when one of them tells its kind. */
+export function inferLabel(words: Token[]): Label | undefined {
+  const [first] = words;
+  const last = words.at(-1);
+  const kind = LABEL_KEYWORDS.find(([, keywords]) => words.some(keywords.hasWord))?.[0];
+  return kind && first && last && { kind, first, last };
+}
+
+function readUnlistedLabel(first: Token): Label | undefined {
+  if (!first.isCellStart || !first.isCapitalized) return undefined;
+  const words = readLabelWords(first);
+  const last = words.at(-1);
+  if (!last || !isFollowedByColon(last)) return undefined;
+  // In `Demir Surgeon:` a value precedes a label.
+  if (
+    words.slice(1).some((word) => (word.isCapitalized || word.gap.includes(',')) && readLabel(word))
+  )
+    return undefined;
+  return inferLabel(words);
+}
+
 export function assignLabels(tokens: Token[]): void {
   for (const token of tokens) {
-    const baseLabel = token.label ? undefined : readCompoundLabel(token);
+    if (token.label) continue;
+    const baseLabel = readCompoundLabel(token) ?? readUnlistedLabel(token);
     if (!baseLabel || !isInLabelPosition(baseLabel)) continue;
     const label = includeQualifier(baseLabel);
     for (const part of takeTokens(token, Infinity, ({ previous }) => previous !== label.last)) {
       part.label = label;
     }
   }
+}
+
+/** Without a colon or a number after it, a label's word can be part of a value: `Mr Ward`. */
+export function startsField({ label }: Token): boolean {
+  return (
+    label !== undefined && (isFollowedByColon(label.last) || label.last.next?.type === 'number')
+  );
 }

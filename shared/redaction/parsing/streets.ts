@@ -1,10 +1,4 @@
 import {
-  isAbbreviation,
-  isFreeWord,
-  isPossibleProperNoun,
-  isVocabularyWord,
-} from '../names/nameWords';
-import {
   ADDRESS_CONNECTORS,
   LOCALITY_QUALIFIERS,
   STREET_NOUNS,
@@ -15,6 +9,7 @@ import { UNITS } from '../vocabulary/numbers';
 import { isMonthName, readDate } from './dates';
 import { repairDigits } from './digits';
 import { isFollowedByColon, isUnredacted, takeTokens, type Token } from './tokens';
+import { isAbbreviation, isFreeWord, isPossibleProperNoun, isVocabularyWord } from './wordClasses';
 
 const MAX_WORD_COUNT = 6;
 const MAX_LOCALITY_COUNT = 3;
@@ -26,7 +21,7 @@ const GENITIVE_PLURAL_ENDING = /(ier|ýr|ník|án|din)(ov|ů)$/;
 const HOUSE_NUMBER = /^[1-9l][\dOl]{0,4}[A-Za-e]?$/;
 const CLOCK_TIME = /^[0-2]\d[0-5]\d$/;
 
-export interface Street {
+interface Street {
   /** The street, the house number and the localities after them. */
   tokens: Token[];
   /** False for a shape such as `Lomnička 214`, which is too common to count without evidence. */
@@ -68,7 +63,7 @@ function readToponym(first: Token | undefined, isNameWord: (token: Token) => boo
   return takeTokens(first, MAX_WORD_COUNT, (token, index) => {
     const followsAbbreviation = /^\. ?$/.test(token.gap) && (token.previous?.text.length ?? 0) <= 4;
     const isJoined = index === 0 || followsAbbreviation || /^[ '’-]$/.test(token.gap);
-    if (!isJoined || !isUnredacted(token) || token.isStaffName || isFollowedByColon(token))
+    if (!isJoined || !isUnredacted(token) || token.nameRole === 'staff' || isFollowedByColon(token))
       return false;
     return [ADDRESS_CONNECTORS.hasWord, isStreetNoun, isStreetSuffix, isNameWord].some((matches) =>
       matches(token),
@@ -116,7 +111,7 @@ function appendLocalities(street: Token[]): Token[] {
   return address;
 }
 
-function readHouseNumber(first: Token | undefined): Token[] {
+export function readHouseNumber(first: Token | undefined): Token[] {
   if (first?.type !== 'number' || !HOUSE_NUMBER.test(first.text) || readDate(first)) return [];
   const parts = takeTokens(first, 2, (token, index) => index === 0 || token.gap === '/');
   const next = parts.at(-1)?.next;

@@ -1,9 +1,12 @@
 import { createLazyGetter } from '@shared/lazy';
-import { createKey, takeTokens, type Token } from './tokens';
+import { foldOcrConfusions, splitWords } from '@shared/text';
+import { createKey, takeTokens, type Direction, type Token } from './tokens';
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
+const STEM_LENGTH = 7;
+const INFLECTIONAL_ENDING = /(?<=....)(ych|ymi|eho|ej|ym|ou|es|[aeiouys])$/;
 
-export interface Vocabulary {
+interface Vocabulary {
   hasWord(token: Token | undefined): boolean;
   hasPhraseStartingAt(token: Token | undefined): boolean;
   hasPhraseEndingAt(token: Token | undefined): boolean;
@@ -39,7 +42,7 @@ export function createVocabulary(...tables: string[]): Vocabulary {
     return token?.type === 'word' && (keys.has(token.key) || affixPattern.test(token.key));
   };
 
-  const hasPhrase = (token: Token | undefined, direction: 'next' | 'previous'): boolean => {
+  const hasPhrase = (token: Token | undefined, direction: Direction): boolean => {
     let phrase = '';
     return takeTokens(token, MAX_PHRASE_TOKEN_COUNT, () => true, direction).some(({ key }) => {
       phrase = direction === 'next' ? phrase + key : key + phrase;
@@ -52,4 +55,17 @@ export function createVocabulary(...tables: string[]): Vocabulary {
     hasPhraseStartingAt: (token) => hasWord(token) || hasPhrase(token, 'next'),
     hasPhraseEndingAt: (token) => hasWord(token) || hasPhrase(token, 'previous'),
   };
+}
+
+function getStem(key: string): string {
+  return key.replace(INFLECTIONAL_ENDING, '').slice(0, STEM_LENGTH);
+}
+
+/** Matches the words of `listTexts()` in any grammatical case or number. */
+export function createStemVocabulary(listTexts: () => string[]): Pick<Vocabulary, 'hasWord'> {
+  const getStems = createLazyGetter(() => {
+    const words = new Set(splitWords(listTexts().join(' ')));
+    return new Set([...words].map((word) => getStem(foldOcrConfusions(word))));
+  });
+  return { hasWord: (token) => token?.type === 'word' && getStems().has(getStem(token.key)) };
 }

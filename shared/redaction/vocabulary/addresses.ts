@@ -4,14 +4,14 @@ import { createVocabulary } from '../parsing/vocabulary';
 export const STREET_NOUNS = createVocabulary(`
   ul., ulica, ulice, ulici, námestie, náměstí, trieda, třída, tř., nábrežie, nábřeží, nábr.,
   sídlisko, sídliště, sídl., štvrť, čtvrť, osada, ubytovňa, utca, čp., SNP, flat, apt, apartment,
-  vul., *strasse, *gasse`);
+  vul., alej, aleja, calle, avenida, heol, ffordd, bóthar, *strasse, *gasse`);
 
 /** Ordinary English words that end the name of a street. */
 export const STREET_SUFFIXES = createVocabulary(`
   street, st, road, rd, avenue, ave, lane, ln, drive, close, way, court, ct, place, crescent,
   terrace, gardens, grove, row, walk, square, hill, park, mews, rise, view, green, parade,
   boulevard, blvd, highway, parkway, circle, trail, cottage, cottages, wharf, quay, estate, house,
-  farm, site`);
+  farm, site, tce, cres, gdns, cross, croft, wynd, lodge, mount, manor, mills, yard`);
 
 /** Short words inside the names of streets and towns. */
 export const ADDRESS_CONNECTORS = createVocabulary(`

@@ -56,6 +56,10 @@ const ENGLISH_DOCUMENT_WORDS = `hospital*, infirmary, clinic*, department, dept,
   wound, skin, blood, pus, site, hip, knee, lap, caesarean, cesarean, section, catheter, ICU, PACU,
   letter, list, referral, appointment, recovery, *ology, *itis, *osis, *iasis, *ation, *scopic`;
 
+export const FUNCTION_WORDS = createVocabulary(SLAVIC_FUNCTION_WORDS, ENGLISH_FUNCTION_WORDS);
+
+export const ARTICLES = createVocabulary('a, an, the');
+
 /** Words that are capitalized in headings or follow "patient" in prose, and are not names. */
 export const COMMON_WORDS = createVocabulary(
   MEDICAL_SUFFIX_TABLE,

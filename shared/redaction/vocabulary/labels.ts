@@ -1,5 +1,6 @@
 import type { FieldKind } from '../parsing/tokens';
 import { createVocabulary } from '../parsing/vocabulary';
+import { RELATIVES, STAFF_ROLES } from './people';
 
 const PROCEDURE_DATE_TABLE = `dátum, dátum operácie, dátum výkonu, dátum vyšetrenia, operovaný dňa,
   datum operace, datum vyšetření, operováno, date, op date, operation date, procedure date,
@@ -43,7 +44,7 @@ export const LABELS: Record<FieldKind, string> = {
     hospital no, hosp no, hosp number, unit no, unit number, record number, record no,
     medical record, chart, case no, case number, case note, case notes, patient number,
     patient no, account, acct, encounter, episode, admission no, admission number, visit no,
-    visit number, insurance number, insurance no, policy, member no, medicare, passport,
+    visit number, insurance number, insurance no, policy, member, member no, medicare, passport,
     social security, birth number, personal number, accession, identifier, our ref, your ref,
     med rec, NI, national insurance, reg no, registration no, file no, PAS, wristband, ID band,
   prison no, prison number, lab no, specimen no, histology no, study no, subject no, donor no,
@@ -51,23 +52,24 @@ export const LABELS: Record<FieldKind, string> = {
   birthDate: `dátum narodenia, dát. nar., dátum nar., dát. narodenia, d. nar., nar., narodený,
     narodená, narodeného, narodenej, narodenú, narodenie, narodený/á, rok narodenia, ročník, roč.,
     datum narození, dat. narození, narozen, narozena, narozený, narozeného, narozené, narozenou,
-    narození, rok narození,
+    narození, rok narození, narodil, narodila, narodil sa, narodila sa, narodil se, narodila se,
+    narodené, narozeno, geb., szül.,
     date of birth, birth date, DOB, born, year of birth, YOB, birthday`,
   address: `adresa, adresa pacienta, bydlisko, trvalé bydlisko, trvalý pobyt, prechodný pobyt,
     adresa trvalého pobytu, adresa bydliska, bytom, ulica, obec, mesto, PSČ, miesto narodenia,
     na adrese, býva na, bydlí na, adr., byt, byd., bydl., pobyt, bydliště, trvalé bydliště, adresa bydliště, bytem, ulice, místo narození,
-    address, addr, home address, home, residence, postcode, Eircode, zip code, PO box, lives at, living at,
+    address, addr, home address, residence, postcode, Eircode, zip code, PO box, lives at, living at,
     resides at, residing at, place of birth`,
   phone: `telefón, tel., tel. č., tel. číslo, t. č., telefónne číslo, telefonní číslo, mobil, mob.,
     kontakt, phone, telephone, mobile, cell, contact, ph, fax`,
   email: 'e-mail, mail, email address, e-mailová adresa',
-  staff: `operatér, operatérka, operatéra, operatéri, operoval, operovala, operovali, operujúci,
+  staff: `operatér, operatérka, oper., operatéra, operatéri, operoval, operovala, operovali, operujúci,
     asistent, asistentka, asistenta, asistenti, asistencia, asistoval, asistovala, asist.,
     anestéziológ, anestéziologička, inštrumentárka, sestra, lekár, lekárka, lekára, vykonal,
     vykonala, vyšetril, vyšetrila, vyšetrujúci, zapísal, zapísala, dozor, dohľad, školiteľ,
     operačný tím, tím, podpis, schválil, ošetrujúci lekár, odosielajúci lekár, chirurg,
     asistence, instrumentářka, lékař, lékaře, provedl, provedla, zapsal, zapsala, operační tým,
-    tým, ošetřující lékař, pôrodník, sanitár, endoskopista,
+    tým, ošetřující lékař, pôrodník, sanitár, adresát, endoskopista,
     surgeon, surgeons, surgeon's name, lead surgeon, primary surgeon, operating surgeon,
     attending surgeon, name of surgeon, operator, operators, assistant, assistants,
     first assistant, second assistant, anaesthetist, anesthetist, anesthesiologist, consultant,
@@ -76,8 +78,8 @@ export const LABELS: Record<FieldKind, string> = {
     CRNA, GP, supervisor, team, staff, author, signed, signature, performed by, operated by,
     assisted by, supervised by, dictated by, signed by, done by, referred by, reported by, cc`,
   clinical: `diagnóza, diagnózy, dg., výkon, výkony, operácia, operačný výkon, názov výkonu,
-    indikácia, záver, operace, operační výkon, název výkonu, indikace, zákrok,
-    diagnosis, diagnoses, dx, procedure, procedures, procedure performed, operation,
+    indikácia, záver, operace, operační výkon, název výkonu, indikace, zákrok, ošetrenie, ošetření, terapia, terapie,
+    HDg, ZDg, VDg, diag, proc, diagnosis, diagnoses, dx, procedure, procedures, procedure performed, operation,
     operation performed, name of procedure, name of operation, indication, treatment`,
   other: `${PROCEDURE_DATE_TABLE}, dátum prijatia, dňa, prijatý,
     prijatá, začiatok, koniec, čas, trvanie, dĺžka výkonu, poisťovňa, poisť., ZP,
@@ -88,3 +90,23 @@ export const LABELS: Record<FieldKind, string> = {
     time, start, end, duration, operating time, age, sex, gender, ward, bed, room, theatre, page,
     weight, height, ASA, insurer, anaesthesia, anesthesia, position, implant, device, drug, lot`,
 };
+
+/** A label that `LABELS` lacks takes the first kind that one of its words has: `Typ výkonu:`. */
+export const LABEL_KEYWORDS = [
+  ['staff', STAFF_ROLES],
+  ['staff', createVocabulary('MD, doctor, provider')],
+  ['birthDate', createVocabulary('naroden*, narozen*, nar., DOB, born')],
+  ['other', createVocabulary('dátum*, dát., deň, čas*, doba, dĺžka, délka, trvan*, date, time')],
+  [
+    'address',
+    createVocabulary('adresa, adresy, bydl*, address, home, town, city, village, lives, domicile'),
+  ],
+  ['id', createVocabulary('č., číslo, no, nr, number, ID, ref, membership')],
+  ['name', RELATIVES],
+  [
+    'clinical',
+    createVocabulary(
+      'výkon*, zákrok*, diagnóz*, dg., ochoren*, onemocněn*, diagnos*, indication*, procedure*',
+    ),
+  ],
+] as const;

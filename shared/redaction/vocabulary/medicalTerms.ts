@@ -1,11 +1,10 @@
 import { listProcedures } from '@shared/catalog';
 import { createLazyGetter } from '@shared/lazy';
-import { foldOcrConfusions, splitWords } from '@shared/text';
+import { splitWords } from '@shared/text';
 import type { Token } from '../parsing/tokens';
-import { createVocabulary } from '../parsing/vocabulary';
+import { createStemVocabulary, createVocabulary } from '../parsing/vocabulary';
 import { EPONYMS } from './eponyms';
 
-const STEM_LENGTH = 7;
 const MIN_CATALOG_WORD_LENGTH = 4;
 
 /** Anatomy and diseases. The names of procedures come from the catalog. */
@@ -15,13 +14,14 @@ export const CLINICAL_WORDS = createVocabulary(`
   srdc*, srdeč*, hrudn*, ciev*, cévn*, žiln*, žilov*, tepn*, kŕčov*, křečov*, mozg*, mozk*, nervov*,
   bedr*, kyčel*, kyčl*, kolenn*, koleno, kolena, ramen*, členk*, kotník*, kĺb*, kloub*, kostn*, kožn*,
   šľach*, svalov*, štítn*, prsn*, matern*, dělo*, nosn*, nosov*, ušn*, očn*, tlakov*, tukov*, šedý,
-  sivý, slepé, ľav*, lev*, prav*, obojstran*, oboustran*, prietrž*, kýl*, apend*, chole*, absces*,
+  sivý, slepé, ľav*, levá, levé, levý, levého, levou, levostran*, pravá, pravé, pravý, pravého, pravej,
+  pravou, pravú, pravostran*, obojstran*, oboustran*, prietrž*, kýl*, apend*, chole*, absces*,
   ileus, zápal*, zánět*, krvác*, bolest*, úraz*, vred*, cyst*, polyp*, varix*, recidiv*, diabet*,
-  obézn*, polymorbid*, mimo*, tehot*, potrat*, torz*, rakovin*, infarkt*, výpot*, *ický, *ická,
+  obézn*, polymorbid*, mimod*, mimom*, tehot*, potrat*, torz*, rakovin*, infarkt*, výpot*, *ický, *ická,
   *ické, *ickú, *ickou, *óza, *ózu, *ózou, *óm,
   abdom*, ankle, append*, arter*, bladder, bowel, breast, cancer, carpal, cataract, chest, colon,
-  femoral, gall*, inguinal, kidney, liver, lumbar, lung, renal, shoulder, thyroid, umbilical, vein*,
-  varicose, wrist, aneur*, pregnan*, gravid*, ruptur*, ulc*, prolaps*, fistul*, fis*, gangr*,
+  femoral, gallb*, galls*, inguinal, kidney, liver, lumbar, lung, renal, shoulder, thyroid, umbilical, vein*,
+  varicose, wrist, aneur*, pregnan*, gravid*, ruptur*, ulc*, prolaps*, fistul*, fisur*, fissur*, gangr*,
   metast*, ascit*, seps*, hyper*, hypo*, dys*, hemo*, haem*, hemat*, hydro*, pneum*, ductus, hallux,
   disease, disorder, syndrome, injur*, lesion, lump, mass, nodul*, tear, bleed, pain, colic, breech,
   stone*, calcul*, piles, varices, fibroid*, goitre, goiter, bunion, quinsy, jaundice, stroke, arrest,
@@ -32,20 +32,11 @@ export const CLINICAL_WORDS = createVocabulary(`
   *oma, *thorax, *torax, *pathy, *patia, *patie, *émia, *émie, *úria, *urie, *algia, *plasia, *cele,
   *kéla, *rhage, *phagia, *cardia, *spadias, *cephalus, *cefalus, *ism, *gram, *lýza, *déza`);
 
-function getStem(key: string): string {
-  return key.replace(/(?<=....)(ou|[aeiouys])$/, '').slice(0, STEM_LENGTH);
-}
-
-const getCatalogStems = createLazyGetter(() => {
-  const names = listProcedures().flatMap(({ names, synonyms }) => [
-    ...Object.values(names),
-    ...synonyms,
-  ]);
-  const words = splitWords(names.join(' ')).filter(
-    ({ length }) => length >= MIN_CATALOG_WORD_LENGTH,
-  );
-  return new Set([...new Set(words)].map((word) => getStem(foldOcrConfusions(word))));
-});
+const CATALOG_WORDS = createStemVocabulary(() =>
+  listProcedures()
+    .flatMap(({ names, synonyms }) => splitWords([...Object.values(names), ...synonyms].join(' ')))
+    .filter(({ length }) => length >= MIN_CATALOG_WORD_LENGTH),
+);
 
 const getCatalogAbbreviations = createLazyGetter(
   () =>
@@ -64,7 +55,7 @@ export function isProcedureAbbreviation({ text }: Token): boolean {
 export function isMedicalTerm(token: Token): boolean {
   return (
     isProcedureAbbreviation(token) ||
-    getCatalogStems().has(getStem(token.key)) ||
+    CATALOG_WORDS.hasWord(token) ||
     CLINICAL_WORDS.hasWord(token) ||
     EPONYMS.hasWord(token)
   );

@@ -40,3 +40,11 @@ export const LABEL_SUFFIXES = createVocabulary(`
   is, was, on, in, the, age`);
 
 export const DATE_CONNECTORS = createVocabulary('of, the, and, roku');
+
+export const DATE_PREPOSITIONS = createVocabulary(
+  'dňa, dne, od, do, z, zo, ze, on, since, from, until',
+);
+
+export const FUTURE_DATE_CUES = createVocabulary(`
+  kontrol*, ďalš*, platn*, exsp*, expir*, exp., výmena, výměna, do, next, due, until, valid, review,
+  repeat, recall, use by, surveillance`);

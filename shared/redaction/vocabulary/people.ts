@@ -4,7 +4,8 @@ const SURGEON_HONORIFIC_TABLE = 'Mr, Mrs, Ms, Miss, Mx, mister, missus';
 const LAY_HONORIFIC_TABLE = `pán, pána, pánovi, pánom, panu, panem, pane, pani, slečna, slečny,
   slečne, slečnu, slečnou, master, madam`;
 const DEGREE_TABLE = `Ing, Mgr, Bc, JUDr, PhDr, RNDr, PaedDr, PharmDr, MVDr, ThDr, Rev, Sir, Dame,
-  Col, Maj, Capt, Cdr, Ldr, Sgt, Cpl, LCpl, Pte, plk, pplk, mjr, kpt, npor`;
+  Col, Maj, Capt, CPT, LTC, LCDR, Cdr, Ldr, Sgt, SSgt, SSG, SFC, SPC, PFC, Cpl, LCpl, Pte, sergeant,
+  corporal, plk, pplk, mjr, kpt, npor, rtm, nrtm, prap`;
 
 export const SURGEON_HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE);
 export const HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE, LAY_HONORIFIC_TABLE);
@@ -17,15 +18,15 @@ export const COURTESY_TITLES = createVocabulary(
 );
 
 export const MEDICAL_TITLES = createVocabulary(`
-  MUDr, MUD, MUDI, MDDr, Dr, Drs, doc, prof, prim, doktor*, docent*, profesor*, primár, primára,
+  MUDr, MUC, MUD, MUDI, MDDr, Dr, Drs, doc, prof, prim, doktor*, docent*, profesor*, primár, primára,
   primárovi, primárom, primáře, primáři, primářem, primárk*, prednost*, kolega, kolegom, kolegovi,
   kolegou, kolegyn*, medik, medička, medičkou, sestra, sestrou, sestričk*, inštrumentárk*,
   doctor, professor, nurse, sister, Sr, midwife`);
 
 export const STAFF_QUALIFICATIONS = createVocabulary(`
   PhD, CSc, DrSc, MPH, MHA, DiS, MD, MBBS, MBChB, FRC*, MRCS, MRCP, MRCOG, FACS, FACC, FACOG,
-  FRACS, FEBO, FEBU, FEBS, DDS, DPM, RN, CRNA, ODP, SHO, SpR, PGY*, ST3, ST4, ST5, ST6, ST7, ST8,
-  CT1, CT2, FY1, FY2`);
+  FRACS, FEBO, FEBU, FEBS, DDS, DPM, FNP, RNFA, RN, CRNA, ODP, SHO, SpR, PGY*, ST3, ST4, ST5, ST6, ST7, ST8,
+  CT1, CT2, IMT*, FY1, FY2`);
 
 /** Roles, and the Slovak and Czech verbs that stand before their subject as a role does. */
 export const STAFF_ROLES = createVocabulary(`
@@ -33,6 +34,10 @@ export const STAFF_ROLES = createVocabulary(`
   školiteľ*, dohľad*, dohled*, dozor*, vedením, supervíz*, vykonal*, provedl*, provádě*, robil,
   robila, dělal, dělala, viedol, viedla, vedl, vedla, uspával*, inštrument*, zapísal*, zapsal*,
   podpis*, schválil*, vypracoval*, sanitár*, pozdravom, pozdravem, vedúci, vedoucí, sekundár*,
+  inštr., asis., anestézia, anestezie, odoperoval*, zoperoval*, katetriz*, endoskopist*, vyšetril*,
+  vyšetrujúc*, ošetril*, ošetrujúc*, realizoval*, pôrodník, perfuz*, neonat., laborant*, technik,
+  háky, hákoch, hácích, kameru, *ológ, *ologička, *oložka, *chirurg,
+  surg, asst, anaes, cons, supv, MW, HCA, implanter, accoucheur, proceduralist, intensivist, dentist,
   surgeon*, operator*, assistant*, assist, consultant*, registrar*, resident, attending, fellow,
   trainee, trainer, supervisor, supervision, student, intern, boss, physician, clinician,
   practitioner, director, secretary, lead, scrub, circulator, technician, radiographer, *ologist,
@@ -48,7 +53,7 @@ export const ACTIVITY_VERBS = createVocabulary(`
   leading, signed, verified, authorised, closed, taught, took, talked, showed, perform, operate`);
 
 /** Before an English honorific these more often introduce a colleague than a patient. */
-export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside');
+export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside, care of, d/w');
 
 /** Slovak and Czech for `with`. Before an English honorific, `so` is the English word. */
 export const COMPANION_PREPOSITIONS = createVocabulary('s, so, se');
@@ -111,6 +116,14 @@ export const PATIENT_PREDICATES = createVocabulary(`
   born, aged, placed, positioned, transferred, referred, attended, listed, was operated, taken to,
   taken back, sedated, intubated, extubated, *thetised, *thetized`);
 
+/** Verbs and particles that follow a person far more often than a thing. */
+export const PERSONAL_PREDICATES = createVocabulary(`
+  agree*, knows, knew, understand*, understood, wants, wishes, feels, felt, says, said, asked,
+  declin*, denies, reports, lives, works, came, went, woke, slept, fell, arrived, recovered, coped,
+  will, can, who, and his, and her, aware, informed, updated,
+  súhlas*, souhlas*, udáva, neguje, poučen*, informovan*, toleroval*, zvlád*, znášal*, snášel*,
+  prišiel, prišla, přišel, odchádza, odchází, býva, bydlí, žije`);
+
 /** Words that can stand between a name and the word that tells its role. */
 export const AUXILIARY_WORDS = createVocabulary(`
   som, sme, jsem, jsme, dnes, dneska, včera, mi, nám, ho, ju, ji, to, bol, bola, byl, byla, je, mal, mala, měl, měla,
@@ -131,9 +144,9 @@ export const NAME_PARTICLES = createVocabulary(`
   van, von, der, den, de, del, di, da, dos, das, du, la, le, al, el, ul, bin, bint, ibn, abu, ap,
   ní, nic, mac, uí, thi`);
 
-/** Asian and Irish names that are spelled like function words. */
+/** Names that are spelled like function words. */
 export const SHORT_NAMES = createVocabulary(
-  'An, Do, He, Ho, Ma, My, O, Oh, Pak, Sai, So, Tam, To, Tu, Vo',
+  'Ali, An, Can, Do, He, Ho, Len, Ma, Mai, My, O, Oh, Pak, Sai, Sam, So, Tam, To, Tu, Vo',
 );
 
 /** Typical endings of surnames, and frequent surnames that have none. */

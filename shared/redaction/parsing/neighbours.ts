@@ -1,6 +1,6 @@
 import { AGE_UNITS, DEMOGRAPHIC_WORDS } from '../vocabulary/numbers';
 import { COURTESY_TITLES } from '../vocabulary/people';
-import { takeTokens, type Token } from './tokens';
+import { takeTokens, type Direction, type Token } from './tokens';
 
 const MAX_FILLER_COUNT = 7;
 
@@ -22,14 +22,33 @@ export function endsValue({ next }: Token): boolean {
 /** Returns the marked token next to `token`, at most `maxLineBreakCount` lines away. */
 export function findAdjacentIdentifier(
   token: Token,
-  direction: 'next' | 'previous',
+  direction: Direction,
   maxLineBreakCount: number,
 ): Token | undefined {
   const fillers = takeTokens(token[direction], MAX_FILLER_COUNT, isFiller, direction);
-  const neighbor = (fillers.at(-1) ?? token)[direction];
-  if (!neighbor?.identifier) return undefined;
-  const lineStarts = [...fillers, direction === 'next' ? neighbor : token].filter(
+  const neighbour = (fillers.at(-1) ?? token)[direction];
+  if (!neighbour?.identifier) return undefined;
+  const lineStarts = [...fillers, direction === 'next' ? neighbour : token].filter(
     ({ isLineStart }) => isLineStart,
   );
-  return lineStarts.length <= maxLineBreakCount ? neighbor : undefined;
+  return lineStarts.length <= maxLineBreakCount ? neighbour : undefined;
+}
+
+/** Returns the identifier that starts the cell at `cellStart`, after a label or a filler. */
+function findCellIdentifier(cellStart: Token | undefined): Token | undefined {
+  if (!cellStart || cellStart.identifier) return cellStart;
+  const isSkipped = isFiller(cellStart) || cellStart.label?.kind === 'name';
+  return isSkipped
+    ? findAdjacentIdentifier(cellStart.label?.last ?? cellStart, 'next', 0)
+    : undefined;
+}
+
+/** Returns the identifiers before, after, above and below the tokens from `first` to `last`. */
+export function findSurroundingIdentifiers(first: Token, last: Token): Token[] {
+  return [
+    findAdjacentIdentifier(first, 'previous', 1),
+    findAdjacentIdentifier(last, 'next', 0),
+    findCellIdentifier(first.above),
+    findCellIdentifier(first.below),
+  ].filter((token) => token !== undefined);
 }

@@ -1,9 +1,8 @@
-import { isMonthName } from '../parsing/dates';
-import { startsField } from '../parsing/fields';
-import { isUpperCase, type Token } from '../parsing/tokens';
-import { COMMON_WORDS } from '../vocabulary/commonWords';
+import { COMMON_WORDS, FUNCTION_WORDS } from '../vocabulary/commonWords';
+import { EPONYMS, EPONYM_NOUNS } from '../vocabulary/eponyms';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
+import { ORDINARY_AFFIXES, ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import {
   ACTIVITY_VERBS,
   COURTESY_TITLES,
@@ -15,7 +14,10 @@ import {
   STAFF_ROLES,
   STAFF_VERBS,
 } from '../vocabulary/people';
+import { isMonthName } from './dates';
 import { isUnambiguousGivenName } from './inflection';
+import { startsField } from './labels';
+import { isUpperCase, type Token } from './tokens';
 
 const MAX_ABBREVIATION_LENGTH = 4;
 
@@ -81,4 +83,17 @@ export function isPossibleProperNoun(token: Token): boolean {
     isUnlistedWord(token) &&
     (!DERIVATIONAL_SUFFIX.test(token.text) || isUnambiguousGivenName(token))
   );
+}
+
+/** Returns true for a word that neither a vocabulary nor its form explains. */
+export function isUnknownWord(token: Token): boolean {
+  if (!isPossibleProperNoun(token)) return false;
+  const isOrdinary = ORDINARY_WORDS.hasWord(token) || ORDINARY_AFFIXES.hasWord(token);
+  return !isOrdinary || isUnambiguousGivenName(token);
+}
+
+/** Returns true for a word of a procedure or a diagnosis, unless it is also a person's name. */
+export function isClinicalWord(token: Token): boolean {
+  if (token.label || EPONYMS.hasWord(token) || isUnambiguousGivenName(token)) return false;
+  return (isMedicalTerm(token) && !FUNCTION_WORDS.hasWord(token)) || EPONYM_NOUNS.hasWord(token);
 }

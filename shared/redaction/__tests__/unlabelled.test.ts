@@ -57,8 +57,8 @@ describe('addresses without a label', () => {
   it.each([
     'Kam: [ADDRESS Štúrova 12, Nitra]',
     '[ADDRESS P25 XK72]',
-    'Vyšné Hágy, 12. 3. 2026',
-    '08:35 č. [ID 2026/1502] Kováč',
+    '[NAME Vyšné Hágy], 12. 3. 2026',
+    '08:35 č. [ID 2026/1502] op. Kováč',
     'pani [NAME Rigóová] z [ADDRESS Jarovníc], cholecystektómia',
     `${ENGLISH_STICKER}\nIncision 1035  Closure 1120`,
     `${SLOVAK_STICKER}\nDens retentus 38`,

@@ -1,8 +1,8 @@
-import { hasNonPatientLabel } from '../parsing/fields';
-import { endsValue, findAdjacentIdentifier } from '../parsing/neighbors';
-import { takeTokens, type Token } from '../parsing/tokens';
 import { ADDRESS_CONNECTORS, STREET_SUFFIXES } from '../vocabulary/addresses';
-import { isPossibleProperNoun, isTitle } from './nameWords';
+import { hasNonPatientLabel } from './fields';
+import { endsValue, findAdjacentIdentifier } from './neighbours';
+import { takeTokens, type Token } from './tokens';
+import { isPossibleProperNoun, isTitle } from './wordClasses';
 
 const MAX_WORD_COUNT = 4;
 

@@ -1,9 +1,9 @@
 import { createLazyGetter } from '@shared/lazy';
-import type { Token } from '../parsing/tokens';
-import { createVocabulary, parseKeys } from '../parsing/vocabulary';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { EPONYMS } from '../vocabulary/eponyms';
 import { ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES } from '../vocabulary/givenNames';
+import type { Token } from './tokens';
+import { createVocabulary, parseKeys } from './vocabulary';
 
 const NOUN_ENDINGS = ['', ...parseKeys('a, e, i, o, u, y, ou, om, em, ovi')];
 const SURNAME_ENDINGS = [

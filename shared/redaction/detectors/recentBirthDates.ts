@@ -1,0 +1,88 @@
+import { hasBirthNumber } from '../birthNumber';
+import { estimateDocumentYear, isWellFormedDate, readDate, type DateMatch } from '../parsing/dates';
+import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
+import { findAdjacentIdentifier, findSurroundingIdentifiers } from '../parsing/neighbours';
+import { readStreet } from '../parsing/streets';
+import { isUnredacted, joinTokens, markTokens, type Token } from '../parsing/tokens';
+import { isClinicalWord } from '../parsing/wordClasses';
+import { PLACEHOLDERS } from '../placeholders';
+import { PROCEDURE_DATE_LABELS } from '../vocabulary/labels';
+import { DATE_PREPOSITIONS } from '../vocabulary/numbers';
+
+/** A newer date beside a patient's name may be the date of the procedure. */
+const MIN_AGE_YEARS = 2;
+
+interface DocumentDates {
+  year: number;
+  /** False when neither a date of birth nor a birth number has been found. */
+  hasBirthDate: boolean;
+  hasProcedureDate: boolean;
+}
+
+function isProcedureDate(valueStart: Token): boolean {
+  const { field } = valueStart;
+  return (
+    field?.first.isCapitalized === true &&
+    PROCEDURE_DATE_LABELS.hasPhraseEndingAt(field.last) &&
+    readDate(valueStart) !== undefined
+  );
+}
+
+function readDateOrYear(token: Token): DateMatch | undefined {
+  const isBareYear =
+    /^(19|20)\d\d$/.test(token.text) &&
+    findAdjacentIdentifier(token, 'previous', 0)?.identifier === 'name';
+  return (
+    readDate(token) ?? (isBareYear ? { tokens: [token], year: Number(token.text) } : undefined)
+  );
+}
+
+/** Matches `on 3 May 2019` and `LCHE 14.6.2019`. */
+function isEventDate({ previous, isCellStart }: Token): boolean {
+  if (!previous || isCellStart || !isUnredacted(previous)) return false;
+  return DATE_PREPOSITIONS.hasWord(previous) || isClinicalWord(previous);
+}
+
+function isBirthDate(first: Token, date: DateMatch, dates: DocumentDates): boolean {
+  const ageYears = dates.year - date.year;
+  if (ageYears < 0 || isEventDate(first)) return false;
+  const last = date.tokens.at(-1) ?? first;
+  const predecessor = findAdjacentIdentifier(first, 'previous', 1);
+  if (!predecessor) {
+    const isNearPatient = !dates.hasBirthDate && findSurroundingIdentifiers(first, last).length > 0;
+    return (
+      ageYears >= MIN_AGE_YEARS &&
+      isWellFormedDate(date) &&
+      (dates.hasProcedureDate || isNearPatient)
+    );
+  }
+  const completesSticker = predecessor.identifier === 'id' && !dates.hasBirthDate;
+  if (ageYears >= (completesSticker ? 1 : MIN_AGE_YEARS)) return true;
+  const { next } = last;
+  if (!next || next.isLineStart) return dates.hasProcedureDate;
+  const continuesSentence = next.gap === ' ' && !next.isCapitalized && !next.identifier;
+  const precedesAddress = next.identifier === 'address' || readStreet(next) !== undefined;
+  return (precedesAddress && !dates.hasBirthDate) || (dates.hasProcedureDate && !continuesSentence);
+}
+
+/** A child's date of birth is recent, so only its position or another date can reveal it. */
+export function markRecentBirthDates(tokens: Token[]): void {
+  const procedureDateStart = findValueStarts(tokens, 'other').find(isProcedureDate);
+  const dates = {
+    year:
+      (procedureDateStart && readDate(procedureDateStart)?.year) ?? estimateDocumentYear(tokens),
+    hasBirthDate:
+      tokens.some(
+        ({ identifier, text }) => identifier === 'birthDate' || text === PLACEHOLDERS.birthDate,
+      ) || hasBirthNumber(joinTokens(tokens)),
+    hasProcedureDate: procedureDateStart !== undefined,
+  };
+  let token = tokens[0];
+  while (token) {
+    const date = isUnredacted(token) ? readDateOrYear(token) : undefined;
+    if (date && !hasNonPatientLabel(token) && isBirthDate(token, date, dates)) {
+      markTokens(date.tokens, 'birthDate');
+    }
+    token = (date?.tokens.at(-1) ?? token).next;
+  }
+}

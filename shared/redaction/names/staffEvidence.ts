@@ -1,0 +1,117 @@
+import { isGivenName } from '../parsing/inflection';
+import { startsField } from '../parsing/labels';
+import { findContentWord, readLineContext, startsSentence } from '../parsing/phrases';
+import { isFollowedByColon, takeTokens, type Token } from '../parsing/tokens';
+import { isInitial, startsQualification } from '../parsing/wordClasses';
+import {
+  ACTIVITY_VERBS,
+  COMPANION_PREPOSITIONS,
+  COURTESY_TITLES,
+  MEDICAL_TITLES,
+  NAME_CONJUNCTIONS,
+  PATIENT_PREDICATES,
+  SHORT_NAMES,
+  SPEAKER_CONJUNCTIONS,
+  STAFF_PREPOSITIONS,
+  STAFF_ROLES,
+  STAFF_VERBS,
+  SURGEON_HONORIFICS,
+} from '../vocabulary/people';
+import type { NameCandidate } from './nameCandidates';
+
+const MAX_PRECEDING_DISTANCE = 6;
+const MAX_FOLLOWING_DISTANCE = 2;
+
+export function hasStaffTitle({ titles, last: { next } }: NameCandidate): boolean {
+  return titles.some(MEDICAL_TITLES.hasWord) || (!next?.isLineStart && startsQualification(next));
+}
+
+export function followsStaffCue({ start }: NameCandidate): boolean {
+  const word = findContentWord(start, 'previous');
+  return STAFF_ROLES.hasWord(word) || STAFF_VERBS.hasWord(word);
+}
+
+export function adjoinsActivityVerb({ start, last }: NameCandidate): boolean {
+  return [findContentWord(start, 'previous'), findContentWord(last, 'next')].some(
+    ACTIVITY_VERBS.hasWord,
+  );
+}
+
+/** A role or a verb after a name describes it, unless it introduces the next person. */
+export function precedesStaffCue({ last }: NameCandidate): boolean {
+  const word = findContentWord(last, 'next');
+  if (SPEAKER_CONJUNCTIONS.hasPhraseStartingAt(last.next)) return true;
+  if (STAFF_VERBS.hasWord(word))
+    return word?.next?.key !== 'by' && !PATIENT_PREDICATES.hasPhraseStartingAt(last.next);
+  const signature = takeTokens(
+    last.next,
+    3,
+    (token) => token.isCapitalized && !isFollowedByColon(token),
+  );
+  const role = [word, ...signature].find(STAFF_ROLES.hasWord);
+  if (!role || isFollowedByColon(role)) return false;
+  const subject = findContentWord(role, 'next');
+  return !(
+    MEDICAL_TITLES.hasWord(subject) ||
+    COURTESY_TITLES.hasWord(subject) ||
+    isGivenName(subject)
+  );
+}
+
+/** Matches a name that stands alone at the end of the text. */
+export function isSignature({ first, last }: NameCandidate): boolean {
+  const standsAlone = first.isLineStart || (first.gap.includes('.') && startsSentence(first));
+  return first.previous !== undefined && standsAlone && last.next?.type === 'end';
+}
+
+/** The subject after a Slovak or Czech verb in the past tense did the work: `šil Mihok`. */
+export function followsVerb({ first }: NameCandidate): boolean {
+  const verb = findContentWord(first, 'previous');
+  return verb !== undefined && /(oval|[^aeo]il|[dz]al)[ai]?$/.test(verb.text);
+}
+
+function isStaffWord(token: Token): boolean {
+  return (
+    token.nameRole === 'staff' ||
+    STAFF_ROLES.hasWord(token) ||
+    MEDICAL_TITLES.hasWord(token) ||
+    startsQualification(token)
+  );
+}
+
+/** Matches the last name of `op. Mihok / an. Gero`, and a surname that wraps after `Dr Ann`. */
+export function isAmongStaff({ first, last }: NameCandidate): boolean {
+  const isWrapped = first.previous?.nameRole === 'staff' && /^-?\s+$/.test(first.gap);
+  if (isWrapped && (first.gap.includes('-') || isGivenName(first.previous))) return true;
+  return (
+    readLineContext(first, 'previous', MAX_PRECEDING_DISTANCE).some(isStaffWord) ||
+    readLineContext(last, 'next', MAX_FOLLOWING_DISTANCE).some(
+      (token) => isStaffWord(token) && !startsField(token),
+    )
+  );
+}
+
+/** Matches the second name of `Mr Grant and Miss Lee` and of `Mr Dawson, no, sorry, Mr Rahman`. */
+export function continuesStaffList({ start }: NameCandidate): boolean {
+  const isStaffName = ({ nameRole }: Token): boolean => nameRole === 'staff';
+  const words = takeTokens(
+    start.previous,
+    5,
+    (token) => isStaffName(token) || NAME_CONJUNCTIONS.hasWord(token),
+    'previous',
+  );
+  const isJoined = words.some(NAME_CONJUNCTIONS.hasWord) || /^ ?[,/&+] ?$/.test(start.gap);
+  return isJoined && words.some(isStaffName);
+}
+
+export function followsStaffPreposition({ start: { previous }, titles }: NameCandidate): boolean {
+  return (
+    STAFF_PREPOSITIONS.hasPhraseEndingAt(previous) ||
+    (COMPANION_PREPOSITIONS.hasWord(previous) && !titles.some(SURGEON_HONORIFICS.hasWord))
+  );
+}
+
+/** Colleagues sign as `J. Platt`, whereas a patient's name is printed in full or surname first. */
+export function startsWithInitial({ first, last }: NameCandidate): boolean {
+  return isInitial(first) && first !== last && !SHORT_NAMES.hasWord(first);
+}
