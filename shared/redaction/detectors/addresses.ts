@@ -3,7 +3,8 @@ import { continuesNumber, isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { startsField } from '../parsing/labels';
 import { endsValue } from '../parsing/neighbours';
-import { readLocality, readStreet, startsClause } from '../parsing/streets';
+import { startsItem } from '../parsing/phrases';
+import { readLocality, readStreet } from '../parsing/streets';
 import {
   isFollowedByColon,
   isUnredacted,
@@ -23,10 +24,11 @@ const MAX_LEADING_NUMBER_COUNT = 4;
 const POSTCODE_FORMATS = [
   /(^\d{3} |, ?\d{3} ?|\d \d{3} )\d\d,? \p{Lu}\p{L}{2}|\p{L}{3},? \d{3} \d\d$/u, // Slovakia, Czechia
   /\b[A-Z]{1,2}[\dOl][A-Z\dl]?( [\dOl]|(?<=\d)\d)(?!ST|ND|RD|TH|FR|X)[ABD-HJLNP-UW-Z]{2}\b/, // United Kingdom
+  /\b[a-z]{1,2}\d\d? \d(?!st|nd|rd|th|fr|[cm][mlg])[abd-hjlnp-uw-z]{2}\b/, // the same in lower case
   /, [A-Z]{2} \d{5}\b/, // United States
   /\b[AC-FHKNPRTV-Y]\d[\dW] (?![A-Z]\d{3})[AC-FHKNPRTV-Y](?=[A-Z]*\d)[\dAC-FHKNPRTV-Y]{3}\b/, // Ireland, unless two ICD codes
 ];
-const BRITISH_POSTCODE_END = /^\d[A-Z]{2}$/;
+const BRITISH_POSTCODE_END = /^\d[A-Z]{2}$/i;
 
 function endsSentence({ gap, previous }: Token): boolean {
   const isAbbreviation = (previous?.text.length ?? 0) <= 3 && previous?.type === 'word';
@@ -43,18 +45,6 @@ function isAddressPart(token: Token): boolean {
   return token.isCapitalized && !MEDICAL_TITLES.hasWord(token) && !COMMON_WORDS.hasWord(token);
 }
 
-/** In `Nižný koniec 41, Odorín`, a label's word precedes a house number. */
-function isStreetName(token: Token): boolean {
-  const precedesHouseNumber = token.next?.type === 'number' && token.next.next?.gap === ', ';
-  return (
-    STREET_NOUNS.hasWord(token) ||
-    (token.label?.kind === 'other' &&
-      precedesHouseNumber &&
-      token.previous?.type === 'word' &&
-      token.gap === ' ')
-  );
-}
-
 function readCell(first: Token | undefined, predicate: (token: Token) => boolean): Token[] {
   return takeTokens(
     first,
@@ -62,7 +52,7 @@ function readCell(first: Token | undefined, predicate: (token: Token) => boolean
     (token, index) =>
       (index === 0 || !token.isCellStart) &&
       isUnredacted(token) &&
-      (!startsField(token) || isStreetName(token)) &&
+      (!startsField(token) || STREET_NOUNS.hasWord(token)) &&
       !isFollowedByColon(token) &&
       predicate(token),
   );
@@ -131,16 +121,16 @@ function readWrappedLocality(valueStart: Token): Token[] {
   return last && endsValue(last) && !isFollowedByColon(last) ? words : [];
 }
 
+/** In the value of a procedure or a date, only a street with its town counts. */
 function markStreet(first: Token): void {
   const street = readStreet(first);
-  if (street && (street.isCertain || readContinuation(street.tokens).length > 0)) {
-    markAddress(street.tokens);
-  }
+  if (!street || (hasNonPatientLabel(first) && !street.hasTown)) return;
+  if (street.isCertain || readContinuation(street.tokens).length > 0) markAddress(street.tokens);
 }
 
 /** A postcode or a noun such as `ulica` vouches for the whole clause, whatever its other words. */
 function markPostalClause(first: Token): void {
-  if (!startsClause(first) && !/\d/.test(first.text) && !STREET_NOUNS.hasWord(first)) return;
+  if (!startsItem(first) && !/\d/.test(first.text) && !STREET_NOUNS.hasWord(first)) return;
   if (continuesNumber(first)) return;
   // An address reaches its first word within a house number and a postcode.
   if (
@@ -162,9 +152,8 @@ export function markAddresses(tokens: Token[]): void {
     markAddress(readLabelledAddress(valueStart));
     markTokens(readWrappedLocality(valueStart), 'address');
   }
-  const unlabelledTokens = tokens.filter((token) => !hasNonPatientLabel(token));
-  for (const token of unlabelledTokens) {
-    markPostalClause(token);
+  for (const token of tokens) {
+    if (!hasNonPatientLabel(token)) markPostalClause(token);
     markStreet(token);
   }
 }

@@ -1,6 +1,5 @@
 import { findDateTokens } from '../parsing/dates';
 import { continuesNumber, readDigitGroups, repairDigits } from '../parsing/digits';
-import { hasNonPatientLabel } from '../parsing/fields';
 import { readLineContext } from '../parsing/phrases';
 import {
   countDigits,
@@ -12,7 +11,7 @@ import {
   type Token,
 } from '../parsing/tokens';
 import { isClinicalWord } from '../parsing/wordClasses';
-import { NUMBER_NOUNS, UNITS } from '../vocabulary/numbers';
+import { IMPERSONAL_NUMBER_LABELS, NUMBER_NOUNS, UNITS } from '../vocabulary/numbers';
 
 const MAX_SEGMENT_COUNT = 6;
 const MAX_PREFIX_COUNT = 2;
@@ -20,29 +19,28 @@ const MAX_PREFIX_COUNT = 2;
 /** A code of several segments and no letter needs one digit more, which spares `120/80`. */
 const MIN_DIGIT_COUNT = 5;
 
-/** Four digits suffice after a letter prefix, unless they are a clock time or a year. */
+/** Four digits suffice after a letter prefix, unless it is the label of a clock time. */
 const SHORT_CODE =
-  /^\p{Lu}{1,4}[/_–-](?!([01]\d|2[0-3])[0-5]\d)\d{4}$|^\p{Lu}{2,4}\d{4}$|^\p{Lu}{1,4}\d{4}\p{Lu}{1,2}$/u;
+  /^(?!KTS|IN|OUT|END|REZ|OD|DO)\p{Lu}{1,4}[/_–-]\d{4}$|^\p{Lu}{2,4}\d{4}$|^\p{Lu}{1,4}\d{4}\p{Lu}{1,2}$/u;
 
 /** Letters and digits alternate, as in `4TR7-KD2-HN58`. A tumour stage such as `T2N0M0` does too. */
-const MIXED_CODE = /^(?!T\d)[A-Z]*(\d+-?(?!X)[A-Z]+-?){2,}\d+[A-Z]*$/;
+const MIXED_CODE = /^(?!T\d)[A-Z]*(\d+-?(?!X\d)[A-Z][A-Z-]*){2,}\d+[A-Z]*$/;
 
 /** `08-44-19` and `0 8 4 4 1 9`. Dates are excluded beforehand. */
 const SHORT_GROUPS = /^\d\d(-\d\d){2,}$|^\d( \d){5,}$/;
 
-/** No procedure, diagnosis or time has a number of this length. */
-const LONG_NUMBER = /\d{6}/;
-
+const BILLING_CODES = /^\d{5}([ /]\d{5})*(-\w\w)?$/;
 const SEGMENT_SEPARATOR = /^[/_–-]$/;
-const CLOCK_TIMES = /^[0-2]?\d[0-5]\d(h|hrs)?([ –-][0-2]?\d[0-5]\d(h|hrs)?)+$/;
+const CLOCK_TIMES = /^(([01]\d|2[0-3]|[1-9])[0-5]\d(h|hrs)?([ –-]|$)){2,}$/;
 
 /** The segments that dates, times, diagnosis codes and measurements consist of. */
 const CLINICAL_SEGMENT_FORMATS = [
   /^[0-5]?\d$|^20[0-3]\d$/, // a part of a date or a time
   /^20[0-3]\d[01]\d[0-3]\d(T\d+)?$|^\d\dT\d\d$/, // ISO 8601
-  /^([0-2]\d|3[01])(0[1-9]|1[0-2]|[a-z]{3})(20)?[12]\d$/i, // a date without separators
+  /^([0-2]\d|3[01])(0[1-9]|1[0-2]|[a-z]{3})(20)?2\d$/i, // a date without separators
+  /^\d[a-z]\d{3}$/, // a Slovak procedure code
   /^[A-Z]\d{1,4}$/, // ICD-10, OPCS, a vertebra
-  /^\d+([xX]\d{1,3})*([xX]\d{1,3}|[a-z]{1,4}|[CM]M|M[GL]|IU)$/, // dimensions, or a number with its unit
+  /^\d{1,6}([xX]\d{1,3})*([xX]\d{1,3}|[a-z]{1,4}|[CM]M|M[GL]|IU)$/, // dimensions, or a number with its unit
 ];
 
 function isClinicalSegment({ text }: Token): boolean {
@@ -89,20 +87,26 @@ function isDoseOrBillingCode(segments: Token[]): boolean {
   if (!last) return false;
   if (UNITS.hasWord(last.next) && last.next?.gap === ' ') return true;
   const words = readLineContext(last, 'next', 3);
-  return /^\d{5}$/.test(joinTokens(segments)) && !last.next?.label && words.some(isClinicalWord);
+  const isClinical =
+    last.field?.kind === 'clinical' || (!last.next?.label && words.some(isClinicalWord));
+  return isClinical && BILLING_CODES.test(joinTokens(segments));
 }
 
 function isIdentifyingCode(segments: Token[]): boolean {
   const text = joinTokens(segments);
   const [first] = segments;
-  if (!first) return false;
+  if (!first || (!first.isLineStart && IMPERSONAL_NUMBER_LABELS.hasWord(first.previous)))
+    return false;
   if (SHORT_CODE.test(text) || MIXED_CODE.test(text) || SHORT_GROUPS.test(text)) return true;
   if (/^\d{4,5}$/.test(text) && followsNumberSign(first)) return true;
   const numbers = segments.filter(hasDigit);
   const couldBeRatio = numbers.length > 1 && !/^[A-Z]/.test(text);
   if (countRepairedDigits(text) < MIN_DIGIT_COUNT + (couldBeRatio ? 1 : 0)) return false;
   if (isDoseOrBillingCode(segments)) return false;
-  return !CLOCK_TIMES.test(repairDigits(text)) && !numbers.every(isClinicalSegment);
+  if (/^\p{Lu}+\D\d{5}/u.test(text)) return true;
+  return (
+    !CLOCK_TIMES.test(text.replace(/[OolI]/g, repairDigits)) && !numbers.every(isClinicalSegment)
+  );
 }
 
 /** Reads `260 294`, `88 41 07` and `8 8 4 1 0 7`. */
@@ -111,19 +115,24 @@ function readSpacedGroups(first: Token, dateTokens: Set<Token>): Token[] {
   const minLength = Math.ceil((MIN_DIGIT_COUNT + 1) / groups.length);
   const isOneNumber =
     groups.length > 1 &&
+    !/^[A-Z]\d\d?$/.test(first.text) &&
     groups.every((group) => group.text.length >= minLength && !dateTokens.has(group)) &&
     groups.slice(1).every(({ gap }) => gap === ' ');
   return isOneNumber ? groups : [];
+}
+
+/** Reads the letters of `policy no. CEB 440918`. */
+function readDetachedPrefix({ gap, previous }: Token): Token[] {
+  if (gap !== ' ' || !previous || !isLetterSegment(previous)) return [];
+  return followsNumberSign(previous) || /[:/] $/.test(previous.gap) ? [previous] : [];
 }
 
 /** Marks every number or code that is long enough to identify and has no clinical format. */
 export function markCodes(tokens: Token[]): void {
   const dateTokens = findDateTokens(tokens);
   for (const token of tokens.filter(hasDigit)) {
-    const isClinicalValue = hasNonPatientLabel(token) && token.field?.kind !== 'staff';
-    if (isClinicalValue && !LONG_NUMBER.test(token.text)) continue;
     const groups = readSpacedGroups(token, dateTokens);
     const code = groups.length > 0 ? groups : readSegments(token, dateTokens);
-    if (isIdentifyingCode(code)) markTokens(code, 'id');
+    if (isIdentifyingCode(code)) markTokens([...readDetachedPrefix(token), ...code], 'id');
   }
 }

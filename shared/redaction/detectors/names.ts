@@ -7,6 +7,8 @@ import { isLowerCase, isUnredacted, markTokens, type Token } from '../parsing/to
 import { isAbbreviation, isUnknownWord } from '../parsing/wordClasses';
 import { PLACEHOLDERS } from '../placeholders';
 import { STREET_SUFFIXES } from '../vocabulary/addresses';
+import { ORDINARY_AFFIXES } from '../vocabulary/ordinaryWords';
+import { SURNAME_SHAPES } from '../vocabulary/people';
 
 const MIN_WORD_LENGTH = 3;
 
@@ -38,7 +40,10 @@ export function markAddressMentions(tokens: Token[]): void {
   );
   const mentions = findMentions(tokens, toponyms);
   markTokens(
-    mentions.filter((token) => token.nameRole !== 'probableStaff' && !hasNonPatientLabel(token)),
+    mentions.filter(
+      (token) =>
+        token.isCapitalized && token.nameRole !== 'probableStaff' && !hasNonPatientLabel(token),
+    ),
     'address',
   );
 }
@@ -64,6 +69,7 @@ export function markUnexplainedWords(tokens: Token[]): void {
       !knownKeys.has(token.key) &&
       !isAbbreviation(token) &&
       !CODE.test(token.text) &&
+      (!ORDINARY_AFFIXES.hasWord(token) || SURNAME_SHAPES.hasWord(token)) &&
       isUnknownWord(token),
   );
   markTokens(words, 'name');

@@ -42,7 +42,10 @@ function readLabelledNumber(valueStart: Token, minDigitCount: number): Token[] {
     (token) => NUMBER_WORDS.hasWord(token) && !isQuantity(token),
   );
   if (words.length >= MIN_SPOKEN_WORD_COUNT) return words;
-  const code = readCode(first, minDigitCount);
+  const code =
+    [false, true]
+      .map((canWrap) => readCode(first, minDigitCount, canWrap))
+      .find(({ length }) => length > 0) ?? [];
   const separator = code.at(-1)?.next;
   if (separator && SPOKEN_SEPARATORS.hasWord(separator)) {
     return [...code, separator, ...readDigitGroups(separator.next)];
@@ -60,7 +63,7 @@ function readLabelledNumber(valueStart: Token, minDigitCount: number): Token[] {
 function markFormattedNumber(first: Token, canWrap: boolean): void {
   const groups = readDigitGroups(first, canWrap);
   if (groups.length === 0) return;
-  const text = repairDigits(joinTokens(groups));
+  const text = repairDigits(joinTokens(groups)).replace(/\n/g, ' ');
   if (first.gap.endsWith('+') || /^00[1-9]\d{1,2} /.test(text)) {
     markTokens(matchTokens(groups, /^\d([ ()/-]{0,2}\d){9,13}\b/, text), 'phone');
   }

@@ -1,9 +1,14 @@
+import { isNameShaped } from '../names/nameShapes';
 import { findDateTokens, readDate } from '../parsing/dates';
 import { continuesNumber, readCode } from '../parsing/digits';
 import { hasNonPatientLabel } from '../parsing/fields';
 import { isUnambiguousGivenName } from '../parsing/inflection';
-import { findAdjacentIdentifier, findSurroundingIdentifiers } from '../parsing/neighbours';
-import { endsItem, startsItem } from '../parsing/phrases';
+import {
+  findAdjacentIdentifier,
+  findCellIdentifier,
+  findSurroundingIdentifiers,
+} from '../parsing/neighbours';
+import { readItem, startsItem } from '../parsing/phrases';
 import { readHouseNumber, readLocality, readStreet } from '../parsing/streets';
 import {
   hasDigit,
@@ -11,7 +16,6 @@ import {
   isLowerCase,
   isUnredacted,
   markTokens,
-  takeTokens,
   type Token,
 } from '../parsing/tokens';
 import {
@@ -32,6 +36,7 @@ import { EPONYMS, INSTITUTIONS } from '../vocabulary/eponyms';
 const MIN_DIGIT_COUNT = 5;
 const MAX_ITEM_TOKEN_COUNT = 7;
 const MAX_LOWER_CASE_WORD_COUNT = 2;
+const LIST_SEPARATOR = /^,\s?$/;
 
 /** The block ends this many tokens, such as the insurer and the ward, after its last identifier. */
 const MAX_DISTANCE = 12;
@@ -53,18 +58,10 @@ function isClaimed(token: Token): boolean {
 /** Reads an item that consists of a proper noun and at most a house number. */
 function readProperNounItem(first: Token): Token[] {
   if (!startsItem(first) || isLowerCase(first) || continuesNumber(first)) return [];
-  const item = takeTokens(
-    first,
-    MAX_ITEM_TOKEN_COUNT + 1,
-    (token, index) =>
-      index === 0 ||
-      continuesNumber(token) ||
-      !(endsItem(token.previous ?? token) || readDate(token)),
-  );
+  const item = readItem(first, MAX_ITEM_TOKEN_COUNT);
   const words = item.filter(({ type }) => type === 'word');
   const numberStart = item.find(({ type }) => type === 'number');
   const isProperNoun =
-    item.length <= MAX_ITEM_TOKEN_COUNT &&
     item.length === words.length + readHouseNumber(numberStart).length &&
     words.filter(isLowerCase).length <= MAX_LOWER_CASE_WORD_COUNT &&
     !isLowerCase(item.at(-1)) &&
@@ -87,30 +84,37 @@ function isPossibleItemWord(token: Token): boolean {
   return [EPONYMS, STREET_SUFFIXES, LOCALITY_QUALIFIERS].some((words) => words.hasWord(token));
 }
 
+function adjoinsAddress(first: Token, { next }: Token): boolean {
+  return (
+    (first.previous?.identifier === 'address' && LIST_SEPARATOR.test(first.gap)) ||
+    (next?.identifier === 'address' && LIST_SEPARATOR.test(next.gap))
+  );
+}
+
+/** One word that shares its line with other cells is a heading, unless a town or a name fits there. */
+function isHeading(word: Token): boolean {
+  if (isNameShaped(word) || (word.isLineStart && word.next?.isLineStart)) return false;
+  const isOnSameLine =
+    findAdjacentIdentifier(word, 'previous', 0) ?? findAdjacentIdentifier(word, 'next', 0);
+  const continuesCellAbove = findCellIdentifier(word.above)?.identifier === 'address';
+  return !isOnSameLine && !continuesCellAbove;
+}
+
 /** A proper noun beside an identifier is a name or a part of the address. */
 function markProperNounItem(first: Token): void {
   const item = readProperNounItem(first);
   const last = item.at(-1);
-  if (!last) return;
-  const neighbours = findSurroundingIdentifiers(first, last);
-  const continuesAddress =
-    (first.previous?.identifier === 'address' && /^,\s?$/.test(first.gap)) ||
-    (last.next?.identifier === 'address' && /^,\s?$/.test(last.next.gap));
-  if (
-    continuesAddress
-      ? item.every(isClinicalWord) || item.some(INSTITUTIONS.hasWord)
-      : !item.every(isPossibleItemWord)
-  )
+  if (!last || findSurroundingIdentifiers(first, last).length === 0) return;
+  if (adjoinsAddress(first, last)) {
+    if (!item.every(isClinicalWord) && !item.some(INSTITUTIONS.hasWord))
+      markTokens(item, 'address');
     return;
+  }
+  if (!item.every(isPossibleItemWord) || (first === last && isHeading(first))) return;
   const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(last);
-  const isUnknown = item.some((word) => word.isCapitalized && isUnknownWord(word));
-  if (neighbours.length === 0 || !(continuesAddress || isStreet || isUnknown)) return;
-  if (item.some(isLowerCase) && last.type === 'number' && !continuesAddress && first.isLineStart)
-    return;
-  const isName =
-    first.below?.identifier === 'name' ||
-    (item.length > 1 && item.some(isUnambiguousGivenName) && !item.some(hasDigit));
-  markTokens(item, isName && !isStreet ? 'name' : 'address');
+  if (!isStreet && !item.some((word) => word.isCapitalized && isUnknownWord(word))) return;
+  const isName = !isStreet && !item.some(hasDigit) && item.some(isUnambiguousGivenName);
+  markTokens(item, isName ? 'name' : 'address');
 }
 
 function markDetail(token: Token): void {

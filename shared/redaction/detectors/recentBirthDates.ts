@@ -1,7 +1,9 @@
 import { hasBirthNumber } from '../birthNumber';
 import { estimateDocumentYear, isWellFormedDate, readDate, type DateMatch } from '../parsing/dates';
+import { continuesNumber } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { findAdjacentIdentifier, findSurroundingIdentifiers } from '../parsing/neighbours';
+import { startsItem } from '../parsing/phrases';
 import { readStreet } from '../parsing/streets';
 import { isUnredacted, joinTokens, markTokens, type Token } from '../parsing/tokens';
 import { isClinicalWord } from '../parsing/wordClasses';
@@ -50,6 +52,7 @@ function isBirthDate(first: Token, date: DateMatch, dates: DocumentDates): boole
   const predecessor = findAdjacentIdentifier(first, 'previous', 1);
   if (!predecessor) {
     const isNearPatient = !dates.hasBirthDate && findSurroundingIdentifiers(first, last).length > 0;
+    if (isNearPatient && dates.hasProcedureDate && startsItem(first)) return true;
     return (
       ageYears >= MIN_AGE_YEARS &&
       isWellFormedDate(date) &&
@@ -79,7 +82,7 @@ export function markRecentBirthDates(tokens: Token[]): void {
   };
   let token = tokens[0];
   while (token) {
-    const date = isUnredacted(token) ? readDateOrYear(token) : undefined;
+    const date = isUnredacted(token) && !continuesNumber(token) ? readDateOrYear(token) : undefined;
     if (date && !hasNonPatientLabel(token) && isBirthDate(token, date, dates)) {
       markTokens(date.tokens, 'birthDate');
     }

@@ -2,11 +2,17 @@ import { readDate } from '../parsing/dates';
 import { endsValue, findAdjacentIdentifier } from '../parsing/neighbours';
 import { startsSentence } from '../parsing/phrases';
 import { isFollowedByColon, isTitleCase, takeTokens, type Token } from '../parsing/tokens';
-import { isAbbreviation, isPossibleProperNoun, isUnknownWord } from '../parsing/wordClasses';
+import {
+  isAbbreviation,
+  isPossibleProperNoun,
+  isTitle,
+  isUnknownWord,
+} from '../parsing/wordClasses';
 import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { PATIENT_WORDS } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
-import { hasNameShape, isFullName } from './nameShapes';
+import { hasNameShape, isFullName, isPlausibleFullName } from './nameShapes';
+import { followsStaffCue } from './staffEvidence';
 
 const MAX_OWNER_DISTANCE = 12;
 
@@ -30,16 +36,30 @@ export function precedesIdentifier(name: NameCandidate): boolean {
   return start.isCellStart && start.text.length > 3 && !ORDINARY_WORDS.hasWord(start);
 }
 
-/** Matches a sticker that OCR has joined to the end of another field's value. */
-export function startsInlineSticker(name: NameCandidate): boolean {
-  const { first, last, titles } = name;
-  return (
-    titles.length === 0 &&
-    first.previous?.field === first.field &&
-    isFullName(name) &&
-    name.tokens.every(isPossibleProperNoun) &&
-    isPersonalIdentifier(findAdjacentIdentifier(last, 'next', 0))
-  );
+/** Matches a sticker in the field of another label, as when OCR has joined or shifted columns. */
+export function startsMisplacedSticker(name: NameCandidate): boolean {
+  const { first, last, titles, tokens } = name;
+  const followsLabel =
+    !first.isLineStart && first.field !== undefined && first.previous?.label === first.field;
+  if (
+    titles.length > 0 ||
+    tokens.length < 2 ||
+    followsLabel ||
+    (!first.isLineStart && followsStaffCue(name))
+  )
+    return false;
+  const isName =
+    first.field?.kind === 'clinical'
+      ? isFullName(name) && tokens.every(isPossibleProperNoun)
+      : tokens.some(isUnknownWord);
+  const maxLineBreakCount =
+    first.isLineStart &&
+    hasNameShape(name) &&
+    !first.previous?.nameRole &&
+    !isTitle(first.previous ?? first)
+      ? 1
+      : 0;
+  return isName && isPersonalIdentifier(findAdjacentIdentifier(last, 'next', maxLineBreakCount));
 }
 
 /** Matches a name after an identifier, or alone in its cell on the line above or below one. */
@@ -75,4 +95,13 @@ export function ownsBirthDate(name: NameCandidate): boolean {
     (titles.length > 0 || isFullName(name)) &&
     details.some(({ identifier }) => identifier === 'birthDate')
   );
+}
+
+/** Matches a full name within a few tokens of a personal identifier, on any line. */
+export function isInPatientBlock(name: NameCandidate): boolean {
+  const context = [
+    ...takeTokens(name.start.previous, MAX_OWNER_DISTANCE, () => true, 'previous'),
+    ...takeTokens(name.last.next, MAX_OWNER_DISTANCE, () => true),
+  ];
+  return isPlausibleFullName(name) && context.some(isPersonalIdentifier);
 }

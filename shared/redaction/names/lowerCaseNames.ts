@@ -8,6 +8,7 @@ import {
 } from '../parsing/wordClasses';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
 import { NUMBER_WORDS } from '../vocabulary/numbers';
+import { ORDINARY_AFFIXES } from '../vocabulary/ordinaryWords';
 import {
   DATIVE_SURNAMES,
   NAME_PARTICLES,
@@ -22,11 +23,12 @@ const MIN_UNKNOWN_WORD_LENGTH = 4;
 /** Slovak and Czech adjectives and past tenses: `tržná`, `vybral`. */
 const INFLECTIONAL_SUFFIX = /(n[áéýú]|ou|ho|[áíýú]m|[eí]me|[aeiě]l[aio]?|[dkstz]o?l)$/;
 
-function isPossibleName(token: Token): boolean {
+export function isPossibleLowerCaseName(token: Token): boolean {
   const { text } = token;
   return (
     text.length >= MIN_UNKNOWN_WORD_LENGTH &&
     !INFLECTIONAL_SUFFIX.test(text) &&
+    !ORDINARY_AFFIXES.hasWord(token) &&
     isUnknownWord(token)
   );
 }
@@ -38,7 +40,7 @@ function continuesName(token: Token, index: number, isCaseless: boolean): boolea
   if (NAME_PARTICLES.hasWord(token) || NAME_PARTICLES.hasWord(previous)) return true;
   if (index > 1) return false;
   if (isGivenName(token) || isGivenName(previous)) return true;
-  return isCaseless && !SURNAME_SHAPES.hasWord(previous) && isPossibleName(token);
+  return isCaseless && !SURNAME_SHAPES.hasWord(previous) && isPossibleLowerCaseName(token);
 }
 
 function readWords(first: Token, isCaseless: boolean): Token[] {
@@ -87,6 +89,6 @@ export function readLowerCaseName(first: Token, hasTitle: boolean, isCaseless: b
     ((followsPatientWord || words.length > 1) && startsPersonalDetail(words.at(-1)?.next));
   const isName = SURNAME_SHAPES.hasWord(first)
     ? isPossibleProperNoun(first)
-    : isPossibleName(first);
+    : isPossibleLowerCaseName(first);
   return isCaseless && isInNamePosition && isName ? words : [];
 }

@@ -1,4 +1,4 @@
-import { listNameForms } from '../parsing/inflection';
+import { listNameForms, listStems } from '../parsing/inflection';
 import { endsItem, startsItem } from '../parsing/phrases';
 import { isUpperCase, type Token } from '../parsing/tokens';
 import { listDeletions } from '../parsing/vocabulary';
@@ -21,6 +21,7 @@ const MAX_FUZZY_LENGTH = 24;
 /** The spellings by which the words of the known identifiers can return. */
 interface NameIndex {
   keys: Set<string>;
+  stems: Set<string>;
   inflectedForms: Set<string>;
   deletions: Set<string>;
   affixes: Set<string>;
@@ -53,6 +54,7 @@ function createNameIndex(nameTokens: Token[]): NameIndex {
   );
   return {
     keys: new Set(keys),
+    stems: new Set(keys.flatMap(listStems)),
     inflectedForms: new Set(keys.flatMap(listNameForms)),
     deletions: new Set(keys.flatMap(listFuzzyKeys)),
     outlines: new Set(keys.map(createOutline)),
@@ -68,14 +70,14 @@ function isMisreadName(key: string, index: NameIndex): boolean {
 function resemblesName(token: Token, index: NameIndex): boolean {
   const { key } = token;
   const isSimilar =
-    listAffixes(key, MIN_FUZZY_LENGTH).some((affix) => index.keys.has(affix)) ||
+    listAffixes(key, MIN_FUZZY_LENGTH).some((affix) => index.stems.has(affix)) ||
     isMisreadName(key, index) ||
     (token.isCapitalized && (index.affixes.has(key) || index.outlines.has(createOutline(key))));
   return (
     isSimilar &&
     isUnknownWord(token) &&
     (token.nameRole !== 'probableStaff' || HONORIFICS.hasWord(token.previous)) &&
-    (token.isCapitalized || isDelimited(token))
+    (token.isCapitalized || isDelimited(token) || index.affixes.has(key))
   );
 }
 

@@ -1,6 +1,6 @@
 import { isGivenName } from '../parsing/inflection';
 import { isCaselessText } from '../parsing/letterCase';
-import { endsValue, findAdjacentIdentifier } from '../parsing/neighbours';
+import { endsValue, findAdjacentIdentifier, precedesBirthData } from '../parsing/neighbours';
 import {
   isFollowedByColon,
   isLowerCase,
@@ -19,11 +19,13 @@ import {
   isVocabularyWord,
   startsQualification,
 } from '../parsing/wordClasses';
+import { EMPTY_VALUES } from '../vocabulary/commonWords';
 import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
 import { HONORIFICS, NAME_PARTICLES, SHORT_NAMES } from '../vocabulary/people';
 import { readLowerCaseName } from './lowerCaseNames';
 
 const MAX_NAME_TOKEN_COUNT = 8;
+const MAX_SHORT_VALUE_TOKEN_COUNT = 4;
 const MAX_TITLE_COUNT = 4;
 
 /** Matches the gaps of `Oddie / Tobias` and `Tobias "Toby" Oddie`. */
@@ -110,14 +112,15 @@ function isWrappedName(previous: Token, token: Token): boolean {
 /** A comma or a column gap is part of a name only after the surname: `NOVÁK, Ján`. */
 function continuesName(token: Token, index: number): boolean {
   const { gap, previous } = token;
-  if (index === 0 || /^[ '’^;_-]$/.test(gap)) return true;
+  if (index === 0 || /^[ '’^_-]$/.test(gap)) return true;
   if (!previous) return false;
   if (token.field?.kind === 'name' && NAME_PART_SEPARATOR.test(gap))
     return isPossibleProperNoun(token) && !isAbbreviation(token) && !isFollowedByColon(token);
   if (isInitial(previous)) return /^\. ?$/.test(gap);
   if (/^\n$/.test(gap)) {
     const lacksSurname =
-      index === 1 || (previous.field !== undefined && token.next?.label?.kind === 'id');
+      index === 1 ||
+      (previous.field !== undefined && findAdjacentIdentifier(token, 'next', 0) !== undefined);
     return (
       (lacksSurname && isWrappedName(previous, token)) ||
       (isLowerCase(previous) && isParticle(previous))
@@ -129,34 +132,49 @@ function continuesName(token: Token, index: number): boolean {
     index === 1 || hasParticle || previous.gap === '-' || isUpperCase(previous);
   if (!followsSurname) return false;
   if (/^, ?$/.test(gap)) {
-    const startsValue = previous.isCellStart || previous.gap.includes(':');
     return (
-      startsValue || isGivenName(token) || isUpperCase(previous) || token.next?.isCellStart === true
+      previous.isCellStart ||
+      previous.gap.includes(':') ||
+      isGivenName(token) ||
+      isUpperCase(previous) ||
+      token.next?.isCellStart === true
     );
   }
-  return index === 1 && /^[ \t|]+$/.test(gap) && isGivenName(token) && !token.field;
+  return index === 1 && /^[ \t|;]+$/.test(gap) && isGivenName(token) && !token.field;
 }
 
 function readCapitalizedName(first: Token): Token[] {
-  return takeTokens(
+  const words = takeTokens(
     first,
     MAX_NAME_TOKEN_COUNT,
     (token, index) =>
       continuesName(token, index) && isNameWord(token) && (index < 2 || !isFollowedByColon(token)),
   );
+  // Merged columns join a colleague's name to the patient's: `MUDr. Hájek Blažková Ivana, nar. …`.
+  const isMerged =
+    first.field?.kind === 'staff' && words.length > 2 && words.slice(-1).some(precedesBirthData);
+  return isMerged ? words.slice(0, -2) : words;
 }
 
-/** After `Name:` a short value is a name even in lower case or when it is also a common word. */
+/** After `Name:` a short value is a name even in lower case, split by OCR or made of common words. */
 function readShortValue(first: Token): Token[] {
   const words = takeTokens(
     first,
-    4,
+    MAX_SHORT_VALUE_TOKEN_COUNT + 1,
     (token, index) => isFreeWord(token) && continuesName(token, index) && !isFollowedByColon(token),
   );
   const isName = words.every(
-    (word, index) => (index < 2 && word.isCapitalized) || !isVocabularyWord(word),
+    (word, index) =>
+      (index < 2 && word.isCapitalized) || word.text.length < 3 || !isVocabularyWord(word),
   );
-  return words.length <= 3 && isName && !words.every(isVocabularyWord) ? words : [];
+  const isSurname = words.length === 1 && isTitleCase(first) && !EMPTY_VALUES.hasWord(first);
+  const hasNameWord =
+    isSurname ||
+    words.some(
+      (word) =>
+        !isVocabularyWord(word) && (word.isCapitalized || isUnknownWord(word) || words.length < 3),
+    );
+  return words.length <= MAX_SHORT_VALUE_TOKEN_COUNT && isName && hasNameWord ? words : [];
 }
 
 function readTitles(first: Token): Token[] {

@@ -11,12 +11,19 @@ import {
   type Direction,
   type Token,
 } from '../parsing/tokens';
-import { isAbbreviation, isTitle, isUnknownWord, isUnlistedWord } from '../parsing/wordClasses';
+import {
+  isAbbreviation,
+  isTitle,
+  isUnknownWord,
+  isUnlistedWord,
+  isVocabularyWord,
+} from '../parsing/wordClasses';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
-import { EPONYM_NOUNS } from '../vocabulary/eponyms';
+import { EPONYMS, EPONYM_NOUNS } from '../vocabulary/eponyms';
 import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
 import { DEMOGRAPHIC_WORDS } from '../vocabulary/numbers';
 import { HONORIFICS, NAME_PARTICLES, PATIENT_WORDS, STAFF_ROLES } from '../vocabulary/people';
+import { isPossibleLowerCaseName } from './lowerCaseNames';
 
 const MAX_NAME_WORD_COUNT = 6;
 const MAX_FRAGMENT_LENGTH = 5;
@@ -36,19 +43,24 @@ function canJoinName(token: Token): boolean {
   if (token.type !== 'word' || token.identifier || token.nameRole === 'staff') return false;
   if (isFollowedByColon(token) || (token.label && token.label.first !== token.label.last))
     return false;
+  // Before a name these words introduce it, whereas after a given name they are a surname.
+  const isIntroduction = token.label !== undefined || PATIENT_WORDS.hasWord(token);
+  const isSurname =
+    WORD_SURNAMES.hasWord(token) ||
+    (token.gap === ' ' && isGivenName(token.previous) && endsItem(token));
   return (
     !isTitle(token) &&
     !isProcedureAbbreviation(token) &&
-    (!token.label || WORD_SURNAMES.hasWord(token)) &&
-    ![PATIENT_WORDS, STAFF_ROLES, DEMOGRAPHIC_WORDS, EPONYM_NOUNS].some((words) =>
-      words.hasWord(token),
-    )
+    (!isIntroduction || isSurname) &&
+    ![STAFF_ROLES, DEMOGRAPHIC_WORDS, EPONYM_NOUNS].some((words) => words.hasWord(token))
   );
 }
 
 /** Matches a particle such as `van`, and the piece of a word that OCR has split off. */
 function isLowerCasePart(token: Token, direction: Direction, neighbour: Token): boolean {
-  if (!neighbour.isCapitalized && !NAME_PARTICLES.hasWord(neighbour)) return false;
+  if (!neighbour.isCapitalized && !NAME_PARTICLES.hasWord(neighbour)) {
+    return direction === 'previous' && !isGivenName(neighbour) && isPossibleLowerCaseName(token);
+  }
   const { next, text } = token;
   if (NAME_PARTICLES.hasWord(token)) {
     return direction === 'previous' || next?.isCapitalized === true || NAME_PARTICLES.hasWord(next);
@@ -75,6 +87,25 @@ function completesFullName(token: Token, direction: Direction, neighbour: Token)
   );
 }
 
+function isNameLike(token: Token): boolean {
+  return isGivenName(token)
+    ? isUnlistedWord(token)
+    : isUnknownWord(token) && !isAbbreviation(token);
+}
+
+/** Matches the half of a name that a separator, a column or a line break has cut off. */
+function isDetachedPart(token: Token, direction: Direction): boolean {
+  const { gap } = getLaterToken(token, direction);
+  if (/[.:]/.test(gap) || token.nameRole === 'term') return false;
+  const isOuterEnd = direction === 'next' ? endsItem(token) : startsItem(token);
+  if (isOuterEnd)
+    return (
+      isNameLike(token) ||
+      (/^(\s+|[/^])$/.test(gap) && EPONYMS.hasWord(token) && startsItem(token) && endsItem(token))
+    );
+  return isNameLike(token) && /^\s+$/.test(gap) && token.nameRole !== 'doubtful';
+}
+
 function isNamePart(token: Token, direction: Direction): boolean {
   const name = readMarkedName(token, direction);
   const [neighbour] = name;
@@ -82,26 +113,13 @@ function isNamePart(token: Token, direction: Direction): boolean {
   const { gap } = getLaterToken(token, direction);
   const isJoined = /^([ '’-]|-\s+)$/.test(gap);
   if (!token.isCapitalized) return isJoined && isLowerCasePart(token, direction, neighbour);
-  const isNameLike = isGivenName(token)
-    ? isUnlistedWord(token)
-    : isUnknownWord(token) && !isAbbreviation(token);
-  if (isJoined && (isNameLike || gap === '-')) return true;
-  if (hasNonPatientLabel(token)) return false;
-  if (name.length > 1) return false;
-  if (isJoined || /^( ?, ?|[/^])$/.test(gap)) {
-    if (completesFullName(token, direction, neighbour)) return true;
-  }
-  if (isJoined)
-    return direction === 'next' && isTitleCase(token) && isGivenName(neighbour) && !token.label;
-  // A separator, a column or a line break has cut the name in two.
-  const isOuterEnd = direction === 'next' ? endsItem(token) : startsItem(token);
-  return (
-    isNameLike &&
-    !/[.:]/.test(gap) &&
-    (isOuterEnd || /^\s+$/.test(gap)) &&
-    token.nameRole !== 'term' &&
-    (token.nameRole !== 'doubtful' || isOuterEnd)
-  );
+  if (isJoined && (isNameLike(token) || gap === '-')) return true;
+  const isComplete = name.filter((word) => !isVocabularyWord(word)).length > 1;
+  if (isComplete || hasNonPatientLabel(token)) return false;
+  const isListed = isJoined || /^(, ?|[/^])$/.test(gap);
+  if (isListed && completesFullName(token, direction, neighbour)) return true;
+  if (!isJoined) return isDetachedPart(token, direction);
+  return direction === 'next' && isTitleCase(token) && isGivenName(neighbour) && !token.label;
 }
 
 /** Extends each marked name over the words beside it that belong to it. */

@@ -5,15 +5,25 @@ import { isInitial, isUnknownWord } from '../parsing/wordClasses';
 import { FUNCTION_WORDS } from '../vocabulary/commonWords';
 import { PERSONAL_PREDICATES } from '../vocabulary/people';
 import {
+  isInPatientBlock,
   isNearIdentifier,
   ownsBirthDate,
   precedesIdentifier,
-  startsInlineSticker,
+  startsMisplacedSticker,
 } from './identifierEvidence';
 import type { NameCandidate } from './nameCandidates';
-import { hasHonorific, hasNameShape, isFullName, isPerson, isStandaloneName } from './nameShapes';
+import {
+  hasHonorific,
+  hasNameShape,
+  hasRegistryFormat,
+  isFullName,
+  isPerson,
+  isPlausibleFullName,
+  isStandaloneName,
+} from './nameShapes';
 import {
   followsPatientCue,
+  followsSalutation,
   hasLayHonorific,
   isDativeObject,
   isDescribedAsPatient,
@@ -24,16 +34,19 @@ import {
 import {
   adjoinsActivityVerb,
   continuesStaffList,
+  followsOperatorCue,
   followsStaffCue,
   followsStaffPreposition,
   followsVerb,
   hasStaffTitle,
   isAmongStaff,
   isSignature,
+  isWrappedStaffSurname,
   precedesStaffCue,
   startsWithInitial,
 } from './staffEvidence';
 import {
+  continuesClinicalField,
   isCapitalizedByPosition,
   isClinicalTerm,
   isEponymUse,
@@ -49,6 +62,8 @@ interface KnownNames {
   isPatientFound: boolean;
   /** True once any evidence has given the name of the patient or of a relative. */
   isLayPersonFound: boolean;
+  /** Once the operator is named, no name without evidence has to stay. */
+  isOperatorFound: boolean;
   staffKeys: Set<string>;
 }
 
@@ -66,7 +81,7 @@ function startsPatientLine(name: NameCandidate, { isPatientFound }: KnownNames):
 }
 
 function startsFirstSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
-  return !isPatientFound && startsInlineSticker(name);
+  return !isPatientFound && startsMisplacedSticker(name);
 }
 
 function isOnPatientSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
@@ -93,7 +108,9 @@ function isOtherTitledPerson(name: NameCandidate, known: KnownNames): boolean {
 /** Once the patient is known, a name that starts a cell or a value is more likely a colleague's. */
 function isPossibleSignature({ start, last }: NameCandidate, known: KnownNames): boolean {
   const isSubject = start === last && last.next?.gap === ' ' && isLowerCase(last.next);
-  const startsValue = start.isCellStart || start.gap.includes(':');
+  const startsValue =
+    /:|\. ?\./.test(start.gap) ||
+    (start.isCellStart && (!start.isLineStart || !known.isOperatorFound));
   return known.isPatientFound && startsValue && !isSubject && !start.field;
 }
 
@@ -127,6 +144,10 @@ const EVIDENCE_RULES: RoleRule[] = [
   [(name) => isInstitutionName(name) && !precedesIdentifier(name), 'doubtful'],
   [isOnPatientSticker, 'patient'],
   [followsStaffCue, 'staff'],
+  [
+    (name, known) => !known.isPatientFound && hasRegistryFormat(name) && !isInClinicalPhrase(name),
+    'patient',
+  ],
   [(name) => hasHonorific(name) && adjoinsActivityVerb(name), 'probableStaff'],
   [isDescribedAsPatient, 'patient'],
   [(name) => isClinicalTerm(name) && name.first.field?.kind === 'clinical', 'term'],
@@ -139,29 +160,71 @@ const EVIDENCE_RULES: RoleRule[] = [
 const FALLBACK_RULES: RoleRule[] = [
   [({ last }, { staffKeys }) => staffKeys.has(last.key), 'probableStaff'],
   [adjoinsActivityVerb, 'probableStaff'],
-  [followsStaffPreposition, 'probableStaff'],
+  [
+    (name, known) => followsStaffPreposition(name) && (isPerson(name) || !known.isOperatorFound),
+    'probableStaff',
+  ],
   [isOtherTitledPerson, 'doubtful'],
   [startsWithInitial, 'doubtful'],
   [requireKnownPatient(isAmongStaff), 'probableStaff'],
   [precedesStaffCue, 'probableStaff'],
   [(name) => !isPerson(name) && !hasNameShape(name) && isUnknownLabel(name), 'term'],
   [isPossibleSignature, 'doubtful'],
+  [requireKnownPatient((name, known) => !known.isOperatorFound && isSignature(name)), 'doubtful'],
   [(name) => hasHonorific(name) || isFullName(name), 'patient'],
   [requireKnownPatient(isInClinicalPhrase), 'doubtful'],
   [
     (name, known) => !known.isLayPersonFound && (isPerson(name) || isStandaloneName(name)),
     'patient',
   ],
+  [isWrappedStaffSurname, 'doubtful'],
   [followsVerb, 'probableStaff'],
-  [isSignature, 'doubtful'],
   [({ first }) => hasNonPatientLabel(first), 'term'],
   [(name, known) => known.isLayPersonFound && isCapitalizedByPosition(name), 'doubtful'],
+  [(name, known) => known.isLayPersonFound && continuesClinicalField(name), 'doubtful'],
   [isUnknownLabel, 'doubtful'],
   [isModifier, 'doubtful'],
 ];
 
 function assignRole({ tokens }: NameCandidate, role: NameRole): void {
   for (const token of tokens) token.nameRole = role;
+}
+
+function applyEvidenceRules(name: NameCandidate, known: KnownNames): void {
+  const [predicate, role] = EVIDENCE_RULES.find(([applies]) => applies(name, known)) ?? [];
+  if (!predicate || !role) return;
+  assignRole(name, role);
+  const words = name.tokens.filter((token) => !isInitial(token));
+  if (role === 'staff') {
+    known.isOperatorFound ||= followsOperatorCue(name);
+    for (const { key } of words) known.staffKeys.add(key);
+  }
+  // A heading or a label beside a number must not pass for the patient.
+  if (role !== 'patient' || !(words.some(isUnknownWord) || name.titles.length > 0)) return;
+  const isComplete =
+    predicate === isLabelledPatient || hasNameShape(name) || isPlausibleFullName(name);
+  const isOwnName = OWN_NAME_PREDICATES.includes(predicate);
+  known.isLayPersonFound ||= isComplete || !isOwnName;
+  known.isPatientFound ||= isComplete && isOwnName;
+}
+
+/**
+ * When no evidence names the patient, some has misled. Returns the likeliest name instead: one
+ * beside the identifiers, or else the addressee of a letter, who can be a doctor.
+ */
+function findUnrecognizedPatient(candidates: NameCandidate[]): NameCandidate | undefined {
+  const isAttributed = (name: NameCandidate): boolean =>
+    hasStaffTitle(name) ||
+    isInstitutionName(name) ||
+    (!name.start.isLineStart &&
+      (followsStaffCue(name) ||
+        name.start.previous?.label?.kind === 'staff' ||
+        continuesStaffList(name)));
+  return (
+    candidates.find(
+      (name) => !isAttributed(name) && !precedesStaffCue(name) && isInPatientBlock(name),
+    ) ?? candidates.find(followsSalutation)
+  );
 }
 
 /**
@@ -172,22 +235,13 @@ export function assignNameRoles(candidates: NameCandidate[], isPatientFound: boo
   const known: KnownNames = {
     isPatientFound,
     isLayPersonFound: isPatientFound,
+    isOperatorFound: false,
     staffKeys: new Set(),
   };
-  for (const name of candidates) {
-    const [predicate, role] = EVIDENCE_RULES.find(([applies]) => applies(name, known)) ?? [];
-    if (!predicate || !role) continue;
-    const words = name.tokens.filter((token) => !isInitial(token));
-    // A stray word beside a number must not pass for the patient.
-    if (role === 'patient' && (words.some(isUnknownWord) || name.titles.length > 0)) {
-      const isComplete = words.length > 1 || predicate === isLabelledPatient || hasNameShape(name);
-      const isOwnName = OWN_NAME_PREDICATES.includes(predicate);
-      known.isLayPersonFound ||= isComplete || !isOwnName;
-      known.isPatientFound ||= isComplete && isOwnName;
-    }
-    if (role === 'staff') for (const { key } of words) known.staffKeys.add(key);
-    assignRole(name, role);
-  }
+  for (const name of candidates) applyEvidenceRules(name, known);
+  const patient = known.isLayPersonFound ? undefined : findUnrecognizedPatient(candidates);
+  if (patient) assignRole(patient, 'patient');
+  known.isLayPersonFound ||= patient !== undefined && isFullName(patient);
   for (const name of candidates.filter(({ first }) => !first.nameRole)) {
     const role = FALLBACK_RULES.find(([applies]) => applies(name, known))?.[1] ?? 'unexplained';
     known.isLayPersonFound ||= role === 'patient' && (isFullName(name) || hasHonorific(name));

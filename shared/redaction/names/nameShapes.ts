@@ -1,14 +1,20 @@
 import { hasNonPatientLabel } from '../parsing/fields';
 import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
+import { startsItem } from '../parsing/phrases';
 import { isFollowedByColon, isTitleCase, isUpperCase, type Token } from '../parsing/tokens';
 import { isAbbreviation, isInitial, isUnknownWord, isUnlistedWord } from '../parsing/wordClasses';
+import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { EPONYMS } from '../vocabulary/eponyms';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
 import { HONORIFICS, SHORT_NAMES, SURNAME_SHAPES } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
 
+export function isNameShaped(token: Token): boolean {
+  return isGivenName(token) || SURNAME_SHAPES.hasWord(token);
+}
+
 export function hasNameShape({ tokens }: NameCandidate): boolean {
-  return tokens.some((token) => isGivenName(token) || SURNAME_SHAPES.hasWord(token));
+  return tokens.some(isNameShaped);
 }
 
 export function isFullName({ tokens }: NameCandidate): boolean {
@@ -64,4 +70,29 @@ export function hasHonorific({ titles }: NameCandidate): boolean {
 
 export function isPerson(name: NameCandidate): boolean {
   return hasHonorific(name) || isFullName(name) || isUnexplainedName(name);
+}
+
+/** Matches several words that start an item and all suit a name, whatever surrounds them. */
+export function isPlausibleFullName({ first, tokens }: NameCandidate): boolean {
+  const words = tokens.filter((token) => token.isCapitalized && !isInitial(token));
+  const nameWords = words.filter(
+    (word) => isUnknownWord(word) && (!isAbbreviation(word) || isGivenName(word)),
+  );
+  const partCount = words.filter(({ gap }) => gap !== '-').length;
+  const isPlausible = (word: Token): boolean =>
+    nameWords.includes(word) ||
+    [EPONYMS, WORD_SURNAMES, SHORT_NAMES].some((list) => list.hasWord(word));
+  return (
+    startsItem(first) &&
+    partCount > 1 &&
+    (nameWords.length > 1 || (nameWords.length > 0 && words.every(isPlausible)))
+  );
+}
+
+/** Matches `SHERIDAN, Packie`, the form in which a hospital system prints a patient. */
+export function hasRegistryFormat(name: NameCandidate): boolean {
+  const { first, last, titles } = name;
+  return (
+    titles.length === 0 && isUpperCase(first) && isTitleCase(last) && isPlausibleFullName(name)
+  );
 }

@@ -12,6 +12,7 @@ import {
   isClinicalWord,
   isInitial,
   isPossibleProperNoun,
+  isUnknownWord,
   isUnlistedWord,
 } from '../parsing/wordClasses';
 import {
@@ -30,13 +31,20 @@ import {
   PATIENT_PREFIXES,
   PATIENT_WORDS,
   RELATIVES,
+  SALUTATIONS,
   SIBLINGS,
   SURGEON_HONORIFICS,
 } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
-import { hasHonorific, hasNameShape, isFullName, isPerson } from './nameShapes';
+import {
+  hasHonorific,
+  hasNameShape,
+  isFullName,
+  isPerson,
+  isPlausibleFullName,
+} from './nameShapes';
 import { precedesStaffCue } from './staffEvidence';
-import { isClinicalTerm } from './termEvidence';
+import { isClinicalTerm, isInstitutionName } from './termEvidence';
 
 const MAX_OBJECT_DISTANCE = 4;
 
@@ -65,6 +73,7 @@ export function isNameFieldValue(name: NameCandidate): boolean {
     name.tokens.length === 1 &&
     ORDINARY_WORDS.hasWord(name.first);
   if (isHeading || (isCellStart && name.tokens.every(isClinicalWord))) return false;
+  if (gap === ' ' && !isFollowedByColon(field.last) && isInstitutionName(name)) return false;
   if (previous?.field === field)
     return isFollowedByColon(field.last) && name.titles.length === 0 && hasNameShape(name);
   return (
@@ -138,13 +147,12 @@ export function hasLayHonorific(name: NameCandidate): boolean {
 /** Matches `Xiaoming Zhao is a 54-year-old`, in which neither word is a known name. */
 export function isDescribedAsPatient(name: NameCandidate): boolean {
   const isSubject = !isClinicalTerm(name) || name.last.next?.key === 'is';
-  const isUnknownWord = isUnlistedWord(name.first) && !isAbbreviation(name.first);
+  const isUnlisted = isUnlistedWord(name.first) && !isAbbreviation(name.first);
   const couldBePerson =
     hasHonorific(name) ||
     hasNameShape(name) ||
-    (isUnknownWord &&
-      PERSONAL_DESCRIPTION.test(joinTokens(takeTokens(name.last, 4, () => true)))) ||
-    (name.tokens.length === 2 && isSubject);
+    (isUnlisted && PERSONAL_DESCRIPTION.test(joinTokens(takeTokens(name.last, 4, () => true)))) ||
+    ((name.tokens.length === 2 || isPlausibleFullName(name)) && isSubject);
   return couldBePerson && precedesPatientCue(name);
 }
 
@@ -156,4 +164,8 @@ export function isDescribedAsRelative(name: NameCandidate): boolean {
 export function isTitledRelative({ start, titles }: NameCandidate): boolean {
   const followsRelationship = RELATIVES.hasWord(start.previous) && /^(:? | \()$/.test(start.gap);
   return titles.length > 0 && start.isCapitalized && followsRelationship;
+}
+
+export function followsSalutation({ start, titles }: NameCandidate): boolean {
+  return SALUTATIONS.hasWord(start.previous) && (titles.length > 0 || isUnknownWord(start));
 }

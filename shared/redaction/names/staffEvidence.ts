@@ -1,7 +1,7 @@
 import { isGivenName } from '../parsing/inflection';
 import { startsField } from '../parsing/labels';
 import { findContentWord, readLineContext, startsSentence } from '../parsing/phrases';
-import { isFollowedByColon, takeTokens, type Token } from '../parsing/tokens';
+import { isFollowedByColon, isTitleCase, takeTokens, type Token } from '../parsing/tokens';
 import { isInitial, startsQualification } from '../parsing/wordClasses';
 import {
   ACTIVITY_VERBS,
@@ -9,6 +9,7 @@ import {
   COURTESY_TITLES,
   MEDICAL_TITLES,
   NAME_CONJUNCTIONS,
+  OPERATOR_CUES,
   PATIENT_PREDICATES,
   SHORT_NAMES,
   SPEAKER_CONJUNCTIONS,
@@ -31,14 +32,17 @@ export function followsStaffCue({ start }: NameCandidate): boolean {
   return STAFF_ROLES.hasWord(word) || STAFF_VERBS.hasWord(word);
 }
 
+/** A verb with a capital letter after a name starts another cell: `Packie Done on …`. */
 export function adjoinsActivityVerb({ start, last }: NameCandidate): boolean {
-  return [findContentWord(start, 'previous'), findContentWord(last, 'next')].some(
-    ACTIVITY_VERBS.hasWord,
+  const nextWord = findContentWord(last, 'next');
+  return (
+    ACTIVITY_VERBS.hasWord(findContentWord(start, 'previous')) ||
+    (nextWord !== undefined && !isTitleCase(nextWord) && ACTIVITY_VERBS.hasWord(nextWord))
   );
 }
 
 /** A role or a verb after a name describes it, unless it introduces the next person. */
-export function precedesStaffCue({ last }: NameCandidate): boolean {
+export function precedesStaffCue({ start, last }: NameCandidate): boolean {
   const word = findContentWord(last, 'next');
   if (SPEAKER_CONJUNCTIONS.hasPhraseStartingAt(last.next)) return true;
   if (STAFF_VERBS.hasWord(word))
@@ -50,6 +54,7 @@ export function precedesStaffCue({ last }: NameCandidate): boolean {
   );
   const role = [word, ...signature].find(STAFF_ROLES.hasWord);
   if (!role || isFollowedByColon(role)) return false;
+  if (last.next?.isLineStart && role.isCapitalized && !start.isCellStart) return false;
   const subject = findContentWord(role, 'next');
   return !(
     MEDICAL_TITLES.hasWord(subject) ||
@@ -79,15 +84,43 @@ function isStaffWord(token: Token): boolean {
   );
 }
 
-/** Matches the last name of `op. Mihok / an. Gero`, and a surname that wraps after `Dr Ann`. */
-export function isAmongStaff({ first, last }: NameCandidate): boolean {
-  const isWrapped = first.previous?.nameRole === 'staff' && /^-?\s+$/.test(first.gap);
-  if (isWrapped && (first.gap.includes('-') || isGivenName(first.previous))) return true;
+/** Matches a cell that holds only a role, whose name stands above or below it. */
+function isRoleCell(cellStart: Token | undefined): boolean {
   return (
-    readLineContext(first, 'previous', MAX_PRECEDING_DISTANCE).some(isStaffWord) ||
+    STAFF_ROLES.hasWord(cellStart) &&
+    cellStart?.next?.isCellStart === true &&
+    !isFollowedByColon(cellStart)
+  );
+}
+
+/** Matches the last name of `op. Mihok / an. Gero`, and a name in a row of colleagues. */
+export function isAmongStaff({ start, last, titles }: NameCandidate): boolean {
+  const followsColleague =
+    start.previous?.nameRole === 'probableStaff' && start.isCellStart && !start.isLineStart;
+  return (
+    followsColleague ||
+    isRoleCell(start.above) ||
+    (titles.length > 0 && isRoleCell(start.below)) ||
+    readLineContext(start, 'previous', MAX_PRECEDING_DISTANCE).some(isStaffWord) ||
     readLineContext(last, 'next', MAX_FOLLOWING_DISTANCE).some(
       (token) => isStaffWord(token) && !startsField(token),
     )
+  );
+}
+
+/** Matches one word on the line or in the cell below `Dr Nana`. */
+export function isWrappedStaffSurname({ first, tokens }: NameCandidate): boolean {
+  const cellAbove = takeTokens(
+    first.above,
+    MAX_PRECEDING_DISTANCE,
+    (token, index) => index === 0 || !token.isCellStart,
+  );
+  const isOneWord = tokens.slice(1).every(({ gap }) => gap === '-');
+  const isIncompleteName = (token: Token | undefined): boolean =>
+    token?.nameRole === 'staff' &&
+    (token.previous?.nameRole !== 'staff' || /^-\s/.test(token.next?.gap ?? ''));
+  return (
+    isOneWord && first.isCellStart && [first.previous, cellAbove.at(-1)].some(isIncompleteName)
   );
 }
 
@@ -114,4 +147,9 @@ export function followsStaffPreposition({ start: { previous }, titles }: NameCan
 /** Colleagues sign as `J. Platt`, whereas a patient's name is printed in full or surname first. */
 export function startsWithInitial({ first, last }: NameCandidate): boolean {
   return isInitial(first) && first !== last && !SHORT_NAMES.hasWord(first);
+}
+
+export function followsOperatorCue({ start }: NameCandidate): boolean {
+  const cues = [start.field?.first, start.field?.last, findContentWord(start, 'previous')];
+  return cues.some(OPERATOR_CUES.hasWord);
 }

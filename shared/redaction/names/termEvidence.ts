@@ -1,5 +1,6 @@
 import { isQuantity } from '../parsing/digits';
-import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
+import { isUnambiguousGivenName } from '../parsing/inflection';
+import { startsField } from '../parsing/labels';
 import { findAdjacentIdentifier } from '../parsing/neighbours';
 import {
   endsItem,
@@ -11,26 +12,37 @@ import {
 import {
   hasDigit,
   isFollowedByColon,
-  isLowerCase,
+  isTitleCase,
+  isUnredacted,
   isUpperCase,
   joinTokens,
   takeTokens,
   type Token,
 } from '../parsing/tokens';
-import { isClinicalWord, isTitle, isUnknownWord } from '../parsing/wordClasses';
-import { ARTICLES } from '../vocabulary/commonWords';
-import { EPONYMS, EPONYM_NOUNS, EPONYM_PREFIXES, INSTITUTIONS } from '../vocabulary/eponyms';
+import { isClinicalWord, isTitle, isUnknownWord, isVocabularyWord } from '../parsing/wordClasses';
+import { ARTICLES, FUNCTION_WORDS, WORD_SURNAMES } from '../vocabulary/commonWords';
+import {
+  EPONYMS,
+  EPONYM_NOUNS,
+  EPONYM_PREFIXES,
+  INSTITUTIONS,
+  INSTITUTION_QUALIFIERS,
+} from '../vocabulary/eponyms';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { AUXILIARY_WORDS, PATIENT_PREFIXES, PERSONAL_PREDICATES } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
-import { hasNameShape } from './nameShapes';
+import { hasNameShape, isNameShaped } from './nameShapes';
 
 const MAX_PHRASE_DISTANCE = 3;
+const MAX_WRAP_DISTANCE = 5;
+const POSSESSIVE_ENDING = /(ov[aeoyu]|ovou|ovej|ův)$/i;
+const LEGAL_FORM = /^(s\. ?r\. ?o|a\. ?s|n\. ?o|Ltd|LLC)\b/;
 const DOTTED_LEADER = /^ ?\. ?\./;
 
-/** A suture size, a decimal, a date, a clock time or a number that is joined to its unit. */
-const MEASUREMENT = /^(\d+[/-]0|\d+[.,] ?\d|\d+[/-]\w+[/-]\d|[0-2]\d[0-5]\d\b|\d+[a-zA-EG-LN-Z])/;
+/** A grade, a suture size, a decimal, a date, a clock time or a number that is joined to its unit. */
+const MEASUREMENT =
+  /^((I{2,3}|IV)[A-Ca-c]?\b|\d+[/-]0|\d\+\d|\d+[.,] ?\d|\d+[/-]\w+[/-]\d|[0-2]\d[0-5]\d\b|\d+[a-zA-EG-LN-Z])/;
 
 /** Matches `podľa Lichtensteina`, `Hartmann's procedure` and `Ivor Lewis oesophagectomy`. */
 export function isEponymUse(first: Token, last: Token): boolean {
@@ -44,12 +56,16 @@ export function isEponymUse(first: Token, last: Token): boolean {
   return hasNoun || isClinical || first.gap === '-' || noun?.gap === '-';
 }
 
-/** Matches `Nemocnica Jána Reimana` and `John Radcliffe Hospital`. */
-export function isInstitutionName({ start, last: { next }, titles }: NameCandidate): boolean {
+/** Matches `Nemocnica Jána Reimana`, `St Aldric's General Hospital` and `Medipark s.r.o.`. */
+export function isInstitutionName({ start, last, titles, tokens }: NameCandidate): boolean {
   if (titles.length > 0) return false;
+  const suffix = readLineContext(last, 'next', 3);
+  const noun = suffix.find((word) => word.text !== 's' && !INSTITUTION_QUALIFIERS.hasWord(word));
   return (
     (/^\.? $/.test(start.gap) && INSTITUTIONS.hasWord(start.previous)) ||
-    (next?.gap === ' ' && INSTITUTIONS.hasWord(next) && next.label?.kind !== 'id')
+    (tokens.length > 1 && !WORD_SURNAMES.hasWord(start) && INSTITUTIONS.hasWord(start)) ||
+    (noun?.gap === ' ' && INSTITUTIONS.hasWord(noun) && !startsField(noun)) ||
+    LEGAL_FORM.test(joinTokens(suffix))
   );
 }
 
@@ -58,7 +74,8 @@ function isPersonInClinicalField({ first, last, tokens }: NameCandidate): boolea
   const [noun] = readAdjacentWords(last, 'next', 1);
   return (
     tokens.length > 1 &&
-    tokens.some(isUnambiguousGivenName) &&
+    (tokens.some(isUnambiguousGivenName) ||
+      (first.isLineStart && tokens.every(isTitleCase) && tokens.some(isNameShaped))) &&
     tokens.every((token) => isUnknownWord(token) && token.gap !== '-') &&
     !EPONYM_NOUNS.hasWord(first.previous) &&
     (!noun || AUXILIARY_WORDS.hasWord(noun))
@@ -72,23 +89,49 @@ export function isClinicalTerm(name: NameCandidate): boolean {
   return tokens.every((token) => isMedicalTerm(token) && !isUnambiguousGivenName(token));
 }
 
-/** Matches the unknown word of `Scarf osteotómia` and of `fixation with a Targon nail`. */
+/** Matches `Herbert screw`, `Fuchsova endotelová dystrofie` and `plastika Karina`. */
+function isAttributeOfNoun({ first, last }: NameCandidate): boolean {
+  const words = readAdjacentWords(last, 'next', 2);
+  const isPossessive = POSSESSIVE_ENDING.test(last.text) && !FUNCTION_WORDS.hasWord(words[0]);
+  return (
+    (first.gap === ' ' && EPONYM_NOUNS.hasWord(first.previous)) ||
+    (isPossessive && words.some(isClinicalWord)) ||
+    words
+      .slice(0, 1)
+      .some(
+        (word) => ORDINARY_WORDS.hasWord(word) || (isClinicalWord(word) && !isVocabularyWord(word)),
+      )
+  );
+}
+
+function followsDiagnosisCode(first: Token): boolean {
+  return readLineContext(first, 'previous', 2).some(({ text }) => /^[A-Z]\d{2,3}$/.test(text));
+}
+
+/** Matches the unknown word of `Scarf osteotómia` and of `tracheostómia (Ciaglia)`. */
 export function isInClinicalPhrase(name: NameCandidate): boolean {
   const { first, last, tokens } = name;
-  const modifiesNoun = isLowerCase(last.next) && ORDINARY_WORDS.hasWord(last.next);
-  if (tokens.some((token) => isGivenName(token) && isUnknownWord(token)) && !modifiesNoun)
-    return false;
-  const isAppended = /^( \(|, | [–-] )$/.test(first.gap) && !hasNameShape(name);
-  const readWords = isAppended ? readLineContext : readAdjacentWords;
+  if (tokens.some((token) => isNameShaped(token) && isUnknownWord(token)))
+    return isAttributeOfNoun(name);
+  const readWords = /^( \(|, | [–-] )$/.test(first.gap) ? readLineContext : readAdjacentWords;
   const precedingWords = readWords(first, 'previous', MAX_PHRASE_DISTANCE);
   if (PATIENT_PREFIXES.hasWord(precedingWords[0])) return false;
   const followingWords = readAdjacentWords(last, 'next', MAX_PHRASE_DISTANCE);
   return (
     [...precedingWords, ...tokens, ...followingWords].some(isClinicalWord) ||
-    [first.previous, first.previous?.previous].some(
-      (code) => /^[A-Z]\d{2,3}$/.test(code?.text ?? '') && !first.isLineStart,
-    )
+    followsDiagnosisCode(first)
   );
+}
+
+/** Matches a word on the wrapped line of a procedure or a diagnosis. */
+export function continuesClinicalField(name: NameCandidate): boolean {
+  const precedingTokens = takeTokens(
+    name.first.previous,
+    MAX_WRAP_DISTANCE,
+    (token) => isUnredacted(token) && !isFollowedByColon(token),
+    'previous',
+  );
+  return !hasNameShape(name) && precedingTokens.some(({ field }) => field?.kind === 'clinical');
 }
 
 /** Matches a label that no table lists, by the colon, the time or the quantity after it. */
@@ -99,10 +142,11 @@ export function isUnknownLabel({ first, last }: NameCandidate): boolean {
   if ([last, ...words].some(isFollowedByColon)) return true;
   const { next } = last;
   if (next && first.isLineStart && DOTTED_LEADER.test(next.gap)) return true;
-  if (!next || next.isLineStart || !hasDigit(next) || !/^\.? +$/.test(next.gap)) return false;
+  if (!next || next.isLineStart || !/^\.? +$/.test(next.gap)) return false;
   return (
     !next.identifier &&
-    (isQuantity(next) || MEASUREMENT.test(joinTokens(takeTokens(next, 3, () => true))))
+    ((hasDigit(next) && isQuantity(next)) ||
+      MEASUREMENT.test(joinTokens(takeTokens(next, 3, () => true))))
   );
 }
 

@@ -2,7 +2,7 @@ import { parseMonthName } from '@shared/date';
 import { normalizeText } from '@shared/text';
 import { FUTURE_DATE_CUES } from '../vocabulary/numbers';
 import { repairDigits } from './digits';
-import { isUnredacted, takeTokens, type Token } from './tokens';
+import { hasDigit, isUnredacted, takeTokens, type Token } from './tokens';
 
 /** A two-digit year below this is in the 2000s. A constant keeps redaction free of the clock. */
 const CENTURY_PIVOT = 36;
@@ -11,6 +11,7 @@ const CENTURY_PIVOT = 36;
 const MIN_DOCUMENT_YEAR = 2010;
 
 const MAX_TABLE_ROW_COUNT = 8;
+const DATE_SEPARATOR = /^(?! {3})[\s.,/-]{1,3}$/;
 
 export interface DateMatch {
   tokens: Token[];
@@ -41,7 +42,7 @@ export function readDate(first: Token): DateMatch | undefined {
   const tokens = takeTokens(
     first,
     first.next?.key === 'of' ? 4 : 3,
-    (token, index) => isUnredacted(token) && (index === 0 || /^[\s.,/-]{1,3}$/.test(token.gap)),
+    (token, index) => isUnredacted(token) && (index === 0 || DATE_SEPARATOR.test(token.gap)),
   );
   const [, middle, last] = tokens.filter(({ key }) => key !== 'of');
   if (!middle || !last || !isDayOrMonth(middle)) return undefined;
@@ -52,7 +53,10 @@ export function readDate(first: Token): DateMatch | undefined {
     : /[/-]/.test(middle.gap) && last.gap.trim() === '' && last.text.length === 2;
   // `9.18-10.00` is a time range.
   const isTimeRange = middle.gap === '.' && last.gap.trim() === '-';
-  if (isSplit || isTimeRange) return undefined;
+  // In `1 03.03.2026` the date starts one token later.
+  const isShifted =
+    middle.gap.trim() === '' && last.gap === '.' && last.next?.gap === '.' && hasDigit(last.next);
+  if (isSplit || isTimeRange || isShifted) return undefined;
   const year = parseYear(isYearFirst ? first : last);
   return year && isDayOrMonth(isYearFirst ? last : first) ? { tokens, year } : undefined;
 }

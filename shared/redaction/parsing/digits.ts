@@ -29,10 +29,10 @@ export function readDigitGroups(first: Token | undefined, canWrap = false): Toke
   return takeTokens(first, MAX_GROUP_COUNT, (token, index) => {
     const isNumeric = token.type === 'number' || /^(?=.*\d)[\dOolISBZ]+$/.test(token.text);
     if (!isNumeric || !isUnredacted(token)) return false;
-    if (index === 0 || /^(\s?\/\s{0,40}|[.–-]|\)\n?| \()$/.test(token.gap)) return true;
+    if (index === 0 || /^(\s?\/\s{0,40}|[.–-]|\)| \()$/.test(token.gap)) return true;
     const startsDate = token.text.length <= 2 && /^[./] ?$/.test(token.next?.gap ?? '');
     return (
-      (/^\)? $/.test(token.gap) || (canWrap && /^\n$/.test(token.gap))) &&
+      (/^(\)? |\)\n)$/.test(token.gap) || (canWrap && /^\n$/.test(token.gap))) &&
       !isQuantity(token) &&
       !(startsDate && token.next?.type === 'number')
     );
@@ -40,10 +40,12 @@ export function readDigitGroups(first: Token | undefined, canWrap = false): Toke
 }
 
 /** Reads digit groups with their optional letter prefix, as in `CH-308845` or `RXK 204466`. */
-export function readCode(first: Token, minDigitCount: number): Token[] {
+export function readCode(first: Token, minDigitCount: number, canWrap = false): Token[] {
   const isPrefix = first.type === 'word' && /^([A-Z]{1,4}|[a-z]|\w*\d\w*)$/.test(first.text);
   const groups =
-    isPrefix && first.next?.isCellStart ? [] : readDigitGroups(isPrefix ? first.next : first);
+    isPrefix && first.next?.isCellStart
+      ? []
+      : readDigitGroups(isPrefix ? first.next : first, canWrap);
   const code = isPrefix ? [first, ...groups] : groups;
   const digitCount = code.reduce((sum, { text }) => sum + countDigits(text), 0);
   return digitCount >= minDigitCount ? code : [];

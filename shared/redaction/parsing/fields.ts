@@ -116,7 +116,9 @@ function isLabelRow([cell = [], ...otherCells]: Row, precedingLabelCount: number
   const last = cell.at(-1);
   if (!last || otherCells.length > 0) return false;
   if (getCellLabel(cell) || isFollowedByColon(last)) return true;
-  return precedingLabelCount >= 2 && cell.length <= 3 && cell.every(isHeadingWord);
+  const isInBlock =
+    precedingLabelCount >= 2 || (precedingLabelCount > 0 && inferLabel(cell)?.kind === 'id');
+  return isInBlock && cell.length <= 3 && cell.every(isHeadingWord);
 }
 
 /** A label that has no value beside it heads the cell below, whatever the other columns hold. */

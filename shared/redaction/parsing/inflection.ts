@@ -9,13 +9,14 @@ const NOUN_ENDINGS = ['', ...parseKeys('a, e, i, o, u, y, ou, om, em, ovi')];
 const SURNAME_ENDINGS = [
   ...NOUN_ENDINGS,
   ...parseKeys('ého, ému, ým, ej, ho, mu, m, ov, ův, ová, ovej, ové, ovú, ovou, ovo, ovho, ovy, s'),
+  ...parseKeys('ových, ovým, ovými, ovom, ovci, ovcov, ovcom, in, ina, ino, iny, inej, inou'),
 ];
 
 const DIMINUTIVE_ENDINGS = parseKeys('ka, ko, ku, ky, ke, kom, kem, kou, kovi');
 const MIN_DIMINUTIVE_BASE_LENGTH = 5;
 
 /** Returns `key` without its ending, and without the vowel that drops out in Pavel, Pavla. */
-function listStems(key: string): string[] {
+export function listStems(key: string): string[] {
   const stem = key.replace(
     /(?<=...)(ov(a|ej|e|u|ou|i)|eho|emu|(?<=[iy])(ho|mu|m)|ej|ou|[aeouy])$/,
     '',

@@ -1,9 +1,17 @@
 import { createLazyGetter } from '@shared/lazy';
+import { PLACEHOLDERS } from '../placeholders';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { DOCUMENT_NOUNS, LABELS, LABEL_KEYWORDS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
-import { HONORIFICS } from '../vocabulary/people';
-import { isFollowedByColon, takeTokens, type FieldKind, type Label, type Token } from './tokens';
+import { HONORIFICS, PATIENT_WORDS, STAFF_ROLES } from '../vocabulary/people';
+import {
+  isFollowedByColon,
+  isLowerCase,
+  takeTokens,
+  type FieldKind,
+  type Label,
+  type Token,
+} from './tokens';
 import { listDeletions, parseKeys } from './vocabulary';
 
 const MAX_LABEL_TOKEN_COUNT = 4;
@@ -112,16 +120,21 @@ function readCompoundLabel(first: Token): Label | undefined {
   return { kind: head.kind === 'name' ? tail.kind : head.kind, first, last: tail.last };
 }
 
-/** Extends a label over a qualifier before its colon: `Name (last, first):`. */
+/** Extends a label over a qualifier before its colon: `Name (last, first):`, `Číslo klienta:`. */
 function includeQualifier(label: Label): Label {
   const { next } = label.last;
-  if (!label.first.isCellStart || !next || !/^\.? ?[,(/] ?$/.test(next.gap)) return label;
-  const last = takeTokens(
-    next,
-    MAX_LABEL_TOKEN_COUNT,
-    (token) => token.type === 'word' && canContinueLabel(token),
-  ).at(-1);
-  return last && isFollowedByColon(last) ? { ...label, last } : label;
+  if (!label.first.isCellStart || !next || !canContinueLabel(next)) return label;
+  const words = readLabelWords(next);
+  const last = words.at(-1);
+  if (!last || !isFollowedByColon(last)) return label;
+  if (/^\.? ?[,(/] ?$/.test(next.gap)) return { ...label, last };
+  const isPatientLabel = label.kind in PLACEHOLDERS && !PATIENT_WORDS.hasWord(label.last);
+  if (!isPatientLabel || !words.every(isLowerCase) || !label.first.isCapitalized) return label;
+  return {
+    ...label,
+    kind: label.kind === 'name' && words.some(STAFF_ROLES.hasWord) ? 'staff' : label.kind,
+    last,
+  };
 }
 
 /** Matches `Ward` in `June Ward | 4471203`, but not in `Surgical Ward 7`. */
@@ -131,6 +144,13 @@ function isSurname(token: Token): boolean {
   return WORD_SURNAMES.hasWord(token) && /^(,|\s*\|)|\d{4}/.test(`${next?.gap}${next?.text}`);
 }
 
+/** Matches `koniec` in `Nižný koniec 41, Odorín`. */
+function isStreetName({ gap, next, previous }: Token): boolean {
+  const precedesHouseNumber =
+    next?.gap === ' ' && /^\d{1,3}$/.test(next.text) && next.next?.gap === ', ';
+  return precedesHouseNumber && gap === ' ' && /[ýí]$/i.test(previous?.text ?? '');
+}
+
 /** Words such as `patient`, `name` and `operation` are labels only where a form would put one. */
 function isInLabelPosition(label: Label): boolean {
   const { kind, first, last } = label;
@@ -138,7 +158,7 @@ function isInLabelPosition(label: Label): boolean {
   // `MR` is also the label of a medical record number.
   if (HONORIFICS.hasWord(last) && !/\d/.test(last.next?.text ?? '') && !isFollowedByColon(last))
     return false;
-  if (isSurname(last)) return false;
+  if (isSurname(last) || (kind === 'other' && isStreetName(last))) return false;
   if (!['name', 'staff', 'clinical'].includes(kind) || first.isCellStart) return true;
   if (first.previous?.label?.first.isLineStart && endsHeaderRow(label)) return true;
   const followsWord = first.gap === ' ' && first.previous?.type === 'word';

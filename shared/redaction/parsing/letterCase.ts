@@ -1,54 +1,60 @@
-import { ADDRESS_CONNECTORS, STREET_SUFFIXES } from '../vocabulary/addresses';
+import { ADDRESS_CONNECTORS, LOCALITY_QUALIFIERS, STREET_SUFFIXES } from '../vocabulary/addresses';
+import { WORD_SURNAMES } from '../vocabulary/commonWords';
+import { EPONYMS } from '../vocabulary/eponyms';
+import { NAMING_PHRASES } from '../vocabulary/people';
+import { isQuantity } from './digits';
 import { hasNonPatientLabel } from './fields';
-import { endsValue, findAdjacentIdentifier } from './neighbours';
-import { takeTokens, type Token } from './tokens';
-import { isPossibleProperNoun, isTitle } from './wordClasses';
+import { readItem, startsItem } from './phrases';
+import { isUnredacted, type Token } from './tokens';
+import { isTitle, isUnknownWord, isUnlistedWord } from './wordClasses';
 
-const MAX_WORD_COUNT = 4;
+const MAX_ITEM_TOKEN_COUNT = 5;
+const MAX_DISTANCE = 8;
+
+/** A caseless text can have one capitalized word in this many, as in its letterhead. */
+const MIN_TOKENS_PER_CAPITAL = 60;
 
 /** Some transcribers capitalize nothing but abbreviations and the first word of a sentence. */
 export function isCaselessText(tokens: Token[]): boolean {
-  return !tokens.some(({ gap, text }) => /^:? $/.test(gap) && /^\p{Lu}\p{Ll}/u.test(text));
+  const words = tokens.filter(({ gap, text }) => /^:? $/.test(gap) && /^\p{Lu}\p{Ll}/u.test(text));
+  return words.length * MIN_TOKENS_PER_CAPITAL <= tokens.length;
 }
 
-function isHouseNumber(token: Token | undefined): boolean {
-  return /^\d{1,3}[a-e]?$/.test(token?.text ?? '') && !token?.identifier;
-}
-
-function startsValue({ isCellStart, gap, previous }: Token): boolean {
-  if (isCellStart || !previous || /[,:(]/.test(gap)) return true;
-  return previous.label !== undefined || isTitle(previous);
-}
-
-function readWords(first: Token): Token[] {
-  return takeTokens(
-    first,
-    MAX_WORD_COUNT,
-    (token, index) =>
-      (index === 0 || /^[ -]$/.test(token.gap) || (index === 1 && token.gap === ', ')) &&
-      (isPossibleProperNoun(token) ||
-        (index === 0 ? ADDRESS_CONNECTORS : STREET_SUFFIXES).hasWord(token)),
+function canBeInProperNoun(token: Token): boolean {
+  if (token.type === 'number') return !isQuantity(token);
+  return (
+    isUnlistedWord(token) ||
+    token.text.length <= 2 ||
+    [ADDRESS_CONNECTORS, STREET_SUFFIXES, LOCALITY_QUALIFIERS, WORD_SURNAMES, EPONYMS].some(
+      (words) => words.hasWord(token),
+    )
   );
 }
 
-function readProperNoun(first: Token): Token[] {
-  const followsHouseNumber = first.gap === ' ' && isHouseNumber(first.previous);
-  if (hasNonPatientLabel(first) || !(followsHouseNumber || startsValue(first))) return [];
-  const words = readWords(first);
-  const last = words.at(-1);
-  if (!last || !(endsValue(last) || last.next?.identifier)) return [];
-  if (followsHouseNumber && STREET_SUFFIXES.hasWord(last)) return words;
-  const isName =
-    (first.field?.kind === 'name' && (first.isCellStart || first.gap.includes(':'))) ||
-    (words.length > 1 && findAdjacentIdentifier(last, 'next', 0) !== undefined);
-  const isStreet =
-    isHouseNumber(last.next) &&
-    (first.previous?.identifier !== undefined || first.field?.kind === 'address');
-  return isName || isStreet ? words : [];
+/** Reads a short item in the value of a name or an address, or among the identifiers. */
+function readProperNoun(first: Token, isAmongIdentifiers: boolean): Token[] {
+  const followsTitle = first.previous !== undefined && isTitle(first.previous);
+  if (!(startsItem(first) || followsTitle) || !isUnredacted(first) || hasNonPatientLabel(first))
+    return [];
+  const item = readItem(first, MAX_ITEM_TOKEN_COUNT);
+  if (!item.every(canBeInProperNoun) || NAMING_PHRASES.hasPhraseStartingAt(first)) return [];
+  const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(item.at(-1));
+  if (isStreet && first.type === 'number') return item;
+  const isValue = first.field?.kind === 'name' || first.field?.kind === 'address';
+  const isProperNoun = isStreet || item.some(isUnknownWord) || item.at(-1)?.type === 'number';
+  const isLabel = item.length === 1 && /^\.?:? $/.test(first.next?.gap ?? '') && !first.next?.label;
+  return (isValue || (isAmongIdentifiers && !isLabel)) && isProperNoun ? item : [];
 }
 
-/** In caseless text, sets `Token.isCapitalized` where a name or a street must stand. */
+/** In caseless text, sets `Token.isCapitalized` where a name, a street or a town can stand. */
 export function restoreLetterCase(tokens: Token[]): void {
   if (!isCaselessText(tokens)) return;
-  for (const word of tokens.flatMap(readProperNoun)) word.isCapitalized = true;
+  const words = tokens.flatMap((token, index) => {
+    const context = tokens.slice(Math.max(0, index - MAX_DISTANCE), index + MAX_DISTANCE);
+    return readProperNoun(
+      token,
+      context.some(({ identifier }) => identifier),
+    );
+  });
+  for (const word of words) word.isCapitalized = word.type === 'word';
 }

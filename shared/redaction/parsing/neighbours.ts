@@ -1,6 +1,8 @@
+import { hasBirthNumber } from '../birthNumber';
+import { PLACEHOLDERS } from '../placeholders';
 import { AGE_UNITS, DEMOGRAPHIC_WORDS } from '../vocabulary/numbers';
 import { COURTESY_TITLES } from '../vocabulary/people';
-import { takeTokens, type Direction, type Token } from './tokens';
+import { joinTokens, takeTokens, type Direction, type Token } from './tokens';
 
 const MAX_FILLER_COUNT = 7;
 
@@ -9,7 +11,7 @@ function isFiller(token: Token): boolean {
   if (token.identifier) return false;
   if (token.type === 'number') return token.text.length <= 3 || /^19\d\d$/.test(token.text);
   return (
-    ['id', 'birthDate', 'address', 'phone'].includes(token.label?.kind ?? '') ||
+    (token.label !== undefined && token.label.kind in PLACEHOLDERS) ||
     [DEMOGRAPHIC_WORDS, AGE_UNITS, COURTESY_TITLES].some((words) => words.hasWord(token))
   );
 }
@@ -35,12 +37,9 @@ export function findAdjacentIdentifier(
 }
 
 /** Returns the identifier that starts the cell at `cellStart`, after a label or a filler. */
-function findCellIdentifier(cellStart: Token | undefined): Token | undefined {
+export function findCellIdentifier(cellStart: Token | undefined): Token | undefined {
   if (!cellStart || cellStart.identifier) return cellStart;
-  const isSkipped = isFiller(cellStart) || cellStart.label?.kind === 'name';
-  return isSkipped
-    ? findAdjacentIdentifier(cellStart.label?.last ?? cellStart, 'next', 0)
-    : undefined;
+  return isFiller(cellStart) ? findAdjacentIdentifier(cellStart, 'next', 0) : undefined;
 }
 
 /** Returns the identifiers before, after, above and below the tokens from `first` to `last`. */
@@ -51,4 +50,11 @@ export function findSurroundingIdentifiers(first: Token, last: Token): Token[] {
     findCellIdentifier(first.above),
     findCellIdentifier(first.below),
   ].filter((token) => token !== undefined);
+}
+
+/** A date of birth or a birth number, unlike other numbers, never follows a colleague's name. */
+export function precedesBirthData(token: Token): boolean {
+  const neighbour = findAdjacentIdentifier(token, 'next', 0);
+  const parts = takeTokens(neighbour, 2, ({ identifier }) => identifier === 'id');
+  return neighbour?.identifier === 'birthDate' || hasBirthNumber(joinTokens(parts));
 }

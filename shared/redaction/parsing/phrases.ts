@@ -1,4 +1,6 @@
 import { ABBREVIATIONS, AUXILIARY_WORDS } from '../vocabulary/people';
+import { readDate } from './dates';
+import { continuesNumber } from './digits';
 import { getLaterToken, isUnredacted, takeTokens, type Direction, type Token } from './tokens';
 import { isInitial, isTitle } from './wordClasses';
 
@@ -59,4 +61,13 @@ export function readLineContext(token: Token, direction: Direction, maxCount: nu
     (other) => isUnredacted(other) && !getLaterToken(other, direction).isLineStart,
     direction,
   );
+}
+
+/** Returns the tokens from `first` to the end of its item, or none if more than `maxCount`. */
+export function readItem(first: Token, maxCount: number): Token[] {
+  const item = takeTokens(first, maxCount + 1, (token, index) => {
+    if (index === 0 || !token.previous || continuesNumber(token)) return true;
+    return !endsItem(token.previous) && !readDate(token);
+  });
+  return item.length <= maxCount ? item : [];
 }

@@ -4,12 +4,21 @@ import {
   STREET_NOUNS,
   STREET_SUFFIXES,
 } from '../vocabulary/addresses';
+import { INSTITUTIONS } from '../vocabulary/eponyms';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { UNITS } from '../vocabulary/numbers';
 import { isMonthName, readDate } from './dates';
 import { repairDigits } from './digits';
-import { isFollowedByColon, isUnredacted, takeTokens, type Token } from './tokens';
-import { isAbbreviation, isFreeWord, isPossibleProperNoun, isVocabularyWord } from './wordClasses';
+import { startsItem } from './phrases';
+import { isFollowedByColon, isTitleCase, isUnredacted, takeTokens, type Token } from './tokens';
+import {
+  isAbbreviation,
+  isClinicalWord,
+  isFreeWord,
+  isPossibleProperNoun,
+  isUnknownWord,
+  isVocabularyWord,
+} from './wordClasses';
 
 const MAX_WORD_COUNT = 6;
 const MAX_LOCALITY_COUNT = 3;
@@ -24,6 +33,7 @@ const CLOCK_TIME = /^[0-2]\d[0-5]\d$/;
 interface Street {
   /** The street, the house number and the localities after them. */
   tokens: Token[];
+  hasTown: boolean;
   /** False for a shape such as `Lomnička 214`, which is too common to count without evidence. */
   isCertain: boolean;
 }
@@ -73,7 +83,7 @@ function readToponym(first: Token | undefined, isNameWord: (token: Token) => boo
 
 function hasProperNoun(words: Token[]): boolean {
   const isSignificant = (word: Token): boolean =>
-    !isAbbreviation(word) && !ADDRESS_CONNECTORS.hasWord(word);
+    word.text.length > 2 && !isAbbreviation(word) && !ADDRESS_CONNECTORS.hasWord(word);
   return (
     words.some(({ isCapitalized }) => isCapitalized) &&
     words.some((word) => isSignificant(word) || isStreetNoun(word))
@@ -87,12 +97,13 @@ function trimLowerCaseEnd(words: Token[]): Token[] {
   );
 }
 
-export function startsClause({ isCellStart, gap }: Token): boolean {
-  return isCellStart || /[,:]/.test(gap);
-}
-
 function endsClause({ next }: Token): boolean {
-  return next?.gap !== ' ' || next.label !== undefined || !isUnredacted(next);
+  if (next?.gap !== ' ' || next.label || !isUnredacted(next)) return true;
+  // Merged columns leave the start of another cell, in `Cavan Done by`.
+  return (
+    (isTitleCase(next) && isVocabularyWord(next) && !INSTITUTIONS.hasWord(next)) ||
+    readDate(next) !== undefined
+  );
 }
 
 /** Reads a proper noun such as `Nové Mesto nad Váhom`. */
@@ -147,6 +158,14 @@ function readStreetName(first: Token): Token[] {
   return isStreetName(words) ? words : [];
 }
 
+/** Returns the street `parts` with the localities after it. */
+function createStreet(parts: Token[], isCertain: boolean): Street {
+  const tokens = appendLocalities(parts);
+  const town = tokens.slice(parts.length);
+  const hasTown = town[0]?.gap === ', ' && town.some(isUnknownWord) && !parts.some(isClinicalWord);
+  return { tokens, hasTown, isCertain: isCertain || (hasTown && parts.some(isUnknownWord)) };
+}
+
 /** Reads `Agátový rad 3, Nitra`. */
 function readNameAndNumber(first: Token): Street | undefined {
   const words = readStreetName(first);
@@ -154,14 +173,14 @@ function readNameAndNumber(first: Token): Street | undefined {
   const number = /^\.? $/.test(last?.next?.gap ?? '') ? readHouseNumber(last?.next) : [];
   const end = number.at(-1);
   if (!last || !end) return undefined;
-  const tokens = appendLocalities([...words, ...number]);
   const hasStreetEnding = STREET_NAME_ENDING.test(last.text) && !isMedicalTerm(last);
-  const isCertain = words.some(isStreetNoun) || (hasStreetEnding && startsClause(last));
+  const isCertain = words.some(isStreetNoun) || (hasStreetEnding && startsItem(last));
+  const street = createStreet([...words, ...number], isCertain);
   const isListItem =
     first.gap === ', ' && first.previous?.identifier !== undefined && isPossibleProperNoun(last);
   const isClockTime = !hasStreetEnding && !isListItem && CLOCK_TIME.test(repairDigits(end.text));
-  const isPossible = tokens.at(-1) !== end || (endsClause(end) && !isClockTime);
-  return isCertain || isPossible ? { tokens, isCertain } : undefined;
+  const isPossible = street.tokens.at(-1) !== end || (endsClause(end) && !isClockTime);
+  return street.isCertain || isPossible ? street : undefined;
 }
 
 /** Reads `86 Dalmeny Loan`. */
@@ -176,9 +195,7 @@ function readNumberAndName(first: Token): Street | undefined {
     ? run.slice(0, suffixIndex + 1)
     : trimLowerCaseEnd(readToponym(start, isStreetNameWord));
   const isPossible = hasProperNoun(words) && words.slice(-1).some(endsClause);
-  return isCertain || isPossible
-    ? { tokens: appendLocalities([...number, ...words]), isCertain }
-    : undefined;
+  return isCertain || isPossible ? createStreet([...number, ...words], isCertain) : undefined;
 }
 
 /** Reads a proper noun with a house number, in either order. */

@@ -35,7 +35,7 @@ export interface Token {
   type: 'word' | 'number' | 'placeholder' | 'end';
   isCapitalized: boolean;
   isLineStart: boolean;
-  /** True at the start of a line, and after a wide gap or a table border. */
+  /** True at the start of a line, and after a wide gap, a table border or the `;` of an export. */
   isCellStart: boolean;
   previous?: Token;
   next?: Token;
@@ -97,7 +97,7 @@ function linkColumns(tokens: Token[]): void {
   for (const token of tokens.filter(({ isCellStart, type }) => isCellStart && type !== 'end')) {
     if (token.isLineStart) [upperCells, cells] = [cells, []];
     // Borders also delimit empty cells.
-    const borderCount = token.gap.slice(token.gap.lastIndexOf('\n') + 1).split('|').length - 1;
+    const borderCount = token.gap.slice(token.gap.lastIndexOf('\n') + 1).split(/[|│;]/).length - 1;
     const columnIndex = token.isLineStart
       ? borderCount
       : cells.length - 1 + Math.max(borderCount, 1);
@@ -125,7 +125,7 @@ export function tokenizeText(text: string): Token[] {
       type,
       isCapitalized: type === 'word' && CAPITALIZED_WORD.test(tokenText),
       isLineStart,
-      isCellStart: isLineStart || /\s\s|[\t|]/.test(gap),
+      isCellStart: isLineStart || /\s\s|[\t|│]|^;+$/.test(gap),
       previous,
     };
     if (previous) previous.next = token;

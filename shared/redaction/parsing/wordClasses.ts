@@ -1,8 +1,9 @@
+import { ORIGIN_PHRASES } from '../vocabulary/addresses';
 import { COMMON_WORDS, FUNCTION_WORDS } from '../vocabulary/commonWords';
-import { EPONYMS, EPONYM_NOUNS } from '../vocabulary/eponyms';
+import { EPONYMS, EPONYM_NOUNS, EPONYM_PREFIXES } from '../vocabulary/eponyms';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { NUMBER_WORDS, UNITS } from '../vocabulary/numbers';
-import { ORDINARY_AFFIXES, ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
+import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import {
   ACTIVITY_VERBS,
   COURTESY_TITLES,
@@ -15,16 +16,19 @@ import {
   STAFF_VERBS,
 } from '../vocabulary/people';
 import { isMonthName } from './dates';
-import { isUnambiguousGivenName } from './inflection';
+import { isGivenName, isUnambiguousGivenName } from './inflection';
 import { startsField } from './labels';
 import { isUpperCase, type Token } from './tokens';
 
-const MAX_ABBREVIATION_LENGTH = 4;
+/** Four capitals with an accent are more often a word: `LÚKA`. */
+const ABBREVIATION_SHAPE = /^(.{1,3}|\w{4})$/;
 
 const NON_NAME_VOCABULARIES = [
   ACTIVITY_VERBS,
   COMMON_WORDS,
+  EPONYM_PREFIXES,
   OPERATING_VERBS,
+  ORIGIN_PHRASES,
   PATIENT_WORDS,
   STAFF_QUALIFICATIONS,
   STAFF_ROLES,
@@ -35,20 +39,27 @@ const NON_NAME_VOCABULARIES = [
 const DERIVATIONAL_SUFFIX =
   /...(ed|ing|[st]ion|ment|ure|ive|ous|[^cnv]ic|[cinrt]al|ular|ary|[ae]nce|tio|alis|osus|[ae]ni[ea]|ní|os[tť]|[áéí]ci[aeu]|[aeknp]ce)$/i;
 
+/** A word such as `Nurse` or `Major` is a title only before a name. */
 export function isTitle(token: Token): boolean {
-  const isSurname =
-    token.field?.kind === 'name' && token.next?.isCellStart && token.text.length > 4;
-  const isTumorStage = token.key === 'mx' && /^[cp]?N[x0-3]$/i.test(token.previous?.text ?? '');
-  if (isSurname || isTumorStage) return false;
+  if (!MEDICAL_TITLES.hasWord(token) && !COURTESY_TITLES.hasWord(token)) return false;
+  const { field, key, next, previous, text } = token;
+  const endsName = !next || next.isCellStart || !/^\.? $/.test(next.gap) || startsField(next);
+  const isInName = field?.kind === 'name' || (token.gap === ' ' && isGivenName(previous));
+  const isSurname = isInName && endsName && text.length > 4 && !text.endsWith('Dr');
+  const isTumourStage = key === 'mx' && /^[cp]?N[x0-3]$/i.test(previous?.text ?? '');
   // `Her sister` introduces a relative, not a nurse.
-  if (MEDICAL_TITLES.hasWord(token)) return !NAMING_PHRASES.hasPhraseEndingAt(token);
-  return COURTESY_TITLES.hasWord(token);
+  return !isSurname && !isTumourStage && !NAMING_PHRASES.hasPhraseEndingAt(token);
 }
 
 /** A lone `M` is the patient's sex, although OCR folding gives it the key of `RN`. */
 export function startsQualification(token: Token | undefined): boolean {
   if (token?.text.length !== 1) return STAFF_QUALIFICATIONS.hasWord(token);
-  return token.next?.gap === '.' && STAFF_QUALIFICATIONS.hasPhraseEndingAt(token.next);
+  return (
+    /^\. ?$/.test(token.next?.gap ?? '') &&
+    token.next?.text.length === 1 &&
+    (token.next.gap === '.' || !token.isCapitalized) &&
+    STAFF_QUALIFICATIONS.hasPhraseEndingAt(token.next)
+  );
 }
 
 export function isInitial({ text, isCapitalized }: Token): boolean {
@@ -56,7 +67,7 @@ export function isInitial({ text, isCapitalized }: Token): boolean {
 }
 
 export function isAbbreviation(token: Token): boolean {
-  return token.text.length <= MAX_ABBREVIATION_LENGTH && (isUpperCase(token) || isInitial(token));
+  return ABBREVIATION_SHAPE.test(token.text) && (isUpperCase(token) || isInitial(token));
 }
 
 export function isFreeWord(token: Token): boolean {
@@ -88,8 +99,7 @@ export function isPossibleProperNoun(token: Token): boolean {
 /** Returns true for a word that neither a vocabulary nor its form explains. */
 export function isUnknownWord(token: Token): boolean {
   if (!isPossibleProperNoun(token)) return false;
-  const isOrdinary = ORDINARY_WORDS.hasWord(token) || ORDINARY_AFFIXES.hasWord(token);
-  return !isOrdinary || isUnambiguousGivenName(token);
+  return !ORDINARY_WORDS.hasWord(token) || isUnambiguousGivenName(token);
 }
 
 /** Returns true for a word of a procedure or a diagnosis, unless it is also a person's name. */

@@ -15,7 +15,8 @@ const SLAVIC_FUNCTION_WORDS = `a, aj, ale, alebo, ani, asi, až, bez, bol, bola,
   stredu, štvrtok, piatok, sobotu, nedeľu, pondělí, úterý, čtvrtek, neděli, minul*, zajtra, zítra,
   predvčera, předvčírem, doobeda, poobede, dopoledne, odpoledne, teraz, približne, zhruba, skoro,
   takmer, okolo, kolem, počas, během, tiež, taky, zase, opäť, opět, lebo, protože, vlastne,
-  proste, pardon, oprava, nakoniec, nakonec, najprv, nejdřív, samostatne`;
+  proste, pardon, oprava, nakoniec, nakonec, najprv, nejdřív, samostatne, kedy, kdy, kto, kdo,
+  komu, koho, jak, prečo, proč, kam`;
 
 const ENGLISH_FUNCTION_WORDS = `a, about, after, again, all, also, an, and, any, are, as, at, be,
   been, before, both, but, by, called, came, can, could, dear, during, for, from, had, has, have,
@@ -25,18 +26,18 @@ const ENGLISH_FUNCTION_WORDS = `a, about, after, again, all, also, an, and, any,
   with, without, would, yes, yesterday, you, your, yours, last, next, first, second, Monday,
   Tuesday, Wednesday, Thursday, Friday, Saturday, Sunday, tomorrow, tonight, overnight, afternoon,
   earlier, later, just, only, around, roughly, nearly, maybe, myself, another, sorry, actually,
-  basically, back, where, because, plus, like`;
+  basically, back, where, because, plus, like, what, why, how`;
 
 const SLAVIC_DOCUMENT_WORDS = `nemocnic*, klinik*, poliklinik*, oddelen*, ambulan*, centrum, ústav,
   fakult*, univerzit*, operač*, operáci*, operace, operovan*, protokol*, záznam*, správa, zpráva,
-  nález*, list, vložka, prepúšťac*, propouštěc*, súhlas*, souhlas*, informovan*, poučen*, údaje,
+  nález, nálezu, nálezy, list, vložka, prepúšťac*, propouštěc*, súhlas*, souhlas*, informovan*, poučen*, údaje,
   identifik*, strana, dátum*, číslo, kód, poisť*, pojišť*, zdravot*, VšZP, VZP, OZP, ČPZP, ZPMV,
   Dôvera, Union, diagnóz*, výkon*, vyšetren*, anamnéz*, indik*, záver*, priebeh, průběh, popis,
   kontrol*, odporúč*, doporuč*, alergi*, anestéz*, celkov*, lokáln*, poloh*, uložen*, prijat*,
   privezen*, preložen*, prepusten*, propuštěn*, hospitaliz*, stabil*, akútn*, plánovan*, urgent*,
   chronick*, chirurgi*, ortopedi*, laparoskop*, endoskop*, otvoren*, otevřen*, totáln*, resekc*,
   excíz*, incíz*, revíz*, sutúr*, drenáž*, amputác*, implant*, extrak*, exstirp*, biops*, punkc*,
-  zlomenin*, fraktúr*, fractur*, karcinóm*, nádor*, tumor*, herni*, cisársk*, císař*, vpravo, vľavo,
+  zlomenin*, fraktúr*, fractur*, karcinóm*, nádor*, tumor*, herni*, cisársk*, císařsk*, vpravo, vľavo,
   vlevo, rana, rany, ranu, stav, izba, sála, sál, lôžko, lůžko, JIS, JIP, ARO, OAIM, neznám*,
   výmenný, lístok, žiadank*, žádank*, pozvánk*, neuveden*, prišiel, prišla, přišel, *lógia, *logie, *logick, *logické, *logická, *logický, *itída,
   *itídu, *itídou, *ácia, *áciu, *áciou, *izace, *ikace, *iáza, *álna, *álny, *ální, *ročný, *ročná,
@@ -57,6 +58,13 @@ const ENGLISH_DOCUMENT_WORDS = `hospital*, infirmary, clinic*, department, dept,
   letter, list, referral, appointment, recovery, *ology, *itis, *osis, *iasis, *ation, *scopic`;
 
 export const FUNCTION_WORDS = createVocabulary(SLAVIC_FUNCTION_WORDS, ENGLISH_FUNCTION_WORDS);
+
+/** What a form says in place of a name. */
+export const EMPTY_VALUES = createVocabulary(
+  SLAVIC_FUNCTION_WORDS,
+  ENGLISH_FUNCTION_WORDS,
+  'neznám*, neuveden*, stabil*, muž, žena, unknown, nil, male, female, stable, awake, supine, prone',
+);
 
 export const ARTICLES = createVocabulary('a, an, the');
 

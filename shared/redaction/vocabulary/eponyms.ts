@@ -10,7 +10,12 @@ export const EPONYMS = createVocabulary(`
   Longo*, Mallory, Mayo, McBurney*, Meckel*, Miles*, Milligan*, Misgav, Mohs*, Moore*, Morgan*,
   Morton*, Murphy*, Nissen*, Paget*, Pfannenstiel*, Pratt, Pringle*, Redon*, Ross, Roux*,
   Seldinger*, Shouldice*, Smith*, Thompson*, Trendelenburg*, Veress*, Weber*, Weil*, Weiss,
-  Wertheim*, Whipple*, Wilson*, Zenker*`);
+  Wertheim*, Whipple*, Wilson*, Zenker*,
+  Altemeier*, Amplatz*, Bakri, Bascom*, Broström*, Caspar, Chiari*, Ciaglia, Cimino, Cloward*, Delorme,
+  Dormia, Epley, Fontan, Gartland*, Gleason*, Gustilo, Hardinge, Hinchey, Horner*, Ilizarov*,
+  Kapandji*, Karydakis*, Kasai, Krackow, Ladd, Lapidus*, Lisfranc*, McVay*, Mirizzi*, Monteggia*,
+  Nesbit, Nuss, Palomo, Peyroni*, Ponseti*, Ramstedt*, Rives, Scarf, Sistrunk*, Stoppa, Tenckhoff*,
+  Toupet*, Valsalva, Winkelmann*, Zadek`);
 
 export const EPONYM_PREFIXES = createVocabulary(
   'podľa, podle, dle, sec., secundum, morbus, modified',
@@ -30,5 +35,8 @@ export const EPONYM_NOUNS = createVocabulary(
 
 export const INSTITUTIONS = createVocabulary(`
   nemocnic*, pôrodnic*, poliklinik*, klinik*, univerzit*, ústav*, centrum, FN, FNsP, NsP, sv., svätej, svaté,
+  *centrum, MěN, KN, UN, sanatórium, hospic*, liečebňa, léčebna, inštitút, stredisko, ysbyty, ospidéal,
   hospital*, infirmary, clinic, university, memorial, institute, centre, center, ward, unit, suite,
-  wing, trust, saint, St, queen`);
+  wing, trust, associates, saint, St, queen`);
+
+export const INSTITUTION_QUALIFIERS = createVocabulary('general, royal, medical, health');

@@ -48,3 +48,8 @@ export const DATE_PREPOSITIONS = createVocabulary(
 export const FUTURE_DATE_CUES = createVocabulary(`
   kontrol*, ďalš*, platn*, exsp*, expir*, exp., výmena, výměna, do, next, due, until, valid, review,
   repeat, recall, use by, surveillance`);
+
+/** The number after one of these belongs to a procedure, a company or a doctor. */
+export const IMPERSONAL_NUMBER_LABELS = createVocabulary(
+  'CPT, IČO, IČP, IČZ, DIČ, PZS, GMC, MCRN, NPI',
+);

@@ -29,7 +29,7 @@ const ENGLISH_WORDS = `abductor abnormal above access across active actual add a
   peritoneum physio pin place plain plate please point poor port portal possible post posterior
   postop practice preop prep present pressure previous primary principal print prior priority
   private probe problem proforma prophylaxis proximal pulse pump purulent push quick rate read ready
-  reason receipt recommend rectum rectus recurrent reduce register regular release relief remain
+  reason receipt recommend rectum rectus recurrent reduce regional register regular release relief remain
   remove repeat request require residual responsible rest restart result resume retina return
   review rhythm rib risk run sac safe saline same sample satisfactory scan scar scope score screw
   secondary see seen senior sensory sent septum series session severe shaft sheath shield short
@@ -42,7 +42,7 @@ const ENGLISH_WORDS = `abductor abnormal above access across active actual add a
   toe tonsil tooth top tourniquet towards trace tract transfer transport transverse trial trocar
   tube tumour twice unable uneventful unless until update upper ureter urethra urgency urine use
   usual uterus valid valve verbal version very vessel viable view visit volume wait wall warm wash
-  water wean week weight well west what whole wide will wire within woke work written year zone`;
+  water wean week weight well west what whole wide will wire within woke women work written year zone`;
 
 const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikovať artéria balón bandáž báza berle bezkrvnosť
   bipolárne bolesť bránica brucho břicho celkem celý cesta céva cékum cieľ citlivosť čas časť
@@ -67,7 +67,7 @@ const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikova�
   pooperačný poradie pořadí poradňa porod port posledný postup postupne poté potíže potom potvrdenie
   použitý povrchový pozdĺžny pozitívny poznámka pracovisko pracoviště pracovník predbežná predchádzajúci
   předchozí predoperačný predošlý predpokladaný preklad preparát preplach proplach preväz prevoz
-  priečny příčný príchod príčina príjem příjezd príloha prípad príprava prístroj prístup prítomný
+  priečny příčný príchod príjazd odjazd príčina príjem příjezd príloha prípad príprava prístroj prístup prítomný
   prosím prosíme provedený proximálne průkaz průtok prvý první pulz puzdro pouzdro razítko realizovaný
   recept rehabilitácia repozícia resekát resekovaný rez režim riziko rodina rodné rovnaký roušky rozsah
   ruka rúška rytmus sanie sedácia sekcia sérum sieťka síťka silikón skia skiaskopia skrutka skupina

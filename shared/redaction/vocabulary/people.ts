@@ -24,7 +24,7 @@ export const MEDICAL_TITLES = createVocabulary(`
   doctor, professor, nurse, sister, Sr, midwife`);
 
 export const STAFF_QUALIFICATIONS = createVocabulary(`
-  PhD, CSc, DrSc, MPH, MHA, DiS, MD, MBBS, MBChB, FRC*, MRCS, MRCP, MRCOG, FACS, FACC, FACOG,
+  v.r., PhD, CSc, DrSc, MPH, MHA, DiS, MD, MBBS, MBChB, FRC*, MRCS, MRCP, MRCOG, FACS, FACC, FACOG,
   FRACS, FEBO, FEBU, FEBS, DDS, DPM, FNP, RNFA, RN, CRNA, ODP, SHO, SpR, PGY*, ST3, ST4, ST5, ST6, ST7, ST8,
   CT1, CT2, IMT*, FY1, FY2`);
 
@@ -33,7 +33,7 @@ export const STAFF_ROLES = createVocabulary(`
   op., oper., anest., operatér*, operoval*, operuj*, asist*, anestéziológ*, lekár*, chirurg, chirurgom, chirurgem,
   školiteľ*, dohľad*, dohled*, dozor*, vedením, supervíz*, vykonal*, provedl*, provádě*, robil,
   robila, dělal, dělala, viedol, viedla, vedl, vedla, uspával*, inštrument*, zapísal*, zapsal*,
-  podpis*, schválil*, vypracoval*, sanitár*, pozdravom, pozdravem, vedúci, vedoucí, sekundár*,
+  podpis*, schválil*, vypracoval*, sanitár*, pozdravom, pozdravem, úctou, srdečne, vedúci, vedoucí, sekundár*,
   inštr., asis., anestézia, anestezie, odoperoval*, zoperoval*, katetriz*, endoskopist*, vyšetril*,
   vyšetrujúc*, ošetril*, ošetrujúc*, realizoval*, pôrodník, perfuz*, neonat., laborant*, technik,
   háky, hákoch, hácích, kameru, *ológ, *ologička, *oložka, *chirurg,
@@ -43,13 +43,20 @@ export const STAFF_ROLES = createVocabulary(`
   practitioner, director, secretary, lead, scrub, circulator, technician, radiographer, *ologist,
   *thetist, *scopist, perfusionist, obstetrician, GP, sincerely, faithfully, regards, camera, retractor*`);
 
+/** The roles and verbs that name the person who did the procedure. */
+export const OPERATOR_CUES = createVocabulary(`
+  op., oper., operatér*, operoval*, operuj*, vykonal*, provedl*, chirurg, endoskopist*,
+  surgeon*, operator*, endoscopist, performed, operated`);
+
+export const SALUTATIONS = createVocabulary('dear, vážený, vážená, milý, milá');
+
 export const STAFF_VERBS = createVocabulary(`
   operated, operating, performed, performing, assisted, assisting, supervised, supervising,
   scrubbed, unscrubbed, carried, undertook, undertaken, dictated, proctored, gassing, *thetising`);
 
 /** Verbs that usually have a colleague as their subject or object, but can have the patient. */
 export const ACTIVITY_VERBS = createVocabulary(`
-  helped, helping, watched, watching, observed, observing, shadowed, did, doing, done, led,
+  present, available, helped, helping, watched, watching, observed, observing, shadowed, did, doing, done, led,
   leading, signed, verified, authorised, closed, taught, took, talked, showed, perform, operate`);
 
 /** Before an English honorific these more often introduce a colleague than a patient. */
@@ -59,9 +66,9 @@ export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside, 
 export const COMPANION_PREPOSITIONS = createVocabulary('s, so, se');
 
 const RELATIVE_TABLE = `matka, matky, matke, matce, matkou, mama, mamka, maminka, otec, otca, otce,
-  otcom, otcem, syn, syna, synom, synem, synovi, dcéra, dcéry, dcére, dcérou, manžel*, družka,
+  otcom, otcem, syn, syna, synom, synem, synovi, dcéra, dcéry, dcére, dcérou, manžel, manžela, manželk*, manželom, manželem, manželovi, družka,
   partnerka, priateľk*, přítelkyn*, brat, bratr, vnuk, vnučk*, neter, synovec, nevesta, snacha,
-  teta, strýko, babk*, babičk*, dedko*, dědeč*, opatrovní*, pestún*, pěstoun*,
+  teta, strýko, babka, babky, babičk*, dedko, dědeč*, opatrovní*, pestún*, pěstoun*,
   otcovi, dcéru, brata, bratom, bratra, bratrem, vnuka, vnukom, vnukem, priateľ, přítel, zať, zeť,
   tatínek, rodičia, rodiče, švagr*, svokra, tchyně, sused, suseda, soused, sousedka, sesternica,
   sestřenice, bratranec, stepmother, stepfather, stepson, stepdaughter, grandma, grandad, fiancé,
@@ -120,14 +127,14 @@ export const PATIENT_PREDICATES = createVocabulary(`
 export const PERSONAL_PREDICATES = createVocabulary(`
   agree*, knows, knew, understand*, understood, wants, wishes, feels, felt, says, said, asked,
   declin*, denies, reports, lives, works, came, went, woke, slept, fell, arrived, recovered, coped,
-  will, can, who, and his, and her, aware, informed, updated,
+  will, can, who, and his, and her, aware, informed, updated, is, was, has, had,
   súhlas*, souhlas*, udáva, neguje, poučen*, informovan*, toleroval*, zvlád*, znášal*, snášel*,
   prišiel, prišla, přišel, odchádza, odchází, býva, bydlí, žije`);
 
 /** Words that can stand between a name and the word that tells its role. */
 export const AUXILIARY_WORDS = createVocabulary(`
   som, sme, jsem, jsme, dnes, dneska, včera, mi, nám, ho, ju, ji, to, bol, bola, byl, byla, je, mal, mala, měl, měla,
-  is, was, were, been, has, a, an, the, my, our, me, as, by, of, for, from, out, who, then, kindly,
+  váš, vaša, vaše, is, was, were, been, has, a, an, the, my, our, me, as, by, of, for, from, out, who, then, kindly,
   very, pleasant, fit, healthy`);
 
 export const NAME_CONJUNCTIONS = createVocabulary(`
