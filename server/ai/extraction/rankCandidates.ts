@@ -14,11 +14,18 @@ const UNRELIABLE_CONFIDENCE = 0.4;
 const EXACT_FIELDS: DraftField[] = ['date', 'durationMin', 'role'];
 
 /** Returns the first of the candidates with the highest score. */
-export function selectBest<Value>(candidates: Candidate<Value>[]): Candidate<Value> | undefined {
-  return candidates.reduce<Candidate<Value> | undefined>(
+export function selectBest<Item extends Candidate<unknown>>(candidates: Item[]): Item | undefined {
+  return candidates.reduce<Item | undefined>(
     (best, candidate) => (candidate.score > (best?.score ?? 0) ? candidate : best),
     undefined,
   );
+}
+
+/** Returns the best candidate if its score is enough to fill a field. */
+export function selectConfident<Item extends Candidate<unknown>>(
+  candidates: Item[],
+): Item | undefined {
+  return selectBest(candidates.filter(({ score }) => score >= MIN_CONFIDENCE));
 }
 
 function calculateConfidence(

@@ -15,6 +15,10 @@ export interface Token {
   startsCell: boolean;
   /** The token starts a cell, and does not continue a sentence from the line above. */
   startsBlock: boolean;
+  /** The token starts a line, and would hardly have fitted on the line above. */
+  followsFullLine?: boolean;
+  /** The token starts a line whose first letters are cut off, so its case says nothing. */
+  isCropped?: boolean;
   types: readonly TermType[];
   /** The value of a number in digits or words. */
   value?: number;
@@ -28,6 +32,9 @@ export interface Span {
 }
 
 type TokenPredicate = (token: Token, index: number) => boolean;
+
+/** The layout properties of a token that continues its cell. */
+export const MID_LINE = { startsLine: false, startsCell: false, startsBlock: false };
 
 const CLAUSE_SEPARATORS = ['.', ',', ';', '!', '?'];
 

@@ -8,7 +8,7 @@ it.each([
   [
     'an end stamped after midnight',
     `${ENGLISH_HEADER}KTS 23:42.\nOp ended 14/03/2026 00:28`,
-    undefined,
+    '2026-03-13',
   ],
   [
     'a time range after midnight',
@@ -33,7 +33,7 @@ it.each([
   [
     'an earlier progress note',
     '23 Feb - bloods, ECG\n3 Mar 2026 - he is well. Circumcision done.',
-    undefined,
+    '2026-03-03',
   ],
   [
     'an adverb before the verb',

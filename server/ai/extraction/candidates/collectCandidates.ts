@@ -1,8 +1,8 @@
-import { MIN_CONFIDENCE, type DraftField, type DraftValues } from '@shared/draft';
+import { type DraftField, type DraftValues } from '@shared/draft';
 import { findMentions } from '../mentions/findMentions';
 import { isProcedureHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
-import { selectBest } from '../rankCandidates';
+import { selectBest, selectConfident } from '../rankCandidates';
 import { hasType, sliceSpan } from '../token';
 import type { Candidate } from '../types';
 import { collectDates } from './date';
@@ -14,6 +14,7 @@ import { isProcedureRecord } from './procedureRecord';
 import { collectRoles } from './role';
 import { collectAssistants, collectOperators } from './staff';
 import { findStatedDuties } from './statedDuties';
+import { collectIntervals } from './timeIntervals';
 
 export type FieldCandidates = { [Field in DraftField]?: Candidate<DraftValues[Field]>[] };
 
@@ -21,7 +22,7 @@ export type FieldCandidates = { [Field in DraftField]?: Candidate<DraftValues[Fi
 export function collectCandidates(document: SourceDocument): FieldCandidates {
   const mentions = findMentions(document);
   const procedures = collectProcedures(document, mentions);
-  const procedure = selectBest(procedures.filter(({ score }) => score >= MIN_CONFIDENCE));
+  const procedure = selectConfident(procedures);
   const assignments = [
     ...(document.kind === 'scan' ? findLabelledStaff(document, mentions.people) : []),
     ...findStatedDuties(document, mentions),
@@ -36,13 +37,16 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
       (token) => isProcedureHead(token) && !hasType(token, 'procedure'),
     );
   const isAnaesthetic = hasType(head, 'anaestheticProcedure');
+  const intervals = collectIntervals(document, mentions);
+  const intervalStart = selectConfident(intervals)?.start;
+  const startTime = mentions.times.find(({ start }) => start === intervalStart);
   return {
-    date: collectDates(document, mentions, procedure),
+    date: collectDates(document, mentions, procedure, startTime),
     procedure: procedures,
     diagnosis: collectDiagnoses(document, mentions, procedure),
     operator: collectOperators(document, mentions, { assignments, role, procedure, isAnaesthetic }),
     assistants: collectAssistants(assignments),
-    durationMin: collectDurations(document, mentions, procedure),
+    durationMin: collectDurations(document, mentions, procedure, intervals),
     role: roles,
   };
 }

@@ -10,6 +10,7 @@ import {
   isUpperCase,
   skipBackward,
   skipForward,
+  sliceSpan,
   type Span,
   type Token,
 } from '../token';
@@ -54,6 +55,19 @@ export function startsWithUnknownSubject([first]: Token[]): boolean {
   return isUnknownWord(first) && isCapitalized(first);
 }
 
+/** In a table whose column has the `label` "Start", the row's first word says what started. */
+function findRowHeading(tokens: Token[], span: Span, label: Span): Token[] {
+  const start = skipBackward(
+    tokens,
+    span.start,
+    MAX_CONTEXT_LENGTH,
+    (_, index) => !tokens[index + 1]?.startsLine,
+  );
+  return tokens
+    .slice(start, Math.min(start + 1, span.start))
+    .filter((token) => start >= label.end && token.startsLine && hasType(token, 'otherEvent'));
+}
+
 /** Returns the words of the clause before `span`, and the label when they name no subject. */
 export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
   const { tokens, labelsByIndex } = document;
@@ -83,10 +97,24 @@ export function getContext(document: SourceDocument, mentions: Mentions, span: S
   const isNearLabel =
     value !== undefined &&
     span.start - value.start <= 2 * MAX_CONTEXT_LENGTH &&
-    tokens[start - 1]?.key !== '.';
+    tokens[start - 1]?.key !== '.' &&
+    // "Duration 25 min, then 30 min in the waiting room"
+    !(
+      words.some((word) => word.kind === 'word' && !hasType(word, 'from', 'until', 'at')) &&
+      sliceSpan(tokens, { start: value.start, end: span.start }).some(
+        (_, offset) =>
+          mentions.reservedIndexes.get(value.start + offset) ===
+          mentions.reservedIndexes.get(span.start),
+      )
+    );
   const label = start === value?.start || (isNearLabel && !hasSubject) ? value?.label : undefined;
   return {
-    types: [...(label?.types ?? []), ...words.flatMap((word) => word.types)],
+    types: [
+      ...(label?.types ?? []),
+      ...[...(label ? findRowHeading(tokens, span, label) : []), ...words].flatMap(
+        (word) => word.types,
+      ),
+    ],
     hasUnknownWord: label?.hasUnknownWord === true || words.some(isUnknownWord),
     isLabelled: label !== undefined,
     hasUnknownSubject: startsWithUnknownSubject(words),

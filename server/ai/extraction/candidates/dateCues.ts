@@ -1,7 +1,8 @@
 import type { Mentions } from '../mentions/findMentions';
-import { isNarrative } from '../pairs/valueItems';
+import { isProse } from '../pairs/valueItems';
 import {
   hasType,
+  isClauseSeparator,
   isLowerCase,
   isUnknownWord,
   isUpperCase,
@@ -65,16 +66,22 @@ export function hasPlaceholder(tokens: Token[], mention: Span): boolean {
 
 /** A placeholder beside a date belongs to the patient's sticker, not to a sentence. */
 export function isInNarrative(tokens: Token[], mention: Span): boolean {
-  return isNarrative(
-    sliceSpan(tokens, findSentence(tokens, mention)).filter(({ kind }) => kind !== 'placeholder'),
-  );
+  const sentence = findSentence(tokens, mention);
+  // "s MRCP z 28.1." dates a noun.
+  const isAttribute =
+    /^(?:zo?|ze|of)$/.test(tokens[mention.start - 1]?.key ?? '') &&
+    !hasType(tokens[mention.start - 2], 'document', 'procedure', 'method');
+  return isAttribute || isProse(sliceSpan(tokens, sentence));
 }
 
 /** Returns whether `mention` dates the note itself: "ORL 15.6.2026", "Denní záznam - 6.8.2026". */
 export function isLetterheadDate(tokens: Token[], mention: Span, context: Context): boolean {
   const lineIndex = tokens[mention.start]?.lineIndex ?? 0;
   if (hasType(context, 'document', 'institution')) return lineIndex < LETTERHEAD_LINE_COUNT;
-  return lineIndex === 0 && !isInNarrative(tokens, mention);
+  return (
+    lineIndex === 0 &&
+    !sliceSpan(tokens, findSentence(tokens, mention)).some((word) => hasType(word, 'narrative'))
+  );
 }
 
 /** "Po príprave sme 24.6. realizovali": the verb after the date outranks the cue before it. */
@@ -92,6 +99,35 @@ export function precedesPerformedVerb(tokens: Token[], { end }: Span): boolean {
   );
 }
 
+/** "I operated on this gentleman as a day case on 2 June", "Ošetření proběhlo 25. listopadu". */
+export function isInOperatingClause(tokens: Token[], mention: Span): boolean {
+  const sentence = findSentence(tokens, mention);
+  const isInClause = (token: Token): boolean =>
+    !isClauseSeparator(token) && !hasType(token, 'conjunction');
+  const words = tokens.slice(
+    skipBackward(tokens, mention.start, mention.start - sentence.start, isInClause),
+    skipForward(
+      tokens,
+      mention.end,
+      Math.min(MAX_CUE_DISTANCE, sentence.end - mention.end),
+      isInClause,
+    ),
+  );
+  const clause = { types: words.flatMap(({ types }) => types) };
+  const isOwnAction =
+    hasType(clause, 'firstPerson', 'firstPersonAuxiliary', 'pluralAuxiliary') &&
+    hasType(clause, 'performed', 'operator');
+  return (
+    !hasType(clause, 'planned', 'past') &&
+    (isOwnAction || (hasType(words[0], 'procedure', 'method') && hasType(words[1], 'narrative')))
+  );
+}
+
+/** "S:" and "NO:" head what the patient tells, and "Lab." results. */
+export function isHistorySection(tokens: Token[], label: Span): boolean {
+  return /^(?:s|to|no|subj|lab|hpi)$/.test(tokens[label.start]?.key ?? '');
+}
+
 /** "z biopsie 6.10." and "CT of 3 May" date the noun before them, unless it is the procedure. */
 export function datesOtherNoun(tokens: Token[], mention: Span, procedure: Span): boolean {
   const start = skipBackward(tokens, mention.start, MAX_CUE_DISTANCE, (token) =>
@@ -102,6 +138,29 @@ export function datesOtherNoun(tokens: Token[], mention: Span, procedure: Span):
     !tokens[start]?.startsCell &&
     !containsSpan(procedure, { start: start - 1, end: start }) &&
     (isUnknownWord(noun) || hasType(noun, 'procedureName', 'ancillary', 'condition'))
+  );
+}
+
+export function isBesideProcedure(
+  tokens: Token[],
+  mention: Span,
+  procedure: Span | undefined,
+): boolean {
+  const [line = 0, procedureLine = Infinity] = [mention, procedure].map(
+    (span) => tokens[span?.start ?? -1]?.lineIndex,
+  );
+  return Math.abs(line - procedureLine) <= 1;
+}
+
+/** A fax machine or a browser prints the date and time at the start of the first line. */
+export function isPrintStamp(tokens: Token[], { start, end }: Span): boolean {
+  const next =
+    tokens[skipForward(tokens, end + 1, 1, (token) => hasType(token, 'beforeNoon', 'afterNoon'))];
+  return (
+    start === 0 &&
+    /^\d\d?:\d\d/.test(tokens[end]?.key ?? '') &&
+    next?.startsCell === true &&
+    !next.startsLine
   );
 }
 
@@ -126,6 +185,15 @@ export function precedesTimeRange(
 ): boolean {
   const start = skipForward(tokens, end, 2, (token) => token.key === ',' || hasType(token, 'from'));
   return [start, start + 2].every((index) => reservedIndexes.get(index) === 'time');
+}
+
+/** "14.7.2026 23:20", "at 23:20 on 14 July". */
+export function isBesideTime(tokens: Token[], date: Span, time: Span | undefined): boolean {
+  if (!time) return false;
+  const [first, second] = time.start < date.start ? [time, date] : [date, time];
+  const [link, ...others] = tokens.slice(first.end, second.start);
+  if (others.length > 0 || tokens[second.start]?.startsCell || link?.startsCell) return false;
+  return !link || ['on', ','].includes(link.key) || hasType(link, 'at', 'date', 'from');
 }
 
 /** Returns whether a time between 00:00 and 03:59 follows the date. */

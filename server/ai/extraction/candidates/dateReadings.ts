@@ -56,10 +56,11 @@ function applyDocumentYear(mention: DateMention, documentDate: LocalDate | undef
 }
 
 /** "Today" in a printed document is not the day of the scan. */
-export function selectPrintedDates(dates: DateMention[]): DateMention[] {
+export function selectPrintedDates(dates: DateMention[], referenceDate: LocalDate): DateMention[] {
   const completeDates = dates.filter(({ form }) => form === 'complete');
   const documentDate = completeDates
     .flatMap(({ readings }) => getUnambiguousDate(readings) ?? [])
+    .filter((date) => date <= referenceDate)
     .sort()
     .at(-1);
   return dates

@@ -4,14 +4,14 @@ import type { Mentions } from '../mentions/findMentions';
 import { isConditionHead, isProcedureHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
-import { isIcdCode, joinItems } from '../pairs/valueItems';
+import { isIcdCode, isProse, joinItems } from '../pairs/valueItems';
 import { hasType, isClauseSeparator, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import { containsSpan, findSentence } from './context';
 import { applyCorrections } from './corrections';
 import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './conditionPhrases';
 import { isHeading, isUnknownLabelValue } from './headings';
-import { readClinicalItems, refersToPrecedingValue } from './labelledText';
+import { lacksNoun, readClinicalItems, refersToPrecedingValue } from './labelledText';
 import {
   findIntroducer,
   isGenericPhrase,
@@ -22,6 +22,7 @@ import {
 
 const SCORES = {
   postoperativeLabel: 0.97,
+  operativeLabel: 0.95,
   conclusionLabel: 0.93,
   label: 0.92,
   preoperativeLabel: 0.88,
@@ -30,14 +31,19 @@ const SCORES = {
   reasonInSentence: 0.78,
   reason: 0.76,
   icdCode: 0.74,
+  complaintLabel: 0.73,
   unknownReason: 0.72,
   presentation: 0.7,
   spokenMention: 0.68,
   otherLabel: 0.65,
   heading: 0.64,
+  finding: 0.635,
   treatedCondition: 0.62,
   unknownLabel: 0.61,
+  earlyReason: 0.63,
+  standalone: 0.62,
   incidental: 0.61,
+  earlyMention: 0.6,
   narrativeMention: 0.4,
   none: 0,
 };
@@ -47,13 +53,21 @@ const MAX_SPOKEN_DISTANCE = 45;
 function scoreDiagnosisLabel(label: Pick<Label, 'types'>): number {
   if (hasType(label, 'preoperative')) return SCORES.preoperativeLabel;
   if (hasType(label, 'diagnosis')) {
-    return hasType(label, 'postoperative', 'procedure') ? SCORES.postoperativeLabel : SCORES.label;
+    if (hasType(label, 'postoperative')) return SCORES.postoperativeLabel;
+    return hasType(label, 'procedure') ? SCORES.operativeLabel : SCORES.label;
   }
-  return hasType(label, 'indication') ? SCORES.indicationLabel : SCORES.conclusionLabel;
+  if (hasType(label, 'postoperative')) return SCORES.label;
+  if (hasType(label, 'indication')) return SCORES.indicationLabel;
+  return hasType(label, 'complaint') ? SCORES.complaintLabel : SCORES.conclusionLabel;
 }
 
 function scorePair(label: Label, value: Token[]): number {
-  if (hasType(label, 'secondary', 'past')) return SCORES.narrativeMention;
+  // "dx." at the start of a wrapped line is "dexter".
+  if (
+    hasType(label, 'secondary', 'past') ||
+    (hasType(label, 'laterality') && value[0]?.kind === 'number')
+  )
+    return SCORES.narrativeMention;
   // In "Conclusion: nephrectomy for a tumour", the diagnosis is the phrase after "for".
   const reasonIndex = value.findIndex((token) => hasType(token, 'reason'));
   const beforeReason = value.slice(0, Math.max(0, reasonIndex));
@@ -64,14 +78,18 @@ function scorePair(label: Label, value: Token[]): number {
   )
     return SCORES.none;
   const namesCondition = value.some((token) => isConditionHead(token) || isIcdCode(token));
+  if (value.length === 1 && isIcdCode(value[0])) return SCORES.otherLabel;
   if (namesCondition) return scoreDiagnosisLabel(label);
   if (!label.isDelimited && !hasType(label, 'diagnosis')) return SCORES.none;
   // A conclusion without a condition reports the outcome: "Successful PCI".
   if (!hasType(label, 'diagnosis', 'indication')) {
-    return value.some((token) => hasType(token, 'procedureName', 'procedure', 'emptyValue'))
+    return value.length === 1 ||
+      value.some((token) => hasType(token, 'procedureName', 'procedure', 'emptyValue'))
       ? SCORES.none
       : SCORES.otherLabel;
   }
+  const isStrayWord = value.length === 1 && /^\p{L}\p{Ll}{1,4}$/u.test(value[0]?.text ?? '');
+  if (isStrayWord || lacksNoun(value)) return SCORES.narrativeMention;
   return label.hasUnknownWord ? SCORES.otherLabel : scoreDiagnosisLabel(label);
 }
 
@@ -83,7 +101,11 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
     .flatMap((pair) => {
       const items = readClinicalItems(document, mentions, pair, isConditionHead);
       const { start, end } = pair.label;
-      const value = capitalizeText(joinItems(items, TEXT_LIMITS.diagnosis));
+      // In a coded list, the other diseases of the patient follow the main diagnosis.
+      const isCodedList = items.every(([first]) => isIcdCode(first) && first?.startsLine === true);
+      const value = capitalizeText(
+        joinItems(isCodedList ? items.slice(0, 1) : items, TEXT_LIMITS.diagnosis),
+      );
       return items.length > 0
         ? [{ start, end, value, score: scorePair(pair.label, items.flat()) }]
         : [];
@@ -147,7 +169,34 @@ function scorePrintedPhrase(
   // The first line names the service: "Trauma list".
   const fillsLine =
     first?.startsLine && first.lineIndex > 0 && (next?.startsLine || next?.key === '(');
-  return fillsLine && isHeading(document, phrase) ? SCORES.heading : SCORES.narrativeMention;
+  if (fillsLine && isHeading(document, phrase)) return SCORES.heading;
+  const sentence = sliceSpan(tokens, findSentence(tokens, phrase));
+  const isInLetterhead =
+    (first?.lineIndex === 0 && !isProse(sentence)) ||
+    (sentence.some((word) => hasType(word, 'institution')) && !isProse(sentence));
+  if (
+    !procedure ||
+    isInLetterhead ||
+    hasType(label, 'otherLabel') ||
+    (hasType(sliceSpan(tokens, phrase).find(isConditionHead), 'incidental') &&
+      !hasType(introducer, 'reason'))
+  )
+    return SCORES.narrativeMention;
+  const precedesProcedure = phrase.start < procedure.start;
+  if (
+    precedesProcedure &&
+    sliceSpan(tokens, { start: phrase.start - 2, end: phrase.start }).some((word) =>
+      hasType(word, 'imaging'),
+    )
+  )
+    return SCORES.finding;
+  const explainsProcedure =
+    hasType(introducer, 'reason') &&
+    (introducer?.startsLine === true || sentence.some((word) => hasType(word, 'procedure')));
+  if (explainsProcedure || (precedesProcedure && hasType(introducer, 'reason', 'presentation')))
+    return SCORES.earlyReason;
+  if (first?.startsBlock && next?.startsCell) return SCORES.standalone;
+  return precedesProcedure ? SCORES.earlyMention : SCORES.narrativeMention;
 }
 
 function scorePhrase(

@@ -1,11 +1,11 @@
 import { parseDuration } from '@shared/date';
-import { MIN_CONFIDENCE } from '@shared/draft';
 import type { DurationMention } from '../mentions/durations';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
-import { selectBest } from '../rankCandidates';
+import { selectConfident } from '../rankCandidates';
 import {
   hasType,
+  isClauseSeparator,
   isDenial,
   isUnknownWord,
   skipBackward,
@@ -16,7 +16,9 @@ import {
 import type { Candidate } from '../types';
 import { containsSpan, findSentence, getContext, isOtherEvent, type Context } from './context';
 import { applyCorrections } from './corrections';
-import { collectIntervals } from './timeIntervals';
+import { isBareRange } from './timeIntervals';
+import { namesOtherProcedure } from './dateCues';
+import { isLabelWord } from '../pairs/label';
 
 const SCORES = {
   procedureDuration: 0.95,
@@ -32,15 +34,21 @@ const MAX_CLAUSE_LENGTH = 8;
 /** "á 2 hod." The vocabulary ignores the accent that tells it from the conjunction. */
 const FREQUENCY_MARKER = /^[áàq]$/;
 
-function scoreContext(context: Context, isSpeech: boolean): number {
-  if (isOtherEvent(context)) return SCORES.none;
+function scoreContext(
+  context: Context,
+  isSpeech: boolean,
+  namesOwnProcedure = hasType(context, 'procedureName'),
+): number {
+  if (
+    isOtherEvent(context) ||
+    (!isSpeech && context.types.includes('theatre') && !hasType(context, 'procedure'))
+  )
+    return SCORES.none;
   const namesProcedure = hasType(context, 'procedure', 'method');
   const isDuration = hasType(context, 'duration');
   // "Resection time" is the time of one step.
   if (
-    isDuration
-      ? namesProcedure || hasType(context, 'procedureName')
-      : namesProcedure && hasType(context, 'time')
+    isDuration ? namesProcedure || namesOwnProcedure : namesProcedure && hasType(context, 'time')
   ) {
     return SCORES.procedureDuration;
   }
@@ -53,8 +61,11 @@ function scoreContext(context: Context, isSpeech: boolean): number {
   const isTimingLabel =
     (hasType(context, 'procedure') || (context.isLabelled && hasType(context, 'time', 'date'))) &&
     !hasType(context, 'narrative', 'procedureName', 'otherLabel', 'offset', 'stopWord');
-  return (isDuration || isTimingLabel) && !context.hasUnknownWord && !hasType(context, 'condition')
-    ? SCORES.duration
+  if (hasType(context, 'condition', 'procedureName')) return SCORES.otherDuration;
+  if ((isDuration || isTimingLabel) && !context.hasUnknownWord) return SCORES.duration;
+  // "Od vpichu po uzáver tepny 68 min"
+  return hasType(context, 'from') && hasType(context, 'start')
+    ? SCORES.standalone
     : SCORES.otherDuration;
 }
 
@@ -124,12 +135,42 @@ function isStandalone(
   // The cell on the left names another event, or is another duration.
   const leftWord =
     tokens[start]?.startsCell && !tokens[start].startsLine ? tokens[start - 1] : undefined;
-  if (hasType(leftWord, 'otherEvent', 'minuteUnit')) return false;
+  const heading =
+    tokens[start]?.startsLine && isLabelWord(tokens[start - 1])
+      ? tokens[skipBackward(tokens, start, 1, (token) => hasType(token, 'time')) - 1]
+      : leftWord;
+  if (hasType(heading, 'otherEvent', 'minuteUnit')) return false;
   if (start === sentence.start) return !words.some((word) => hasType(word, 'otherEvent'));
   const isAboutProcedure =
     (procedure !== undefined && containsSpan(sentence, procedure)) ||
     words.some((word) => hasType(word, 'operator'));
   return isAboutProcedure && isDelimiter(tokens[start - 1]) && !continuesOtherEvent(tokens, start);
+}
+
+/** "Za pol hodiny sme boli hotoví" */
+function isTimeToFinish(tokens: Token[], { start, end }: Span): boolean {
+  return (
+    ['za', 'in'].includes(tokens[start - 1]?.key ?? '') &&
+    sliceSpan(tokens, { start: start - 4, end: end + 3 }).some(({ key }) =>
+      /^(?:hotov|finished|done$)/.test(key),
+    )
+  );
+}
+
+/** Returns whether the words before `mention` name the chosen `procedure` rather than one of its steps. */
+function followsOwnProcedure(tokens: Token[], mention: Span, procedure: Span | undefined): boolean {
+  const start = skipBackward(
+    tokens,
+    mention.start,
+    MAX_CLAUSE_LENGTH,
+    (token, index) => !isClauseSeparator(token) && !tokens[index + 1]?.startsLine,
+  );
+  const words = { start, end: mention.start };
+  return (
+    sliceSpan(tokens, words).some(
+      (word) => hasType(word, 'procedureName') || word.key === 'block',
+    ) && !namesOtherProcedure(tokens, words, procedure)
+  );
 }
 
 function scoreMention(
@@ -140,10 +181,15 @@ function scoreMention(
 ): number {
   if (measuresOtherEvent(document, mention)) return SCORES.none;
   const context = getContext(document, mentions, mention);
-  const score = scoreContext(context, document.kind === 'voice');
+  const score =
+    document.kind === 'voice'
+      ? scoreContext(context, true)
+      : scoreContext(context, false, followsOwnProcedure(document.tokens, mention, procedure));
   if (document.kind === 'scan' && continuesOtherEvent(document.tokens, mention.start))
     return SCORES.none;
   if (score === SCORES.otherDuration && isStandalone(document, mention, procedure))
+    return SCORES.standalone;
+  if (score === SCORES.otherDuration && isTimeToFinish(document.tokens, mention))
     return SCORES.standalone;
   // "110 minutes in total"
   const [next, second] = document.tokens.slice(mention.end, mention.end + 2);
@@ -167,16 +213,55 @@ function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[]
         : !next.startsCell)
     )
       return [];
+    const isUnit =
+      label.types.every((type) => type === 'minuteUnit') && label.category === 'timing';
     // "Čas operácie: 10:25" is a time of day, and "Výkon: 8612" is a code.
     const isPlausible = isClockNotation
       ? hasType(label, 'time') && hasType(label, 'procedure') && /^[0-5]:/.test(number.key)
-      : hasType(label, 'procedure') &&
-        /^[1-9]\d\d?$/.test(number.key) &&
-        (hasType(label, 'time') || span.start > label.end);
+      : (hasType(label, 'procedure') || isUnit) &&
+        /^(?:0?[1-9]\d|[1-9]\d\d)$/.test(number.key) &&
+        (hasType(label, 'time', 'minuteUnit') || span.start > label.end);
     const value = parseDuration(number.key);
-    if (value === null || !(isPlausible || hasType(label, 'duration'))) return [];
-    return [{ ...span, value, score: scoreContext({ ...label, isLabelled: true }, false) }];
+    const isTimeOfDay = /^(?:0[6-9]|[12]\d):/.test(number.key);
+    if (value === null || isTimeOfDay || !(isPlausible || hasType(label, 'duration'))) return [];
+    return [
+      {
+        ...span,
+        value,
+        score:
+          isUnit && !label.hasUnknownWord
+            ? SCORES.duration
+            : scoreContext(
+                { ...label, types: [...label.types, 'duration'], isLabelled: true },
+                false,
+              ),
+      },
+    ];
   });
+}
+
+function isComparable(
+  { tokens, kind, labelsByIndex }: SourceDocument,
+  duration: Candidate<number>,
+  interval: Span,
+): boolean {
+  const distance = duration.start - interval.end;
+  if (duration.score === SCORES.standalone)
+    return distance === 0 || (distance === 1 && !tokens[duration.start]?.startsCell);
+  const label = labelsByIndex.get(duration.start)?.label;
+  const isOwnField =
+    label?.category === 'timing' &&
+    (tokens[label.start]?.startsLine === true ||
+      ![labelsByIndex.get(label.start - 1)?.label, tokens[label.start - 1]].some((heading) =>
+        hasType(heading, 'otherEvent'),
+      ));
+  return (
+    kind === 'voice' ||
+    isOwnField ||
+    (distance >= 0 &&
+      distance <= MAX_CLAUSE_LENGTH &&
+      !tokens.slice(interval.end, duration.start).some(isUnknownWord))
+  );
 }
 
 /** When the stated duration and the times disagree, every candidate is unreliable. */
@@ -184,6 +269,7 @@ export function collectDurations(
   document: SourceDocument,
   mentions: Mentions,
   procedure: Span | undefined,
+  intervals: Candidate<number>[],
 ): Candidate<number>[] {
   const withUnit = mentions.durations.map((mention) => ({
     start: mention.start,
@@ -192,19 +278,18 @@ export function collectDurations(
     score: scoreMention(document, mentions, mention, procedure),
   }));
   const stated = [...applyCorrections(document, withUnit), ...collectUnitless(document)];
-  const intervals = collectIntervals(document, mentions);
-  const [duration, interval] = [stated, intervals].map((candidates) =>
-    selectBest(candidates.filter(({ score }) => score >= MIN_CONFIDENCE)),
-  );
-  // A bare duration in a cell of its own times something else, unless it follows the times.
+  const [duration, interval] = [stated, intervals].map(selectConfident);
+  // A duration that names no procedure times something else, unless it stands beside the times or in a field.
   const isOtherCell =
-    duration?.score === SCORES.standalone &&
-    document.tokens[duration.start]?.startsCell === true &&
-    duration.start !== interval?.end;
+    duration &&
+    interval &&
+    duration.score < SCORES.procedureDuration &&
+    !isComparable(document, duration, interval);
   const isContradicted =
     duration &&
     interval &&
     !isOtherCell &&
+    (!isBareRange(interval) || Math.abs(duration.start - interval.end) <= MAX_CLAUSE_LENGTH) &&
     Math.abs(duration.value - interval.value) > MAX_DISAGREEMENT_MINUTES;
   return [...stated, ...intervals].map((candidate) =>
     isContradicted ? { ...candidate, isUnreliable: true } : candidate,

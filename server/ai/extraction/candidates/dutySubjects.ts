@@ -38,6 +38,12 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
       MAX_LINK_COUNT,
       (token, tokenIndex) =>
         isLink(token) ||
+        // "my fellow, Mr Cole, performed"
+        (token.key === ',' &&
+          state.document.kind === 'scan' &&
+          hasType(tokens[cueIndex], 'transitiveVerb') &&
+          getDuty(tokens[cueIndex]) === 'performed' &&
+          !hasType(tokens[cueIndex + 1], 'agentMarker', 'preposition')) ||
         (isApposition(tokens, cueIndex) && isDegreePart(tokens, tokenIndex)) ||
         getDuty(token) === 'performed' ||
         (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),

@@ -1,13 +1,17 @@
 import { PLACEHOLDERS } from '@shared/redaction';
-import { isNameWord, isTitle, type PersonMention } from '../mentions/people';
+import { isNameWord, isTitle, STAFF_TYPES, type PersonMention } from '../mentions/people';
 import { isProcedureHead } from '../mentions/phraseBounds';
 import { toNominativeName } from '../morphology/personalNames';
 import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
-import { isListMarker } from '../pairs/valueItems';
+import { isListMarker, isProse } from '../pairs/valueItems';
 import {
+  hasOpenParenthesis,
   hasType,
   indexSpans,
   isCapitalized,
+  isLowerCase,
+  isUnknownWord,
+  isUpperCase,
   isWrappedLineStart,
   joinTokens,
   skipBackward,
@@ -45,9 +49,18 @@ function isAbbreviatedOperator({ tokens, labelsByIndex }: SourceDocument, pair: 
   const isRepeated = labelsByIndex.get(pair.label.start - 1)?.label.category === 'procedure';
   const precedesStaff =
     nameEnd > start &&
+    next?.separator !== '-' &&
     hasType(next, 'assistant', 'otherStaff') &&
     (!next?.startsLine || isRepeated);
-  return hasType(pair.label, 'procedure') && (isTitle(tokens[start]) || precedesStaff);
+  const isInStaffList =
+    nameEnd === start + 1 && tokens[nameEnd]?.key === '/' && !isUpperCase(tokens[start]);
+  const nextLabel = labelsByIndex.get(pair.label.end)?.label;
+  const isStaffColumn =
+    nameEnd > start && nameEnd >= (pair.valueSpans[0]?.end ?? 0) && hasType(nextLabel, 'assistant');
+  return (
+    hasType(pair.label, 'procedure') &&
+    (isTitle(tokens[start]) || precedesStaff || isInStaffList || isStaffColumn)
+  );
 }
 
 /** Returns the duty of a one-letter label, unless its value is a text, as in a SOAP note. */
@@ -67,12 +80,14 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
   if (label.category !== 'staff') return getInitialDuty(document, pair);
   // "Operatér / asistent: A / B"
   const isCombined =
-    hasType(label, 'operator') &&
+    hasType(label, 'operator', 'procedure') &&
     hasType(label, 'assistant') &&
     sliceSpan(document.tokens, label).some(isSeparator);
   const duty = isCombined ? 'operator' : getDuty(label);
   if (!duty && hasType(document.tokens[label.start], 'agentMarker')) return 'doctor';
   if (duty !== 'operator') return duty;
+  // "Sedaci vedla"
+  if (hasType(label, 'otherEvent')) return 'anaesthetist';
   // A "consultant surgeon" ranks below a "resident surgeon", and both below any other surgeon.
   if (hasType(label, 'seniorDoctor')) return 'doctor';
   return hasType(label, 'degree') && !hasType(label, 'primaryRole') ? 'performed' : duty;
@@ -100,7 +115,8 @@ function getStaffTokens({ tokens, labelsByIndex }: SourceDocument, pair: Pair): 
   if (followsName) return row;
   // A redacted staff code or the rank of "Surgeon 1" can precede the name.
   const value = getValueTokens(tokens, pair);
-  return value[0]?.text === PLACEHOLDERS.id || (value[0]?.text === '1' && value[1]?.kind === 'word')
+  return value[0]?.text === PLACEHOLDERS.id ||
+    (/^(?:1|\d{3,6})$/.test(value[0]?.text ?? '') && value[1]?.kind === 'word')
     ? value.slice(1)
     : value;
 }
@@ -110,7 +126,8 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   const { label } = pair;
   const labelDuty = getLabelDuty(document, pair);
   const value = getStaffTokens(document, pair);
-  if (!labelDuty || (value[0]?.kind === 'number' && !isListMarker(value, 0))) return [];
+  const isNumbered = isListMarker(value, 0) && value[0]?.key === '1';
+  if (!labelDuty || (value[0]?.kind === 'number' && !isNumbered)) return [];
   const end = skipForward(
     value,
     0,
@@ -120,11 +137,18 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   // "Anaesthesia: General", "Operating microscope: Zeiss" and "Provedeno: ERCP" name nobody.
   const needsTitle =
     label.hasUnknownWord ||
+    hasType(label, 'institution') ||
+    value.some(
+      (token) => hasType(token, 'institution') || (!label.isDelimited && hasType(token, 'reason')),
+    ) ||
+    (label.start === 0 && !label.isDelimited) ||
     hasType(label, 'otherEvent') ||
     (labelDuty === 'performed' &&
       (language === 'en' ? !hasType(label, 'agentMarker') : value.some(isProcedureHead)));
   const entries = splitEntries(value.slice(0, end), language === 'en').filter(
-    (entry) => !needsTitle || hasTitle(entry),
+    (entry) =>
+      (!needsTitle || hasTitle(entry)) &&
+      !entry.ownRemarks.some(({ text }) => text === 'RN' && labelDuty !== 'performed'),
   );
   const rank = sliceSpan(tokens, label).map(getRank).find(Boolean);
   const unassigned = entries.filter((entry) => !getOwnDuty(entry));
@@ -148,6 +172,8 @@ function isObject(words: Token[], { titles, name }: StaffEntry, isEnglish: boole
   const surname = name.at(-1)?.text ?? '';
   return (
     hasType(preceding, 'preposition', 'reason') ||
+    (isUnknownWord(preceding) && isLowerCase(preceding)) ||
+    words.some(({ key }) => key === 'you') ||
     (!isEnglish && toNominativeName([surname], 'unknown')[0] !== surname)
   );
 }
@@ -160,14 +186,28 @@ function readNameLine(
 ): Assignment[] {
   if (line.end - line.start > MAX_STAFF_LINE_LENGTH) return [];
   const words = sliceSpan(tokens, line);
-  if (words.length > MAX_SIGNATURE_LENGTH && isWrappedLineStart(tokens, line.start)) return [];
-  if (words.some((word) => hasType(word, 'narrative', 'letter'))) return [];
+  const isInRemark = hasOpenParenthesis(
+    sliceSpan(tokens, { start: line.start - MAX_STAFF_LINE_LENGTH, end: line.start }),
+  );
+  if (isInRemark || (words.length > MAX_SIGNATURE_LENGTH && isWrappedLineStart(tokens, line.start)))
+    return [];
+  const continuesAfterName = words.some(
+    (word, index) =>
+      index > 2 &&
+      /^[\p{Ll}\d]*\.$/u.test(word.text) &&
+      !hasType(word, ...STAFF_TYPES) &&
+      /^\p{Lu}\p{Ll}*$/u.test(words[index + 1]?.text ?? '') &&
+      isLowerCase(words[index + 2]),
+  );
+  const isSentence =
+    continuesAfterName || isProse(words.slice(0, Math.max(0, words.findIndex(isTitle))));
+  if (isSentence || words.some((word) => hasType(word, 'narrative', 'letter'))) return [];
   return splitEntries(words, language === 'en').flatMap((entry) => {
     const hasShortRemarks =
       entry.remarks.filter((token) => token.kind === 'word').length <= MAX_REMARK_LENGTH;
-    const duty =
-      getOwnDuty(entry) ??
-      (isSignature && !isObject(words, entry, language === 'en') ? 'signature' : undefined);
+    const duty = getOwnDuty(entry) ?? (isSignature ? 'signature' : undefined);
+    if ((duty === 'signature' || duty === 'performed') && isObject(words, entry, language === 'en'))
+      return [];
     const isInitialed =
       /^\p{Lu}\.$/u.test(entry.name[0]?.text ?? '') &&
       entry.name[0] === words[0] &&
@@ -189,7 +229,12 @@ export function findLabelledStaff(document: SourceDocument, people: PersonMentio
   const unlabelled = lines.flatMap(({ cells }, index) =>
     cells.flatMap(({ start, end }) => {
       const label = labelsByIndex.get(end - 1)?.label;
-      if (label && (label.category === 'staff' || hasType(label, 'documentEvent', 'patient')))
+      if (
+        label &&
+        ((label.category === 'staff' && label.end > start) ||
+          hasType(label, 'documentEvent', 'patient') ||
+          (hasType(label, 'planned') && label.end > start))
+      )
         return [];
       // The last name of the cell can wrap onto the next line.
       return readNameLine(

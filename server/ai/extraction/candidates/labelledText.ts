@@ -73,6 +73,21 @@ function listClinicalTokens(
   return omitTokens(getValueTokens(tokens, pair), omitted);
 }
 
+/** Returns whether `value` has only the adjectives of a name whose noun was lost: "Acute left". */
+export function lacksNoun(value: Token[]): boolean {
+  const last = value.at(-1);
+  return (
+    value.length <= 3 &&
+    !value.some(isClinicalTerm) &&
+    value.every(
+      (token) =>
+        hasType(token, 'laterality', 'urgency') ||
+        /^(?:acute|chronic|severe|recurrent|open|stage .*|.* thickness)$/.test(token.key) ||
+        /[ýá]$/.test(last?.text ?? ''),
+    )
+  );
+}
+
 /** Returns whether the value of `pair` only says "same", "idem" or "as planned". */
 export function refersToPrecedingValue({ tokens }: SourceDocument, pair: Pair): boolean {
   const words = getValueTokens(tokens, pair).filter((token) => token.kind === 'word');

@@ -43,6 +43,12 @@ export function listPrecedingWords(
 /** Returns whether the text gives the phrase at `span` as denied, planned or past. */
 export function isNonCurrent(document: SourceDocument, mentions: Mentions, span: Span): boolean {
   const { tokens, labelsByIndex } = document;
+  const [verb, day] = tokens.slice(
+    skipForward(tokens, span.end, 1, ({ key }) => key === ','),
+    span.end + 3,
+  );
+  // "s/p hip arthroplasty, done yesterday"
+  if (hasType(verb, 'performed') && hasType(day, 'today', 'yesterday')) return false;
   const introducer = findIntroducer(tokens, span);
   if (hasType(introducer, 'negation', 'offset') && !hasType(introducer, 'at')) return true;
   // A transcript may have no sentence boundaries.
@@ -68,7 +74,9 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
         'assistant',
       ),
   );
-  if (hasType(cue, 'planned', 'past')) return true;
+  // "v minulosti podstúpila"
+  if (hasType(cue, 'planned', 'past') || (cue && hasType(words[words.indexOf(cue) - 1], 'past')))
+    return true;
   const nextIndex = skipForward(
     tokens,
     span.end,

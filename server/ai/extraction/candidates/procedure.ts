@@ -6,11 +6,11 @@ import { isProcedureHead } from '../mentions/phraseBounds';
 import type { Pair, SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { joinItems } from '../pairs/valueItems';
-import { hasType, joinTokens, sliceSpan, type Span, type Token } from '../token';
+import { hasType, isUpperCase, joinTokens, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import { containsTerm, findSentence, isShortNote } from './context';
 import { applyCorrections } from './corrections';
-import { isDocumentTitle, isHeading, isUnknownLabelValue } from './headings';
+import { isDocumentTitle, isHeading, isStandalonePhrase, isUnknownLabelValue } from './headings';
 import { readClinicalItems, refersToPrecedingValue } from './labelledText';
 import { isStatedAsPerformed, precedesReason } from './performedCues';
 import {
@@ -21,6 +21,10 @@ import {
   listPrecedingWords,
   toCandidate,
 } from './phraseCues';
+import { selectBest } from '../rankCandidates';
+import { describesCourse } from './procedureRecord';
+import { isTitle } from '../mentions/people';
+import { hasFirstPersonSubject } from './signatures';
 
 const SCORES = {
   performedLabel: 0.97,
@@ -32,15 +36,19 @@ const SCORES = {
   unknownNameUnderLabel: 0.8,
   otherLabel: 0.78,
   heading: 0.76,
+  ownAction: 0.74,
   performedSentence: 0.72,
   documentTitle: 0.71,
   spokenMention: 0.7,
   anaesthesiaLabel: 0.68,
   describedAction: 0.66,
   performedStep: 0.64,
+  standalone: 0.635,
   unknownLabel: 0.63,
   datedMention: 0.62,
   unknownName: 0.61,
+  bestAvailable: 0.6,
+  shortNoteMention: 0.55,
   narrativeMention: 0.45,
   none: 0,
 };
@@ -49,10 +57,16 @@ const PENALTIES = {
   genericTerm: 0.25,
   ancillary: 0.18,
   unspecific: 0.14,
+  step: 0.07,
   reason: 0.06,
   generic: 0.04,
   anaesthetic: 0.02,
 };
+
+const MIN_NAME_LENGTH = 9;
+/** For each word of a printed phrase: of two names with equal evidence, the fuller is the main one. */
+const WORD_BONUS = 0.001;
+const MAX_BONUS_WORD_COUNT = 3;
 const MAX_CONVERSION_LENGTH = 4;
 const ADJECTIVE_ENDING = /[áéý]$/;
 
@@ -74,11 +88,23 @@ function scoreLabel(label: Label, value: Token[]): number {
         !ADJECTIVE_ENDING.test(token.text) &&
         !hasType(token, 'urgency', 'hourUnit', 'minuteUnit', 'start', 'end'),
     );
-    const isQuantity = value[0]?.kind === 'number' || hasType(value[0], 'title', 'from');
-    return isExact && label.isDelimited && isName && !isQuantity
+    const isQuantity =
+      value[0]?.kind === 'number' || hasType(value[0], 'title', 'from', 'start', 'time');
+    // One ordinary word is more often the heading of the next column.
+    const isStrayWord =
+      value.length === 1 && !isUpperCase(value[0]) && (value[0]?.key.length ?? 0) < MIN_NAME_LENGTH;
+    return isExact && label.isDelimited && isName && !isQuantity && !isStrayWord
       ? SCORES.unknownNameUnderLabel
       : SCORES.none;
   }
+  if (value.every((token) => token.kind !== 'word' || hasType(token, 'start', 'end')) && !isExact)
+    return SCORES.none;
+  const headIndex = value.findIndex(isProcedureHead);
+  const isSentence = value
+    .slice(1, headIndex)
+    .some((token) => hasType(token, 'performed') && !hasType(token, 'actionVerb'));
+  if (isSentence || (hasType(value.at(-1), 'document') && !label.isDelimited))
+    return SCORES.shortNoteMention;
   if (!isExact) return SCORES.otherLabel;
   return hasType(label, 'performed') ? SCORES.performedLabel : SCORES.label;
 }
@@ -121,16 +147,25 @@ function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase
       hasType(word, 'admission', 'today', 'conclusion') ||
       (mentions.reservedIndexes.get(sentence.start + offset) === 'date' && word.kind === 'number'),
   );
+  if (hasFirstPersonSubject(document, phrase)) return SCORES.ownAction;
   if (isPerformed && isAboutCase) return SCORES.performedSentence;
   // Each step of a long narrative "was performed".
   if (!isShortNote(document)) return SCORES.narrativeMention;
   const hasReason = precedesReason(tokens, phrase);
-  if (isPerformed && hasReason) return SCORES.performedSentence;
+  const hasAgent = hasType(tokens[phrase.end], 'agentMarker') && isTitle(tokens[phrase.end + 1]);
+  if (
+    (isPerformed && hasReason) ||
+    (hasType(tokens[phrase.start - 1], 'procedure') && !tokens[phrase.start]?.startsLine)
+  )
+    return SCORES.performedSentence;
+  if (hasAgent && words.every(({ kind }) => kind !== 'number')) return SCORES.datedMention;
   if (isPerformed || hasReason || isLogLine(document)) return SCORES.performedStep;
+  if (isStandalonePhrase(document, phrase)) return SCORES.standalone;
+  if (hasType(tokens[phrase.end], 'institution')) return SCORES.narrativeMention;
   if (isAboutCase && findIntroducer(tokens, phrase)?.key === 'had') return SCORES.datedMention;
   return isUnknownLabelValue(document, phrase) && !isAboutCase
     ? SCORES.unknownLabel
-    : SCORES.narrativeMention;
+    : SCORES.shortNoteMention;
 }
 
 function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
@@ -153,20 +188,33 @@ function calculatePenalty({ tokens, kind }: SourceDocument, phrase: Span): numbe
   if (isTimingWord || heads.every((head) => hasType(head, 'ancillary'))) return PENALTIES.ancillary;
   if (heads.every((head) => hasType(head, 'procedure')) && kind === 'voice')
     return PENALTIES.unspecific;
+  if (kind === 'scan' && heads.every((head) => hasType(head, 'step'))) return PENALTIES.step;
   const introducer = findIntroducer(tokens, phrase);
   // "HSIL z biopsie" gives the source of the diagnosis.
   const isSource = kind === 'scan' && hasType(introducer, 'preposition');
-  if (isSource || hasType(introducer, 'reason')) return PENALTIES.reason;
+  const isPurpose =
+    kind === 'scan' &&
+    introducer?.key === 'for' &&
+    sliceSpan(tokens, { start: phrase.start - 3, end: phrase.start }).some((word) =>
+      hasType(word, 'theatre', 'afterNoon', 'beforeNoon'),
+    );
+  if (isSource || (hasType(introducer, 'reason') && !isPurpose)) return PENALTIES.reason;
   if (hasType(heads[0], 'anaestheticProcedure')) return PENALTIES.anaesthetic;
   return heads.some((head) => hasType(head, 'procedureName')) ? 0 : PENALTIES.generic;
 }
 
 function scorePhrase(document: SourceDocument, mentions: Mentions, phrase: PhraseMention): number {
-  const isInDiagnosis = document.labelsByIndex.get(phrase.start)?.label.category === 'diagnosis';
+  const label = document.labelsByIndex.get(phrase.start)?.label;
+  const isInDiagnosis = label?.category === 'diagnosis' && !hasType(label, 'conclusion');
   if (isNonCurrent(document, mentions, phrase)) return SCORES.none;
   const scoreEvidence = document.kind === 'voice' ? scoreSpokenPhrase : scorePrintedPhrase;
   const score = scoreEvidence(document, mentions, phrase) - calculatePenalty(document, phrase);
-  return isInDiagnosis ? score - PENALTIES.reason : score;
+  const wordCount = document.kind === 'scan' ? phrase.wording.split(' ').length : 0;
+  return (
+    score -
+    (isInDiagnosis ? PENALTIES.reason : 0) +
+    WORD_BONUS * Math.min(wordCount, MAX_BONUS_WORD_COUNT)
+  );
 }
 
 /** "A lap chole, but we converted to open" names no second procedure, so both parts are kept. */
@@ -203,11 +251,19 @@ export function collectProcedures(
     items.map((item) =>
       toCandidate(item, isNonCurrent(document, mentions, item) ? SCORES.none : score),
     );
-  return [
+  const candidates = [
     ...collectLabelled(document, mentions),
     ...applyCorrections(document, phrases),
     ...collectConversion(document, mentions),
     ...scoreCurrent(mentions.describedActions, SCORES.describedAction),
     ...scoreCurrent(mentions.unknownProcedures, SCORES.unknownName),
   ];
+  // A short note on the course of a procedure names it, however weak the cues around the name.
+  const best = selectBest(candidates);
+  const isBestAvailable =
+    best &&
+    document.kind === 'scan' &&
+    best.score > SCORES.shortNoteMention - PENALTIES.step &&
+    describesCourse(document);
+  return isBestAvailable ? [...candidates, { ...best, score: SCORES.bestAvailable }] : candidates;
 }

@@ -1,6 +1,7 @@
 import type { SourceDocument } from '../pairs/findPairs';
-import { isNarrative } from '../pairs/valueItems';
+import { isListMarker, isNarrative } from '../pairs/valueItems';
 import { hasType, isUpperCase, sliceSpan } from '../token';
+import { containsTerm } from './context';
 
 const TITLE_LINE_COUNT = 5;
 
@@ -14,10 +15,44 @@ function hasOtherDocumentTitle({ tokens, lines }: SourceDocument): boolean {
       next !== undefined && next.kind !== 'word' && next.lineIndex > 1 && !isUpperCase(words[0]);
     const isHeading =
       !isField &&
+      !isListMarker(words, 0) &&
       !isNarrative(words) &&
-      !words.some((word) => [':', '.'].includes(word.key) || word.kind === 'number');
+      !words.some(
+        (word) =>
+          [':', '.'].includes(word.key) || word.kind === 'number' || hasType(word, 'pathology'),
+      );
     return isHeading && words.slice(0, 3).some((word) => hasType(word, 'otherDocument'));
   });
+}
+
+/** Returns whether a field is filled in that only a finished procedure has: its end, or who did it. */
+function hasOutcomeField({ tokens, pairs }: SourceDocument): boolean {
+  return pairs.some(
+    ({ label, valueSpans: [value] }) =>
+      !hasType(label, 'planned') &&
+      (hasType(label, 'duration', 'end') && !label.hasUnknownWord
+        ? hasType(label, 'procedure') && tokens[value?.start ?? -1]?.kind === 'number'
+        : sliceSpan(tokens, label).some(
+            (word) => hasType(word, 'performed') && /la?$/.test(word.key),
+          ) && hasType(tokens[value?.start ?? -1], 'title')),
+  );
+}
+
+/** Returns whether the text has the words of a procedure's course, which a letter about one lacks. */
+export function describesCourse(document: SourceDocument): boolean {
+  return (
+    containsTerm(
+      document,
+      'operator',
+      'assistant',
+      'anaesthetist',
+      'underAnaesthesia',
+      'theatre',
+    ) ||
+    (containsTerm(document, 'condition') &&
+      containsTerm(document, 'duration', 'start') &&
+      containsTerm(document, 'minuteUnit', 'end'))
+  );
 }
 
 /**
@@ -28,13 +63,11 @@ export function isProcedureRecord(
   document: SourceDocument,
   hasProcedureEvidence: boolean,
 ): boolean {
-  const { tokens, pairs, kind } = document;
-  if (kind === 'voice')
-    return hasProcedureEvidence || tokens.some((token) => hasType(token, 'diagnosis'));
-  if (hasOtherDocumentTitle(document)) return false;
+  if (document.kind === 'voice') return hasProcedureEvidence || containsTerm(document, 'diagnosis');
+  if (hasOtherDocumentTitle(document) && !hasOutcomeField(document)) return false;
   return (
     hasProcedureEvidence ||
-    pairs.some(
+    document.pairs.some(
       ({ label }) =>
         hasType(label, 'procedure', 'operator', 'postoperative') &&
         !hasType(label, 'planned', 'past'),

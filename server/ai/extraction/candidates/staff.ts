@@ -3,11 +3,30 @@ import { splitWords } from '@shared/text';
 import type { Mentions } from '../mentions/findMentions';
 import type { PersonMention } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, isUnknownWord, skipBackward, sliceSpan, type Span } from '../token';
+import {
+  hasOpenParenthesis,
+  hasType,
+  isLowerCase,
+  isUnknownWord,
+  skipBackward,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
 import type { Candidate } from '../types';
 import { containsSpan, containsTerm, findSentence } from './context';
 import { applyCorrections } from './corrections';
 import type { Assignment, Duty } from './duty';
+import { isProcedureHead } from '../mentions/phraseBounds';
+import { findSoleDoctor } from './soleDoctor';
+import {
+  getSurname,
+  isFirstPersonAccount,
+  hasOperatorField,
+  selectSignature,
+  isNonMedicalName,
+  hasFirstPersonSubject,
+} from './signatures';
 
 /** What the other fields say about who operated. */
 export interface OperatorEvidence {
@@ -18,7 +37,14 @@ export interface OperatorEvidence {
 }
 
 const DUTY_SCORES: Record<Assignment['source'], Partial<Record<Duty, number>>> = {
-  label: { operator: 0.95, performed: 0.9, doctor: 0.74, team: 0.7, signature: 0.64 },
+  label: {
+    operator: 0.95,
+    performed: 0.9,
+    doctor: 0.74,
+    team: 0.7,
+    signature: 0.64,
+    documentEvent: 0.62,
+  },
   sentence: { operator: 0.85, performed: 0.8 },
 };
 /** The surgeon who is named on the record of a nerve block did not perform the block. */
@@ -32,8 +58,17 @@ const SCORES = {
   abbreviatedOperator: 0.8,
   companion: 0.72,
   procedureSentence: 0.68,
+
+  narrator: 0.63,
+  soleDoctor: 0.61,
+  step: 0.6,
   otherPerson: 0.4,
 };
+/** A nurse or an engineer is the operator only when a label says so and no doctor is named. */
+
+const NON_MEDICAL_PENALTY = 0.28;
+/** One word, or capitals without a title, may be the text of a neighbouring cell. */
+const BARE_NAME_PENALTY = 0.06;
 const MAX_ASSISTANT_COUNT = 8;
 const MAX_REMARK_LENGTH = 6;
 const MAX_TEAM_LINE_DISTANCE = 2;
@@ -47,6 +82,24 @@ function isSpeakerName({ tokens }: SourceDocument, person: PersonMention): boole
   const index = skipBackward(tokens, person.start, 1, (token) => token.key === ',') - 1;
   return (
     hasType(tokens[index], 'selfIntroduction', 'firstPerson') || tokens[person.end]?.key === 'here'
+  );
+}
+
+/** Matches the `words` before the name in "Performed on 6 May by" and "This was done by our registrar,". */
+function isAgentOfProcedure(words: Token[]): boolean {
+  const verbIndex = words.findIndex((word) => hasType(word, 'performed'));
+  return (
+    verbIndex !== -1 &&
+    words
+      .slice(0, verbIndex)
+      .every((word) => hasType(word, 'stopWord', 'narrative', 'article', 'procedure', 'method')) &&
+    words
+      .slice(verbIndex)
+      .slice(-4)
+      .some((word) => hasType(word, 'agentMarker')) &&
+    !words.some((word) =>
+      hasType(word, 'title', 'anaesthetist', 'assistedBy', 'patient', 'otherStaff'),
+    )
   );
 }
 
@@ -84,67 +137,76 @@ function scorePersonWithoutDuty(
     if (introducer?.key === 'op' && !person.isOblique && !tokens[person.start]?.startsLine)
       return SCORES.abbreviatedOperator;
     const isListed = labelsByIndex.get(person.start)?.label.category === 'staff';
-    return containsSpan(sentence, person) && !isListed ? SCORES.procedureSentence : 0;
+    const preceding = tokens.slice(findSentence(tokens, person).start, person.start);
+    if (
+      isAgentOfProcedure(
+        preceding.slice(preceding.findLastIndex((word) => hasType(word, 'conjunction')) + 1),
+      )
+    )
+      return SCORES.abbreviatedOperator;
+    if (
+      !containsSpan(sentence, person) ||
+      isListed ||
+      (hasType(introducer, 'companion') &&
+        introducer?.key === 'with' &&
+        isLowerCase(tokens[person.end]) &&
+        !hasType(tokens[person.end], 'preposition', 'reason'))
+    )
+      return 0;
+    const isInstrumental =
+      /(?:[oe]m|ym|ou)$/.test(tokens[person.end - 1]?.key ?? '') &&
+      !hasType(introducer, 'companion');
+    return (person.isOblique && !isInstrumental) ||
+      hasType(introducer, 'preposition', 'offset', 'reason')
+      ? SCORES.otherPerson
+      : SCORES.procedureSentence;
   }
   if (!role || isSpeakerName(document, person)) return SCORES.otherPerson;
   return isIntroduced || person.isOblique ? SCORES.companion : SCORES.procedureSentence;
 }
 
-/**
- * A signature names the operator only when it is the only one, on a form with no such field. A
- * letter must also report the procedure in the first person.
- */
-function canUseSignature(
-  document: SourceDocument,
-  assignments: Assignment[],
-  procedureSentence: Span | undefined,
-): boolean {
-  const names = new Set(
-    assignments.filter(({ duty }) => duty === 'signature').map(({ name }) => name),
-  );
-  const hasOperatorField = document.pairs.some(
-    ({ label }) =>
-      label.category === 'staff' &&
-      hasType(label, 'operator') &&
-      document.tokens[label.end - 1]?.key === ':',
-  );
-  const isFirstPerson =
-    procedureSentence !== undefined &&
-    sliceSpan(document.tokens, procedureSentence).some((token) =>
-      hasType(token, 'firstPerson', 'firstPersonAuxiliary', 'pluralAuxiliary'),
-    );
-  return (
-    names.size === 1 && !hasOperatorField && (isFirstPerson || !containsTerm(document, 'letter'))
-  );
-}
-
 /** "The intubation was performed by Dr Cho" does not name the operator of the whole procedure. */
-function isAboutStep(
+function getMaxScore(
   { tokens, kind }: SourceDocument,
   mentions: Mentions,
   assignment: Assignment,
   procedureSentence: Span | undefined,
-): boolean {
+): number {
+  if (kind !== 'scan' || assignment.source !== 'sentence') return 1;
+  const isInProcedureSentence = containsSpan(procedureSentence, assignment);
   if (
-    kind !== 'scan' ||
-    assignment.source !== 'sentence' ||
-    containsSpan(procedureSentence, assignment)
+    isInProcedureSentence &&
+    (assignment.duty === 'operator' || !hasType(tokens[assignment.start], 'actionVerb'))
   )
-    return false;
+    return 1;
   const maxCount = assignment.start - findSentence(tokens, assignment).start;
   const start = skipBackward(tokens, assignment.start, maxCount, ({ key }) => key !== ';');
   const subject = tokens
     .slice(start, assignment.start)
-    .filter((_, offset) => mentions.reservedIndexes.get(start + offset) !== 'person');
-  if (subject.some((word) => hasType(word, 'past'))) return true;
+    .filter(
+      (_, offset) =>
+        !['person', 'label'].includes(mentions.reservedIndexes.get(start + offset) ?? ''),
+    );
+  const annotatesOtherProcedure =
+    hasOpenParenthesis(subject) && subject.some((word) => hasType(word, 'procedureName'));
+  if (annotatesOtherProcedure || subject.some((word) => hasType(word, 'past', 'planned'))) return 0;
+  if (isInProcedureSentence) return SCORES.step;
   const namesProcedure = [...subject, ...tokens.slice(assignment.end, assignment.end + 2)].some(
     (word) => hasType(word, 'procedure', 'method'),
   );
-  return (
+  const isStep =
     assignment.duty === 'performed' &&
     assignment.start > start &&
-    (subject.some(isUnknownWord) || !namesProcedure)
+    (subject.some(isUnknownWord) || !namesProcedure);
+  if (!isStep) return 1;
+  const hasOtherSubject = subject.some(
+    (word) =>
+      isProcedureHead(word) ||
+      hasType(word, 'otherEvent', 'ancillary', 'narrative') ||
+      hasType(tokens[assignment.end], 'agentMarker') ||
+      / by$/.test(tokens[assignment.start]?.key ?? ''),
   );
+  return hasOtherSubject ? 0 : SCORES.step;
 }
 
 /** In "V CA (dr. Malá) provedena kardioverze", the name annotates the anaesthesia. */
@@ -159,7 +221,11 @@ function annotatesOtherEvent(
     MAX_REMARK_LENGTH,
     ({ key }) => key !== '(' && key !== ')',
   );
-  return tokens[remarkStart - 1]?.key === '(' && start < (procedure?.start ?? 0);
+  return (
+    tokens[remarkStart - 1]?.key === '(' &&
+    (start < (procedure?.start ?? 0) ||
+      hasType(tokens[remarkStart - 2], 'underAnaesthesia', 'anaesthetist'))
+  );
 }
 
 /** Returns whether operator labels in separate parts of a form name different people. */
@@ -181,14 +247,21 @@ function hasConflictingOperators({ tokens }: SourceDocument, assignments: Assign
   );
 }
 
+function calculateNamePenalty({ kind }: SourceDocument, name: string, score: number): number {
+  if (isNonMedicalName(name)) return NON_MEDICAL_PENALTY;
+  return kind === 'scan' && score > SCORES.assistants && /^\S+$|^[\p{Lu} ]+$/u.test(name)
+    ? BARE_NAME_PENALTY
+    : 0;
+}
+
 export function collectOperators(
   document: SourceDocument,
   mentions: Mentions,
   evidence: OperatorEvidence,
 ): Candidate<string>[] {
   const { assignments, role, procedure, isAnaesthetic } = evidence;
-  const assignedNames = new Set(assignments.map(({ name }) => name));
-  const people = mentions.people.filter(({ name }) => !assignedNames.has(name));
+  const assignedSurnames = new Set(assignments.map(({ name }) => getSurname(name)));
+  const people = mentions.people.filter(({ name }) => !assignedSurnames.has(getSurname(name)));
   if (role === 'operator') {
     return people
       .filter((person) => isSpeakerName(document, person))
@@ -197,25 +270,56 @@ export function collectOperators(
 
   const sentence =
     procedure && findSentence(document.tokens, { ...procedure, end: procedure.start + 1 });
+  const isFirstPerson = document.kind === 'scan' && isFirstPersonAccount(document, sentence);
   // The ward doctor writes and signs a discharge summary.
-  const excludedDuties: Duty[] = containsTerm(document, 'dischargeSummary')
-    ? ['doctor', 'signature']
-    : [];
-  if (!canUseSignature(document, assignments, sentence)) excludedDuties.push('signature');
+  const isWardReport = containsTerm(document, 'dischargeSummary') && !isFirstPerson;
+  const excludedDuties: Duty[] = isWardReport ? ['doctor'] : [];
+  if (isWardReport || hasOperatorField(document)) excludedDuties.push('signature');
+  const signature = selectSignature(document, assignments);
+  if (!isFirstPerson) excludedDuties.push('documentEvent');
   const isUnreliable = hasConflictingOperators(document, assignments);
-  const assigned = assignments
-    .filter((assignment) => !isAboutStep(document, mentions, assignment, sentence))
-    .flatMap(({ start, end, name, duty, source }) => {
-      const score =
-        (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
-      return name && score && !excludedDuties.includes(duty)
-        ? [{ start, end, value: name, score, isUnreliable }]
-        : [];
-    });
+  const assigned = assignments.flatMap((assignment) => {
+    const { start, end, name, duty, source } = assignment;
+    const dutyScore =
+      (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
+    if (
+      !name ||
+      !dutyScore ||
+      excludedDuties.includes(duty) ||
+      (duty === 'signature' && assignment !== signature)
+    )
+      return [];
+    const score = Math.min(dutyScore, getMaxScore(document, mentions, assignment, sentence));
+    return [
+      {
+        start,
+        end,
+        value: name,
+        score: score - calculateNamePenalty(document, name, score),
+        isUnreliable,
+      },
+    ];
+  });
+  const narrators = isFirstPerson
+    ? mentions.people.filter((person) => isSpeakerName(document, person))
+    : [];
+  const soleDoctor =
+    document.kind === 'scan' && !excludedDuties.includes('signature')
+      ? findSoleDoctor(document, people, procedure)
+      : undefined;
   const unassigned = people
     .filter((person) => !annotatesOtherEvent(document, person, procedure))
+    // In "Once Dr Cho had given propofol I performed", the author operates.
+    .filter(
+      (person) => !containsSpan(sentence, person) || !hasFirstPersonSubject(document, procedure),
+    )
     .map((person) => toCandidate(person, scorePersonWithoutDuty(document, person, role, sentence)));
-  return [...applyCorrections(document, assigned), ...applyCorrections(document, unassigned)];
+  return [
+    ...applyCorrections(document, assigned),
+    ...applyCorrections(document, unassigned),
+    ...narrators.map((person) => toCandidate(person, SCORES.narrator)),
+    ...(soleDoctor ? [toCandidate(soleDoctor, SCORES.soleDoctor)] : []),
+  ];
 }
 
 /** Returns one candidate: the named assistants by rank, then in the order of the text. */

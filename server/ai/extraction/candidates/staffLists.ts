@@ -54,7 +54,7 @@ function parseEntry(segment: Token[]): StaffEntry {
     segment,
     start,
     MAX_NAME_LENGTH,
-    (token) => isTitle(token) || token.key === '.',
+    (token, index) => isTitle(token) || (token.key === '.' && index > start),
   );
   // Only a title vouches for a name in lower case: "dr zubal".
   const nameEnd = skipForward(
@@ -62,7 +62,14 @@ function parseEntry(segment: Token[]): StaffEntry {
     nameStart,
     MAX_NAME_LENGTH,
     (token, index) =>
-      isNameWord(token) || (startsName(token) && hasType(segment[index - 1], 'title')),
+      isNameWord(token) ||
+      (index > nameStart && token.separator === '-') ||
+      // "Zd. Kopřiva"
+      (index === nameStart + 1 &&
+        token.key === '.' &&
+        /^\p{Lu}\p{Ll}{1,2}$/u.test(segment[nameStart]?.text ?? '') &&
+        index + 2 === segment.length) ||
+      (startsName(token) && hasType(segment[index - 1], 'title')),
   );
   const ownEnd = skipForward(
     segment,
@@ -93,7 +100,11 @@ function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean
 
 function appendRemarks(entry: StaffEntry, remarks: Token[]): void {
   entry.remarks.push(...remarks);
-  if (!remarks.some((token) => isUnknownWord(token) || token.kind === 'placeholder'))
+  const startsNextEntry = ['/', ';'].includes(remarks[0]?.key ?? '');
+  if (
+    !startsNextEntry &&
+    !remarks.some((token) => isUnknownWord(token) || token.kind === 'placeholder')
+  )
     entry.ownRemarks.push(...remarks);
 }
 
@@ -105,7 +116,10 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
     const next = value[index + 1];
     const precedesName =
       isTitle(next) ||
-      (!isEnglish && hasType(token, 'assistant') && next !== undefined && isNameWord(next));
+      (!isEnglish &&
+        hasType(token, 'assistant', 'doctor', 'operator') &&
+        next !== undefined &&
+        isNameWord(next));
     const introducesName = getDuty(token) !== undefined && precedesName && !isTitle(token);
     const continuesName = isTitle(value[index - 1]) || (token.startsLine && isNameWord(token));
     return (
@@ -129,7 +143,7 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
       previous.remarks.push(...entry.remarks);
       previous.ownRemarks.push(...entry.ownRemarks);
     } else if (isName) entries.push(entry);
-    else if (previous) appendRemarks(previous, [...entry.name, ...entry.remarks]);
+    else if (previous) appendRemarks(previous, sliceSpan(value, span));
   }
   return entries;
 }

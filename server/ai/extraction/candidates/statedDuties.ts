@@ -5,7 +5,9 @@ import {
   hasType,
   indexSpans,
   isCapitalized,
+  isClauseSeparator,
   isUnknownWord,
+  skipBackward,
   skipForward,
   type Token,
 } from '../token';
@@ -37,6 +39,18 @@ function statesDuty({ tokens, labelsByIndex }: SourceDocument, index: number): b
   const complement = tokens[findComplementIndex(tokens, index)];
   const isLightVerb = getDuty(tokens[index]) === 'performed' && hasType(complement, 'dutyNoun');
   return !isLightVerb && !hasType(tokens[index + 1], 'time');
+}
+
+/** "Narkózu viedol dr. Kos", but "pôrod viedla dr. Malá". */
+function leadsAnaesthesia(tokens: Token[], index: number): boolean {
+  if (!/^v(?:edl|iedo?l)a?$/.test(tokens[index]?.key ?? '')) return false;
+  const start = skipBackward(
+    tokens,
+    index,
+    MAX_COMPLEMENT_DISTANCE,
+    (token) => !isClauseSeparator(token),
+  );
+  return tokens.slice(start, index).some(({ key }) => /anest|narkoz|sedac|ventila|^ca$/.test(key));
 }
 
 /** "first assistant", "asistoval som ako prvý". */
@@ -115,7 +129,7 @@ export function findStatedDuties(document: SourceDocument, mentions: Mentions): 
     consumedEnd: 0,
   };
   const assignments = tokens.flatMap((token, start): Assignment[] => {
-    const duty = getDuty(token);
+    const duty = leadsAnaesthesia(tokens, start) ? 'anaesthetist' : getDuty(token);
     if (!duty || start < state.consumedEnd || !statesDuty(document, start)) return [];
     const found = findSubject(state, start);
     const subject = typeof found === 'object' ? resolveCorrectedName(state, found) : found;

@@ -12,7 +12,7 @@ interface TimedEvent extends TimeMention {
 
 const SCORES = { procedureTimes: 0.9, genericTimes: 0.8, bareRange: 0.7, none: 0 };
 const MAX_RANGE_GAP = 4;
-const MAX_EXPLANATION_LENGTH = 4;
+const MAX_EXPLANATION_LENGTH = 8;
 const MAX_LOG_LINE_LENGTH = 16;
 /** A longer interval that passes midnight or noon more probably comes from a misread time. */
 const MAX_WRAPPED_MINUTES = 10 * 60;
@@ -29,6 +29,11 @@ function createInterval(start: TimedEvent, end: TimedEvent, score: number): Cand
     score,
     isUnreliable: difference < 0 && value > MAX_WRAPPED_MINUTES,
   };
+}
+
+/** Returns whether nothing but their form says that the times of `interval` are the procedure's. */
+export function isBareRange(interval: Candidate<number>): boolean {
+  return interval.score <= SCORES.bareRange;
 }
 
 function getBoundary({ context }: TimedEvent): 'start' | 'end' | undefined {
@@ -69,10 +74,20 @@ function isRange(
   );
 }
 
+/** "An incision was made from 3:00 to 6:00" */
+function isClockPosition({ tokens, kind }: SourceDocument, ...range: TimedEvent[]): boolean {
+  return (
+    kind === 'scan' &&
+    hasType(range[0]?.context, 'narrative') &&
+    range.every(({ start, isTwelveHour }) => isTwelveHour && tokens[start]?.key.endsWith(':00'))
+  );
+}
+
 function scoreRange({ kind }: SourceDocument, { context }: TimedEvent): number {
   if (isOtherEvent(context)) return SCORES.none;
   if (hasType(context, 'procedure', 'start', 'duration', 'performed')) return SCORES.procedureTimes;
-  if (kind === 'voice' || hasType(context, 'operator')) return SCORES.genericTimes;
+  if (kind === 'voice' || hasType(context, 'operator') || context.types.at(-1) === 'time')
+    return SCORES.genericTimes;
   if (context.hasUnknownWord && !hasType(context, 'procedureName')) return SCORES.none;
   if (hasType(context, 'otherLabel', 'otherStaff')) return SCORES.none;
   return hasType(context, 'time', 'date', 'from') ? SCORES.genericTimes : SCORES.bareRange;
@@ -133,7 +148,8 @@ function getTimeContext(document: SourceDocument, mentions: Mentions, time: Time
     (token) => token.kind !== 'number' && !token.startsLine && !isClauseSeparator(token),
   );
   const words = tokens.slice(wordsStart, end);
-  if (words.some(({ key }, index) => key === ':' && index > 0)) return context;
+  if (!tokens[start]?.startsLine && words.some(({ key }, index) => key === ':' && index > 0))
+    return context;
   return {
     ...context,
     types: [...context.types, ...words.flatMap((word) => word.types)],
@@ -157,7 +173,8 @@ function listEvents(document: SourceDocument, mentions: Mentions): TimedEvent[] 
     const isBareNumber = /^\d+$/.test(key) && time.end - time.start === 1;
     const isTimed =
       key.length === 4 &&
-      (hasType(context, 'time', 'start', 'end', 'at', 'from', 'until', 'procedure') ||
+      (hasType(context, 'time', 'start', 'end', 'at', 'from', 'until', 'procedure', 'duration') ||
+        document.tokens[time.start - 1]?.key === 'out' ||
         isInDatedRange(document.tokens, mentions, time.start));
     if (document.kind === 'scan' && (isBareHour || (isBareNumber && !isTimed))) continue;
     const previous = events.at(-1);
@@ -217,6 +234,21 @@ function findFirstStep(
   return hasType(word, 'procedureName', 'procedureAction', 'procedure') ? step : undefined;
 }
 
+/** "Needle in 11:22, out 11:58" */
+function findElidedEnd(
+  { tokens }: SourceDocument,
+  events: TimedEvent[],
+  start: TimedEvent | undefined,
+): TimedEvent | undefined {
+  const next = start && events[events.indexOf(start) + 1];
+  return next &&
+    /^(?:out|off|done)$/.test(
+      tokens[skipBackward(tokens, next.start, 1, ({ key }) => key === ':') - 1]?.key ?? '',
+    )
+    ? next
+    : undefined;
+}
+
 /** Returns the minutes between the times at which the procedure started and ended. */
 export function collectIntervals(
   document: SourceDocument,
@@ -228,7 +260,9 @@ export function collectIntervals(
     const next = events[index + 1];
     if (!next || rangeEvents.has(event) || !isRange(document, mentions, event, next)) return [];
     rangeEvents.add(event).add(next);
-    return [createInterval(event, next, scoreRange(document, event))];
+    return isClockPosition(document, event, next)
+      ? []
+      : [createInterval(event, next, scoreRange(document, event))];
   });
   const singleEvents = selectProcedureEvents(
     document,
@@ -237,7 +271,16 @@ export function collectIntervals(
   const [starts = [], ends = []] = ['start', 'end'].map((boundary) =>
     selectMostSpecific(singleEvents.filter((event) => getBoundary(event) === boundary)),
   );
-  const end = ends.at(-1);
-  const start = starts[0] ?? findFirstStep(document, singleEvents, end);
+  const end = ends.at(-1) ?? findElidedEnd(document, singleEvents, starts[0]);
+  const start =
+    starts[0] ??
+    findFirstStep(document, singleEvents, end) ??
+    singleEvents.find(
+      (event) =>
+        event !== end &&
+        event.context.isLabelled &&
+        hasType(event.context, 'procedure') &&
+        hasType(event.context, 'time'),
+    );
   return start && end ? [...ranges, createInterval(start, end, SCORES.procedureTimes)] : ranges;
 }

@@ -5,7 +5,13 @@ import { splitKeys } from './phraseList';
 const MIN_AFFIX_LENGTH = 3;
 const MAX_AFFIX_LENGTH = 22;
 /** Types that add to those of a word's suffix instead of replacing them. */
-const ANNOTATION_TYPES: TermType[] = ['eponymHead', 'genericTerm', 'incidental'];
+const ANNOTATION_TYPES: TermType[] = [
+  'eponymHead',
+  'genericTerm',
+  'incidental',
+  'step',
+  'implantation',
+];
 
 interface TrieNode {
   /** Keyed by a word, a `stem*` or a `*suffix`. */
@@ -64,6 +70,18 @@ export class PhraseTrie {
 
   hasWord(key: string): boolean {
     return findChildren(this.root, key).length > 0;
+  }
+
+  /** Returns the types of the phrase of `keys` if the vocabulary spells it out. */
+  getListedTypes(...keys: string[]): TermType[] {
+    return (
+      keys.reduce<TrieNode | undefined>((node, key) => node?.children.get(key), this.root)?.types ??
+      []
+    );
+  }
+
+  getTypes(key: string): TermType[] {
+    return findChildren(this.root, key).flatMap(({ types }) => types);
   }
 
   /** Returns the longest phrase at each position. A phrase stays within one block. */

@@ -31,6 +31,14 @@ interface Action {
 export const VOCABULARIES: Record<Locale, Vocabulary> = { sk, cs, en };
 
 const MIN_INFLECTED_WORD_LENGTH = 5;
+/** A term of each key's type also has the value's. */
+const SUPERTYPES: Partial<Record<TermType, TermType>> = {
+  arrival: 'otherEvent',
+  departure: 'otherEvent',
+  sameDayEvent: 'otherEvent',
+  nonMedicalTitle: 'title',
+  closing: 'letter',
+};
 
 export function listTerms(table: TermTable): [phrase: string, type: TermType][] {
   return Object.entries(table).flatMap(([type, list]) =>
@@ -75,7 +83,13 @@ function listActions({ verbs }: Vocabulary): Action[] {
 /** Grammar and nouns come from `ownVocabularies`; labels and medical terms also from English. */
 function createLexicon(ownVocabularies: Vocabulary[]): Omit<Lexicon, 'actions'> {
   const vocabularies = [...new Set([...ownVocabularies, en])];
-  const labelTerms = vocabularies.flatMap(({ labels }) => listTerms(labels));
+  // The English verb "do" is a Slovak and Czech preposition.
+  const prepositions = ownVocabularies.flatMap(({ grammar }) =>
+    splitPhraseList(grammar.preposition),
+  );
+  const labelTerms = vocabularies
+    .flatMap(({ labels }) => listTerms(labels))
+    .filter(([phrase, type]) => type !== 'performed' || !prepositions.includes(phrase));
   const nounTerms = ownVocabularies.flatMap(({ nouns }) => listTerms(nouns ?? {}));
   const otherTerms = [
     ...ownVocabularies.map(({ grammar }) => grammar),
@@ -86,7 +100,10 @@ function createLexicon(ownVocabularies: Vocabulary[]): Omit<Lexicon, 'actions'> 
 
   const phrases = new PhraseTrie();
   addCatalog(phrases);
-  for (const [phrase, type] of [...labelTerms, ...otherTerms]) phrases.addPhrase(phrase, type);
+  for (const [phrase, type] of [...labelTerms, ...otherTerms]) {
+    phrases.addPhrase(phrase, type);
+    if (SUPERTYPES[type]) phrases.addPhrase(phrase, SUPERTYPES[type]);
+  }
   for (const [lemma, type] of nounTerms) {
     for (const { key } of listNounForms(lemma)) phrases.addPhrase(key, type);
   }
@@ -94,7 +111,8 @@ function createLexicon(ownVocabularies: Vocabulary[]): Omit<Lexicon, 'actions'> 
   const labelWords = new Map<string, TermType[]>();
   for (const [phrase, type] of labelTerms) {
     const key = toKey(phrase);
-    if (/^[a-z]+$/.test(key)) labelWords.set(key, [...(labelWords.get(key) ?? []), type]);
+    if (/^[a-z]+$/.test(key))
+      labelWords.set(key, [...(labelWords.get(key) ?? []), SUPERTYPES[type] ?? type]);
   }
 
   const abbreviations = [latinAbbreviations, ...vocabularies.map((table) => table.abbreviations)];

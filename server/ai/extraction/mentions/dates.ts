@@ -127,13 +127,17 @@ function parseDateAt(text: NormalizedText, start: number): DateMention | undefin
 /** "Sat 17.10.2026", "Tuesday, 12 May". */
 const parseDateAfterWeekday: DateParser = (text, start) => {
   const { tokens } = text;
-  if (!isUnknownWord(tokens[start]) || parseWeekdayName(tokens[start]?.key ?? '') === null)
+  const isWeekday =
+    isUnknownWord(tokens[start]) && parseWeekdayName(tokens[start]?.key ?? '') !== null;
+  if (!isWeekday && !(text.kind === 'scan' && hasType(tokens[start], 'today', 'yesterday')))
     return undefined;
   const mention = parseDateAt(
     text,
     skipForward(tokens, start + 1, 2, ({ key }) => key === ',' || key === 'the'),
   );
-  return mention && mention.form !== 'weekday' ? { ...mention, start } : undefined;
+  return mention && mention.form !== 'weekday' && !tokens[mention.start]?.startsBlock
+    ? { ...mention, start }
+    : undefined;
 };
 
 export function findDates(text: NormalizedText): DateMention[] {

@@ -1,5 +1,14 @@
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, indexSpans, sliceSpan, type Span, type Token } from '../token';
+import {
+  hasType,
+  indexSpans,
+  isCapitalized,
+  isLowerCase,
+  isUnknownWord,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
 import type { MentionKind, ReservedIndexes } from '../types';
 import { findPhrases, type PhraseMention } from './clinicalPhrases';
 import type { DateMention } from './dateMention';
@@ -31,6 +40,16 @@ function isSpecificProcedure(words: Token[]): boolean {
   const complements = words.filter((word) => !isProcedureHead(word));
   if (words.some((word) => hasType(word, 'procedureAction') && !hasType(word, 'procedure')))
     return complements.length > 0;
+  // "a Nesbit procedure"
+  const [name, head] = words.slice(-2);
+  if (
+    hasType(head, 'eponymHead') &&
+    isLowerCase(head) &&
+    isUnknownWord(name) &&
+    isCapitalized(name) &&
+    !name?.startsCell
+  )
+    return true;
   return complements.some(
     (word) =>
       hasType(word, 'modifier', 'condition') ||
@@ -46,7 +65,14 @@ function namesProcedure({ tokens, language }: SourceDocument, index: number): bo
   const isModifier =
     canModify &&
     (next?.key === 'proven' || (isConditionHead(next) && !hasType(token, 'procedureAction')));
-  return isProcedureHead(token) && !isModifier;
+  const isCompound = next?.separator === '-' && /(?:ed|ná|ný)$/.test(next.text);
+  const isGerund =
+    language === 'en' &&
+    /(?:ing|al)$/.test(token?.key ?? '') &&
+    isProcedureHead(tokens[index + 2]) &&
+    next?.kind === 'word' &&
+    !hasType(next, 'conjunction', 'preposition');
+  return isProcedureHead(token) && !isModifier && !isCompound && !isGerund;
 }
 
 /** Each kind of mention reserves its tokens from the kinds that are found after it. */
@@ -78,7 +104,14 @@ export function findMentions(document: SourceDocument): Mentions {
   const describedActions = document.kind === 'voice' ? findDescribedActions(context) : [];
   const conditions = reserveSpans(
     'phrase',
-    findPhrases(context, (index) => isConditionHead(tokens[index])),
+    findPhrases(
+      context,
+      (index) =>
+        isConditionHead(tokens[index]) &&
+        (tokens[index]?.key !== '#' ||
+          (tokens[index]?.separator === ' ' &&
+            hasType(tokens[index + 1], 'laterality', 'modifier', 'condition'))),
+    ),
   );
   return {
     dates,

@@ -3,10 +3,13 @@ import { toNominativeName, type NameAgreement } from '../morphology/personalName
 import {
   hasType,
   isCapitalized,
+  isClauseSeparator,
+  isLowerCase,
   isUnknownWord,
   isUpperCase,
   joinTokens,
   scanSpans,
+  skipBackward,
   skipForward,
   sliceSpan,
   type Span,
@@ -14,6 +17,8 @@ import {
 } from '../token';
 import type { NormalizedText, ReservedIndexes } from '../types';
 import type { TermType } from '../vocabulary/types';
+import { isGivenName } from '@shared/redaction';
+import { isLabelKeyword } from '../pairs/label';
 
 export interface PersonMention extends Span {
   /** In the nominative, with its written titles. */
@@ -22,9 +27,11 @@ export interface PersonMention extends Span {
   isOblique: boolean;
 }
 
+const MEDICAL_DEGREE = /^(?:M\.?D|D\.?O|DPM|DDS|DMD|M[UD]Dr)\.?$/;
+const TRAINING_GRADE = /^(?:[SC]T\d|IMT\d|SpR)$/;
 const MAX_TITLE_COUNT = 4;
 const MAX_NAME_LENGTH = 4;
-const STAFF_TYPES: TermType[] = [
+export const STAFF_TYPES: TermType[] = [
   'title',
   'spokenTitle',
   'operator',
@@ -38,9 +45,13 @@ const STAFF_TYPES: TermType[] = [
 
 /** Returns whether the capitalized `token` can be a part of a name. Surnames are often words. */
 export function isNameWord(token: Token): boolean {
-  if (token.kind !== 'word' || /\d/.test(token.key)) return false;
-  if (hasType(token, 'nameParticle')) return true;
-  return isCapitalized(token) && !hasType(token, 'degree', ...STAFF_TYPES);
+  if (
+    token.kind !== 'word' ||
+    /\d/.test(token.key.replace(/(?<=\p{L}{3})\d(?=\p{L})|(?<=^[ae])1$/u, ''))
+  )
+    return false;
+  if (hasType(token, 'nameParticle')) return token.text !== 'ST';
+  return /^(?:[dl0]')?\p{Lu}/u.test(token.text) && !hasType(token, 'degree', ...STAFF_TYPES);
 }
 
 export function isTitle(token: Token | undefined): boolean {
@@ -98,6 +109,7 @@ function continuesName(tokens: Token[], index: number): boolean {
   if (token.separator === '-' || hasType(previous, 'nameParticle')) return true;
   if (!isNameWord(token)) return false;
   if (/^\p{Lu}\.$/u.test(token.text) || previous?.key.length === 1) return true;
+  if (isTitle(title) && isGivenName(previous) && !isLabelKeyword(token)) return true;
   const isAcronym = isUpperCase(token) && !isUpperCase(previous);
   return isUnknownWord(token) ? !isAcronym : hasType(token, 'nameParticle', 'modifier');
 }
@@ -118,6 +130,28 @@ function isUntitledColleague({ tokens, kind, language }: NormalizedText, index: 
   );
 }
 
+/** "Priya Rao, MD", "Novák, traumatológ", "Okafor ST5", or the name below "Kind regards". */
+function isUntitledDoctor(tokens: Token[], { start, end }: Span): boolean {
+  const [previous, next] = [tokens[start - 1], tokens[end]];
+  if (next?.startsLine !== false) {
+    const closing = tokens[skipBackward(tokens, start, 1, ({ key }) => key === ',') - 1];
+    return end > start + 1 && tokens[start]?.startsLine === true && hasType(closing, 'closing');
+  }
+  const qualification = [',', '('].includes(next.key) ? tokens[end + 1] : next;
+  if (end > start + 1 && MEDICAL_DEGREE.test(qualification?.text ?? '')) return true;
+  const startsClause = tokens[start]?.startsCell === true || isClauseSeparator(previous);
+  const isSpecialist =
+    next.key === ',' &&
+    isLowerCase(qualification) &&
+    hasType(qualification, 'doctor', 'operator') &&
+    !/la?$/.test(qualification?.key ?? '');
+  return (
+    startsClause &&
+    !isUpperCase(tokens[end - 1]) &&
+    (isSpecialist || TRAINING_GRADE.test(qualification?.text ?? ''))
+  );
+}
+
 /** Returns the names of staff that start outside `reservedIndexes`. */
 export function findPeople(
   text: NormalizedText,
@@ -127,7 +161,12 @@ export function findPeople(
   return scanSpans(tokens, (start) => {
     if (isUntitledColleague(text, start)) return createPerson(text, { start, end: start + 1 });
     const nameStart = skipForward(tokens, start, MAX_TITLE_COUNT, isTitle);
-    if (nameStart === start || reservedIndexes.has(nameStart) || !startsName(tokens[nameStart]))
+    const isTitled = nameStart > start;
+    if (reservedIndexes.has(nameStart) || !startsName(tokens[nameStart])) return undefined;
+    if (
+      !isTitled &&
+      (text.kind === 'voice' || !isCapitalized(tokens[start]) || !isUnknownWord(tokens[start]))
+    )
       return undefined;
     const end = skipForward(
       tokens,
@@ -135,6 +174,10 @@ export function findPeople(
       MAX_NAME_LENGTH - 1,
       (_, index) => !reservedIndexes.has(index) && continuesName(tokens, index),
     );
-    return createPerson(text, { start, end });
+    const isTrailingTitle =
+      tokens[start - 1]?.key === ',' && tokens[nameStart]?.startsLine === true;
+    return (isTitled ? !isTrailingTitle : isUntitledDoctor(tokens, { start, end }))
+      ? createPerson(text, { start, end })
+      : undefined;
   });
 }

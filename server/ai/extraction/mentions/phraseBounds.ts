@@ -9,6 +9,7 @@ import {
   isUnknownWord,
   isUpperCase,
   skipBackward,
+  skipForward,
   type Token,
 } from '../token';
 import type { NormalizedText, ReservedIndexes } from '../types';
@@ -86,7 +87,9 @@ export function isDescriptor(
   // "L5/S1", "3-vessel"
   if (token.kind === 'punctuation')
     return ['/', '-'].includes(token.key) && token.separator === '' && next?.separator === '';
-  if (hasType(token, 'stopWord', 'narrative', 'diagnosis', 'title')) return false;
+  // The ordinal of "I. metatarzu" has the key of a conjunction.
+  if (token.text === 'I.' && context.language !== 'en') return true;
+  if (hasType(token, 'stopWord', 'narrative', 'diagnosis', 'title', 'imaging')) return false;
   if (token.separator === '-' || next?.separator === '-' || hasType(token, ...DESCRIPTIVE_TYPES))
     return true;
   const isAcronym = isUpperCase(token) && token.key.length > 1 && isLowerCase(tokens[index - 1]);
@@ -113,22 +116,31 @@ function isPremodifier(context: PhraseContext, index: number, head: Token | unde
   if (language === 'en') {
     // "anterior and lateral fasciotomies"
     if (hasType(token, 'conjunction'))
-      return hasType(tokens[index - 1], 'direction') && hasType(next, 'direction');
+      return [tokens[index - 1], next].every(
+        (word) =>
+          hasType(word, 'direction') ||
+          (isUnknownWord(word) && /(?:al|ar|ic|ous)$/.test(word?.key ?? '')),
+      );
     // "hernia repair", but not "appendicitis appendectomy".
     if (isConditionHead(token))
       return (
         hasType(next, 'procedureAction', 'condition') ||
         /^(?:excision|resection|biopsy|mesh)$/.test(next?.key ?? '')
       );
+    // "pacing wire insertion", "EUS-guided biopsy"
+    if (isProcedureHead(token) && /(?:ing|al)$/.test(token.key)) return true;
+    if (token.separator === '-' || next?.separator === '-') return true;
     return isDescriptor(context, index, head);
   }
   // A loanword is not declined: "tarzálna strip plastika".
   const isLoanword =
     isUnknownWord(token) && /[^aeiouyjm]$/.test(token.key) && isProcedureHead(next);
   const isAdjectival =
+    (isLoanword && (isCapitalized(token) || hasType(tokens[index - 1], 'performed'))) ||
     canModify((isLoanword ? tokens[index - 1] : token)?.text ?? '', head?.text ?? '') ||
     (isCapitalized(token) && POSSESSIVE_ENDING.test(token.text)) ||
     isUpperCase(token) ||
+    (hasType(token, 'laterality') && !/^v|^na/.test(token.key) && !token.text.includes('.')) ||
     next?.separator === '-' ||
     /^(?:lap|lsk|ask)$/.test(token.key);
   return isAdjectival && isDescriptor(context, index, head);
@@ -194,6 +206,21 @@ function startsNextClause({ tokens, language, kind }: PhraseContext, index: numb
   return isSerialNumber || isVerb || isNominativeAdjective || isUninflected;
 }
 
+/** "varixy pri insuficiencii", "kidney injury due to rhabdomyolysis". */
+function introducesCause(tokens: Token[], headIndex: number, index: number): boolean {
+  const causeIndex = skipForward(
+    tokens,
+    index + 1,
+    2,
+    (token) => isUnknownWord(token) || hasType(token, 'modifier'),
+  );
+  return (
+    isConditionHead(tokens[headIndex]) &&
+    hasType(tokens[index], 'cause') &&
+    isConditionHead(tokens[causeIndex])
+  );
+}
+
 /** Returns the end of the noun phrase whose head is at `headIndex`. */
 export function findPhraseEnd(context: PhraseContext, headIndex: number): number {
   const { tokens, language, reservedIndexes } = context;
@@ -205,14 +232,18 @@ export function findPhraseEnd(context: PhraseContext, headIndex: number): number
     const token = tokens[index];
     if (!token || token.startsBlock || reservedIndexes.has(index)) break;
     if (hasType(token, 'start', 'end') && reservedIndexes.get(index + 1) === 'time') break;
-    if (isProcedureHead(token) || isConditionHead(token)) {
+    const isCompound = language === 'en' && tokens[index + 1]?.separator === '-';
+    if ((isProcedureHead(token) && !isCompound) || isConditionHead(token)) {
       const start = findPhraseStart(context, index, lastHeadEnd);
       const link = tokens[skipBackward(tokens, start, 2, isLink)];
       if (!isComplement(context, headIndex, index, link && isLink(link) ? link : undefined))
         return Math.min(end, start);
       lastHeadEnd = end = index + 1;
       acceptsDescriptor = language !== 'en';
-    } else if (isLink(token) && token.separator !== '-') {
+    } else if (
+      (isLink(token) && token.separator !== '-') ||
+      introducesCause(tokens, headIndex, index)
+    ) {
       acceptsDescriptor = true;
     } else if (
       (acceptsDescriptor ||

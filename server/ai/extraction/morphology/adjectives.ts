@@ -3,7 +3,7 @@ import { toKey } from '../lexicon/phraseList';
 import { replaceEnding, type Gender } from './declension';
 
 const ENDING = /(?:eho|emu|iho|imu|ej|ou|ym|om|em|im|[yaeui])$/;
-const STEM = /..(?:n|[cstzlh]k|[aeio]v|[aeiu]t|[aiu]c|[at]l|ep)$/;
+const STEM = /^lav$|..(?:n|aci|[cstzlh]k|[aeio]v|[aeiu]t|[aiu]c|[at]l|ep)$/;
 /** Stems that nouns rarely have, for words whose ending does not show that they are adjectives. */
 const DISTINCTIVE_STEM = /(?:ick|sk|ov|[^aeiouy]n|[rvz]en|ovan)$/;
 const LONG_FINAL_SYLLABLE = /(?:[áéíóúýĺŕô]|i[aeu])[^aeiouyáéíóúý]*$/i;

@@ -4,6 +4,7 @@ import { VOCABULARIES } from '../lexicon/lexicon';
 
 const SAMPLE_LENGTH = 4000;
 const MIN_WORD_LENGTH = 2;
+const MIN_MIXED_SHARE = 0.5;
 const LANGUAGES = Object.keys(VOCABULARIES) as Locale[];
 
 /** Letters and word endings that are typical of each language. */
@@ -28,6 +29,16 @@ export function detectLanguage(text: string, defaultLanguage: Locale): Locale {
   const countEvidence = (language: Locale): number =>
     words.filter((word) => KNOWN_WORDS.get(language)?.has(word)).length +
     (sample.match(SPELLING_PATTERNS[language])?.length ?? 0) / 2;
+  // The Slovak and Czech lexicon also has the English labels that a device prints.
+  if (
+    defaultLanguage !== 'en' &&
+    countEvidence(defaultLanguage) > MIN_MIXED_SHARE * countEvidence('en')
+  ) {
+    const otherLanguage = defaultLanguage === 'sk' ? 'cs' : 'sk';
+    return countEvidence(otherLanguage) > countEvidence(defaultLanguage)
+      ? otherLanguage
+      : defaultLanguage;
+  }
   return LANGUAGES.reduce(
     (best, language) => (countEvidence(language) > countEvidence(best) ? language : best),
     defaultLanguage,

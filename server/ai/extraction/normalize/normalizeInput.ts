@@ -3,11 +3,16 @@ import type { ExtractionInput, NormalizedText } from '../types';
 import { cleanSpeech } from './cleanSpeech';
 import { detectLanguage } from './detectLanguage';
 import { joinWrappedLines } from './joinWrappedLines';
-import { joinSplitLabels, removeFieldNumbers } from './repairLabels';
 import { repairText } from './repairText';
+import { joinSplitLabels, repairMisreadWords, splitMergedWords } from './repairWords';
+import { restoreColons } from './restoreColons';
+import { restoreColumnGaps } from './restoreColumnGaps';
+import { restoreCroppedLabels } from './restoreCroppedLabels';
 import { tagNumbers } from './tagNumbers';
-import { repairMisreadWords, tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
+import { tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
 import { tokenizeText } from './tokenize';
+
+const WORD_REPAIRS = [restoreCroppedLabels, joinSplitLabels, repairMisreadWords, splitMergedWords];
 
 /** Turns the input into tokens that carry their vocabulary types and numeric values. */
 export function normalizeInput(input: ExtractionInput): NormalizedText {
@@ -23,10 +28,10 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
     // Slovak and Czech notes abbreviate freely, in lower case too.
     hasSentenceCase: !isSpeech && (language !== 'en' || /\p{Lu}\p{Ll}/u.test(text)),
   });
-  if (!isSpeech) tokens = repairMisreadWords(joinSplitLabels(tokens, lexicon), lexicon);
+  if (!isSpeech) tokens = WORD_REPAIRS.reduce((words, repair) => repair(words, lexicon), tokens);
   tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
   tokens = tagAcronyms(tokens, lexicon, isSpeech);
-  tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(removeFieldNumbers(tokens), lexicon);
-  if (!isSpeech) tokens = joinWrappedLines(tokens);
+  tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(tokens, lexicon);
+  if (!isSpeech) tokens = joinWrappedLines(restoreColumnGaps(restoreColons(tokens)));
   return { tokens, kind, language, referenceDate };
 }

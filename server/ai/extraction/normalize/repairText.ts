@@ -1,5 +1,7 @@
+import { flattenForms } from './flattenForms';
 import { flattenLayout } from './flattenLayout';
 import { COLUMN_GAP, applyRepairs, type Repair } from './repairs';
+import { separateColumns } from './separateColumns';
 
 const ICD_CODE = /^[OI]\d\d(?:\.\d{1,2})?\.?$/;
 
@@ -10,7 +12,7 @@ function repairDigits(run: string): string {
 
 const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/\r\n?|[\f\v\u2028\u2029]/g, () => '\n'],
-  [/(?<= )\|(?=\. ?(?:dx|sin)\b)/g, () => 'l'],
+  [/(?<= )\|(?=\. ?(?:dx|sin)\b)|(?<= \p{Ll}{1,12})\|(?=\p{Ll}{1,12}[ ,.\n])/gu, () => 'l'],
   [/[\t|│¦]/g, () => COLUMN_GAP],
   [/[^\S\n]/g, () => ' '],
   [/(?!\n)\p{C}/gu, () => ''],
@@ -18,6 +20,11 @@ const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/[‐‑‒–—−→]|--?>/g, () => '-'],
   [/\(s\)|(?<=\p{L}l)\/a\b/giu, () => ''],
   [/(?<=\d)h(?=\d)/g, () => ' h '],
+  [
+    /(?<![\d/])(?:(\d) )?([13])\/([24])(?= ?(?:hod|h\b|hour|hr))/g,
+    (_, whole = '0', numerator, denominator) =>
+      String(Number(whole) + Number(numerator) / Number(denominator)),
+  ],
   [/(?<=\b(?:\d?\d:|[0-2]\d)[0-5]\d)\/(?=(?:\d?\d:|[0-2]\d)[0-5]\d\b)/g, () => ' / '],
 ];
 
@@ -36,23 +43,60 @@ const LINE_BREAK_REPAIRS: Repair[] = [
   ],
 ];
 
-const OCR_REPAIRS: Repair[] = [
-  // Letter spacing: "V ý k o n".
-  [/(?<!\S)(?:[\p{L}.] ){3,40}[\p{L}.:]:?(?!\S)/gu, (word) => word.replaceAll(' ', '')],
-  // Dot leaders, rules and emphasis.
-  [/\.{3,}|\.\.(?= ?:)|_{2,}|[-=]{3,}|\*{2,}/g, () => COLUMN_GAP],
+/** "V ý k o n", or "D o b a   3 4   m i n" with its wider gaps between words. */
+function removeLetterSpacing(run: string): string {
+  const isSpaced = /\p{L} (?:[\p{L}.] ){2}[\p{L}:]|\p{Lu} \p{Ll} \p{Ll}|\d \d [.:/] \d/u.test(run);
+  return isSpaced ? run.replace(/ +/g, (gap) => (gap.length > 1 ? ' ' : '')) : run;
+}
+
+const WRAP_REPAIRS: Repair[] = [
   [/(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})/gu, () => ''],
   [/(?<=\p{Ll}{2}-)\n {0,40}(?=\p{Lu}\p{Ll}{1,20}(?![\p{L}:]))/gu, () => ''],
   // A date that wraps after its day or month.
+  [/(?<=: \p{Lu}\p{Ll}{2,9})\n(?=\d\d?, 20\d\d)/gu, () => ' '],
+  [/(?<=\d\.? \p{L}{3,9})\n(?=20\d\d[ ,.)])/gu, () => ' '],
   [/(?<=[ .]\d\d?\.)\n(?=(?:\p{Ll}{3,9} |\d\d?\. ?)?20\d\d[ ,.)])/gu, () => ' '],
+];
+
+const OCR_REPAIRS: Repair[] = [
+  // One digit in each box of a form: "2 7 0 1 2 0 2 6", "0 7 0".
+  [
+    /(?<![\d.,] {0,3})(?:\d {1,3}){4}2 {1,3}0(?: {1,3}\d){2}(?!\d)/g,
+    (run) => run.replaceAll(' ', '').replace(/(..)(..)/, '$1.$2.'),
+  ],
+  [/(?<=min[.):]{0,2} {1,9})\d {1,3}\d {1,3}\d(?!\d)/g, (run) => run.replaceAll(' ', '')],
+  [/(?<!\S)\S(?: {1,3}\S:?(?!\S)){2,120}/g, removeLetterSpacing],
+  // Dot leaders, rules and emphasis.
+  [/\.(?:[, ]{0,2}\.){2,80}|\.\.(?= ?:)|(?<=\p{Lu})\.\.|_{2,}|[-=]{3,}|\*{2,}/gu, () => COLUMN_GAP],
+  // The line on which a value is written: "_8.05_", "..23.25..". Inside a word, a column's name.
+  [/(?<=[\p{L}\d])_(?=\p{L})/gu, () => ' '],
+  [/_|(?<= )\.\.(?=\S)|(?<=\d)\.\.(?= |$)/gm, () => ''],
+  // A handwritten signature.
+  [/(?<!\S)\S{0,8}~~\S{0,8}(?!\S)/g, () => ''],
+  [/\b0(?=[FN] |'[A-Z][a-z])/g, () => 'O'],
+  // A DICOM name: "NOVAK^JAN^MUDr.".
+  [/(?<=\p{L})\^{1,3}(?=\p{L})|(?<=\p{L}{3}:)(?=[\dOl][\dO.])/gu, () => ' '],
+  // Lost spaces: "DrPell", "MUDr.JanaMalá", "start13:48".
+  [
+    /(?<=\b(?:Dr|Mr|Mrs|Ms|Miss|Prof))(?=\p{Lu}[\p{Ll}.])(?!Sc\b)|(?<=\p{Ll}{2})(?=\d\d?[:.]\d\d?[\d.])/gu,
+    () => ' ',
+  ],
+  [/(?<=Dr\.? ?\p{Lu}\p{Ll}{2,12})(?<!Mac|Fitz|Van|Del)(?=\p{Lu}\p{Ll})/gu, () => ' '],
   // The letter of an ICD code: "l63.4".
   [/(?<= )l(?=\d\d\.\d\d? \p{L}{4})/gu, () => 'I'],
   // Letters read for digits: "2O26", "l5".
   [/(?<![\p{L}\d.:/])[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairDigits],
+  [
+    /(?<![\p{L}\d])(?:[\dSB]{1,2}:[\dSB]{2}|[\dSB]{1,2}([./])[\dSB]{1,2}\1(?:20)?2[\dSB]|[\dSB]{2,3}(?= ?min))(?![\dSB])/gu,
+    (run) => run.replaceAll('S', '5').replaceAll('B', '8'),
+  ],
+  [/(?<=\d)[Ol](?= ?(?:min|rnin))/g, (letter) => (letter === 'O' ? '0' : '1')],
   [/(?<=\b[A-Z]\d\d\.\d?)O\b/g, () => '0'],
   // Digits read for letters: "k1inika", "Hospita1", "1.dx.", "0peratér".
   [/(?<=\p{L})1(?=\p{Ll}{2})|(?<=\p{Ll}{2})1(?=\p{Ll})|(?<=\p{L}{3}[ael])1\b/gu, () => 'l'],
   [/\b[1I](?=\. ?(?:dx|sin)\b)/g, () => 'l'],
+  [/(?<=\p{L}\p{Ll})11(?=\p{Ll})/gu, () => 'll'],
+  [/(?<=\p{Lu})l(?=\p{Lu}{2})|(?<=\p{Lu}{3})1(?=\p{Lu}{2})/gu, () => 'I'],
   [/(?<=\p{Lu})(?<!\d[a-d]?N)0(?=\p{Lu})|(?<![\p{L}\d.,:/-])0(?=\p{L}{4})/gu, () => 'O'],
   [/(?<=\p{L})0(?=\p{Ll}{2})|(?<=\p{Ll}{2})0(?=\p{Ll})/gu, () => 'o'],
   [/(?<=\p{Ll}{2})6(?=\p{Ll}{2})/gu, () => 'ó'],
@@ -60,6 +104,7 @@ const OCR_REPAIRS: Repair[] = [
   // Similar glyphs: "disIocation", "CIosed", "lll. st.", "vl'avo", "Dg,:".
   [/(?<=\p{L}\p{Ll})(?<!Ma?c)I(?![\p{Lu}\d])|(?<=\b[A-HJ-NP-Z])I(?=\p{Ll}{2})/gu, () => 'l'],
   [/(?<=\b[Dd])l(?=agn)/g, () => 'i'],
+  [/(?<![\p{L}'])l(?=[nms][bcdfgjptv]\p{Ll}{3})|(?<=\d\. )l(?=\. 20\d\d)/gu, () => 'I'],
   [/(?<= )(?:lll?|l[VX]|Vlll?)(?=[., ])/g, (numeral) => numeral.replaceAll('l', 'I')],
   [/l'(?=[aou]\p{Ll})/gu, () => 'ľ'],
   [/(?<=\p{L}),(?=:)/gu, () => '.'],
@@ -68,12 +113,26 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<!\p{L})rn(?=\p{Ll})|rn(?=[bp])(?<= \p{Ll}{3,20})/gu, () => 'm'],
 ];
 
+/** For a page on which OCR lost many spaces: "Výkon:CystoskopieDélka:8min". */
+const SPACING_REPAIRS: Repair[] = [
+  [
+    /(?<=\p{Ll}{2}[,.]?)(?<!\bMac)(?=\p{Lu})|(?<=\p{L},)(?=\p{L})|(?<=\p{Ll}{3})(?=\d)/gu,
+    () => ' ',
+  ],
+];
+const MIN_LOST_SPACE_COUNT = 4;
+
+function hasLostSpaces(text: string): boolean {
+  return (text.match(/\p{L}[,:]\p{L}/gu)?.length ?? 0) >= MIN_LOST_SPACE_COUNT;
+}
+
 /** "11. 3. 2026", "2. 5, 2024" and "17 / 11 / 26" become one token. */
 const DATE_REPAIRS: Repair[] = [
   // The formats of exported records: "2026-03-16T08:35", "20260316", "16MAR2026".
+  [/(?<=\d(?:st|nd|rd|th)? [A-Z][a-z]{2,8} )'(?=\d\d\b)/g, () => '20'],
   [/(?<=\d{4}-\d\d-\d\d)T(?=\d\d:)/g, () => ' '],
   [/\b(20[1-3]\d)(0[1-9]|1[0-2])([0-3]\d)\b/g, (_, year, month, day) => `${year}-${month}-${day}`],
-  [/\b(\d\d)([A-Za-z]{3})(20\d\d)\b/g, (_, day, month, year) => `${day} ${month} ${year}`],
+  [/\b(\d\d)([A-Za-z]{3})((?:20)?\d\d)\b/g, (_, day, month, year) => `${day} ${month} ${year}`],
   [
     /(?<![\d.,:/-])\d\d? ?([/-]) ?\d\d? ?\1 ?(?:20)?\d\d(?![\d:/-])/g,
     (date) => date.replaceAll(' ', ''),
@@ -95,9 +154,7 @@ export function repairText(text: string, isOcrOutput: boolean): string {
     .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
   const uniform = applyRepairs(composed, TYPOGRAPHY_REPAIRS);
   if (!isOcrOutput) return applyRepairs(uniform, DATE_REPAIRS);
-  return applyRepairs(flattenLayout(uniform), [
-    ...LINE_BREAK_REPAIRS,
-    ...OCR_REPAIRS,
-    ...DATE_REPAIRS,
-  ]);
+  const repaired = applyRepairs(flattenLayout(uniform), [...LINE_BREAK_REPAIRS, ...OCR_REPAIRS]);
+  const spaced = applyRepairs(repaired, hasLostSpaces(repaired) ? SPACING_REPAIRS : []);
+  return applyRepairs(separateColumns(flattenForms(spaced)), [...WRAP_REPAIRS, ...DATE_REPAIRS]);
 }

@@ -2,6 +2,9 @@ export type Repair = [pattern: RegExp, replace: (match: string, ...groups: strin
 
 export const COLUMN_GAP = '   ';
 
+/** Typists put two spaces after punctuation. */
+export const CELL_GAP = /(?<![.,: ]) {2,}| {3,}/;
+
 export function applyRepairs(text: string, repairs: Repair[]): string {
   return repairs.reduce((repaired, [pattern, replace]) => repaired.replace(pattern, replace), text);
 }

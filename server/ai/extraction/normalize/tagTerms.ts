@@ -1,6 +1,5 @@
 import { distance } from 'fastest-levenshtein';
 import type { Lexicon } from '../lexicon/lexicon';
-import { toKey } from '../lexicon/phraseList';
 import {
   hasType,
   isCapitalized,
@@ -17,40 +16,16 @@ const MIN_FUZZY_LENGTH = 5;
 const MIN_TWO_EDIT_LENGTH = 8;
 const MAX_LABEL_WORD_COUNT = 3;
 const MIN_SPOKEN_ACRONYM_LENGTH = 3;
-const MAX_WORD_LENGTH = 30;
-const MISREAD_GLYPHS: [misread: RegExp, glyph: string][] = [
-  // "Pokorná" and "odborná" are not tumours in "-oma".
-  [/rn(?!á$|(?<=^\p{Lu}.*)a$)/gu, 'm'],
-  [/(?<=.{3})cl/g, 'd'],
-  [/(?<=.{3}[cmstz])l(?=[aes]$|on$)/g, 'i'],
-];
-
-/** Returns the spellings of `word` with one of its `MISREAD_GLYPHS` replaced. */
-function listRespellings(word: string): string[] {
-  return MISREAD_GLYPHS.flatMap(([pattern, glyph]) =>
-    Array.from(
-      word.matchAll(pattern),
-      ({ 0: misread, index }) => word.slice(0, index) + glyph + word.slice(index + misread.length),
-    ),
-  );
-}
-
-/** Replaces a glyph that OCR misread, where that makes an unknown word a known one. */
-export function repairMisreadWords(tokens: Token[], { phrases }: Lexicon): Token[] {
-  return tokens.map((token) => {
-    const respellings = token.text.length > MAX_WORD_LENGTH ? [] : listRespellings(token.text);
-    if (respellings.length === 0 || phrases.hasWord(token.key)) return token;
-    const text = respellings.find((respelling) => phrases.hasWord(toKey(respelling)));
-    return text ? { ...token, text, key: toKey(text) } : token;
-  });
-}
-
 /** Merges the longest vocabulary phrase at each position into one token with its types. */
 export function tagPhrases(tokens: Token[], { phrases }: Lexicon): Token[] {
   const matches = phrases.findMatches(tokens);
   return mergeSpans(
     tokens,
-    matches.map(({ start, end, types }) => ({ start, end, properties: { types } })),
+    matches.map(({ start, end, types }) => {
+      // Without accents, "zadní" (posterior) would be a form of "žádný" (none).
+      const isPosterior = end === start + 1 && /^zadn(?![ey]$)/i.test(tokens[start]?.text ?? '');
+      return { start, end, properties: { types: isPosterior ? (['modifier'] as const) : types } };
+    }),
   );
 }
 
@@ -91,7 +66,9 @@ function findAbbreviatedLabelTypes(key: string, { labelWords }: Lexicon): TermTy
 
 function inferLabelTypes(key: string, mayBeAbbreviated: boolean, lexicon: Lexicon): TermType[] {
   const types = mayBeAbbreviated ? findAbbreviatedLabelTypes(key, lexicon) : [];
-  return types.length > 0 ? types : findSimilarLabelTypes(key, lexicon);
+  if (types.length > 0) return types;
+  // "Chirurgie" is a department, not a misread "chirurg".
+  return /(?:urg|log)i[ae]$/.test(key) ? [] : findSimilarLabelTypes(key, lexicon);
 }
 
 function isInLabelPosition(tokens: Token[], index: number): boolean {

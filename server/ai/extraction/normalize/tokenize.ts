@@ -9,7 +9,10 @@ const PLAIN_NUMBER = /^(\d+(?:[.,]\d+)?)([a-z]{2})?$/i;
 const TIMESTAMP = /^\d\d?[:./]?\d\d/;
 const MAX_REMARK_LENGTH = 4;
 const MIN_COLUMN_GAP = 2;
-const MIN_FULL_LINE_LENGTH = 60;
+/** A line of this length is full on a page of any width. */
+const FULL_LINE_LENGTH = 60;
+const MIN_PAGE_WIDTH = 28;
+const MIN_FULL_LINE_SHARE = 0.78;
 
 export interface TokenizerOptions {
   abbreviations: ReadonlySet<string>;
@@ -27,7 +30,7 @@ function getTokenKind([, placeholder, number, word]: RegExpExecArray): Token['ki
 function includesPeriod(token: Token, following: string, options: TokenizerOptions): boolean {
   if (token.kind === 'number') {
     const isDayAndMonth = /^\d\d?\.\d\d?$/.test(token.text);
-    return isDayAndMonth || (/^\d\d?$/.test(token.text) && /^ *[\p{L}\d]/u.test(following));
+    return isDayAndMonth || (/^\d\d?$/.test(token.text) && /^ *[-,]? ?[\p{L}\d]/u.test(following));
   }
   if (token.kind !== 'word' || token.text.endsWith('.')) return false;
   if (/^(?:.|[ivx]{2,4})$/.test(token.key) || options.abbreviations.has(token.key)) return true;
@@ -78,9 +81,19 @@ function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions
   return tokens;
 }
 
-function isFullLine(line: Token[]): boolean {
+function measureLine(line: Token[]): number {
   const last = line.at(-1);
-  return last !== undefined && last.column + last.text.length >= MIN_FULL_LINE_LENGTH;
+  return last ? last.column + last.text.length : 0;
+}
+
+/** Returns the ninth decile of the line lengths. The longest line may be a fax header. */
+function estimatePageWidth(lines: Token[][]): number {
+  const lengths = lines.map(measureLine).sort((first, second) => second - first);
+  return Math.max(
+    MIN_PAGE_WIDTH,
+    lengths[Math.floor(lengths.length / 10)] ?? 0,
+    (lengths[0] ?? 0) / 2,
+  );
 }
 
 /** Returns whether `line` continues the running text of `previousLine`. */
@@ -91,22 +104,34 @@ function isWrapped(previousLine: Token[], line: Token[]): boolean {
   const isLogEntry = [previousLine, line].every(([first]) => TIMESTAMP.test(first?.key ?? ''));
   if (previousLine.length === 0 || startsWithField || isLogEntry) return false;
   if (isLowerCase(line[0]) || hasOpenParenthesis(previousLine)) return true;
+  // The last sentence of the line above, or what follows its label.
+  const tail = previousLine.slice(previousLine.findLastIndex(({ key }) => key === ':') + 1);
+  const lowerCaseCount = tail.filter(isLowerCase).length;
   const isProse =
-    previousLine.filter(isLowerCase).length * 3 >
-      previousLine.filter(({ kind }) => kind === 'word').length &&
-    !previousLine.some(({ key }) => key === ':');
+    lowerCaseCount * 3 > tail.filter(({ kind }) => kind === 'word').length &&
+    (tail.length === previousLine.length || tail.some(({ key }) => key === '.'));
   // A short line that ends no sentence is a heading or a signature.
   const isRunningText =
-    isFullLine(line) ||
+    measureLine(line) >=
+      Math.min(FULL_LINE_LENGTH, measureLine(previousLine) * MIN_FULL_LINE_SHARE) ||
+    (previousLine[0]?.startsBlock === false &&
+      line[0]?.kind === 'number' &&
+      !TIMESTAMP.test(line[0].key.replace(/^\d{4}$/, ''))) ||
     line.some(({ key }) => key === '.') ||
     line.at(-1)?.text.endsWith('.') === true;
-  return isProse && isFullLine(previousLine) && isRunningText;
+  const followsFullLine =
+    line[0]?.followsFullLine === true || measureLine(previousLine) >= FULL_LINE_LENGTH;
+  return isProse && followsFullLine && isRunningText;
 }
 
 export function tokenizeText(text: string, options: TokenizerOptions): Token[] {
   const lines = text.split('\n').map((line, lineIndex) => tokenizeLine(line, lineIndex, options));
+  const fullLineLength = MIN_FULL_LINE_SHARE * estimatePageWidth(lines);
   lines.forEach((line, index) => {
-    if (line[0] && isWrapped(lines[index - 1] ?? [], line)) line[0].startsBlock = false;
+    const [[first], previousLine = []] = [line, lines[index - 1]];
+    if (!first) return;
+    first.followsFullLine = measureLine(previousLine) + 1 + first.text.length >= fullLineLength;
+    first.startsBlock = !isWrapped(previousLine, line);
   });
   return lines.flat();
 }

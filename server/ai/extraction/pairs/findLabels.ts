@@ -1,4 +1,5 @@
 import {
+  hasOpenParenthesis,
   hasType,
   indexSpans,
   isCapitalized,
@@ -8,12 +9,15 @@ import {
   scanSpans,
   skipBackward,
   skipForward,
+  sliceSpan,
   type Token,
 } from '../token';
 import { createLabel, isLabelKeyword, isLabelWord, skipQualifier, type Label } from './label';
+import { isNarrative } from './valueItems';
 
 const MAX_LABEL_LENGTH = 7;
 const MAX_REMARK_LENGTH = 6;
+const MAX_LINE_LENGTH = 24;
 const MAX_UNKNOWN_LABEL_LENGTH = 3;
 
 /** "1. asistent", "II. asistence", "Assistant 2". */
@@ -130,8 +134,18 @@ function startsValue(label: Label, first: Token, next: Token, hasCapitals: boole
 function continuesLabel(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || token.startsCell) return false;
+  // The last word of "Date of block" or "Datum implantace" need not be a label word.
+  const endsDateLabel =
+    token.kind === 'word' &&
+    (tokens[index - 1]?.key === 'of' || hasType(tokens[index - 1], 'date')) &&
+    !next?.startsLine;
   if (!next || next.startsCell)
-    return isLabelPart(token) || isRank(token) || hasType(token, 'from', 'until');
+    return (
+      endsDateLabel ||
+      isLabelPart(token) ||
+      isRank(token) ||
+      hasType(token, 'from', 'until', 'minuteUnit')
+    );
   // In "Výkon Operačná hysteroskopia", the value starts with a label word.
   const isValueStart = isCapitalized(token) && isLowerCase(next) && !isLabelWord(next);
   return (
@@ -151,19 +165,38 @@ function skipRemarkForward(tokens: Token[], start: number): number {
   return tokens[end]?.key === ')' ? end + 1 : start;
 }
 
-/** "Od", "Do" and "By" are labels only when they fill a cell. */
+/** "Od", "Do", "By", "For" and "Min." are labels only when they fill a cell. */
 function isPrepositionLabel(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   return (
-    (hasType(token, 'from') || (hasType(token, 'until', 'agentMarker') && isCapitalized(token))) &&
+    (hasType(token, 'from') ||
+      (hasType(token, 'until', 'agentMarker', 'reason', 'minuteUnit') && isCapitalized(token))) &&
     token?.startsCell === true &&
-    tokens[index + 1]?.startsCell === true
+    tokens[skipForward(tokens, index + 1, 1, ({ key }) => key === '.')]?.startsCell === true
+  );
+}
+
+/** Returns whether the line above `start` leaves a sentence open. A note in lower case has none. */
+function continuesSentence(tokens: Token[], start: number): boolean {
+  const lineStart =
+    skipBackward(tokens, start, MAX_LINE_LENGTH, ({ startsLine }) => !startsLine) - 1;
+  const line = sliceSpan(tokens, { start: lineStart, end: start });
+  return (
+    hasType(tokens[start + 1], 'agentMarker') ||
+    hasOpenParenthesis(line) ||
+    (line.at(-1)?.key !== '.' &&
+      (isNarrative(line.filter(({ kind }) => kind === 'word')) ||
+        line.some((token, index) => token.key === '.' && isCapitalized(line[index + 1]))))
   );
 }
 
 function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
   if (isPrepositionLabel(tokens, start))
-    return createLabel(tokens, { start, end: start + 1 }, true);
+    return createLabel(
+      tokens,
+      { start, end: skipForward(tokens, start + 1, 1, ({ key }) => key === '.') },
+      true,
+    );
   const first = tokens[start];
   if (!first?.startsCell || !isLabelPart(first)) return undefined;
   if (tokens[start - 1]?.key === ':' && !first.startsLine) return undefined;
@@ -171,24 +204,19 @@ function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefin
     continuesLabel(tokens, index),
   );
   if (!tokens.slice(start, wordsEnd).some(isLabelKeyword)) return undefined;
-  let end = skipRemarkForward(
+  const end = skipRemarkForward(
     tokens,
     isCapitalized(first) ? skipQualifier(tokens, wordsEnd) : wordsEnd,
   );
-  // OCR reads a colon as a period.
-  const following = tokens[end + 1];
-  const isMisreadColon = following?.startsCell
-    ? isUpperCase(first)
-    : first.startsLine &&
-      isCapitalized(first) &&
-      hasType(first, 'procedure', 'diagnosis', 'operator', 'date');
-  if (tokens[end]?.key === '.' && isMisreadColon) end += 1;
+
   const next = tokens[end];
   if (!next || next.startsCell) {
     const isWrappedWord = first.startsLine && isLowerCase(first) && next?.startsLine !== false;
     return isWrappedWord ? undefined : createLabel(tokens, { start, end }, true);
   }
   if (['-', ';', '='].includes(next.key)) return createLabel(tokens, { start, end: end + 1 }, true);
+  if (isLowerCase(first) && first.followsFullLine && continuesSentence(tokens, start))
+    return undefined;
   const label = createLabel(tokens, { start, end }, false);
   return startsValue(label, first, next, !isLowerCase(tokens[0])) ? label : undefined;
 }

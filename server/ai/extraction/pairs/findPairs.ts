@@ -1,10 +1,12 @@
+import { isProcedureHead, isConditionHead } from '../mentions/phraseBounds';
 import { hasType, indexSpans, skipForward, sliceSpan, type Span, type Token } from '../token';
 import type { NormalizedText } from '../types';
 import { findLabels } from './findLabels';
-import { isLabelKeyword, type Label } from './label';
-import { readLabelBlock } from './labelBlocks';
+import { isLabelKeyword, type Label, type LabelCategory } from './label';
+import { getSoleLabel, readLabelBlock } from './labelBlocks';
 import { splitLines, startsWithLabel, type Line } from './lines';
 import { readHeaderRow, type Cell } from './tables';
+import { isNarrative } from './valueItems';
 import { collectWrappedValue } from './wrappedValues';
 
 export interface Pair {
@@ -24,6 +26,8 @@ export interface SourceDocument extends NormalizedText {
 /** A line with more labels is running text, whose values do not wrap. */
 const MAX_WRAPPING_LABEL_COUNT = 4;
 const MAX_VALUE_LENGTH = 400;
+const MIN_BLOCK_LENGTH = 3;
+const MAX_NAME_LENGTH = 16;
 const FIELD_TYPES = ['operator', 'assistant', 'anaesthetist', 'duration', 'diagnosis'] as const;
 
 /** The second label has no colon in "Diagnóza Hematóm Sála 4" and in "Výkon: TURP, operatér Kos". */
@@ -57,7 +61,20 @@ function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell
   const [line, nextLine] = lines.slice(rowIndex, rowIndex + 2);
   if (!line) return [];
   return line.labels.map((label, index) => {
-    const isAbove = label.end === line.end && index === 0 && nextLine && !startsWithLabel(nextLine);
+    const isLogEntry =
+      label.start > line.start && /^\d\d?[:.]\d\d$/.test(tokens[line.start]?.key ?? '');
+    const isHeading =
+      !isLogEntry &&
+      (index === 0 ||
+        (label.category === 'timing' &&
+          nextLine?.cells.length === 1 &&
+          tokens[label.end - 1]?.key === ':'));
+    // The line below a block of labels is the value of its first label.
+    const endsBlock =
+      rowIndex >= MIN_BLOCK_LENGTH &&
+      lines.slice(rowIndex - MIN_BLOCK_LENGTH, rowIndex).every(getSoleLabel);
+    const isAbove =
+      label.end === line.end && isHeading && !endsBlock && nextLine && !startsWithLabel(nextLine);
     const available = isAbove
       ? { start: nextLine.start, end: nextLine.labels[0]?.start ?? nextLine.end }
       : { start: label.end, end: line.labels[index + 1]?.start ?? line.end };
@@ -66,12 +83,42 @@ function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell
   });
 }
 
+/** "Performed" and "Operation of 8 July" can head a procedure, and "Condition" a diagnosis. */
+function resolveCategory(tokens: Token[], { label, value }: Cell): LabelCategory {
+  const end = skipForward(
+    tokens,
+    value.start,
+    Math.min(MAX_NAME_LENGTH, value.end - value.start),
+    ({ key }) => key !== '.' && key !== ',',
+  );
+  const words = tokens.slice(value.start, end);
+  if (isNarrative(words) || hasType(words[0], 'title')) return label.category;
+  const isDatedHeading =
+    label.category === 'timing' &&
+    label.types[0] === 'procedure' &&
+    hasType(label, 'date') &&
+    words.some(({ key }) => key === ':');
+  const isVerb =
+    label.category === 'staff' &&
+    hasType(label, 'performed') &&
+    !hasType(label, 'agentMarker', 'operator');
+  if ((isDatedHeading || isVerb) && words.some(isProcedureHead)) return 'procedure';
+  return label.category === 'other' && hasType(label, 'complaint') && words.some(isConditionHead)
+    ? 'diagnosis'
+    : label.category;
+}
+
 function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
   const pairs = new Map<Label, Pair>();
   const addCells = (cells: Cell[], canWrap: (cell: Cell) => boolean): void => {
     for (const cell of cells.filter(({ label }) => !pairs.has(label))) {
-      const valueSpans = canWrap(cell) ? collectWrappedValue(tokens, lines, cell) : [cell.value];
-      pairs.set(cell.label, { label: cell.label, valueSpans });
+      const label = { ...cell.label, category: resolveCategory(tokens, cell) };
+      const ownsNextLine =
+        canWrap(cell) || (label.category === 'procedure' && cell.label.category !== 'procedure');
+      pairs.set(cell.label, {
+        label,
+        valueSpans: collectWrappedValue(tokens, lines, { ...cell, label }, ownsNextLine),
+      });
     }
   };
   lines.forEach(({ labels }, rowIndex) => {
@@ -102,5 +149,12 @@ export function findPairs(text: NormalizedText): SourceDocument {
 }
 
 export function getValueTokens(tokens: Token[], pair: Pair): Token[] {
-  return pair.valueSpans.flatMap((span) => sliceSpan(tokens, span)).slice(0, MAX_VALUE_LENGTH);
+  return pair.valueSpans
+    .flatMap((span, spanIndex) =>
+      // A wrapped table cell starts a line of its column.
+      sliceSpan(tokens, span).map((token, offset) =>
+        spanIndex > 0 && offset === 0 && !token.startsLine ? { ...token, startsLine: true } : token,
+      ),
+    )
+    .slice(0, MAX_VALUE_LENGTH);
 }

@@ -17,8 +17,9 @@ const LABEL_TYPES = Object.keys(en.labels) as TermType[];
 
 /** The first category with a type that the label has applies. */
 const CATEGORY_TYPES: [LabelCategory, TermType[]][] = [
-  ['timing', ['date', 'time', 'duration', 'start', 'end', 'from']],
+  ['timing', ['date', 'time', 'start', 'end', 'from', 'minuteUnit']],
   ['diagnosis', ['diagnosis', 'indication', 'conclusion']],
+  ['timing', ['duration']],
   ['staff', ['assistant', 'team', 'doctor', 'seniorDoctor', 'supervisor', 'otherStaff']],
   ['staff', ['signature', 'agentMarker']],
   ['other', ['otherLabel', 'document', 'documentEvent', 'preoperative', 'postoperative']],
@@ -27,7 +28,7 @@ const CATEGORY_TYPES: [LabelCategory, TermType[]][] = [
   ['staff', ['anaesthetist', 'performed']],
 ];
 
-export function isLabelWord(token: Token | undefined): boolean {
+export function isLabelWord(token: Pick<Token, 'types'> | undefined): boolean {
   return hasType(token, ...LABEL_TYPES);
 }
 
@@ -44,20 +45,48 @@ export function skipQualifier(tokens: Token[], start: number): number {
   return tokens[end]?.startsCell && !tokens[start]?.startsCell ? end : start;
 }
 
+/** Returns the category of label that the content of `value` suits, if it shows one. */
+export function inferCategory(tokens: Token[], value: Span): LabelCategory | undefined {
+  const words = sliceSpan(tokens, value);
+  if (words.some((word) => word.kind === 'placeholder')) return 'other';
+  if (words.some((word) => hasType(word, 'title', 'degree'))) return 'staff';
+  if (words.some((word) => hasType(word, 'procedureName', 'procedureAction'))) return 'procedure';
+  if (words.some((word) => hasType(word, 'condition'))) return 'diagnosis';
+  return /^\d/.test(words[0]?.key ?? '') ? 'timing' : undefined;
+}
+
 export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): Label {
   const allWords = sliceSpan(tokens, span);
   const remarkIndex = allWords.findIndex((token) => token.key === '(');
   const words = remarkIndex > 0 ? allWords.slice(0, remarkIndex) : allWords;
-  const [category = 'other'] =
+  // "For:", "Léčena pro:"
+  const isReason =
+    hasType(
+      words.findLast(({ key }) => key !== ':'),
+      'reason',
+    ) &&
+    !words
+      .slice(0, -2)
+      .some((word) =>
+        hasType(word, 'planned', 'document', 'otherLabel', 'time', 'duration', 'date'),
+      );
+  const [category = isReason ? 'diagnosis' : 'other'] =
     CATEGORY_TYPES.find(([, types]) => words.some((word) => hasType(word, ...types))) ?? [];
   return {
     start: span.start,
     end: span.end,
     category,
     // "Last" dates an event in a sentence ("last Monday"), but marks a past one in a label.
-    types: allWords.flatMap((word) => (hasType(word, 'previous') ? ['past'] : word.types)),
+    types: allWords.flatMap((word) => {
+      if (isReason) return ['indication'];
+      return hasType(word, 'previous') ? ['past'] : word.types;
+    }),
     hasUnknownWord: words.some(
-      (word) => word.kind === 'word' && !/^(?:..?|[ivx]+)$/.test(word.key) && !isLabelWord(word),
+      (word) =>
+        word.kind === 'word' &&
+        !/^(?:..?|[ivx]+)$/.test(word.key) &&
+        !isLabelWord(word) &&
+        !hasType(word, 'minuteUnit', 'reason'),
     ),
     isDelimited,
   };

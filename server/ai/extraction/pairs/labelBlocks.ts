@@ -1,5 +1,5 @@
-import { hasType, sliceSpan, type Token } from '../token';
-import type { Label, LabelCategory } from './label';
+import { hasType, type Token } from '../token';
+import { inferCategory, type Label } from './label';
 import { startsWithLabel, type Line } from './lines';
 import type { Cell } from './tables';
 
@@ -7,19 +7,9 @@ const MAX_BLOCK_LENGTH = 30;
 /** A title may pass for the first label, and an unknown label for the first value. */
 const ROW_OFFSETS = [0, -1, 1, -2, 2];
 
-function getSoleLabel(line: Line | undefined): Label | undefined {
+export function getSoleLabel(line: Line | undefined): Label | undefined {
   const label = line?.labels[0];
   return label?.start === line?.start && label?.end === line?.end ? label : undefined;
-}
-
-/** Returns the category of label that the content of `line` suits, if it shows one. */
-function inferCategory(tokens: Token[], line: Line): LabelCategory | undefined {
-  const words = sliceSpan(tokens, line);
-  if (words.some((word) => word.kind === 'placeholder')) return 'other';
-  if (words.some((word) => hasType(word, 'title', 'degree'))) return 'staff';
-  if (words.some((word) => hasType(word, 'procedureName', 'procedureAction'))) return 'procedure';
-  if (words.some((word) => hasType(word, 'condition'))) return 'diagnosis';
-  return /^\d/.test(words[0]?.key ?? '') ? 'timing' : undefined;
 }
 
 /** Returns the labels of the block at `rowIndex`, with undefined for one that is not recognised. */

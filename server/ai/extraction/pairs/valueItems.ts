@@ -2,6 +2,7 @@ import {
   hasOpenParenthesis,
   hasType,
   isLowerCase,
+  isUnknownWord,
   isUpperCase,
   joinTokens,
   splitSpan,
@@ -9,6 +10,7 @@ import {
 } from '../token';
 
 const BULLETS = ['-', '•', '*', '·', '>'];
+const MAX_FIELD_WORD_COUNT = 3;
 const BILLING_CODE = /^\d{4,6}$/;
 const EDGE_PUNCTUATION = /^[^()[\]%?]$/u;
 
@@ -38,6 +40,15 @@ export function isNarrative(tokens: Token[]): boolean {
       token.text.endsWith('.') || (isUpperCase(token) && isLowerCase(tokens[index - 1]));
     return token.kind === 'placeholder' || (hasType(token, 'narrative') && !isAbbreviation);
   });
+}
+
+/** Returns whether `tokens` are running text, which in a terse note may have no known verb. */
+export function isProse(tokens: Token[]): boolean {
+  return (
+    isNarrative(tokens.filter(({ kind }) => kind !== 'placeholder')) ||
+    tokens.filter((token) => isUnknownWord(token) && isLowerCase(token)).length >
+      MAX_FIELD_WORD_COUNT
+  );
 }
 
 /** Returns whether `value` ends where more must follow. */

@@ -12,8 +12,9 @@ import {
 } from '../token';
 import type { LabelCategory } from './label';
 import { startsWithLabel, type Line } from './lines';
-import { isIcdCode, isIncomplete, isListMarker, isNarrative } from './valueItems';
-import type { Cell } from './tables';
+import { isIcdCode, isIncomplete, isListMarker, isNarrative, isProse } from './valueItems';
+import { type Cell } from './tables';
+import { continuesRow, findWrappedCell } from './wrappedCells';
 
 const MAX_WRAPPED_LINE_COUNT = 12;
 const MAX_FRAGMENT_LENGTH = 8;
@@ -64,11 +65,19 @@ function continuesValue(
     /^\d+[.:/]\d+[.:/]|^\d+:/.test(first.text)
   )
     return false;
-  if (isIncomplete(value)) return true;
-  if (isAnnotation(fragment)) return false;
+  if (isIncomplete(value) || (hasType(fragment.at(-1), 'laterality') && fragment.length <= 2))
+    return true;
+  if (isAnnotation(fragment) || (first.isCropped && isProse(fragment))) return false;
   if (isLowerCase(first) && last.key !== '.') return true;
   if (isNarrative(fragment) || fragment.some((token) => hasType(token, 'document', 'institution')))
     return false;
+  const lacksTerm =
+    last.key !== '.' &&
+    value.length <= MAX_FRAGMENT_LENGTH / 2 &&
+    !value[0]?.startsLine &&
+    !namesTerm(value, category) &&
+    hasType(last, 'modifier', 'laterality');
+  if (lacksTerm && namesTerm(fragment, category)) return true;
   const isIndented = first.column > 0 && Math.abs(first.column - (value[0]?.column ?? 0)) <= 1;
   if (isIndented && !value[0]?.startsLine) return true;
   if (fragment.length > MAX_FRAGMENT_LENGTH) return false;
@@ -76,7 +85,7 @@ function continuesValue(
 
   const isUpperCaseWrap = isUpperCase(last) && isUpperCase(first);
   return precedesLabel
-    ? namesTerm(fragment, category) || isUpperCaseWrap
+    ? namesTerm(fragment, category) || isUpperCaseWrap || hasType(fragment.at(-1), 'laterality')
     : isUpperCaseWrap && isAdjective(last.text);
 }
 
@@ -103,36 +112,43 @@ function continuesStaff(value: Token[], fragment: Token[]): boolean {
   );
 }
 
-/** Returns the part of `line` that can continue the value of `cell`. */
-function findFragment(tokens: Token[], cell: Cell, valueLine: Line, line: Line): Span | undefined {
-  const isTableRow = valueLine.labels.length === 0 && valueLine.cells.length > 1;
-  if (isTableRow && sliceSpan(tokens, line).some(isNumericDate)) return undefined;
-  if (isTableRow && line.cells.length === valueLine.cells.length && line.labels.length === 0) {
-    const column = valueLine.cells.findIndex(
-      ({ start, end }) => start === cell.value.start && end === cell.value.end,
-    );
-    if (column !== -1) return line.cells[column];
-  }
-  const [label, nextLabel] = line.labels;
-  if (label?.start !== line.start) return { start: line.start, end: label?.start ?? line.end };
-  // The label wraps too: "Operation" above "performed:".
-  const continuesLabel =
-    isCapitalized(tokens[cell.label.start]) &&
-    tokens[cell.label.end - 1]?.key !== ':' &&
-    isLowerCase(tokens[label.start]);
-  return continuesLabel ? { start: label.end, end: nextLabel?.start ?? line.end } : undefined;
+/** Returns the text of `line` before any label, in the column of `cell` if both lines have several. */
+function selectColumn({ label, value }: Cell, valueLine: Line | undefined, line: Line): Span {
+  const isRightColumn =
+    valueLine?.cells.some(({ start }, index) => index > 0 && start === label.start) &&
+    value.end === valueLine.end;
+  const isLeftColumn = valueLine?.cells.some(({ start }) => start === value.end);
+  const isBesideLabel = line.labels.some(({ start }) => start >= (line.cells.at(-1)?.start ?? 0));
+  const otherColumn = isLeftColumn ? line.cells[0] : line;
+  const column = (isRightColumn && !isBesideLabel ? line.cells.at(-1) : otherColumn) ?? line;
+  const end = line.labels.find((other) => other.end > column.start)?.start ?? column.end;
+  return { start: column.start, end: Math.max(column.start, Math.min(end, column.end)) };
 }
 
-/** Returns the value of `cell` followed by the lines onto which it wraps. */
-export function collectWrappedValue(tokens: Token[], lines: Line[], cell: Cell): Span[] {
+/** Returns the value of `cell` followed by the lines onto which it wraps. A line without columns continues it only when `ownsNextLine` is set. */
+export function collectWrappedValue(
+  tokens: Token[],
+  lines: Line[],
+  cell: Cell,
+  ownsNextLine: boolean,
+): Span[] {
   const [valueLine, ...nextLines] = lines.slice(
     cell.rowIndex,
     cell.rowIndex + MAX_WRAPPED_LINE_COUNT,
   );
   const spans = [cell.value];
   for (const [offset, line] of nextLines.entries()) {
-    const fragment = valueLine && findFragment(tokens, cell, valueLine, line);
-    if (!fragment) break;
+    if (valueLine && cell.isInTable && continuesRow(tokens, valueLine, line)) {
+      const fragment = findWrappedCell(tokens, valueLine, cell.value, line);
+      if (!fragment) break;
+      spans.push(fragment);
+      continue;
+    }
+    const fragment = selectColumn(cell, valueLine, line);
+    const isNextRow =
+      cell.isInTable &&
+      (sliceSpan(tokens, line).some(isNumericDate) || line.end - line.start > MAX_FRAGMENT_LENGTH);
+    if (!ownsNextLine || fragment.start === fragment.end || isNextRow) break;
     const nextLine = nextLines[offset + 1];
     const precedesBlankLine =
       (tokens[line.end]?.lineIndex ?? 0) > (tokens[line.start]?.lineIndex ?? 0) + 1;

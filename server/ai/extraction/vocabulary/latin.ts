@@ -20,7 +20,12 @@ export const latinTerms: TermTable = {
     ca prsu|prsníka|rekta|sigmy|prostaty|plic|pľúc|vulvy|ovaria|endometria|pankreatu|pankreasu|žaludku|žalúdka,
     coxa vara|valga, pes equinovarus|planus|planovalgus, genu varum|valgum, digitus malleus|saltans,
     partus praematurus, cicatrix, stenosis, syndroma, dystopia, deviatio, degeneratio, invaginatio,
-    incontinentia, abruptio, radix relicta`,
+    incontinentia, abruptio, radix relicta,
+    tu hilu|mammae|coli|recti|renis|cerebri|pulmonis|vesicae|pľúc|plic|ledviny|obličky, fract,
+    dens impactus|semiretentus, dentitio difficilis, lichen,
+    ca basocellulare|spinocellulare|cutis|linguae|corporis|hepatis|pancreatis|oesophagi, pemphig*,
+    pemfig*,
+    fr pertroch*|subtroch*|colli|radii|ulnae|malleol*|bimalleol*|femoris|tibiae|humeri|claviculae|patellae|olecrani|calcanei|ossis|diaph*|cruris|antebrach*|mandibulae`,
   laterality: `l dx|sin|dex|utr, o dx|sin, dx, sin, bilat`,
 };
 

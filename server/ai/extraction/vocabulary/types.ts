@@ -37,6 +37,12 @@ export interface LabelTerms {
   signature: PhraseList;
   /** Has a date, time or duration that is not the procedure's: birth, admission, tourniquet. */
   otherEvent: PhraseList;
+  /** The `otherEvent` that begins a stay. */
+  arrival: PhraseList;
+  /** The `otherEvent` that ends a stay. */
+  departure: PhraseList;
+  /** An `otherEvent` that usually falls on the day of the procedure: a sample, a request. */
+  sameDayEvent: PhraseList;
   document: PhraseList;
   /** Printing, dictating or approving the document. */
   documentEvent: PhraseList;
@@ -59,6 +65,10 @@ export interface GrammarTerms {
   negation: PhraseList;
   /** Introduces the reason for a procedure: "for". */
   reason: PhraseList;
+  /** Joins a condition to the one behind it: "due to". */
+  cause: PhraseList;
+  /** Introduces what a scan or an X-ray showed. */
+  imaging: PhraseList;
   /** A `reason` that governs the accusative. */
   accusativeReason?: PhraseList;
   /** Introduces the author of a technique: "podľa Lichtensteina". */
@@ -67,6 +77,8 @@ export interface GrammarTerms {
   presentation: PhraseList;
   /** Marks a sentence as being about why the patient came. */
   admission: PhraseList;
+  /** Marks a date as that of an outpatient visit. */
+  attendance: PhraseList;
   /** Marks the procedure beside it as performed: "under GA". */
   underAnaesthesia: PhraseList;
   suspicion: PhraseList;
@@ -95,6 +107,8 @@ export interface GrammarTerms {
   title: PhraseList;
   /** A `title` that patients have too. */
   civilTitle?: PhraseList;
+  /** The `title` of a nurse or a student. */
+  nonMedicalTitle?: PhraseList;
   /** Omitted from the draft. */
   spokenTitle: PhraseList;
   nominativeTitle?: PhraseList;
@@ -121,6 +135,9 @@ export interface GrammarTerms {
   today: PhraseList;
   yesterday: PhraseList;
   dayBeforeYesterday: PhraseList;
+  /** Refers to the date that was mentioned last. */
+  sameDay: PhraseList;
+  nextDay: PhraseList;
   ago: PhraseList;
   previous: PhraseList;
   dayUnit: PhraseList;
@@ -159,6 +176,8 @@ export interface MedicalTerms {
   anaestheticProcedure?: PhraseList;
   /** Usually accompanies the procedure that is being logged: imaging, general anaesthesia. */
   ancillary?: PhraseList;
+  /** A procedure that is usually one step of another: access, lavage, closure. */
+  step?: PhraseList;
   condition: PhraseList;
   /** Anatomy, devices, approaches and eponyms. */
   modifier?: PhraseList;
@@ -180,6 +199,12 @@ export interface MedicalTerms {
   anaesthesiaRecord?: PhraseList;
   /** Marks a letter, whose date and signature are not those of the procedure. */
   letter?: PhraseList;
+  /** Ends a `letter`, above its signature. */
+  closing?: PhraseList;
+  /** Marks a request form as one that accompanies the specimen of a procedure. */
+  pathology?: PhraseList;
+  /** Names any procedure that leaves a device, in the label of its date. */
+  implantation?: PhraseList;
   /** Marks a `letter` about a whole stay, whose doctor is not the operator. */
   dischargeSummary?: PhraseList;
   /** The title of a document that records no performed procedure. */

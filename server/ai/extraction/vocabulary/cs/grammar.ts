@@ -40,7 +40,8 @@ export const grammar: GrammarTerms = {
   pluralAuxiliary: `jsme`,
   offset: `po, před, o, každ*, dalš*`,
   otherOccasion: `zítra, příští, před rokem|lety, v minulosti|dětství|anamnéze|roce, zrušen*,
-    zrušil*, odložen*, odložil*, neprovád*, neproved*, nedělal*, neindik*, nebyl* nutn*`,
+    zrušil*, odložen*, odložil*, neprovád*, neproved*, nedělal*, neindik*, nebyl* nutn*,
+    není nutn*|třeba|indikován*, za rok|měsíc|týden, nebyl* třeba`,
   theatre: `na sál|sále, na operační|op sál, ze sálu`,
 
   hesitation: `ehm, hm, hmm, eh, ee, eee, em, mm, jakoby, prostě, hele`,
@@ -51,14 +52,15 @@ export const grammar: GrammarTerms = {
     respektive, chci říct, chtěl|chtěla jsem říct, blbost, nesmysl, omyl, sorry, kecám`,
   weakCorrection: `ne, teda, tedy, čili, myslím`,
 
-  title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, as mudr, odb as mudr,
+  title: `mudr, mddr, dr, doc, prof, prim, as mudr, odb as mudr,
     mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr, mudr|mddr ing|rndr|phdr|judr|pharmdr,
     dr med, plk, pplk, mjr, kpt, npor, por mudr`,
   spokenTitle: `doktor*, docent*, profesor*, primář, primáře, primáři, primářovi, primářem,
     primářk*, primářce, přednost*, kolega, kolegou, kolegovi, kolegy, kolegyn*`,
   nominativeTitle: `doktor, doktorka, docent, docentka, profesor, profesorka, primář, primářka,
     přednosta, přednostka, kolega, kolegyně`,
-  degree: `phd, ph d, csc, drsc, mph, mba, mha, febo, febu, ebir, fesc, dis, ml`,
+  degree: `phd, ph d, csc, drsc, mph, mba, mha, febo, febu, ebir, fesc, dis, ml, fipp, fesa, febs,
+    feapu, fecsm, msc`,
   patient: `pacient*, pan, pana, panu, panem, paní, slečn*, chlap*, kluk*, holčičk*, dívk*, dítě*,
     muž, muže, žena, ženy, rodičk*, jménem`,
   firstPerson: `já, mnou`,
@@ -93,7 +95,7 @@ export const grammar: GrammarTerms = {
   halfHour: `půlhodin*, půlhoď*`,
   quarterHour: `čtvrthodin*`,
   at: `v, ve, kolem`,
-  from: `od`,
+  from: `od, mezi`,
   until: `do, až`,
   pastHour: `po`,
   towardHour: `na`,
@@ -105,7 +107,14 @@ export const grammar: GrammarTerms = {
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
   underAnaesthesia: `v celkové|lokální|spinální|místní|svodné|topické|oberstově|krátké anestezii|ca,
-    v narkóze|analgosedaci|ca|la`,
+    v narkóze|analgosedaci|ca|la, znecitlivěn*`,
+  nonMedicalTitle: `mgr, bc, muc, ing`,
+  attendance: `dostavil*, přišel, přišla`,
+  sameDay: `týž|tentýž den|večer, téhož dne|večera, v den přijetí, ten samý den, téže noci,
+    ještě ten den`,
+  nextDay: `druhý den ráno, následující den|ráno, následujícího dne, nazítří, den po přijetí`,
+  cause: `při`,
+  imaging: `na|dle|podle rtg|ct|mr|uz|snímku|sonu|sona`,
 };
 
 export const numbers: NumberWords = {
@@ -178,4 +187,4 @@ export const abbreviations = `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, ing
   asist, anest, instr, op, oper, předop, poop, dg, klin, dat, nar, zač, zah, kon, ukonč, hl, pac,
   odd, dop, st, stp, susp, tzv, např, ev, event, resp, vs, chron, ak, lap, radiol, sv, výk, vyš,
   ind, indik, trv, záv, zákr, zákl, th, lek, operat, ass, neonat, pozit, negat, amb, hosp, perf,
-  recid, oboustr, dif, plk, pplk, mjr, kpt, npor, por`;
+  recid, oboustr, dif, plk, pplk, mjr, kpt, npor, por, hod, prij, posl, katetr, prov`;

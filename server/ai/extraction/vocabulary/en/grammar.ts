@@ -27,7 +27,7 @@ export const grammar: GrammarTerms = {
     check|checked|checking|look|looked|looking|inspect|inspected|watch for`,
   reason: `for, because of, due|owing|secondary to, on account of, to treat, in view of,
     in light of, in the setting of, as a result of, indicated for|by,
-    given ongoing|persistent|worsening`,
+    given ongoing|persistent|worsening, for what proved to be, for what turned out to be`,
   presentation: `with, had, has, it was, showed, revealed, confirmed, found, found to have,
     turned out to be, confirms, shows, showing, reveals, demonstrates, demonstrated,
     consistent with, sustained, suffered, developed, suffering from, known,
@@ -39,12 +39,12 @@ export const grammar: GrammarTerms = {
   conversion: `convert*, conversion`,
   outcome: `ended up, in the end, instead, eventually, so just|only`,
   offset: `after, following, post, before, every, within, failed`,
-  otherOccasion: `ago, later, late, back in, tomorrow, next week|month|year, last year,
-    in the past, as a child,
-    is|was planned|scheduled|booked|cancelled|canceled|postponed|abandoned|recommended, cancelled,
-    canceled, postponed, was not, not done|performed|needed|required, declined, refused, deferred,
-    not indicated|attempted|reqd`,
-  theatre: `to|into|in theatre|theater, wheels, to|into the operating room`,
+  otherOccasion: `ago, later, late, back in, tomorrow, next week|month|year, last year, in the past,
+    as a child, is|was planned|scheduled|booked|cancelled|canceled|postponed|abandoned|recommended,
+    cancelled, canceled, postponed, was not, not done|performed|needed|required, declined, refused,
+    deferred, not indicated|attempted|reqd, only if`,
+  theatre: `to|into|in theatre|theater, wheels, to|into the operating room, to the lab,
+    to the cath lab, to the or`,
 
   hesitation: `um, umm, uh, uhh, er, erm, ah, hmm, you know, basically, like`,
   spokenComma: `comma`,
@@ -59,8 +59,8 @@ export const grammar: GrammarTerms = {
   spokenTitle: `doctor, nurse, sister`,
   degree: `md, m d, d o, do, phd, dpm, dds, mbbs, mbchb, frc*, mrc*, facs, facc, facog, pa c, pa,
     rn, np, rnfa, cst, jr, st, st1|st2|st3|st4|st5|st6|st7|st8, ct1|ct2|ct3, fy1|fy2|f1|f2, imt*,
-    pgy*, spr, sho, registrar, fellow, resident, trainee, bleep, gmc`,
-  nameParticle: `van, von, der, den, de, da, di, del, la, le, al, el, bin`,
+    pgy*, spr, sho, registrar, fellow, resident, trainee, bleep, gmc, rrt`,
+  nameParticle: `van, von, der, den, de, da, di, del, la, le, al, el, bin, st, mac`,
   patient: `patient, patient's, pt, lady, gentleman, man, woman, boy, girl, lad, chap, child, baby,
     male, female, called, named, name`,
   firstPerson: `i, i'm, i've, me, myself`,
@@ -108,6 +108,12 @@ export const grammar: GrammarTerms = {
   newYearsDay: `new year's day`,
   underAnaesthesia: `under ga|la|local|general|sedation|spinal,
     under general|local|spinal|regional anaesthetic|anaesthesia|anesthesia|anesthetic`,
+  attendance: `attended, was seen, i saw, visit, clinic date, date of clinic`,
+  sameDay: `same day|night|evening|afternoon|morning, that day|night|evening|afternoon,
+    day of admission`,
+  nextDay: `the next|following day|morning, day after admission`,
+  cause: `due|secondary to`,
+  imaging: `on ct|mri|ultrasound|imaging`,
 };
 
 export const numbers: NumberWords = {
@@ -173,4 +179,4 @@ export const numbers: NumberWords = {
 
 export const abbreviations = `dr, mr, mrs, ms, prof, st, jr, vs, approx, asst, op, proc, dx, adm,
   hosp, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, prev, surg, anaes, cons, ind,
-  rt, lt`;
+  rt, lt, perf`;

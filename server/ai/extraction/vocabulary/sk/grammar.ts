@@ -38,7 +38,8 @@ export const grammar: GrammarTerms = {
   pluralAuxiliary: `sme`,
   offset: `po, pred, o, každ*, ďalš*`,
   otherOccasion: `zajtra, budúci, pred rokom|rokmi, v minulosti|detstve|anamnéze|roku, zrušen*,
-    zrušil*, odložen*, odložil*, nerobíme, nerobil*, nevykon*, neindik*, nebol* potrebn*`,
+    zrušil*, odložen*, odložil*, nerobíme, nerobil*, nevykon*, neindik*, nebol* potrebn*,
+    nie je potrebn*|nutn*|indikovan*, o rok|mesiac|týždeň`,
   theatre: `na sálu|sále, na operačnú|op sálu, zo sály`,
 
   hesitation: `ehm, hm, hmm, eh, ee, eee, em, mm, akože, proste, vieš`,
@@ -49,14 +50,15 @@ export const grammar: GrammarTerms = {
     chcel|chcela som povedať, blbosť, hlúposť, somarina, omyl, sorry, kecám`,
   weakCorrection: `nie, teda, čiže, myslím`,
 
-  title: `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc,
-    mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr, mudr|mddr ing|rndr|phdr|judr|pharmdr,
-    dr med, plk, pplk, mjr, kpt, npor, por mudr`,
+  title: `mudr, mddr, dr, doc, prof, prim, mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr,
+    mudr|mddr ing|rndr|phdr|judr|pharmdr, dr med, plk, pplk, mjr, kpt, npor, por mudr`,
   spokenTitle: `doktor*, docent*, profesor*, primár, primára, primárovi, primárom, primárk*,
-    prednost*, kolega, kolegom, kolegovi, kolegu, kolegyň*`,
+    prednost*, kolega, kolegom, kolegovi, kolegu, kolegyň*,
+    pánom doktorom|primárom|docentom|profesorom`,
   nominativeTitle: `doktor, doktorka, docent, docentka, profesor, profesorka, primár, primárka,
     prednosta, prednostka, kolega, kolegyňa`,
-  degree: `phd, ph d, csc, drsc, mph, mba, mha, febo, febu, ebir, fesc, ml`,
+  degree: `phd, ph d, csc, drsc, mph, mba, mha, febo, febu, ebir, fesc, ml, fipp, fesa, febs, feapu,
+    fecsm, msc`,
   patient: `pacient*, pán, pána, pánovi, pánom, pani, panej, slečn*, chlap*, dievč*, dieťa*, muž,
     muža, žena, ženy, rodičk*, menom`,
   firstPerson: `ja, mnou`,
@@ -91,7 +93,7 @@ export const grammar: GrammarTerms = {
   halfHour: `polhodin*, polhoď*`,
   quarterHour: `štvrťhodin*`,
   at: `o, okolo`,
-  from: `od`,
+  from: `od, medzi`,
   until: `do, až`,
   pastHour: `po`,
   towardHour: `na`,
@@ -103,7 +105,15 @@ export const grammar: GrammarTerms = {
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
   underAnaesthesia: `v celkovej|lokálnej|spinálnej|miestnej|zvodovej|topickej|oberstovej|krátkej anestézii|anestéze|ca,
-    v narkóze|analgosedácii|ca|la`,
+    v narkóze|analgosedácii|ca|la, znecitliven*`,
+  nonMedicalTitle: `mgr, bc, muc, ing`,
+  attendance: `dostavil*, prišiel, prišla, návštev*`,
+  sameDay: `v ten istý deň, ten istý deň|večer, v ten deň, v deň prijatia, toho istého dňa,
+    tú istú noc`,
+  nextDay: `na druhý|ďalší deň, nasledujúci deň, nasledujúce ráno, nasledujúceho dňa,
+    deň po prijatí`,
+  cause: `pri`,
+  imaging: `na|podľa rtg|ct|mr|usg|snímke|snímky|sono`,
 };
 
 export const numbers: NumberWords = {
@@ -176,4 +186,5 @@ export const abbreviations = `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, ing
   asis, anest, inštr, op, oper, predop, poop, dg, dgn, diag, klin, dát, nar, zač, zah, kon, ukonč,
   hl, pac, odd, odp, st, stp, susp, tzv, napr, ev, event, resp, vs, chron, ak, lap, rádiol, sv, výk,
   vyš, ind, indik, trv, záv, zákr, zákl, th, lek, operat, ass, neonat, pozit, negat, amb, hosp,
-  perf, recid, obojstr, dif, plk, pplk, mjr, kpt, npor, por`;
+  perf, recid, obojstr, dif, plk, pplk, mjr, kpt, npor, por, hod, prij, posl, katetr, vyšetr,
+  predch`;

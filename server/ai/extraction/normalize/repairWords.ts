@@ -1,0 +1,102 @@
+import type { Lexicon } from '../lexicon/lexicon';
+import { toKey } from '../lexicon/phraseList';
+import { isLabelKeyword } from '../pairs/label';
+import { MID_LINE, hasType, isLowerCase, mergeSpans, scanSpans, type Token } from '../token';
+
+const MAX_WORD_LENGTH = 30;
+const MIN_PART_LENGTH = 3;
+const MIN_TERM_LENGTH = 5;
+const MISREAD_GLYPHS: [misread: RegExp, glyph: string][] = [
+  // "Pokorná" and "odborná" are not tumours in "-oma".
+  [/rn(?!á$|(?<=^\p{Lu}.*)a$)/gu, 'm'],
+  [/(?<=.{3})cl/g, 'd'],
+  [/(?<=.{3}[cmstz])l(?=[aes]$|on$)|(?<=.{2})l(?=.{3})(?<=(?=.{7}).{3,})/g, 'i'],
+  [/(?<=.{4})v$/g, 'y'],
+  [/(?<=\p{L})[15680](?=\p{L}{2})|(?<=\p{L}{3})[15680]/gu, ''],
+];
+const LETTERS_BY_DIGIT: Record<string, string> = { 0: 'o', 1: 'il', 5: 's', 6: 'óe', 8: 'b' };
+
+/** Returns the spellings of `word` with one of its `MISREAD_GLYPHS` replaced. */
+function listRespellings(word: string): string[] {
+  return MISREAD_GLYPHS.flatMap(([pattern, glyph]) =>
+    Array.from(word.matchAll(pattern)).flatMap(({ 0: misread, index }) =>
+      Array.from(LETTERS_BY_DIGIT[misread] ?? glyph, (letter) => {
+        const replacement = /\p{Ll}/u.test(word) ? letter : letter.toUpperCase();
+        return word.slice(0, index) + replacement + word.slice(index + misread.length);
+      }),
+    ),
+  );
+}
+
+/** Replaces a glyph that OCR misread, where that makes an unknown word a known one. */
+export function repairMisreadWords(tokens: Token[], { phrases }: Lexicon): Token[] {
+  return tokens.map((token) => {
+    const respellings = token.text.length > MAX_WORD_LENGTH ? [] : listRespellings(token.text);
+    if (respellings.length === 0 || phrases.hasWord(token.key)) return token;
+    const text = respellings.find((respelling) => phrases.hasWord(toKey(respelling)));
+    return text ? { ...token, text, key: toKey(text) } : token;
+  });
+}
+
+/** Joins a label word that OCR split in two: "Diagnos is:". */
+export function joinSplitLabels(tokens: Token[], { labelWords }: Lexicon): Token[] {
+  const matches = scanSpans(tokens, (start) => {
+    const [first, second] = [tokens[start], tokens[start + 1]];
+    if (!first || !second || second.startsCell || !labelWords.has(first.key + second.key))
+      return undefined;
+    const properties = { key: first.key + second.key, text: first.text + second.text };
+    const precedesColon = tokens.slice(start + 2, start + 4).some(({ key }) => key === ':');
+    const isSplit = precedesColon && isLowerCase(second) && /^\p{L}+$/u.test(properties.text);
+    return isSplit ? { start, end: start + 2, properties } : undefined;
+  });
+  return mergeSpans(tokens, matches);
+}
+
+function isTermBoundary(first: string, second: string, { phrases }: Lexicon): boolean {
+  return (
+    Math.min(first.length, second.length) >= MIN_TERM_LENGTH &&
+    hasType({ types: phrases.getTypes(first) }, 'procedureName', 'procedureAction', 'condition') &&
+    hasType({ types: phrases.getListedTypes(second) }, 'laterality', 'condition')
+  );
+}
+
+/** Returns the known words that form `key`, or nothing. A label may have a short word between two. */
+function segmentKey(key: string, lexicon: Lexicon): string[] {
+  const { phrases } = lexicon;
+  if (key.length > MAX_WORD_LENGTH || phrases.getListedTypes(key).length > 0) return [];
+  const isKeyword = (part: string): boolean =>
+    part.length >= MIN_PART_LENGTH && isLabelKeyword({ types: phrases.getListedTypes(part) });
+  for (let length = MIN_PART_LENGTH; length <= key.length - MIN_PART_LENGTH; length++) {
+    const [first, rest] = [key.slice(0, length), key.slice(length)];
+    const [, link = '', last = ''] = /^(of|to)?(.*)$/.exec(rest) ?? [];
+    const parts = [first, link, last].filter(Boolean);
+    if (
+      (isKeyword(first) && isKeyword(last)) ||
+      isLabelKeyword({ types: phrases.getListedTypes(...parts) })
+    )
+      return parts;
+    if (
+      rest.length >= MIN_TERM_LENGTH &&
+      phrases.getListedTypes(rest).length > 0 &&
+      !phrases.hasWord(key) &&
+      isTermBoundary(first, rest, lexicon)
+    )
+      return [first, rest];
+  }
+  return [];
+}
+
+/** Splits known words that OCR merged: "Surgerystart", "Knifetoskin", "drenážpravej". */
+export function splitMergedWords(tokens: Token[], lexicon: Lexicon): Token[] {
+  return tokens.flatMap((token): Token[] => {
+    const keys = token.key.length === token.text.length ? segmentKey(token.key, lexicon) : [];
+    if (keys.length === 0) return [token];
+    return keys.map((key, index) => {
+      const offset = keys.slice(0, index).join('').length;
+      const part = { ...token, key, text: token.text.slice(offset, offset + key.length) };
+      return index === 0
+        ? part
+        : { ...part, ...MID_LINE, separator: ' ', column: token.column + offset };
+    });
+  });
+}

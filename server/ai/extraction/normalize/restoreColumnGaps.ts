@@ -1,0 +1,94 @@
+import { isLabelKeyword } from '../pairs/label';
+import {
+  hasType,
+  isCapitalized,
+  isLowerCase,
+  isUpperCase,
+  sliceSpan,
+  splitSpan,
+  type Span,
+  type Token,
+} from '../token';
+
+const MAX_HEADER_LENGTH = 18;
+const MIN_LABELLED_SHARE = 0.66;
+const QUANTITY = /^\d+[.:/-]\d/;
+
+/** "Procedure Date" and "Start Time" are one heading each. */
+function startsHeading(token: Token, previous: Token | undefined): boolean {
+  const continuesHeading =
+    hasType(previous, 'labelFiller', 'preoperative', 'postoperative', 'planned', 'secondary') ||
+    hasType(token, 'document') ||
+    (/^(?:Date|Time|Name|Performed|Details|By)$/.test(token.text) &&
+      hasType(previous, 'procedure', 'start', 'end', 'patient', 'performed'));
+  return (
+    isCapitalized(token) &&
+    token.separator === ' ' &&
+    previous?.kind !== 'number' &&
+    !continuesHeading
+  );
+}
+
+/** Returns the headings of `line` if it is a table's header with single spaces between them. */
+function splitHeadings(tokens: Token[], line: Span): Span[] {
+  const words = sliceSpan(tokens, {
+    ...line,
+    end: Math.min(line.end, line.start + MAX_HEADER_LENGTH + 1),
+  });
+  const hasValue = words.some(
+    (word, index) =>
+      word.kind === 'placeholder' ||
+      word.key === ':' ||
+      QUANTITY.test(word.key) ||
+      hasType(word, 'title', 'institution') ||
+      (index > 0 && word.startsCell),
+  );
+  if (hasValue || words.length > MAX_HEADER_LENGTH || !isCapitalized(words[0])) return [];
+  const headings = splitSpan(tokens, line, (token, index) =>
+    startsHeading(token, tokens[index - 1]),
+  );
+  const labelCount = headings.filter((heading) =>
+    sliceSpan(tokens, heading).some(isLabelKeyword),
+  ).length;
+  const minCount = words.every(isUpperCase) ? 3 : 2;
+  return labelCount >= Math.max(minCount, MIN_LABELLED_SHARE * headings.length) ? headings : [];
+}
+
+function startsValue(token: Token, previous: Token | undefined): boolean {
+  if (
+    !previous ||
+    token.separator !== ' ' ||
+    previous.kind === 'punctuation' ||
+    token.kind === 'punctuation'
+  )
+    return false;
+  const isSelfContained = ({ kind, key }: Token): boolean =>
+    kind === 'placeholder' || QUANTITY.test(key);
+  if (isSelfContained(token) || isSelfContained(previous))
+    return !isLowerCase(token) || token.key.length > 3;
+  if (hasType(previous, 'title')) return false;
+  return (
+    hasType(token, 'title') ||
+    (isLowerCase(previous) &&
+      /^\p{Lu}\p{Ll}/u.test(token.text) &&
+      !hasType(previous, 'preposition')) ||
+    (token.kind === 'number' && isCapitalized(previous))
+  );
+}
+
+/** Marks the cells of each table whose column gaps were read as single spaces. */
+export function restoreColumnGaps(tokens: Token[]): Token[] {
+  const lines = splitSpan(tokens, { start: 0, end: tokens.length }, ({ startsLine }) => startsLine);
+  const cellStarts = new Set(
+    lines.flatMap((line, lineIndex) => {
+      const [headings, row] = [splitHeadings(tokens, line), lines[lineIndex + 1]];
+      if (headings.length === 0 || !row || sliceSpan(tokens, row).some(({ key }) => key === ':'))
+        return [];
+      const cells = splitSpan(tokens, row, (token, index) => startsValue(token, tokens[index - 1]));
+      return cells.length > 1 ? [...headings, ...cells].map(({ start }) => start) : [];
+    }),
+  );
+  return tokens.map((token, index) =>
+    cellStarts.has(index) ? { ...token, startsCell: true, startsBlock: true } : token,
+  );
+}
