@@ -32,6 +32,7 @@ import {
   isBesideProcedure,
   isBesideTime,
   isHistorySection,
+  isInFooter,
   isInNarrative,
   isInOperatingClause,
   isLetterheadDate,
@@ -45,7 +46,13 @@ import {
 } from './dateCues';
 import { inferDateOrder, listReadings, selectPrintedDates } from './dateReadings';
 import type { TimeMention } from '../mentions/times';
-import { resolveRelativeDay, findDayCaseDate, findSameDayDate } from './impliedDates';
+import {
+  resolveRelativeDay,
+  findDayCaseDate,
+  findSameDayDate,
+  findOnlyRecentDate,
+  type DateCandidate,
+} from './impliedDates';
 
 interface DateEvidence {
   procedure: Span | undefined;
@@ -78,11 +85,14 @@ const SCORES = {
   theatreEvent: 0.68,
   endLabel: 0.66,
   dayCase: 0.65,
-  unlabelledInBody: 0.63,
+
+  laterDateline: 0.63,
   documentDate: 0.62,
   unknownHeading: 0.61,
   spokenPastPlan: 0.61,
   sameDayEvent: 0.6,
+  onlyRecentDate: 0.6,
+  unlabelledInBody: 0.58,
   printStamp: 0.55,
   otherDate: 0.4,
   none: 0,
@@ -105,10 +115,13 @@ function scoreDateline(
   if (hasType(context, 'document') && mention.start < headerEnd && !isInNarrative(tokens, mention))
     return SCORES.entryDate;
   if (mention === entryDate) return SCORES.entryDate;
+  const isDateline =
+    fillsLine(tokens, mention) || isInFooter(tokens, mention) || hasType(context, 'document');
+  const scoreInBody = isDateline ? SCORES.laterDateline : SCORES.unlabelledInBody;
   const score =
     mention.start < headerEnd || isBesideProcedure(tokens, mention, procedure)
       ? SCORES.unlabelled
-      : SCORES.unlabelledInBody;
+      : scoreInBody;
   if (!context.isLabelled && fillsLine(tokens, mention)) return score;
   const hasUnknownLabel = context.isLabelled && !isLabelKeyword(context);
   if (
@@ -198,9 +211,21 @@ function scorePrintedDate(
     return SCORES.performedLabel;
   const sentence = findSentence(tokens, mention);
   if (procedure && containsSpan(findSentence(tokens, procedure), mention))
-    return datesOtherNoun(tokens, mention, procedure) && !hasType(context, 'performed')
+    return (datesOtherNoun(tokens, mention, procedure) &&
+      !hasType(context, 'performed') &&
+      !(
+        hasType(context, 'pluralAuxiliary', 'firstPersonAuxiliary') &&
+        precedesPerformedVerb(tokens, mention)
+      )) ||
+      (hasType(tokens[mention.start - 1], 'admission') && !hasType(context, 'performed'))
       ? SCORES.procedureSentenceDetail
       : SCORES.procedureSentence;
+  if (
+    !context.isLabelled &&
+    isInOperatingClause(tokens, mention) &&
+    !namesOtherProcedure(tokens, { ...sentence, end: mention.end }, procedure)
+  )
+    return SCORES.procedureWord;
   if (!context.isLabelled && namesOtherProcedure(tokens, sentence, procedure))
     return SCORES.otherDate;
   // "A chest catheter placed on 14 July"
@@ -213,7 +238,7 @@ function scorePrintedDate(
   if (namesProcedure) return hasOtherObject ? SCORES.otherDate : SCORES.procedureWord;
   if (isTheatreDate && isInNarrative(tokens, mention)) return SCORES.theatreEvent;
   if (hasType(context, 'attendance')) return context.isLabelled ? SCORES.dateLabel : SCORES.dayCase;
-  if (!context.isLabelled && isInOperatingClause(tokens, mention)) return SCORES.procedureWord;
+
   // In a letter, a date field below the procedure is the procedure's.
   const followsProcedure =
     context.isLabelled &&
@@ -331,13 +356,11 @@ export function collectDates(
     ];
   });
   if (kind === 'voice') return applyCorrections(document, candidates);
-  const relativeDay = resolveRelativeDay(document, candidates, procedure);
-  const dayCase = findDayCaseDate(tokens, candidates);
-  const sameDay = findSameDayDate(tokens, candidates, procedure);
-  return [
-    ...candidates,
-    ...(relativeDay ? [{ ...relativeDay, score: SCORES.relativeDay }] : []),
-    ...(sameDay ? [{ ...sameDay, score: SCORES.relativeDay }] : []),
-    ...(dayCase ? [{ ...dayCase, score: SCORES.dayCase }] : []),
+  const implied: [DateCandidate | undefined, score: number][] = [
+    [resolveRelativeDay(document, candidates, procedure), SCORES.relativeDay],
+    [findSameDayDate(tokens, candidates, procedure), SCORES.relativeDay],
+    [findDayCaseDate(tokens, candidates), SCORES.dayCase],
+    [startTime && findOnlyRecentDate(candidates, referenceDate), SCORES.onlyRecentDate],
   ];
+  return [...candidates, ...implied.flatMap(([date, score]) => (date ? { ...date, score } : []))];
 }

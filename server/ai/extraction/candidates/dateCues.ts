@@ -152,6 +152,21 @@ export function isBesideProcedure(
   return Math.abs(line - procedureLine) <= 1;
 }
 
+/** "This is Dr. Lee dictating on ... for March 3" */
+export function isDictationDate(tokens: Token[], mention: Span): boolean {
+  return sliceSpan(tokens, findSentence(tokens, mention)).some(({ key }) => key === 'dictating');
+}
+
+/** Returns whether `mention` is in the last lines, outside a sentence: beside the signature. */
+export function isInFooter(tokens: Token[], mention: Span): boolean {
+  const lineDistance = (tokens.at(-1)?.lineIndex ?? 0) - (tokens[mention.start]?.lineIndex ?? 0);
+  return (
+    lineDistance <= LETTERHEAD_LINE_COUNT &&
+    !isLowerCase(tokens[mention.end]) &&
+    tokens[mention.end]?.key !== ')'
+  );
+}
+
 /** A fax machine or a browser prints the date and time at the start of the first line. */
 export function isPrintStamp(tokens: Token[], { start, end }: Span): boolean {
   const next =

@@ -59,7 +59,9 @@ function scoreContext(
       ? SCORES.duration
       : SCORES.spokenMention;
   const isTimingLabel =
-    (hasType(context, 'procedure') || (context.isLabelled && hasType(context, 'time', 'date'))) &&
+    (hasType(context, 'procedure') ||
+      (context.types.includes('operator') && hasType(context, 'actionVerb')) ||
+      (context.isLabelled && hasType(context, 'time', 'date'))) &&
     !hasType(context, 'narrative', 'procedureName', 'otherLabel', 'offset', 'stopWord');
   if (hasType(context, 'condition', 'procedureName')) return SCORES.otherDuration;
   if ((isDuration || isTimingLabel) && !context.hasUnknownWord) return SCORES.duration;
@@ -240,6 +242,24 @@ function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[]
   });
 }
 
+/** Returns the durations that running text writes like a time: "čistý čas 1:10 h". */
+function collectClockNotations(document: SourceDocument, mentions: Mentions): Candidate<number>[] {
+  return mentions.times.flatMap((time) => {
+    const [previous, number] = sliceSpan(document.tokens, { ...time, start: time.start - 1 });
+    const isDuration =
+      hasType(previous, 'duration') &&
+      /^[0-5]:/.test(number?.key ?? '') &&
+      time.end > time.start + 1;
+    return isDuration
+      ? {
+          ...time,
+          value: time.minutes,
+          score: scoreContext(getContext(document, mentions, time), false),
+        }
+      : [];
+  });
+}
+
 function isComparable(
   { tokens, kind, labelsByIndex }: SourceDocument,
   duration: Candidate<number>,
@@ -277,7 +297,11 @@ export function collectDurations(
     value: Math.round(mention.minutes),
     score: scoreMention(document, mentions, mention, procedure),
   }));
-  const stated = [...applyCorrections(document, withUnit), ...collectUnitless(document)];
+  const stated = [
+    ...applyCorrections(document, withUnit),
+    ...collectUnitless(document),
+    ...collectClockNotations(document, mentions),
+  ];
   const [duration, interval] = [stated, intervals].map(selectConfident);
   // A duration that names no procedure times something else, unless it stands beside the times or in a field.
   const isOtherCell =

@@ -5,11 +5,13 @@ import { hasType, sliceSpan, type Span, type Token } from '../token';
 import { containsSpan, findSentence, type Context } from './context';
 import { MIN_CONFIDENCE } from '@shared/draft';
 import { selectConfident } from '../rankCandidates';
-import { isInNarrative } from './dateCues';
+import { isDictationDate, isInNarrative } from './dateCues';
 
 export interface DateCandidate extends Candidate<LocalDate> {
   context: Context;
 }
+
+const RECENT_DAY_COUNT = 7;
 
 /** Returns how many days before the document's own date a word such as "yesterday" puts the procedure. */
 function findStatedDayOffset(tokens: Token[], procedure: Span | undefined): number | undefined {
@@ -39,7 +41,9 @@ export function resolveRelativeDay(
       (date) =>
         !date.isUnreliable &&
         date.score > 0 &&
-        (date.score >= MIN_CONFIDENCE || !isInNarrative(tokens, date)) &&
+        (date.score >= MIN_CONFIDENCE ||
+          !isInNarrative(tokens, date) ||
+          isDictationDate(tokens, date)) &&
         !hasType(
           date.context,
           'from',
@@ -56,6 +60,24 @@ export function resolveRelativeDay(
   const dayOffset = findStatedDayOffset(tokens, procedure);
   return documentDate && dayOffset !== undefined
     ? { ...documentDate, value: addDays(documentDate.value, -dayOffset) }
+    : undefined;
+}
+
+/** Returns the only day of the past week on which the text puts any clinical event. */
+export function findOnlyRecentDate(
+  dates: DateCandidate[],
+  referenceDate: LocalDate,
+): DateCandidate | undefined {
+  const recentDates = dates.filter(
+    ({ value, context, isUnreliable, start }) =>
+      !isUnreliable &&
+      start > 0 &&
+      value >= addDays(referenceDate, -RECENT_DAY_COUNT) &&
+      !hasType(context, 'documentEvent', 'planned', 'past'),
+  );
+  return new Set(recentDates.map(({ value }) => value)).size === 1 &&
+    !recentDates.some(({ context }) => hasType(context, 'departure'))
+    ? recentDates[0]
     : undefined;
 }
 

@@ -173,7 +173,7 @@ function isObject(words: Token[], { titles, name }: StaffEntry, isEnglish: boole
   return (
     hasType(preceding, 'preposition', 'reason') ||
     (isUnknownWord(preceding) && isLowerCase(preceding)) ||
-    words.some(({ key }) => key === 'you') ||
+    words.some(({ key }) => ['you', 'his', 'her'].includes(key)) ||
     (!isEnglish && toNominativeName([surname], 'unknown')[0] !== surname)
   );
 }

@@ -264,6 +264,6 @@ export function collectProcedures(
     best &&
     document.kind === 'scan' &&
     best.score > SCORES.shortNoteMention - PENALTIES.step &&
-    describesCourse(document);
+    describesCourse(document, mentions);
   return isBestAvailable ? [...candidates, { ...best, score: SCORES.bestAvailable }] : candidates;
 }

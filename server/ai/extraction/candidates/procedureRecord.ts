@@ -1,3 +1,4 @@
+import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isListMarker, isNarrative } from '../pairs/valueItems';
 import { hasType, isUpperCase, sliceSpan } from '../token';
@@ -17,10 +18,7 @@ function hasOtherDocumentTitle({ tokens, lines }: SourceDocument): boolean {
       !isField &&
       !isListMarker(words, 0) &&
       !isNarrative(words) &&
-      !words.some(
-        (word) =>
-          [':', '.'].includes(word.key) || word.kind === 'number' || hasType(word, 'pathology'),
-      );
+      !words.some((word) => [':', '.'].includes(word.key) || word.kind === 'number');
     return isHeading && words.slice(0, 3).some((word) => hasType(word, 'otherDocument'));
   });
 }
@@ -39,7 +37,10 @@ function hasOutcomeField({ tokens, pairs }: SourceDocument): boolean {
 }
 
 /** Returns whether the text has the words of a procedure's course, which a letter about one lacks. */
-export function describesCourse(document: SourceDocument): boolean {
+export function describesCourse(
+  document: SourceDocument,
+  { conditions, times, durations }: Mentions,
+): boolean {
   return (
     containsTerm(
       document,
@@ -49,9 +50,8 @@ export function describesCourse(document: SourceDocument): boolean {
       'underAnaesthesia',
       'theatre',
     ) ||
-    (containsTerm(document, 'condition') &&
-      containsTerm(document, 'duration', 'start') &&
-      containsTerm(document, 'minuteUnit', 'end'))
+    (conditions.length > 0 &&
+      (times.length > 1 || (durations.length > 0 && containsTerm(document, 'duration'))))
   );
 }
 
@@ -64,7 +64,11 @@ export function isProcedureRecord(
   hasProcedureEvidence: boolean,
 ): boolean {
   if (document.kind === 'voice') return hasProcedureEvidence || containsTerm(document, 'diagnosis');
-  if (hasOtherDocumentTitle(document) && !hasOutcomeField(document)) return false;
+  const accompaniesSpecimen = document.tokens.some(
+    (token) => token.lineIndex < TITLE_LINE_COUNT && hasType(token, 'pathology'),
+  );
+  if (hasOtherDocumentTitle(document) && !hasOutcomeField(document) && !accompaniesSpecimen)
+    return false;
   return (
     hasProcedureEvidence ||
     document.pairs.some(

@@ -63,8 +63,9 @@ export function selectSignature(
   assignments: Assignment[],
 ): Assignment | undefined {
   const otherSurnames = new Set(
-    assignments.flatMap(({ duty, name }) =>
-      ['otherStaff', 'anaesthetist', 'supervisor', 'assistant'].includes(duty)
+    assignments.flatMap(({ duty, name, start }) =>
+      ['otherStaff', 'anaesthetist', 'supervisor', 'assistant'].includes(duty) &&
+      !(tokens[start]?.startsLine && tokens[start - 1]?.key === getSurname(name))
         ? getSurname(name)
         : [],
     ),

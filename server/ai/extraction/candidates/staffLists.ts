@@ -2,6 +2,7 @@ import { isNameWord, isTitle, startsName } from '../mentions/people';
 import { isLabelWord } from '../pairs/label';
 import {
   hasType,
+  isCapitalized,
   isLowerCase,
   isUnknownWord,
   isUpperCase,
@@ -116,6 +117,12 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
     const next = value[index + 1];
     const precedesName =
       isTitle(next) ||
+      (hasType(token, 'otherStaff', 'anaesthetist') &&
+        isCapitalized(token) &&
+        isCapitalized(value[index - 1]) &&
+        isCapitalized(next) &&
+        !isLabelWord(next) &&
+        !hasType(value[index - 1], 'seniorDoctor')) ||
       (!isEnglish &&
         hasType(token, 'assistant', 'doctor', 'operator') &&
         next !== undefined &&

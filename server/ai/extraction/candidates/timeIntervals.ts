@@ -213,6 +213,11 @@ function selectProcedureEvents(
 function selectMostSpecific(events: TimedEvent[]): TimedEvent[] {
   const tiers = [
     events.filter(({ context }) => hasType(context, 'procedure')),
+    events.filter(
+      ({ context }) =>
+        !context.hasUnknownWord &&
+        !(hasType(context, 'procedureName') && !context.isLabelled && !hasType(context, 'step')),
+    ),
     events.filter(({ context }) => !context.hasUnknownWord),
     events.filter(({ context }) => !context.isLabelled || hasType(context, 'otherLabel')),
   ];

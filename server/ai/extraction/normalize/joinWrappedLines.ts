@@ -22,7 +22,9 @@ interface LineBreak {
 const CONTEXT_LENGTH = 5;
 
 function startsField({ after }: LineBreak): boolean {
-  const end = after.findIndex(({ key }) => key === ':' || key === '.' || key === ',');
+  const end = after.findIndex(
+    ({ key, startsCell }, index) => [':', '.', ','].includes(key) || (index > 0 && startsCell),
+  );
   return after[end]?.key === ':';
 }
 

@@ -50,7 +50,7 @@ function removeLetterSpacing(run: string): string {
 }
 
 const WRAP_REPAIRS: Repair[] = [
-  [/(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})/gu, () => ''],
+  [/(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})|(?<=\p{Lu}{3})-\n(?=\p{Lu}{2})/gu, () => ''],
   [/(?<=\p{Ll}{2}-)\n {0,40}(?=\p{Lu}\p{Ll}{1,20}(?![\p{L}:]))/gu, () => ''],
   // A date that wraps after its day or month.
   [/(?<=: \p{Lu}\p{Ll}{2,9})\n(?=\d\d?, 20\d\d)/gu, () => ' '],
@@ -61,16 +61,21 @@ const WRAP_REPAIRS: Repair[] = [
 const OCR_REPAIRS: Repair[] = [
   // One digit in each box of a form: "2 7 0 1 2 0 2 6", "0 7 0".
   [
-    /(?<![\d.,] {0,3})(?:\d {1,3}){4}2 {1,3}0(?: {1,3}\d){2}(?!\d)/g,
+    /(?<![\d.,] {0,3})(?:\d {1,8}){4}2 {1,3}0(?: {1,3}\d){2}(?!\d)/g,
     (run) => run.replaceAll(' ', '').replace(/(..)(..)/, '$1.$2.'),
   ],
-  [/(?<=min[.):]{0,2} {1,9})\d {1,3}\d {1,3}\d(?!\d)/g, (run) => run.replaceAll(' ', '')],
+  [
+    /(?<=min[.):]{0,2} {1,9})\d {1,3}\d {1,3}\d(?!\d)|(?<= )[01] {1,3}\d {1,3}\d(?= {1,6}min)/g,
+    (run) => run.replaceAll(' ', ''),
+  ],
   [/(?<!\S)\S(?: {1,3}\S:?(?!\S)){2,120}/g, removeLetterSpacing],
   // Dot leaders, rules and emphasis.
   [/\.(?:[, ]{0,2}\.){2,80}|\.\.(?= ?:)|(?<=\p{Lu})\.\.|_{2,}|[-=]{3,}|\*{2,}/gu, () => COLUMN_GAP],
   // The line on which a value is written: "_8.05_", "..23.25..". Inside a word, a column's name.
   [/(?<=[\p{L}\d])_(?=\p{L})/gu, () => ' '],
   [/_|(?<= )\.\.(?=\S)|(?<=\d)\.\.(?= |$)/gm, () => ''],
+  // The frame of a stamp.
+  [/^ {0,40}[/\\] (.{3,60}) [/\\]$/gm, (_, line = '') => line],
   // A handwritten signature.
   [/(?<!\S)\S{0,8}~~\S{0,8}(?!\S)/g, () => ''],
   [/\b0(?=[FN] |'[A-Z][a-z])/g, () => 'O'],
@@ -93,13 +98,15 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<=\d)[Ol](?= ?(?:min|rnin))/g, (letter) => (letter === 'O' ? '0' : '1')],
   [/(?<=\b[A-Z]\d\d\.\d?)O\b/g, () => '0'],
   // Digits read for letters: "k1inika", "Hospita1", "1.dx.", "0peratér".
-  [/(?<=\p{L})1(?=\p{Ll}{2})|(?<=\p{Ll}{2})1(?=\p{Ll})|(?<=\p{L}{3}[ael])1\b/gu, () => 'l'],
+  [/(?<=\p{L})1(?=\p{Ll}{2})|(?<=\p{Ll}{2})1(?=\p{Ll})|(?<=\p{L}{3}[aeil])1\b/gu, () => 'l'],
   [/\b[1I](?=\. ?(?:dx|sin)\b)/g, () => 'l'],
   [/(?<=\p{L}\p{Ll})11(?=\p{Ll})/gu, () => 'll'],
   [/(?<=\p{Lu})l(?=\p{Lu}{2})|(?<=\p{Lu}{3})1(?=\p{Lu}{2})/gu, () => 'I'],
   [/(?<=\p{Lu})(?<!\d[a-d]?N)0(?=\p{Lu})|(?<![\p{L}\d.,:/-])0(?=\p{L}{4})/gu, () => 'O'],
   [/(?<=\p{L})0(?=\p{Ll}{2})|(?<=\p{Ll}{2})0(?=\p{Ll})/gu, () => 'o'],
   [/(?<=\p{Ll}{2})6(?=\p{Ll}{2})/gu, () => 'ó'],
+  [/(?<=^| {2})5(?=[ut]\p{Ll}{3})/gmu, () => 'S'],
+  [/(?<=\p{Lu}{4})0\b/gu, () => 'O'],
   [/(?<=: {1,3})[01](?=\d\d\.\d \p{Lu}\p{Ll}{3})/gu, (digit) => (digit === '0' ? 'O' : 'I')],
   // Similar glyphs: "disIocation", "CIosed", "lll. st.", "vl'avo", "Dg,:".
   [/(?<=\p{L}\p{Ll})(?<!Ma?c)I(?![\p{Lu}\d])|(?<=\b[A-HJ-NP-Z])I(?=\p{Ll}{2})/gu, () => 'l'],

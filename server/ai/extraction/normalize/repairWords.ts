@@ -63,7 +63,12 @@ function isTermBoundary(first: string, second: string, { phrases }: Lexicon): bo
 /** Returns the known words that form `key`, or nothing. A label may have a short word between two. */
 function segmentKey(key: string, lexicon: Lexicon): string[] {
   const { phrases } = lexicon;
-  if (key.length > MAX_WORD_LENGTH || phrases.getListedTypes(key).length > 0) return [];
+  if (
+    key.length > MAX_WORD_LENGTH ||
+    phrases.getListedTypes(key).length > 0 ||
+    /^p(?:re|ost)/.test(key)
+  )
+    return [];
   const isKeyword = (part: string): boolean =>
     part.length >= MIN_PART_LENGTH && isLabelKeyword({ types: phrases.getListedTypes(part) });
   for (let length = MIN_PART_LENGTH; length <= key.length - MIN_PART_LENGTH; length++) {

@@ -170,6 +170,7 @@ function isPrepositionLabel(tokens: Token[], index: number): boolean {
   const token = tokens[index];
   return (
     (hasType(token, 'from') ||
+      (hasType(token, 'until') && hasType(tokens[index - 1], 'from')) ||
       (hasType(token, 'until', 'agentMarker', 'reason', 'minuteUnit') && isCapitalized(token))) &&
     token?.startsCell === true &&
     tokens[skipForward(tokens, index + 1, 1, ({ key }) => key === '.')]?.startsCell === true

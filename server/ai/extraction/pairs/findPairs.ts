@@ -1,5 +1,14 @@
 import { isProcedureHead, isConditionHead } from '../mentions/phraseBounds';
-import { hasType, indexSpans, skipForward, sliceSpan, type Span, type Token } from '../token';
+import {
+  hasType,
+  indexSpans,
+  isLowerCase,
+  isUpperCase,
+  skipForward,
+  sliceSpan,
+  type Span,
+  type Token,
+} from '../token';
 import type { NormalizedText } from '../types';
 import { findLabels } from './findLabels';
 import { isLabelKeyword, type Label, type LabelCategory } from './label';
@@ -34,6 +43,13 @@ const FIELD_TYPES = ['operator', 'assistant', 'anaesthetist', 'duration', 'diagn
 function startsNextField(token: Token, previous: Token | undefined, label: Label): boolean {
   if (hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier')) return false;
   if ([',', ';', '/'].includes(previous?.key ?? '') && hasType(token, ...FIELD_TYPES)) return true;
+  if (
+    isUpperCase(token) &&
+    isLowerCase(previous) &&
+    token.key.length > 3 &&
+    hasType(token, ...FIELD_TYPES, 'postoperative')
+  )
+    return true;
   return !label.isDelimited && /^\p{Lu}\p{Ll}{2}/u.test(token.text) && isLabelKeyword(token);
 }
 

@@ -44,7 +44,7 @@ export const medical: MedicalTerms = {
     relocation, instillation, infiltration, probing, syringing, packing, pacing, restoration,
     diathermy, stapling, tightening, disimpaction, distraction, sampling, laying open, lay open,
     takedown, diversion, interposition, obliteration, tapping, splinting, casting, deflation,
-    inflation, adjustment, change, tap`,
+    inflation, adjustment, change, tap, injections`,
   anaestheticProcedure: `intubation, rapid sequence induction, epidural, labour|labor epidural,
     spinal|epidural|caudal anaesthetic|anaesthesia|anesthesia|anesthetic|analgesia|block,
     nerve|plexus|interscalene|supraclavicular|axillary|popliteal|iliaca|canal|plane|tap block,
@@ -165,7 +165,7 @@ export const medical: MedicalTerms = {
   step: `laparotomy, sternotomy, thoracotomy, arthrotomy, arteriotomy, anastomosis, episiotomy,
     closure, suture, irrigation, lavage, dissection`,
   closing: `sincerely, faithfully, regards, best wishes, yours, yours ever|truly`,
-  pathology: `histolog*, histopatholog*, cytolog*, pathology`,
+  pathology: `histolog*, histopatholog*, cytolog*, pathology, neuropatholog*, specimen`,
 };
 
 export const verbs: ActionVerbs = {
