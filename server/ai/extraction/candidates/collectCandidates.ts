@@ -37,7 +37,7 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
       (token) => isProcedureHead(token) && !hasType(token, 'procedure'),
     );
   const isAnaesthetic = hasType(head, 'anaestheticProcedure');
-  const intervals = collectIntervals(document, mentions);
+  const intervals = collectIntervals(document, mentions, procedure);
   const intervalStart = selectConfident(intervals)?.start;
   const startTime = mentions.times.find(({ start }) => start === intervalStart);
   return {

@@ -68,6 +68,24 @@ function findRowHeading(tokens: Token[], span: Span, label: Span): Token[] {
     .filter((token) => start >= label.end && token.startsLine && hasType(token, 'otherEvent'));
 }
 
+/** Returns whether `gap` holds a mention of the same kind as the one after it, and then other words. */
+function followsOwnValue(tokens: Token[], { reservedIndexes }: Mentions, gap: Span): boolean {
+  const words = sliceSpan(tokens, gap);
+  const offset = words.findLastIndex(
+    (_, index) => reservedIndexes.get(gap.start + index) === reservedIndexes.get(gap.end),
+  );
+  return (
+    offset !== -1 &&
+    words
+      .slice(offset + 1)
+      .some(
+        (word) =>
+          word.kind === 'placeholder' ||
+          (word.kind === 'word' && !hasType(word, 'from', 'until', 'at')),
+      )
+  );
+}
+
 /** Returns the words of the clause before `span`, and the label when they name no subject. */
 export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
   const { tokens, labelsByIndex } = document;
@@ -99,14 +117,7 @@ export function getContext(document: SourceDocument, mentions: Mentions, span: S
     span.start - value.start <= 2 * MAX_CONTEXT_LENGTH &&
     tokens[start - 1]?.key !== '.' &&
     // "Duration 25 min, then 30 min in the waiting room"
-    !(
-      words.some((word) => word.kind === 'word' && !hasType(word, 'from', 'until', 'at')) &&
-      sliceSpan(tokens, { start: value.start, end: span.start }).some(
-        (_, offset) =>
-          mentions.reservedIndexes.get(value.start + offset) ===
-          mentions.reservedIndexes.get(span.start),
-      )
-    );
+    !followsOwnValue(tokens, mentions, { start: value.start, end: span.start });
   const label = start === value?.start || (isNearLabel && !hasSubject) ? value?.label : undefined;
   return {
     types: [

@@ -254,7 +254,7 @@ function scorePrintedDate(
   const isSigningDate =
     isDateLabel &&
     !hasType(tokens[mention.start - 1], 'procedure') &&
-    /^dn[ae]$/.test(tokens[mention.start - 1]?.key ?? '') &&
+    /^(?:dn[ae]|dated)$/.test(tokens[mention.start - 1]?.key ?? '') &&
     tokens.length - mention.end < MAX_FIELD_DISTANCE;
   if (isSigningDate) return SCORES.documentDate;
   if (isDateLabel) return context.hasUnknownWord ? SCORES.unknownDateLabel : SCORES.dateLabel;
@@ -328,7 +328,12 @@ export function collectDates(
           )
         : scoreSpokenDate(document, mention, context);
     // Only a date field makes a future date a misreading of the procedure's.
-    if (kind === 'scan' && reading > referenceDate && score < SCORES.dateLabel) return [];
+    if (
+      kind === 'scan' &&
+      reading > referenceDate &&
+      (context.isLabelled ? score < SCORES.dateLabel : score <= SCORES.dateLabel)
+    )
+      return [];
     const hasTimeRange = precedesTimeRange(tokens, mentions, mention);
     // A procedure that was finished or signed after midnight may have started the day before.
     const isNightStamp =

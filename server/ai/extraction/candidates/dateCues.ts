@@ -174,8 +174,8 @@ export function isPrintStamp(tokens: Token[], { start, end }: Span): boolean {
   return (
     start === 0 &&
     /^\d\d?:\d\d/.test(tokens[end]?.key ?? '') &&
-    next?.startsCell === true &&
-    !next.startsLine
+    next?.startsLine === false &&
+    (next.startsCell || hasType(next, 'from'))
   );
 }
 

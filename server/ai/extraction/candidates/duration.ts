@@ -154,7 +154,7 @@ function isTimeToFinish(tokens: Token[], { start, end }: Span): boolean {
   return (
     ['za', 'in'].includes(tokens[start - 1]?.key ?? '') &&
     sliceSpan(tokens, { start: start - 4, end: end + 3 }).some(({ key }) =>
-      /^(?:hotov|finished|done$)/.test(key),
+      /^(?:hotov|finished|done$|over$)/.test(key),
     )
   );
 }
@@ -181,7 +181,7 @@ function scoreMention(
   mention: DurationMention,
   procedure: Span | undefined,
 ): number {
-  if (measuresOtherEvent(document, mention)) return SCORES.none;
+  if (mention.minutes === 0 || measuresOtherEvent(document, mention)) return SCORES.none;
   const context = getContext(document, mentions, mention);
   const score =
     document.kind === 'voice'
@@ -225,7 +225,19 @@ function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[]
         (hasType(label, 'time', 'minuteUnit') || span.start > label.end);
     const value = parseDuration(number.key);
     const isTimeOfDay = /^(?:0[6-9]|[12]\d):/.test(number.key);
-    if (value === null || isTimeOfDay || !(isPlausible || hasType(label, 'duration'))) return [];
+    // The last line of a fax gives the minutes and seconds of its transmission.
+    const isTransmission =
+      number.key.startsWith('00:') &&
+      number.lineIndex === tokens.at(-1)?.lineIndex &&
+      !tokens[label.start]?.startsLine &&
+      !hasType(label, 'procedure');
+    if (
+      value === null ||
+      isTimeOfDay ||
+      isTransmission ||
+      !(isPlausible || hasType(label, 'duration'))
+    )
+      return [];
     return [
       {
         ...span,

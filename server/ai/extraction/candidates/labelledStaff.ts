@@ -80,7 +80,7 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
   if (label.category !== 'staff') return getInitialDuty(document, pair);
   // "Operatér / asistent: A / B"
   const isCombined =
-    hasType(label, 'operator', 'procedure') &&
+    hasType(label, 'operator', 'procedure', 'performed') &&
     hasType(label, 'assistant') &&
     sliceSpan(document.tokens, label).some(isSeparator);
   const duty = isCombined ? 'operator' : getDuty(label);
@@ -174,6 +174,10 @@ function isObject(words: Token[], { titles, name }: StaffEntry, isEnglish: boole
     hasType(preceding, 'preposition', 'reason') ||
     (isUnknownWord(preceding) && isLowerCase(preceding)) ||
     words.some(({ key }) => ['you', 'his', 'her'].includes(key)) ||
+    (isEnglish &&
+      words.at(-1)?.key === '.' &&
+      isUnknownWord(words.at(-2)) &&
+      isLowerCase(words.at(-2))) ||
     (!isEnglish && toNominativeName([surname], 'unknown')[0] !== surname)
   );
 }

@@ -137,7 +137,10 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
 
 function scorePrintedPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
   const { tokens } = document;
-  if (isHeading(document, phrase))
+  const isStep = sliceSpan(tokens, phrase)
+    .filter(isProcedureHead)
+    .every((head) => hasType(head, 'step'));
+  if (isHeading(document, phrase) && !(isStep && !tokens[phrase.start]?.startsLine))
     return isDocumentTitle(document, phrase) ? SCORES.documentTitle : SCORES.heading;
   const sentence = findSentence(tokens, phrase);
   const words = sliceSpan(tokens, sentence);
@@ -235,6 +238,13 @@ function collectConversion(
   ];
 }
 
+/** Returns whether another of the `phrases` has the same kind of evidence as `best`. */
+function hasRival(best: Candidate<string>, phrases: Candidate<string>[]): boolean {
+  return phrases.some(
+    ({ value, score }) => value !== best.value && best.score - score < PENALTIES.anaesthetic,
+  );
+}
+
 export function collectProcedures(
   document: SourceDocument,
   mentions: Mentions,
@@ -265,5 +275,10 @@ export function collectProcedures(
     document.kind === 'scan' &&
     best.score > SCORES.shortNoteMention - PENALTIES.step &&
     describesCourse(document, mentions);
-  return isBestAvailable ? [...candidates, { ...best, score: SCORES.bestAvailable }] : candidates;
+  return isBestAvailable
+    ? [
+        ...candidates,
+        { ...best, score: SCORES.bestAvailable, isUnreliable: hasRival(best, phrases) },
+      ]
+    : candidates;
 }

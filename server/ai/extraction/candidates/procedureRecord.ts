@@ -31,7 +31,7 @@ function hasOutcomeField({ tokens, pairs }: SourceDocument): boolean {
       (hasType(label, 'duration', 'end') && !label.hasUnknownWord
         ? hasType(label, 'procedure') && tokens[value?.start ?? -1]?.kind === 'number'
         : sliceSpan(tokens, label).some(
-            (word) => hasType(word, 'performed') && /la?$/.test(word.key),
+            (word) => hasType(word, 'performed', 'operator') && /la?$/.test(word.key),
           ) && hasType(tokens[value?.start ?? -1], 'title')),
   );
 }

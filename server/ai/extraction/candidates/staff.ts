@@ -140,7 +140,16 @@ function scorePersonWithoutDuty(
     const preceding = tokens.slice(findSentence(tokens, person).start, person.start);
     if (
       isAgentOfProcedure(
-        preceding.slice(preceding.findLastIndex((word) => hasType(word, 'conjunction')) + 1),
+        preceding.slice(
+          preceding.findLastIndex(
+            (word, index) =>
+              hasType(word, 'conjunction') ||
+              (word.key === ',' &&
+                hasType(preceding[index + 1], 'performed') &&
+                !hasType(preceding[index + 1], 'actionVerb') &&
+                containsSpan(sentence, person)),
+          ) + 1,
+        ),
       )
     )
       return SCORES.abbreviatedOperator;
@@ -192,7 +201,12 @@ function getMaxScore(
   if (annotatesOtherProcedure || subject.some((word) => hasType(word, 'past', 'planned'))) return 0;
   if (isInProcedureSentence) return SCORES.step;
   const namesProcedure = [...subject, ...tokens.slice(assignment.end, assignment.end + 2)].some(
-    (word) => hasType(word, 'procedure', 'method'),
+    (word) =>
+      hasType(word, 'procedure', 'method') ||
+      (isProcedureHead(word) &&
+        subject[0]?.text === 'The' &&
+        procedureSentence !== undefined &&
+        sliceSpan(tokens, procedureSentence).some(({ key }) => key.endsWith(word.key))),
   );
   const isStep =
     assignment.duty === 'performed' &&

@@ -95,7 +95,11 @@ function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean
   const hasGivenNameCase =
     isEnglish || (isUpperCase(previous.name[0]) && !isUpperCase(entry.name[0]));
   return (
-    isSurname && hasGivenNameCase && entry.titles.length === 0 && entry.remarks[0]?.key === ','
+    isSurname &&
+    hasGivenNameCase &&
+    (entry.titles.length === 0 ||
+      (isUpperCase(previous.name[0]) && entry.name.length === 1 && !isUpperCase(entry.name[0]))) &&
+    entry.remarks[0]?.key === ','
   );
 }
 

@@ -5,7 +5,6 @@ import {
   hasType,
   indexSpans,
   isCapitalized,
-  isClauseSeparator,
   isUnknownWord,
   skipBackward,
   skipForward,
@@ -18,6 +17,7 @@ import { findSubject, type SearchState, type Subject } from './dutySubjects';
 
 const MAX_COMPLEMENT_DISTANCE = 5;
 const MAX_RETRACTION_LENGTH = 8;
+const MAX_OBJECT_DISTANCE = 14;
 
 function findComplementIndex(tokens: Token[], cueIndex: number): number {
   return skipForward(
@@ -47,8 +47,8 @@ function leadsAnaesthesia(tokens: Token[], index: number): boolean {
   const start = skipBackward(
     tokens,
     index,
-    MAX_COMPLEMENT_DISTANCE,
-    (token) => !isClauseSeparator(token),
+    MAX_OBJECT_DISTANCE,
+    (token) => token.key !== '.' && (token.key !== ',' || tokens[index - 1]?.key === ')'),
   );
   return tokens.slice(start, index).some(({ key }) => /anest|narkoz|sedac|ventila|^ca$/.test(key));
 }

@@ -1,10 +1,25 @@
 import type { Mentions } from '../mentions/findMentions';
 import { MINUTES_PER_HALF_DAY, type TimeMention } from '../mentions/times';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, isClauseSeparator, skipBackward, skipForward, type Token } from '../token';
+import {
+  hasType,
+  isClauseSeparator,
+  skipBackward,
+  skipForward,
+  type Span,
+  type Token,
+} from '../token';
 import type { Candidate } from '../types';
-import { getContext, isOtherEvent, startsWithUnknownSubject, type Context } from './context';
+import {
+  containsSpan,
+  findSentence,
+  getContext,
+  isOtherEvent,
+  startsWithUnknownSubject,
+  type Context,
+} from './context';
 import { isCorrection } from './corrections';
+import { isInOperatingClause } from './dateCues';
 
 interface TimedEvent extends TimeMention {
   context: Context;
@@ -84,7 +99,8 @@ function isClockPosition({ tokens, kind }: SourceDocument, ...range: TimedEvent[
 }
 
 function scoreRange({ kind }: SourceDocument, { context }: TimedEvent): number {
-  if (isOtherEvent(context)) return SCORES.none;
+  if (isOtherEvent(context) || (kind === 'scan' && context.types.at(-1) === 'theatre'))
+    return SCORES.none;
   if (hasType(context, 'procedure', 'start', 'duration', 'performed')) return SCORES.procedureTimes;
   if (kind === 'voice' || hasType(context, 'operator') || context.types.at(-1) === 'time')
     return SCORES.genericTimes;
@@ -258,8 +274,14 @@ function findElidedEnd(
 export function collectIntervals(
   document: SourceDocument,
   mentions: Mentions,
+  procedure: Span | undefined,
 ): Candidate<number>[] {
   const events = listEvents(document, mentions);
+  const sentence = procedure && findSentence(document.tokens, procedure);
+  const timesProcedure = (event: TimedEvent): boolean =>
+    document.kind === 'scan' &&
+    !isOtherEvent(event.context) &&
+    (containsSpan(sentence, event) || isInOperatingClause(document.tokens, event));
   const rangeEvents = new Set<TimedEvent>();
   const ranges = events.flatMap((event, index) => {
     const next = events[index + 1];
@@ -267,7 +289,13 @@ export function collectIntervals(
     rangeEvents.add(event).add(next);
     return isClockPosition(document, event, next)
       ? []
-      : [createInterval(event, next, scoreRange(document, event))];
+      : [
+          createInterval(
+            event,
+            next,
+            Math.max(scoreRange(document, event), timesProcedure(event) ? SCORES.bareRange : 0),
+          ),
+        ];
   });
   const singleEvents = selectProcedureEvents(
     document,
@@ -282,10 +310,10 @@ export function collectIntervals(
     findFirstStep(document, singleEvents, end) ??
     singleEvents.find(
       (event) =>
-        event !== end &&
-        event.context.isLabelled &&
-        hasType(event.context, 'procedure') &&
-        hasType(event.context, 'time'),
+        event.start < (end?.start ?? 0) &&
+        (event.context.isLabelled
+          ? hasType(event.context, 'procedure') && hasType(event.context, 'time')
+          : timesProcedure(event)),
     );
   return start && end ? [...ranges, createInterval(start, end, SCORES.procedureTimes)] : ranges;
 }

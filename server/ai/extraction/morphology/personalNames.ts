@@ -19,7 +19,7 @@ const FEMININE_GIVEN_NAME_RULES: EndingRule[] = [...A_STEM_RULES, [/(?<!i)[eě]$
 
 /** Restore the vowel that a masculine stem loses before a case ending: Němečk-em, Němeček. */
 const STEM_RULES: EndingRule[] = [
-  [/(?<=[eíáa][čšn]|[iouů][čš]|[aeiouáí][jžřňď]|[ae]r|[aá]l)k$/, 'ek'],
+  [/(?<=[eíáa][čšn]|[iouů][čš]|[aeiouáí][jžřňď]|[aeu]r|[aá]l|ous|áz)k$/, 'ek'],
   [/(?<=[mvn])c$/, 'ec'],
 ];
 

@@ -20,6 +20,8 @@ const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/[‐‑‒–—−→]|--?>/g, () => '-'],
   [/\(s\)|(?<=\p{L}l)\/a\b/giu, () => ''],
   [/(?<=\d)h(?=\d)/g, () => ' h '],
+  [/\[min\.?\]/g, () => '(min)'],
+  [/(?<=\d\.\d{2,4})\/(?=\d\d?:\d\d)/g, () => ' '],
   [
     /(?<![\d/])(?:(\d) )?([13])\/([24])(?= ?(?:hod|h\b|hour|hr))/g,
     (_, whole = '0', numerator, denominator) =>
@@ -137,6 +139,10 @@ function hasLostSpaces(text: string): boolean {
 const DATE_REPAIRS: Repair[] = [
   // The formats of exported records: "2026-03-16T08:35", "20260316", "16MAR2026".
   [/(?<=\d(?:st|nd|rd|th)? [A-Z][a-z]{2,8} )'(?=\d\d\b)/g, () => '20'],
+  [
+    /\b(\d\d)(\d\d)(\d\d)(?= {1,3}\(DDMM[RY]{2}\))/g,
+    (_, day, month, year) => `${day}.${month}.${year}`,
+  ],
   [/(?<=\d{4}-\d\d-\d\d)T(?=\d\d:)/g, () => ' '],
   [/\b(20[1-3]\d)(0[1-9]|1[0-2])([0-3]\d)\b/g, (_, year, month, day) => `${year}-${month}-${day}`],
   [/\b(\d\d)([A-Za-z]{3})((?:20)?\d\d)\b/g, (_, day, month, year) => `${day} ${month} ${year}`],

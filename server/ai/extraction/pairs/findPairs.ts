@@ -108,7 +108,10 @@ function resolveCategory(tokens: Token[], { label, value }: Cell): LabelCategory
     ({ key }) => key !== '.' && key !== ',',
   );
   const words = tokens.slice(value.start, end);
-  if (isNarrative(words) || hasType(words[0], 'title')) return label.category;
+  // "Pre: MUDr. Kos" names a recipient.
+  if (hasType(words[0], 'title') && words[1]?.kind === 'word')
+    return label.category === 'diagnosis' ? 'other' : label.category;
+  if (isNarrative(words)) return label.category;
   const isDatedHeading =
     label.category === 'timing' &&
     label.types[0] === 'procedure' &&

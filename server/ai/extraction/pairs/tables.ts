@@ -1,5 +1,5 @@
 import { hasType, isNumericDate, sliceSpan, type Span, type Token } from '../token';
-import { inferCategory, type Label } from './label';
+import { inferCategory, isLabelKeyword, type Label } from './label';
 import { startsWithLabel, type Line } from './lines';
 import { findAlignedCell } from './wrappedCells';
 
@@ -45,11 +45,26 @@ function isHeaderRow(tokens: Token[], line: Line, nextLine: Line | undefined): b
           (cell.end - cell.start === 1 || !inferCategory(tokens, cell))),
     ) &&
     nextLine.labels.filter(({ isDelimited }) => isDelimited).length === 0;
+  const hasValueBelow =
+    cells.length === nextLine?.cells.length &&
+    labels.some((label) => {
+      const index = cells.findIndex(({ start, end }) => start === label.start && end === label.end);
+      const [beside, below] = [cells[index + 1], nextLine.cells[index]];
+      return (
+        label.category !== 'other' &&
+        beside &&
+        below &&
+        !inferCategory(tokens, beside) &&
+        sliceSpan(tokens, beside).some(isLabelKeyword) &&
+        inferCategory(tokens, below) === label.category
+      );
+    });
   const labelCount = isLabelCell.filter(Boolean).length;
   const alternatesWithValues = isLabelCell.every((isLabel, index) => index % 2 === 0 || !isLabel);
   const placeholderCount = words.filter(({ kind }) => kind === 'placeholder').length;
   return (
     looksLikeHeader ||
+    hasValueBelow ||
     (labelCount >= 2 &&
       !alternatesWithValues &&
       placeholderCount < (labelCount > 3 ? 2 : 1) &&

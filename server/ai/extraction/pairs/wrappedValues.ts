@@ -155,7 +155,19 @@ export function collectWrappedValue(
     const precedesLabel = !nextLine || startsWithLabel(nextLine) || precedesBlankLine;
     const value = sliceSpan(tokens, spans.at(-1) ?? cell.value);
     const continues = cell.label.category === 'staff' ? continuesStaff : continuesValue;
-    if (!continues(value, sliceSpan(tokens, fragment), cell.label.category, precedesLabel)) break;
+    // In a paragraph of fields, each value runs to its period.
+    const isUnfinishedField =
+      tokens[cell.label.start - 1]?.key === '.' &&
+      !tokens[cell.label.start]?.startsCell &&
+      spans.at(-1)?.end === line.start &&
+      tokens[line.start]?.followsFullLine === true &&
+      !value.some(({ key }) => key === '.') &&
+      !value.at(-1)?.text.endsWith('.');
+    if (
+      !isUnfinishedField &&
+      !continues(value, sliceSpan(tokens, fragment), cell.label.category, precedesLabel)
+    )
+      break;
     spans.push(fragment);
     // In a wrapped record, the lines after "; label:" continue that label's value.
     if (fragment.end < line.end && tokens[fragment.end - 1]?.key === ';') break;

@@ -187,4 +187,4 @@ export const abbreviations = `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, ing
   asist, anest, instr, op, oper, předop, poop, dg, klin, dat, nar, zač, zah, kon, ukonč, hl, pac,
   odd, dop, st, stp, susp, tzv, např, ev, event, resp, vs, chron, ak, lap, radiol, sv, výk, vyš,
   ind, indik, trv, záv, zákr, zákl, th, lek, operat, ass, neonat, pozit, negat, amb, hosp, perf,
-  recid, oboustr, dif, plk, pplk, mjr, kpt, npor, por, hod, prij, posl, katetr, prov`;
+  recid, oboustr, dif, plk, pplk, mjr, kpt, npor, por, hod, prij, posl, katetr, prov, zaháj`;

@@ -108,7 +108,7 @@ export const grammar: GrammarTerms = {
   newYearsDay: `new year's day`,
   underAnaesthesia: `under ga|la|local|general|sedation|spinal,
     under general|local|spinal|regional anaesthetic|anaesthesia|anesthesia|anesthetic`,
-  attendance: `attended, was seen, i saw, visit, clinic date, date of clinic`,
+  attendance: `attended, was seen, i saw, visit, clinic date, date of clinic, seen`,
   sameDay: `same day|night|evening|afternoon|morning, that day|night|evening|afternoon,
     day of admission`,
   nextDay: `the next|following day|morning, day after admission`,

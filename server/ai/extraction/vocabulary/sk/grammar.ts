@@ -187,4 +187,4 @@ export const abbreviations = `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, ing
   hl, pac, odd, odp, st, stp, susp, tzv, napr, ev, event, resp, vs, chron, ak, lap, rádiol, sv, výk,
   vyš, ind, indik, trv, záv, zákr, zákl, th, lek, operat, ass, neonat, pozit, negat, amb, hosp,
   perf, recid, obojstr, dif, plk, pplk, mjr, kpt, npor, por, hod, prij, posl, katetr, vyšetr,
-  predch`;
+  predch, zaháj`;

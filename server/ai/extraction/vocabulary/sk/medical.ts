@@ -75,7 +75,7 @@ export const medical: MedicalTerms = {
     gama|gamma|intramedulárn*|vnútrodreňov* klin*, vonkajš*|extern* fixátor*, krvn* zátk*|záplat*,
     výmenn* transfúz*, elektrokonvulzívn*|fotodynamick* terapi*|liečb*, endodontick* ošetren*,
     vonkajš* obrat*, elektrofyziologick*|urodynamick* vyšetren*, kožn*|dermoepidermáln* štep*,
-    sleeve gastrektómi*|resekci*, fako`,
+    sleeve gastrektómi*|resekci*, fako, elektrokonvulzívn* liečba`,
   anaestheticProcedure: `spináln*|epiduráln*|subarachnoid*|kaudáln* anestéz*|analgéz*|blok*,
     intubáci*,
     axilárn*|interskalenick*|supraklavikulárn*|infraklavikulárn*|femoráln*|popliteáln*|tap blok*,
