@@ -1,5 +1,10 @@
 import { normalizeText } from '@shared/text';
-import type { PhraseList } from '../vocabulary/types';
+
+/**
+ * Comma-separated phrases. Within a word, `a|b` lists alternatives, `stem*` accepts any ending
+ * and `*suffix` any beginning. Case, accents, hyphens and periods are ignored.
+ */
+export type PhraseList = string;
 
 export function splitPhraseList(list: PhraseList): string[] {
   return list.split(',').map((phrase) => phrase.trim());

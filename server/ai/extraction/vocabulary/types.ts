@@ -1,16 +1,9 @@
-/**
- * Comma-separated phrases. Within a word, `a|b` lists alternatives, `stem*` accepts any ending
- * and `*suffix` any beginning. Case, accents, hyphens and periods are ignored.
- */
-export type PhraseList = string;
+import type { PhraseList } from '../lexicon/phraseList';
+import type { StaffGrammarTerms, StaffLabelTerms } from './staffTypes';
+import type { TimingGrammarTerms, TimingLabelTerms } from './timingTypes';
 
 /** Words from which labels are composed: "Dátum operácie" is `date` and `procedure`. */
-export interface LabelTerms {
-  date: PhraseList;
-  time: PhraseList;
-  duration: PhraseList;
-  start: PhraseList;
-  end: PhraseList;
+export interface LabelTerms extends StaffLabelTerms, TimingLabelTerms {
   procedure: PhraseList;
   /** Heads a procedure only when the value names one: "Exam", "Treatment". */
   method: PhraseList;
@@ -25,34 +18,14 @@ export interface LabelTerms {
   preoperative: PhraseList;
   postoperative: PhraseList;
   secondary: PhraseList;
-  operator: PhraseList;
-  assistant: PhraseList;
-  team: PhraseList;
-  doctor: PhraseList;
-  /** Responsible for the patient, which does not imply operating. */
-  seniorDoctor: PhraseList;
-  supervisor: PhraseList;
-  anaesthetist: PhraseList;
-  otherStaff: PhraseList;
-  signature: PhraseList;
-  /** Has a date, time or duration that is not the procedure's: birth, admission, tourniquet. */
-  otherEvent: PhraseList;
-  /** The `otherEvent` that begins a stay. */
-  arrival: PhraseList;
-  /** The `otherEvent` that ends a stay. */
-  departure: PhraseList;
-  /** An `otherEvent` that usually falls on the day of the procedure: a sample, a request. */
-  sameDayEvent: PhraseList;
   document: PhraseList;
-  /** Printing, dictating or approving the document. */
-  documentEvent: PhraseList;
   otherLabel: PhraseList;
   /** May occur in a label without changing its meaning. */
   labelFiller: PhraseList;
 }
 
 /** Function words and the words of speech. They apply only to text in their own language. */
-export interface GrammarTerms {
+export interface GrammarTerms extends StaffGrammarTerms, TimingGrammarTerms {
   stopWord: PhraseList;
   /** A finite verb or another word that marks a sentence rather than a name. */
   narrative: PhraseList;
@@ -77,23 +50,16 @@ export interface GrammarTerms {
   presentation: PhraseList;
   /** Marks a sentence as being about why the patient came. */
   admission: PhraseList;
-  /** Marks a date as that of an outpatient visit. */
-  attendance: PhraseList;
   /** Marks the procedure beside it as performed: "under GA". */
   underAnaesthesia: PhraseList;
   suspicion: PhraseList;
   conversion: PhraseList;
   /** Introduces what was done instead of the plan: "ended up". */
   outcome: PhraseList;
-  /** Marks the directly following duty as a topic, not as the speaker's: "meno operatéra". */
-  nameOf?: PhraseList;
-  pluralAuxiliary?: PhraseList;
   /** Marks the directly following procedure as past, or duration as an interval: "after". */
   offset: PhraseList;
   /** Marks the directly preceding procedure as past, planned or omitted: "next week". */
   otherOccasion: PhraseList;
-  /** Locates an event in the operating theatre, and so on the day of the procedure. */
-  theatre: PhraseList;
 
   hesitation: PhraseList;
   spokenComma: PhraseList;
@@ -102,70 +68,6 @@ export interface GrammarTerms {
   correction: PhraseList;
   /** Corrects only a value that directly precedes it: "no". */
   weakCorrection: PhraseList;
-
-  /** Kept in the draft as part of a name. */
-  title: PhraseList;
-  /** A `title` that patients have too. */
-  civilTitle?: PhraseList;
-  /** The `title` of a nurse or a student. */
-  nonMedicalTitle?: PhraseList;
-  /** Omitted from the draft. */
-  spokenTitle: PhraseList;
-  nominativeTitle?: PhraseList;
-  degree: PhraseList;
-  nameParticle?: PhraseList;
-  patient: PhraseList;
-  firstPerson: PhraseList;
-  firstPersonAuxiliary?: PhraseList;
-  firstPersonObject: PhraseList;
-  thirdPerson: PhraseList;
-  selfIntroduction: PhraseList;
-  agentMarker?: PhraseList;
-  companion: PhraseList;
-  assistedBy: PhraseList;
-  /** A duty verb that is followed by its object: "assisted Dr Mensah". */
-  transitiveVerb?: PhraseList;
-  /** The object of a verb that has no meaning of its own: "robiť asistenciu". */
-  dutyNoun?: PhraseList;
-  observer: PhraseList;
-  unaided: PhraseList;
-  /** Marks the operator in a list of surgeons. */
-  primaryRole: PhraseList;
-
-  today: PhraseList;
-  yesterday: PhraseList;
-  dayBeforeYesterday: PhraseList;
-  /** Refers to the date that was mentioned last. */
-  sameDay: PhraseList;
-  nextDay: PhraseList;
-  ago: PhraseList;
-  previous: PhraseList;
-  dayUnit: PhraseList;
-  weekUnit: PhraseList;
-  hourUnit: PhraseList;
-  minuteUnit: PhraseList;
-  /** An `hourUnit` that means one hour without a number. */
-  oneHour: PhraseList;
-  halfHour?: PhraseList;
-  quarterHour?: PhraseList;
-  at: PhraseList;
-  from: PhraseList;
-  until: PhraseList;
-  pastHour: PhraseList;
-  /** Counts minutes back from the next hour: "ten to four". */
-  beforeHour?: PhraseList;
-  /** Counts a fraction of the way to the next hour: "štvrť na štyri". */
-  towardHour?: PhraseList;
-  beforeNoon: PhraseList;
-  afterNoon: PhraseList;
-  clockSuffix?: PhraseList;
-  noon: PhraseList;
-  midnight: PhraseList;
-  christmasEve: PhraseList;
-  christmasDay?: PhraseList;
-  boxingDay?: PhraseList;
-  newYearsEve: PhraseList;
-  newYearsDay: PhraseList;
 }
 
 export interface MedicalTerms {
