@@ -2,7 +2,10 @@ import type { WordBox } from '@/services/types';
 import { calculateSum } from '@shared/statistics';
 
 const MIN_WORD_CHARACTER_COUNT = 16;
-const MIN_PLAUSIBLE_SHARE = 0.55;
+const MIN_PLAUSIBLE_SHARE = 0.5;
+
+/** Text that is read upside down is mostly capitals, many of which pass as words. */
+const MIN_PLAUSIBLE_SHARE_IF_INVERTED = 0.7;
 
 /** Blur leaves bold labels legible and reduces the values to single marks. */
 const MAX_FRAGMENT_SHARE = 0.25;
@@ -10,32 +13,41 @@ const MAX_FRAGMENT_SHARE = 0.25;
 /** With this much legible text, single characters are more likely letter-spaced headings. */
 const FULL_PAGE_CHARACTER_COUNT = 200;
 
-const SURROUNDING_PUNCTUATION = /^[("„]|[).,:;"“]{1,12}$/g;
+/** One box can hold several, as in `Dg.:Appendicitis` or `Date.....3.1.2026`. */
+const TOKEN = /[\p{L}\d]+/gu;
 const REGULAR_CASE_WORD = /^(\p{Lu}{4,}|\p{L}\p{Ll}{3,})$/u;
 const TRIPLED_LETTER = /(.)\1\1/i;
-const NUMBER = /^\d[\d.,:/-]+$/;
+const NUMBER = /^\d{2,}$/;
+const FRAGMENT = /^[("„]?\D?[).,:;"“]{0,12}$/;
+
+/** Upside down, the period, comma or colon after a word is read as a mark before it. */
+const LEADING_MARK = /^["'“”:][\p{L}\d]/u;
+const TRAILING_MARK = /[\p{L}\d][.,:"'“”](?!\d)/u;
 
 function countCharacters(texts: string[]): number {
   return calculateSum(texts, (text) => text.length);
 }
 
 /**
- * Returns false for a blank, blurred or noisy photo. OCR reads those as nothing or as fragments,
- * whereas most characters of real text are in numbers and in words of four or more letters.
+ * Returns false for a blank, blurred, noisy or misread photo. OCR reads those as nothing or as
+ * fragments, whereas real text is mostly numbers and words of four or more letters.
  */
 export function isReadablePage(words: readonly WordBox[]): boolean {
-  const texts = words.map(({ text }) => text.replace(SURROUNDING_PUNCTUATION, ''));
+  const countBoxes = (pattern: RegExp): number =>
+    words.filter(({ text }) => pattern.test(text)).length;
+  const tokens = words.flatMap(({ text }) => text.match(TOKEN) ?? []);
   const wordCharacterCount = countCharacters(
-    texts.filter((text) => REGULAR_CASE_WORD.test(text) && !TRIPLED_LETTER.test(text)),
+    tokens.filter((token) => REGULAR_CASE_WORD.test(token) && !TRIPLED_LETTER.test(token)),
   );
-  const numberCharacterCount = countCharacters(texts.filter((text) => NUMBER.test(text)));
-  const fragmentCount = texts.filter((text) => /^\D?$/.test(text)).length;
+  const numberCharacterCount = countCharacters(tokens.filter((token) => NUMBER.test(token)));
   const isBlurred =
     wordCharacterCount < FULL_PAGE_CHARACTER_COUNT &&
-    fragmentCount > MAX_FRAGMENT_SHARE * texts.length;
+    countBoxes(FRAGMENT) > MAX_FRAGMENT_SHARE * words.length;
+  const mayBeInverted = 2 * countBoxes(LEADING_MARK) > countBoxes(TRAILING_MARK);
+  const minShare = mayBeInverted ? MIN_PLAUSIBLE_SHARE_IF_INVERTED : MIN_PLAUSIBLE_SHARE;
   return (
     !isBlurred &&
     wordCharacterCount >= MIN_WORD_CHARACTER_COUNT &&
-    wordCharacterCount + numberCharacterCount >= MIN_PLAUSIBLE_SHARE * countCharacters(texts)
+    wordCharacterCount + numberCharacterCount >= minShare * countCharacters(tokens)
   );
 }

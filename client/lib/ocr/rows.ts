@@ -1,6 +1,7 @@
 import type { WordBox } from '@/services/types';
 import { calculateMedian } from '@shared/statistics';
-import { alignWords, type AlignedWord } from './skew';
+import { alignWords } from './alignWords';
+import type { AlignedWord } from './chains';
 
 /** How far a word's center can be from its row's, in text heights. */
 const MAX_ROW_DISTANCE = 0.65;

@@ -15,9 +15,10 @@ Apendix je zhrubnutý, s fibrínovým náletom, bez známok perforácie.
 Strana 1`;
 const EXPECTED_TEXT = PAGE.replace(/ {2,}/g, '    ');
 
-function createWordLines(text, { degrees = 0, perspective = 0 } = {}) {
+function createWordLines(text, { degrees = 0, perspective = 0, getOffset = (_x) => 0 } = {}) {
   const [sine, cosine] = [Math.sin, Math.cos].map((ratio) => ratio((degrees * Math.PI) / 180));
-  const transformPoint = (x, y) => {
+  const transformPoint = (x, flatY) => {
+    const y = flatY + getOffset(x);
     const scale = 1 / (1 + perspective * x);
     return [(x * cosine - y * sine) * scale, (x * sine + y * cosine) * scale];
   };
@@ -44,10 +45,13 @@ function createWordBoxes(text, options?) {
 }
 
 describe('rotateWordsUpright', () => {
-  it.each([0, 9, 88, 100, 172, 180, 190, -93])('restores a page turned by %d°', (degrees) => {
-    const words = rotateWordsUpright(createWordLines(PAGE, { degrees }).reverse());
-    expect(rebuildPageText(words)).toBe(EXPECTED_TEXT);
-  });
+  it.each([0, 9, 88, 100, 172, 180, 190, -93, 50, 210])(
+    'restores a page turned by %d°',
+    (degrees) => {
+      const words = rotateWordsUpright(createWordLines(PAGE, { degrees }).reverse());
+      expect(rebuildPageText(words)).toBe(EXPECTED_TEXT);
+    },
+  );
 
   it('leaves a page unchanged when no line has two words', () => {
     const lines = createWordLines('Dátum\nVýkon');
@@ -56,13 +60,27 @@ describe('rotateWordsUpright', () => {
 });
 
 describe('rebuildPageText', () => {
-  it.each([0, 2, -5, 9, -14])('restores a page turned by %d°', (degrees) => {
+  it.each([0, 2, -5, 9, -14, 25, -38, 44])('restores a page turned by %d°', (degrees) => {
     const words = createWordBoxes(PAGE, { degrees }).sort((a, b) => a.text.length - b.text.length);
     expect(rebuildPageText(words)).toBe(EXPECTED_TEXT);
   });
 
-  it.each([0.0002, -0.0002])('restores a page with a perspective of %d', (perspective) => {
+  it.each([0.0002, -0.0002, 0.0004])('restores a page with a perspective of %d', (perspective) => {
     expect(rebuildPageText(createWordBoxes(PAGE, { degrees: 4, perspective }))).toBe(EXPECTED_TEXT);
+  });
+
+  it.each([
+    ['an arch', (x) => -50 * Math.sin((Math.PI * x) / 850)],
+    ['a raised right edge', (x) => -80 * (x / 850) ** 3],
+    ['a vertical fold', (x) => 0.09 * Math.abs(x - 400)],
+    ['a binding on the left', (x) => 50 * Math.exp(-x / 200)],
+  ])('keeps the columns of a row together on a page with %s', (_shape, getOffset) => {
+    expect(rebuildPageText(createWordBoxes(PAGE, { degrees: 3, getOffset }))).toBe(EXPECTED_TEXT);
+  });
+
+  it('keeps a column of single words apart', () => {
+    const column = 'Dátum\nVýkon\nSála\nRola';
+    expect(rebuildPageText(createWordBoxes(column))).toBe(column);
   });
 
   it('turns table borders into column gaps', () => {
@@ -89,7 +107,14 @@ describe('rebuildPageText', () => {
 });
 
 describe('isReadablePage', () => {
-  it.each([PAGE, '12.5.2026 Appendectomy Dr Novak'])('accepts text %#', (text) => {
+  it.each([
+    PAGE,
+    '12.5.2026 Appendectomy Dr Novak',
+    'Dat.výk.:27.01.26 Dg.:Apendicitida Výkon:Apendektomie Oper.:MUDr.Nedvídek',
+    'DAT_OPER=26.05.2026 VYKON_TEXT=Thymektomie OPERATER=Horn|SAL=R1',
+    'Provedeno..........17.2.2026 Intervence.........Ablace',
+    '"Procedure" "Laparoscopic appendectomy" "Surgeon" "Carter"',
+  ])('accepts text %#', (text) => {
     expect(isReadablePage(createWordBoxes(text))).toBe(true);
   });
 
@@ -97,6 +122,7 @@ describe('isReadablePage', () => {
     '',
     'Strana 1',
     'OPERAČNY PROTOKOL Pacient k Rodné Čislo Operačny vyhon k ka k Operatér © R Asistent »',
+    '"NIA 09 VYNVAOAHNASHO "Z Od "8 dd SVA "S 06/1S 08 31777 "IVOaN "HOLOW FO Id "LIZOd VIDYTNWLLS',
     'NOONE pn MO o eo RR RR IR Rn RD eeee sRRa ae vr ve oken —- sene i oo nasa',
   ])('rejects %j', (text) => {
     expect(isReadablePage(createWordBoxes(text))).toBe(false);
