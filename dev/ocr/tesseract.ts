@@ -45,15 +45,21 @@ export async function createOcrEngine(assetPaths: OcrAssetPaths): Promise<OcrEng
     cacheMethod: 'none',
   });
   await worker.setParameters({
-    tessedit_pageseg_mode: PSM.SINGLE_COLUMN,
     thresholding_method: SAUVOLA_THRESHOLDING,
     // A path in the worker's virtual file system. Diagnostics would otherwise go to the console.
     debug_file: '/dev/null',
   });
+
+  async function recognizeLayout(image: ImageLike, mode: PSM): Promise<WordBox[]> {
+    const options = { rotateAuto: true, tessedit_pageseg_mode: mode };
+    return toWordBoxes((await worker.recognize(image, options, { blocks: true })).data);
+  }
+
   return {
     async recognizeWords(image) {
-      const { data } = await worker.recognize(image, { rotateAuto: true }, { blocks: true });
-      return toWordBoxes(data);
+      const words = await recognizeLayout(image, PSM.SINGLE_COLUMN);
+      // Column detection can find nothing on a page with a single paragraph.
+      return words.length > 0 ? words : recognizeLayout(image, PSM.SINGLE_BLOCK);
     },
     async close() {
       await worker.terminate();

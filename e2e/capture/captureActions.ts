@@ -1,6 +1,8 @@
 import type { FileChooser, Page, Request } from '@playwright/test';
 import { expect } from '../support';
 
+export const OCR_TIMEOUT = { timeout: 120_000 };
+
 /** A grey square without text. */
 export const BLANK_PHOTO = {
   name: 'blank.svg',

@@ -1,9 +1,12 @@
-import type { Page } from '@playwright/test';
-import { createPhotoRenderer, getPhotoConditions } from '@dev/ocr/photoRenderer';
 import { expect, getSamplePhotoPath, test } from '../support';
-import { BLANK_PHOTO, collectUploads, pickPhotos, setVisibility } from './captureActions';
-
-const OCR_TIMEOUT = { timeout: 120_000 };
+import {
+  BLANK_PHOTO,
+  OCR_TIMEOUT,
+  collectUploads,
+  pickPhotos,
+  setVisibility,
+} from './captureActions';
+import { renderPhoto, transformPhoto } from './photos';
 
 const FIRST_PAGE = `Nemocnice Podhoří
 OPERAČNÍ PROTOKOL
@@ -18,32 +21,11 @@ const SECOND_PAGE = `Rána uzavřena po vrstvách, pan Křivánek předán na od
 
 Délka operace: 70 min`;
 
-async function renderPhoto(text: string) {
-  const renderer = await createPhotoRenderer();
-  const buffer = await renderer.renderPhoto(text, getPhotoConditions(0)).finally(renderer.close);
-  return { name: 'IMG_0042.jpg', mimeType: 'image/jpeg', buffer };
-}
-
-async function rotateJpeg(page: Page, jpeg: Buffer) {
-  const dataUrl = await page.evaluate(async (base64) => {
-    const image = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
-    await image.decode();
-    const size = { width: image.height, height: image.width };
-    const canvas = Object.assign(document.createElement('canvas'), size);
-    const context = canvas.getContext('2d');
-    context?.rotate(-Math.PI / 2);
-    context?.drawImage(image, -image.width, 0);
-    return canvas.toDataURL('image/jpeg');
-  }, jpeg.toString('base64'));
-  return Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
-}
-
 test('two gallery pages, one sideways, are one scan whose entry survives a reload', async ({
   page,
   openAccount,
 }) => {
-  const sidewaysPhoto = await renderPhoto(FIRST_PAGE);
-  sidewaysPhoto.buffer = await rotateJpeg(page, sidewaysPhoto.buffer);
+  const sidewaysPhoto = await transformPhoto(page, await renderPhoto(FIRST_PAGE), { degrees: 270 });
   const photos = [sidewaysPhoto, await renderPhoto(SECOND_PAGE)];
   await openAccount();
   const uploads = collectUploads(page);

@@ -1,6 +1,7 @@
 import type { TextRecognizer } from '@/services/types';
 import { type OcrEngine, createOcrEngine } from '@dev/ocr/tesseract';
 import type { PreviewConfig } from '../previewConfig';
+import { straightenPhoto } from './straightenPhoto';
 
 export function createTextRecognizer({ preloadsRecognizer }: PreviewConfig): TextRecognizer {
   const assetUrl = `${window.location.origin}/vendor/tesseract`;
@@ -19,5 +20,14 @@ export function createTextRecognizer({ preloadsRecognizer }: PreviewConfig): Tex
   }
 
   if (preloadsRecognizer) loadEngine().catch(console.warn);
-  return { recognizeWords: async (imageUri) => (await loadEngine()).recognizeWords(imageUri) };
+  return {
+    async recognizeWords(imageUri) {
+      const photo = await (await fetch(imageUri)).blob();
+      const [loadedEngine, straightPhoto] = await Promise.all([
+        loadEngine(),
+        straightenPhoto(photo),
+      ]);
+      return straightPhoto ? loadedEngine.recognizeWords(straightPhoto) : [];
+    },
+  };
 }
