@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { AppText, Stack } from '@/components/ui';
+import { AppText, createProgressAccessibilityProps, Stack } from '@/components/ui';
 import { useColors } from '@/hooks/useColors';
 import { useCountUp } from '@/hooks/useCountUp';
 import { useFormatters } from '@/hooks/useLocale';
@@ -24,14 +24,7 @@ export function ProgressRing({ label, percentage }: ProgressRingProps): ReactNod
   const { formatPercentage } = useFormatters();
   const displayedPercentage = useCountUp(percentage);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-    >
+    <View {...createProgressAccessibilityProps(label, percentage)}>
       <Svg width={SIZE} height={SIZE} fill="none">
         <Circle {...RING} stroke={colors.surfaceRaised} />
         {displayedPercentage > 0 && (

@@ -3,21 +3,14 @@ import type { ReactNode } from 'react';
 import { SPACING, type ColorName } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useColors';
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconCircle } from './Icon';
-import { Row, Stack } from './Stack';
+import { MessageRow, type MessageProps } from './MessageRow';
 
-interface BannerProps {
+interface BannerProps extends MessageProps {
   icon: LucideIcon;
-  title: string;
-  message?: string;
-  /** Truncates a message that holds the user's own text. */
-  maxMessageLineCount?: number;
   /** The icon's colour. `warning` and `error` also colour the card. */
   color?: ColorName;
-  /** A short action at the end of the title row. */
-  accessory?: ReactNode;
   /** Content below the title row, such as several actions. */
   children?: ReactNode;
   testID?: string;
@@ -26,16 +19,13 @@ interface BannerProps {
 /** A status or error message that stays in the flow of a screen. */
 export function Banner({
   icon,
-  title,
-  message,
-  maxMessageLineCount,
   color = 'textSecondary',
-  accessory,
   children,
   testID,
+  ...messageProps
 }: BannerProps): ReactNode {
   const styles = useStyles();
-  useAnnouncement(color === 'error' ? [title, message] : []);
+  useAnnouncement(color === 'error' ? [messageProps.title, messageProps.message] : []);
   return (
     <Card
       role={color === 'error' ? 'alert' : undefined}
@@ -46,18 +36,12 @@ export function Banner({
       ]}
       testID={testID}
     >
-      <Row gap="md">
-        <IconCircle icon={icon} color={color} />
-        <Stack isFlexible style={styles.text}>
-          <AppText variant="smallStrong">{title}</AppText>
-          {message ? (
-            <AppText variant="small" color="textSecondary" numberOfLines={maxMessageLineCount}>
-              {message}
-            </AppText>
-          ) : null}
-        </Stack>
-        {accessory}
-      </Row>
+      <MessageRow
+        icon={<IconCircle icon={icon} color={color} />}
+        titleVariant="smallStrong"
+        textStyle={styles.text}
+        {...messageProps}
+      />
       {children}
     </Card>
   );

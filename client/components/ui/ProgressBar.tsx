@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS, type ColorName } from '@/constants/theme';
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
@@ -14,6 +14,17 @@ interface ProgressBarProps {
   testID?: string;
 }
 
+export function createProgressAccessibilityProps(label: string, percentage: number): ViewProps {
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': Math.floor(percentage),
+  };
+}
+
 export function ProgressBar({
   label,
   percentage,
@@ -26,12 +37,7 @@ export function ProgressBar({
   const widthStyle = useAnimatedStyle(() => ({ width: `${animatedPercentage.get()}%` }));
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.floor(percentage)}
+      {...createProgressAccessibilityProps(label, percentage)}
       style={styles.track}
       testID={testID}
     >

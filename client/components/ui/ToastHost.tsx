@@ -6,13 +6,11 @@ import { StyleSheet } from 'react-native';
 import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, useToastStore, type ToastOptions } from '@/stores/toastStore';
-import { AccessoryRow } from './AccessoryRow';
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { FadeIn } from './FadeIn';
 import { FloatingLayer } from './FloatingLayer';
 import { IconCircle } from './Icon';
-import { Row, Stack } from './Stack';
+import { MessageRow } from './MessageRow';
 
 const VISIBLE_DURATION_MS = 4000;
 const TONE_ICONS = { success: Check, error: CircleAlert, warning: CircleAlert, info: Info };
@@ -34,19 +32,13 @@ function Toast({
   return (
     <FadeIn offsetY={-16} style={styles.toast}>
       <Card role="status" style={styles.card} testID="toast">
-        <Row gap="md">
-          <IconCircle icon={icon ?? TONE_ICONS[tone]} color={tone} size={32} />
-          <Stack isFlexible>
-            <AccessoryRow accessory={accessory}>
-              <AppText variant="bodyStrong">{title}</AppText>
-              {message ? (
-                <AppText variant="small" color="textSecondary">
-                  {message}
-                </AppText>
-              ) : null}
-            </AccessoryRow>
-          </Stack>
-        </Row>
+        <MessageRow
+          icon={<IconCircle icon={icon ?? TONE_ICONS[tone]} color={tone} size={32} />}
+          title={title}
+          titleVariant="bodyStrong"
+          message={message}
+          accessory={accessory}
+        />
         {content}
       </Card>
     </FadeIn>

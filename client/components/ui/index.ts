@@ -21,7 +21,7 @@ export { ModalLayer } from './ModalLayer';
 export { Note } from './Note';
 export { OptionSheet } from './OptionSheet';
 export { Overlay } from './Overlay';
-export { ProgressBar } from './ProgressBar';
+export { createProgressAccessibilityProps, ProgressBar } from './ProgressBar';
 export { LoadingView, QueryView, ReadErrorView } from './QueryView';
 export { Screen } from './Screen';
 export { ScreenHeader, TabHeader } from './ScreenHeader';
