@@ -5,12 +5,14 @@ export interface FakeSettings {
   billingScenario: BillingScenario;
   deviceAuthentication: 'accepted' | 'refused' | 'unavailable';
   microphone: 'device' | 'tone';
+  fault: 'none' | 'databaseRead' | 'datePickerRender';
 }
 
 const DEFAULT_SETTINGS: FakeSettings = {
   billingScenario: 'normal',
   deviceAuthentication: 'accepted',
   microphone: 'device',
+  fault: 'none',
 };
 
 export function getFakeSettingKey(name: keyof FakeSettings): string {
@@ -27,4 +29,10 @@ export function setFakeSetting<Name extends keyof FakeSettings>(
   value: FakeSettings[Name],
 ): void {
   localStorage.setItem(getFakeSettingKey(name), value);
+}
+
+export const INJECTED_FAULT_MESSAGE = 'The preview injected a fault';
+
+export function throwIfFaultSelected(fault: FakeSettings['fault']): void {
+  if (getFakeSetting('fault') === fault) throw new Error(`${INJECTED_FAULT_MESSAGE}: ${fault}.`);
 }

@@ -54,7 +54,7 @@ export class Device {
     await this.page.context().setOffline(false);
   }
 
-  /** Sets how the fake store or biometrics answer. Call it after `openApp`. */
+  /** Sets how a fake service answers. Call it after `openApp`. */
   async setFake<Name extends keyof FakeSettings>(name: Name, value: FakeSettings[Name]) {
     await this.setStorageItem(getFakeSettingKey(name), value);
   }

@@ -1,4 +1,5 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
+import { INJECTED_FAULT_MESSAGE } from '@dev/browser/fakeSettings';
 import type { ExportedPreview } from '@dev/testing/exportedPreview';
 
 export interface ErrorMonitor {
@@ -22,6 +23,7 @@ export function monitorErrors(context: BrowserContext, preview: ExportedPreview)
 
   context.on('console', (message) => {
     if (message.type() !== 'error' || isAllowedNetworkFailure(message)) return;
+    if (message.text().includes(INJECTED_FAULT_MESSAGE)) return;
     errors.push(`Console error: ${message.text()} (${message.location().url})`);
   });
   context.on('weberror', (webError) => {

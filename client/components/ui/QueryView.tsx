@@ -30,7 +30,12 @@ export function ReadErrorView({ onRetry }: { onRetry: () => unknown }): ReactNod
         message={t('common.readFailed.message')}
         testID="state-read-error"
       >
-        <Button label={t('common.retry')} onPress={onRetry} testID="button-retry" />
+        <Button
+          label={t('common.retry')}
+          onPress={onRetry}
+          style={styles.retryButton}
+          testID="button-retry"
+        />
       </StatusView>
     </Stack>
   );
@@ -49,4 +54,6 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+  // Narrow enough to stay clear of a floating button.
+  retryButton: { alignSelf: 'center', minWidth: 160 },
 });

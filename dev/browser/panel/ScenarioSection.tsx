@@ -101,6 +101,11 @@ export function ScenarioSection(): ReactElement {
         label="Biometrics"
         labelByValue={{ accepted: 'Accepts', refused: 'Refuses', unavailable: 'Not set up' }}
       />
+      <FakeSettingRow
+        name="fault"
+        label="Fault"
+        labelByValue={{ none: 'None', databaseRead: 'Reads fail', datePickerRender: 'Date picker' }}
+      />
     </PanelSection>
   );
 }

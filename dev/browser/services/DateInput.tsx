@@ -1,7 +1,9 @@
 import type { CSSProperties, ReactElement } from 'react';
 import type { DatePickerProps } from '@/services/types';
+import { throwIfFaultSelected } from '../fakeSettings';
 
 export function DateInput({ value, label, onChange }: DatePickerProps): ReactElement {
+  throwIfFaultSelected('datePickerRender');
   return (
     <input
       type="date"

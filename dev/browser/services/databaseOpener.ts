@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_FILE_NAME, createSqlConnection } from '@/services/device/sqlConnection';
 import type { DatabaseOpener } from '@/services/types';
+import { throwIfFaultSelected } from '../fakeSettings';
 import { DATABASE_MARKER_KEY } from '../storageKeys';
 
 /** SQLite's WebAssembly build has no encryption, so the key is ignored. */
@@ -9,7 +10,14 @@ export const databaseOpener: DatabaseOpener = {
   async openDatabase() {
     const database = await openDatabaseAsync(DATABASE_FILE_NAME);
     localStorage.setItem(DATABASE_MARKER_KEY, 'true');
-    return createSqlConnection(database);
+    const connection = createSqlConnection(database);
+    return {
+      ...connection,
+      async queryRows(sql, parameters) {
+        throwIfFaultSelected('databaseRead');
+        return connection.queryRows(sql, parameters);
+      },
+    };
   },
   async deleteDatabase() {
     await deleteDatabaseAsync(DATABASE_FILE_NAME);
