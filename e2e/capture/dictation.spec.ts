@@ -63,3 +63,21 @@ test('a 503 keeps the dictation queued, and a 422 leaves a notice until dismisse
   await page.getByTestId('button-dismiss-capture').click();
   await expect(page.getByTestId('banner-failed-capture')).toHaveCount(0);
 });
+
+test('the preview marks a waiting dictation as a sample after a reload', async ({
+  page,
+  openAccount,
+}) => {
+  await openAccount();
+  await page.getByTestId('button-add-voice').click();
+  await recordAudio(page, 2);
+  await page.getByTestId('button-stop-recording').click();
+  await expect(page.getByTestId('screen-review')).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByTestId('banner-drafts')).toBeVisible();
+  await expect(page.getByTestId('preview-sample-transcript')).toBeHidden();
+  await page.getByTestId('button-review-draft').click();
+
+  await expect(page.getByTestId('preview-sample-transcript')).toBeVisible();
+});

@@ -1,5 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { ERROR_STATUS_BY_CODE } from '@shared/api';
-import { BLANK_PHOTO, muteMicrophone, pickPhotos, recordAudio } from '../capture/captureActions';
+import {
+  BLANK_PHOTO,
+  OCR_TIMEOUT,
+  muteMicrophone,
+  pickPhotos,
+  recordAudio,
+} from '../capture/captureActions';
+import { getSamplePhotoPath } from '../support';
 import { expect, test } from './fixtures';
 
 test('scan', async ({ page, device, openAccount, captureScreen }) => {
@@ -16,7 +24,7 @@ test('scan', async ({ page, device, openAccount, captureScreen }) => {
   await page.getByTestId('button-retake').click();
   await page.getByTestId('button-multi-page').click();
   await page.getByTestId('button-take-photo').click();
-  await expect(page.getByTestId('button-submit-pages')).toBeVisible({ timeout: 120_000 });
+  await expect(page.getByTestId('button-submit-pages')).toBeVisible(OCR_TIMEOUT);
   await page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
   await captureScreen('scan-next-page');
 
@@ -25,6 +33,15 @@ test('scan', async ({ page, device, openAccount, captureScreen }) => {
   await page.getByTestId('button-submit-pages').click();
   await expect(page.getByTestId('stage-structuring-active')).toBeVisible();
   await captureScreen('scan-processing');
+});
+
+test('scan with an unreadable page', async ({ page, openAccount, captureScreen }) => {
+  await openAccount();
+  await page.getByTestId('button-add-scan').click();
+  const buffer = readFileSync(getSamplePhotoPath('sk'));
+  await pickPhotos(page, [{ name: 'page.jpg', mimeType: 'image/jpeg', buffer }, BLANK_PHOTO]);
+  await expect(page.getByTestId('note-skipped-photos')).toBeVisible(OCR_TIMEOUT);
+  await captureScreen('scan-skipped-page');
 });
 
 test('dictation', async ({ page, openAccount, captureScreen }) => {

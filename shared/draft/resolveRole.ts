@@ -6,7 +6,8 @@ import type { StructuredDraft } from './draftSchema';
 const TITLES = new Set(
   splitWords(`MUDr MUC MDDr Dr doc prof prim Mgr Bc Ing doktor doktorka docent docentka profesor
     profesorka primár primárka PhD CSc DrSc MPH MHA MBA med univ et Mr Mrs Ms Miss doctor professor
-    MD MBBS MBChB FRCS FRCSEd FRCA FRCOG FRCP MRCS MRCP MRCOG FACS FEBS FEBO FEBU`),
+    MD MBBS MBChB FRCS FRCSEd FRCA FRCOG FRCP MRCS MRCP MRCOG FACS FEBS FEBO FEBU as odb asist sek
+    por npor kpt mjr pplk plk`),
 );
 const ANNOTATION = /\([^()]*\)|\b(Ph|M)\. ?D\b\.?(?=$|,)|\b(ST|CT|FY|PGY)-?\d\b/gi;
 

@@ -14,7 +14,7 @@ import { pickPhotos, resizePhoto } from './photoSources';
 type ScanState =
   | { step: 'camera' }
   | { step: 'reading'; pageNumber: number; pageCount: number }
-  | { step: 'problem'; problem: PhotoProblem };
+  | { step: 'problem'; problem: PhotoProblem; skippedPhotoNumbers?: number[] };
 
 export interface ScanPages {
   state: ScanState;
@@ -74,7 +74,10 @@ export function useScanPages(onSubmit: (content: CaptureContent) => Promise<void
     if (isComplete && !result.problem) return submitTexts(texts);
     setPageTexts(texts);
     if (texts.length > 0) setIsMultiPage(true);
-    setState(result.problem ? { step: 'problem', problem: result.problem } : { step: 'camera' });
+    const { problem } = result;
+    const skippedPhotoNumbers =
+      result.pageTexts.length > 0 ? result.skippedPhotoNumbers : undefined;
+    setState(problem ? { step: 'problem', problem, skippedPhotoNumbers } : { step: 'camera' });
   }
 
   async function addGalleryPhotos(): Promise<void> {

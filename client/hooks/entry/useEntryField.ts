@@ -37,7 +37,10 @@ function getDraftProps(
   if (status === null) return {};
   const text = t(`entry.review.${draft.kind}.${status}`);
   if (status === 'filled') return isChecked ? {} : { highlightLabel: text };
-  if (name === 'role') return isChecked ? {} : { warning: t('entry.review.usualRole') };
+  if (name === 'role') {
+    const warningKey = draft.needsDisplayName ? 'usualRoleWithoutName' : 'usualRole';
+    return isChecked ? {} : { warning: t(`entry.review.${warningKey}`) };
+  }
   return isEmpty ? { warning: text } : {};
 }
 

@@ -12,3 +12,4 @@ export type { Capture, CaptureContent } from './types';
 export { deleteTemporaryFiles } from './deleteTemporaryFiles';
 export { createScanContent, readPhotos, type Photo, type PhotoProblem } from './readPhotos';
 export { readRecording } from './readRecording';
+export { splitSentText } from './sentTextSegments';

@@ -30,6 +30,8 @@ interface PhotoReadResult {
   pageTexts: string[];
   /** Why at least one photo is missing from `pageTexts`. */
   problem: PhotoProblem | null;
+  /** The 1-based positions of the photos that could not be opened or read. */
+  skippedPhotoNumbers: number[];
 }
 
 /** An engine that reads sideways text reports tall boxes, from which no rows can be rebuilt. */
@@ -49,18 +51,19 @@ async function recognizeCopy(uri: string, options: PhotoReaderOptions): Promise<
   }
 }
 
-async function readPhoto(photo: Photo, options: PhotoReaderOptions): Promise<PhotoReadResult> {
+async function readPhoto(
+  photo: Photo,
+  options: PhotoReaderOptions,
+): Promise<{ text: string } | { problem: PhotoProblem }> {
   for (const rotationDegrees of ROTATIONS_DEGREES) {
     const copyUri = await options.resizePhoto(photo, rotationDegrees).catch(() => null);
-    if (copyUri === null) return { pageTexts: [], problem: 'unsupported' };
+    if (copyUri === null) return { problem: 'unsupported' };
     const words = await recognizeCopy(copyUri, options);
     const isReadable = isReadablePage(words);
-    if (isReadable && hasHorizontalText(words)) {
-      return { pageTexts: [rebuildPageText(words)], problem: null };
-    }
+    if (isReadable && hasHorizontalText(words)) return { text: rebuildPageText(words) };
     if (isReadable || options.signal.aborted) break;
   }
-  return { pageTexts: [], problem: 'unreadable' };
+  return { problem: 'unreadable' };
 }
 
 /** Recognizes `photos` until `signal` aborts. Every path deletes them and their copies. */
@@ -69,14 +72,18 @@ export async function readPhotos(
   options: PhotoReaderOptions,
 ): Promise<PhotoReadResult> {
   try {
-    if (photos.length > options.maxPhotoCount) return { pageTexts: [], problem: 'too_many_pages' };
-    const result: PhotoReadResult = { pageTexts: [], problem: null };
+    const result: PhotoReadResult = { pageTexts: [], problem: null, skippedPhotoNumbers: [] };
+    if (photos.length > options.maxPhotoCount) return { ...result, problem: 'too_many_pages' };
     for (const [photoIndex, photo] of photos.entries()) {
       if (options.signal.aborted) break;
       options.onPhotoStart(photoIndex);
-      const { pageTexts, problem } = await readPhoto(photo, options);
-      result.pageTexts.push(...pageTexts);
-      result.problem ??= problem;
+      const page = await readPhoto(photo, options);
+      if ('text' in page) {
+        result.pageTexts.push(page.text);
+      } else {
+        result.problem ??= page.problem;
+        result.skippedPhotoNumbers.push(photoIndex + 1);
+      }
     }
     return result;
   } finally {

@@ -21,6 +21,8 @@ export interface EntryDraft {
   kind: CaptureKind;
   fields: Partial<EntryFields>;
   confidence: StructuredDraft['confidence'];
+  /** The draft names a team, in which the user cannot be found without a `displayName`. */
+  needsDisplayName: boolean;
 }
 
 /** `unclear` had evidence below the confidence threshold, and `missing` had none. */
@@ -34,7 +36,8 @@ export function createEntryDraft(
   const { procedure, date, durationMin, diagnosis, operator: operatorName, confidence } = draft;
   const role = resolveRole(draft, displayName) ?? undefined;
   const fields = { procedure, date, durationMin, role, diagnosis, operatorName };
-  return { kind, fields, confidence };
+  const hasTeam = Boolean(operatorName ?? draft.assistants?.length);
+  return { kind, fields, confidence, needsDisplayName: hasTeam && !displayName };
 }
 
 /** Returns null for a field that no draft can fill. */

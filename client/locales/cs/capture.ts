@@ -55,6 +55,7 @@ export const capture = {
     firstPageHint: 'Umístěte první stranu do rámečku',
     nextPageHint: 'Umístěte {{pageNumber}}. stranu do rámečku',
     pagePosition: 'Strana {{pageNumber}}/{{pageCount}}',
+    skippedPhotos: 'Vynecháno: fotka {{photoNumbers}}. Ostatní strany zůstávají.',
     takePhoto: 'Vyfotit',
     pickPhoto: 'Vybrat z galerie',
     torch: 'Svítilna',

@@ -60,6 +60,7 @@ export const entry = {
     title: 'Kontrola záznamu',
     checkFields: 'Zkontrolujte zvýrazněná pole.',
     usualRole: 'Toto je vaše obvyklá role. Ověřte, zda platí.',
+    usualRoleWithoutName: 'Toto je vaše obvyklá role. Se jménem v profilu se vyplní sama.',
     discard: 'Zahodit návrh',
     scan: {
       filled: 'Ze skenu',

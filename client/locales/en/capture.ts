@@ -54,6 +54,7 @@ export const capture = {
     firstPageHint: 'Fit the first page in the frame',
     nextPageHint: 'Fit page {{pageNumber}} in the frame',
     pagePosition: 'Page {{pageNumber}} of {{pageCount}}',
+    skippedPhotos: 'Left out: photo {{photoNumbers}}. The other pages are kept.',
     takePhoto: 'Take photo',
     pickPhoto: 'Choose from gallery',
     torch: 'Torch',

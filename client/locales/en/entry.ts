@@ -56,6 +56,7 @@ export const entry = {
     title: 'Review entry',
     checkFields: 'Check the highlighted fields.',
     usualRole: 'This is your usual role. Check that it fits.',
+    usualRoleWithoutName: 'This is your usual role. Add your name in Profile to have it filled in.',
     discard: 'Discard draft',
     scan: {
       filled: 'From scan',

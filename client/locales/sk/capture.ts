@@ -55,6 +55,7 @@ export const capture = {
     firstPageHint: 'Umiestnite prvú stranu do rámika',
     nextPageHint: 'Umiestnite {{pageNumber}}. stranu do rámika',
     pagePosition: 'Strana {{pageNumber}}/{{pageCount}}',
+    skippedPhotos: 'Vynechané: fotka {{photoNumbers}}. Ostatné strany zostávajú.',
     takePhoto: 'Odfotiť',
     pickPhoto: 'Vybrať z galérie',
     torch: 'Svetlo',

@@ -60,6 +60,7 @@ export const entry = {
     title: 'Kontrola záznamu',
     checkFields: 'Skontrolujte zvýraznené polia.',
     usualRole: 'Toto je vaša obvyklá rola. Overte, či platí.',
+    usualRoleWithoutName: 'Toto je vaša obvyklá rola. S menom v profile sa vyplní sama.',
     discard: 'Zahodiť návrh',
     scan: {
       filled: 'Zo skenu',

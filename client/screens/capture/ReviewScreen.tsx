@@ -46,7 +46,7 @@ export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactNode {
     <ScreenHeader
       exit="close"
       title={t('entry.review.title')}
-      action={<SentTextButton captureId={captureId} />}
+      action={query.data && <SentTextButton captureId={captureId} draft={query.data.draft} />}
     />
   );
 

@@ -30,7 +30,14 @@ export function ScanScreen(): ReactNode {
     );
   }
   if (state.step === 'problem') {
-    return <ScanProblemView problem={state.problem} scan={scan} hasCamera={access === 'granted'} />;
+    return (
+      <ScanProblemView
+        problem={state.problem}
+        skippedPhotoNumbers={state.skippedPhotoNumbers}
+        scan={scan}
+        hasCamera={access === 'granted'}
+      />
+    );
   }
   if (access === 'denied' || access === 'unavailable') {
     return <ScanProblemView problem={access} scan={scan} hasCamera={false} />;

@@ -1,27 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 
 /**
- * Says that dictation is not really transcribed. The stylesheet shows it on Dictate, and on Review
- * when the latest upload was a recording.
+ * Says that dictation is not really transcribed. The stylesheet shows it on Dictate, and on the
+ * Review of a dictation.
  */
-export function SampleTranscriptNotice({ apiUrl }: { apiUrl: string }): ReactElement {
-  const [uploadKind, setUploadKind] = useState<string>();
-
-  useEffect(() => {
-    const observer = new PerformanceObserver((list) => {
-      const upload = list.getEntries().findLast(({ name }) => name.startsWith(`${apiUrl}/ai/`));
-      if (upload) setUploadKind(new URL(upload.name).pathname.split('/').pop());
-    });
-    observer.observe({ type: 'resource' });
-    return () => observer.disconnect();
-  }, [apiUrl]);
-
+export function SampleTranscriptNotice(): ReactElement {
   return (
-    <aside
-      className="transcript-notice"
-      data-upload-kind={uploadKind}
-      data-testid="preview-sample-transcript"
-    >
+    <aside className="transcript-notice" data-testid="preview-sample-transcript">
       <strong>Sample transcript.</strong> This preview does not transcribe what you say.
     </aside>
   );

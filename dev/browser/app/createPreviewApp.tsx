@@ -4,6 +4,7 @@ import { App } from '@/App';
 import { i18n } from '@/lib/i18n';
 import type { PreviewConfig } from '../previewConfig';
 import { createBrowserServices } from '../services';
+import { installCameraWarmUp } from './cameraWarmUp';
 import { installFakeMicrophone } from './fakeMicrophone';
 import { installKeyboardBehavior } from './keyboardBehavior';
 import { SampleTranscriptNotice } from './SampleTranscriptNotice';
@@ -38,6 +39,7 @@ export function createPreviewApp(config: PreviewConfig): ComponentType {
   emulateTouchBehavior();
   installKeyboardBehavior();
   installFakeMicrophone();
+  installCameraWarmUp();
   i18n.on('languageChanged', (language) => (document.documentElement.lang = language));
 
   return function PreviewApp(): ReactElement {
@@ -49,7 +51,7 @@ export function createPreviewApp(config: PreviewConfig): ComponentType {
     if (!hasLock) return <SecondTabMessage />;
     return (
       <>
-        {config.isTranscriptSample && <SampleTranscriptNotice apiUrl={config.apiUrl} />}
+        {config.isTranscriptSample && <SampleTranscriptNotice />}
         <App services={services} />
       </>
     );

@@ -34,6 +34,6 @@
 }
 
 #root:has([data-testid='screen-dictate']) .transcript-notice,
-#root:has([data-testid='screen-review']) .transcript-notice[data-upload-kind='voice'] {
+#root:has([data-testid='actions-voice-draft']) .transcript-notice {
   display: block;
 }

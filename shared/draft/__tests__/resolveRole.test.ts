@@ -5,6 +5,8 @@ it.each([
   ['Ján Novák', 'doc. MUDr. Ján Novák, Ph.D.'],
   ['MUDr. Jan Novak', 'NOVÁK Ján'],
   ['Ján Novák', 'MUDr. Novák'],
+  ['Eva Rybová', 'odb. as. MUDr. Rybová'],
+  ['Ján Novák', 'pplk. MUDr. Novák'],
   ['Novák Ján', 'J. Novák'],
   ['Novák', 'Novák J.'],
   ['Ján Novák', 'MUDr. N0vák'],

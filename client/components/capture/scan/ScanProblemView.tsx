@@ -4,7 +4,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, StatusView } from '@/components/ui';
+import { Button, Note, StatusView } from '@/components/ui';
 import type { ScanPages } from '@/hooks/capture/useScanPages';
 import { CaptureFrame } from '../CaptureFrame';
 import { AddManuallyButton, OpenSettingsButton } from '../FallbackButtons';
@@ -19,14 +19,29 @@ const ICON_BY_PROBLEM = {
 
 interface ScanProblemViewProps {
   problem: keyof typeof ICON_BY_PROBLEM;
+  /** Set when other photos of the same selection were read. */
+  skippedPhotoNumbers?: number[];
   scan: ScanPages;
   hasCamera: boolean;
 }
 
-export function ScanProblemView({ problem, scan, hasCamera }: ScanProblemViewProps): ReactNode {
+export function ScanProblemView({
+  problem,
+  skippedPhotoNumbers,
+  scan,
+  hasCamera,
+}: ScanProblemViewProps): ReactNode {
   const { t } = useTranslation();
   const footer = (
     <>
+      {skippedPhotoNumbers && (
+        <Note
+          icon={Files}
+          iconColor="warning"
+          text={t('capture.scan.skippedPhotos', { photoNumbers: skippedPhotoNumbers.join(', ') })}
+          testID="note-skipped-photos"
+        />
+      )}
       {problem === 'denied' && <OpenSettingsButton />}
       {hasCamera && (
         <Button label={t('capture.scan.retake')} onPress={scan.showCamera} testID="button-retake" />

@@ -28,7 +28,7 @@ export function ReviewActions({ kind, onDiscard }: ReviewActionsProps): ReactNod
   }
 
   return (
-    <ListGroup>
+    <ListGroup testID={`actions-${kind}-draft`}>
       {allowance?.isPremium === false && (
         <ListRow
           icon={Sparkles}

@@ -1,0 +1,13 @@
+import { expect, it } from 'vitest';
+import { splitSentText } from '..';
+
+it('marks placeholders and wrapped values, and keeps all the text', () => {
+  const sentText = '[NAME]\nOp.: hernia repair\n    (TAPP) + mesh\nDg.: Hernia';
+  expect(splitSentText(sentText, ['Hernia', 'Hernia repair (TAPP) + mesh', '', 'Novak'])).toEqual([
+    { text: '[NAME]', kind: 'placeholder' },
+    { text: '\nOp.: ', kind: 'plain' },
+    { text: 'hernia repair\n    (TAPP) + mesh', kind: 'value' },
+    { text: '\nDg.: ', kind: 'plain' },
+    { text: 'Hernia', kind: 'value' },
+  ]);
+});
