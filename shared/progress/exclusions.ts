@@ -9,6 +9,9 @@ const NON_SEPARATOR =
 const SEPARATOR = /[,;+]| (?:a|and|et|&)(?= )/;
 const SEPARATOR_SCANNER = new RegExp(`${NON_SEPARATOR.source}|(${SEPARATOR.source})`, 'g');
 
+/** Introduces an earlier event, which runs to the end of the item: "after failed ventouse". */
+const HISTORY_MARKER = / (?:after|following|po) /;
+
 /** `end` is exclusive. */
 interface TextRange {
   start: number;
@@ -31,6 +34,18 @@ function listItemRanges(procedureKey: string, occurrences: TextRange[]): TextRan
     start = end;
   }
   return [...ranges, { start, end: procedureKey.length }];
+}
+
+/** Returns the part of `item` that no occurrence cancels. One in its history cancels only that. */
+function selectRemainder(
+  procedureKey: string,
+  item: TextRange,
+  occurrences: TextRange[],
+): TextRange | undefined {
+  const historyOffset = procedureKey.slice(item.start, item.end).search(HISTORY_MARKER);
+  const ranges =
+    historyOffset === -1 ? [item] : [item, { ...item, end: item.start + historyOffset }];
+  return ranges.find((range) => !overlapsAny(range, occurrences));
 }
 
 function listOccurrences(procedureKey: string, pattern: string): TextRange[] {
@@ -60,14 +75,17 @@ export function removeExcludedItems(
   const remainingRanges: TextRange[] = [];
   let openRange: TextRange | null = null;
   for (const item of listItemRanges(procedureKey, occurrences)) {
-    if (overlapsAny(item, occurrences)) {
-      openRange = null;
-    } else if (openRange) {
-      openRange.end = item.end;
-    } else if (WORD_CHARACTER.test(procedureKey.slice(item.start, item.end))) {
-      openRange = item;
-      remainingRanges.push(item);
+    const remainder = selectRemainder(procedureKey, item, occurrences);
+    if (remainder && openRange) {
+      openRange.end = remainder.end;
+    } else if (
+      remainder &&
+      WORD_CHARACTER.test(procedureKey.slice(remainder.start, remainder.end))
+    ) {
+      openRange = remainder;
+      remainingRanges.push(remainder);
     }
+    if (remainder !== item) openRange = null;
   }
   return remainingRanges.map(({ start, end }) => procedureKey.slice(start, end));
 }

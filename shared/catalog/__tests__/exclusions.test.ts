@@ -24,14 +24,9 @@ const KNOWN_MISCOUNTS = [
   'Removal of below-knee plaster cast',
   'Repozice luxované TEP kyčle',
   // Not counted, because the excluded keyword describes something else in the same item.
-  'Chest drain for recurrent pneumothorax after removal',
-  'Forceps delivery after failed ventouse',
-  'Hřebování tibie po sejmutí zevního fixátoru',
   'Insertion and removal of chest drain',
   'Pleurální punkce s odstraněním 800 ml výpotku',
-  'Secondary wound suture after VAC removal',
   'Thoracentesis with removal of 1200 ml',
-  'Zavedení CŽK po odstranění portu',
 ];
 
 it.each(ROW_WORDINGS)(
