@@ -2,7 +2,7 @@ import { markAddresses } from './detectors/addresses';
 import { markBirthDates } from './detectors/birthDates';
 import { markCodes } from './detectors/codes';
 import { markEmails } from './detectors/emails';
-import { markAddressMentions, markNames, markUnexplainedWords } from './detectors/names';
+import { markFurtherMentions, markNames, markUnexplainedWords } from './detectors/names';
 import { markNumbers } from './detectors/numbers';
 import { markPatientBlock } from './detectors/patientBlock';
 import { markRecentBirthDates } from './detectors/recentBirthDates';
@@ -10,7 +10,8 @@ import { markWrappedParts } from './detectors/wrappedParts';
 import { assignFields } from './parsing/fields';
 import { assignLabels } from './parsing/labels';
 import { restoreLetterCase } from './parsing/letterCase';
-import { tokenizeText, type Token } from './parsing/tokens';
+import { tokenizeText, type Lexeme } from './parsing/tokenizer';
+import type { Token } from './parsing/tokens';
 import { PLACEHOLDERS } from './placeholders';
 
 export interface RedactionResult {
@@ -30,7 +31,7 @@ const DETECTION_STEPS = [
   markNames,
   markRecentBirthDates,
   markPatientBlock,
-  markAddressMentions,
+  markFurtherMentions,
   markUnexplainedWords,
   markWrappedParts,
 ];
@@ -61,8 +62,8 @@ function formatToken(token: Token): string {
   return [...listPlaceholderGaps(token), ''].join(PLACEHOLDERS[identifier]);
 }
 
-function runRedactionPass(text: string): RedactionResult {
-  const tokens = tokenizeText(text);
+function runRedactionPass(text: string, lexemeByText: Map<string, Lexeme>): RedactionResult {
+  const tokens = tokenizeText(text, lexemeByText);
   assignLabels(tokens);
   assignFields(tokens);
   for (const runStep of DETECTION_STEPS) runStep(tokens);
@@ -79,8 +80,9 @@ function runRedactionPass(text: string): RedactionResult {
  */
 export function redactPatientIdentifiers(text: string): RedactionResult {
   const result = { text: text.normalize('NFC'), redactionCount: 0 };
+  const lexemeByText = new Map<string, Lexeme>();
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-    const pass = runRedactionPass(result.text);
+    const pass = runRedactionPass(result.text, lexemeByText);
     if (pass.redactionCount === 0) break;
     result.text = pass.text;
     result.redactionCount += pass.redactionCount;

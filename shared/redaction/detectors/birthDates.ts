@@ -7,7 +7,10 @@ import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/num
 const MAX_SPOKEN_TOKEN_COUNT = 9;
 
 /** An unlabelled date this much older than the document is taken for a date of birth. */
-const MIN_UNLABELED_AGE_YEARS = 15;
+const MIN_UNLABELLED_AGE_YEARS = 15;
+
+/** A date this much older is one whatever its label says, which may be shifted or cropped. */
+const MIN_MISLABELLED_AGE_YEARS = 20;
 
 const AGE_IN_PARENTHESES = /^\S+ \((aged? |vek |věk )?\d{1,3} ?(y|r|let|mo|mes|měs)/i;
 
@@ -37,7 +40,7 @@ function followsBirthSign({ gap, isLineStart, previous }: Token): boolean {
 }
 
 export function markBirthDates(tokens: Token[]): void {
-  const maxBirthYear = estimateDocumentYear(tokens) - MIN_UNLABELED_AGE_YEARS;
+  const documentYear = estimateDocumentYear(tokens);
   for (const valueStart of findValueStarts(tokens, 'birthDate')) {
     const first = takeTokens(valueStart, 3, LABEL_SUFFIXES.hasWord).at(-1)?.next ?? valueStart;
     markTokens(readDate(first)?.tokens ?? readIrregularDate(first), 'birthDate');
@@ -46,12 +49,14 @@ export function markBirthDates(tokens: Token[]): void {
     const hasBirthSign = followsBirthSign(token);
     if (hasBirthSign && /^(19|20)\d\d$/.test(token.text)) markTokens([token], 'birthDate');
     const date = readDate(token);
-    if (!date || (hasNonPatientLabel(token) && token.field?.kind !== 'staff')) continue;
+    if (!date) continue;
+    const isLabelled = hasNonPatientLabel(token) && token.field?.kind !== 'staff';
+    const minAgeYears = isLabelled ? MIN_MISLABELLED_AGE_YEARS : MIN_UNLABELLED_AGE_YEARS;
     if (continuesNumber(token) || token.previous?.label?.kind === 'id') continue;
-    const isOld = date.year <= maxBirthYear && isWellFormedDate(date);
+    const isOld = documentYear - date.year >= minAgeYears && isWellFormedDate(date);
     const hasAge = AGE_IN_PARENTHESES.test(
       joinTokens(takeTokens(date.tokens.at(-1), 4, () => true)),
     );
-    if (hasBirthSign || isOld || hasAge) markTokens(date.tokens, 'birthDate');
+    if (hasBirthSign || isOld || (hasAge && !isLabelled)) markTokens(date.tokens, 'birthDate');
   }
 }

@@ -29,9 +29,11 @@ const MIXED_CODE = /^(?!T\d)[A-Z]*(\d+-?(?!X\d)[A-Z][A-Z-]*){2,}\d+[A-Z]*$/;
 /** `08-44-19` and `0 8 4 4 1 9`. Dates are excluded beforehand. */
 const SHORT_GROUPS = /^\d\d(-\d\d){2,}$|^\d( \d){5,}$/;
 
+const SERIAL_WITH_YEAR = /^(1[3-9]|[2-9]\d|\d{3})\/2[3-9]$|^2[3-9][/-]\d{3}$/;
+const SPACED_DATE = /^[0-3] \d [01] \d 2 0 2 \d$/;
 const BILLING_CODES = /^\d{5}([ /]\d{5})*(-\w\w)?$/;
 const SEGMENT_SEPARATOR = /^[/_–-]$/;
-const CLOCK_TIMES = /^(([01]\d|2[0-3]|[1-9])[0-5]\d(h|hrs)?([ –-]|$)){2,}$/;
+const CLOCK_TIMES = /^(?!\d{3} )(([01]\d|2[0-3]|[1-9])[0-5]\d(h|hrs)?([ –-]|$)){2,}$/;
 
 /** The segments that dates, times, diagnosis codes and measurements consist of. */
 const CLINICAL_SEGMENT_FORMATS = [
@@ -77,6 +79,13 @@ function countRepairedDigits(text: string): number {
   return countDigits(text.replace(/\d[OolI]{1,2}(?=\d)/g, repairDigits));
 }
 
+function followsImpersonalLabel(first: Token): boolean {
+  const label = readLineContext(first, 'previous', 3).find(
+    (token) => token.type === 'word' || token.text.length > 3 || token.next?.gap !== ' ',
+  );
+  return IMPERSONAL_NUMBER_LABELS.hasWord(label);
+}
+
 function followsNumberSign({ gap, previous }: Token): boolean {
   return gap.includes('#') || (NUMBER_NOUNS.hasWord(previous) && /^\.?:? ?$/.test(gap));
 }
@@ -95,9 +104,15 @@ function isDoseOrBillingCode(segments: Token[]): boolean {
 function isIdentifyingCode(segments: Token[]): boolean {
   const text = joinTokens(segments);
   const [first] = segments;
-  if (!first || (!first.isLineStart && IMPERSONAL_NUMBER_LABELS.hasWord(first.previous)))
-    return false;
-  if (SHORT_CODE.test(text) || MIXED_CODE.test(text) || SHORT_GROUPS.test(text)) return true;
+  if (!first || followsImpersonalLabel(first)) return false;
+  if (SPACED_DATE.test(text)) return false;
+  if (
+    SHORT_CODE.test(text) ||
+    MIXED_CODE.test(text) ||
+    SHORT_GROUPS.test(text) ||
+    SERIAL_WITH_YEAR.test(text)
+  )
+    return true;
   if (/^\d{4,5}$/.test(text) && followsNumberSign(first)) return true;
   const numbers = segments.filter(hasDigit);
   const couldBeRatio = numbers.length > 1 && !/^[A-Z]/.test(text);

@@ -13,7 +13,7 @@ import { SURNAME_SHAPES } from '../vocabulary/people';
 const MIN_WORD_LENGTH = 3;
 
 /** Matches `C4a` and `NsP`, but not a name with a letter misread as `0`, `1` or `5`. */
-const CODE = /[2-46-9]|\d\d|^(?=.{3,4}$).+\p{Lu}/u;
+const CODE = /[2-46-9]|\d\d|^(?=.{3,4}$).+[\p{Lu}\d]/u;
 
 /** Marks the names that evidence gives to the patient or a relative, and their other mentions. */
 export function markNames(tokens: Token[]): void {
@@ -29,23 +29,23 @@ export function markNames(tokens: Token[]): void {
   markNameParts(tokens);
 }
 
-/** Marks a street or a town of the patient's address wherever else it stands. */
-export function markAddressMentions(tokens: Token[]): void {
-  const toponyms = tokens.filter(
-    (token) =>
-      token.identifier === 'address' &&
-      token.isCapitalized &&
-      isUnknownWord({ ...token, identifier: undefined }) &&
-      !STREET_SUFFIXES.hasWord(token),
-  );
-  const mentions = findMentions(tokens, toponyms);
-  markTokens(
-    mentions.filter(
+/** Marks the other mentions of each unknown word that a name or an address has gained since. */
+export function markFurtherMentions(tokens: Token[]): void {
+  for (const kind of ['name', 'address'] as const) {
+    const properNouns = tokens.filter(
       (token) =>
-        token.isCapitalized && token.nameRole !== 'probableStaff' && !hasNonPatientLabel(token),
-    ),
-    'address',
-  );
+        token.identifier === kind &&
+        token.nameRole !== 'patient' &&
+        token.isCapitalized &&
+        !STREET_SUFFIXES.hasWord(token) &&
+        isUnknownWord({ ...token, identifier: undefined }),
+    );
+    const mentions = findMentions(tokens, properNouns);
+    markTokens(
+      mentions.filter((token) => token.isCapitalized && !hasNonPatientLabel(token)),
+      kind,
+    );
+  }
 }
 
 /**

@@ -17,7 +17,7 @@ import {
 } from '../parsing/tokens';
 import { LABEL_SUFFIXES, NUMBER_WORDS, SPOKEN_SEPARATORS } from '../vocabulary/numbers';
 
-const MIN_LABELED_DIGIT_COUNT = { id: 4, phone: 6 };
+const MIN_LABELLED_DIGIT_COUNT = { id: 4, phone: 6 };
 const MAX_SEGMENT_COUNT = 5;
 const MIN_SPOKEN_WORD_COUNT = 4;
 const MAX_SPOKEN_WORD_COUNT = 16;
@@ -78,7 +78,7 @@ function markFormattedNumber(first: Token, canWrap: boolean): void {
 export function markNumbers(tokens: Token[]): void {
   for (const kind of ['phone', 'id'] as const) {
     for (const valueStart of findValueStarts(tokens, kind)) {
-      markTokens(readLabelledNumber(valueStart, MIN_LABELED_DIGIT_COUNT[kind]), kind);
+      markTokens(readLabelledNumber(valueStart, MIN_LABELLED_DIGIT_COUNT[kind]), kind);
     }
   }
   for (const canWrap of [false, true]) {

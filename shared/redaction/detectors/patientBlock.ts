@@ -1,4 +1,3 @@
-import { isNameShaped } from '../names/nameShapes';
 import { findDateTokens, readDate } from '../parsing/dates';
 import { continuesNumber, readCode } from '../parsing/digits';
 import { hasNonPatientLabel } from '../parsing/fields';
@@ -21,6 +20,7 @@ import {
 import {
   isAbbreviation,
   isClinicalWord,
+  isNameShaped,
   isUnknownWord,
   isUnlistedWord,
 } from '../parsing/wordClasses';
@@ -97,7 +97,11 @@ function isHeading(word: Token): boolean {
   const isOnSameLine =
     findAdjacentIdentifier(word, 'previous', 0) ?? findAdjacentIdentifier(word, 'next', 0);
   const continuesCellAbove = findCellIdentifier(word.above)?.identifier === 'address';
-  return !isOnSameLine && !continuesCellAbove;
+  const isInColumn = [word.above, word.below].filter((cell) => cell?.identifier).length === 2;
+  const completesName = [word.above, word.below].some(
+    (cell) => cell?.identifier === 'name' && cell.next?.isCellStart,
+  );
+  return !(isOnSameLine || continuesCellAbove || isInColumn || completesName);
 }
 
 /** A proper noun beside an identifier is a name or a part of the address. */
@@ -113,7 +117,12 @@ function markProperNounItem(first: Token): void {
   if (!item.every(isPossibleItemWord) || (first === last && isHeading(first))) return;
   const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(last);
   if (!isStreet && !item.some((word) => word.isCapitalized && isUnknownWord(word))) return;
-  const isName = !isStreet && !item.some(hasDigit) && item.some(isUnambiguousGivenName);
+  const isName =
+    !isStreet &&
+    !item.some(hasDigit) &&
+    (item.some(isUnambiguousGivenName) ||
+      (last.next?.identifier === 'name' && last.next.gap === ', ') ||
+      (first.above?.identifier === 'name' && first.above.next?.isCellStart));
   markTokens(item, isName ? 'name' : 'address');
 }
 

@@ -3,22 +3,26 @@ import { estimateDocumentYear, isWellFormedDate, readDate, type DateMatch } from
 import { continuesNumber } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { findAdjacentIdentifier, findSurroundingIdentifiers } from '../parsing/neighbours';
-import { startsItem } from '../parsing/phrases';
+import { readLineContext, startsItem } from '../parsing/phrases';
 import { readStreet } from '../parsing/streets';
 import { isUnredacted, joinTokens, markTokens, type Token } from '../parsing/tokens';
 import { isClinicalWord } from '../parsing/wordClasses';
 import { PLACEHOLDERS } from '../placeholders';
 import { PROCEDURE_DATE_LABELS } from '../vocabulary/labels';
 import { DATE_PREPOSITIONS } from '../vocabulary/numbers';
+import { INFANT_WORDS } from '../vocabulary/people';
 
 /** A newer date beside a patient's name may be the date of the procedure. */
 const MIN_AGE_YEARS = 2;
+const MAX_STICKER_DISTANCE = 5;
 
 interface DocumentDates {
   year: number;
   /** False when neither a date of birth nor a birth number has been found. */
   hasBirthDate: boolean;
   hasProcedureDate: boolean;
+  /** True when the text is about an infant, and one of its several dates can be the birth's. */
+  hasInfantDates: boolean;
 }
 
 function isProcedureDate(valueStart: Token): boolean {
@@ -45,10 +49,30 @@ function isEventDate({ previous, isCellStart }: Token): boolean {
   return DATE_PREPOSITIONS.hasWord(previous) || isClinicalWord(previous);
 }
 
+function countDistinctDates(tokens: Token[]): number {
+  const dates = tokens.flatMap((token) => (continuesNumber(token) ? [] : (readDate(token) ?? [])));
+  return new Set(dates.filter(isWellFormedDate).map((date) => joinTokens(date.tokens))).size;
+}
+
+/** Matches an item of a line that has a name or a number before it, or a number after it. */
+function isOnSticker(first: Token, last: Token): boolean {
+  const start = readLineContext(first, 'previous', MAX_STICKER_DISTANCE).at(-1) ?? first;
+  const followsIdentifier =
+    !start.isLineStart && ['name', 'id'].includes(start.previous?.identifier ?? '');
+  const isBetweenIdentifiers = [first.above, first.below].every((cell) => cell?.identifier);
+  const precedesNumber = findAdjacentIdentifier(last, 'next', 0)?.identifier === 'id';
+  return (
+    startsItem(first) &&
+    !first.gap.includes(':') &&
+    (followsIdentifier || isBetweenIdentifiers || precedesNumber)
+  );
+}
+
 function isBirthDate(first: Token, date: DateMatch, dates: DocumentDates): boolean {
   const ageYears = dates.year - date.year;
   if (ageYears < 0 || isEventDate(first)) return false;
   const last = date.tokens.at(-1) ?? first;
+  if (dates.hasInfantDates && isOnSticker(first, last)) return true;
   const predecessor = findAdjacentIdentifier(first, 'previous', 1);
   if (!predecessor) {
     const isNearPatient = !dates.hasBirthDate && findSurroundingIdentifiers(first, last).length > 0;
@@ -63,7 +87,8 @@ function isBirthDate(first: Token, date: DateMatch, dates: DocumentDates): boole
   if (ageYears >= (completesSticker ? 1 : MIN_AGE_YEARS)) return true;
   const { next } = last;
   if (!next || next.isLineStart) return dates.hasProcedureDate;
-  const continuesSentence = next.gap === ' ' && !next.isCapitalized && !next.identifier;
+  const continuesSentence =
+    next.gap === ' ' && !next.isCapitalized && !next.identifier && first.gap !== ', ';
   const precedesAddress = next.identifier === 'address' || readStreet(next) !== undefined;
   return (precedesAddress && !dates.hasBirthDate) || (dates.hasProcedureDate && !continuesSentence);
 }
@@ -71,20 +96,25 @@ function isBirthDate(first: Token, date: DateMatch, dates: DocumentDates): boole
 /** A child's date of birth is recent, so only its position or another date can reveal it. */
 export function markRecentBirthDates(tokens: Token[]): void {
   const procedureDateStart = findValueStarts(tokens, 'other').find(isProcedureDate);
+  const hasMarkedBirthDate = tokens.some(
+    ({ identifier, text }) => identifier === 'birthDate' || text === PLACEHOLDERS.birthDate,
+  );
   const dates = {
     year:
       (procedureDateStart && readDate(procedureDateStart)?.year) ?? estimateDocumentYear(tokens),
-    hasBirthDate:
-      tokens.some(
-        ({ identifier, text }) => identifier === 'birthDate' || text === PLACEHOLDERS.birthDate,
-      ) || hasBirthNumber(joinTokens(tokens)),
+    hasBirthDate: hasMarkedBirthDate || hasBirthNumber(joinTokens(tokens)),
     hasProcedureDate: procedureDateStart !== undefined,
+    hasInfantDates:
+      !hasMarkedBirthDate &&
+      tokens.some(INFANT_WORDS.hasPhraseStartingAt) &&
+      countDistinctDates(tokens) > 1,
   };
   let token = tokens[0];
   while (token) {
     const date = isUnredacted(token) && !continuesNumber(token) ? readDateOrYear(token) : undefined;
     if (date && !hasNonPatientLabel(token) && isBirthDate(token, date, dates)) {
       markTokens(date.tokens, 'birthDate');
+      dates.hasInfantDates = false;
     }
     token = (date?.tokens.at(-1) ?? token).next;
   }

@@ -1,5 +1,10 @@
 import { readDate } from '../parsing/dates';
-import { endsValue, findAdjacentIdentifier } from '../parsing/neighbours';
+import {
+  endsValue,
+  findAdjacentIdentifier,
+  isLabelOfNumber,
+  precedesBirthData,
+} from '../parsing/neighbours';
 import { startsSentence } from '../parsing/phrases';
 import { isFollowedByColon, isTitleCase, takeTokens, type Token } from '../parsing/tokens';
 import {
@@ -8,6 +13,7 @@ import {
   isTitle,
   isUnknownWord,
 } from '../parsing/wordClasses';
+import { NAME_PART_LABELS } from '../vocabulary/labels';
 import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { PATIENT_WORDS } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
@@ -16,23 +22,30 @@ import { followsStaffCue } from './staffEvidence';
 
 const MAX_OWNER_DISTANCE = 12;
 
-function isPersonalIdentifier(token: Token | undefined): boolean {
+export function isPersonalIdentifier(token: Token | undefined): boolean {
   return token?.identifier === 'id' || token?.identifier === 'birthDate';
 }
 
 /** A phone number or an address is weaker evidence than the others: a letterhead has them too. */
 export function precedesIdentifier(name: NameCandidate): boolean {
   const { start, last, tokens, titles } = name;
-  if (isFollowedByColon(last)) return false;
+  if (isFollowedByColon(last) || isLabelOfNumber(last)) return false;
   const neighbour = findAdjacentIdentifier(last, 'next', 0);
   const date = last.next?.isLineStart === false ? readDate(last.next) : undefined;
   const isPersonal = isPersonalIdentifier(neighbour) || (date !== undefined && date.year < 2000);
   const hasBirthYear = last.next?.isCellStart === false && /^19[2-9]\d$/.test(last.next.text);
   if (hasBirthYear && tokens.length > 1 && start.isCellStart && tokens.every(isUnknownWord))
     return true;
+  const precedesNamePart =
+    !last.next?.isLineStart && NAME_PART_LABELS.hasPhraseStartingAt(last.next);
+  if (precedesNamePart && isUnknownWord(last) && !isAbbreviation(last)) return true;
   if (hasNameShape(name) || titles.length > 0) return isPersonal || neighbour !== undefined;
+  const isSeparateWord =
+    isUnknownWord(last) &&
+    !isAbbreviation(last) &&
+    (last.next?.gap !== ' ' || !last.next.identifier);
   if (!isPersonal) return false;
-  if (tokens.length > 1) return true;
+  if (tokens.length > 1 || isSeparateWord) return true;
   return start.isCellStart && start.text.length > 3 && !ORDINARY_WORDS.hasWord(start);
 }
 
@@ -49,7 +62,7 @@ export function startsMisplacedSticker(name: NameCandidate): boolean {
   )
     return false;
   const isName =
-    first.field?.kind === 'clinical'
+    first.field?.kind === 'clinical' && !precedesBirthData(last)
       ? isFullName(name) && tokens.every(isPossibleProperNoun)
       : tokens.some(isUnknownWord);
   const maxLineBreakCount =

@@ -1,3 +1,4 @@
+import { isMonthOfDate } from '../parsing/dates';
 import { listNameForms, listStems } from '../parsing/inflection';
 import { endsItem, startsItem } from '../parsing/phrases';
 import { isUpperCase, type Token } from '../parsing/tokens';
@@ -97,7 +98,13 @@ function isDelimited(token: Token): boolean {
 /** Tells `Malá panva` and `Hartmann's procedure` from Mrs Malá and Mr Hartmann. */
 function isOrdinaryUse(token: Token): boolean {
   if (HONORIFICS.hasWord(token.previous) || followsShortHonorific(token)) return false;
-  if (token.label || COMMON_WORDS.hasWord(token) || isEponymUse(token, token)) return true;
+  if (
+    token.label ||
+    COMMON_WORDS.hasWord(token) ||
+    isMonthOfDate(token) ||
+    isEponymUse(token, token)
+  )
+    return true;
   const isCapitalizedByPosition =
     !/^(,| [–-])? $/.test(token.gap) || token.previous?.type !== 'word' || isUpperCase(token);
   if (token.isCapitalized && !isCapitalizedByPosition) return false;

@@ -1,6 +1,7 @@
-import { isGivenName } from '../parsing/inflection';
+import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
 import { isCaselessText } from '../parsing/letterCase';
 import { endsValue, findAdjacentIdentifier, precedesBirthData } from '../parsing/neighbours';
+import { endsItem, startsItem } from '../parsing/phrases';
 import {
   isFollowedByColon,
   isLowerCase,
@@ -21,8 +22,16 @@ import {
 } from '../parsing/wordClasses';
 import { EMPTY_VALUES } from '../vocabulary/commonWords';
 import { isProcedureAbbreviation } from '../vocabulary/medicalTerms';
-import { HONORIFICS, NAME_PARTICLES, SHORT_NAMES } from '../vocabulary/people';
+import {
+  COURTESY_TITLES,
+  HONORIFICS,
+  NAME_PARTICLES,
+  PATIENT_WORDS,
+  SHORT_NAMES,
+  STAFF_LABEL_TITLES,
+} from '../vocabulary/people';
 import { readLowerCaseName } from './lowerCaseNames';
+import { followsShortHonorific } from './nameShapes';
 
 const MAX_NAME_TOKEN_COUNT = 8;
 const MAX_SHORT_VALUE_TOKEN_COUNT = 4;
@@ -42,13 +51,19 @@ export interface NameCandidate {
   start: Token;
 }
 
-/** Between a given name and an identifier, any word is a surname: `Ján Lekár, 550312/6148`. */
-function isEnclosedSurname(token: Token): boolean {
+/** Any word is a surname in `Mrs Child`, `Shah-Rana` and `Ján Lekár, 550312/6148`. */
+function isInSurnamePosition(token: Token): boolean {
+  const { gap, isCapitalized, previous } = token;
+  if (!isCapitalized || !previous) return false;
+  if (gap === '-') return isTitleCase(token) && isTitleCase(previous) && isUnknownWord(previous);
+  if (
+    isTitleCase(token) &&
+    !PATIENT_WORDS.hasWord(token) &&
+    (followsShortHonorific(token) || readTitles(token).some(HONORIFICS.hasWord))
+  )
+    return !token.isLineStart;
   return (
-    token.isCapitalized &&
-    token.gap === ' ' &&
-    isGivenName(token.previous) &&
-    findAdjacentIdentifier(token, 'next', 0) !== undefined
+    gap === ' ' && isGivenName(previous) && findAdjacentIdentifier(token, 'next', 0) !== undefined
   );
 }
 
@@ -86,7 +101,7 @@ function isHyphenatedSyllable({ gap, next, text }: Token): boolean {
 function isNameWord(token: Token): boolean {
   if (isParticle(token)) return true;
   if (!isFreeWord(token)) return false;
-  if (isEnclosedSurname(token) || isShortName(token)) return true;
+  if (isInSurnamePosition(token) || isShortName(token)) return true;
   if (isProcedureAfterSurname(token)) return false;
   if (token.gap === ', ' && startsQualification(token)) return false;
   if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isVocabularyWord(token);
@@ -95,7 +110,8 @@ function isNameWord(token: Token): boolean {
 
 /** A narrow label or column breaks a name between the given name and the surname. */
 function isWrappedName(previous: Token, token: Token): boolean {
-  if (!previous.field && isGivenName(previous)) return true;
+  if ((!previous.field || previous.field.kind === 'staff') && isGivenName(previous))
+    return !isFollowedByColon(token);
   if (
     !previous.field &&
     token.next?.gap === ', ' &&
@@ -167,7 +183,8 @@ function readShortValue(first: Token): Token[] {
     (word, index) =>
       (index < 2 && word.isCapitalized) || word.text.length < 3 || !isVocabularyWord(word),
   );
-  const isSurname = words.length === 1 && isTitleCase(first) && !EMPTY_VALUES.hasWord(first);
+  const isSurname =
+    words.length === 1 && first.isCapitalized && endsItem(first) && !EMPTY_VALUES.hasWord(first);
   const hasNameWord =
     isSurname ||
     words.some(
@@ -177,6 +194,16 @@ function readShortValue(first: Token): Token[] {
   return words.length <= MAX_SHORT_VALUE_TOKEN_COUNT && isName && hasNameWord ? words : [];
 }
 
+/** Two capitalized words before a birth number are a name, whatever they mean: `Doktor Kevin`. */
+function readStickerName(first: Token): Token[] {
+  const { isCapitalized, label, next } = first;
+  if (!isCapitalized || next?.gap !== ' ' || !isUnambiguousGivenName(next)) return [];
+  const isIntroduction =
+    label?.kind === 'name' ||
+    [PATIENT_WORDS, COURTESY_TITLES].some((words) => words.hasWord(first));
+  return !isIntroduction && startsItem(first) && precedesBirthData(next) ? [first, next] : [];
+}
+
 function readTitles(first: Token): Token[] {
   return takeTokens(
     first.previous,
@@ -184,7 +211,10 @@ function readTitles(first: Token): Token[] {
     (token) => {
       const gap = token.next?.gap ?? '';
       const endsSentence = gap.includes('.') && HONORIFICS.hasWord(token) && token.text.length > 3;
-      return /^[.,]?\s?$/.test(gap) && !endsSentence && isTitle(token);
+      // A role at the end of the line above is a label or a signature: `Named nurse`.
+      const isRole =
+        gap === '\n' && (STAFF_LABEL_TITLES.hasWord(token) || COURTESY_TITLES.hasWord(token.next));
+      return /^[.,]?\s?$/.test(gap) && !endsSentence && !isRole && isTitle(token);
     },
     'previous',
   );
@@ -197,7 +227,7 @@ function readCandidate(first: Token, isCaseless: boolean): NameCandidate | undef
     ? readCapitalizedName(first)
     : readLowerCaseName(first, titles.length > 0, isCaseless);
   const isFormValue = start.field?.kind === 'name' && start.gap.includes(':');
-  const value = isFormValue ? readShortValue(first) : [];
+  const value = isFormValue ? readShortValue(first) : readStickerName(first);
   const tokens = value.length > name.length ? value : name;
   const last = tokens.at(-1);
   return last && { tokens, first, last, titles, start };

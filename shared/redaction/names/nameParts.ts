@@ -101,7 +101,11 @@ function isDetachedPart(token: Token, direction: Direction): boolean {
   if (isOuterEnd)
     return (
       isNameLike(token) ||
-      (/^(\s+|[/^])$/.test(gap) && EPONYMS.hasWord(token) && startsItem(token) && endsItem(token))
+      (/^(\s+|[/^])$/.test(gap) &&
+        (EPONYMS.hasWord(token) || WORD_SURNAMES.hasWord(token)) &&
+        !token.label &&
+        startsItem(token) &&
+        endsItem(token))
     );
   return isNameLike(token) && /^\s+$/.test(gap) && token.nameRole !== 'doubtful';
 }

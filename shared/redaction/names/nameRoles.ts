@@ -1,4 +1,5 @@
 import { hasNonPatientLabel } from '../parsing/fields';
+import { findAdjacentIdentifier, precedesBirthData } from '../parsing/neighbours';
 import { endsItem, startsItem } from '../parsing/phrases';
 import { isLowerCase, type NameRole } from '../parsing/tokens';
 import { isInitial, isUnknownWord } from '../parsing/wordClasses';
@@ -7,6 +8,7 @@ import { PERSONAL_PREDICATES } from '../vocabulary/people';
 import {
   isInPatientBlock,
   isNearIdentifier,
+  isPersonalIdentifier,
   ownsBirthDate,
   precedesIdentifier,
   startsMisplacedSticker,
@@ -35,6 +37,7 @@ import {
   adjoinsActivityVerb,
   continuesStaffList,
   followsOperatorCue,
+  followsSignatureLabel,
   followsStaffCue,
   followsStaffPreposition,
   followsVerb,
@@ -77,7 +80,11 @@ function isLabelledPatient(name: NameCandidate, { isPatientFound }: KnownNames):
 
 /** Outranks a title or an empty label at the end of the line above. */
 function startsPatientLine(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
-  return !isPatientFound && name.first.isLineStart && precedesIdentifier(name);
+  const { start, first, last } = name;
+  if (isPatientFound) return first.isLineStart && precedesBirthData(last);
+  if (first.isLineStart) return precedesIdentifier(name);
+  const startsLine = start.isLineStart && hasHonorific(name) && !hasStaffTitle(name);
+  return startsLine && isPersonalIdentifier(findAdjacentIdentifier(last, 'next', 1));
 }
 
 function startsFirstSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
@@ -88,11 +95,7 @@ function isOnPatientSticker(name: NameCandidate, { isPatientFound }: KnownNames)
   if (isClinicalTerm(name)) return false;
   if (precedesIdentifier(name)) return true;
   const isPlausible = !isPatientFound || hasNameShape(name);
-  return (
-    isPlausible &&
-    isNearIdentifier(name) &&
-    !(name.last.next?.gap === ', ' && precedesStaffCue(name))
-  );
+  return isPlausible && isNearIdentifier(name) && !precedesStaffCue(name);
 }
 
 /** Once the patient is known, another `Mr` is a surgeon, unless he does what a patient does. */
@@ -108,9 +111,9 @@ function isOtherTitledPerson(name: NameCandidate, known: KnownNames): boolean {
 /** Once the patient is known, a name that starts a cell or a value is more likely a colleague's. */
 function isPossibleSignature({ start, last }: NameCandidate, known: KnownNames): boolean {
   const isSubject = start === last && last.next?.gap === ' ' && isLowerCase(last.next);
+  const isAmongWords = !start.isLineStart && start.previous?.type === 'word';
   const startsValue =
-    /:|\. ?\./.test(start.gap) ||
-    (start.isCellStart && (!start.isLineStart || !known.isOperatorFound));
+    /:|\. ?\./.test(start.gap) || (start.isCellStart && (isAmongWords || !known.isOperatorFound));
   return known.isPatientFound && startsValue && !isSubject && !start.field;
 }
 
@@ -137,6 +140,7 @@ const EVIDENCE_RULES: RoleRule[] = [
   [followsPatientCue, 'patient'],
   [startsFirstSticker, 'patient'],
   [isDescribedAsRelative, 'patient'],
+  [followsSignatureLabel, 'probableStaff'],
   [({ first }) => first.field?.kind === 'staff', 'staff'],
   [hasLayHonorific, 'patient'],
   [isDativeObject, 'patient'],
@@ -212,7 +216,10 @@ function applyEvidenceRules(name: NameCandidate, known: KnownNames): void {
  * When no evidence names the patient, some has misled. Returns the likeliest name instead: one
  * beside the identifiers, or else the addressee of a letter, who can be a doctor.
  */
-function findUnrecognizedPatient(candidates: NameCandidate[]): NameCandidate | undefined {
+function findUnrecognizedPatient(
+  candidates: NameCandidate[],
+  known: KnownNames,
+): NameCandidate | undefined {
   const isAttributed = (name: NameCandidate): boolean =>
     hasStaffTitle(name) ||
     isInstitutionName(name) ||
@@ -223,7 +230,7 @@ function findUnrecognizedPatient(candidates: NameCandidate[]): NameCandidate | u
   return (
     candidates.find(
       (name) => !isAttributed(name) && !precedesStaffCue(name) && isInPatientBlock(name),
-    ) ?? candidates.find(followsSalutation)
+    ) ?? (known.isLayPersonFound ? undefined : candidates.find(followsSalutation))
   );
 }
 
@@ -239,7 +246,7 @@ export function assignNameRoles(candidates: NameCandidate[], isPatientFound: boo
     staffKeys: new Set(),
   };
   for (const name of candidates) applyEvidenceRules(name, known);
-  const patient = known.isLayPersonFound ? undefined : findUnrecognizedPatient(candidates);
+  const patient = known.isPatientFound ? undefined : findUnrecognizedPatient(candidates, known);
   if (patient) assignRole(patient, 'patient');
   known.isLayPersonFound ||= patient !== undefined && isFullName(patient);
   for (const name of candidates.filter(({ first }) => !first.nameRole)) {

@@ -2,16 +2,18 @@ import { hasNonPatientLabel } from '../parsing/fields';
 import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
 import { startsItem } from '../parsing/phrases';
 import { isFollowedByColon, isTitleCase, isUpperCase, type Token } from '../parsing/tokens';
-import { isAbbreviation, isInitial, isUnknownWord, isUnlistedWord } from '../parsing/wordClasses';
+import {
+  isAbbreviation,
+  isInitial,
+  isNameShaped,
+  isUnknownWord,
+  isUnlistedWord,
+} from '../parsing/wordClasses';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { EPONYMS } from '../vocabulary/eponyms';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
-import { HONORIFICS, SHORT_NAMES, SURNAME_SHAPES } from '../vocabulary/people';
+import { HONORIFICS, SHORT_NAMES } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
-
-export function isNameShaped(token: Token): boolean {
-  return isGivenName(token) || SURNAME_SHAPES.hasWord(token);
-}
 
 export function hasNameShape({ tokens }: NameCandidate): boolean {
   return tokens.some(isNameShaped);
@@ -73,7 +75,7 @@ export function isPerson(name: NameCandidate): boolean {
 }
 
 /** Matches several words that start an item and all suit a name, whatever surrounds them. */
-export function isPlausibleFullName({ first, tokens }: NameCandidate): boolean {
+export function isPlausibleFullName({ start, tokens }: NameCandidate): boolean {
   const words = tokens.filter((token) => token.isCapitalized && !isInitial(token));
   const nameWords = words.filter(
     (word) => isUnknownWord(word) && (!isAbbreviation(word) || isGivenName(word)),
@@ -83,7 +85,7 @@ export function isPlausibleFullName({ first, tokens }: NameCandidate): boolean {
     nameWords.includes(word) ||
     [EPONYMS, WORD_SURNAMES, SHORT_NAMES].some((list) => list.hasWord(word));
   return (
-    startsItem(first) &&
+    startsItem(start) &&
     partCount > 1 &&
     (nameWords.length > 1 || (nameWords.length > 0 && words.every(isPlausible)))
   );

@@ -1,8 +1,14 @@
 import { isGivenName } from '../parsing/inflection';
-import { startsField } from '../parsing/labels';
 import { findContentWord, readLineContext, startsSentence } from '../parsing/phrases';
-import { isFollowedByColon, isTitleCase, takeTokens, type Token } from '../parsing/tokens';
+import {
+  isFollowedByColon,
+  isTitleCase,
+  isUnredacted,
+  takeTokens,
+  type Token,
+} from '../parsing/tokens';
 import { isInitial, startsQualification } from '../parsing/wordClasses';
+import { FUNCTION_WORDS } from '../vocabulary/commonWords';
 import {
   ACTIVITY_VERBS,
   COMPANION_PREPOSITIONS,
@@ -12,6 +18,7 @@ import {
   OPERATOR_CUES,
   PATIENT_PREDICATES,
   SHORT_NAMES,
+  SIGNATURE_WORDS,
   SPEAKER_CONJUNCTIONS,
   STAFF_PREPOSITIONS,
   STAFF_ROLES,
@@ -20,6 +27,7 @@ import {
 } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
 
+const MAX_LINE_TOKEN_COUNT = 8;
 const MAX_PRECEDING_DISTANCE = 6;
 const MAX_FOLLOWING_DISTANCE = 2;
 
@@ -27,9 +35,27 @@ export function hasStaffTitle({ titles, last: { next } }: NameCandidate): boolea
   return titles.some(MEDICAL_TITLES.hasWord) || (!next?.isLineStart && startsQualification(next));
 }
 
+/** Returns true when the line that `last` ends has one cell, so that its sentence can wrap. */
+function endsProseLine(last: Token): boolean {
+  const cell = takeTokens(
+    last,
+    MAX_LINE_TOKEN_COUNT,
+    (token, index) => index === 0 || !token.next?.isCellStart,
+    'previous',
+  );
+  const first = cell.at(-1) ?? last;
+  const isHeading =
+    cell.length <= 2 &&
+    first.isCapitalized &&
+    last.next?.gap === '\n' &&
+    !FUNCTION_WORDS.hasWord(first);
+  return (first.isLineStart || !first.isCellStart) && !isHeading;
+}
+
 export function followsStaffCue({ start }: NameCandidate): boolean {
   const word = findContentWord(start, 'previous');
-  return STAFF_ROLES.hasWord(word) || STAFF_VERBS.hasWord(word);
+  if (!STAFF_ROLES.hasWord(word) && !STAFF_VERBS.hasWord(word)) return false;
+  return !start.isLineStart || endsProseLine(start.previous ?? start);
 }
 
 /** A verb with a capital letter after a name starts another cell: `Packie Done on …`. */
@@ -50,8 +76,13 @@ export function precedesStaffCue({ start, last }: NameCandidate): boolean {
   const signature = takeTokens(
     last.next,
     3,
-    (token) => token.isCapitalized && !isFollowedByColon(token),
+    (token, index) =>
+      (token.isCapitalized ||
+        (index < 2 && last.next?.gap !== ' ' && !FUNCTION_WORDS.hasWord(token))) &&
+      isUnredacted(token) &&
+      !isFollowedByColon(token),
   );
+  if (start.isLineStart && startsQualification(last.next)) return true;
   const role = [word, ...signature].find(STAFF_ROLES.hasWord);
   if (!role || isFollowedByColon(role)) return false;
   if (last.next?.isLineStart && role.isCapitalized && !start.isCellStart) return false;
@@ -72,7 +103,7 @@ export function isSignature({ first, last }: NameCandidate): boolean {
 /** The subject after a Slovak or Czech verb in the past tense did the work: `šil Mihok`. */
 export function followsVerb({ first }: NameCandidate): boolean {
   const verb = findContentWord(first, 'previous');
-  return verb !== undefined && /(oval|[^aeo]il|[dz]al)[ai]?$/.test(verb.text);
+  return verb !== undefined && /(oval|[^aeo]il|[drz]al)[ai]?$/.test(verb.text);
 }
 
 function isStaffWord(token: Token): boolean {
@@ -103,7 +134,7 @@ export function isAmongStaff({ start, last, titles }: NameCandidate): boolean {
     (titles.length > 0 && isRoleCell(start.below)) ||
     readLineContext(start, 'previous', MAX_PRECEDING_DISTANCE).some(isStaffWord) ||
     readLineContext(last, 'next', MAX_FOLLOWING_DISTANCE).some(
-      (token) => isStaffWord(token) && !startsField(token),
+      (token) => isStaffWord(token) && !token.label && token.field?.kind !== 'staff',
     )
   );
 }
@@ -152,4 +183,11 @@ export function startsWithInitial({ first, last }: NameCandidate): boolean {
 export function followsOperatorCue({ start }: NameCandidate): boolean {
   const cues = [start.field?.first, start.field?.last, findContentWord(start, 'previous')];
   return cues.some(OPERATOR_CUES.hasWord);
+}
+
+export function followsSignatureLabel({ start }: NameCandidate): boolean {
+  return (
+    [start.field?.first, findContentWord(start, 'previous')].some(SIGNATURE_WORDS.hasWord) &&
+    !start.isLineStart
+  );
 }

@@ -1,7 +1,7 @@
 import { isQuantity } from '../parsing/digits';
 import { isUnambiguousGivenName } from '../parsing/inflection';
 import { startsField } from '../parsing/labels';
-import { findAdjacentIdentifier } from '../parsing/neighbours';
+import { findAdjacentIdentifier, isLabelOfNumber } from '../parsing/neighbours';
 import {
   endsItem,
   readAdjacentWords,
@@ -19,7 +19,13 @@ import {
   takeTokens,
   type Token,
 } from '../parsing/tokens';
-import { isClinicalWord, isTitle, isUnknownWord, isVocabularyWord } from '../parsing/wordClasses';
+import {
+  isClinicalWord,
+  isNameShaped,
+  isTitle,
+  isUnknownWord,
+  isVocabularyWord,
+} from '../parsing/wordClasses';
 import { ARTICLES, FUNCTION_WORDS, WORD_SURNAMES } from '../vocabulary/commonWords';
 import {
   EPONYMS,
@@ -32,7 +38,7 @@ import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { AUXILIARY_WORDS, PATIENT_PREFIXES, PERSONAL_PREDICATES } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
-import { hasNameShape, isNameShaped } from './nameShapes';
+import { hasNameShape } from './nameShapes';
 
 const MAX_PHRASE_DISTANCE = 3;
 const MAX_WRAP_DISTANCE = 5;
@@ -139,7 +145,7 @@ export function isUnknownLabel({ first, last }: NameCandidate): boolean {
   const words = readAdjacentWords(last, 'next', 2).filter(
     (word) => !word.isCapitalized || !word.label,
   );
-  if ([last, ...words].some(isFollowedByColon)) return true;
+  if ([last, ...words].some(isFollowedByColon) || isLabelOfNumber(last)) return true;
   const { next } = last;
   if (next && first.isLineStart && DOTTED_LEADER.test(next.gap)) return true;
   if (!next || next.isLineStart || !/^\.? +$/.test(next.gap)) return false;

@@ -3,6 +3,7 @@ import { normalizeText } from '@shared/text';
 import { FUTURE_DATE_CUES } from '../vocabulary/numbers';
 import { repairDigits } from './digits';
 import { hasDigit, isUnredacted, takeTokens, type Token } from './tokens';
+import { memoizeByText } from './vocabulary';
 
 /** A two-digit year below this is in the 2000s. A constant keeps redaction free of the clock. */
 const CENTURY_PIVOT = 36;
@@ -11,6 +12,8 @@ const CENTURY_PIVOT = 36;
 const MIN_DOCUMENT_YEAR = 2010;
 
 const MAX_TABLE_ROW_COUNT = 8;
+const COMPACT_DATE = /^[\dOl]{1,2}([a-z][a-z0][a-z])(\w{2,4})$/i;
+const DAY_OR_MONTH = /^(?![sbzo]$)([0-3OlIZ]?[\dOlISBZ](st|nd|rd|th)?|[IVX]{1,4})$/i;
 const DATE_SEPARATOR = /^(?! {3})[\s.,/-]{1,3}$/;
 
 export interface DateMatch {
@@ -18,17 +21,15 @@ export interface DateMatch {
   year: number;
 }
 
-export function isMonthName({ type, text }: Token): boolean {
-  return type === 'word' && parseMonthName(normalizeText(text)) !== null;
-}
+export const isMonthName = memoizeByText(
+  ({ text }) => parseMonthName(normalizeText(text)) !== null,
+);
 
 function isDayOrMonth(token: Token): boolean {
-  return (
-    /^([0-3OlIZ]?[\dOlISBZ](st|nd|rd|th)?|[IVX]{1,4})$/i.test(token.text) || isMonthName(token)
-  );
+  return DAY_OR_MONTH.test(token.text) || isMonthName(token);
 }
 
-function parseYear({ text }: Token): number | undefined {
+function parseYear(text: string): number | undefined {
   const digits = repairDigits(text);
   if (!/^(19|20)?\d\d$/.test(digits)) return undefined;
   const year = Number(digits);
@@ -36,8 +37,29 @@ function parseYear({ text }: Token): number | undefined {
   return year + (year < CENTURY_PIVOT ? 2000 : 1900);
 }
 
+/** Tells `641108/1925 2.9.`, `Flat 2/1 86`, `9.18-10.00` and `1 03.03.2026` from one date. */
+function hasForeignSeparator(middle: Token, last: Token, isYearFirst: boolean): boolean {
+  const [firstSeparator, secondSeparator] = [middle.gap.trim(), last.gap.trim()];
+  if (firstSeparator === '') {
+    return isYearFirst || (last.gap === '.' && last.next?.gap === '.' && hasDigit(last.next));
+  }
+  if (middle.gap === '.') return secondSeparator === '-';
+  return /[/-]/.test(firstSeparator) && secondSeparator === '' && last.text.length === 2;
+}
+
+/** Reads `22NOV95`. */
+function readCompactDate(token: Token): DateMatch | undefined {
+  const [, month = '', yearText = ''] = COMPACT_DATE.exec(token.text) ?? [];
+  const year =
+    month && parseMonthName(month.replace('0', 'o').toLowerCase()) && parseYear(yearText);
+  return year ? { tokens: [token], year } : undefined;
+}
+
 /** Reads anything shaped like a date. It need not exist: a misread date still identifies. */
 export function readDate(first: Token): DateMatch | undefined {
+  if (first.identifier) return undefined;
+  const isYearFirst = first.type === 'number' && first.text.length === 4 && !isDayOrMonth(first);
+  if (!isYearFirst && !isDayOrMonth(first)) return readCompactDate(first);
   if (!/\d/.test(first.text + (first.next?.text ?? ''))) return undefined;
   const tokens = takeTokens(
     first,
@@ -46,19 +68,9 @@ export function readDate(first: Token): DateMatch | undefined {
   );
   const [, middle, last] = tokens.filter(({ key }) => key !== 'of');
   if (!middle || !last || !isDayOrMonth(middle)) return undefined;
-  const isYearFirst = first.text.length === 4 && !isDayOrMonth(first);
-  // The separators of `641108/1925 2.9.` and `Flat 2/1 86` show two numbers.
-  const isSplit = isYearFirst
-    ? middle.gap.trim() === ''
-    : /[/-]/.test(middle.gap) && last.gap.trim() === '' && last.text.length === 2;
-  // `9.18-10.00` is a time range.
-  const isTimeRange = middle.gap === '.' && last.gap.trim() === '-';
-  // In `1 03.03.2026` the date starts one token later.
-  const isShifted =
-    middle.gap.trim() === '' && last.gap === '.' && last.next?.gap === '.' && hasDigit(last.next);
-  if (isSplit || isTimeRange || isShifted) return undefined;
-  const year = parseYear(isYearFirst ? first : last);
-  return year && isDayOrMonth(isYearFirst ? last : first) ? { tokens, year } : undefined;
+  if (hasForeignSeparator(middle, last, isYearFirst)) return undefined;
+  const year = parseYear((isYearFirst ? first : last).text);
+  return year && (!isYearFirst || isDayOrMonth(last)) ? { tokens, year } : undefined;
 }
 
 /** Tells a date from three numbers in a row, by its four-digit year or its uniform separators. */
@@ -94,4 +106,8 @@ export function estimateDocumentYear(tokens: Token[]): number {
 
 export function findDateTokens(tokens: Token[]): Set<Token> {
   return new Set(tokens.flatMap((token) => readDate(token)?.tokens ?? []));
+}
+
+export function isMonthOfDate(token: Token): boolean {
+  return isMonthName(token) && [token, token.previous].some((first) => first && readDate(first));
 }

@@ -1,18 +1,26 @@
+import { EPONYMS } from '../vocabulary/eponyms';
+import { PROCEDURE_DATE_LABELS } from '../vocabulary/labels';
+import { COURTESY_TITLES, STAFF_ROLES } from '../vocabulary/people';
 import { isGivenName } from './inflection';
 import { inferLabel, startsField } from './labels';
 import {
+  countDigits,
   hasDigit,
   isFollowedByColon,
+  isLowerCase,
+  isPatientLabel,
+  joinTokens,
   takeTokens,
   type FieldKind,
   type Label,
   type Token,
 } from './tokens';
-import { isUnknownWord } from './wordClasses';
+import { isTitle, isUnknownWord } from './wordClasses';
 
 /** A label can head a whole narrative; only its beginning counts as the value. */
 const MAX_VALUE_TOKEN_COUNT = 16;
 
+const MIN_PROSE_WORD_COUNT = 4;
 const MAX_BODY_ROW_COUNT = 12;
 const MIN_TABLE_COLUMN_COUNT = 3;
 
@@ -46,10 +54,20 @@ function getCellLabel(cell: Cell | undefined): Label | undefined {
   return words?.every((token) => token.label) ? words[0]?.label : undefined;
 }
 
+/** A list of colleagues ends where prose begins. */
+function endsStaffList({ previous }: Token): boolean {
+  const isProse = (word: Token): boolean =>
+    isLowerCase(word) && !word.label && !isTitle(word) && !STAFF_ROLES.hasWord(word);
+  return (
+    takeTokens(previous, MIN_PROSE_WORD_COUNT, isProse, 'previous').length === MIN_PROSE_WORD_COUNT
+  );
+}
+
 function assignValue(label: Label | undefined, first: Token | undefined): void {
   if (!label) return;
   const value = takeTokens(first, MAX_VALUE_TOKEN_COUNT, (token, index) => {
     const isWrapped = token.isLineStart && token.gap.startsWith(',') && !token.label;
+    if (label.kind === 'staff' && index > 0 && endsStaffList(token)) return false;
     return !startsField(token) && (index === 0 || !token.isCellStart || isWrapped);
   });
   for (const token of value) token.field = label;
@@ -70,6 +88,7 @@ function assignInlineValues(row: Row): void {
 }
 
 function isHeadingWord(token: Token): boolean {
+  if (COURTESY_TITLES.hasWord(token) || EPONYMS.hasWord(token)) return false;
   return token.type === 'word' && !isUnknownWord(token) && !isGivenName(token);
 }
 
@@ -100,14 +119,44 @@ function readTableBody(rows: Row[], headerIndex: number): Row[] {
   return endIndex < 0 ? body : body.slice(0, endIndex);
 }
 
-/** When the cell counts differ, only the first column and the protection of staff are reliable. */
+/** Returns false when the form of `cell` contradicts `label`. */
+function fitsLabel(label: Label | undefined, cell: Cell | undefined): boolean {
+  if (!label || !cell) return true;
+  if (['name', 'staff', 'clinical'].includes(label.kind)) {
+    return (
+      cell.some(({ text, type }) => type === 'word' && text.length > 1) ||
+      (label.kind === 'clinical' && cell.length < 3 && countDigits(joinTokens(cell)) < 6)
+    );
+  }
+  const needsDigit =
+    ['id', 'birthDate'].includes(label.kind) || PROCEDURE_DATE_LABELS.hasPhraseEndingAt(label.last);
+  return !needsDigit || cell.some(hasDigit);
+}
+
+/** When labels and values are out of step, only the first column and a colleague's are kept. */
 function assignColumnValues(headerRow: Row, valueRow: Row): void {
-  const isAligned = headerRow.length === valueRow.length;
-  headerRow.forEach((cell, index) => {
-    const label = getCellLabel(cell) ?? (isAligned ? inferLabel(cell) : undefined);
-    if (isAligned || index === 0 || label?.kind === 'staff') {
+  const labels = headerRow.map((cell) => getCellLabel(cell) ?? inferLabel(cell));
+  const isAligned =
+    headerRow.length === valueRow.length &&
+    headerRow.every((cell, index) => fitsLabel(getCellLabel(cell), valueRow[index]));
+  labels.forEach((label, index) => {
+    if (isAligned || index === 0 || label?.kind === 'staff')
       assignValue(label, valueRow[index]?.[0]);
-    }
+  });
+}
+
+/** When labels and values are out of step, only the patient's labels are kept, from both ends. */
+function assignBlockValues(labels: (Label | undefined)[], valueRows: Row[]): void {
+  const cells = valueRows.map(([cell]) => cell);
+  const isAligned = labels.every((label, index) => fitsLabel(label, cells[index]));
+  labels.forEach((label, index) => {
+    if (isAligned) assignValue(label, cells[index]?.[0]);
+    else if (
+      isPatientLabel(label) &&
+      (index === 0 || index === labels.length - 1) &&
+      fitsLabel(label, cells[0])
+    )
+      assignValue(label, cells[0]?.[0]);
   });
 }
 
@@ -141,7 +190,7 @@ export function assignFields(tokens: Token[]): void {
     if (isLabelRow(row, blockLabels.length)) {
       blockLabels.push(getCellLabel(row[0]));
     } else {
-      blockLabels.forEach((label, index) => assignValue(label, rows[rowIndex + index]?.[0]?.[0]));
+      assignBlockValues(blockLabels, rows.slice(rowIndex, rowIndex + blockLabels.length));
       blockLabels = [];
     }
     if (!isHeaderRow(row)) assignInlineValues(row);

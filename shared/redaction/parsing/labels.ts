@@ -1,12 +1,12 @@
 import { createLazyGetter } from '@shared/lazy';
-import { PLACEHOLDERS } from '../placeholders';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { DOCUMENT_NOUNS, LABELS, LABEL_KEYWORDS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
-import { HONORIFICS, PATIENT_WORDS, STAFF_ROLES } from '../vocabulary/people';
+import { HONORIFICS, PATIENT_WORDS } from '../vocabulary/people';
 import {
   isFollowedByColon,
   isLowerCase,
+  isPatientLabel,
   takeTokens,
   type FieldKind,
   type Label,
@@ -128,13 +128,13 @@ function includeQualifier(label: Label): Label {
   const last = words.at(-1);
   if (!last || !isFollowedByColon(last)) return label;
   if (/^\.? ?[,(/] ?$/.test(next.gap)) return { ...label, last };
-  const isPatientLabel = label.kind in PLACEHOLDERS && !PATIENT_WORDS.hasWord(label.last);
-  if (!isPatientLabel || !words.every(isLowerCase) || !label.first.isCapitalized) return label;
-  return {
-    ...label,
-    kind: label.kind === 'name' && words.some(STAFF_ROLES.hasWord) ? 'staff' : label.kind,
-    last,
-  };
+  const isQualifiable = isPatientLabel(label) && !PATIENT_WORDS.hasWord(label.last);
+  if (!isQualifiable || !words.every(isLowerCase) || !label.first.isCapitalized) return label;
+  // A qualifier can also change the kind: `Meno lekára:`, `Encounter date:`.
+  const { kind } = inferLabel(words) ?? label;
+  const changesKind =
+    kind === 'staff' ? label.kind === 'name' : kind === 'other' && label.kind === 'id';
+  return { ...label, kind: changesKind ? kind : label.kind, last };
 }
 
 /** Matches `Ward` in `June Ward | 4471203`, but not in `Surgical Ward 7`. */

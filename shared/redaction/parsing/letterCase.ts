@@ -1,12 +1,20 @@
 import { ADDRESS_CONNECTORS, LOCALITY_QUALIFIERS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { EPONYMS } from '../vocabulary/eponyms';
+import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
 import { NAMING_PHRASES } from '../vocabulary/people';
 import { isQuantity } from './digits';
 import { hasNonPatientLabel } from './fields';
+import { isGivenName } from './inflection';
 import { readItem, startsItem } from './phrases';
 import { isUnredacted, type Token } from './tokens';
-import { isTitle, isUnknownWord, isUnlistedWord } from './wordClasses';
+import {
+  isClinicalWord,
+  isFreeWord,
+  isTitle,
+  isUnknownWord,
+  isVocabularyWord,
+} from './wordClasses';
 
 const MAX_ITEM_TOKEN_COUNT = 5;
 const MAX_DISTANCE = 8;
@@ -23,7 +31,7 @@ export function isCaselessText(tokens: Token[]): boolean {
 function canBeInProperNoun(token: Token): boolean {
   if (token.type === 'number') return !isQuantity(token);
   return (
-    isUnlistedWord(token) ||
+    (isFreeWord(token) && !isVocabularyWord(token) && !CLINICAL_WORDS.hasWord(token)) ||
     token.text.length <= 2 ||
     [ADDRESS_CONNECTORS, STREET_SUFFIXES, LOCALITY_QUALIFIERS, WORD_SURNAMES, EPONYMS].some(
       (words) => words.hasWord(token),
@@ -37,7 +45,12 @@ function readProperNoun(first: Token, isAmongIdentifiers: boolean): Token[] {
   if (!(startsItem(first) || followsTitle) || !isUnredacted(first) || hasNonPatientLabel(first))
     return [];
   const item = readItem(first, MAX_ITEM_TOKEN_COUNT);
-  if (!item.every(canBeInProperNoun) || NAMING_PHRASES.hasPhraseStartingAt(first)) return [];
+  if (
+    !item.every(canBeInProperNoun) ||
+    item.filter(isClinicalWord).length > Number(item.some(isGivenName)) ||
+    NAMING_PHRASES.hasPhraseStartingAt(first)
+  )
+    return [];
   const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(item.at(-1));
   if (isStreet && first.type === 'number') return item;
   const isValue = first.field?.kind === 'name' || first.field?.kind === 'address';

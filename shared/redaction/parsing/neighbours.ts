@@ -1,17 +1,38 @@
 import { hasBirthNumber } from '../birthNumber';
-import { PLACEHOLDERS } from '../placeholders';
 import { AGE_UNITS, DEMOGRAPHIC_WORDS } from '../vocabulary/numbers';
 import { COURTESY_TITLES } from '../vocabulary/people';
-import { joinTokens, takeTokens, type Direction, type Token } from './tokens';
+import { startsItem } from './phrases';
+import {
+  hasDigit,
+  isPatientLabel,
+  joinTokens,
+  takeTokens,
+  type Direction,
+  type Token,
+} from './tokens';
+import { isNameShaped } from './wordClasses';
 
 const MAX_FILLER_COUNT = 7;
+
+/** Matches a label that no table lists, in `evid. 4471` and `Ident: 4471`. */
+export function isLabelOfNumber(token: Token): boolean {
+  const { next } = token;
+  return (
+    next !== undefined &&
+    /^[.:]{1,2} $/.test(next.gap) &&
+    (hasDigit(next) || next.identifier === 'id') &&
+    startsItem(token) &&
+    !isNameShaped(token)
+  );
+}
 
 /** What stands between the identifiers on a patient's sticker: labels, sex, age, year, titles. */
 function isFiller(token: Token): boolean {
   if (token.identifier) return false;
   if (token.type === 'number') return token.text.length <= 3 || /^19\d\d$/.test(token.text);
   return (
-    (token.label !== undefined && token.label.kind in PLACEHOLDERS) ||
+    isPatientLabel(token.label) ||
+    isLabelOfNumber(token) ||
     [DEMOGRAPHIC_WORDS, AGE_UNITS, COURTESY_TITLES].some((words) => words.hasWord(token))
   );
 }

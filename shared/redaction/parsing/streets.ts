@@ -2,20 +2,31 @@ import {
   ADDRESS_CONNECTORS,
   LOCALITY_QUALIFIERS,
   STREET_NOUNS,
+  STREET_PREPOSITIONS,
   STREET_SUFFIXES,
 } from '../vocabulary/addresses';
 import { INSTITUTIONS } from '../vocabulary/eponyms';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { UNITS } from '../vocabulary/numbers';
+import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { isMonthName, readDate } from './dates';
 import { repairDigits } from './digits';
-import { startsItem } from './phrases';
-import { isFollowedByColon, isTitleCase, isUnredacted, takeTokens, type Token } from './tokens';
+import { isGivenName } from './inflection';
+import { endsItem, startsItem } from './phrases';
+import {
+  isFollowedByColon,
+  isLowerCase,
+  isTitleCase,
+  isUnredacted,
+  takeTokens,
+  type Token,
+} from './tokens';
 import {
   isAbbreviation,
   isClinicalWord,
   isFreeWord,
   isPossibleProperNoun,
+  isTitle,
   isUnknownWord,
   isVocabularyWord,
 } from './wordClasses';
@@ -28,7 +39,7 @@ const STREET_NAME_ENDING = /..(ov[aáo]|[sc]k[aá]|n[aáí]|[eé]ho)$/i;
 const ADJECTIVE_ENDING = /([áéíý]|ých|ov[aoy]|[cs]k[ay])$/;
 const GENITIVE_PLURAL_ENDING = /(ier|ýr|ník|án|din)(ov|ů)$/;
 const HOUSE_NUMBER = /^[1-9l][\dOl]{0,4}[A-Za-e]?$/;
-const CLOCK_TIME = /^[0-2]\d[0-5]\d$/;
+const CLOCK_TIME = /^([01]\d|2[0-3])[0-5]\d$/;
 
 interface Street {
   /** The street, the house number and the localities after them. */
@@ -38,9 +49,13 @@ interface Street {
   isCertain: boolean;
 }
 
-/** Without its full stop, `nám.` is a pronoun. */
+/** Without its full stop, `nám.` is a pronoun. `cesta` needs a town's adjective. */
 function isStreetNoun(token: Token): boolean {
-  return STREET_NOUNS.hasWord(token) || (token.key === 'nam' && token.next?.gap[0] === '.');
+  return (
+    STREET_NOUNS.hasWord(token) ||
+    (token.key === 'cesta' && /[sc]k[aá]$/i.test(token.previous?.text ?? '')) ||
+    (token.key === 'nam' && token.next?.gap[0] === '.')
+  );
 }
 
 function isStreetSuffix(token: Token): boolean {
@@ -101,6 +116,7 @@ function endsClause({ next }: Token): boolean {
   if (next?.gap !== ' ' || next.label || !isUnredacted(next)) return true;
   // Merged columns leave the start of another cell, in `Cavan Done by`.
   return (
+    isTitle(next) ||
     (isTitleCase(next) && isVocabularyWord(next) && !INSTITUTIONS.hasWord(next)) ||
     readDate(next) !== undefined
   );
@@ -127,8 +143,8 @@ export function readHouseNumber(first: Token | undefined): Token[] {
   const parts = takeTokens(first, 2, (token, index) => index === 0 || token.gap === '/');
   const next = parts.at(-1)?.next;
   if (!next || next.isCellStart) return parts;
-  const isLongerNumber = next.type === 'number' && /^([,:/–-]|\. ?)$/.test(next.gap);
-  const hasUnit = UNITS.hasWord(next) || /^ ?['’´%]/.test(next.gap);
+  const isLongerNumber = next.type === 'number' && /^([,:/+–-]|\. ?)$/.test(next.gap);
+  const hasUnit = UNITS.hasWord(next) || /^ ?['’´%°]/.test(next.gap);
   const isOrdinal = next.gap === '. ' && next.type === 'word' && !next.isCapitalized && !next.label;
   return isLongerNumber || isOrdinal || hasUnit || isMonthName(next) ? [] : parts;
 }
@@ -170,16 +186,44 @@ function createStreet(parts: Token[], isCertain: boolean): Street {
 function readNameAndNumber(first: Token): Street | undefined {
   const words = readStreetName(first);
   const last = words.at(-1);
-  const number = /^\.? $/.test(last?.next?.gap ?? '') ? readHouseNumber(last?.next) : [];
+  const number =
+    /^\.? $/.test(last?.next?.gap ?? '') || /^[IVX]+\/$/.test(`${last?.text}${last?.next?.gap}`)
+      ? readHouseNumber(last?.next)
+      : [];
   const end = number.at(-1);
   if (!last || !end) return undefined;
   const hasStreetEnding = STREET_NAME_ENDING.test(last.text) && !isMedicalTerm(last);
-  const isCertain = words.some(isStreetNoun) || (hasStreetEnding && startsItem(last));
+  const hasPreposition =
+    first !== last &&
+    first.isCapitalized &&
+    STREET_PREPOSITIONS.hasWord(first) &&
+    isTitleCase(last) &&
+    isUnknownWord(last);
+  const isCapitalizedInProse =
+    isTitleCase(last) && isLowerCase(last.previous) && endsItem(end) && isUnknownWord(last);
+  const isCertain =
+    words.some(isStreetNoun) ||
+    hasPreposition ||
+    (hasStreetEnding && (startsItem(last) || isCapitalizedInProse));
   const street = createStreet([...words, ...number], isCertain);
   const isListItem =
-    first.gap === ', ' && first.previous?.identifier !== undefined && isPossibleProperNoun(last);
+    startsItem(first) &&
+    !first.isLineStart &&
+    first.previous?.identifier !== undefined &&
+    (first.gap === ', ' ? isPossibleProperNoun : isUnknownWord)(last);
   const isClockTime = !hasStreetEnding && !isListItem && CLOCK_TIME.test(repairDigits(end.text));
-  const isPossible = street.tokens.at(-1) !== end || (endsClause(end) && !isClockTime);
+  const isToponym =
+    isListItem ||
+    hasStreetEnding ||
+    street.hasTown ||
+    words.some(
+      (word) =>
+        !(ORDINARY_WORDS.hasWord(word) || isVocabularyWord(word)) ||
+        ADDRESS_CONNECTORS.hasWord(word) ||
+        LOCALITY_QUALIFIERS.hasWord(word),
+    );
+  const isPossible =
+    isToponym && (street.tokens.at(-1) !== end || (endsClause(end) && !isClockTime));
   return street.isCertain || isPossible ? street : undefined;
 }
 
@@ -198,7 +242,24 @@ function readNumberAndName(first: Token): Street | undefined {
   return isCertain || isPossible ? createStreet([...number, ...words], isCertain) : undefined;
 }
 
-/** Reads a proper noun with a house number, in either order. */
+/** Reads `Cloonbrack House, Ballymahon`. */
+function readHouseName(first: Token): Street | undefined {
+  const { isCapitalized, next } = first;
+  const isHouse =
+    isCapitalized && next?.gap === ' ' && isStreetSuffix(next) && next.next?.gap === ', ';
+  if (
+    !isHouse ||
+    !isUnknownWord(first) ||
+    isGivenName(first) ||
+    (first.previous && isTitle(first.previous))
+  )
+    return undefined;
+  return createStreet([first, next], false);
+}
+
+/** Reads a proper noun with a house number, in either order, or the name of a house. */
 export function readStreet(first: Token): Street | undefined {
-  return isUnredacted(first) ? (readNameAndNumber(first) ?? readNumberAndName(first)) : undefined;
+  return isUnredacted(first)
+    ? (readNameAndNumber(first) ?? readNumberAndName(first) ?? readHouseName(first))
+    : undefined;
 }

@@ -1,4 +1,3 @@
-import { foldOcrConfusions, normalizeText } from '@shared/text';
 import { PLACEHOLDERS, type IdentifierKind } from '../placeholders';
 
 /** `clinical` fields hold a procedure or diagnosis; `other` fields hold dates, times and the rest. */
@@ -37,6 +36,8 @@ export interface Token {
   isLineStart: boolean;
   /** True at the start of a line, and after a wide gap, a table border or the `;` of an export. */
   isCellStart: boolean;
+  /** The results of `memoizeByText` predicates, shared by all tokens with the same text. */
+  predicateResults: (boolean | undefined)[];
   previous?: Token;
   next?: Token;
   /** For the start of a cell, the start of the cell in the same column of the adjacent line. */
@@ -48,92 +49,6 @@ export interface Token {
   field?: Label;
   identifier?: IdentifierKind;
   nameRole?: NameRole;
-}
-
-const PLACEHOLDER_TEXTS: string[] = Object.values(PLACEHOLDERS);
-const PLACEHOLDER = PLACEHOLDER_TEXTS.join('|').replace(/[[\]]/g, '\\$&');
-const LETTER = '[A-Za-zÀ-ÖØ-öø-ʯΆ-ӿḀ-ỿ]';
-const WORD_END = `(?!${LETTER}|\\d)`;
-const SPELLED_WORD = `(?:(?:${LETTER} ){3,30}|(?:[A-Z]-){2,30})${LETTER}${WORD_END}`;
-const HYPHENATED_WORD = `${LETTER}{2,30}-\\r?\\n {0,40}[a-zß-ž]{2,30}${WORD_END}(?!:)`;
-/** A wrong encoding leaves these in place of an accented letter: `Mu?oz`, `NovÃ¡k`. */
-const DAMAGED_LETTER = `[?\\ufffd\\u00a1-\\u00a8\\u00ad\\u00b1-\\u00b3\\u00ba-\\u00bf™]{1,2}(?=[a-zÃ-Å])`;
-/** OCR has lost a space before the last character of `PatientJ` and of `Date1`. */
-const MISSING_SPACE = `(?<=[a-zà-ÿčěľňřšťůž]{3})(?:(?!Dr\\b|I[a-zà-ž]{0,3}${WORD_END})[A-ZÁ-ÝČĎĽŇŘŠŤŽ]${LETTER}|(?<=${LETTER}{4})\\d[\\d./]\\S)`;
-const WORD = `(?:${LETTER}|\\d)(?:(?!${MISSING_SPACE})(?:${LETTER}|\\d|${DAMAGED_LETTER})){0,200}(?:['’]${LETTER}{3,})?`;
-const TOKEN = new RegExp(`${PLACEHOLDER}|${SPELLED_WORD}|${HYPHENATED_WORD}|${WORD}|$`, 'g');
-
-/** Also matches `d'Souza`, the Irish `hAodha`, and an `O` or `I` misread as `0` or `l`. */
-const CAPITALIZED_WORD = /^0|^([dl]['’]|[hlt])?\p{Lu}/u;
-
-/** Returns `text` without case, accents, punctuation, spaces and OCR confusions. */
-export function createKey(text: string): string {
-  return foldOcrConfusions(normalizeText(text).replace(/[ .'’/-]/g, ''));
-}
-
-export function countDigits(text: string): number {
-  return text.replace(/\D/g, '').length;
-}
-
-function getTokenType(text: string): Token['type'] {
-  if (text === '') return 'end';
-  if (text.startsWith('[')) return 'placeholder';
-  return countDigits(text) * 2 >= text.length ? 'number' : 'word';
-}
-
-/** Restores a lost space, and unifies line ends, spaces and the spacing of a comma. */
-function normalizeGap(rawGap: string): string {
-  if (rawGap === '' || rawGap === ' ') return ' ';
-  return rawGap
-    .replace(/[\u00a0\u2009\u202f]/g, ' ')
-    .replace(/^ ?(\r\n?|\n) *$/, '\n')
-    .replace(/\r\n?/g, '\n')
-    .replace(/^ , ?$/, ', ');
-}
-
-function linkColumns(tokens: Token[]): void {
-  let upperCells: Token[] = [];
-  let cells: Token[] = [];
-  for (const token of tokens.filter(({ isCellStart, type }) => isCellStart && type !== 'end')) {
-    if (token.isLineStart) [upperCells, cells] = [cells, []];
-    // Borders also delimit empty cells.
-    const borderCount = token.gap.slice(token.gap.lastIndexOf('\n') + 1).split(/[|│;]/).length - 1;
-    const columnIndex = token.isLineStart
-      ? borderCount
-      : cells.length - 1 + Math.max(borderCount, 1);
-    cells[columnIndex] = token;
-    token.above = upperCells[columnIndex];
-    if (token.above) token.above.below = token;
-  }
-}
-
-/** Splits `text` into a doubly linked list. Joining each token's `rawGap` and `text` restores it. */
-export function tokenizeText(text: string): Token[] {
-  const tokens: Token[] = [];
-  let offset = 0;
-  for (const { 0: tokenText, index } of text.matchAll(TOKEN)) {
-    const previous = tokens.at(-1);
-    const rawGap = text.slice(offset, index);
-    const type = getTokenType(tokenText);
-    const gap = previous && type !== 'end' ? normalizeGap(rawGap) : rawGap;
-    const isLineStart = !previous || gap.includes('\n');
-    const token: Token = {
-      text: tokenText,
-      rawGap,
-      gap,
-      key: type === 'word' ? createKey(tokenText) : '#',
-      type,
-      isCapitalized: type === 'word' && CAPITALIZED_WORD.test(tokenText),
-      isLineStart,
-      isCellStart: isLineStart || /\s\s|[\t|│]|^;+$/.test(gap),
-      previous,
-    };
-    if (previous) previous.next = token;
-    tokens.push(token);
-    offset = index + tokenText.length;
-  }
-  linkColumns(tokens);
-  return tokens;
 }
 
 /** Returns at most `maxCount` consecutive tokens, starting at `first`, that satisfy `predicate`. */
@@ -197,4 +112,12 @@ export function isFollowedByColon({ next }: Token): boolean {
 
 export function markTokens(tokens: Token[], kind: IdentifierKind): void {
   for (const token of tokens.filter(isUnredacted)) token.identifier = kind;
+}
+
+export function countDigits(text: string): number {
+  return text.replace(/\D/g, '').length;
+}
+
+export function isPatientLabel(label: Label | undefined): boolean {
+  return label !== undefined && label.kind in PLACEHOLDERS;
 }

@@ -1,6 +1,7 @@
 import { createLazyGetter } from '@shared/lazy';
 import { foldOcrConfusions, splitWords } from '@shared/text';
-import { createKey, takeTokens, type Direction, type Token } from './tokens';
+import { createKey } from './tokenizer';
+import { takeTokens, type Direction, type Token } from './tokens';
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
 const STEM_LENGTH = 7;
@@ -10,6 +11,14 @@ interface Vocabulary {
   hasWord(token: Token | undefined): boolean;
   hasPhraseStartingAt(token: Token | undefined): boolean;
   hasPhraseEndingAt(token: Token | undefined): boolean;
+}
+
+let memoizedPredicateCount = 0;
+
+/** Evaluates `predicate` once for each distinct word of a text. It is false for other tokens. */
+export function memoizeByText(predicate: (word: Token) => boolean): Vocabulary['hasWord'] {
+  const index = memoizedPredicateCount++;
+  return (token) => token?.type === 'word' && (token.predicateResults[index] ??= predicate(token));
 }
 
 /** Returns the keys of the comma-separated entries of `table`. */
@@ -37,10 +46,10 @@ function indexEntries(entries: string[]): { keys: Set<string>; affixPattern: Reg
 export function createVocabulary(...tables: string[]): Vocabulary {
   const getIndex = createLazyGetter(() => indexEntries(tables.flatMap(parseKeys)));
 
-  const hasWord = (token: Token | undefined): boolean => {
+  const hasWord = memoizeByText(({ key }) => {
     const { keys, affixPattern } = getIndex();
-    return token?.type === 'word' && (keys.has(token.key) || affixPattern.test(token.key));
-  };
+    return keys.has(key) || affixPattern.test(key);
+  });
 
   const hasPhrase = (token: Token | undefined, direction: Direction): boolean => {
     let phrase = '';
@@ -67,5 +76,5 @@ export function createStemVocabulary(listTexts: () => string[]): Pick<Vocabulary
     const words = new Set(splitWords(listTexts().join(' ')));
     return new Set([...words].map((word) => getStem(foldOcrConfusions(word))));
   });
-  return { hasWord: (token) => token?.type === 'word' && getStems().has(getStem(token.key)) };
+  return { hasWord: memoizeByText(({ key }) => getStems().has(getStem(key))) };
 }

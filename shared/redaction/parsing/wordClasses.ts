@@ -14,11 +14,13 @@ import {
   STAFF_QUALIFICATIONS,
   STAFF_ROLES,
   STAFF_VERBS,
+  SURNAME_SHAPES,
 } from '../vocabulary/people';
-import { isMonthName } from './dates';
+import { isMonthName, isMonthOfDate } from './dates';
 import { isGivenName, isUnambiguousGivenName } from './inflection';
 import { startsField } from './labels';
 import { isUpperCase, type Token } from './tokens';
+import { memoizeByText } from './vocabulary';
 
 /** Four capitals with an accent are more often a word: `LÚKA`. */
 const ABBREVIATION_SHAPE = /^(.{1,3}|\w{4})$/;
@@ -73,20 +75,27 @@ export function isAbbreviation(token: Token): boolean {
 export function isFreeWord(token: Token): boolean {
   const isLabel = token.label && (token.label.kind !== 'other' || startsField(token));
   const isValue = token.field?.kind === 'name' && !startsField(token) && token.isCapitalized;
-  return token.type === 'word' && !token.identifier && (!isLabel || isValue) && !isTitle(token);
+  return (
+    token.type === 'word' &&
+    !token.identifier &&
+    (!isLabel || isValue) &&
+    !isTitle(token) &&
+    !isMonthOfDate(token)
+  );
 }
 
-export function isVocabularyWord(token: Token): boolean {
-  return NON_NAME_VOCABULARIES.some((vocabulary) => vocabulary.hasWord(token));
-}
+export const isVocabularyWord = memoizeByText((word) =>
+  NON_NAME_VOCABULARIES.some((vocabulary) => vocabulary.hasWord(word)),
+);
+
+const isTechnicalWord = memoizeByText((word) =>
+  [isMedicalTerm, isMonthName, NUMBER_WORDS.hasWord, UNITS.hasWord].some((lists) => lists(word)),
+);
 
 /** Returns true for a given name, and for a word that no vocabulary lists. */
 export function isUnlistedWord(token: Token): boolean {
   if (!isFreeWord(token) || isVocabularyWord(token)) return false;
-  const isListed =
-    token.label !== undefined ||
-    [isMedicalTerm, isMonthName, NUMBER_WORDS.hasWord, UNITS.hasWord].some((lists) => lists(token));
-  return !isListed || isUnambiguousGivenName(token);
+  return !(token.label || isTechnicalWord(token)) || isUnambiguousGivenName(token);
 }
 
 export function isPossibleProperNoun(token: Token): boolean {
@@ -106,4 +115,8 @@ export function isUnknownWord(token: Token): boolean {
 export function isClinicalWord(token: Token): boolean {
   if (token.label || EPONYMS.hasWord(token) || isUnambiguousGivenName(token)) return false;
   return (isMedicalTerm(token) && !FUNCTION_WORDS.hasWord(token)) || EPONYM_NOUNS.hasWord(token);
+}
+
+export function isNameShaped(token: Token): boolean {
+  return isGivenName(token) || SURNAME_SHAPES.hasWord(token);
 }

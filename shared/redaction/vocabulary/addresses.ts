@@ -13,9 +13,15 @@ export const STREET_SUFFIXES = createVocabulary(`
   boulevard, blvd, highway, parkway, circle, trail, cottage, cottages, wharf, quay, estate, house,
   farm, site, tce, cres, gdns, cross, croft, wynd, lodge, mount, manor, mills, yard`);
 
+const PREPOSITION_TABLE = 'nad, pod, pri, na, u, v, ve, k, ke, za';
+
+export const STREET_PREPOSITIONS = createVocabulary(PREPOSITION_TABLE);
+
 /** Short words inside the names of streets and towns. */
-export const ADDRESS_CONNECTORS = createVocabulary(`
-  nad, pod, pri, na, u, v, ve, k, ke, za, č., p., sv., nám., upon, on, the, 's`);
+export const ADDRESS_CONNECTORS = createVocabulary(
+  PREPOSITION_TABLE,
+  "č., p., n., sv., nám., upon, on, the, 's, y, yr",
+);
 
 /** Words in the names of towns that are also medical terms or labels. */
 export const LOCALITY_QUALIFIERS = createVocabulary(`

@@ -41,7 +41,14 @@ export const SLAVIC_GIVEN_NAMES = `Adam, Adrián, Albert, Albín, Aleš, Alexand
   Drahomíra, Drahoslava, Drahuše, Eleonóra, Elvíra, Filoména, Henrieta, Hermína, Jaroslava,
   Jindřiška, Kornélia, Květuše, Leona, Liběna, Ľubomíra, Ľudomila, Lujza, Malvína, Miloslava,
   Miroslava, Oldřiška, Perla, Petronela, Radmila, Sidónia, Stanislava, Svatava, Svetlana, Uršuľa,
-  Věnceslava, Vladimíra, Vlastimila, Xénia, Zdislava, Želmíra`;
+  Věnceslava, Vladimíra, Vlastimila, Xénia, Zdislava, Želmíra,
+  Alfréd, Ambróz, Artúr, Bernard, Ctislav, Dalimil, Drahoš, Elemér, Emanuel, Erich, Ervín, Félix,
+  Gregor, Jaromil, Kliment, Konštantín, Maximilián, Oleg, Otmar, Radan, Renato,
+  Svorad, Šimonko, Valentín, Valér, Věnceslav, Věroslav, Vojta, Ondra, Jirka, Franta, Standa, Vašek,
+  Tonda, Peťo, Paľo, Jožo, Fero, Mišo, Ďuro, Laco, Vlado, Štefko,
+  Adelka, Berta, Blahomíra, Bohumíra, Brigita, Dáša, Dobroslava, Doubravka, Ester, Gréta,
+  Irma, Izabela, Jaromíra, Juliana, Kveta, Ladislava, Lada, Liliana, Marcelína, Miluška, Naďa,
+  Nikoleta, Noemi, Otýlie, Pavla, Serafína, Slavěna, Stela, Timea, Valentína, Viola, Zlata, Zoja`;
 
 export const ENGLISH_GIVEN_NAMES = `Cian, Ciarán, Eoin, Oisín, Pádraig, Seamus, Tadhg, Bernadette,
   Gráinne, Róisín, Saoirse, Sinéad, Abdullah, Bilal, Hamza, Khalid, Mustafa, Tariq,
@@ -88,4 +95,11 @@ export const ENGLISH_GIVEN_NAMES = `Cian, Ciarán, Eoin, Oisín, Pádraig, Seamu
   Aisling, Angharad, Bronwen, Caoimhe, Carys, Cerys, Ciara, Clodagh, Cordelia, Deirdre, Eilidh,
   Eimear, Enid, Eunice, Ffion, Gertrude, Gwendolyn, Keisha, Latoya, Maeve, Mairead, Marisol, Morag,
   Morwenna, Myfanwy, Ngozi, Nuala, Oonagh, Orla, Philomena, Rhiannon, Rosalind, Shona, Sorcha,
-  Tabitha, Tamsin, Tanisha, Tanya, Thelma, Wilhelmina`;
+  Tabitha, Tamsin, Tanisha, Tanya, Thelma, Wilhelmina,
+  Abel, Alec, Alvin, Aled, Basil, Caolan, Chester, Clarence, Clement, Clyde, Cuthbert, Curtis, Dale,
+  Darius, DeShawn, Donncha, Dwayne, Dwight, Elmer, Emlyn, Enda, Euan, Floyd, Gus, Harlan, Homer, Huw,
+  Jago, Jesús, Leroy, Lester, Marvin, Melvin, Murdo, Orville, Otis, Peadar, Reuben, Rohan,
+  Stefan, Virgil, Wendell, Wesley, Wilbur, Willard,
+  Assumpta, Attracta, Bernice, Blessing, Bríd, Celeste, Concepta, Cora, Crystal, Darlene, Delia,
+  Dympna, Elspeth, Eudora, Fionnuala, Glenys, Imelda, Loretta, Lucille, Maud, Minnie, Moira, Myrtle,
+  Noreen, Norah, Olive, Opal, Pearl, Philippa, Sadhbh, Siân, Síle, Una, Ursula, Vivienne, Wanda`;

@@ -8,6 +8,11 @@ const PROCEDURE_DATE_TABLE = `dátum, dátum operácie, dátum výkonu, dátum v
 
 export const PROCEDURE_DATE_LABELS = createVocabulary(PROCEDURE_DATE_TABLE);
 
+/** A surname precedes these, even when its own label is unreadable. */
+export const NAME_PART_LABELS = createVocabulary(
+  'meno, jméno, krstné meno, forename*, first name, given name, rod., roz., rodená, rozená, née',
+);
+
 /** These turn a label into a title: `Operation note`. */
 export const DOCUMENT_NOUNS = createVocabulary('note, notes, record, report, summary, sheet');
 
@@ -32,7 +37,7 @@ export const LABELS: Record<FieldKind, string> = {
     signed in as, logged in as, prihlásený, prihlásená, přihlášen, přihlášena, escort, relative, collected by, accompanied by, odvoz,
     spouse, next of kin, NOK, emergency contact, carer, patient details, patient label, addressograph, re`,
   id: `rodné číslo, rod. číslo, rod. č., r. č., číslo poistenca, č. poistenca, č. poist.,
-    chorobopis, chorobopisu, č. chor., číslo pacienta, č. pacienta, ID pacienta, kód pacienta,
+    chorobopis, chorobopisu, č. chor., chor., číslo pacienta, č. pacienta, ID pacienta, kód pacienta,
     číslo hospitalizácie, č. hospitalizácie, č. hosp., hosp. č., číslo prípadu, číslo karty,
     evidenčné číslo, ev. č., identifikačné číslo, príjmové číslo, číslo dokumentácie, číslo OP,
     číslo pasu, číslo preukazu, číslo záznamu, osobné číslo, BIČ, pacient č., pacientka č., protokol č.,

@@ -56,7 +56,8 @@ export function isMedicalTerm(token: Token): boolean {
   return (
     isProcedureAbbreviation(token) ||
     CATALOG_WORDS.hasWord(token) ||
-    CLINICAL_WORDS.hasWord(token) ||
+    // Without accents, the ending of `Růžička` is that of `ischemická`.
+    (CLINICAL_WORDS.hasWord(token) && !/[^l]ičk[aeou]+$/i.test(token.text)) ||
     EPONYMS.hasWord(token)
   );
 }

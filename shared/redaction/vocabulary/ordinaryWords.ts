@@ -16,7 +16,7 @@ const ENGLISH_WORDS = `abductor abnormal above access across active actual add a
   eye face facility family fascia fast fat feed fell felt femur few fibula field film final finger
   finish fit five flap flat flow fluid fluoro follow forceps forearm found free fresh frozen full
   further gas gauge gauze gentle give given gland glove glue good graft gross group guide gynae half
-  head headache heart heavy height help high hold hole however ileum image immediate incomplete
+  head headache heart heavy height help high hold hole home however ileum image immediate incomplete
   index inferior inform inner inside inspect instruction instrument intact intake internal issue
   item job joint junior keep kind knife knot known lab laboratory large laser late lavage layer
   lead leak leave leg length lens less level ligament light likely limb line lip lobe log long loop
@@ -25,7 +25,7 @@ const ENGLISH_WORDS = `abductor abnormal above access across active actual add a
   moderate monitor month more morning most motor mouth much mucosa multiple muscle must nail narrow
   narrative national near neck need needle negative nerve neuro never new night node normal north
   nothing notice numerous nylon oblique observe office old omentum once onset oral order other
-  otherwise outcome output outside ovary overall own pack paediatric pathway peak pelvis perineum
+  otherwise outcome outpatient output outside ovary overall own pack paediatric pathway peak pelvis perineum
   peritoneum physio pin place plain plate please point poor port portal possible post posterior
   postop practice preop prep present pressure previous primary principal print prior priority
   private probe problem proforma prophylaxis proximal pulse pump purulent push quick rate read ready
@@ -47,7 +47,7 @@ const ENGLISH_WORDS = `abductor abnormal above access across active actual add a
 const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikovať artéria balón bandáž báza berle bezkrvnosť
   bipolárne bolesť bránica brucho břicho celkem celý cesta céva cékum cieľ citlivosť čas časť
   částečně ďakujem děkuji ďalej dále ďalší další dávka defekt deficit definitívny dekurz deň denne
-  denný desuflácia detská dětská dezinfekcia diéta distálne dlaha dĺžka doba dobre dobrý doklad
+  denný desuflácia detská dětská dezinfekcia diéta distálne dlaha dĺžka doba dobre dobrý doklad dokument
   dolný domov domů doplnok doprava dorzálne dosiahnutý dosud dôvod drén drobný drôt druh druhý dutina
   důvod důvodem dýchanie efekt epikríza evakuovaný export fajčiar faktúra fascia fixovaný formulár
   hlavica hlavný hlasivky hmatný hodnota hodnosť hojenie horný horúčka hotovo hrot hřeb chlopňa
@@ -58,7 +58,7 @@ const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikova�
   krevní krytie kultivácia kuřák kůže laboratórium laboratoř lalok laser laváž léčba liečba lieky
   léky likvor ložisko lumen mandle materiál mestská metóda mezentérium mezenteriolum mierne miesto
   místo moč možný nácvik nadále náhrada nalačno náplň národný následne nástroje nástup návšteva názov
-  název nebol nebyl negatívny nejíst není neodkladná nerv noc nočná nutný nyní nynější oba obe objem
+  název nebol nebyl negatívny nejíst není neodkladná nerv noc nočná nutný nyní nynější oba obe období objem
   objednané objektívne oblasť oblastná obnova obsah obväz obvodný odber odchod odjezd odkaz odoslal
   odeslal odpoveď odsatý odsáto odstránený odtok okraj okolie okresná oko opakovane opis opich
   ostatné ošetrenie otok opuch overil pád pahýľ palec panva pánev papila parenchým periféria
@@ -79,7 +79,7 @@ const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikova�
   vedľajší vedlejší vetva větev vitálne vleže vlákno vložený vnútorný vnitřní voda vodič vojenská
   vonkajší vpich vrstva všeobecná všetky všechny vstup výber vydal vyhotovil vykázaný výmena výpis
   výplach výsledok výsledek výsledný výstup vystavil vytlačené vytištěno výživa vzhľadom vzhledem vznik
-  vzorka vzorek začali zadný zahájený základná zákaz zákrok založený zápis zapísané zapsáno záťaž
+  vzorka vzorek začali späť zpět uložiť odhlásiť zavrieť prehľad zadný zahájený základná zákaz zákrok založený zápis zapísané zapsáno záťaž
   zátěž zavedený zkouška znesený způsob ztráta zub zväzok zvyšok žiadateľ žadatel žiadny žádný vám vás
   váš vaša vašej vášho vašeho náš naša`;
 

@@ -20,13 +20,17 @@ export const COURTESY_TITLES = createVocabulary(
 export const MEDICAL_TITLES = createVocabulary(`
   MUDr, MUC, MUD, MUDI, MDDr, Dr, Drs, doc, prof, prim, doktor*, docent*, profesor*, primár, primára,
   primárovi, primárom, primáře, primáři, primářem, primárk*, prednost*, kolega, kolegom, kolegovi,
-  kolegou, kolegyn*, medik, medička, medičkou, sestra, sestrou, sestričk*, inštrumentárk*,
+  kolegou, kolego, kolegyn*, medik, medička, medičkou, sestra, sestrou, sestričk*, inštrumentárk*,
   doctor, professor, nurse, sister, Sr, midwife`);
+
+export const STAFF_LABEL_TITLES = createVocabulary(
+  'sestra, inštrumentárka, primár, primárka, nurse, midwife',
+);
 
 export const STAFF_QUALIFICATIONS = createVocabulary(`
   v.r., PhD, CSc, DrSc, MPH, MHA, DiS, MD, MBBS, MBChB, FRC*, MRCS, MRCP, MRCOG, FACS, FACC, FACOG,
-  FRACS, FEBO, FEBU, FEBS, DDS, DPM, FNP, RNFA, RN, CRNA, ODP, SHO, SpR, PGY*, ST3, ST4, ST5, ST6, ST7, ST8,
-  CT1, CT2, IMT*, FY1, FY2`);
+  FRACS, FEBO, FEBU, FEBS, DDS, DPM, EBIR, FESC, FNP, RNFA, RN, CRNA, ODP, SHO, SpR, PGY*, ST3, ST4, ST5, ST6, ST7, ST8,
+  CT1, CT2, CT3, ST1, ST2, IMT*, FY1, FY2`);
 
 /** Roles, and the Slovak and Czech verbs that stand before their subject as a role does. */
 export const STAFF_ROLES = createVocabulary(`
@@ -37,7 +41,7 @@ export const STAFF_ROLES = createVocabulary(`
   inštr., asis., anestézia, anestezie, odoperoval*, zoperoval*, katetriz*, endoskopist*, vyšetril*,
   vyšetrujúc*, ošetril*, ošetrujúc*, realizoval*, pôrodník, perfuz*, neonat., laborant*, technik,
   háky, hákoch, hácích, kameru, *ológ, *ologička, *oložka, *chirurg,
-  surg, asst, anaes, cons, supv, MW, HCA, implanter, accoucheur, proceduralist, intensivist, dentist,
+  colleague, physicist, surg, asst, anaes, cons, supv, MW, HCA, implanter, accoucheur, proceduralist, intensivist, dentist,
   surgeon*, operator*, assistant*, assist, consultant*, registrar*, resident, attending, fellow,
   trainee, trainer, supervisor, supervision, student, intern, boss, physician, clinician,
   practitioner, director, secretary, lead, scrub, circulator, technician, radiographer, *ologist,
@@ -47,6 +51,9 @@ export const STAFF_ROLES = createVocabulary(`
 export const OPERATOR_CUES = createVocabulary(`
   op., oper., operatér*, operoval*, operuj*, vykonal*, provedl*, chirurg, endoskopist*,
   surgeon*, operator*, endoscopist, performed, operated`);
+
+/** The patient signs too. */
+export const SIGNATURE_WORDS = createVocabulary('podpis*, podepsal*, signature, signed');
 
 export const SALUTATIONS = createVocabulary('dear, vážený, vážená, milý, milá');
 
@@ -127,7 +134,7 @@ export const PATIENT_PREDICATES = createVocabulary(`
 export const PERSONAL_PREDICATES = createVocabulary(`
   agree*, knows, knew, understand*, understood, wants, wishes, feels, felt, says, said, asked,
   declin*, denies, reports, lives, works, came, went, woke, slept, fell, arrived, recovered, coped,
-  will, can, who, and his, and her, aware, informed, updated, is, was, has, had,
+  will, can, who, and his, and her, and family, aware, informed, updated, is, was, has, had,
   súhlas*, souhlas*, udáva, neguje, poučen*, informovan*, toleroval*, zvlád*, znášal*, snášel*,
   prišiel, prišla, přišel, odchádza, odchází, býva, bydlí, žije`);
 
@@ -164,3 +171,8 @@ export const SURNAME_SHAPES = createVocabulary(`
   Kučera, Veselý, Němec, Pokorný, Pospíšil, Král, Beneš, Fiala, Navrátil, Urban,
   Smith, Jones, Taylor, Brown, Williams, Davies, Davis, Evans, Roberts, Walker, Wright, Hughes,
   Edwards, Harris, Clark, Clarke, Miller, Baker, Murphy, Patel, Khan, Singh, Garcia, Nguyen`);
+
+export const INFANT_WORDS = createVocabulary(`
+  novoroden*, novorozen*, nedonos*, nedonoš*, dvojča, dvojče, dojča, kojenec, kojenc*, chlapček,
+  chlapeček, dievčatko, holčička, JIRP, JVSN, neonat*, baby, infant, newborn, twin, preterm, NICU,
+  SCBU, NNU, day-old, week-old, month-old, days old, weeks old, months old`);
