@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 import { MAX_FONT_SCALE, TEXT_STYLES, type ColorName, type TextVariant } from '@/constants/theme';
 import { useColors } from '@/hooks/useColors';
+import { useWordFit } from '@/hooks/useWordFit';
 
 /** Large type grows less, as in the platforms' own text styles, so that its words still fit. */
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
@@ -31,9 +32,10 @@ export function AppText({
   const colors = useColors();
   const maxFontScale = maxFontSizeMultiplier ?? MAX_FONT_SCALE;
   const fontScale = Math.min(PixelRatio.getFontScale(), maxFontScale);
+  const wordFitProps = useWordFit(textProps.children, maxFontScale);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      {...wordFitProps}
       numberOfLines={numberOfLines && Math.round(numberOfLines * Math.max(1, fontScale))}
       style={[
         styles[variant],
