@@ -19,6 +19,8 @@ export interface Token {
   followsFullLine?: boolean;
   /** The token starts a line whose first letters are cut off, so its case says nothing. */
   isCropped?: boolean;
+  /** The token starts what is left of a line after `joinWrappedCells` moved its other cells. */
+  isSideColumn?: boolean;
   types: readonly TermType[];
   /** The value of a number in digits or words. */
   value?: number;

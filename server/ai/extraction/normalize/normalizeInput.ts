@@ -2,6 +2,7 @@ import { LEXICONS } from '../lexicon/lexicon';
 import type { ExtractionInput, NormalizedText } from '../types';
 import { cleanSpeech } from './cleanSpeech';
 import { detectLanguage } from './detectLanguage';
+import { joinWrappedCells } from './joinWrappedCells';
 import { joinWrappedLines } from './joinWrappedLines';
 import { repairText } from './repairText';
 import { joinSplitLabels, repairMisreadWords, splitMergedWords } from './repairWords';
@@ -32,6 +33,7 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
   tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
   tokens = tagAcronyms(tokens, lexicon, isSpeech);
   tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(tokens, lexicon);
-  if (!isSpeech) tokens = joinWrappedLines(restoreColumnGaps(restoreColons(tokens)));
+  if (!isSpeech)
+    tokens = joinWrappedLines(joinWrappedCells(restoreColumnGaps(restoreColons(tokens)), lexicon));
   return { tokens, kind, language, referenceDate };
 }

@@ -1,3 +1,4 @@
+import { alignBorderedTables } from './alignBorderedTables';
 import { flattenForms } from './flattenForms';
 import { flattenLayout } from './flattenLayout';
 import { COLUMN_GAP, applyRepairs, type Repair } from './repairs';
@@ -13,7 +14,8 @@ function repairDigits(run: string): string {
 const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/\r\n?|[\f\v\u2028\u2029]/g, () => '\n'],
   [/(?<= )\|(?=\. ?(?:dx|sin)\b)|(?<= \p{Ll}{1,12})\|(?=\p{Ll}{1,12}[ ,.\n])/gu, () => 'l'],
-  [/[\t|│¦]/g, () => COLUMN_GAP],
+  [/[│¦]/g, () => '|'],
+  [/\t/g, () => COLUMN_GAP],
   [/[^\S\n]/g, () => ' '],
   [/(?!\n)\p{C}/gu, () => ''],
   [/[‘’´`]/g, () => "'"],
@@ -167,7 +169,10 @@ export function repairText(text: string, isOcrOutput: boolean): string {
     .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
   const uniform = applyRepairs(composed, TYPOGRAPHY_REPAIRS);
   if (!isOcrOutput) return applyRepairs(uniform, DATE_REPAIRS);
-  const repaired = applyRepairs(flattenLayout(uniform), [...LINE_BREAK_REPAIRS, ...OCR_REPAIRS]);
+  const repaired = applyRepairs(flattenLayout(alignBorderedTables(uniform)), [
+    ...LINE_BREAK_REPAIRS,
+    ...OCR_REPAIRS,
+  ]);
   const spaced = applyRepairs(repaired, hasLostSpaces(repaired) ? SPACING_REPAIRS : []);
   return applyRepairs(separateColumns(flattenForms(spaced)), [...WRAP_REPAIRS, ...DATE_REPAIRS]);
 }

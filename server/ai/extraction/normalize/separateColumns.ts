@@ -1,6 +1,6 @@
 import { splitWords } from '@shared/text';
 import { LEXICONS } from '../lexicon/lexicon';
-import { CELL_GAP, COLUMN_GAP } from './repairs';
+import { CELL_GAP } from './repairs';
 import { isLabelWord } from '../pairs/label';
 
 /** A line as its left and right cell. Either may be empty. */
@@ -80,29 +80,9 @@ function readsDownward(rows: Row[]): boolean {
   return downwardRows.length > rows.filter(isLabelAndValue).length;
 }
 
-/** Joins the rows "Pooperačná | Karcinóm" and "diagnóza | rekta", whose label wraps too. */
-function joinWrappedRows(lines: string[]): string[] {
-  const joined: string[] = [];
-  for (const line of lines) {
-    const [label = '', value = ''] = line.trim().split(CELL_GAP);
-    const [labelAbove = '', valueAbove, ...others] = (joined.at(-1) ?? '').trim().split(CELL_GAP);
-    const isWrapped =
-      valueAbove !== undefined &&
-      others.length === 0 &&
-      /^\p{Lu}[^:]*$/u.test(labelAbove) &&
-      /^\p{Ll}/u.test(label) &&
-      isBareLabel(labelAbove) &&
-      isBareLabel(`${labelAbove} ${label}`) &&
-      line.trim().endsWith(value);
-    if (isWrapped) joined.pop();
-    joined.push(isWrapped ? `${labelAbove} ${label}${COLUMN_GAP}${valueAbove} ${value}` : line);
-  }
-  return joined;
-}
-
 /** Puts the right column of each two-column passage below its left column. */
 export function separateColumns(text: string): string {
-  const lines = joinWrappedRows(text.split('\n'));
+  const lines = text.split('\n');
   const parsedRows = lines.map(parseRow);
   const passages: string[][] = [];
   for (let start = 0; start < lines.length;) {

@@ -1,7 +1,7 @@
-import { hasType, isNumericDate, sliceSpan, type Span, type Token } from '../token';
+import { hasType, isLowerCase, isNumericDate, sliceSpan, type Span, type Token } from '../token';
+import { alignSequences } from './alignSequences';
 import { inferCategory, isLabelKeyword, type Label } from './label';
 import { startsWithLabel, type Line } from './lines';
-import { findAlignedCell } from './wrappedCells';
 
 /** A label with the first line of its value. */
 export interface Cell {
@@ -13,18 +13,55 @@ export interface Cell {
   isInTable?: boolean;
 }
 
-interface Alignment {
-  score: number;
-  matches: (Span | undefined)[];
-}
-
 const CELL_SCORES = { aligned: 2, match: 2, unknown: 1, mismatch: -2 };
-const EMPTY_ALIGNMENT: Alignment = { score: 0, matches: [] };
-const MAX_COLUMN_COUNT = 12;
+export const MAX_COLUMN_COUNT = 12;
 const MAX_ROW_COUNT = 12;
 const MAX_HEADING_LENGTH = 3;
 
-function isHeaderRow(tokens: Token[], line: Line, nextLine: Line | undefined): boolean {
+export function isAligned(first: Token | undefined, second: Token | undefined): boolean {
+  return first !== undefined && second !== undefined && Math.abs(first.column - second.column) <= 1;
+}
+
+/** Returns whether the cell below `label` suits it, and the cell beside it does not. */
+export function hasValueBelow(
+  tokens: Token[],
+  lines: Line[],
+  rowIndex: number,
+  label: Label,
+): boolean {
+  const [line, ...nextLines] = lines.slice(rowIndex, rowIndex + 3);
+  const index =
+    line?.cells.findIndex(({ start, end }) => start === label.start && end === label.end) ?? -1;
+  const beside = line?.cells[index + 1];
+  const [below, wrapped] = nextLines.map(({ cells, labels }) =>
+    labels.some(({ start, isDelimited }) => isDelimited && start === cells[index]?.start)
+      ? undefined
+      : cells[index],
+  );
+  if (
+    !beside ||
+    !below ||
+    label.category === 'other' ||
+    line.cells.length !== nextLines[0]?.cells.length
+  )
+    return false;
+  const neighbour = sliceSpan(tokens, beside);
+  const isForeign =
+    neighbour.some(isLabelKeyword) ||
+    (label.category !== 'staff' &&
+      !isLowerCase(tokens[below.start]) &&
+      !neighbour.some(
+        (word) => hasType(word, 'modifier', 'laterality') || word.kind === 'placeholder',
+      ));
+  const category =
+    inferCategory(tokens, below) ??
+    (wrapped && isLowerCase(tokens[wrapped.start]) && inferCategory(tokens, wrapped));
+  return isForeign && !inferCategory(tokens, beside) && category === label.category;
+}
+
+export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): boolean {
+  const [line, nextLine] = [lines[rowIndex], lines[rowIndex + 1]];
+  if (!line) return false;
   const { cells, labels } = line;
   if (labels.length === 0 || cells.length < 2 || cells.length > MAX_COLUMN_COUNT) return false;
   const isLabelCell = cells.map((cell) =>
@@ -32,6 +69,18 @@ function isHeaderRow(tokens: Token[], line: Line, nextLine: Line | undefined): b
   );
   const words = sliceSpan(tokens, line);
   if (words.some((token) => /^\d+[.:/]\d/.test(token.key))) return false;
+  const hasValueBeside = labels.some(({ end, category }) =>
+    cells.some(
+      (cell, index) =>
+        cell.start === end &&
+        !isLabelCell[index] &&
+        category !== 'other' &&
+        category !== 'timing' &&
+        cell.end > end + 1 &&
+        inferCategory(tokens, cell) === category,
+    ),
+  );
+  if (hasValueBeside) return false;
   // Unknown headings are short, and look like no value.
   const looksLikeHeader =
     cells.length > 2 &&
@@ -45,26 +94,13 @@ function isHeaderRow(tokens: Token[], line: Line, nextLine: Line | undefined): b
           (cell.end - cell.start === 1 || !inferCategory(tokens, cell))),
     ) &&
     nextLine.labels.filter(({ isDelimited }) => isDelimited).length === 0;
-  const hasValueBelow =
-    cells.length === nextLine?.cells.length &&
-    labels.some((label) => {
-      const index = cells.findIndex(({ start, end }) => start === label.start && end === label.end);
-      const [beside, below] = [cells[index + 1], nextLine.cells[index]];
-      return (
-        label.category !== 'other' &&
-        beside &&
-        below &&
-        !inferCategory(tokens, beside) &&
-        sliceSpan(tokens, beside).some(isLabelKeyword) &&
-        inferCategory(tokens, below) === label.category
-      );
-    });
   const labelCount = isLabelCell.filter(Boolean).length;
   const alternatesWithValues = isLabelCell.every((isLabel, index) => index % 2 === 0 || !isLabel);
   const placeholderCount = words.filter(({ kind }) => kind === 'placeholder').length;
   return (
     looksLikeHeader ||
-    hasValueBelow ||
+    (nextLine?.labels.length === 0 &&
+      labels.some((label) => hasValueBelow(tokens, lines, rowIndex, label))) ||
     (labelCount >= 2 &&
       !alternatesWithValues &&
       placeholderCount < (labelCount > 3 ? 2 : 1) &&
@@ -74,7 +110,9 @@ function isHeaderRow(tokens: Token[], line: Line, nextLine: Line | undefined): b
 
 function scoreCell(tokens: Token[], heading: Span | Label, cell: Span): number {
   const category = inferCategory(tokens, cell);
-  const alignmentScore = findAlignedCell(tokens, [cell], heading) ? CELL_SCORES.aligned : 0;
+  const alignmentScore = isAligned(tokens[cell.start], tokens[heading.start])
+    ? CELL_SCORES.aligned
+    : 0;
   if (!category || !('category' in heading)) return alignmentScore + CELL_SCORES.unknown;
   if (heading.category === category) return alignmentScore + CELL_SCORES.match;
   return (
@@ -82,36 +120,7 @@ function scoreCell(tokens: Token[], heading: Span | Label, cell: Span): number {
   );
 }
 
-/** Returns the cell below each of the `headings`, in the order-keeping match that fits best. */
-function alignCells(
-  tokens: Token[],
-  headings: (Span | Label)[],
-  cells: Span[],
-): (Span | undefined)[] {
-  if (cells.length === headings.length) return cells;
-  // `alignments[count]` is the best match of the headings so far to the first `count` cells.
-  let alignments: Alignment[] = Array.from({ length: cells.length + 1 }, () => EMPTY_ALIGNMENT);
-  for (const heading of headings) {
-    const previous = alignments;
-    alignments = [];
-    previous.forEach((skipped, count) => {
-      const [cell, { score, matches } = EMPTY_ALIGNMENT] = [cells[count - 1], previous[count - 1]];
-      const options = [
-        { score: skipped.score, matches: [...skipped.matches, undefined] },
-        ...alignments.slice(-1),
-        ...(cell
-          ? [{ score: score + scoreCell(tokens, heading, cell), matches: [...matches, cell] }]
-          : []),
-      ];
-      alignments.push(
-        options.reduce((best, option) => (option.score > best.score ? option : best)),
-      );
-    });
-  }
-  return alignments.at(-1)?.matches ?? [];
-}
-
-/** Returns the index of the row to read. In a log of dated rows, it is the last that is no plan. */
+/** Returns the index of the row to read. In a log of dated rows, it is the last performed procedure. */
 function findCurrentRowIndex(tokens: Token[], lines: Line[], firstIndex: number): number {
   const rows = lines.slice(firstIndex, firstIndex + MAX_ROW_COUNT);
   const endOffset = rows.findIndex(
@@ -120,19 +129,32 @@ function findCurrentRowIndex(tokens: Token[], lines: Line[], firstIndex: number)
       startsWithLabel(row) ||
       !sliceSpan(tokens, row).some(isNumericDate),
   );
-  const offset = rows
+  const currentRows = rows
     .slice(0, endOffset === -1 ? undefined : endOffset)
-    .findLastIndex(
+    .filter(
       (row) =>
         !sliceSpan(tokens, row).some((token) => hasType(token, 'planned', 'past', 'otherOccasion')),
     );
-  return firstIndex + Math.max(0, offset);
+  const mainRow = currentRows.findLast((row) =>
+    sliceSpan(tokens, row).some(
+      (token) =>
+        hasType(token, 'procedureName', 'procedureAction') &&
+        !hasType(token, 'ancillary', 'anaestheticProcedure'),
+    ),
+  );
+  return (
+    firstIndex +
+    Math.max(
+      0,
+      rows.findIndex((row) => row === (mainRow ?? currentRows.at(-1))),
+    )
+  );
 }
 
 /** Pairs a row of column headings at `headerIndex` with a row below it. */
 export function readHeaderRow(tokens: Token[], lines: Line[], headerIndex: number): Cell[] {
   const header = lines[headerIndex];
-  if (!header || !isHeaderRow(tokens, header, lines[headerIndex + 1])) return [];
+  if (!header || !isHeaderRow(tokens, lines, headerIndex)) return [];
   const rowIndex = findCurrentRowIndex(tokens, lines, headerIndex + 1);
   const row = lines[rowIndex];
   if (!row || row.cells.length < 2) return [];
@@ -140,7 +162,12 @@ export function readHeaderRow(tokens: Token[], lines: Line[], headerIndex: numbe
   const headings = header.cells.map(
     (cell) => header.labels.find(({ start }) => start === cell.start) ?? cell,
   );
-  const values = alignCells(tokens, headings, row.cells.slice(0, MAX_COLUMN_COUNT));
+  const values =
+    row.cells.length === headings.length
+      ? row.cells
+      : alignSequences(headings, row.cells.slice(0, MAX_COLUMN_COUNT), (heading, cell) =>
+          scoreCell(tokens, heading, cell),
+        );
   return header.labels.flatMap((label) => {
     const value = values[headings.indexOf(label)];
     return value ? [{ label, value, rowIndex, isInTable: true }] : [];

@@ -8,6 +8,7 @@ import {
   splitSpan,
   type Token,
 } from '../token';
+import type { LabelCategory } from './label';
 
 const BULLETS = ['-', '•', '*', '·', '>'];
 const MAX_FIELD_WORD_COUNT = 3;
@@ -59,6 +60,16 @@ export function isIncomplete(value: Token[]): boolean {
     [',', ';', '+', '-', '/', '&'].includes(last?.key ?? '') ||
     hasType(last, 'conjunction', 'preposition', 'article', 'reason')
   );
+}
+
+/** Returns whether the first clinical term of `words` suits a label of `category`. */
+export function namesTerm(words: Token[], category: LabelCategory): boolean {
+  const terms = words.filter((token) =>
+    hasType(token, 'procedureName', 'procedureAction', 'condition', 'past'),
+  );
+  return category === 'diagnosis'
+    ? hasType(terms[0], 'condition', 'past')
+    : terms.some((term) => hasType(term, 'procedureName', 'procedureAction'));
 }
 
 /** A list without markers has one item on each line, in sentence case or with an ICD code. */

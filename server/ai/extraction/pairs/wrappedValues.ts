@@ -12,9 +12,15 @@ import {
 } from '../token';
 import type { LabelCategory } from './label';
 import { startsWithLabel, type Line } from './lines';
-import { isIcdCode, isIncomplete, isListMarker, isNarrative, isProse } from './valueItems';
+import {
+  isIcdCode,
+  isIncomplete,
+  isListMarker,
+  isNarrative,
+  isProse,
+  namesTerm,
+} from './valueItems';
 import { type Cell } from './tables';
-import { continuesRow, findWrappedCell } from './wrappedCells';
 
 const MAX_WRAPPED_LINE_COUNT = 12;
 const MAX_FRAGMENT_LENGTH = 8;
@@ -26,16 +32,6 @@ function isAnnotation(fragment: Token[]): boolean {
   const isHistory = first?.key === '(' && hasType(second, 'past');
   const isTimed = fragment.some((token) => isNumericDate(token) || /^\d\d?:\d\d$/.test(token.key));
   return isResultList || isHistory || isTimed;
-}
-
-/** Returns whether the first clinical term of `fragment` suits a label of `category`. */
-function namesTerm(fragment: Token[], category: LabelCategory): boolean {
-  const terms = fragment.filter((token) =>
-    hasType(token, 'procedureName', 'procedureAction', 'condition', 'past'),
-  );
-  return category === 'diagnosis'
-    ? hasType(terms[0], 'condition', 'past')
-    : terms.some((term) => hasType(term, 'procedureName', 'procedureAction'));
 }
 
 function continuesValue(
@@ -112,19 +108,6 @@ function continuesStaff(value: Token[], fragment: Token[]): boolean {
   );
 }
 
-/** Returns the text of `line` before any label, in the column of `cell` if both lines have several. */
-function selectColumn({ label, value }: Cell, valueLine: Line | undefined, line: Line): Span {
-  const isRightColumn =
-    valueLine?.cells.some(({ start }, index) => index > 0 && start === label.start) &&
-    value.end === valueLine.end;
-  const isLeftColumn = valueLine?.cells.some(({ start }) => start === value.end);
-  const isBesideLabel = line.labels.some(({ start }) => start >= (line.cells.at(-1)?.start ?? 0));
-  const otherColumn = isLeftColumn ? line.cells[0] : line;
-  const column = (isRightColumn && !isBesideLabel ? line.cells.at(-1) : otherColumn) ?? line;
-  const end = line.labels.find((other) => other.end > column.start)?.start ?? column.end;
-  return { start: column.start, end: Math.max(column.start, Math.min(end, column.end)) };
-}
-
 /** Returns the value of `cell` followed by the lines onto which it wraps. A line without columns continues it only when `ownsNextLine` is set. */
 export function collectWrappedValue(
   tokens: Token[],
@@ -132,19 +115,19 @@ export function collectWrappedValue(
   cell: Cell,
   ownsNextLine: boolean,
 ): Span[] {
-  const [valueLine, ...nextLines] = lines.slice(
-    cell.rowIndex,
-    cell.rowIndex + MAX_WRAPPED_LINE_COUNT,
-  );
+  const nextLines = lines.slice(cell.rowIndex + 1, cell.rowIndex + MAX_WRAPPED_LINE_COUNT);
   const spans = [cell.value];
   for (const [offset, line] of nextLines.entries()) {
-    if (valueLine && cell.isInTable && continuesRow(tokens, valueLine, line)) {
-      const fragment = findWrappedCell(tokens, valueLine, cell.value, line);
-      if (!fragment) break;
-      spans.push(fragment);
-      continue;
-    }
-    const fragment = selectColumn(cell, valueLine, line);
+    const fragment = { start: line.start, end: line.labels[0]?.start ?? line.end };
+    const hasColumns =
+      sliceSpan(tokens, fragment)
+        .slice(2)
+        .some(({ startsCell }) => startsCell) ||
+      (tokens[line.start + 1]?.startsCell &&
+        line.cells.length > 1 &&
+        fragment.end > line.start + 1 &&
+        /^\p{L}{3}/u.test(tokens[line.start]?.key ?? ''));
+    if (hasColumns || tokens[line.start]?.isSideColumn) break;
     const isNextRow =
       cell.isInTable &&
       (sliceSpan(tokens, line).some(isNumericDate) || line.end - line.start > MAX_FRAGMENT_LENGTH);
