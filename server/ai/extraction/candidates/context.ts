@@ -1,6 +1,7 @@
 import type { Mentions } from '../mentions/findMentions';
+import { hasCue } from '../mentions/timingCues';
 import type { SourceDocument } from '../pairs/findPairs';
-import { isLabelKeyword, isLabelWord } from '../pairs/label';
+import { isLabelKeyword, isLabelWord, type Label } from '../pairs/label';
 import {
   hasType,
   isCapitalized,
@@ -18,15 +19,20 @@ import type { TermType } from '../vocabulary/types';
 
 /** The words that say what a date, time or duration refers to. */
 export interface Context {
+  /** The clause or the cell before the mention, without the label. */
+  words: Token[];
+  /** The types of the label and of `words`. */
   types: TermType[];
   hasUnknownWord: boolean;
-  /** The words include the label whose value holds the mention. */
-  isLabelled: boolean;
+  /** The label that describes the mention. */
+  label: Label | undefined;
   /** The clause starts with a capitalized word outside the vocabulary: "IVT started". */
-  hasUnknownSubject?: boolean;
+  hasUnknownSubject: boolean;
 }
 
 const MAX_CONTEXT_LENGTH = 6;
+const MAX_CAPTION_LENGTH = 4;
+const STEM_LENGTH = 6;
 const MAX_SENTENCE_LENGTH = 40;
 const MAX_SHORT_NOTE_LENGTH = 250;
 const SUBJECT_TYPES: TermType[] = [
@@ -51,8 +57,14 @@ function startsInlineLabel(tokens: Token[], index: number): boolean {
   );
 }
 
-export function startsWithUnknownSubject([first]: Token[]): boolean {
-  return isUnknownWord(first) && isCapitalized(first);
+export function createContext(words: Token[], label?: Label): Context {
+  return {
+    words,
+    label,
+    types: [...(label?.types ?? []), ...words.flatMap(({ types }) => types)],
+    hasUnknownWord: label?.hasUnknownWord === true || words.some(isUnknownWord),
+    hasUnknownSubject: isUnknownWord(words[0]) && isCapitalized(words[0]),
+  };
 }
 
 /** In a table whose column has the `label` "Start", the row's first word says what started. */
@@ -75,66 +87,135 @@ function followsOwnValue(tokens: Token[], { reservedIndexes }: Mentions, gap: Sp
     (_, index) => reservedIndexes.get(gap.start + index) === reservedIndexes.get(gap.end),
   );
   return (
-    offset !== -1 &&
-    words
-      .slice(offset + 1)
-      .some(
-        (word) =>
-          word.kind === 'placeholder' ||
-          (word.kind === 'word' && !hasType(word, 'from', 'until', 'at')),
-      )
+    (words.some(({ kind }) => kind === 'placeholder') && words.at(-1)?.kind === 'word') ||
+    (offset !== -1 &&
+      !words.slice(offset + 1).every((word) => word.kind === 'number' || isLinkToken(word)))
   );
 }
 
-/** Returns the words of the clause before `span`, and the label when they name no subject. */
-export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
-  const { tokens, labelsByIndex } = document;
-  const valueLine = labelsByIndex.get(span.start);
-  // The label of a narrative does not describe each quantity in it.
-  const isInNarrative =
-    valueLine?.label.category === 'procedure' &&
-    valueLine.start > valueLine.label.end &&
-    tokens[valueLine.start]?.startsLine;
-  const value = isInNarrative ? undefined : valueLine;
-  const start = skipBackward(tokens, span.start, MAX_CONTEXT_LENGTH, (token, index) => {
+/** Returns whether `token` only links a quantity to its cue or to another quantity. */
+export function isLinkToken(token: Token): boolean {
+  return (
+    token.kind === 'punctuation' ||
+    hasType(token, 'from', 'until', 'at', 'article') ||
+    hasCue(token, 'datePreposition', 'approximation')
+  );
+}
+
+/** Returns the start of the clause that ends at `end`. A date is skipped only next to `end`. */
+function findClauseStart(
+  { tokens, labelsByIndex, language }: SourceDocument,
+  { reservedIndexes }: Mentions,
+  end: number,
+): number {
+  const valueStart = labelsByIndex.get(end)?.start;
+  let hasContentWord = false;
+  return skipBackward(tokens, end, MAX_CONTEXT_LENGTH, (token, index) => {
+    const mentionKind = reservedIndexes.get(index);
+    const isOtherValue =
+      token.kind === 'placeholder' ||
+      mentionKind === 'time' ||
+      mentionKind === 'duration' ||
+      (mentionKind === 'date' && hasContentWord);
+    // In lower-case English, the period of a sentence is tokenized as that of an abbreviation.
+    const endsSentence = language === 'en' && /^[a-z]{6,}\.$/.test(token.text);
     const next = tokens[index + 1];
-    const mention = mentions.reservedIndexes.get(index);
-    const isOtherQuantity =
-      token.kind === 'placeholder' || mention === 'time' || mention === 'duration';
+    const isDangling =
+      next?.followsFullLine &&
+      !token.startsCell &&
+      (hasType(token, 'reason', 'at', 'start', 'end') || hasCue(token, 'datePreposition'));
     const isBoundary =
-      next?.startsBlock ||
+      (next?.startsBlock && !isDangling) ||
       startsInlineLabel(tokens, index + 1) ||
       hasType(token, 'conjunction') ||
-      index + 1 === value?.start;
-    return !isBoundary && !isOtherQuantity && !isClauseSeparator(token);
+      index + 1 === valueStart;
+    hasContentWord ||= mentionKind !== 'date' && !isLinkToken(token);
+    return !isBoundary && !isOtherValue && !endsSentence && !isClauseSeparator(token);
   });
-  const words = tokens
+}
+
+/** Returns the words of the cell left of the one at `start`, if they can be an unrecognised label. */
+function findLeftCaption(tokens: Token[], { reservedIndexes }: Mentions, start: number): Token[] {
+  if (!tokens[start]?.startsCell || tokens[start].startsLine) return [];
+  const captionStart = skipBackward(
+    tokens,
+    start,
+    MAX_CAPTION_LENGTH,
+    (token, index) =>
+      (token.kind === 'word' || token.key === '-') &&
+      [undefined, 'label', 'phrase'].includes(reservedIndexes.get(index)) &&
+      (index + 1 === start || !tokens[index + 1]?.startsCell),
+  );
+  const words = tokens.slice(captionStart, start);
+  return words[0]?.startsCell || words.some(isLabelKeyword) ? words : [];
+}
+
+export function namesSubject(words: Token[]): boolean {
+  return words.some((word) => hasType(word, ...SUBJECT_TYPES) || isUnknownWord(word));
+}
+
+/** Returns the label that describes the mention after the words of `clause`. */
+function findOwnLabel(
+  { tokens, labelsByIndex }: SourceDocument,
+  mentions: Mentions,
+  clause: Span,
+): Label | undefined {
+  const value = labelsByIndex.get(clause.end);
+  if (!value) return undefined;
+  const headsNarrative =
+    value.label.category === 'procedure' &&
+    value.start > value.label.end &&
+    tokens[value.start]?.startsLine;
+  const isNearLabel =
+    clause.end - value.start <= 2 * MAX_CONTEXT_LENGTH &&
+    tokens[clause.start - 1]?.key !== '.' &&
+    !namesSubject(sliceSpan(tokens, clause)) &&
+    // "Duration 25 min, then 30 min in the waiting room"
+    !followsOwnValue(tokens, mentions, { start: value.start, end: clause.end });
+  return !headsNarrative && (clause.start === value.start || isNearLabel) ? value.label : undefined;
+}
+
+/** Returns the words of the clause or cell before `span`, and its label. */
+export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
+  const { tokens } = document;
+  const start = findClauseStart(document, mentions, span.start);
+  const label = findOwnLabel(document, mentions, { start, end: span.start });
+  const clause = tokens
     .slice(start, span.start)
     .filter((_, offset) => mentions.reservedIndexes.get(start + offset) !== 'date');
-  const hasSubject = words.some((word) => hasType(word, ...SUBJECT_TYPES) || isUnknownWord(word));
-  const isNearLabel =
-    value !== undefined &&
-    span.start - value.start <= 2 * MAX_CONTEXT_LENGTH &&
-    tokens[start - 1]?.key !== '.' &&
-    // "Duration 25 min, then 30 min in the waiting room"
-    !followsOwnValue(tokens, mentions, { start: value.start, end: span.start });
-  const label = start === value?.start || (isNearLabel && !hasSubject) ? value?.label : undefined;
-  return {
-    types: [
-      ...(label?.types ?? []),
-      ...[...(label ? findRowHeading(tokens, span, label) : []), ...words].flatMap(
-        (word) => word.types,
-      ),
-    ],
-    hasUnknownWord: label?.hasUnknownWord === true || words.some(isUnknownWord),
-    isLabelled: label !== undefined,
-    hasUnknownSubject: startsWithUnknownSubject(words),
-  };
+  if (label) return createContext([...findRowHeading(tokens, span, label), ...clause], label);
+  return createContext(clause.length > 0 ? clause : findLeftCaption(tokens, mentions, start));
 }
 
 /** Returns whether `context` names something other than the performed procedure. */
-export function isOtherEvent(context: Context): boolean {
+export function isOtherEvent(context: Pick<Token, 'types'> | undefined): boolean {
   return hasType(context, 'otherEvent', 'anaesthetist', 'planned', 'past');
+}
+
+/** Like `isOtherEvent`, but a word for the procedure ends the reach of the words before it. */
+export function namesOtherEvent({ words, label }: Context): boolean {
+  const cue = words.findLast(
+    (word) => isOtherEvent(word) || (hasType(word, 'procedure') && word.startsLine),
+  );
+  return isOtherEvent(cue ?? label);
+}
+
+/** Returns whether `span` names a procedure that is not the one at `procedure`. */
+export function namesOtherProcedure(
+  tokens: Token[],
+  span: Span,
+  procedure: Span | undefined,
+): boolean {
+  const [stems = [], ownStems = []] = [span, procedure].map((words) =>
+    (words ? sliceSpan(tokens, words) : [])
+      .filter((token) => hasType(token, 'procedureName'))
+      .flatMap(({ key }) => key.split(' ').map((word) => word.slice(0, STEM_LENGTH))),
+  );
+  return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
+}
+
+export function isOnSameLine(tokens: Token[], first: Span, second: Span | undefined): boolean {
+  return second !== undefined && tokens[first.start]?.lineIndex === tokens[second.start]?.lineIndex;
 }
 
 function startsSentence(tokens: Token[], index: number): boolean {

@@ -1,6 +1,9 @@
 import type { Mentions } from '../mentions/findMentions';
+import type { TimeMention } from '../mentions/times';
+import { hasCue } from '../mentions/timingCues';
 import { isProse } from '../pairs/valueItems';
 import {
+  hasOpenParenthesis,
   hasType,
   isClauseSeparator,
   isLowerCase,
@@ -12,76 +15,109 @@ import {
   type Span,
   type Token,
 } from '../token';
-import type { TermType } from '../vocabulary/types';
-import { containsSpan, findSentence, isOtherEvent, type Context } from './context';
-import { isDutyWord } from './dutyCues';
+import { containsSpan, findSentence, isLinkToken } from './context';
 
-const EVENT_TYPES: TermType[] = [
-  'otherEvent',
-  'planned',
-  'past',
-  'performed',
-  'operator',
-  'assistant',
-];
-const LETTERHEAD_LINE_COUNT = 3;
-const STEM_LENGTH = 6;
 const MAX_CUE_DISTANCE = 3;
+const MAX_TIMESTAMP_LENGTH = 6;
+const FOOTER_LINE_COUNT = 4;
 
-/** In a sentence, the nearest cue before a date says what happened on it. */
-export function followsOtherEvent(context: Context): boolean {
-  const cue = context.types.findLast((type) => EVENT_TYPES.includes(type));
-  return cue !== undefined && isOtherEvent({ ...context, types: [cue] });
-}
-
-/** Returns whether `sentence` names a procedure that is not the one at `procedure`. */
-export function namesOtherProcedure(
+/** Returns the time of the timestamp that `date` is a part of: "14.7. 23:20", "23:20 on 14 July". */
+export function findStampTime(
   tokens: Token[],
-  sentence: Span,
-  procedure: Span | undefined,
-): boolean {
-  const listStems = (span: Span): string[] =>
-    sliceSpan(tokens, span).flatMap((token) =>
-      hasType(token, 'procedureName')
-        ? token.key.split(' ').map((key) => key.slice(0, STEM_LENGTH))
-        : [],
-    );
-  const [stems, ownStems] = [listStems(sentence), procedure ? listStems(procedure) : []];
-  return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
+  timesByIndex: Map<number, TimeMention>,
+  date: Span,
+): TimeMention | undefined {
+  const timeIndex = skipForward(
+    tokens,
+    date.end,
+    2,
+    (token) => isLinkToken(token) && token.key !== '.',
+  );
+  // A date that has its own line heads the entry on the next one.
+  const isSeparate = tokens[timeIndex]?.startsLine && !tokens[date.start]?.startsLine;
+  const followingTime = isSeparate ? undefined : timesByIndex.get(timeIndex);
+  const hasPreposition = hasCue(tokens[date.start - 1], 'datePreposition');
+  return followingTime ?? (hasPreposition ? timesByIndex.get(date.start - 2) : undefined);
 }
 
-export function isStatedAsToday(tokens: Token[], procedure: Span | undefined): boolean {
-  const words = procedure ? sliceSpan(tokens, findSentence(tokens, procedure)) : [];
+/** Returns the index after `date` and the times and punctuation that follow it on its line. */
+export function skipTimestamp(tokens: Token[], { reservedIndexes }: Mentions, date: Span): number {
+  return skipForward(
+    tokens,
+    date.end,
+    MAX_TIMESTAMP_LENGTH,
+    (token, index) =>
+      !token.startsLine &&
+      token.key !== '.' &&
+      (isLinkToken(token) || reservedIndexes.get(index) === 'time'),
+  );
+}
+
+/** Returns whether `date` opens a line that does not continue a sentence, as in a log. */
+export function startsEntry(tokens: Token[], mentions: Mentions, date: Span): boolean {
+  const start = skipBackward(tokens, date.start, 1, ({ key }) => key === '[');
+  const [previous, first, next] = [tokens[start - 1], tokens[start], tokens[date.end]];
+  if (!first?.startsLine) return false;
+  if (
+    hasType(previous, 'preposition', 'conjunction', 'from', 'until') ||
+    hasCue(previous, 'datePreposition')
+  )
+    return false;
+  const isDelimited = next?.startsCell || ['-', ':'].includes(next?.key ?? '');
+  const endsSentence = next?.key === '.' && first.followsFullLine;
   return (
-    words.some((word) => hasType(word, 'today')) &&
-    !words.some((word) => hasType(word, 'offset', 'ago', 'past', 'previous', 'yesterday'))
+    (first.startsBlock && !endsSentence) ||
+    isDelimited ||
+    mentions.reservedIndexes.get(date.end) === 'time'
   );
 }
 
-export function hasPlaceholder(tokens: Token[], mention: Span): boolean {
-  return sliceSpan(tokens, findSentence(tokens, mention)).some(
-    ({ kind }) => kind === 'placeholder',
-  );
-}
-
-/** A placeholder beside a date belongs to the patient's sticker, not to a sentence. */
-export function isInNarrative(tokens: Token[], mention: Span): boolean {
-  const sentence = findSentence(tokens, mention);
+/** Returns whether `date` is a part of a sentence rather than of a heading, a field or a log. */
+export function isInProse(tokens: Token[], mentions: Mentions, date: Span): boolean {
+  if (startsEntry(tokens, mentions, date)) return false;
   // "s MRCP z 28.1." dates a noun.
   const isAttribute =
-    /^(?:zo?|ze|of)$/.test(tokens[mention.start - 1]?.key ?? '') &&
-    !hasType(tokens[mention.start - 2], 'document', 'procedure', 'method');
-  return isAttribute || isProse(sliceSpan(tokens, sentence));
+    hasCue(tokens[date.start - 1], 'dateAttribute') &&
+    !hasType(tokens[date.start - 2], 'document', 'procedure', 'method');
+  if (isAttribute) return true;
+  const words = sliceSpan(tokens, findSentence(tokens, date));
+  const next = tokens[skipTimestamp(tokens, mentions, date)];
+  const lineIndex = tokens[date.start]?.lineIndex;
+  const endsCell =
+    !next || next.startsBlock || (next.startsLine && (!isLowerCase(next) || lineIndex === 0));
+  if (endsCell)
+    return words.some(
+      (word) => word.lineIndex === lineIndex && hasType(word, 'narrative') && isLowerCase(word),
+    );
+  return tokens[date.end]?.key !== '/' && (isProse(words) || words.at(-1)?.key === '.');
 }
 
-/** Returns whether `mention` dates the note itself: "ORL 15.6.2026", "Denní záznam - 6.8.2026". */
-export function isLetterheadDate(tokens: Token[], mention: Span, context: Context): boolean {
-  const lineIndex = tokens[mention.start]?.lineIndex ?? 0;
-  if (hasType(context, 'document', 'institution')) return lineIndex < LETTERHEAD_LINE_COUNT;
+/** A fax machine or a browser prints the date and time at the start of the first line. */
+export function isPrintStamp(tokens: Token[], mentions: Mentions, date: Span): boolean {
+  const end = skipTimestamp(tokens, mentions, date);
+  const next = tokens[end];
   return (
-    lineIndex === 0 &&
-    !sliceSpan(tokens, findSentence(tokens, mention)).some((word) => hasType(word, 'narrative'))
+    date.start === 0 &&
+    end > date.end &&
+    next?.startsLine === false &&
+    (next.startsCell || tokens[end - 1]?.key === ':' || tokens[end + 1]?.key === ':')
   );
+}
+
+export function isInFooter(tokens: Token[], date: Span): boolean {
+  return (tokens.at(-1)?.lineIndex ?? 0) - (tokens[date.start]?.lineIndex ?? 0) < FOOTER_LINE_COUNT;
+}
+
+/** "since 3 May", "1.5.2026 - 31.5.2026". */
+export function boundsPeriod(
+  tokens: Token[],
+  { reservedIndexes }: Mentions,
+  { start, end }: Span,
+): boolean {
+  const linksDates = (index: number): boolean =>
+    tokens[index]?.key === '-' &&
+    [index - 1, index + 1].every((neighbor) => reservedIndexes.get(neighbor) === 'date');
+  return hasType(tokens[start - 1], 'from', 'until') || linksDates(start - 1) || linksDates(end);
 }
 
 /** "Po príprave sme 24.6. realizovali": the verb after the date outranks the cue before it. */
@@ -93,7 +129,7 @@ export function precedesPerformedVerb(tokens: Token[], { end }: Span): boolean {
   return (
     hasType(verb, 'performed') &&
     (isLowerCase(verb) || isUpperCase(verb)) &&
-    !verb?.startsCell &&
+    !verb?.startsBlock &&
     next?.kind === 'word' &&
     !hasType(next, 'date')
   );
@@ -104,127 +140,34 @@ export function isInOperatingClause(tokens: Token[], mention: Span): boolean {
   const sentence = findSentence(tokens, mention);
   const isInClause = (token: Token): boolean =>
     !isClauseSeparator(token) && !hasType(token, 'conjunction');
-  const words = tokens.slice(
-    skipBackward(tokens, mention.start, mention.start - sentence.start, isInClause),
-    skipForward(
-      tokens,
-      mention.end,
-      Math.min(MAX_CUE_DISTANCE, sentence.end - mention.end),
-      isInClause,
-    ),
-  );
+  const followingCount = Math.min(MAX_CUE_DISTANCE, sentence.end - mention.end);
+  const words = tokens
+    .slice(
+      skipBackward(tokens, mention.start, mention.start - sentence.start, isInClause),
+      skipForward(tokens, mention.end, followingCount, isInClause),
+    )
+    .filter((word) => !hasType(word, 'article'));
   const clause = { types: words.flatMap(({ types }) => types) };
   const isOwnAction =
     hasType(clause, 'firstPerson', 'firstPersonAuxiliary', 'pluralAuxiliary') &&
-    hasType(clause, 'performed', 'operator');
-  return (
-    !hasType(clause, 'planned', 'past') &&
-    (isOwnAction || (hasType(words[0], 'procedure', 'method') && hasType(words[1], 'narrative')))
-  );
+    hasType(clause, 'performed', 'operator', 'theatre');
+  const hasProcedureSubject =
+    hasType(words[0], 'procedure', 'method') && hasType(words[1], 'narrative');
+  return !hasType(clause, 'planned', 'past') && (isOwnAction || hasProcedureSubject);
 }
 
-/** "S:" and "NO:" head what the patient tells, and "Lab." results. */
-export function isHistorySection(tokens: Token[], label: Span): boolean {
-  return /^(?:s|to|no|subj|lab|hpi)$/.test(tokens[label.start]?.key ?? '');
-}
-
-/** "z biopsie 6.10." and "CT of 3 May" date the noun before them, unless it is the procedure. */
-export function datesOtherNoun(tokens: Token[], mention: Span, procedure: Span): boolean {
-  const start = skipBackward(tokens, mention.start, MAX_CUE_DISTANCE, (token) =>
+/** "z biopsie 6.10.", "CT of 3 May" and "(first 3.11.)" date the word before them, unless it is the procedure. */
+export function datesOtherNoun(tokens: Token[], date: Span, procedure: Span): boolean {
+  const start = skipBackward(tokens, date.start, MAX_CUE_DISTANCE, (token) =>
     hasType(token, 'preposition', 'date'),
   );
   const noun = tokens[start - 1];
+  const isInRemark =
+    hasOpenParenthesis(sliceSpan(tokens, { start: start - MAX_CUE_DISTANCE, end: start - 1 })) &&
+    noun?.key !== ')';
   return (
     !tokens[start]?.startsCell &&
     !containsSpan(procedure, { start: start - 1, end: start }) &&
-    (isUnknownWord(noun) || hasType(noun, 'procedureName', 'ancillary', 'condition'))
-  );
-}
-
-export function isBesideProcedure(
-  tokens: Token[],
-  mention: Span,
-  procedure: Span | undefined,
-): boolean {
-  const [line = 0, procedureLine = Infinity] = [mention, procedure].map(
-    (span) => tokens[span?.start ?? -1]?.lineIndex,
-  );
-  return Math.abs(line - procedureLine) <= 1;
-}
-
-/** "This is Dr. Lee dictating on ... for March 3" */
-export function isDictationDate(tokens: Token[], mention: Span): boolean {
-  return sliceSpan(tokens, findSentence(tokens, mention)).some(({ key }) => key === 'dictating');
-}
-
-/** Returns whether `mention` is in the last lines, outside a sentence: beside the signature. */
-export function isInFooter(tokens: Token[], mention: Span): boolean {
-  const lineDistance = (tokens.at(-1)?.lineIndex ?? 0) - (tokens[mention.start]?.lineIndex ?? 0);
-  return (
-    lineDistance <= LETTERHEAD_LINE_COUNT &&
-    !isLowerCase(tokens[mention.end]) &&
-    tokens[mention.end]?.key !== ')'
-  );
-}
-
-/** A fax machine or a browser prints the date and time at the start of the first line. */
-export function isPrintStamp(tokens: Token[], { start, end }: Span): boolean {
-  const next =
-    tokens[skipForward(tokens, end + 1, 1, (token) => hasType(token, 'beforeNoon', 'afterNoon'))];
-  return (
-    start === 0 &&
-    /^\d\d?:\d\d/.test(tokens[end]?.key ?? '') &&
-    next?.startsLine === false &&
-    (next.startsCell || hasType(next, 'from'))
-  );
-}
-
-/** Returns whether only times and punctuation share the line with `mention`. */
-export function fillsLine(tokens: Token[], { start, end }: Span): boolean {
-  const next =
-    tokens[
-      skipForward(
-        tokens,
-        end,
-        2 * MAX_CUE_DISTANCE,
-        (token) => !token.startsLine && token.kind !== 'word' && token.key !== '.',
-      )
-    ];
-  return tokens[start]?.startsLine === true && next?.startsLine !== false;
-}
-
-export function precedesTimeRange(
-  tokens: Token[],
-  { reservedIndexes }: Mentions,
-  { end }: Span,
-): boolean {
-  const start = skipForward(tokens, end, 2, (token) => token.key === ',' || hasType(token, 'from'));
-  return [start, start + 2].every((index) => reservedIndexes.get(index) === 'time');
-}
-
-/** "14.7.2026 23:20", "at 23:20 on 14 July". */
-export function isBesideTime(tokens: Token[], date: Span, time: Span | undefined): boolean {
-  if (!time) return false;
-  const [first, second] = time.start < date.start ? [time, date] : [date, time];
-  const [link, ...others] = tokens.slice(first.end, second.start);
-  if (others.length > 0 || tokens[second.start]?.startsCell || link?.startsCell) return false;
-  return !link || ['on', ','].includes(link.key) || hasType(link, 'at', 'date', 'from');
-}
-
-/** Returns whether a time between 00:00 and 03:59 follows the date. */
-export function precedesNightTime(tokens: Token[], { end }: Span): boolean {
-  const index = skipForward(tokens, end, 1, (token) => token.key === ',' || hasType(token, 'at'));
-  return /^(?:0[0-3]|0)[:.]\d\d$/.test(tokens[index]?.key ?? '');
-}
-
-/** "today I performed", "včera som asistoval". */
-export function precedesOwnAction(tokens: Token[], { end }: Span): boolean {
-  const words = tokens.slice(
-    end,
-    skipForward(tokens, end, MAX_CUE_DISTANCE, ({ kind }) => kind === 'word'),
-  );
-  return (
-    words.some(isDutyWord) &&
-    words.slice(0, 2).some((word) => hasType(word, 'firstPerson', 'firstPersonAuxiliary'))
+    (isInRemark || isUnknownWord(noun) || hasType(noun, 'procedureName', 'ancillary', 'condition'))
   );
 }

@@ -1,7 +1,10 @@
 import { detectDateOrder, getUnambiguousDate, type DateOrder, type LocalDate } from '@shared/date';
-import { inferYear, type DateMention } from '../mentions/dateMention';
+import { type DateMention } from '../mentions/dateMention';
 import type { SourceDocument } from '../pairs/findPairs';
 import { hasType } from '../token';
+import type { Candidate } from '../types';
+
+export type DateReading = Omit<Candidate<LocalDate>, 'score'>;
 
 const MIN_USAGE_DIFFERENCE = 2;
 const MIN_SAME_MONTH_COUNT = 3;
@@ -30,40 +33,24 @@ export function inferDateOrder(
   return shownOrder ?? (Math.abs(difference) >= MIN_USAGE_DIFFERENCE ? usualOrder : null);
 }
 
-/** Returns the possible values of `mention`. More than one means that it is ambiguous. */
-export function listReadings(
-  { readings }: DateMention,
+/** Returns the value of `mention`, which is unreliable if both orders give a past date. */
+export function readDate(
+  { start, end, readings }: DateMention,
   order: DateOrder | null,
   referenceDate: LocalDate,
-): LocalDate[] {
+): DateReading | undefined {
   const date = getUnambiguousDate(readings) ?? (order && readings[order]);
-  if (date) return [date];
-  const dates = Object.values(readings).filter((reading) => reading !== null);
+  const dates = date ? [date] : Object.values(readings).filter((reading) => reading !== null);
   const pastDates = dates.filter((reading) => reading <= referenceDate);
-  return pastDates.length > 0 ? pastDates : dates;
+  const value = pastDates[0] ?? dates[0];
+  return value ? { start, end, value, isUnreliable: pastDates.length > 1 } : undefined;
 }
 
-/** A printed date without a year takes it from the document, which may be scanned years later. */
-function applyDocumentYear(mention: DateMention, documentDate: LocalDate | undefined): DateMention {
-  if (mention.form !== 'withoutYear' || !documentDate) return mention;
-  const replaceYear = (date: LocalDate | null): LocalDate | null =>
-    date && (inferYear(Number(date.slice(5, 7)), Number(date.slice(8)), documentDate) ?? null);
-  const { dayFirst, monthFirst } = mention.readings;
-  return {
-    ...mention,
-    readings: { dayFirst: replaceYear(dayFirst), monthFirst: replaceYear(monthFirst) },
-  };
-}
-
-/** "Today" in a printed document is not the day of the scan. */
-export function selectPrintedDates(dates: DateMention[], referenceDate: LocalDate): DateMention[] {
-  const completeDates = dates.filter(({ form }) => form === 'complete');
-  const documentDate = completeDates
+/** Returns the latest past date that has a year, or else `referenceDate`. */
+export function findLatestCompleteDate(dates: DateMention[], referenceDate: LocalDate): LocalDate {
+  const pastDates = dates
+    .filter(({ form }) => form === 'complete')
     .flatMap(({ readings }) => getUnambiguousDate(readings) ?? [])
-    .filter((date) => date <= referenceDate)
-    .sort()
-    .at(-1);
-  return dates
-    .filter(({ form }) => form === 'complete' || form === 'withoutYear')
-    .map((mention) => applyDocumentYear(mention, documentDate));
+    .filter((date) => date <= referenceDate);
+  return pastDates.sort().at(-1) ?? referenceDate;
 }

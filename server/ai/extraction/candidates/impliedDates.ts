@@ -1,79 +1,22 @@
 import { addDays, type LocalDate } from '@shared/date';
-import type { SourceDocument } from '../pairs/findPairs';
-import type { Candidate } from '../types';
 import { hasType, sliceSpan, type Span, type Token } from '../token';
-import { containsSpan, findSentence, type Context } from './context';
-import { MIN_CONFIDENCE } from '@shared/draft';
-import { selectConfident } from '../rankCandidates';
-import { isDictationDate, isInNarrative } from './dateCues';
-
-export interface DateCandidate extends Candidate<LocalDate> {
-  context: Context;
-}
+import { findSentence } from './context';
+import type { PrintedDate } from './printedDates';
+import { hasCue } from '../mentions/timingCues';
 
 const RECENT_DAY_COUNT = 7;
 
-/** Returns how many days before the document's own date a word such as "yesterday" puts the procedure. */
-function findStatedDayOffset(tokens: Token[], procedure: Span | undefined): number | undefined {
-  const procedureSentence = procedure && findSentence(tokens, procedure);
-  const cue = tokens.find((token, start) => {
-    if (!hasType(token, 'today', 'yesterday')) return false;
-    const span = { start, end: start + 1 };
-    const words = sliceSpan(tokens, findSentence(tokens, span));
-    return (
-      !words.some((word) => hasType(word, 'planned', 'ago')) &&
-      !hasType(tokens[start - 1], 'otherEvent') &&
-      (containsSpan(procedureSentence, span) ||
-        words.some((word) => hasType(word, 'performed', 'operator', 'theatre', 'attendance')))
-    );
-  });
-  return cue && (hasType(cue, 'today') ? 0 : 1);
-}
-
-/** Returns the day that "today" or "yesterday" means in a dated letter or note. */
-export function resolveRelativeDay(
-  { tokens }: SourceDocument,
-  dates: DateCandidate[],
-  procedure: Span | undefined,
-): DateCandidate | undefined {
-  const datelines = dates
-    .filter(
-      (date) =>
-        !date.isUnreliable &&
-        date.score > 0 &&
-        (date.score >= MIN_CONFIDENCE ||
-          !isInNarrative(tokens, date) ||
-          isDictationDate(tokens, date)) &&
-        !hasType(
-          date.context,
-          'from',
-          'until',
-          'start',
-          'end',
-          'procedureName',
-          'ancillary',
-          'otherStaff',
-        ),
-    )
-    .toSorted((first, second) => first.value.localeCompare(second.value));
-  const documentDate = selectConfident(datelines) ?? datelines[0];
-  const dayOffset = findStatedDayOffset(tokens, procedure);
-  return documentDate && dayOffset !== undefined
-    ? { ...documentDate, value: addDays(documentDate.value, -dayOffset) }
-    : undefined;
-}
-
 /** Returns the only day of the past week on which the text puts any clinical event. */
 export function findOnlyRecentDate(
-  dates: DateCandidate[],
+  dates: PrintedDate[],
   referenceDate: LocalDate,
-): DateCandidate | undefined {
+): PrintedDate | undefined {
   const recentDates = dates.filter(
-    ({ value, context, isUnreliable, start }) =>
+    ({ value, context, subject, isUnreliable }) =>
       !isUnreliable &&
-      start > 0 &&
-      value >= addDays(referenceDate, -RECENT_DAY_COUNT) &&
-      !hasType(context, 'documentEvent', 'planned', 'past'),
+      value > addDays(referenceDate, -RECENT_DAY_COUNT) &&
+      !['print', 'documentEvent'].includes(subject) &&
+      !hasType(context, 'planned', 'past'),
   );
   return new Set(recentDates.map(({ value }) => value)).size === 1 &&
     !recentDates.some(({ context }) => hasType(context, 'departure'))
@@ -82,10 +25,7 @@ export function findOnlyRecentDate(
 }
 
 /** Returns the day of a stay that began and ended on it. */
-export function findDayCaseDate(
-  tokens: Token[],
-  dates: DateCandidate[],
-): DateCandidate | undefined {
+export function findDayCaseDate(tokens: Token[], dates: PrintedDate[]): PrintedDate | undefined {
   const [arrival, departure] = (['arrival', 'departure'] as const).map((type) =>
     dates.find(({ context }) => hasType(context, type)),
   );
@@ -100,21 +40,17 @@ export function findDayCaseDate(
 /** Returns the date to which "the same night" in the sentence of `procedure` refers. */
 export function findSameDayDate(
   tokens: Token[],
-  dates: DateCandidate[],
+  dates: PrintedDate[],
   procedure: Span | undefined,
-): DateCandidate | undefined {
+): PrintedDate | undefined {
   const sentence = procedure && findSentence(tokens, procedure);
   const cue =
     sentence && sliceSpan(tokens, sentence).find((word) => hasType(word, 'sameDay', 'nextDay'));
-  const refersToArrival = /prij|admission/.test(cue?.key ?? '');
-  const date =
-    cue &&
-    dates.findLast(
-      ({ start, context }) =>
-        start < sentence.end &&
-        (!refersToArrival ||
-          hasType(context, 'arrival') ||
-          (hasType(context, 'from') && !hasType(context, 'until'))),
-    );
+  if (!cue) return undefined;
+  const earlierDates = dates.filter(({ start }) => start < sentence.end);
+  const date = hasCue(cue, 'arrivalReference')
+    ? (earlierDates.findLast(({ context }) => hasType(context, 'arrival')) ??
+      earlierDates.find(({ subject, context }) => subject === 'period' || hasType(context, 'from')))
+    : earlierDates.at(-1);
   return date && { ...date, value: addDays(date.value, hasType(cue, 'nextDay') ? 1 : 0) };
 }

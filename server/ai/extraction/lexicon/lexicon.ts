@@ -36,6 +36,7 @@ const SUPERTYPES: Partial<Record<TermType, TermType>> = {
   arrival: 'otherEvent',
   departure: 'otherEvent',
   sameDayEvent: 'otherEvent',
+  printEvent: 'documentEvent',
   nonMedicalTitle: 'title',
   closing: 'letter',
 };

@@ -1,16 +1,20 @@
 import { countDaysBetween, createLocalDate, type LocalDate, type ParsedDate } from '@shared/date';
 import type { Span } from '../token';
-import type { NormalizedText } from '../types';
+import type { SourceDocument } from '../pairs/findPairs';
 
 export interface DateMention extends Span {
   readings: ParsedDate;
   form: 'complete' | 'withoutYear' | 'relative' | 'weekday';
 }
 
-export type DateParser = (text: NormalizedText, start: number) => DateMention | undefined;
+export type DateParser = (text: SourceDocument, start: number) => DateMention | undefined;
 
 /** A date without a year that is at most this far ahead is upcoming, not almost a year old. */
 const MAX_UPCOMING_DAY_COUNT = 90;
+
+export function isRelativeDate({ form }: DateMention): boolean {
+  return form === 'relative' || form === 'weekday';
+}
 
 export function createMention(
   span: Span,

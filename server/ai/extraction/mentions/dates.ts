@@ -1,21 +1,26 @@
 import { createLocalDate, parseDate, parseMonthName, parseWeekdayName } from '@shared/date';
-import {
-  hasType,
-  isUnknownWord,
-  joinTokens,
-  scanSpans,
-  skipForward,
-  type Span,
-  type Token,
-} from '../token';
+import { hasType, joinTokens, scanSpans, skipForward, type Span, type Token } from '../token';
 import type { NormalizedText } from '../types';
 import { createMention, inferYear, type DateMention, type DateParser } from './dateMention';
 import { RELATIVE_DATE_PARSERS } from './relativeDates';
+import type { SourceDocument } from '../pairs/findPairs';
+import { hasCue } from './timingCues';
 
 const MAX_DATE_LENGTH = 5;
 /** Excludes an abbreviation that is also a word: the Czech "pro". */
 function getMonthNumber(token: Token | undefined): number | null {
   return token && !hasType(token, 'reason', 'operator') ? parseMonthName(token.key) : null;
+}
+
+function isWeekdayName(token: Token | undefined): boolean {
+  // An abbreviated name may be another word: "po" is "after", and "CT" is not "čt".
+  const isOtherWord =
+    hasType(token, 'offset', 'preposition', 'stopWord', 'negation') || token?.text === 'CT';
+  return !isOtherWord && parseWeekdayName(token?.key ?? '') !== null;
+}
+
+function precedesTime(tokens: Token[], index: number): boolean {
+  return /^(?:\d\d?[:.]|[0-2]\d)[0-5]\d$/.test(tokens[index + 1]?.key ?? '');
 }
 
 function isUnit(token: Token | undefined): boolean {
@@ -31,7 +36,11 @@ const parseCompleteDate: DateParser = ({ tokens, kind }, start) => {
   const maxLength = hasMonthWord ? MAX_DATE_LENGTH : 1;
   for (let end = start + 1; end <= start + maxLength; end++) {
     const last = tokens[end - 1];
-    if (!last || (end > start + 1 && last.startsCell && !last.startsLine)) break;
+    if (
+      !last ||
+      (end > start + 1 && last.startsCell && (!last.startsLine || first?.key.includes('/')))
+    )
+      break;
     const isShortYear = kind === 'scan' && /^\d\d$/.test(last.key) && !isUnit(tokens[end]);
     const canEnd =
       end === start + 1
@@ -64,17 +73,50 @@ function createDayAndMonth(
 const parseCompactDayAndMonth: DateParser = (text, start) => {
   const [, day, month] = /^(\d\d?)\.(\d\d?)\.$/.exec(text.tokens[start]?.text ?? '') ?? [];
   const previous = text.tokens[start - 1];
-  const isClockTime =
-    month?.length === 2 && (hasType(previous, 'at', 'until', 'end') || previous?.key === '-');
+  const followsTimeCue = hasType(previous, 'at', 'until', 'end') || previous?.key === '-';
+  const isClockTime = month?.length === 2 && followsTimeCue && !precedesTime(text.tokens, start);
   if (!day || isClockTime || text.language === 'en') return undefined;
   return createDayAndMonth(text, { start, end: start + 1 }, Number(month), Number(day));
 };
 
-/** "On 24/03". Without the cue it may be a size or a period: "3/0 Vicryl", "2/7 of pain". */
-const parseSlashedDayAndMonth: DateParser = ({ tokens, referenceDate }, start) => {
-  const [, first, second] = /^(\d\d?)\/(\d\d?)$/.exec(tokens[start]?.key ?? '') ?? [];
-  const cue = tokens[start - (tokens[start - 1]?.key === ':' ? 2 : 1)];
-  if (!first || !(cue?.key === 'on' || hasType(cue, 'date'))) return undefined;
+function startsDateField({ labelsByIndex }: SourceDocument, index: number): boolean {
+  const value = labelsByIndex.get(index);
+  return value?.start === index && hasType(value.label, 'date') && !hasType(value.label, 'time');
+}
+
+/** Returns whether the number at `index` follows a word for a date, or starts the timestamp of a log line. */
+function hasDateCue(tokens: Token[], index: number): boolean {
+  const cue = tokens[index - (tokens[index - 1]?.key === ':' ? 2 : 1)];
+  const startsTimestamp = tokens[index]?.startsLine && precedesTime(tokens, index);
+  return (
+    startsTimestamp ||
+    hasType(cue, 'date', 'today', 'yesterday') ||
+    hasCue(cue, 'datePreposition') ||
+    isWeekdayName(cue)
+  );
+}
+
+/** "230226" and "23 02 2026" are dates only under a label. */
+const parseBoxedDate: DateParser = (text, start) => {
+  if (!startsDateField(text, start)) return undefined;
+  const end = skipForward(
+    text.tokens,
+    start,
+    3,
+    ({ key, startsCell }, index) => /^\d+$/.test(key) && (index === start || !startsCell),
+  );
+  const digits = joinTokens(text.tokens.slice(start, end));
+  const readings = parseDate(digits.replace(/^(\d\d)(\d\d)(\d\d|20\d\d)$/, '$1 $2 $3'));
+  return readings ? { start, end, readings, form: 'complete' } : undefined;
+};
+
+/** "On 24/03". Without a cue it may be a size or a period: "3/0 Vicryl", "2/7 of pain". */
+const parseSlashedDayAndMonth: DateParser = (text, start) => {
+  const { tokens, referenceDate } = text;
+  const [, first, separator, second] =
+    /^(\d\d?)([./])(\d\d?)$/.exec(tokens[start]?.key ?? '') ?? [];
+  if (!first || !(startsDateField(text, start) || (separator === '/' && hasDateCue(tokens, start))))
+    return undefined;
   const dayFirst = inferYear(Number(second), Number(first), referenceDate) ?? null;
   const monthFirst = inferYear(Number(first), Number(second), referenceDate) ?? null;
   if (!dayFirst && !monthFirst) return undefined;
@@ -86,12 +128,17 @@ const parseDayThenMonth: DateParser = (text, start) => {
   const { tokens, language } = text;
   const day = tokens[start];
   if (day?.value === undefined) return undefined;
-  const monthIndex = skipForward(tokens, start + 1, 2, ({ key }) => key === 'of' || key === 'the');
+  const monthIndex = skipForward(tokens, start + 1, 2, ({ key }) =>
+    ['of', 'the', '-'].includes(key),
+  );
   const monthToken = tokens[monthIndex];
   const isOrdinalMonth =
     monthToken?.isOrdinal || (language !== 'en' && tokens[monthIndex + 1]?.key === '.');
   const isRank = (monthToken?.value ?? 0) <= 2 && hasType(tokens[monthIndex + 1], 'assistant');
-  const isNumericMonth = day.isOrdinal && isOrdinalMonth && !isRank;
+  // "2. Second-degree tear" is an item of a list.
+  const isListItem = text.kind === 'scan' && !/^\d/.test(monthToken?.key ?? '');
+  const isRange = tokens[start + 1]?.key === '-';
+  const isNumericMonth = day.isOrdinal && isOrdinalMonth && !isRank && !isListItem && !isRange;
   const month = getMonthNumber(monthToken) ?? (isNumericMonth ? monthToken?.value : undefined);
   return month
     ? createDayAndMonth(text, { start, end: monthIndex + 1 }, month, day.value)
@@ -110,6 +157,7 @@ const parseMonthThenDay: DateParser = (text, start) => {
 
 const PARSERS = [
   parseCompleteDate,
+  parseBoxedDate,
   parseCompactDayAndMonth,
   parseSlashedDayAndMonth,
   parseDayThenMonth,
@@ -117,32 +165,31 @@ const PARSERS = [
   ...RELATIVE_DATE_PARSERS,
 ];
 
-function parseDateAt(text: NormalizedText, start: number): DateMention | undefined {
-  return PARSERS.reduce<DateMention | undefined>(
-    (mention, parse) => mention ?? parse(text, start),
-    undefined,
-  );
-}
+const parseBareDate: DateParser = (text, start) =>
+  PARSERS.reduce<DateMention | undefined>((date, parse) => date ?? parse(text, start), undefined);
 
-/** "Sat 17.10.2026", "Tuesday, 12 May". */
+/** "Sat 17.10.2026", "Tuesday, 12 May", "Saturday 13th". */
 const parseDateAfterWeekday: DateParser = (text, start) => {
-  const { tokens } = text;
-  const isWeekday =
-    isUnknownWord(tokens[start]) && parseWeekdayName(tokens[start]?.key ?? '') !== null;
-  if (!isWeekday && !(text.kind === 'scan' && hasType(tokens[start], 'today', 'yesterday')))
-    return undefined;
-  const mention = parseDateAt(
-    text,
-    skipForward(tokens, start + 1, 2, ({ key }) => key === ',' || key === 'the'),
+  const { tokens, kind } = text;
+  const isNamedDay = kind === 'scan' && hasType(tokens[start], 'today', 'yesterday');
+  if (!isNamedDay && !isWeekdayName(tokens[start])) return undefined;
+  const dateIndex = skipForward(
+    tokens,
+    start + 1,
+    2,
+    (token) => token.key === ',' || hasType(token, 'article'),
   );
-  return mention && mention.form !== 'weekday' && !tokens[mention.start]?.startsBlock
-    ? { ...mention, start }
-    : undefined;
+  const date = tokens[dateIndex]?.startsBlock ? undefined : parseBareDate(text, dateIndex);
+  return date && date.form !== 'weekday' ? { ...date, start } : undefined;
 };
 
-export function findDates(text: NormalizedText): DateMention[] {
-  return scanSpans(
-    text.tokens,
-    (start) => parseDateAfterWeekday(text, start) ?? parseDateAt(text, start),
-  );
+/** Includes the weekday on either side of the date: "05/18/2026 MON". */
+export const parseDateAt: DateParser = (text, start) => {
+  const date = parseDateAfterWeekday(text, start) ?? parseBareDate(text, start);
+  const next = date?.form === 'complete' ? text.tokens[date.end] : undefined;
+  return date && isWeekdayName(next) && !next?.startsCell ? { ...date, end: date.end + 1 } : date;
+};
+
+export function findDates(text: SourceDocument): DateMention[] {
+  return scanSpans(text.tokens, (start) => parseDateAt(text, start));
 }

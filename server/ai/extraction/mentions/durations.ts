@@ -8,6 +8,7 @@ import {
   type Token,
 } from '../token';
 import type { ReservedIndexes } from '../types';
+import { LEXICONS } from '../lexicon/lexicon';
 
 export interface DurationMention extends Span {
   minutes: number;
@@ -66,11 +67,22 @@ function parseDurationAt(tokens: Token[], start: number): DurationMention | unde
   if (first?.value !== undefined && hasUnit) {
     return { start, end: unitIndex + 1, minutes: first.value };
   }
+  // "1h05"
+  const [, joinedMinutes] = /^h([0-5]\d)(?:m|min)?$/.exec(tokens[start + 1]?.key ?? '') ?? [];
+  if (first?.value !== undefined && joinedMinutes)
+    return { start, end: start + 2, minutes: first.value * 60 + Number(joinedMinutes) };
   const hours = parseHours(tokens, start);
   const remainder = hours && parseRemainder(tokens, hours.end);
   return remainder
     ? { start, end: remainder.end, minutes: hours.minutes + remainder.minutes }
     : hours;
+}
+
+/** "dvadsaťpäťminútový", "osmdesátiminutový". */
+function parseMinuteAdjective(tokens: Token[], start: number): DurationMention | undefined {
+  const [, numeral = ''] = /^(.+?)i?minutov/.exec(tokens[start]?.key ?? '') ?? [];
+  const minutes = LEXICONS.sk.numberWords.get(numeral)?.value;
+  return minutes ? { start, end: start + 1, minutes } : undefined;
 }
 
 /** "anestézia 70 minút, samotný výkon 45" repeats the unit that ends at `previousEnd`. */
@@ -96,6 +108,8 @@ export function findDurations(
   return scanSpans(tokens, (start, previousEnd) =>
     reservedIndexes.has(start)
       ? undefined
-      : (parseDurationAt(tokens, start) ?? parseElidedMinutes(tokens, start, previousEnd)),
+      : (parseDurationAt(tokens, start) ??
+        parseMinuteAdjective(tokens, start) ??
+        parseElidedMinutes(tokens, start, previousEnd)),
   );
 }

@@ -1,6 +1,7 @@
 import { addDays, createLocalDate, getWeekdayIndex, parseWeekdayName } from '@shared/date';
 import { hasType } from '../token';
 import { createMention, inferYear, type DateParser } from './dateMention';
+import { hasCue } from './timingCues';
 
 const MIN_WEEKDAY_NAME_LENGTH = 5;
 const RELATIVE_DAYS = ['today', 'yesterday', 'dayBeforeYesterday'] as const;
@@ -15,12 +16,16 @@ const HOLIDAYS = [
 /** "on the 14th", "pätnásteho": the latest such day. */
 const parseDayOfMonth: DateParser = ({ tokens, kind, referenceDate }, start) => {
   const [day, next] = [tokens[start], tokens[start + 1]];
-  if (kind !== 'voice' || !day?.isOrdinal) return undefined;
+  if (!day?.isOrdinal) return undefined;
+  const hasArticle = hasType(tokens[start - 1], 'article');
+  const cue = tokens[start - (hasArticle ? 2 : 1)];
   const isDayForm =
-    day.key.endsWith('ho') || (tokens[start - 2]?.key === 'on' && tokens[start - 1]?.key === 'the');
+    (kind === 'voice' && day.key.endsWith('ho')) || (hasArticle && hasCue(cue, 'datePreposition'));
   const endsPhrase =
-    next?.kind !== 'word' || hasType(next, 'firstPerson', 'narrative', 'beforeNoon', 'afterNoon');
-  if (!isDayForm || !endsPhrase) return undefined;
+    next?.kind !== 'word' ||
+    hasType(next, 'firstPerson', 'narrative', 'conjunction', 'at', 'beforeNoon', 'afterNoon');
+  const followsWeekday = /^\d+\D\D$/.test(day.key) && parseWeekdayName(cue?.key ?? '') !== null;
+  if (!followsWeekday && !(isDayForm && endsPhrase)) return undefined;
   const daysAgo = Number(referenceDate.slice(8)) - (day.value ?? 0);
   const month =
     daysAgo >= 0 ? referenceDate : addDays(referenceDate, -Number(referenceDate.slice(8)));

@@ -25,6 +25,7 @@ interface ClockReading {
 }
 
 export const MINUTES_PER_HALF_DAY = 12 * 60;
+export const MINUTES_PER_DAY = 24 * 60;
 
 function getHour(token: Token | undefined): number | undefined {
   if (hasType(token, 'noon')) return 12;

@@ -14,8 +14,10 @@ export interface TimingLabelTerms {
   departure: PhraseList;
   /** An `otherEvent` that usually falls on the day of the procedure: a sample, a request. */
   sameDayEvent: PhraseList;
-  /** Printing, dictating or approving the document. */
+  /** Dictating, signing or approving the document. */
   documentEvent: PhraseList;
+  /** A `documentEvent` at any later time: printing, exporting, billing. */
+  printEvent: PhraseList;
 }
 
 export interface TimingGrammarTerms {
@@ -57,4 +59,35 @@ export interface TimingGrammarTerms {
   boxingDay?: PhraseList;
   newYearsEve: PhraseList;
   newYearsDay: PhraseList;
+}
+
+/**
+ * Words that matter only beside a date, a time or a duration. `hasCue` looks them up by token and
+ * they give it no type, so an entry of several words must also be a phrase of another table.
+ */
+export interface TimingCues {
+  /** A `sameDay` or `nextDay` that counts from the `arrival`. */
+  arrivalReference: PhraseList;
+  /** Stands before a date without saying what it dates: "on". */
+  datePreposition: PhraseList;
+  /** Attaches a date to the noun before it: "CT of 3 May". */
+  dateAttribute: PhraseList;
+  /** Starts a clause whose date is not that of the main clause. */
+  relativePronoun: PhraseList;
+  /** Heads a note beside its date: "Ward round". */
+  noteHeading: PhraseList;
+  approximation: PhraseList;
+  /** Stands before the time to a `completion`: "done in". */
+  withinDuration: PhraseList;
+  completion: PhraseList;
+  /** Implies the start when the time of the end is near: "inserted". */
+  insertion: PhraseList;
+  /** Implies the end when the time of the start is near: "out". */
+  removal: PhraseList;
+  /** Stands for the procedure in a caption: "Session". */
+  procedureNoun: PhraseList;
+  /** Asks for the procedure, usually on its day. */
+  request: PhraseList;
+  /** Starts a later statement that overrides the fields above it. */
+  amendment: PhraseList;
 }

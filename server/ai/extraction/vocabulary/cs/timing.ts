@@ -1,4 +1,4 @@
-import type { TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
+import type { TimingCues, TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
 
 export const timingLabels: TimingLabelTerms = {
   date: `datum, dat, dne, den, ze dne, termín, kdy, návštěva, návštěvy, pobyt dne, pobytu dne`,
@@ -15,7 +15,8 @@ export const timingLabels: TimingLabelTerms = {
     sutura, poslední steh, zašit*, zašil*, došit*, došil*, uzávěr rány|kůže, hotovo, hotoví,
     vytažení přístroje|endoskopu, kon, ukonč, čas konce|sutury, čas posledního stehu,
     sheath|zavaděč ex, šití kůže, šití, uzávěr třísla|tepny|vpichu, jehla vytažena,
-    přístroj|sonda|endoskop ven|vytažen|vytažena`,
+    přístroj|sonda|endoskop ven|vytažen|vytažena, konec sutury|šití, uzávěru rány|kůže|tepny,
+    posledního stehu`,
   otherEvent: `narozen*, nar, hospitaliz*, překlad*, úraz, úrazu, kontrola, kontroly, kontrolu,
     převaz*, stehy, stehů, žádank*, anestez*, anest, narkóz*, úvod, vyvedení, sedace, analgosedace,
     premedikace, extubace, turniket*, bezkrev*, ischemie, svork*, klem*, mimotěln*, skia, skiaskop*,
@@ -25,19 +26,22 @@ export const timingLabels: TimingLabelTerms = {
     v narkóze|anestezii byl|byla, ivt, infuz*, oxytocin*, heparin*, kpr, kontrakc*,
     odtok plodové vody, přeložen*, lačn*, konzolov*, ecc, cpb, dokován*, i|ii|iii doba, rentgen,
     snímek, začátek|konec|zač|kon|zahájení|ukončení ca, ordinační hodiny, celkov* anestez*,
-    exspirace, zařazen*, přenos, čas u|na konzole|konzoli, sedaci, kalibrace`,
+    exspirace, zařazen*, přenos, čas u|na konzole|konzoli, sedaci, kalibrace, žádost, žádosti, žádá,
+    rf čas, klamping, dospání, manžeta, perfuz*, narkosa, dodatek, datum stanovení|překladu`,
   arrival: `přijat*, přijet*, příjem, příjmu, příjezd*, příchod*, přivezen*`,
   departure: `propuštěn*, odjezd*, odchod*, dimis*, dimit*`,
-  sameDayEvent: `odběru, odebrán*, žádost, žádosti, žádá, pobyt*`,
-  documentEvent: `tisk, tisku, vytiš*, vytisk*, zapsa*, vystav*, vyhotov*, uzavřeno, schválil*,
-    schválen*, kontroloval*, validov*, podepsán*, za správnost, export*, diktov*, přepsán*,
-    vytvořen*, platnost, platné od, rev, upravil, upravila, změněno, autorizov*, vytvořil,
-    vytvořila, napsal*, uložen*, propustil*, propouští, založeno`,
+  sameDayEvent: `odběru, odebrán*, pobyt*`,
+  documentEvent: `zapsa*, vystav*, vyhotov*, uzavřeno, schválil*, schválen*, kontroloval*, validov*,
+    podepsán*, za správnost, diktov*, přepsán*, vytvořen*, upravil, upravila, změněno, autorizov*,
+    vytvořil, vytvořila, napsal*, uložen*, propustil*, propouští, založeno`,
+  printEvent: `tisk, tisku, vytiš*, vytisk*, export*, platnost, platné od, rev, staženo, zveřejněn*,
+    zpřístupněno, vygenerován*, vykázáno, vyúčtováno, zpracoval*, archivován*, hlášení odesláno,
+    datum odeslání|vyplnění, vyplněno, vyplnil*, uzávěrka, sestava, splatnos*`,
 };
 
 export const timingGrammar: TimingGrammarTerms = {
   theatre: `na sál|sále, na operační|op sál, ze sálu`,
-  attendance: `dostavil*, přišel, přišla`,
+  attendance: `dostavil*, přišel, přišla, pobyt dne, pobytu dne, návštěva`,
   today: `dnes, dneska, dnešn*, právě jsem, teď jsem, před chvílí, dnešek`,
   yesterday: `včera, včerejš*, minulou noc`,
   dayBeforeYesterday: `předevčírem, předvčírem, předevčer*`,
@@ -49,7 +53,7 @@ export const timingGrammar: TimingGrammarTerms = {
   dayUnit: `dny, dnem, dní`,
   weekUnit: `týden, týdnem, týdny, týdne`,
   hourUnit: `h, hod, hodin, hodiny, hodinu, hodina, hodinku, hodinka, hodinky, hoďka, hoďku, hoďky`,
-  minuteUnit: `min, minut, minuty, minutu, minuta, minutách, minutek`,
+  minuteUnit: `min, minut, minuty, minutu, minuta, minutách, minutek, minutov*`,
   oneHour: `hodinu, hodina, hodinku, hodinka, hoďka, hoďku`,
   halfHour: `půlhodin*, půlhoď*`,
   quarterHour: `čtvrthodin*`,
@@ -65,4 +69,20 @@ export const timingGrammar: TimingGrammarTerms = {
   christmasEve: `štědrý den|večer`,
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
+};
+
+export const timingCues: TimingCues = {
+  arrivalReference: `v den přijetí, den po přijetí`,
+  datePreposition: `dne, ze dne`,
+  dateAttribute: `z, ze`,
+  relativePronoun: `kter*, jelikož`,
+  noteHeading: `vizita, konzilium, událost, konziliár*, amb, ambulan*`,
+  approximation: `asi, cca, přibližně, zhruba, skoro, téměř, necel*, přesně, jen, pouze`,
+  withinDuration: `za`,
+  completion: `hotovo, hotovi, hotov, hotová, hotové, zvládl*, stihl*`,
+  insertion: `zavedení, zaveden, zavedena, vložení, dovnitř`,
+  removal: `vytažen*, ven, ex, fixace, fixován*, krytí, obvaz`,
+  procedureNoun: `aplikace, sezení, porod, studie, úkon, odběr, implantováno, aplikováno`,
+  request: `žádost, žádá, požadavek, dotaz`,
+  amendment: `dodatek, oprava`,
 };

@@ -1,4 +1,4 @@
-import type { TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
+import type { TimingCues, TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
 
 export const timingLabels: TimingLabelTerms = {
   date: `dátum, dát, dňa, deň, zo dňa, termín, kedy, návšteva, návštevy, pobyt dňa, pobyte dňa`,
@@ -16,7 +16,8 @@ export const timingLabels: TimingLabelTerms = {
     sutúra, posledný steh, zašit*, zašil*, došit*, došil*, uzáver rany|kože, hotovo, hotoví,
     vytiahnutie prístroja|endoskopu, kon, ukonč, čas konca|sutúry, čas posledného stehu,
     sheath|zavádzač ex, šitie kože, šitie, posl steh, uzáver slabiny|tepny|vpichu, sut,
-    ihla vytiahnutá, prístroj|sonda|endoskop von|vytiahnutý|vytiahnutá`,
+    ihla vytiahnutá, prístroj|sonda|endoskop von|vytiahnutý|vytiahnutá, koniec sutúry|šitia,
+    uzáveru rany|kože|tepny, posledného stehu`,
   otherEvent: `naroden*, nar, hospitaliz*, preklad*, úraz, úrazu, kontrola, kontroly, kontrolu,
     preväz*, stehy, stehov, žiadank*, anestéz*, anest, narkóz*, úvod, vyvedenie, sedáci*,
     analgosedáci*, premedikáci*, extubáci*, turniket*, bezkrvn*, bezkrvi*, ischémia, ischémie,
@@ -27,19 +28,22 @@ export const timingLabels: TimingLabelTerms = {
     kpr, kontrakci*, odtok plodovej vody, preložen*, nalačno, konzolov*, ekc, cpb, dokovan*,
     i|ii|iii doba, röntgen, snímka, začiatok|koniec|zač|kon|ukončenie ca, ordinačné hodiny,
     celkov* anestéz*, výroby, exspiráci*, objednávk*, zaraden*, prenos, polohovan*, observovan*,
-    hemodialýz*, prenos ok, kalibráci*`,
+    hemodialýz*, prenos ok, kalibráci*, žiadosť, žiadosti, žiada, rf čas, klamping, dospanie,
+    manžeta, perfúzi*, dodatok, dátum stanovenia|prekladu`,
   arrival: `prijat*, príjem, príjmu, príchod*, privezen*, prij`,
   departure: `prepusten*, odchod*, demit*, dimis*`,
-  sameDayEvent: `odberu, odobrat*, žiadosť, žiadosti, žiada, pobyt*`,
-  documentEvent: `tlač, tlače, vytlač*, zapísa*, vystav*, vyhotov*, uzavret*, schválil*, schválen*,
-    kontroloval*, validov*, podpísan*, za správnosť, export*, diktov*, prepísan*, vytvoren*,
-    platnosť, platné od, rev, upravil, upravila, zmenené, autorizov*, vytvoril, vytvorila, napísal*,
-    uložen*, prepustil*, prepúšťa`,
+  sameDayEvent: `odberu, odobrat*, pobyt*`,
+  documentEvent: `zapísa*, vystav*, vyhotov*, uzavret*, schválil*, schválen*, kontroloval*,
+    validov*, podpísan*, za správnosť, diktov*, prepísan*, vytvoren*, upravil, upravila, zmenené,
+    autorizov*, vytvoril, vytvorila, napísal*, uložen*, prepustil*, prepúšťa`,
+  printEvent: `tlač, tlače, vytlač*, export*, platnosť, platné od, rev, stiahnuté, zverejnen*,
+    sprístupnené, vygenerovan*, vykázané, vyúčtované, spracoval*, archivovan*, hlásenie odoslané,
+    dátum odoslania|vyplnenia, vyplnené, vyplnil*, uzávierka, zostava, splatnos*`,
 };
 
 export const timingGrammar: TimingGrammarTerms = {
   theatre: `na sálu|sále, na operačnú|op sálu, zo sály`,
-  attendance: `dostavil*, prišiel, prišla, návštev*`,
+  attendance: `dostavil*, prišiel, prišla, návštev*, pobyt dňa, pobyte dňa`,
   today: `dnes, dneska, dnešn*, práve som, teraz som, pred chvíľou, dnešok`,
   yesterday: `včera, včerajš*, minulú noc`,
   dayBeforeYesterday: `predvčerom, predvčera, predvčer*`,
@@ -53,7 +57,7 @@ export const timingGrammar: TimingGrammarTerms = {
   weekUnit: `týždeň, týždňom, týždňami, týždne, týždňa`,
   hourUnit: `h, hod, hodín, hodiny, hodinu, hodina, hodine, hodinku, hodinka, hodinky, hoďka,
     hoďku, hoďky`,
-  minuteUnit: `min, minút, minúty, minútu, minúta, minútach, minútok`,
+  minuteUnit: `min, minút, minúty, minútu, minúta, minútach, minútok, minútov*`,
   oneHour: `hodinu, hodina, hodinku, hodinka, hoďka, hoďku`,
   halfHour: `polhodin*, polhoď*`,
   quarterHour: `štvrťhodin*`,
@@ -69,4 +73,20 @@ export const timingGrammar: TimingGrammarTerms = {
   christmasEve: `štedrý deň|večer`,
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
+};
+
+export const timingCues: TimingCues = {
+  arrivalReference: `v deň prijatia, deň po prijatí`,
+  datePreposition: `dňa, zo dňa`,
+  dateAttribute: `z, zo`,
+  relativePronoun: `ktor*, keďže`,
+  noteHeading: `vizita, konzílium, udalosť, konziliár*, amb, ambulan*`,
+  approximation: `asi, cca, približne, zhruba, skoro, takmer, necel*, vyše, presne, len, iba`,
+  withinDuration: `za`,
+  completion: `hotovo, hotoví, hotová, hotové, zvládl*, stihl*`,
+  insertion: `zavedenie, zavedenia, zavedený, zavedená, vloženie, vloženia, dnu`,
+  removal: `vytiahnut*, von, ex, fixácia, fixovan*, krytie, obväz`,
+  procedureNoun: `aplikácia, sedenie, pôrod, štúdia, úkon, odber, implantované, aplikované`,
+  request: `žiadosť, žiada, požiadavka`,
+  amendment: `dodatok, oprava`,
 };
