@@ -1,5 +1,11 @@
 import { expect, test } from '../support';
-import { AMBIGUOUS_CSV, chooseFile, createLogbookWorkbook, mapColumn } from './importActions';
+import {
+  AMBIGUOUS_CSV,
+  chooseFile,
+  createLogbookWorkbook,
+  mapColumn,
+  suspendNextFileRead,
+} from './importActions';
 
 const ENTRY = { date: '2024-01-03', procedure: 'Apendektómia', role: 'operator', durationMin: 95 };
 
@@ -75,22 +81,13 @@ test('Cancel stops the reading of a large file, and another file can follow', as
   const createCsv = (rowCount) => `Date;Procedure;Role\n${'3.1.2024;A;Assist\n'.repeat(rowCount)}`;
   await openAccount();
   await page.getByTestId('button-import-logbook').click();
-  // Holds the reading of the first file, so that it cannot finish before Cancel is pressed.
-  const releaseHandle = await page.evaluateHandle(() => {
-    const { promise, resolve } = Promise.withResolvers<void>();
-    const { arrayBuffer } = Response.prototype;
-    Response.prototype.arrayBuffer = function () {
-      Response.prototype.arrayBuffer = arrayBuffer;
-      return promise.then(() => this.arrayBuffer());
-    };
-    return resolve;
-  });
+  const resumeFileRead = await suspendNextFileRead(page);
 
   await chooseFile(page, 'large.csv', createCsv(50_000));
   await page.getByTestId('button-cancel-import').click();
   await chooseFile(page, 'small.csv', createCsv(2));
   await expect(page.getByTestId('metric-new')).toHaveText('2');
-  await releaseHandle.evaluate((releaseFile) => releaseFile());
+  await resumeFileRead();
 
   await page.getByRole('button', { name: 'Import 2 entries' }).click();
   await page.getByTestId('button-finish-import').click();

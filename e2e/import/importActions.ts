@@ -39,3 +39,17 @@ export async function mapColumn(page, columnIndex, target) {
   await page.getByTestId(`option-${target}`).click();
   await page.getByTestId('button-show-preview').click();
 }
+
+/** Keeps the next chosen file in the reading step until the returned function is called. */
+export async function suspendNextFileRead(page) {
+  const releaseHandle = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    const { arrayBuffer } = Response.prototype;
+    Response.prototype.arrayBuffer = function () {
+      Response.prototype.arrayBuffer = arrayBuffer;
+      return promise.then(() => this.arrayBuffer());
+    };
+    return resolve;
+  });
+  return () => releaseHandle.evaluate((resolve) => resolve());
+}

@@ -5,6 +5,7 @@ import {
   chooseFile,
   createLogbookWorkbook,
   mapColumn,
+  suspendNextFileRead,
 } from '../import/importActions';
 import { expect, test } from './fixtures';
 
@@ -13,7 +14,11 @@ test('import', async ({ page, language, openAccount, captureScreen }) => {
   await openAccount({ milestones: generateMilestones({ ...options, count: 3 }) });
   await page.getByTestId('button-import-logbook').click();
   await captureScreen('import-choose');
+  const resumeFileRead = await suspendNextFileRead(page);
   await chooseFile(page, 'log.csv', Buffer.from('Dátum;Výkon', 'latin1'));
+  await expect(page.getByTestId('state-reading')).toBeVisible();
+  await captureScreen('import-reading');
+  await resumeFileRead();
   await expect(page.getByTestId('state-file-error')).toBeVisible();
   await captureScreen('import-error');
 
