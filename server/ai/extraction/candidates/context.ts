@@ -63,7 +63,7 @@ export function createContext(words: Token[], label?: Label): Context {
     label,
     types: [...(label?.types ?? []), ...words.flatMap(({ types }) => types)],
     hasUnknownWord: label?.hasUnknownWord === true || words.some(isUnknownWord),
-    hasUnknownSubject: isUnknownWord(words[0]) && isCapitalized(words[0]),
+    hasUnknownSubject: isUnknownWord(words[0]) && /^\p{Lu}\D*$/u.test(words[0]?.text ?? ''),
   };
 }
 
@@ -121,9 +121,10 @@ function findClauseStart(
     const endsSentence = language === 'en' && /^[a-z]{6,}\.$/.test(token.text);
     const next = tokens[index + 1];
     const isDangling =
-      next?.followsFullLine &&
       !token.startsCell &&
-      (hasType(token, 'reason', 'at', 'start', 'end') || hasCue(token, 'datePreposition'));
+      (hasType(token, 'reason', 'at') ||
+        hasCue(token, 'datePreposition') ||
+        (next?.followsFullLine && hasType(token, 'start', 'end')));
     const isBoundary =
       (next?.startsBlock && !isDangling) ||
       startsInlineLabel(tokens, index + 1) ||
@@ -192,10 +193,15 @@ export function isOtherEvent(context: Pick<Token, 'types'> | undefined): boolean
   return hasType(context, 'otherEvent', 'anaesthetist', 'planned', 'past');
 }
 
-/** Like `isOtherEvent`, but a word for the procedure ends the reach of the words before it. */
+/** Like `isOtherEvent`, but ignores an opening adverbial ("After induction the operation") and the line above a new subject. */
 export function namesOtherEvent({ words, label }: Context): boolean {
+  const hasAdverbial = hasType(words[0], 'offset', 'at');
   const cue = words.findLast(
-    (word) => isOtherEvent(word) || (hasType(word, 'procedure') && word.startsLine),
+    (word) =>
+      isOtherEvent(word) ||
+      (hasAdverbial
+        ? hasType(word, 'procedure', 'start')
+        : hasType(word, 'procedure') && word.startsLine),
   );
   return isOtherEvent(cue ?? label);
 }

@@ -10,7 +10,13 @@ import { applyCorrections } from './corrections';
 import { listPrintedDates, type PrintedDate } from './printedDates';
 import { inferDateOrder, readDate } from './dateReadings';
 import type { DateSubject } from './dateSubjects';
-import { findDayCaseDate, findOnlyRecentDate, findSameDayDate } from './impliedDates';
+import {
+  datesClinicalEvent,
+  findDayCaseDate,
+  findOnlyRecentDate,
+  findSameDayDate,
+  isRecent,
+} from './impliedDates';
 import { scoreSpokenDate } from './spokenDates';
 
 /** How strongly each subject indicates the day of the procedure. */
@@ -18,9 +24,9 @@ const SUBJECT_SCORES: Record<DateSubject, number> = {
   amendment: 0.97,
   procedureLabel: 0.96,
   start: 0.92,
-  procedureSentence: 0.88,
-  performedLabel: 0.87,
-  procedureRow: 0.86,
+  procedureSentence: 0.89,
+  performedLabel: 0.88,
+  procedureRow: 0.87,
   dateLabel: 0.85,
   operatingClause: 0.75,
   unknownDateLabel: 0.74,
@@ -29,7 +35,7 @@ const SUBJECT_SCORES: Record<DateSubject, number> = {
   sameDayEvent: 0.68,
   end: 0.66,
   attendance: 0.65,
-  procedureSentenceDetail: 0.64,
+
   signature: 0.62,
   unknownCaption: 0.62,
   request: 0.61,
@@ -42,7 +48,13 @@ const SUBJECT_SCORES: Record<DateSubject, number> = {
   otherEvent: 0,
 };
 /** The scores of dates that follow from another date. */
-const IMPLIED_SCORES = { relativeDay: 0.73, nearStart: 0.67, dayCase: 0.65, onlyRecentDate: 0.6 };
+const IMPLIED_SCORES = {
+  relativeProcedureDay: 0.86,
+  relativeDay: 0.73,
+  nearStart: 0.67,
+  dayCase: 0.65,
+  onlyRecentDate: 0.6,
+};
 /** A weakly supported date that precedes the document's latest by more days belongs to the history. */
 const MAX_WEAK_DATE_AGE = 14;
 
@@ -59,18 +71,34 @@ function hasIllegibleDate(
   });
 }
 
-function scorePrintedDate(date: PrintedDate, latestDate: LocalDate): number {
-  const score = SUBJECT_SCORES[date.subject];
-  if (date.isRelative)
-    return score >= SUBJECT_SCORES.procedureSentenceDetail
-      ? IMPLIED_SCORES.relativeDay + score / 1000
-      : 0;
-  const isHistory =
-    score < SUBJECT_SCORES.entry && countDaysBetween(date.value, latestDate) > MAX_WEAK_DATE_AGE;
-  if (isHistory) return Math.min(score, SUBJECT_SCORES.narrative);
-  return date.isNearStart && date.subject !== 'print'
-    ? Math.max(score, IMPLIED_SCORES.nearStart)
-    : score;
+/** Returns whether a weakly supported `date` is too old to be the procedure's. */
+function isHistory(
+  { subject, value }: PrintedDate,
+  latestDate: LocalDate,
+  referenceDate: LocalDate,
+): boolean {
+  if (subject === 'unknownCaption') return value < latestDate || !isRecent(value, referenceDate);
+  const isWeak = SUBJECT_SCORES[subject] < SUBJECT_SCORES.entry || subject === 'unknownDateLabel';
+  return isWeak && countDaysBetween(value, latestDate) > MAX_WEAK_DATE_AGE;
+}
+
+function scorePrintedDate(
+  date: PrintedDate,
+  latestDate: LocalDate,
+  referenceDate: LocalDate,
+): number {
+  const subjectScore = SUBJECT_SCORES[date.subject];
+  if (date.isRelative) {
+    // "Yesterday I performed" outranks the "Date" of the note, from which it is counted.
+    if (subjectScore >= SUBJECT_SCORES.operatingClause) return IMPLIED_SCORES.relativeProcedureDay;
+    return subjectScore >= SUBJECT_SCORES.attendance ? IMPLIED_SCORES.relativeDay : 0;
+  }
+  const score = isHistory(date, latestDate, referenceDate)
+    ? Math.min(subjectScore, SUBJECT_SCORES.narrative)
+    : subjectScore;
+  const isConcurrent =
+    date.isNearStart && date.subject !== 'print' && countDaysBetween(date.value, latestDate) <= 1;
+  return isConcurrent ? Math.max(score, IMPLIED_SCORES.nearStart) : score;
 }
 
 function collectPrintedDates(
@@ -88,9 +116,10 @@ function collectPrintedDates(
   );
   const latestDate =
     dates
-      .flatMap(({ value, subject }) => (subject === 'print' ? [] : value))
+      .filter(datesClinicalEvent)
+      .map(({ value }) => value)
       .sort()
-      .at(-1) ?? referenceDate;
+      .at(-1) ?? EARLIEST_ENTRY_DATE;
   const implied: [PrintedDate | undefined, score: number][] = [
     [findSameDayDate(tokens, dates, procedure), IMPLIED_SCORES.relativeDay],
     [findDayCaseDate(tokens, dates), IMPLIED_SCORES.dayCase],
@@ -100,7 +129,7 @@ function collectPrintedDates(
     ? SUBJECT_SCORES.procedureSentence
     : 0;
   return [
-    ...dates.map((date) => ({ ...date, score: scorePrintedDate(date, latestDate) })),
+    ...dates.map((date) => ({ ...date, score: scorePrintedDate(date, latestDate, referenceDate) })),
     ...implied.flatMap(([date, score]) => (date ? { ...date, score } : [])),
   ].map((date) => ({ ...date, isUnreliable: date.isUnreliable || date.score < minReliableScore }));
 }

@@ -1,3 +1,4 @@
+import type { DateMention } from '../mentions/dateMention';
 import type { Mentions } from '../mentions/findMentions';
 import type { TimeMention } from '../mentions/times';
 import { hasCue } from '../mentions/timingCues';
@@ -36,8 +37,10 @@ export function findStampTime(
   // A date that has its own line heads the entry on the next one.
   const isSeparate = tokens[timeIndex]?.startsLine && !tokens[date.start]?.startsLine;
   const followingTime = isSeparate ? undefined : timesByIndex.get(timeIndex);
-  const hasPreposition = hasCue(tokens[date.start - 1], 'datePreposition');
-  return followingTime ?? (hasPreposition ? timesByIndex.get(date.start - 2) : undefined);
+  const prepositionIndex =
+    skipBackward(tokens, date.start, 1, (token) => hasType(token, 'article')) - 1;
+  const hasPreposition = hasCue(tokens[prepositionIndex], 'datePreposition');
+  return followingTime ?? (hasPreposition ? timesByIndex.get(prepositionIndex - 1) : undefined);
 }
 
 /** Returns the index after `date` and the times and punctuation that follow it on its line. */
@@ -156,18 +159,26 @@ export function isInOperatingClause(tokens: Token[], mention: Span): boolean {
   return !hasType(clause, 'planned', 'past') && (isOwnAction || hasProcedureSubject);
 }
 
-/** "z biopsie 6.10.", "CT of 3 May" and "(first 3.11.)" date the word before them, unless it is the procedure. */
-export function datesOtherNoun(tokens: Token[], date: Span, procedure: Span): boolean {
+/** "z biopsie 6.10.", "diagnosed on 3 May" and "(first 3.11.)" date the word before them, unless it is the procedure. */
+export function datesOtherWord(tokens: Token[], date: DateMention, procedure: Span): boolean {
   const start = skipBackward(tokens, date.start, MAX_CUE_DISTANCE, (token) =>
     hasType(token, 'preposition', 'date'),
   );
-  const noun = tokens[start - 1];
-  const isInRemark =
-    hasOpenParenthesis(sliceSpan(tokens, { start: start - MAX_CUE_DISTANCE, end: start - 1 })) &&
-    noun?.key !== ')';
+  const word = tokens[start - 1];
+  if (tokens[start]?.startsBlock || containsSpan(procedure, { start: start - 1, end: start }))
+    return false;
+  if (hasType(word, 'performed') || word?.kind === 'punctuation') return false;
+  const isInRemark = hasOpenParenthesis(
+    sliceSpan(tokens, { start: start - MAX_CUE_DISTANCE, end: start }),
+  );
+  // Before the procedure, a date that has its own preposition may follow any word.
+  const isAdverbial =
+    date.start < procedure.start && hasCue(tokens[date.start - 1], 'datePreposition');
   return (
-    !tokens[start]?.startsCell &&
-    !containsSpan(procedure, { start: start - 1, end: start }) &&
-    (isInRemark || isUnknownWord(noun) || hasType(noun, 'procedureName', 'ancillary', 'condition'))
+    isInRemark ||
+    hasCue(word, 'workup') ||
+    hasType(word, 'procedureName', 'ancillary', 'imaging', 'admission') ||
+    (!isAdverbial &&
+      (isUnknownWord(word) || (hasType(word, 'condition') && date.start < procedure.start)))
   );
 }

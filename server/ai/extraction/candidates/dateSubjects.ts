@@ -3,7 +3,7 @@ import type { Mentions } from '../mentions/findMentions';
 import { hasCue } from '../mentions/timingCues';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
-import { hasType, sliceSpan, type Span, type Token } from '../token';
+import { hasType, isCapitalized, isLowerCase, sliceSpan, type Span, type Token } from '../token';
 import {
   containsSpan,
   createContext,
@@ -18,7 +18,6 @@ import {
 } from './context';
 import {
   boundsPeriod,
-  datesOtherNoun,
   isInFooter,
   isInOperatingClause,
   isInProse,
@@ -26,6 +25,7 @@ import {
   precedesPerformedVerb,
   startsEntry,
   skipTimestamp,
+  datesOtherWord,
 } from './dateCues';
 
 /** What a printed date dates, as far as its label, its sentence or its position shows. */
@@ -57,7 +57,6 @@ export type DateSubject =
   // Unknown
   | 'unknownDateLabel'
   | 'unknownCaption'
-  | 'procedureSentenceDetail'
   | 'narrative';
 
 /** What the whole document contributes to the subject of each of its dates. */
@@ -98,7 +97,15 @@ export function findEventCue({ words }: Context): Token | undefined {
       'performed',
       'operator',
       'assistant',
+      'document',
+      'dischargeSummary',
     ),
+  );
+}
+
+function followsExamination({ words }: Context): boolean {
+  return words.some(
+    (word) => hasType(word, 'procedureName', 'ancillary', 'imaging') || hasCue(word, 'workup'),
   );
 }
 
@@ -125,6 +132,10 @@ const classifyOtherEvent: DateClassifier = ({
     const isSameDay = hasType(context, 'theatre') || (isField && hasType(context, 'sameDayEvent'));
     return isSameDay && !hasType(context, 'planned', 'past') ? 'sameDayEvent' : 'otherEvent';
   }
+  const caption = [...(context.label ? sliceSpan(tokens, context.label) : []), ...context.words];
+  const isWorkup = caption.some((word) => hasCue(word, 'workup') || hasType(word, 'preoperative'));
+  if (isField && isWorkup && !hasType(context, 'procedure', 'performed', 'document'))
+    return 'otherEvent';
   // "Biopsy date" on the note of an excision.
   const isOtherProcedure =
     label &&
@@ -197,16 +208,16 @@ const classifyProcedureSentence: DateClassifier = ({ tokens, date, context, proc
       (tokens[date.end]?.startsCell || tokens[date.end]?.kind !== 'word');
     return isOwnCell && isOnSameLine(tokens, date, procedure) ? 'procedureRow' : undefined;
   }
+  const followsOwnVerb = hasType(context, 'performed') && date.start < procedure.start;
   const hasOwnVerb =
-    hasType(context, 'performed') ||
+    followsOwnVerb ||
     (precedesPerformedVerb(tokens, date) &&
-      !hasType(context, 'procedureName', 'ancillary') &&
+      !followsExamination(context) &&
       !hasCue(tokens[date.start - 1], 'dateAttribute'));
   const isDetail =
-    datesOtherNoun(tokens, date, procedure) ||
-    hasType(tokens[date.start - 1], 'admission') ||
+    datesOtherWord(tokens, date, procedure) ||
     context.words.some((word) => hasCue(word, 'relativePronoun'));
-  return isDetail && !hasOwnVerb ? 'procedureSentenceDetail' : 'procedureSentence';
+  return isDetail && !hasOwnVerb ? undefined : 'procedureSentence';
 };
 
 /** Classifies a date beside a word for the procedure that is not its name: "operated on 2 June". */
@@ -243,11 +254,12 @@ const classifyOperatingClause: DateClassifier = ({ tokens, date, context, proced
     // "A chest catheter placed on 14 July", "Pravé oko operované 14.4."
     const hasOtherObject =
       hasType(context, 'modifier', 'laterality', 'agentMarker', 'title') ||
+      (hasType(context, 'condition') && !hasType(context, 'offset')) ||
       (!hasType(context, 'operator') &&
         (context.hasUnknownSubject || hasType(context, 'actionVerb')));
     return hasOtherObject && !hasType(context, 'procedureName') ? 'narrative' : 'operatingClause';
   }
-  if (hasType(context, 'theatre') && !isField) return 'sameDayEvent';
+  if (hasType(context, 'theatre')) return 'sameDayEvent';
   if (hasType(context.label, 'attendance')) return 'dateLabel';
   const nearbyWords = [
     context,
@@ -256,14 +268,24 @@ const classifyOperatingClause: DateClassifier = ({ tokens, date, context, proced
   return nearbyWords.some((word) => hasType(word, 'attendance')) ? 'attendance' : undefined;
 };
 
-const classifyDateLabel: DateClassifier = ({ date, context, isField, isLetter, procedure }) => {
-  const isPreposition = context.words.some((word) => hasCue(word, 'datePreposition'));
+const classifyDateLabel: DateClassifier = ({
+  tokens,
+  date,
+  context,
+  isField,
+  isLetter,
+  procedure,
+}) => {
+  // "Dňa" is a label, except after a place or a name and beside the signature.
+  const isPreposition =
+    hasCue(tokens[date.start - 1], 'datePreposition') &&
+    (!context.label || isInFooter(tokens, date));
   if (!isField || !hasType(context, 'date') || hasType(context, 'document') || isPreposition)
     return undefined;
   const distance = date.start - (procedure?.end ?? Infinity);
   const followsProcedure = distance >= 0 && distance <= MAX_PROCEDURE_DISTANCE;
   if (isLetter && !followsProcedure) return 'letter';
-  if (hasType(context, 'diagnosis', 'preoperative', 'ancillary')) return 'otherEvent';
+  if (hasType(context, 'diagnosis', 'ancillary')) return 'otherEvent';
   return context.hasUnknownWord ? 'unknownDateLabel' : 'dateLabel';
 };
 
@@ -299,11 +321,15 @@ function classifyDateline({
   )
     return 'narrative';
   if (isLetter) return 'letter';
+  const isInRowOfDates = [date.start - 1, date.end].some(
+    (index) =>
+      mentions.reservedIndexes.get(index) === 'date' && tokens[index]?.lineIndex === lineIndex,
+  );
+  if (isInRowOfDates) return 'narrative';
   const hasUnknownCaption = !namesDocument && (context.label || !context.words.every(isLinkToken));
   const isBelowProcedure = lineIndex > procedureLineIndex + 1;
   if (isBelowProcedure && (lineIndex >= LETTERHEAD_LINE_COUNT || isInFooter(tokens, date))) {
-    if (hasUnknownCaption && !context.words.some((word) => hasCue(word, 'datePreposition')))
-      return 'narrative';
+    if (hasUnknownCaption && !hasCue(tokens[date.start - 1], 'datePreposition')) return 'narrative';
     return namesDocument || isInFooter(tokens, date) ? 'signature' : 'unknownCaption';
   }
   if (hasUnknownCaption) return 'unknownCaption';
@@ -344,11 +370,12 @@ export function getDateContext({ document, mentions }: DateScope, date: Span): C
 export function classifyDate(scope: DateScope, date: DateMention, context: Context): DateSubject {
   const { tokens, labelsByIndex } = scope.document;
   const label = labelsByIndex.get(date.start)?.label;
-  // "Dňa" also starts sentences.
-  const isLabelValue =
-    context.label &&
-    !namesSubject(context.words) &&
-    (label?.isDelimited || !hasCue(tokens[label?.start ?? -1], 'datePreposition'));
+  // "Dňa 5.9. úder lakťom" is a sentence.
+  const opensSentence =
+    hasCue(tokens[date.start - 1], 'datePreposition') &&
+    isCapitalized(tokens[date.start - 1]) &&
+    isLowerCase(tokens[date.end]);
+  const isLabelValue = context.label && !namesSubject(context.words) && !opensSentence;
   const isField = isLabelValue || !isInProse(tokens, scope.mentions, date);
   const evidence = { ...scope, tokens, date, context, label, isField };
   for (const classify of CLASSIFIERS) {

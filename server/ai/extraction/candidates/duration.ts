@@ -4,19 +4,16 @@ import { MINUTES_PER_DAY } from '../mentions/times';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { selectConfident } from '../rankCandidates';
-import {
-  hasType,
-  isCapitalized,
-  isUnknownWord,
-  skipBackward,
-  sliceSpan,
-  type Span,
-  type Token,
-} from '../token';
+import { hasType, isCapitalized, isUnknownWord, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
-import { createContext, getContext, isOtherEvent } from './context';
+import { createContext, getContext } from './context';
 import { applyCorrections } from './corrections';
-import { classifyDuration, classifyDurationLabel, type DurationSubject } from './durationSubjects';
+import {
+  classifyDuration,
+  classifyDurationLabel,
+  followsOtherEventOnLine,
+  type DurationSubject,
+} from './durationSubjects';
 import { isBareRange } from './timeIntervals';
 
 const SCORES: Record<DurationSubject, number> = {
@@ -30,7 +27,6 @@ const SCORES: Record<DurationSubject, number> = {
 };
 const MAX_DISAGREEMENT_MINUTES = 2;
 const MAX_ADJACENT_DISTANCE = 8;
-const MAX_LINE_LENGTH = 20;
 
 /** "Čas operácie: 1:25" is a duration, but "Čas operácie: 10:25" a time of day. */
 function isHoursAndMinutes(tokens: Token[], label: Label, [number, ...others]: Token[]): boolean {
@@ -110,14 +106,7 @@ function isComparable(
     !tokens.slice(interval.end, duration.start).some(isUnknownWord)
   )
     return true;
-  // "Anaesthesia 7:50 - 10:10, total 140 min"
-  const lineStart = skipBackward(
-    tokens,
-    duration.start,
-    MAX_LINE_LENGTH,
-    (token, index) => token.key !== '.' && !tokens[index + 1]?.startsLine,
-  );
-  return !tokens.slice(lineStart, duration.start).some(isOtherEvent);
+  return !followsOtherEventOnLine(tokens, duration);
 }
 
 /** When the stated duration and the times disagree, every candidate is unreliable. */

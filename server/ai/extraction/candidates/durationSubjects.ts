@@ -37,6 +37,7 @@ export type DurationSubject =
 
 const MAX_CLAUSE_LENGTH = 8;
 const MAX_SUBJECT_DISTANCE = 14;
+const MAX_LINE_LENGTH = 20;
 /** "á 2 hod." The vocabulary ignores the accent that tells it from the conjunction. */
 const FREQUENCY_MARKER = /^[áàq]$/;
 
@@ -57,14 +58,12 @@ function findClause(tokens: Token[], end: number, maxLength: number): Span {
 
 /** "after 30 minutes", "six hours of pain", "dvě hodiny ležel". */
 function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Span): boolean {
-  const previous =
-    tokens[skipBackward(tokens, start, 2, (token) => hasType(token, 'article', 'stopWord')) - 1];
-  if (
-    hasType(previous, 'offset') ||
-    FREQUENCY_MARKER.test(previous?.text ?? '') ||
-    isDenial(previous)
-  )
-    return true;
+  const previousIndex =
+    skipBackward(tokens, start, 2, (token) => hasType(token, 'article', 'stopWord')) - 1;
+  const previous = tokens[previousIndex];
+  // "The operation ended after 45 minutes"
+  const isOffset = hasType(previous, 'offset') && !hasType(tokens[previousIndex - 1], 'end');
+  if (isOffset || FREQUENCY_MARKER.test(previous?.text ?? '') || isDenial(previous)) return true;
   const [next, second, third] = tokens.slice(end, end + 3);
   if (!next || next.startsCell || second?.key === ':') return false;
   if (kind === 'scan' && hasType(next, 'beforeHour', 'offset')) return true;
@@ -93,6 +92,17 @@ function continuesOtherEvent(tokens: Token[], start: number): boolean {
   );
 }
 
+/** "Anaesthesia 7:50 - 10:10, total 140 min" */
+export function followsOtherEventOnLine(tokens: Token[], { start }: Span): boolean {
+  const lineStart = skipBackward(
+    tokens,
+    start,
+    MAX_LINE_LENGTH,
+    (token, index) => token.key !== '.' && !tokens[index + 1]?.startsLine,
+  );
+  return tokens.slice(lineStart, start).some((token) => hasType(token, 'otherEvent'));
+}
+
 /** Returns whether `duration` is a whole clause that starts a sentence, or is in the procedure's or operator's. */
 function isStandalone(
   tokens: Token[],
@@ -119,13 +129,14 @@ function isStandalone(
     const heading = tokens[skipBackward(tokens, start, 1, (token) => hasType(token, 'time')) - 1];
     return (
       ![heading, ...words].some((word) => hasType(word, 'otherEvent')) &&
+      !followsOtherEventOnLine(tokens, duration) &&
       reservedIndexes.get(start - 1) !== 'duration'
     );
   }
   const isAboutProcedure =
     (procedure !== undefined && containsSpan(sentence, procedure)) ||
     procedure?.end === start - 1 ||
-    reservedIndexes.get(start - 2) === 'person' ||
+    ['person', 'time'].includes(reservedIndexes.get(start - 2) ?? '') ||
     words.some((word) => hasType(word, 'operator'));
   return isAboutProcedure && isDelimiter(tokens[start - 1]) && !continuesOtherEvent(tokens, start);
 }
@@ -169,7 +180,9 @@ export function classifyDurationLabel(
     hasType(context, 'operator') &&
     hasType(context, 'actionVerb') &&
     hasType(cue, 'operator', 'firstPersonAuxiliary', 'pluralAuxiliary');
-  if (isOperating) return 'whole';
+  const isEnding =
+    hasType(context, 'procedure') && hasType(context, 'end') && hasType(cue, 'offset');
+  if (isOperating || isEnding) return 'whole';
   // "Resection time" is the time of one step.
   if (context.hasUnknownWord || hasType(context, 'condition', 'procedureName')) return 'unknown';
   const isTimingLabel =

@@ -6,20 +6,27 @@ import { hasCue } from '../mentions/timingCues';
 
 const RECENT_DAY_COUNT = 7;
 
+export function isRecent(date: LocalDate, referenceDate: LocalDate): boolean {
+  return date > addDays(referenceDate, -RECENT_DAY_COUNT);
+}
+
+export function datesClinicalEvent({ subject, context }: PrintedDate): boolean {
+  return (
+    !['print', 'documentEvent', 'signature'].includes(subject) &&
+    !hasType(context, 'planned', 'past')
+  );
+}
+
 /** Returns the only day of the past week on which the text puts any clinical event. */
 export function findOnlyRecentDate(
   dates: PrintedDate[],
   referenceDate: LocalDate,
 ): PrintedDate | undefined {
   const recentDates = dates.filter(
-    ({ value, context, subject, isUnreliable }) =>
-      !isUnreliable &&
-      value > addDays(referenceDate, -RECENT_DAY_COUNT) &&
-      !['print', 'documentEvent'].includes(subject) &&
-      !hasType(context, 'planned', 'past'),
+    (date) => !date.isUnreliable && isRecent(date.value, referenceDate) && datesClinicalEvent(date),
   );
-  return new Set(recentDates.map(({ value }) => value)).size === 1 &&
-    !recentDates.some(({ context }) => hasType(context, 'departure'))
+  const isOnlyDay = new Set(recentDates.map(({ value }) => value)).size === 1;
+  return isOnlyDay && !recentDates.some(({ context }) => hasType(context, 'departure'))
     ? recentDates[0]
     : undefined;
 }
@@ -48,7 +55,9 @@ export function findSameDayDate(
     sentence && sliceSpan(tokens, sentence).find((word) => hasType(word, 'sameDay', 'nextDay'));
   if (!cue) return undefined;
   const earlierDates = dates.filter(({ start }) => start < sentence.end);
-  const date = hasCue(cue, 'arrivalReference')
+  const refersToArrival =
+    hasCue(cue, 'arrivalReference') || hasType(tokens[tokens.indexOf(cue) + 2], 'arrival');
+  const date = refersToArrival
     ? (earlierDates.findLast(({ context }) => hasType(context, 'arrival')) ??
       earlierDates.find(({ subject, context }) => subject === 'period' || hasType(context, 'from')))
     : earlierDates.at(-1);

@@ -2,7 +2,7 @@ import { addDays, type LocalDate } from '@shared/date';
 import { isRelativeDate } from '../mentions/dateMention';
 import { parseDateAt } from '../mentions/dates';
 import { MINUTES_PER_DAY, type TimeMention } from '../mentions/times';
-import { hasType, indexSpans } from '../token';
+import { hasType, indexSpans, type Span } from '../token';
 import { type Context } from './context';
 import { findStampTime } from './dateCues';
 import { findLatestCompleteDate, inferDateOrder, readDate, type DateReading } from './dateReadings';
@@ -58,6 +58,25 @@ function selectEntry(dates: PrintedDate[], end: number): PrintedDate[] {
   const ownEntry = entries.findLast(({ start }) => start < end) ?? entries[0];
   return dates.map((date) =>
     date.subject === 'entry' && date !== ownEntry ? { ...date, subject: 'otherEntry' } : date,
+  );
+}
+
+/** Of several dates in the procedure's sentence, only the nearest to its name is its own. */
+function selectSentenceDate(dates: PrintedDate[], procedure: Span | undefined): PrintedDate[] {
+  if (!procedure) return dates;
+  const measureDistance = ({ start, end }: Span): number =>
+    Math.max(start - procedure.end, procedure.start - end);
+  const [ownDate] = dates
+    .filter(({ subject }) => subject === 'procedureSentence')
+    .sort(
+      (first, second) =>
+        Number(first.isRelative) - Number(second.isRelative) ||
+        measureDistance(first) - measureDistance(second),
+    );
+  return dates.map((date) =>
+    date.subject === 'procedureSentence' && date !== ownDate
+      ? { ...date, subject: 'narrative' }
+      : date,
   );
 }
 
@@ -118,7 +137,7 @@ export function listPrintedDates(
       WRITING_DATE_SUBJECTS.includes(date.subject) ? { ...date, subject: 'narrative' } : date,
   );
   const timesByIndex = indexSpans(mentions.times);
-  return [...absoluteDates, ...relativeDates]
+  return selectSentenceDate([...absoluteDates, ...relativeDates], procedure)
     .sort((first, second) => first.start - second.start)
     .map((date) => {
       const stampTime = findStampTime(document.tokens, timesByIndex, date);

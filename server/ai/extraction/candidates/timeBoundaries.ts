@@ -1,6 +1,13 @@
 import { hasCue } from '../mentions/timingCues';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, isUnknownWord, skipBackward, type Token } from '../token';
+import {
+  hasType,
+  isCapitalized,
+  isLowerCase,
+  isUnknownWord,
+  skipBackward,
+  type Token,
+} from '../token';
 import { isLinkToken, isOnSameLine, namesOtherEvent } from './context';
 import type { TimedEvent } from './timedEvents';
 
@@ -45,11 +52,12 @@ function getStatedSide({ context }: TimedEvent): Side | undefined {
   return preposition && (preposition === 'from' ? 'start' : 'end');
 }
 
-function getImpliedSide(tokens: Token[], { start }: TimedEvent): Side | undefined {
-  const cue =
-    tokens[
-      skipBackward(tokens, start, 1, (token) => token.key === ':' || hasType(token, 'at')) - 1
-    ];
+/** Returns the index of the word before the time of `event`. */
+function findCueIndex(tokens: Token[], { start }: TimedEvent): number {
+  return skipBackward(tokens, start, 1, (token) => token.key === ':' || hasType(token, 'at')) - 1;
+}
+
+function getImpliedSide(cue: Token | undefined): Side | undefined {
   if (hasCue(cue, 'removal')) return 'end';
   const namesStep =
     hasCue(cue, 'insertion') || hasType(cue, 'procedureName', 'procedureAction', 'procedure');
@@ -63,23 +71,28 @@ function classifyBoundary(
   const { context } = event;
   if (namesOtherEvent(context)) return undefined;
   const side = getStatedSide(event);
+  const cueIndex = findCueIndex(tokens, event);
   if (!side) {
-    const impliedSide = getImpliedSide(tokens, event);
+    const impliedSide = getImpliedSide(tokens[cueIndex]);
     return impliedSide && { ...event, side: impliedSide, rank: RANKS.implied };
   }
   if (hasType(context, 'document', 'documentEvent')) return undefined;
   if (hasType(context, 'procedure')) return { ...event, side, rank: RANKS.procedure };
-  // "Tubus zavedený (začiatok)"
-  const isRemark = context.words.at(-1)?.key === ')' && hasType(context.words.at(-2), side);
+  // The cue is independent of the words before it in "Tubus zavedený (začiatok)", and after another column.
+  const isIndependent =
+    tokens[cueIndex]?.key === ')'
+      ? hasType(tokens[cueIndex - 1], side)
+      : isCapitalized(tokens[cueIndex]) && isLowerCase(tokens[cueIndex - 1]);
+  if (isIndependent) return { ...event, side, rank: RANKS.plain };
   const hasOtherSubject =
     kind === 'scan' &&
     (context.hasUnknownSubject ||
       (context.label?.hasUnknownWord && !hasType(context, 'otherLabel')));
-  if (hasOtherSubject && !isRemark) return undefined;
+  if (hasOtherSubject) return undefined;
   return {
     ...event,
     side,
-    rank: context.words.some(isQualifier) && !isRemark ? RANKS.qualified : RANKS.plain,
+    rank: context.words.some(isQualifier) ? RANKS.qualified : RANKS.plain,
   };
 }
 
@@ -121,11 +134,23 @@ function findAdjacentPair(
     )
       return false;
     if (statedBoundary) return statedBoundary === start || statedBoundary === end;
-    // "probe in 10:12, probe out 10:31" repeats an instrument. A bare "in" and "out" time the room.
-    const instrument = start.context.words.at(-2);
-    return instrument !== undefined && instrument.key === end.context.words.at(-2)?.key;
+    // "Probe in 10:12, out 10:31" names an instrument. A bare "in" and "out" time the room.
+    const [instrument, cue] = start.context.words.slice(-2);
+    return (
+      hasCue(cue, 'insertion') && (isUnknownWord(instrument) || hasType(instrument, 'modifier'))
+    );
   });
   return index === -1 ? [] : boundaries.slice(index, index + 2);
+}
+
+/** Of two nested intervals with equal evidence, the outer one is the anaesthesia. */
+function findInnerPair(starts: Boundary[], ends: Boundary[]): Boundary[] | undefined {
+  if (starts.length !== 2 || ends.length !== 2) return undefined;
+  const ordered = [...starts, ...ends].sort((first, second) => first.minutes - second.minutes);
+  const hasSameCue = starts[0]?.context.types.join() === starts[1]?.context.types.join();
+  return hasSameCue && ordered.slice(0, 2).every(({ side }) => side === 'start')
+    ? ordered.slice(1, 3)
+    : undefined;
 }
 
 /** Returns the `events` at which the procedure started and ended, as far as their words say so. */
@@ -137,9 +162,11 @@ export function findBoundaries(
   const boundaries = events
     .filter((event, index) => !continuesOtherEvent(tokens, event, events[index - 1]))
     .flatMap((event) => classifyBoundary(document, event) ?? []);
-  const [start] = selectHighestRanked(boundaries, 'start');
+  const starts = selectHighestRanked(boundaries, 'start');
+  const [start] = starts;
   const ends = selectHighestRanked(boundaries, 'end');
   const end = ends.findLast((event) => isOnSameLine(tokens, event, start)) ?? ends.at(-1);
-  const pair = start && end ? [] : findAdjacentPair(boundaries, start ?? end);
-  return { start: pair[0] ?? start, end: pair[1] ?? end };
+  const pair =
+    start && end ? findInnerPair(starts, ends) : findAdjacentPair(boundaries, start ?? end);
+  return { start: pair?.[0] ?? start, end: pair?.[1] ?? end };
 }

@@ -8,22 +8,29 @@ import { isInOperatingClause } from './dateCues';
 import { findBoundaries } from './timeBoundaries';
 import { listTimedEvents, type TimedEvent } from './timedEvents';
 
-const SCORES = { procedureTimes: 0.9, genericTimes: 0.8, bareRange: 0.7, none: 0 };
+const SCORES = {
+  procedureTimes: 0.9,
+  genericTimes: 0.8,
+  procedureClause: 0.72,
+  bareRange: 0.7,
+  none: 0,
+};
 const MAX_RANGE_GAP = 4;
 /** A longer interval that passes midnight or noon more probably comes from a misread time. */
 const MAX_WRAPPED_MINUTES = 10 * 60;
+const MAX_INTERVAL_MINUTES = 13 * 60;
 
 function createInterval(start: TimedEvent, end: TimedEvent, score: number): Candidate<number> {
   const period = start.isTwelveHour || end.isTwelveHour ? MINUTES_PER_HALF_DAY : MINUTES_PER_DAY;
   const difference = end.minutes - start.minutes;
   const value = (difference + 2 * MINUTES_PER_DAY) % period;
-  const isUnreliable = difference < 0 && value > MAX_WRAPPED_MINUTES;
+  const isUnreliable = value > (difference < 0 ? MAX_WRAPPED_MINUTES : MAX_INTERVAL_MINUTES);
   return { start: start.start, end: end.end, value, score, isUnreliable };
 }
 
 /** Returns whether nothing but their form says that the times of `interval` are the procedure's. */
 export function isBareRange(interval: Candidate<number>): boolean {
-  return interval.score <= SCORES.bareRange;
+  return interval.score <= SCORES.procedureClause;
 }
 
 /** A narrow table cell breaks "23:25-00:40" after the dash. */
@@ -61,7 +68,7 @@ function isRange(
     const secondLabel = labelsByIndex.get(second.start)?.label;
     const sharesLabel = secondLabel
       ? secondLabel === context.label
-      : hasType(context, 'time') && isOnSameLine(tokens, first, second);
+      : hasType(context, 'time', 'until') && isOnSameLine(tokens, first, second);
     return sharesLabel && !isSeries;
   }
   // "Start / end: 22:10 / 23:35"
@@ -70,7 +77,7 @@ function isRange(
   const isBetween = hasType(link, 'conjunction') && hasType(context, 'from');
   return (
     others.every((token) => hasType(token, 'until', 'stopWord')) &&
-    (link.key === '-' || hasType(link, 'until') || isBetween)
+    (['-', '>'].includes(link.key) || hasType(link, 'until') || isBetween)
   );
 }
 
@@ -90,7 +97,7 @@ function scoreRange(
   isInProcedureClause: boolean,
 ): number {
   if (namesOtherEvent(context)) return SCORES.none;
-  const unexplainedScore = isInProcedureClause ? SCORES.bareRange : SCORES.none;
+  const unexplainedScore = isInProcedureClause ? SCORES.procedureClause : SCORES.none;
   const timesStay =
     kind === 'scan' &&
     hasType(context, 'theatre', 'attendance') &&
@@ -100,10 +107,12 @@ function scoreRange(
   if (kind === 'voice' || hasType(context, 'operator') || context.types.at(-1) === 'time')
     return SCORES.genericTimes;
   const hasOtherSubject =
-    (context.hasUnknownWord && !hasType(context, 'procedureName')) ||
+    (context.hasUnknownWord && !hasType(context, 'procedureName', 'procedureAction')) ||
     hasType(context, 'otherLabel', 'otherStaff');
   if (hasOtherSubject) return unexplainedScore;
-  return hasType(context, 'time', 'date', 'from') ? SCORES.genericTimes : SCORES.bareRange;
+  return hasType(context, 'time', 'date', 'from')
+    ? SCORES.genericTimes
+    : Math.max(SCORES.bareRange, unexplainedScore);
 }
 
 /** Returns the minutes between the times at which the procedure started and ended. */

@@ -1,4 +1,10 @@
-import { createLocalDate, parseDate, parseMonthName, parseWeekdayName } from '@shared/date';
+import {
+  addDays,
+  createLocalDate,
+  parseDate,
+  parseMonthName,
+  parseWeekdayName,
+} from '@shared/date';
 import { hasType, joinTokens, scanSpans, skipForward, type Span, type Token } from '../token';
 import type { NormalizedText } from '../types';
 import { createMention, inferYear, type DateMention, type DateParser } from './dateMention';
@@ -7,6 +13,7 @@ import type { SourceDocument } from '../pairs/findPairs';
 import { hasCue } from './timingCues';
 
 const MAX_DATE_LENGTH = 5;
+const MAX_TABLE_LENGTH = 60;
 /** Excludes an abbreviation that is also a word: the Czech "pro". */
 function getMonthNumber(token: Token | undefined): number | null {
   return token && !hasType(token, 'reason', 'operator') ? parseMonthName(token.key) : null;
@@ -84,6 +91,19 @@ function startsDateField({ labelsByIndex }: SourceDocument, index: number): bool
   return value?.start === index && hasType(value.label, 'date') && !hasType(value.label, 'time');
 }
 
+/** Returns whether a date label stands before the number at `index`, or heads the first column above it. */
+function isUnderDateLabel(text: SourceDocument, index: number): boolean {
+  const { startsLine, key = '' } = text.tokens[index] ?? {};
+  if (!/^\d/.test(key)) return false;
+  const isFirstCell = (token: Token, cellIndex: number): boolean =>
+    token.startsLine && token.key.length === key.length && startsDateField(text, cellIndex);
+  const start = Math.max(0, index - (startsLine ? MAX_TABLE_LENGTH : 0));
+  return (
+    startsDateField(text, index) ||
+    text.tokens.slice(start, index).some((token, offset) => isFirstCell(token, start + offset))
+  );
+}
+
 /** Returns whether the number at `index` follows a word for a date, or starts the timestamp of a log line. */
 function hasDateCue(tokens: Token[], index: number): boolean {
   const cue = tokens[index - (tokens[index - 1]?.key === ':' ? 2 : 1)];
@@ -96,9 +116,8 @@ function hasDateCue(tokens: Token[], index: number): boolean {
   );
 }
 
-/** "230226" and "23 02 2026" are dates only under a label. */
+/** "23 2 2026", and under a label "230226". */
 const parseBoxedDate: DateParser = (text, start) => {
-  if (!startsDateField(text, start)) return undefined;
   const end = skipForward(
     text.tokens,
     start,
@@ -106,6 +125,8 @@ const parseBoxedDate: DateParser = (text, start) => {
     ({ key, startsCell }, index) => /^\d+$/.test(key) && (index === start || !startsCell),
   );
   const digits = joinTokens(text.tokens.slice(start, end));
+  if (!/^\d\d? \d\d? 20\d\d$|^20\d\d \d\d \d\d$/.test(digits) && !isUnderDateLabel(text, start))
+    return undefined;
   const readings = parseDate(digits.replace(/^(\d\d)(\d\d)(\d\d|20\d\d)$/, '$1 $2 $3'));
   return readings ? { start, end, readings, form: 'complete' } : undefined;
 };
@@ -115,7 +136,10 @@ const parseSlashedDayAndMonth: DateParser = (text, start) => {
   const { tokens, referenceDate } = text;
   const [, first, separator, second] =
     /^(\d\d?)([./])(\d\d?)$/.exec(tokens[start]?.key ?? '') ?? [];
-  if (!first || !(startsDateField(text, start) || (separator === '/' && hasDateCue(tokens, start))))
+  if (
+    !first ||
+    !(isUnderDateLabel(text, start) || (separator === '/' && hasDateCue(tokens, start)))
+  )
     return undefined;
   const dayFirst = inferYear(Number(second), Number(first), referenceDate) ?? null;
   const monthFirst = inferYear(Number(first), Number(second), referenceDate) ?? null;
@@ -155,7 +179,21 @@ const parseMonthThenDay: DateParser = (text, start) => {
   return createDayAndMonth(text, { start, end: dayIndex + 1 }, month, day);
 };
 
+/** A night belongs to its first day: "16./17.3.2026", "zo 16. na 17.3.2026". */
+const parseNight: DateParser = (text, start) => {
+  const linkIndex = skipForward(text.tokens, start + 1, 1, ({ key }) => key === '.');
+  const [day, link] = [text.tokens[start], text.tokens[linkIndex]];
+  if (!day?.value || !(['/', '-'].includes(link?.key ?? '') || hasType(link, 'towardHour')))
+    return undefined;
+  const nextDay = parseCompleteDate(text, linkIndex + 1);
+  const date = nextDay?.readings.dayFirst && addDays(nextDay.readings.dayFirst, -1);
+  return date && Number(date.slice(8)) === day.value
+    ? createMention({ start, end: nextDay.end }, date, 'complete')
+    : undefined;
+};
+
 const PARSERS = [
+  parseNight,
   parseCompleteDate,
   parseBoxedDate,
   parseCompactDayAndMonth,

@@ -86,6 +86,8 @@ export interface TimingCues {
   removal: PhraseList;
   /** Stands for the procedure in a caption: "Session". */
   procedureNoun: PhraseList;
+  /** A test or a formality on an earlier day. */
+  workup: PhraseList;
   /** Asks for the procedure, usually on its day. */
   request: PhraseList;
   /** Starts a later statement that overrides the fields above it. */

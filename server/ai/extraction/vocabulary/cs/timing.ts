@@ -79,10 +79,12 @@ export const timingCues: TimingCues = {
   noteHeading: `vizita, konzilium, událost, konziliár*, amb, ambulan*`,
   approximation: `asi, cca, přibližně, zhruba, skoro, téměř, necel*, přesně, jen, pouze`,
   withinDuration: `za`,
-  completion: `hotovo, hotovi, hotov, hotová, hotové, zvládl*, stihl*`,
+  completion: `hotovo, hotovi, hotov, hotová, hotové, zvládl*, stihl*, všem`,
   insertion: `zavedení, zaveden, zavedena, vložení, dovnitř`,
   removal: `vytažen*, ven, ex, fixace, fixován*, krytí, obvaz`,
   procedureNoun: `aplikace, sezení, porod, studie, úkon, odběr, implantováno, aplikováno`,
   request: `žádost, žádá, požadavek, dotaz`,
   amendment: `dodatek, oprava`,
+  workup: `uz, mamografie, laboratoř, souhlas*, předanest*, komise, biometrie, stimulace, cytologie,
+    srovnání, srovnávací, zjištěn*, vyrobeno`,
 };

@@ -83,10 +83,12 @@ export const timingCues: TimingCues = {
   noteHeading: `vizita, konzílium, udalosť, konziliár*, amb, ambulan*`,
   approximation: `asi, cca, približne, zhruba, skoro, takmer, necel*, vyše, presne, len, iba`,
   withinDuration: `za`,
-  completion: `hotovo, hotoví, hotová, hotové, zvládl*, stihl*`,
+  completion: `hotovo, hotoví, hotová, hotové, zvládl*, stihl*, všetkom`,
   insertion: `zavedenie, zavedenia, zavedený, zavedená, vloženie, vloženia, dnu`,
   removal: `vytiahnut*, von, ex, fixácia, fixovan*, krytie, obväz`,
   procedureNoun: `aplikácia, sedenie, pôrod, štúdia, úkon, odber, implantované, aplikované`,
   request: `žiadosť, žiada, požiadavka`,
   amendment: `dodatok, oprava`,
+  workup: `mr, usg, sono, mmg, mamografia, opg, lab, laboratórium, súhlas*, pm, tp, predanest*,
+    indikačn*, komisi*, biometria, ovitrelle, hcg, tia, stimuláci*, cytológia, zisten*, predoper*`,
 };
