@@ -63,8 +63,16 @@ export function isUpperCase(token: Token | undefined): boolean {
   return isCapitalized(token) && !/\p{Ll}/u.test(token?.text ?? '');
 }
 
-export function isNumericDate(token: Token): boolean {
-  return /^\d+[./]\d+[./]\d/.test(token.key);
+export function isTitleCase(token: Token | undefined): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(token?.text ?? '');
+}
+
+export function isNumericDate(token: Token | undefined): boolean {
+  return /^\d+[./]\d+[./]\d/.test(token?.key ?? '');
+}
+
+export function getEndColumn(token: Token | undefined): number {
+  return token ? token.column + token.text.length : 0;
 }
 
 export function isClauseSeparator(token: Token | undefined): boolean {
@@ -169,6 +177,11 @@ export function mergeSpans(
     };
   }
   return merged.filter((token) => token !== undefined);
+}
+
+export function groupLines(tokens: Token[]): Token[][] {
+  const lines = splitSpan(tokens, { start: 0, end: tokens.length }, ({ startsLine }) => startsLine);
+  return lines.map((line) => sliceSpan(tokens, line));
 }
 
 /** Splits `span` before each token for which `startsPart` holds. */

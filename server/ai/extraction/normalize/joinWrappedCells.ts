@@ -6,6 +6,7 @@ import { MAX_COLUMN_COUNT, isAligned } from '../pairs/tables';
 import { MID_LINE, hasType, isLowerCase, type Token } from '../token';
 import { continuesLabel, scoreContinuation, isFieldValue, isDateOrTime } from './scoreContinuation';
 import { splitSegments, type Segment } from './segments';
+import { splitMergedColumns } from './splitMergedColumns';
 
 /** Two adjacent lines. */
 interface Rows {
@@ -153,10 +154,16 @@ export function joinWrappedCells(tokens: Token[], lexicon: Lexicon): Token[] {
   let upperRow: Segment[] = [];
   let followsColumns = false;
   const remainders = lines.map(({ start, cells }, rowIndex) => {
-    const lowerRow = splitSegments(tokens, lines, rowIndex);
+    const lowerRow = splitMergedColumns(upperRow, splitSegments(tokens, lines, rowIndex));
+    // In running text, a label at the end of a line has its value on the next.
+    const isRunningText =
+      upperRow.at(-1)?.partner === 'below' &&
+      upperRow.at(-1)?.value.length === 0 &&
+      !upperRow.at(-1)?.followsGap;
     const isNarrow = (lowerRow[0]?.lineLengths[0] ?? 0) <= MAX_CELL_LENGTH;
     const canContinue =
-      (cells.length > 1 || (followsColumns && isNarrow)) &&
+      (lowerRow.slice(1).some(({ followsGap }) => followsGap) ||
+        (!isRunningText && (cells.length > 1 || (followsColumns && isNarrow)))) &&
       tokens[start]?.lineIndex === (tokens[start - 1]?.lineIndex ?? 0) + 1 &&
       Math.max(lowerRow.length, upperRow.length) <= MAX_COLUMN_COUNT &&
       !isDateOrTime(tokens[start]);
@@ -165,9 +172,7 @@ export function joinWrappedCells(tokens: Token[], lexicon: Lexicon): Token[] {
       (lower, index) => owners[index] && appendSegment(owners[index], lower, lexicon),
     );
     upperRow = lowerRow.map((lower, index) => owners[index] ?? lower);
-    // In running text, a label at the end of a line has its value on the next.
-    const isRunningText = lowerRow.at(-1)?.partner === 'below' && !lowerRow.at(-1)?.followsGap;
-    followsColumns = (lowerRow.length > 1 && !isRunningText) || owners.length > 0;
+    followsColumns = lowerRow.length > 1 || owners.length > 0;
     return {
       segments: lowerRow.filter((_, index) => !owners[index]),
       isPartial: owners.length > 0,

@@ -102,7 +102,8 @@ function splitsLabel({ before, after }: LineBreak): boolean {
     isLabelEnd &&
     isLabelWord(last) &&
     (isUnfinished
-      ? first?.followsFullLine === true || hasType(last, 'preposition')
+      ? (first?.followsFullLine === true || hasType(last, 'preposition')) &&
+        (!hasType(last, 'preposition', 'conjunction') || isLabelWord(before.at(-2)))
       : first?.kind === 'punctuation')
   );
 }

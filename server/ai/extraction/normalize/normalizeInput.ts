@@ -2,18 +2,32 @@ import { LEXICONS } from '../lexicon/lexicon';
 import type { ExtractionInput, NormalizedText } from '../types';
 import { cleanSpeech } from './cleanSpeech';
 import { detectLanguage } from './detectLanguage';
+import { joinSplitWords } from './joinSplitWords';
 import { joinWrappedCells } from './joinWrappedCells';
 import { joinWrappedLines } from './joinWrappedLines';
+import { moveCaptions } from './moveCaptions';
 import { repairText } from './repairText';
-import { joinSplitLabels, repairMisreadWords, splitMergedWords } from './repairWords';
-import { restoreColons } from './restoreColons';
+import { repairMisreadWords, splitMergedWords } from './repairWords';
+import { restoreColons, restoreDictatedColons } from './restoreColons';
 import { restoreColumnGaps } from './restoreColumnGaps';
 import { restoreCroppedLabels } from './restoreCroppedLabels';
+import { separateFields } from './separateFields';
 import { tagNumbers } from './tagNumbers';
 import { tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
 import { tokenizeText } from './tokenize';
 
-const WORD_REPAIRS = [restoreCroppedLabels, joinSplitLabels, repairMisreadWords, splitMergedWords];
+const WORD_REPAIRS = [restoreCroppedLabels, joinSplitWords, repairMisreadWords, splitMergedWords];
+
+/** These need the vocabulary types. */
+const LAYOUT_REPAIRS = [
+  restoreColons,
+  restoreDictatedColons,
+  moveCaptions,
+  restoreColumnGaps,
+  separateFields,
+  joinWrappedCells,
+  joinWrappedLines,
+];
 
 /** Turns the input into tokens that carry their vocabulary types and numeric values. */
 export function normalizeInput(input: ExtractionInput): NormalizedText {
@@ -33,7 +47,6 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
   tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
   tokens = tagAcronyms(tokens, lexicon, isSpeech);
   tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(tokens, lexicon);
-  if (!isSpeech)
-    tokens = joinWrappedLines(joinWrappedCells(restoreColumnGaps(restoreColons(tokens)), lexicon));
+  if (!isSpeech) tokens = LAYOUT_REPAIRS.reduce((words, repair) => repair(words, lexicon), tokens);
   return { tokens, kind, language, referenceDate };
 }

@@ -54,7 +54,10 @@ function removeLetterSpacing(run: string): string {
 }
 
 const WRAP_REPAIRS: Repair[] = [
-  [/(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})|(?<=\p{Lu}{3})-\n(?=\p{Lu}{2})/gu, () => ''],
+  [
+    /(?<=\p{Ll}{2})-\n {0,40}(?=\p{Ll}{2})(?!.{1,40} {3})|(?<=\p{Lu}{3})-\n(?=\p{Lu}{2})/gu,
+    () => '',
+  ],
   [/(?<=\p{Ll}{2}-)\n {0,40}(?=\p{Lu}\p{Ll}{1,20}(?![\p{L}:]))/gu, () => ''],
   // A date that wraps after its day or month.
   [/(?<=: \p{Lu}\p{Ll}{2,9})\n(?=\d\d?, 20\d\d)/gu, () => ' '],
@@ -72,6 +75,19 @@ const OCR_REPAIRS: Repair[] = [
     /(?<=min[.):]{0,2} {1,9})\d {1,3}\d {1,3}\d(?!\d)|(?<= )[01] {1,3}\d {1,3}\d(?= {1,6}min)/g,
     (run) => run.replaceAll(' ', ''),
   ],
+  [
+    /(?<![\d.,] {0,3})([0-3]) (\d) {1,3}([01]) (\d) {1,3}(2) (\d)(?! {0,3}\d\b|\d)/g,
+    (run) => run.replaceAll(' ', '').replace(/(..)(..)/, '$1.$2.'),
+  ],
+  // One part of a date in each box.
+  [
+    /(?<![\d.,:/-])([0-3]\d) {1,2}(0\d|1[0-2]) {1,2}(20[1-3]\d)(?![\d.:])/g,
+    (_, day, month, year) => `${day}.${month}.${year}`,
+  ],
+  [
+    /(?<![\d.,:/-] ?)(20[1-3]\d) (0\d|1[0-2]) ([0-3]\d)(?![\d.:])/g,
+    (_, year, month, day) => `${year}-${month}-${day}`,
+  ],
   [/(?<!\S)\S(?: {1,3}\S:?(?!\S)){2,120}/g, removeLetterSpacing],
   // Dot leaders, rules and emphasis.
   [/\.(?:[, ]{0,2}\.){2,80}|\.\.(?= ?:)|(?<=\p{Lu})\.\.|_{2,}|[-=]{3,}|\*{2,}/gu, () => COLUMN_GAP],
@@ -84,10 +100,10 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<!\S)\S{0,8}~~\S{0,8}(?!\S)/g, () => ''],
   [/\b0(?=[FN] |'[A-Z][a-z])/g, () => 'O'],
   // A DICOM name: "NOVAK^JAN^MUDr.".
-  [/(?<=\p{L})\^{1,3}(?=\p{L})|(?<=\p{L}{3}:)(?=[\dOl][\dO.])/gu, () => ' '],
+  [/(?<=\p{L})\^{1,3}(?=\p{L})|(?<=\p{L}{3}:)(?=[\dOl][\dOl.])/gu, () => ' '],
   // Lost spaces: "DrPell", "MUDr.JanaMalá", "start13:48".
   [
-    /(?<=\b(?:Dr|Mr|Mrs|Ms|Miss|Prof))(?=\p{Lu}[\p{Ll}.])(?!Sc\b)|(?<=\p{Ll}{2})(?=\d\d?[:.]\d\d?[\d.])/gu,
+    /(?<=\b(?:Dr|Mr|Mrs|Ms|Miss|Prof))(?=\p{Lu}[\p{Ll}.])(?!Sc\b)|(?<=\p{Ll}{2})(?=\d\d?[:./]\d\d?[\d./])/gu,
     () => ' ',
   ],
   [/(?<=Dr\.? ?\p{Lu}\p{Ll}{2,12})(?<!Mac|Fitz|Van|Del)(?=\p{Lu}\p{Ll})/gu, () => ' '],
@@ -117,7 +133,7 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<=\b[Dd])l(?=agn)/g, () => 'i'],
   [/(?<![\p{L}'])l(?=[nms][bcdfgjptv]\p{Ll}{3})|(?<=\d\. )l(?=\. 20\d\d)/gu, () => 'I'],
   [/(?<= )(?:lll?|l[VX]|Vlll?)(?=[., ])/g, (numeral) => numeral.replaceAll('l', 'I')],
-  [/l'(?=[aou]\p{Ll})/gu, () => 'ľ'],
+  [/(?:l|(?<=\p{Ll})1)'(?=[aou]\p{Ll}|(?<=\p{Ll}..)a\b)/gu, () => 'ľ'],
   [/(?<=\p{L}),(?=:)/gu, () => '.'],
   [/(?<=\p{L}) (?=\.:)/gu, () => ''],
   [/(?<=\bMUD[rR]),(?= \p{Lu}\p{Ll})/gu, () => '.'],
@@ -147,6 +163,10 @@ const DATE_REPAIRS: Repair[] = [
   ],
   [/(?<=\d{4}-\d\d-\d\d)T(?=\d\d:)/g, () => ' '],
   [/\b(20[1-3]\d)(0[1-9]|1[0-2])([0-3]\d)\b/g, (_, year, month, day) => `${year}-${month}-${day}`],
+  [
+    /(?<=\d\.?)(?=\p{L}{4,9} ?20\d\d\b)(?!(?:st|nd|rd|th))|(?<=\d\.? ?\p{L}{4,9})(?=20\d\d\b)|(?<=\b(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)|day)(?=\d)/gu,
+    () => ' ',
+  ],
   [/\b(\d\d)([A-Za-z]{3})((?:20)?\d\d)\b/g, (_, day, month, year) => `${day} ${month} ${year}`],
   [
     /(?<![\d.,:/-])\d\d? ?([/-]) ?\d\d? ?\1 ?(?:20)?\d\d(?![\d:/-])/g,

@@ -1,7 +1,8 @@
+import { parseMonthName } from '@shared/date';
 import type { Lexicon } from '../lexicon/lexicon';
 import { toKey } from '../lexicon/phraseList';
 import { isLabelKeyword } from '../pairs/label';
-import { MID_LINE, hasType, isLowerCase, mergeSpans, scanSpans, type Token } from '../token';
+import { MID_LINE, hasType, type Token } from '../token';
 
 const MAX_WORD_LENGTH = 30;
 const MIN_PART_LENGTH = 3;
@@ -32,24 +33,11 @@ function listRespellings(word: string): string[] {
 export function repairMisreadWords(tokens: Token[], { phrases }: Lexicon): Token[] {
   return tokens.map((token) => {
     const respellings = token.text.length > MAX_WORD_LENGTH ? [] : listRespellings(token.text);
-    if (respellings.length === 0 || phrases.hasWord(token.key)) return token;
-    const text = respellings.find((respelling) => phrases.hasWord(toKey(respelling)));
+    const isKnown = (key: string): boolean => phrases.hasWord(key) || parseMonthName(key) !== null;
+    if (respellings.length === 0 || isKnown(token.key)) return token;
+    const text = respellings.find((respelling) => isKnown(toKey(respelling)));
     return text ? { ...token, text, key: toKey(text) } : token;
   });
-}
-
-/** Joins a label word that OCR split in two: "Diagnos is:". */
-export function joinSplitLabels(tokens: Token[], { labelWords }: Lexicon): Token[] {
-  const matches = scanSpans(tokens, (start) => {
-    const [first, second] = [tokens[start], tokens[start + 1]];
-    if (!first || !second || second.startsCell || !labelWords.has(first.key + second.key))
-      return undefined;
-    const properties = { key: first.key + second.key, text: first.text + second.text };
-    const precedesColon = tokens.slice(start + 2, start + 4).some(({ key }) => key === ':');
-    const isSplit = precedesColon && isLowerCase(second) && /^\p{L}+$/u.test(properties.text);
-    return isSplit ? { start, end: start + 2, properties } : undefined;
-  });
-  return mergeSpans(tokens, matches);
 }
 
 function isTermBoundary(first: string, second: string, { phrases }: Lexicon): boolean {
@@ -66,7 +54,7 @@ function segmentKey(key: string, lexicon: Lexicon): string[] {
   if (
     key.length > MAX_WORD_LENGTH ||
     phrases.getListedTypes(key).length > 0 ||
-    /^p(?:re|ost)/.test(key)
+    /^p(?:re|ost)(?!.*diagnosis)/.test(key)
   )
     return [];
   const isKeyword = (part: string): boolean =>
@@ -91,14 +79,29 @@ function segmentKey(key: string, lexicon: Lexicon): string[] {
   return [];
 }
 
+/** Returns the keys of a label word and of the capitalized word that is merged with it. */
+function splitAtCapital({ key, text }: Token, { phrases }: Lexicon): string[] | undefined {
+  const length = /^\p{L}\p{Ll}{3,}(?=\p{Lu})/u.exec(text)?.[0].length;
+  const isLabel = length && isLabelKeyword({ types: phrases.getTypes(key.slice(0, length)) });
+  return isLabel ? [key.slice(0, length), key.slice(length)] : undefined;
+}
+
 /** Splits known words that OCR merged: "Surgerystart", "Knifetoskin", "drenážpravej". */
 export function splitMergedWords(tokens: Token[], lexicon: Lexicon): Token[] {
   return tokens.flatMap((token): Token[] => {
-    const keys = token.key.length === token.text.length ? segmentKey(token.key, lexicon) : [];
+    const keys =
+      token.key.length === token.text.replace(/\.$/, '').length
+        ? (splitAtCapital(token, lexicon) ??
+          (token.text.endsWith('.') ? [] : segmentKey(token.key, lexicon)))
+        : [];
     if (keys.length === 0) return [token];
     return keys.map((key, index) => {
       const offset = keys.slice(0, index).join('').length;
-      const part = { ...token, key, text: token.text.slice(offset, offset + key.length) };
+      const part = {
+        ...token,
+        key,
+        text: token.text.slice(offset, index < keys.length - 1 ? offset + key.length : undefined),
+      };
       return index === 0
         ? part
         : { ...part, ...MID_LINE, separator: ' ', column: token.column + offset };

@@ -1,24 +1,64 @@
-import { isLabelWord } from '../pairs/label';
-import { hasType, isCapitalized, skipBackward, type Token } from '../token';
-import type { TermType } from '../vocabulary/types';
+import { capitalizeText } from '@shared/text';
+import { FIELD_TYPES, isLabelWord } from '../pairs/label';
+import {
+  hasType,
+  indexSpans,
+  isCapitalized,
+  isLowerCase,
+  MID_LINE,
+  scanSpans,
+  skipBackward,
+  type Token,
+} from '../token';
 
 const MAX_LABEL_LENGTH = 4;
-const FIELD_TYPES: TermType[] = [
-  'date',
-  'time',
-  'duration',
-  'start',
-  'end',
-  'procedure',
-  'diagnosis',
-  'indication',
-  'secondary',
-  'operator',
-  'doctor',
-  'assistant',
-  'anaesthetist',
-  'otherStaff',
-];
+const MAX_DICTATED_VALUE_LENGTH = 14;
+
+export function createColon(label: Token): Token {
+  return {
+    ...label,
+    ...MID_LINE,
+    kind: 'punctuation',
+    text: ':',
+    key: ':',
+    separator: '',
+    types: [],
+  };
+}
+
+/** Adds the colons that speech recognition omits: "postop diagnosis hernia procedure mesh repair". */
+export function restoreDictatedColons(tokens: Token[]): Token[] {
+  let lastLabelIndex = -Infinity;
+  const labels = scanSpans(tokens, (start) => {
+    const isDiagnosis =
+      hasType(tokens[start], 'preoperative', 'postoperative') &&
+      hasType(tokens[start + 1], 'diagnosis');
+    const isNextLabel =
+      hasType(tokens[start], 'dictatedLabel') &&
+      start - lastLabelIndex <= MAX_DICTATED_VALUE_LENGTH;
+    const end = start + (isDiagnosis ? 2 : 1);
+    const next = tokens[end];
+    const isInSentence =
+      hasType(tokens[start - 1], 'article', 'preposition', 'companion') ||
+      (hasType(next, 'narrative', 'preposition') && !hasType(tokens[start], 'assistant'));
+    const lacksDelimiter = next?.kind === 'word' && (next.startsLine || !next.startsCell);
+    if (
+      !(isDiagnosis || isNextLabel) ||
+      !isLowerCase(tokens[start]) ||
+      isInSentence ||
+      !lacksDelimiter
+    )
+      return undefined;
+    lastLabelIndex = start;
+    return { start, end };
+  });
+  const labelsByIndex = indexSpans(labels);
+  return tokens.flatMap((token, index) => {
+    const label = labelsByIndex.get(index);
+    const word = label?.start === index ? { ...token, text: capitalizeText(token.text) } : token;
+    return label?.end === index + 1 ? [word, createColon(word)] : [word];
+  });
+}
 
 /** Replaces each period or semicolon that OCR read for the colon of a label. */
 export function restoreColons(tokens: Token[]): Token[] {

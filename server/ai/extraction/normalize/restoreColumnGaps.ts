@@ -1,4 +1,4 @@
-import { isLabelKeyword } from '../pairs/label';
+import { createLabel, isClinicalCategory, isLabelKeyword } from '../pairs/label';
 import {
   hasType,
   isCapitalized,
@@ -17,7 +17,9 @@ const QUANTITY = /^\d+[.:/-]\d/;
 /** "Procedure Date" and "Start Time" are one heading each. */
 function startsHeading(token: Token, previous: Token | undefined): boolean {
   const continuesHeading =
-    hasType(previous, 'labelFiller', 'preoperative', 'postoperative', 'planned', 'secondary') ||
+    hasType(previous, 'labelFiller') ||
+    (hasType(previous, 'preoperative', 'postoperative', 'planned', 'secondary') &&
+      /^\p{Lu}\S*$/u.test(previous?.text ?? '')) ||
     hasType(token, 'document') ||
     (/^(?:Date|Time|Name|Performed|Details|By)$/.test(token.text) &&
       hasType(previous, 'procedure', 'start', 'end', 'patient', 'performed'));
@@ -54,7 +56,7 @@ function splitHeadings(tokens: Token[], line: Span): Span[] {
   return labelCount >= Math.max(minCount, MIN_LABELLED_SHARE * headings.length) ? headings : [];
 }
 
-function startsValue(token: Token, previous: Token | undefined): boolean {
+function startsValue(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
   if (
     !previous ||
     token.separator !== ' ' ||
@@ -70,7 +72,8 @@ function startsValue(token: Token, previous: Token | undefined): boolean {
   return (
     hasType(token, 'title') ||
     (isLowerCase(previous) &&
-      /^\p{Lu}\p{Ll}/u.test(token.text) &&
+      (/^\p{Lu}\p{Ll}/u.test(token.text) ||
+        (isUpperCase(token) && isLowerCase(next) && hasType(next, 'procedureName'))) &&
       !hasType(previous, 'preposition')) ||
     (token.kind === 'number' && isCapitalized(previous))
   );
@@ -84,8 +87,22 @@ export function restoreColumnGaps(tokens: Token[]): Token[] {
       const [headings, row] = [splitHeadings(tokens, line), lines[lineIndex + 1]];
       if (headings.length === 0 || !row || sliceSpan(tokens, row).some(({ key }) => key === ':'))
         return [];
-      const cells = splitSpan(tokens, row, (token, index) => startsValue(token, tokens[index - 1]));
-      return cells.length > 1 ? [...headings, ...cells].map(({ start }) => start) : [];
+      const cells = splitSpan(tokens, row, (token, index) =>
+        startsValue(token, tokens[index - 1], tokens[index + 1]),
+      );
+      const areClinical =
+        headings.length === 2 &&
+        headings.every((heading) =>
+          isClinicalCategory(createLabel(tokens, heading, true).category),
+        );
+      return cells.length > 1 ||
+        (areClinical &&
+          !isUpperCase(tokens[line.start]) &&
+          !sliceSpan(tokens, line).every(isCapitalized)) ||
+        (areClinical &&
+          new Set(headings.map((heading) => createLabel(tokens, heading, true).category)).size > 1)
+        ? [...headings, ...cells].map(({ start }) => start)
+        : [];
     }),
   );
   return tokens.map((token, index) =>

@@ -2,7 +2,7 @@ import { isGivenName } from '@shared/redaction';
 import { isNameWord } from '../mentions/people';
 import { isAdjective } from '../morphology/adjectives';
 import { isLabelWord } from '../pairs/label';
-import { isIncomplete, isListMarker, namesTerm } from '../pairs/valueItems';
+import { isClinicalWord, isIncomplete, isListMarker, namesTerm } from '../pairs/valueItems';
 import { hasType, isCapitalized, isLowerCase, type Token } from '../token';
 import type { Segment } from './segments';
 
@@ -31,25 +31,23 @@ const SCORES = {
 const LENGTH_BONUS = 0.01;
 const MIN_COLUMN_WIDTH = 12;
 const MAX_COLUMN_WIDTH = 75;
-const CLINICAL_TYPES = [
-  'procedureName',
-  'procedureAction',
-  'condition',
-  'modifier',
-  'laterality',
-] as const;
 
 export function isDateOrTime(token: Token | undefined): boolean {
   return /^\d+(?:[./-]\d+[./-]|[:.]\d\d)/.test(token?.text ?? '');
 }
 
 function hasClinicalWord({ value }: Segment): boolean {
-  return value.some((word) => hasType(word, ...CLINICAL_TYPES));
+  return value.some(isClinicalWord);
 }
 
 /** Returns whether `upper` and `lower` together can state a name, a procedure or a diagnosis. */
 export function isFieldValue(upper: Segment, lower: Segment): boolean {
-  if (upper.category) return upper.category !== 'other' || continuesLabel(upper, lower);
+  if (upper.category)
+    return (
+      upper.category !== 'other' ||
+      (upper.isInTable && hasClinicalWord(upper)) ||
+      continuesLabel(upper, lower)
+    );
   return (
     hasType(upper.value[0], 'title') ||
     hasClinicalWord(upper) ||
@@ -67,7 +65,8 @@ export function continuesLabel(upper: Segment, lower: Segment): boolean {
     upper.label.at(-1)?.key !== ':' &&
     (upper.category === 'other' || lower.category !== 'timing') &&
     isLowerCase(words[0]) &&
-    words.every((word) => isLabelWord(word) || word.key === ':' || hasType(word, 'minuteUnit'))
+    (words.at(-1)?.key === ':' ||
+      words.every((word) => isLabelWord(word) || hasType(word, 'minuteUnit')))
   );
 }
 
@@ -150,7 +149,7 @@ export function scoreContinuation(
   if (category === 'timing' || isQuantity) {
     const isRest =
       (value.length > 1 && value.at(-1)?.key === '-') || /^20\d\d$/.test(lower.value[0]?.key ?? '');
-    return isRest && upper.isInTable ? SCORES.incomplete : SCORES.impossible;
+    return isRest && (upper.isInTable || isInWrappedRow) ? SCORES.incomplete : SCORES.impossible;
   }
   return scoreText(upper, lower, isInWrappedRow);
 }

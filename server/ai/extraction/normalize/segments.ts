@@ -1,7 +1,17 @@
 import { createLabel, isLabelWord, type Label, type LabelCategory } from '../pairs/label';
-import type { Line } from '../pairs/lines';
+import { startsWithLabel, type Line } from '../pairs/lines';
 import { hasValueBelow, isHeaderRow, readHeaderRow } from '../pairs/tables';
-import { joinTokens, sliceSpan, splitSpan, type Token } from '../token';
+import {
+  getEndColumn,
+  isCapitalized,
+  isLowerCase,
+  isNumericDate,
+  joinTokens,
+  sliceSpan,
+  splitSpan,
+  type Span,
+  type Token,
+} from '../token';
 
 /** The part of a line that lies in one column: a label, a value, or both. */
 export interface Segment {
@@ -24,7 +34,7 @@ function followsGap(tokens: Token[], index: number): boolean {
     !previous ||
     !token ||
     token.startsLine ||
-    (token.startsCell && token.column > previous.column + previous.text.length + 1)
+    (token.startsCell && token.column > getEndColumn(previous) + 1)
   );
 }
 
@@ -32,8 +42,25 @@ function followsGap(tokens: Token[], index: number): boolean {
 export function splitSegments(tokens: Token[], lines: Line[], rowIndex: number): Segment[] {
   const line = lines[rowIndex];
   if (!line) return [];
-  const labelsByStart = new Map(line.labels.map((label) => [label.start, label]));
-  const isHeader = isHeaderRow(tokens, lines, rowIndex);
+  const labelsByStart = new Map(
+    line.labels
+      .filter(
+        ({ start }) =>
+          !isNumericDate(tokens[line.start]) ||
+          line.cells.length < 4 ||
+          !isLowerCase(tokens[start]),
+      )
+      .map((label) => [label.start, label]),
+  );
+  const nextLine = lines[rowIndex + 1];
+  const isHeader =
+    isHeaderRow(tokens, lines, rowIndex) && (line.cells.length > 2 || nextLine?.cells.length !== 1);
+  const labelBelow = nextLine && startsWithLabel(nextLine) ? nextLine.labels[0] : undefined;
+  const hasLabelRestBelow =
+    labelBelow &&
+    isLowerCase(tokens[labelBelow.start]) &&
+    tokens[labelBelow.end - 1]?.key === ':' &&
+    isCapitalized(tokens[line.start]);
   const tableCells = readHeaderRow(tokens, lines, rowIndex - 1);
   const locatePartner = (
     span: Span,
@@ -58,7 +85,8 @@ export function splitSegments(tokens: Token[], lines: Line[], rowIndex: number):
     const isLabelStart =
       span.start === line.start &&
       span.end < line.end &&
-      sliceSpan(tokens, span).every(isLabelWord);
+      (sliceSpan(tokens, span).every(isLabelWord) ||
+        (hasLabelRestBelow && span.end === span.start + 1));
     const label =
       labelsByStart.get(span.start) ?? (isLabelStart ? createLabel(tokens, span, true) : undefined);
     const heading = tableCells.find(({ value }) => value.start === span.start)?.label;

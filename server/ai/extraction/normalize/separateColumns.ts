@@ -13,6 +13,7 @@ const MAX_LABEL_WORD_COUNT = 4;
 const MIN_CONTENT_WORD_LENGTH = 5;
 const MIN_WRAPPED_CELL_LENGTH = 14;
 const MAX_LEFT_CELL_LENGTH = 36;
+const MAX_WRAPPED_ROW_COUNT = 4;
 
 export function isBareLabel(cell: string): boolean {
   const words = splitWords(cell.replace(/\(.{0,30}\)$/, ''));
@@ -80,6 +81,14 @@ function readsDownward(rows: Row[]): boolean {
   return downwardRows.length > rows.filter(isLabelAndValue).length;
 }
 
+function isWrappedTableRow(lineAbove: string, rows: Row[]): boolean {
+  return (
+    lineAbove.trim().split(CELL_GAP).length > 2 &&
+    !rows.flat().some(startsField) &&
+    rows.length <= MAX_WRAPPED_ROW_COUNT
+  );
+}
+
 /** Puts the right column of each two-column passage below its left column. */
 export function separateColumns(text: string): string {
   const lines = text.split('\n');
@@ -92,7 +101,7 @@ export function separateColumns(text: string): string {
     rows.length = rows.findLastIndex(([, right]) => right !== '') + 1;
     const end = start + Math.max(1, rows.length);
     passages.push(
-      readsDownward(rows)
+      readsDownward(rows) && !isWrappedTableRow(lines[start - 1] ?? '', rows)
         ? [...rows.map(([left]) => left), ...rows.map(([, right]) => right)].filter(Boolean)
         : lines.slice(start, end),
     );

@@ -12,10 +12,18 @@ import {
   sliceSpan,
   type Token,
 } from '../token';
-import { createLabel, isLabelKeyword, isLabelWord, skipQualifier, type Label } from './label';
-import { isNarrative } from './valueItems';
+import {
+  createLabel,
+  isClinicalCategory,
+  isLabelKeyword,
+  isLabelWord,
+  skipQualifier,
+  type Label,
+} from './label';
+import { isClinicalWord, isNarrative, namesTerm } from './valueItems';
 
 const MAX_LABEL_LENGTH = 7;
+const MAX_DESCRIPTIVE_LENGTH = 4;
 const MAX_REMARK_LENGTH = 6;
 const MAX_LINE_LENGTH = 24;
 const MAX_UNKNOWN_LABEL_LENGTH = 3;
@@ -171,7 +179,12 @@ function isPrepositionLabel(tokens: Token[], index: number): boolean {
   return (
     (hasType(token, 'from') ||
       (hasType(token, 'until') && hasType(tokens[index - 1], 'from')) ||
-      (hasType(token, 'until', 'agentMarker', 'reason', 'minuteUnit') && isCapitalized(token))) &&
+      (hasType(token, 'until', 'agentMarker', 'reason', 'minuteUnit') &&
+        (isCapitalized(token) ||
+          (isLowerCase(tokens[index - 1]) &&
+            tokens[index - 1]?.startsCell === true &&
+            isLabelWord(tokens[index - 1]) &&
+            !token?.startsLine)))) &&
     token?.startsCell === true &&
     tokens[skipForward(tokens, index + 1, 1, ({ key }) => key === '.')]?.startsCell === true
   );
@@ -189,6 +202,53 @@ function continuesSentence(tokens: Token[], start: number): boolean {
       (isNarrative(line.filter(({ kind }) => kind === 'word')) ||
         line.some((token, index) => token.key === '.' && isCapitalized(line[index + 1]))))
   );
+}
+
+/** A cell with a keyword among unknown words is a label if a value suits it: "Reason for sampling". */
+function parseDescriptiveLabel(tokens: Token[], start: number): Label | undefined {
+  if (!tokens[start]?.startsBlock || !isCapitalized(tokens[start])) return undefined;
+  const end = skipForward(
+    tokens,
+    start + 1,
+    MAX_DESCRIPTIVE_LENGTH,
+    ({ startsCell }) => !startsCell,
+  );
+  const words = tokens.slice(start, end);
+  const isPlain = words.every(
+    (word) =>
+      word.key === '/' || (word.kind === 'word' && (isLabelKeyword(word) || !isClinicalWord(word))),
+  );
+  if (!isPlain || !tokens[end]?.startsCell || (tokens[end].startsLine && isLowerCase(tokens[end])))
+    return undefined;
+  const label = createLabel(tokens, { start, end }, true);
+  // A bilingual heading: "Máinlia / Surgeon".
+  const translation = words.slice(words.findIndex(({ key }) => key === '/'));
+  if (
+    translation.length > 1 &&
+    translation.every(isLabelPart) &&
+    !words.slice(0, -translation.length).some(isLabelKeyword)
+  )
+    return { ...label, hasUnknownWord: false };
+  const category = hasType(label, 'complaint') ? 'diagnosis' : label.category;
+  const lineEnd = skipForward(tokens, end, MAX_LABEL_LENGTH, ({ startsLine }) => !startsLine);
+  const hasValueAt = (valueStart: number): boolean => {
+    const valueEnd = skipForward(
+      tokens,
+      valueStart + 1,
+      MAX_LABEL_LENGTH,
+      ({ startsCell }) => !startsCell,
+    );
+    const value = tokens.slice(valueStart, valueEnd);
+    return (
+      !isLabelKeyword(value[0] ?? label) &&
+      !(value[0]?.startsLine && isLowerCase(value[0])) &&
+      !isNarrative(value) &&
+      namesTerm(value, category)
+    );
+  };
+  return label.hasUnknownWord && isClinicalCategory(category) && [end, lineEnd].some(hasValueAt)
+    ? label
+    : undefined;
 }
 
 function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
@@ -238,7 +298,7 @@ export function findLabels(tokens: Token[]): Label[] {
         hasType(colonLabel, 'procedureName');
       return followsLabel && introducesList ? undefined : colonLabel;
     }
-    const label = parseLabelWithoutColon(tokens, index);
+    const label = parseDescriptiveLabel(tokens, index) ?? parseLabelWithoutColon(tokens, index);
     if (!label || colonLabelsByIndex.has(label.end - 1)) return undefined;
     // So is "Operácia prietrže" below the heading "Výkon".
     const isValue = followsLabel && !label.isDelimited && label.category === 'procedure';

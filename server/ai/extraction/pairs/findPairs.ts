@@ -82,8 +82,9 @@ function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell
     const isHeading =
       !isLogEntry &&
       (index === 0 ||
-        (label.category === 'timing' &&
-          nextLine?.cells.length === 1 &&
+        ((label.category === 'timing'
+          ? nextLine?.cells.length === 1
+          : line.labels[index - 1]?.end !== label.start && !tokens[line.end]?.isSideColumn) &&
           tokens[label.end - 1]?.key === ':'));
     // The line below a block of labels is the value of its first label.
     const endsBlock =

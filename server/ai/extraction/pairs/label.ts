@@ -15,6 +15,13 @@ export interface Label extends Span {
 
 const LABEL_TYPES = Object.keys(en.labels) as TermType[];
 
+/** The types of the words that name a field by themselves. */
+export const FIELD_TYPES: TermType[] = [
+  ...(['date', 'time', 'duration', 'start', 'end'] as const),
+  ...(['procedure', 'diagnosis', 'indication', 'secondary'] as const),
+  ...(['operator', 'doctor', 'assistant', 'anaesthetist', 'otherStaff'] as const),
+];
+
 /** The first category with a type that the label has applies. */
 const CATEGORY_TYPES: [LabelCategory, TermType[]][] = [
   ['timing', ['date', 'time', 'start', 'end', 'from', 'minuteUnit']],
@@ -27,6 +34,10 @@ const CATEGORY_TYPES: [LabelCategory, TermType[]][] = [
   ['procedure', ['procedure', 'method']],
   ['staff', ['anaesthetist', 'performed']],
 ];
+
+export function isClinicalCategory(category: LabelCategory | undefined): boolean {
+  return category === 'procedure' || category === 'diagnosis';
+}
 
 export function isLabelWord(token: Pick<Token, 'types'> | undefined): boolean {
   return hasType(token, ...LABEL_TYPES);

@@ -62,6 +62,10 @@ export function isIncomplete(value: Token[]): boolean {
   );
 }
 
+export function isClinicalWord(token: Token): boolean {
+  return hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier', 'laterality');
+}
+
 /** Returns whether the first clinical term of `words` suits a label of `category`. */
 export function namesTerm(words: Token[], category: LabelCategory): boolean {
   const terms = words.filter((token) =>

@@ -63,8 +63,18 @@ function continuesValue(
     return false;
   if (isIncomplete(value) || (hasType(fragment.at(-1), 'laterality') && fragment.length <= 2))
     return true;
-  if (isAnnotation(fragment) || (first.isCropped && isProse(fragment))) return false;
-  if (isLowerCase(first) && last.key !== '.') return true;
+  if (
+    isAnnotation(fragment) ||
+    (first.isCropped && (isProse(fragment) || fragment.length > MAX_FRAGMENT_LENGTH))
+  )
+    return false;
+  // "III. stupňa", "Meckelovho divertikula"
+  const startsWithAttribute =
+    /^(?:[IV]+\.|\p{L}+ov(?:ho|ej|ou|[ay]))$/u.test(first.text) &&
+    isLowerCase(fragment[1]) &&
+    fragment.length <= MAX_FRAGMENT_LENGTH &&
+    !isProse(fragment);
+  if ((isLowerCase(first) || startsWithAttribute) && last.key !== '.') return true;
   if (isNarrative(fragment) || fragment.some((token) => hasType(token, 'document', 'institution')))
     return false;
   const lacksTerm =
@@ -152,8 +162,7 @@ export function collectWrappedValue(
     )
       break;
     spans.push(fragment);
-    // In a wrapped record, the lines after "; label:" continue that label's value.
-    if (fragment.end < line.end && tokens[fragment.end - 1]?.key === ';') break;
+    if (fragment.end < line.end) break;
   }
   return spans;
 }

@@ -20,6 +20,10 @@ export interface LabelTerms extends StaffLabelTerms, TimingLabelTerms {
   secondary: PhraseList;
   document: PhraseList;
   otherLabel: PhraseList;
+  /** Starts a line of an implant's sticker, in any language. */
+  stickerLabel?: PhraseList;
+  /** Follows the diagnosis as a label in a note without punctuation. */
+  dictatedLabel?: PhraseList;
   /** May occur in a label without changing its meaning. */
   labelFiller: PhraseList;
 }

@@ -1,0 +1,116 @@
+import { FIELD_TYPES, isLabelKeyword, isLabelWord } from '../pairs/label';
+import { isClinicalWord, isIncomplete, isNarrative } from '../pairs/valueItems';
+import {
+  groupLines,
+  hasOpenParenthesis,
+  hasType,
+  isLowerCase,
+  isTitleCase,
+  isUpperCase,
+  type Token,
+} from '../token';
+
+/** On a page with this many lines of several fields, OCR has lost the gap between two columns. */
+const MIN_MERGED_LINE_COUNT = 3;
+const MAX_LINE_LENGTH = 20;
+const MIN_UPPER_CASE_LENGTH = 4;
+const SERIAL_NUMBER = /^(?!(?:19|20)\d\d$)\d{4}|^\[ID\]/;
+
+/** Returns whether a field can end before `line[index]`. */
+function followsValue(line: Token[], index: number): boolean {
+  const previous = line[index - 1];
+  return (
+    previous !== undefined &&
+    line[index]?.separator === ' ' &&
+    !line[index].startsCell &&
+    !['.', ':', '-', '/', '('].includes(previous.key) &&
+    !previous.isOrdinal &&
+    !hasType(previous, 'title', 'attribution') &&
+    // A label has at least one word of its value beside it.
+    !line
+      .slice(
+        line.findLastIndex((token, offset) => offset < index && token.startsCell),
+        index,
+      )
+      .every(isLabelWord) &&
+    !hasOpenParenthesis(line.slice(0, index))
+  );
+}
+
+/** "Konec" in "zubu 38 Konec 15:45", or "LOT" in "coiling LOT 8821". */
+function startsKnownLabel(line: Token[], index: number): boolean {
+  const [previous, token] = [line[index - 1], line[index]];
+  if (!token || !previous) return false;
+  if (isUpperCase(token) && isLowerCase(previous) && SERIAL_NUMBER.test(line[index + 1]?.key ?? ''))
+    return true;
+  if (hasType(token, 'stickerLabel')) return !isLowerCase(token);
+  const hasLabel =
+    isLabelWord(line[0]) ||
+    (isLowerCase(line[0]) && !line.slice(0, index).some(({ key }) => key === '.'));
+  const isClinical =
+    isClinicalWord(token) &&
+    !hasType(token, 'diagnosis') &&
+    !(hasType(token, 'procedure') && !isTitleCase(previous));
+  const standsOut = isUpperCase(token)
+    ? !isUpperCase(previous) && token.key.length >= MIN_UPPER_CASE_LENGTH
+    : isTitleCase(token) &&
+      (!isTitleCase(previous) || (hasLabel && hasType(token, ...FIELD_TYPES, 'otherLabel')));
+  const hasValue = line[index + 1]?.startsCell === false;
+  const isPlausible = hasLabel
+    ? hasValue || hasType(token, 'diagnosis', 'procedure')
+    : hasValue && !isIncomplete([previous]);
+  return (
+    isLabelKeyword(token) &&
+    !isClinical &&
+    standsOut &&
+    isPlausible &&
+    !(isLabelWord(previous) && !isLowerCase(previous))
+  );
+}
+
+/** "Infection" in "Pancreatic mass Infection risk No", but no eponym: "hlezna Weber B". */
+function startsUnknownField(line: Token[], index: number): boolean {
+  const [previous, token, next] = [line[index - 1], line[index], line[index + 1]];
+  const isEponym =
+    hasType(token, 'modifier', 'procedureName', 'title') ||
+    /(?:'s|ov(?:[aouy]|ho|ej|ou|ým)|ově)$/.test(token?.text ?? '') ||
+    hasType(next, 'eponymHead', 'procedureName', 'procedureAction', 'condition') ||
+    /^(?:[a-d]\d?|[ivx]+[a-c]?|\d)$/.test(next?.key ?? '');
+  return (
+    isTitleCase(token) &&
+    isLowerCase(previous) &&
+    next !== undefined &&
+    next.separator === ' ' &&
+    !isEponym
+  );
+}
+
+function markFields(line: Token[], startsField: typeof startsKnownLabel): Token[] {
+  if (line.length > MAX_LINE_LENGTH) return line;
+  const marked = [...line];
+  for (const [index, token] of line.entries()) {
+    if (token.kind === 'word' && isNarrative([token])) break;
+    if (startsField(marked, index) && followsValue(marked, index))
+      marked[index] = { ...token, startsCell: true, startsBlock: true };
+  }
+  return marked;
+}
+
+function countCells(line: Token[] | undefined): number {
+  return line?.filter(({ startsCell }) => startsCell).length ?? 0;
+}
+
+/** Starts a cell at each field that follows another one after a single space. */
+export function separateFields(tokens: Token[]): Token[] {
+  const lines = groupLines(tokens);
+  const marked = lines.map((line) => markFields(line, startsKnownLabel));
+  const mergedLines = marked.filter(
+    (line, index) => countCells(lines[index]) === 1 && countCells(line) > 1,
+  );
+  if (mergedLines.length < MIN_MERGED_LINE_COUNT) return marked.flat();
+  return marked.flatMap((line) => {
+    const isProse = line.slice(0, -1).some(({ key }) => key === '.');
+    const hasSecondField = countCells(line) > 1 || line.filter(({ key }) => key === ':').length > 1;
+    return isProse || hasSecondField ? line : markFields(line, startsUnknownField);
+  });
+}
