@@ -10,8 +10,7 @@ import type { FieldCandidates } from './candidates/collectCandidates';
 import type { Candidate } from './types';
 
 const UNRELIABLE_CONFIDENCE = 0.4;
-/** Up to this score, only its position says that a condition is the diagnosis. */
-const MAX_GUESS_SCORE = 0.62;
+
 /** Two values of these fields contradict each other; two wordings or names may be one thing. */
 const EXACT_FIELDS: DraftField[] = ['date', 'durationMin', 'role'];
 
@@ -36,7 +35,7 @@ function calculateConfidence(
   candidates: Candidate<unknown>[],
 ): number {
   const isContradicted =
-    (EXACT_FIELDS.includes(field) || (field === 'diagnosis' && best.score <= MAX_GUESS_SCORE)) &&
+    EXACT_FIELDS.includes(field) &&
     candidates.some(
       ({ score, value, isUnreliable }) =>
         score === best.score && value !== best.value && !isUnreliable,

@@ -15,6 +15,7 @@ import { collectRoles } from './role';
 import { collectAssistants, collectOperators } from './staff';
 import { findStatedDuties } from './statedDuties';
 import { collectIntervals } from './timeIntervals';
+import { containsTerm } from './context';
 
 export type FieldCandidates = { [Field in DraftField]?: Candidate<DraftValues[Field]>[] };
 
@@ -29,7 +30,11 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
   ];
   const roles = collectRoles(document, assignments);
   const role = selectBest(roles)?.value;
-  if (!isProcedureRecord(document, procedure !== undefined || role !== undefined)) return {};
+  const recordsProcedure =
+    document.kind === 'scan'
+      ? isProcedureRecord(document, selectBest(procedures)?.score ?? 0, assignments)
+      : procedure !== undefined || role !== undefined || containsTerm(document, 'diagnosis');
+  if (!recordsProcedure) return {};
 
   const head =
     procedure &&

@@ -66,17 +66,6 @@ export function isStandalonePhrase({ tokens }: SourceDocument, phrase: Span): bo
   );
 }
 
-/** Returns whether the heading `phrase` names a kind of document: "Biopsy record". */
-export function isDocumentTitle({ tokens }: SourceDocument, phrase: Span): boolean {
-  const neighbours = sliceSpan(tokens, { start: phrase.start - 2, end: phrase.end + 1 });
-  return (
-    phrase.end - phrase.start <= 2 &&
-    neighbours.some(
-      (word) => hasType(word, 'document') && word.lineIndex === tokens[phrase.start]?.lineIndex,
-    )
-  );
-}
-
 /** Returns whether `phrase` starts the value of a label that the vocabulary lacks. */
 export function isUnknownLabelValue(
   { tokens, labelsByIndex }: SourceDocument,

@@ -1,9 +1,24 @@
+import { createPhrase } from '../mentions/clinicalPhrases';
 import type { Mentions } from '../mentions/findMentions';
+import { endsInAdjective } from '../mentions/wrappedPhrases';
+import { isEnglishAdjective } from '../morphology/adjectives';
 import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
+import { isLabelWord } from '../pairs/label';
 import { isListMarker, splitItems } from '../pairs/valueItems';
-import { hasType, skipBackward, skipForward, type Token } from '../token';
+import {
+  hasType,
+  isLowerCase,
+  MID_LINE,
+  skipBackward,
+  skipForward,
+  sliceSpan,
+  type Token,
+} from '../token';
 
 const MAX_NAME_LENGTH = 8;
+const MAX_NOUN_DISTANCE = 40;
+const MAX_NOUN_LINE_OFFSET = 2;
+const MAX_FRAGMENT_LENGTH = 3;
 const CLOCK_DIGITS = /^(?:\d\d?\.|0\d|1[0-8])\d\d$/;
 
 function isClinicalTerm(token: Token): boolean {
@@ -73,19 +88,49 @@ function listClinicalTokens(
   return omitTokens(getValueTokens(tokens, pair), omitted);
 }
 
-/** Returns whether `value` has only the adjectives of a name whose noun was lost: "Acute left". */
-export function lacksNoun(value: Token[]): boolean {
+/** Returns whether a `value` without a known term is another label, or only adjectives: "Acute left". */
+export function lacksName(value: Token[]): boolean {
   const last = value.at(-1);
-  return (
-    value.length <= 3 &&
-    !value.some(isClinicalTerm) &&
-    value.every(
-      (token) =>
-        hasType(token, 'laterality', 'urgency') ||
-        /^(?:acute|chronic|severe|recurrent|open|stage .*|.* thickness)$/.test(token.key) ||
-        /[ýá]$/.test(last?.text ?? ''),
-    )
+  const isAdjectival = (word: Token): boolean =>
+    hasType(word, 'laterality', 'urgency', 'modifier') ||
+    isEnglishAdjective(word.key) ||
+    /[ýá]$/.test(last?.text ?? '');
+  const isLabel = isLabelWord(last) && !hasType(last, 'modifier', 'laterality', 'procedure');
+  return value.length <= MAX_FRAGMENT_LENGTH && (isLabel || value.every(isAdjectival));
+}
+
+/**
+ * Returns the name whose adjectives fill the first line of the value of `pair`, when a page header
+ * or another column separates them from their noun: "Typical atrial", "consent signed", "flutter".
+ */
+function completeName(
+  document: SourceDocument,
+  mentions: Mentions,
+  pair: Pair,
+  isHead: (token: Token) => boolean,
+): Token[] | undefined {
+  const { tokens } = document;
+  const [span] = pair.valueSpans;
+  const context = { ...document, reservedIndexes: new Map() };
+  if (
+    !span ||
+    getValueTokens(tokens, pair).some(isHead) ||
+    !endsInAdjective({ ...document, ...mentions }, span)
+  )
+    return undefined;
+  const lastLineIndex = (tokens[span.start]?.lineIndex ?? 0) + MAX_NOUN_LINE_OFFSET;
+  const headIndex = skipForward(
+    tokens,
+    span.end,
+    MAX_NOUN_DISTANCE,
+    (token) => !isHead(token) && token.lineIndex <= lastLineIndex,
   );
+  const head = tokens[headIndex];
+  if (!head || !isHead(head) || mentions.reservedIndexes.get(headIndex) !== 'phrase')
+    return undefined;
+  const [first, ...others] = createPhrase(context, headIndex, span.end).words;
+  if (!first || !isLowerCase(first) || !(first.startsCell || first === head)) return undefined;
+  return [...sliceSpan(tokens, span), { ...first, ...MID_LINE, separator: ' ' }, ...others];
 }
 
 /** Returns whether the value of `pair` only says "same", "idem" or "as planned". */
@@ -127,7 +172,8 @@ export function readClinicalItems(
   pair: Pair,
   isHead: (token: Token) => boolean,
 ): Token[][] {
-  const value = listClinicalTokens(document, mentions, pair);
+  const value =
+    completeName(document, mentions, pair, isHead) ?? listClinicalTokens(document, mentions, pair);
   const items = splitItems(value).map(removeRemark);
   const [first = []] = items;
   const isEmpty = hasType(first[0], 'emptyValue', 'degree') && !first.some(isClinicalTerm);

@@ -6,14 +6,13 @@ import {
   hasType,
   isClauseSeparator,
   skipBackward,
-  skipForward,
   sliceSpan,
   type Span,
   type Token,
 } from '../token';
 import type { MentionKind } from '../types';
 import { findSentence } from './context';
-import { listPrecedingWords } from './phraseCues';
+import { findIntroducer, includesType, listPrecedingWords } from './phraseCues';
 
 const MAX_REASON_LENGTH = 10;
 
@@ -22,11 +21,7 @@ function isLogEntry(words: Token[], firstMention: MentionKind | undefined): bool
   const startsEntry =
     firstMention === 'date' || firstMention === 'time' || hasType(words[0], 'reason');
   return (
-    startsEntry &&
-    !isNarrative(words) &&
-    words.some((word) => hasType(word, 'reason')) &&
-    words.some(isConditionHead) &&
-    !words.some((word) => hasType(word, 'admission'))
+    startsEntry && words.some(isConditionHead) && !includesType(words, 'narrative', 'admission')
   );
 }
 
@@ -62,25 +57,18 @@ export function isStatedAsPerformed(
   const words = sliceSpan(tokens, sentence);
   const following = tokens.slice(phrase.end, Math.min(sentence.end, phrase.end + 3));
   return (
-    listPrecedingWords(document, mentions, phrase).some((word) =>
-      hasType(word, 'performed', 'operator', 'start', 'underAnaesthesia'),
+    includesType(
+      listPrecedingWords(document, mentions, phrase),
+      'performed',
+      'operator',
+      'start',
+      'underAnaesthesia',
     ) ||
-    following.some((word) => hasType(word, 'performed', 'underAnaesthesia')) ||
+    includesType(following, 'performed', 'underAnaesthesia') ||
     (hasType(words[0], 'today') && !isNarrative(words)) ||
+    (findIntroducer(tokens, phrase)?.key === 'had' && includesType(words, 'today', 'admission')) ||
     followsVerbAndReason(tokens, phrase) ||
     precedesOperator(tokens, phrase) ||
     isLogEntry(words, mentions.reservedIndexes.get(sentence.start))
   );
-}
-
-/** Returns whether a condition follows `phrase` as its reason: "laparotomy for an obstruction". */
-export function precedesReason(tokens: Token[], phrase: Span): boolean {
-  const end = skipForward(tokens, phrase.end, 2, (token) => hasType(token, 'copula', 'performed'));
-  const index = skipForward(
-    tokens,
-    end + 1,
-    MAX_REASON_LENGTH,
-    (token) => !isConditionHead(token) && !isClauseSeparator(token) && !token.startsBlock,
-  );
-  return hasType(tokens[end], 'reason') && isConditionHead(tokens[index]);
 }

@@ -4,17 +4,16 @@ import type { SourceDocument } from '../pairs/findPairs';
 import {
   hasType,
   isClauseSeparator,
-  isNumericDate,
   skipBackward,
   skipForward,
   type Span,
   type Token,
 } from '../token';
 import type { Candidate } from '../types';
+import type { TermType } from '../vocabulary/types';
 import { findSentence } from './context';
 
 const MAX_CUE_DISTANCE = 6;
-const MAX_LOG_LINE_LENGTH = 40;
 
 /** Returns the word that introduces `span`, past articles and hedges: "for a nice big ...". */
 export function findIntroducer(tokens: Token[], span: Span): Token | undefined {
@@ -86,21 +85,19 @@ export function isNonCurrent(document: SourceDocument, mentions: Mentions, span:
       hasType(token, 'preposition', 'copula', 'firstPersonAuxiliary', 'pluralAuxiliary'),
   );
   if (tokens[nextIndex]?.startsLine) return false;
-  const isYear = /^(?:19|20)\d\d$/.test(tokens[nextIndex]?.key ?? '');
+  // "PEG 2/25"
+  const isYear =
+    /^(?:(?:19|20)\d\d|\d\d?\/(?:20)?[12]\d)$/.test(tokens[nextIndex]?.key ?? '') &&
+    (document.language !== 'en' || !tokens[nextIndex]?.key.includes('/'));
   return isYear || hasType(tokens[nextIndex], 'otherOccasion');
 }
 
-/** Returns whether the whole text is one line of a log, which is read like a dictation. */
-export function isLogLine({ tokens, lines }: SourceDocument): boolean {
-  return (
-    lines.length === 1 &&
-    tokens.length <= MAX_LOG_LINE_LENGTH &&
-    tokens.slice(0, 2).some(isNumericDate)
-  );
+export function includesType(words: Token[], ...types: TermType[]): boolean {
+  return words.some((word) => hasType(word, ...types));
 }
 
-export function isGenericPhrase(tokens: Token[], { start, end }: Span): boolean {
-  return end - start === 1 && hasType(tokens[start], 'genericTerm');
+export function isGenericPhrase({ words }: PhraseMention): boolean {
+  return words.every((word) => hasType(word, 'genericTerm'));
 }
 
 export function toCandidate(

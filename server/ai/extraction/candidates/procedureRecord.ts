@@ -1,10 +1,18 @@
+import { MIN_CONFIDENCE } from '@shared/draft';
 import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isListMarker, isNarrative } from '../pairs/valueItems';
 import { hasType, isUpperCase, sliceSpan } from '../token';
+import type { TermType } from '../vocabulary/types';
 import { containsTerm } from './context';
+import type { Assignment } from './duty';
 
 const TITLE_LINE_COUNT = 5;
+const MIN_DOUBTFUL_SCORE = 0.56;
+
+export function hasTitleTerm({ tokens }: SourceDocument, type: TermType): boolean {
+  return tokens.some((token) => token.lineIndex < TITLE_LINE_COUNT && hasType(token, type));
+}
 
 /** A consent form or a referral names a procedure that has not been performed. */
 function hasOtherDocumentTitle({ tokens, lines }: SourceDocument): boolean {
@@ -56,25 +64,26 @@ export function describesCourse(
 }
 
 /**
- * Returns whether the text is about a performed procedure. Without `hasProcedureEvidence` its
- * labels must show that, because a laboratory result has a date and a diagnosis too.
+ * Returns whether a printed text is about a performed procedure. With a low `procedureScore`, its
+ * labels or staff must show that, because a laboratory result has a date and a diagnosis too.
  */
 export function isProcedureRecord(
   document: SourceDocument,
-  hasProcedureEvidence: boolean,
+  procedureScore: number,
+  assignments: Assignment[],
 ): boolean {
-  if (document.kind === 'voice') return hasProcedureEvidence || containsTerm(document, 'diagnosis');
-  const accompaniesSpecimen = document.tokens.some(
-    (token) => token.lineIndex < TITLE_LINE_COUNT && hasType(token, 'pathology'),
-  );
+  const accompaniesSpecimen = hasTitleTerm(document, 'pathology');
   if (hasOtherDocumentTitle(document) && !hasOutcomeField(document) && !accompaniesSpecimen)
     return false;
-  return (
-    hasProcedureEvidence ||
+  const hasLabel = (...types: TermType[]): boolean =>
     document.pairs.some(
-      ({ label }) =>
-        hasType(label, 'procedure', 'operator', 'postoperative') &&
-        !hasType(label, 'planned', 'past'),
-    )
+      ({ label }) => hasType(label, ...types) && !hasType(label, 'planned', 'past'),
+    );
+  const hasDoubtfulProcedure = procedureScore >= MIN_DOUBTFUL_SCORE;
+  const namesOperator = assignments.some(({ duty }) => duty === 'operator' || duty === 'performed');
+  return (
+    procedureScore >= MIN_CONFIDENCE ||
+    hasLabel('procedure', 'operator', 'postoperative') ||
+    (hasDoubtfulProcedure && (namesOperator || hasLabel('diagnosis', 'indication')))
   );
 }

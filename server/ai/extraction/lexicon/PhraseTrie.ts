@@ -9,6 +9,9 @@ const ANNOTATION_TYPES: TermType[] = [
   'eponymHead',
   'genericTerm',
   'incidental',
+  'symptom',
+  'complication',
+  'compoundHead',
   'step',
   'implantation',
 ];

@@ -1,9 +1,14 @@
 import { capitalizeText } from '@shared/text';
 import { toNominative, type GovernedCase } from '../morphology/nominative';
 import { hasType, joinTokens, scanSpans, sliceSpan, type Span, type Token } from '../token';
-import { findPhraseEnd, findPhraseStart, type PhraseContext } from './phraseBounds';
+import type { PhraseContext } from './phraseBounds';
+import { findPhraseEnd } from './phraseEnd';
+import { findPhraseStart } from './phraseStart';
+import { unwrapColumn } from './wrappedPhrases';
 
 export interface PhraseMention extends Span {
+  /** Includes the tokens outside the span, when the phrase wraps within a column. */
+  words: Token[];
   /** Capitalized and in the nominative. */
   wording: string;
 }
@@ -29,22 +34,37 @@ export function createPhrase(
     end: findPhraseEnd(context, headIndex),
   };
   const previous = tokens[span.start - 1];
-  const text = joinTokens(sliceSpan(tokens, span));
-  if (previous && hasType(previous, 'suspicion')) {
-    // "podezření na" governs the case of the phrase, whereas "susp." does not.
-    const condition = previous.text.endsWith('.')
-      ? toNominative(text, language, getGovernedCase(tokens[span.start - 2]))
-      : text;
+  const words = sliceSpan(tokens, span);
+  const text = joinTokens(words);
+  if (!previous || !hasType(previous, 'suspicion'))
     return {
-      start: span.start - 1,
-      end: span.end,
-      wording: capitalizeText(`${previous.text} ${condition}`),
+      ...span,
+      words,
+      wording: capitalizeText(toNominative(text, language, getGovernedCase(previous))),
     };
-  }
-  return {
-    ...span,
-    wording: capitalizeText(toNominative(text, language, getGovernedCase(previous))),
-  };
+  // "podezření na" governs the case of the phrase, whereas "susp." does not.
+  const condition = previous.text.endsWith('.')
+    ? toNominative(text, language, getGovernedCase(tokens[span.start - 2]))
+    : text;
+  const wording = capitalizeText(`${previous.text} ${condition}`);
+  return { start: span.start - 1, end: span.end, words: [previous, ...words], wording };
+}
+
+/** Extends the phrase at `headIndex` with its words in the cells above and below. */
+function createWrappedPhrase(
+  context: PhraseContext,
+  headIndex: number,
+  minStart: number,
+): PhraseMention {
+  const phrase = createPhrase(context, headIndex, minStart);
+  const unwrapped = unwrapColumn(context, headIndex);
+  if (!unwrapped) return phrase;
+  const { column, indexes } = unwrapped;
+  const columnStart = context.tokens[phrase.start]?.startsCell
+    ? 0
+    : Math.max(0, indexes.indexOf(phrase.start));
+  const { words, wording } = createPhrase(column, indexes.indexOf(headIndex), columnStart);
+  return words.length > phrase.words.length ? { ...phrase, words, wording } : phrase;
 }
 
 /** Returns the noun phrases around the tokens for which `isHead` holds. */
@@ -54,7 +74,7 @@ export function findPhrases(
 ): PhraseMention[] {
   return scanSpans(context.tokens, (index, previousEnd) =>
     isHead(index) && !context.reservedIndexes.has(index)
-      ? createPhrase(context, index, previousEnd)
+      ? createWrappedPhrase(context, index, previousEnd)
       : undefined,
   );
 }
@@ -66,8 +86,13 @@ export function mergeListedPhrases(tokens: Token[], phrases: PhraseMention[]): P
     const previous = merged.at(-1);
     const isListed = previous?.end === phrase.start - 1 && tokens[previous.end]?.key === ',';
     if (isListed && phrase.end - previous.start <= MAX_LIST_LENGTH) {
-      const addition = joinTokens(tokens.slice(previous.end, phrase.end));
-      merged.splice(-1, 1, { ...previous, end: phrase.end, wording: previous.wording + addition });
+      const addition = tokens.slice(previous.end, phrase.end);
+      merged.splice(-1, 1, {
+        start: previous.start,
+        end: phrase.end,
+        words: [...previous.words, ...addition],
+        wording: previous.wording + joinTokens(addition),
+      });
     } else merged.push(phrase);
   }
   return merged;

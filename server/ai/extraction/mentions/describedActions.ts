@@ -25,7 +25,7 @@ function findObject(context: PhraseContext, verbIndex: number): PhraseMention | 
     tokens,
     start,
     MAX_OBJECT_LENGTH,
-    (token, index) => hasType(token, 'condition') || isDescriptor(context, index, undefined),
+    (token, index) => hasType(token, 'condition') || isDescriptor(context, index),
   );
   const words = tokens.slice(start, end);
   const offset = ['condition' as const, 'modifier' as const]
@@ -46,7 +46,7 @@ export function findDescribedActions(context: PhraseContext): PhraseMention[] {
     const object = findObject(context, start);
     if (!action || (!object && action.needsObject)) return undefined;
     const noun = capitalizeText(action.noun);
-    if (!object) return { start, end: start + 1, wording: noun };
+    if (!object) return { start, end: start + 1, words: [verb], wording: noun };
     // A colon avoids the genitive, which the nominative of an arbitrary noun does not determine.
     const complement = object.wording.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) =>
       initial.toLowerCase(),
@@ -54,6 +54,7 @@ export function findDescribedActions(context: PhraseContext): PhraseMention[] {
     return {
       start,
       end: object.end,
+      words: [verb, ...object.words],
       wording: `${noun}${language === 'en' ? ' of' : ':'} ${complement}`,
     };
   });

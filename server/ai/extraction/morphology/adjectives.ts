@@ -3,9 +3,14 @@ import { toKey } from '../lexicon/phraseList';
 import { replaceEnding, type Gender } from './declension';
 
 const ENDING = /(?:eho|emu|iho|imu|ej|ou|ym|om|em|im|[yaeui])$/;
-const STEM = /^lav$|..(?:n|aci|[cstzlh]k|[aeio]v|[aeiu]t|[aiu]c|[at]l|ep)$/;
+/** No noun ends in these long vowels. */
+const LONG_ENDING = /\p{L}{3}(?:[ýáéú]|ého)$/iu;
+const STEM = /^(?:l[ae]|pra)v$|..(?:n|aci|[cstzlh]k|[aeio]v|[aeiu]t|[aiu]c|[at]l|ep)$/;
 /** Stems that nouns rarely have, for words whose ending does not show that they are adjectives. */
-const DISTINCTIVE_STEM = /(?:ick|sk|ov|[^aeiouy]n|[rvz]en|ovan)$/;
+const DISTINCTIVE_STEM = /(?:ick|sk|ov|[^aeiouy]n|[rvz]en|ovan|vaci|^(?:l[ae]|pra)v)$/;
+const LATINATE_STEM = /.{3}(?:[gpt]ick|aln|arn|ozn|ivn|ann|[ak]cn|ovan)$/;
+const ENGLISH_ENDING = /(?:al|ar|ic|ous|ive|ary)$/;
+const MIN_MEDICAL_ADJECTIVE_LENGTH = 8;
 const LONG_FINAL_SYLLABLE = /(?:[áéíóúýĺŕô]|i[aeu])[^aeiouyáéíóúý]*$/i;
 
 const NOMINATIVE_ENDINGS: Record<Gender, { long: string; short: string }> = {
@@ -17,6 +22,7 @@ const NOMINATIVE_ENDINGS: Record<Gender, { long: string; short: string }> = {
 /** The adjective endings that can precede each noun ending. The first match applies. */
 const AGREEMENTS: [nounEnding: RegExp, adjectiveEnding: RegExp][] = [
   [/ou$/, /(?:ou|i)$/],
+  [/(?:sma|um)$/, /(?:[aeiy]|ho)$/],
   [/a$/, /(?:[ai]|ho)$/],
   [/u$/, /(?:[uim]|ho)$/],
   [/e$/, /[aeijm]$/],
@@ -30,19 +36,37 @@ const AGREEMENTS: [nounEnding: RegExp, adjectiveEnding: RegExp][] = [
 export function isAdjective(word: string): boolean {
   const key = toKey(word);
   const stem = key.replace(ENDING, '');
+  if (LONG_ENDING.test(word)) return true;
   if (stem === key || !STEM.test(stem)) return false;
   const hasNounEnding = /[^o][aeuy]$/i.test(word) && !LONG_FINAL_SYLLABLE.test(word.slice(0, -1));
   return !hasNounEnding || DISTINCTIVE_STEM.test(stem);
 }
 
-/** Returns whether `word` is an adjective or adverb that can describe the following `phrase`. */
-export function canModify(word: string, phrase: string): boolean {
-  const noun = toKey(phrase.split(' ').find((candidate) => !isAdjective(candidate)) ?? '');
-  const [, adjectiveEnding] = AGREEMENTS.find(([nounEnding]) => nounEnding.test(noun)) ?? [];
-  const isIndeclinable = noun.length <= 4;
+export function isEnglishAdjective(key: string): boolean {
+  return ENGLISH_ENDING.test(key);
+}
+
+/** Returns whether `key` has a suffix of medical adjectives that personal names lack. */
+export function isMedicalAdjective(key: string): boolean {
+  const isEnglish = /(?:[cinr]al|ular|[gpt]ic|ous|ive|ary|ted)$/.test(key);
   return (
-    isAdjective(word) &&
-    (isIndeclinable || /[cs]ky$/.test(word) || adjectiveEnding?.test(toKey(word)) === true)
+    key.length >= MIN_MEDICAL_ADJECTIVE_LENGTH &&
+    (isEnglish || (ENDING.test(key) && LATINATE_STEM.test(key.replace(ENDING, ''))))
+  );
+}
+
+/** "Hartmann's", "Bakerovy", "Meckelovho" */
+export function isPossessive(word: string): boolean {
+  return /(?:'s|s'|ho|ov(?:[aeouyě]|ej|ou|[yý]m)|ův)$/.test(word);
+}
+
+/** Returns whether the ending of the adjective or adverb `word` suits the noun of `phrase`. */
+export function agreesWithNoun(word: string, phrase: string): boolean {
+  const noun = phrase.split(' ').find((candidate) => !isAdjective(candidate)) ?? '';
+  const [, adjectiveEnding] = AGREEMENTS.find(([nounEnding]) => nounEnding.test(toKey(noun))) ?? [];
+  const isIndeclinable = noun.length <= 4 || /^\p{Lu}{5,6}$/u.test(noun);
+  return (
+    (isIndeclinable ? ENDING : adjectiveEnding)?.test(toKey(word)) === true || /[cs]ky$/.test(word)
   );
 }
 

@@ -15,7 +15,7 @@ const MASCULINE_ENDINGS = ['u', 'a', 'e', 'i', 'om', 'em'];
 /** Singular Slovak and Czech paradigms, by the ending of the lemma. The first match applies. */
 const PARADIGMS: { ending: RegExp; gender: Gender; caseEndings: string[] }[] = [
   {
-    ending: /(?<=[aeu]n|[aiu]t)(?<!pat)ie$/,
+    ending: /(?<=[aeu]n|[aiu]t)(?<!pat|\*pen|sten|fren)ie$/,
     gender: 'neuter',
     caseEndings: ['ia', 'iu', 'i', 'im'],
   },

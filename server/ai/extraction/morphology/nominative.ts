@@ -45,7 +45,8 @@ function convertNounPhrase(
   language: Locale,
   governedCase: GovernedCase,
 ): string[] {
-  const isAcronym = (word: string): boolean => /^\p{Lu}{2,5}$/u.test(word);
+  const hasLowerCase = /\p{Ll}/u.test(words.join());
+  const isAcronym = (word: string): boolean => hasLowerCase && /^\p{Lu}{2,5}$/u.test(word);
   const nounIndex = words.findIndex(
     (word) => findNounForm(word, language) ?? !(isAcronym(word) || isAdjective(word)),
   );
@@ -87,9 +88,12 @@ export function toNominative(phrase: string, language: Locale, governedCase: Gov
     .split(' a ')
     .map((conjunct, index) => {
       const words = conjunct.split(' ');
-      const converted = followsPreposition
-        ? words
-        : convertNounPhrase(words, language, index === 0 ? governedCase : 'unknown');
+      // In "a PTA dialyzačnej fistuly", the acronym is the noun and the rest its complement.
+      const isGenitive = index > 0 && /^\p{Lu}+ \S+(?:ej|ho) /u.test(conjunct);
+      const converted =
+        followsPreposition || isGenitive
+          ? words
+          : convertNounPhrase(words, language, index === 0 ? governedCase : 'unknown');
       followsPreposition ||= words.some((word) => prepositions.includes(word));
       return converted.join(' ');
     })

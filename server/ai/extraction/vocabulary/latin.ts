@@ -9,7 +9,8 @@ export const latinTerms: TermTable = {
     excisio, incisio, exstirpatio, extirpatio, amputatio, repositio, extractio, punctio, revisio,
     ablatio, abrasio, conisatio, circumcisio, evacuatio, discisio, enucleatio, sectio,
     sectio caesarea, trepanatio, reconstructio, decompressio, exploratio, excochleatio,
-    exarticulatio, kasai, norwood, bentall*, fontan, latarjet*, sistrunk*, karydakis*, delorme`,
+    exarticulatio, kasai, norwood, bentall*, fontan, latarjet*, sistrunk*, karydakis*, delorme,
+    *opexis, lysis manualis`,
   condition: `fractura, ruptura, luxatio, laesio, ulcus, vulnus, abscessus, cystis, morbus,
     perforatio, retentio, torsio, combustio, insufficientia, graviditas, abortus, cataracta, amotio,
     descensus, prolapsus, polypus, neoplasma, uterus myomatosus, sinus pilonidalis,
@@ -25,7 +26,9 @@ export const latinTerms: TermTable = {
     dens impactus|semiretentus, dentitio difficilis, lichen,
     ca basocellulare|spinocellulare|cutis|linguae|corporis|hepatis|pancreatis|oesophagi, pemphig*,
     pemfig*,
-    fr pertroch*|subtroch*|colli|radii|ulnae|malleol*|bimalleol*|femoris|tibiae|humeri|claviculae|patellae|olecrani|calcanei|ossis|diaph*|cruris|antebrach*|mandibulae`,
+    fr pertroch*|subtroch*|colli|radii|ulnae|malleol*|bimalleol*|femoris|tibiae|humeri|claviculae|patellae|olecrani|calcanei|ossis|diaph*|cruris|antebrach*|mandibulae,
+    cerumen, dens retinatus, otapostasis, foramen maculae, vegetationes adenoideae, frenulum breve,
+    discisio tendinis, cat nuclearis|senilis|corticalis|matura`,
   laterality: `l dx|sin|dex|utr, o dx|sin, dx, sin, bilat`,
 };
 

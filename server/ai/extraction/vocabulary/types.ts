@@ -87,6 +87,12 @@ export interface MedicalTerms {
   condition: PhraseList;
   /** Anatomy, devices, approaches and eponyms. */
   modifier?: PhraseList;
+  /** Precedes a Slovak or Czech noun without agreeing with it: "lap.", "core-cut". */
+  indeclinable?: PhraseList;
+  /** Forms one English name with an adjacent condition: "lipoma excision". */
+  compoundHead?: PhraseList;
+  /** A condition of an implant or of an earlier procedure beside it: "shunt infection". */
+  complication?: PhraseList;
   /** A capitalized word before it is an eponym, not a patient: "Burkitt lymphoma". */
   eponymHead?: PhraseList;
   /** Says too little without a modifier: "disease". */
@@ -95,12 +101,16 @@ export interface MedicalTerms {
   direction?: PhraseList;
   /** A condition that speakers often mention beside the diagnosis: "hypertension". */
   incidental?: PhraseList;
+  /** A condition that is the diagnosis only when the text names no disease behind it. */
+  symptom?: PhraseList;
   laterality?: PhraseList;
   urgency?: PhraseList;
   /** Refers to the preceding value: "same". */
   sameValue?: PhraseList;
   emptyValue?: PhraseList;
   institution?: PhraseList;
+  /** The initials that head a section of the patient's history: "FH". */
+  historySection?: PhraseList;
   /** The title of a document whose procedure is the anaesthetic. */
   anaesthesiaRecord?: PhraseList;
   /** Marks a letter, whose date and signature are not those of the procedure. */

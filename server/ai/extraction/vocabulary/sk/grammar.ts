@@ -53,7 +53,7 @@ export const grammar: GrammarTerms = {
 
   underAnaesthesia: `v celkovej|lokálnej|spinálnej|miestnej|zvodovej|topickej|oberstovej|krátkej anestézii|anestéze|ca,
     v narkóze|analgosedácii|ca|la, znecitliven*`,
-  cause: `pri`,
+  cause: `pri, na podklade`,
   imaging: `na|podľa rtg|ct|mr|usg|snímke|snímky|sono`,
 };
 
@@ -128,4 +128,4 @@ export const abbreviations = `mudr, mddr, muc, dr, doc, prof, prim, mgr, bc, ing
   hl, pac, odd, odp, st, stp, susp, tzv, napr, ev, event, resp, vs, chron, ak, lap, rádiol, sv, výk,
   vyš, ind, indik, trv, záv, zákr, zákl, th, lek, operat, ass, neonat, pozit, negat, amb, hosp,
   perf, recid, obojstr, dif, plk, pplk, mjr, kpt, npor, por, hod, prij, posl, katetr, vyšetr,
-  predch, zaháj`;
+  predch, zaháj, mech, dekomp`;
