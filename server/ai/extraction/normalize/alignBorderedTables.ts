@@ -27,7 +27,16 @@ function alignRows(table: string): string {
     });
   const padCell = (cell: string, index: number): string =>
     widths[index] ? cell.padEnd(widths[index]) + COLUMN_GAP : '';
-  return rows.map((cells) => cells.map(padCell).join('').trimEnd()).join('\n');
+  // A blank line keeps a row with other columns from being read as wrapped text.
+  return rows
+    .map((cells, index) => {
+      const startsTable =
+        cells.length !== (rows[index - 1] ?? cells).length &&
+        cells.slice(0, 2).some(Boolean) &&
+        cells[0] === '';
+      return (startsTable ? '\n' : '') + cells.map(padCell).join('').trimEnd();
+    })
+    .join('\n');
 }
 
 /** Replaces the borders of each table with padding, so that a cell keeps its column after empty ones. */

@@ -35,6 +35,7 @@ function removeFieldNumbers(text: string): string {
   const isNumberedForm = (match: string[]): boolean =>
     (numbersByStyle.get(getStyle(match))?.size ?? 0) >= MIN_NUMBERED_LABEL_COUNT;
   let matchIndex = 0;
+  let previousNumber = 0;
   return text.replace(FIELD_NUMBER, (number) => {
     const match = matches[matchIndex++];
     if (!match || !isNumberedForm(match)) return number;
@@ -51,11 +52,14 @@ function removeFieldNumbers(text: string): string {
     ];
     if (
       clues.filter(Boolean).length < 3 ||
-      preceding === ': ' ||
+      (preceding === ': ' && !isBareLabel(word)) ||
       parseMonthName(word.toLowerCase()) !== null
     )
       return number;
-    return startsCell ? '' : '\n';
+    // A number out of sequence is in a second column.
+    const isInSequence = Number(match[3]) - previousNumber <= 2;
+    previousNumber = Number(match[3]);
+    return startsCell || !isInSequence ? '' : '\n';
   });
 }
 

@@ -90,17 +90,24 @@ const OCR_REPAIRS: Repair[] = [
   ],
   [/(?<!\S)\S(?: {1,3}\S:?(?!\S)){2,120}/g, removeLetterSpacing],
   // Dot leaders, rules and emphasis.
-  [/\.(?:[, ]{0,2}\.){2,80}|\.\.(?= ?:)|(?<=\p{Lu})\.\.|_{2,}|[-=]{3,}|\*{2,}/gu, () => COLUMN_GAP],
+  [
+    /\.(?:[, ]{0,2}\.){2,80}|\.\.(?= ?:)|(?<=\p{Lu})\.\.|(?<=\p{Ll})\.\.(?=\d)|_{2,}|[-=]{3,}|\*{2,}/gu,
+    () => COLUMN_GAP,
+  ],
   // The line on which a value is written: "_8.05_", "..23.25..". Inside a word, a column's name.
   [/(?<=[\p{L}\d])_(?=\p{L})/gu, () => ' '],
-  [/_|(?<= )\.\.(?=\S)|(?<=\d)\.\.(?= |$)/gm, () => ''],
+  [/_|(?<=^| )\.\.(?=\S)|(?<=\d)\.\.(?= |$)/gm, () => ''],
   // The frame of a stamp.
   [/^ {0,40}[/\\] (.{3,60}) [/\\]$/gm, (_, line = '') => line],
   // A handwritten signature.
   [/(?<!\S)\S{0,8}~~\S{0,8}(?!\S)/g, () => ''],
   [/\b0(?=[FN] |'[A-Z][a-z])/g, () => 'O'],
   // A DICOM name: "NOVAK^JAN^MUDr.".
-  [/(?<=\p{L})\^{1,3}(?=\p{L})|(?<=\p{L}{3}:)(?=[\dOl][\dOl.])/gu, () => ' '],
+  [
+    /(?<!\p{L})([\p{L}-]{2,30})\^(\p{L}{1,20})(?:\^{1,3}(\p{L}{2,4})\.?)?/gu,
+    (_, surname, givenName, title = '') => `${title} ${givenName} ${surname}`.trim(),
+  ],
+  [/(?<=\p{L}{3}:)(?=[\dOl][\dOl.])/gu, () => ' '],
   // Lost spaces: "DrPell", "MUDr.JanaMalá", "start13:48".
   [
     /(?<=\b(?:Dr|Mr|Mrs|Ms|Miss|Prof))(?=\p{Lu}[\p{Ll}.])(?!Sc\b)|(?<=\p{Ll}{2})(?=\d\d?[:./]\d\d?[\d./])/gu,
@@ -110,14 +117,15 @@ const OCR_REPAIRS: Repair[] = [
   // The letter of an ICD code: "l63.4".
   [/(?<= )l(?=\d\d\.\d\d? \p{L}{4})/gu, () => 'I'],
   // Letters read for digits: "2O26", "l5".
-  [/(?<![\p{L}\d.:/])[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairDigits],
+  [/(?:(?<![\p{L}\d.:/])|(?<=\p{Ll}{2}\.))[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairDigits],
   [
     /(?<![\p{L}\d])(?:[\dSB]{1,2}:[\dSB]{2}|[\dSB]{1,2}([./])[\dSB]{1,2}\1(?:20)?2[\dSB]|[\dSB]{2,3}(?= ?min))(?![\dSB])/gu,
     (run) => run.replaceAll('S', '5').replaceAll('B', '8'),
   ],
   [/(?<=\d)[Ol](?= ?(?:min|rnin))/g, (letter) => (letter === 'O' ? '0' : '1')],
-  [/(?<=\b[A-Z]\d\d\.\d?)O\b/g, () => '0'],
+  [/(?<=\b[A-Z]\d\d\.\d?)O\b|(?<=\b[A-Z]\d)O(?=\.\d)/g, () => '0'],
   // Digits read for letters: "k1inika", "Hospita1", "1.dx.", "0peratér".
+  [/(?<=\p{L}[cčdmnrsštzž])1(?=[cčdkmnrsštvzž])/gu, () => 'i'],
   [/(?<=\p{L})1(?=\p{Ll}{2})|(?<=\p{Ll}{2})1(?=\p{Ll})|(?<=\p{L}{3}[aeil])1\b/gu, () => 'l'],
   [/\b[1I](?=\. ?(?:dx|sin)\b)/g, () => 'l'],
   [/(?<=\p{L}\p{Ll})11(?=\p{Ll})/gu, () => 'll'],

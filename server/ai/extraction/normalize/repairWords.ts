@@ -53,6 +53,7 @@ function segmentKey(key: string, lexicon: Lexicon): string[] {
   const { phrases } = lexicon;
   if (
     key.length > MAX_WORD_LENGTH ||
+    key.length <= 2 * MIN_PART_LENGTH ||
     phrases.getListedTypes(key).length > 0 ||
     /^p(?:re|ost)(?!.*diagnosis)/.test(key)
   )

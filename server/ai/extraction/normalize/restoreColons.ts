@@ -44,7 +44,7 @@ export function restoreDictatedColons(tokens: Token[]): Token[] {
     const lacksDelimiter = next?.kind === 'word' && (next.startsLine || !next.startsCell);
     if (
       !(isDiagnosis || isNextLabel) ||
-      !isLowerCase(tokens[start]) ||
+      !tokens.slice(start, end).every(isLowerCase) ||
       isInSentence ||
       !lacksDelimiter
     )

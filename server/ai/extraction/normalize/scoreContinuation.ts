@@ -43,11 +43,7 @@ function hasClinicalWord({ value }: Segment): boolean {
 /** Returns whether `upper` and `lower` together can state a name, a procedure or a diagnosis. */
 export function isFieldValue(upper: Segment, lower: Segment): boolean {
   if (upper.category)
-    return (
-      upper.category !== 'other' ||
-      (upper.isInTable && hasClinicalWord(upper)) ||
-      continuesLabel(upper, lower)
-    );
+    return upper.category !== 'other' || hasClinicalWord(upper) || continuesLabel(upper, lower);
   return (
     hasType(upper.value[0], 'title') ||
     hasClinicalWord(upper) ||

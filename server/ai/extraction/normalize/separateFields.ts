@@ -43,6 +43,9 @@ function startsKnownLabel(line: Token[], index: number): boolean {
   if (!token || !previous) return false;
   if (isUpperCase(token) && isLowerCase(previous) && SERIAL_NUMBER.test(line[index + 1]?.key ?? ''))
     return true;
+  // A table cell that fills its column leaves no gap.
+  if (countCells(line) > 3 && isTitleCase(token) && hasType(token, 'procedureName'))
+    return isLowerCase(previous) && !isIncomplete([previous]);
   if (hasType(token, 'stickerLabel')) return !isLowerCase(token);
   const hasLabel =
     isLabelWord(line[0]) ||
@@ -100,17 +103,20 @@ function countCells(line: Token[] | undefined): number {
   return line?.filter(({ startsCell }) => startsCell).length ?? 0;
 }
 
+function hasSecondField(line: Token[]): boolean {
+  return countCells(line) > 1 || line.filter(({ key }) => key === ':').length > 1;
+}
+
 /** Starts a cell at each field that follows another one after a single space. */
 export function separateFields(tokens: Token[]): Token[] {
   const lines = groupLines(tokens);
   const marked = lines.map((line) => markFields(line, startsKnownLabel));
   const mergedLines = marked.filter(
-    (line, index) => countCells(lines[index]) === 1 && countCells(line) > 1,
+    (line, index) => countCells(lines[index]) === 1 && hasSecondField(line),
   );
   if (mergedLines.length < MIN_MERGED_LINE_COUNT) return marked.flat();
   return marked.flatMap((line) => {
     const isProse = line.slice(0, -1).some(({ key }) => key === '.');
-    const hasSecondField = countCells(line) > 1 || line.filter(({ key }) => key === ':').length > 1;
-    return isProse || hasSecondField ? line : markFields(line, startsUnknownField);
+    return isProse || hasSecondField(line) ? line : markFields(line, startsUnknownField);
   });
 }

@@ -92,14 +92,19 @@ function parseLabelBeforeColon(
 ): Label | undefined {
   if (tokens[colonIndex]?.key !== ':' || tokens[colonIndex].startsLine) return undefined;
   // A colon inside a remark: "(h:mm)".
-  if (tokens[colonIndex + 2]?.key === ')' && tokens[colonIndex + 1]?.separator === '')
+  if (
+    tokens[colonIndex + 1]?.separator === '' &&
+    (tokens[colonIndex + 2]?.key === ')' || tokens[colonIndex + 1]?.key === 'mm')
+  )
     return undefined;
   const end = skipRemarkBackward(tokens, colonIndex);
   const runStart = skipBackwardInCell(
     tokens,
     end,
     (token) =>
-      isLabelPart(token) || isRank(token) || (token.kind === 'word' && !hasType(token, 'title')),
+      isLabelPart(token) ||
+      isRank(token) ||
+      (/^\p{L}/u.test(token.text) && !hasType(token, 'title')),
   );
   if (runStart === end) return undefined;
   const [first, preceding] = [tokens[runStart], tokens[runStart - 1]?.key];

@@ -50,7 +50,7 @@ export const labels: LabelTerms = {
   labelFiller: `name, names, type, nature, code, codes, icd, cpt, opcs, of, the, for, and, by, on,
     pre, post, main, primary, principal, lead, clinical, total, service, bedside, endoscopic,
     resident, electronically, technical, times, role, in minutes|mins, desc, text, txt, treating,
-    rendering`,
+    rendering, recorded as`,
   complaint: `condition, complaint, pathology, presentation, injury, found, illness, disease,
     what we found, what was found, what was wrong`,
   stickerLabel: `ref, lot, udi, gtin, sterile eo|r, exp, use by, mfg, mfd, s / n, serial no,
