@@ -14,7 +14,7 @@ function createProject(platform) {
     },
     // These packages ship ES modules or untranspiled source.
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@formatjs|saxen|standard-navigation|uuid))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|@formatjs|standard-navigation|uuid))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
     clearMocks: true,

@@ -5,9 +5,8 @@ import { detectTables } from '../columns/detectTables';
 import { ImportFileError, toImportFileError } from '../ImportFileError';
 import { MAX_FILE_BYTES, MAX_ROW_COUNT } from '../limits';
 import type { ExportContent, ImportFile, Workbook } from '../types';
-import { mapByteChunks } from './mapByteChunks';
 import { readCsv } from './readCsv';
-import { readXlsx } from './xlsx/readXlsx';
+import { readXlsx } from './readXlsx';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
@@ -23,17 +22,12 @@ const exportEnvelopeSchema = z.object({
   milestones: z.array(z.unknown()).default([]),
 });
 
-/** Decodes in chunks, because on a phone TextDecoder is implemented in JavaScript. */
-async function decodeText(bytes: Uint8Array, assertActive?: () => void): Promise<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  function decodeChunk(chunk: Uint8Array, isLast: boolean): string {
-    try {
-      return decoder.decode(chunk, { stream: !isLast });
-    } catch (cause) {
-      throw new ImportFileError('unsupported_encoding', { cause });
-    }
+function decodeText(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (cause) {
+    throw new ImportFileError('unsupported_encoding', { cause });
   }
-  return (await mapByteChunks(bytes, decodeChunk, assertActive)).join('');
 }
 
 function readExport(text: string): ExportContent {
@@ -55,7 +49,7 @@ function createSpreadsheetFile(workbook: Workbook): ImportFile {
 async function parseFile(bytes: Uint8Array, assertActive?: () => void): Promise<ImportFile> {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === ZIP_SIGNATURE) {
-    return createSpreadsheetFile(await readXlsx(bytes, assertActive));
+    return createSpreadsheetFile(await readXlsx(bytes));
   }
   if (signature === COMPOUND_FILE_SIGNATURE) {
     const isEncrypted = strFromU8(bytes, true).includes(ENCRYPTED_STREAM_NAME_UTF16);
@@ -64,7 +58,7 @@ async function parseFile(bytes: Uint8Array, assertActive?: () => void): Promise<
   if (DOCUMENT_SIGNATURES.some((prefix) => signature.startsWith(prefix))) {
     throw new ImportFileError('unsupported_format');
   }
-  const text = await decodeText(bytes, assertActive);
+  const text = decodeText(bytes);
   // UTF-16 without accents or a byte order mark is valid UTF-8.
   if (signature.includes('\0')) throw new ImportFileError('unsupported_encoding');
   if (MARKUP_START.test(text)) throw new ImportFileError('unsupported_format');
