@@ -7,6 +7,7 @@ import { markNumbers } from './detectors/numbers';
 import { markPatientBlock } from './detectors/patientBlock';
 import { markRecentBirthDates } from './detectors/recentBirthDates';
 import { markWrappedParts } from './detectors/wrappedParts';
+import { protectDatesAndTimes } from './parsing/dates';
 import { assignFields } from './parsing/fields';
 import { assignLabels } from './parsing/labels';
 import { restoreLetterCase } from './parsing/letterCase';
@@ -64,6 +65,7 @@ function formatToken(token: Token): string {
 
 function runRedactionPass(text: string, lexemeByText: Map<string, Lexeme>): RedactionResult {
   const tokens = tokenizeText(text, lexemeByText);
+  protectDatesAndTimes(tokens);
   assignLabels(tokens);
   assignFields(tokens);
   for (const runStep of DETECTION_STEPS) runStep(tokens);

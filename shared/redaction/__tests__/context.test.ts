@@ -81,6 +81,7 @@ describe('reports in lower case', () => {
     '[NAME oddie, perpetua]   dob [DOB 1/2/1950]',
     'history: ms. [NAME yellowhorse] is a 31-year-old female',
     'r. č. [ID 560923/6140], [ADDRESS štúrova 41]',
+    '[NAME svorad zboja], [ID 560923/6140], [ADDRESS lipová 1203/9, detva]',
     'bytom [ADDRESS pod vinicou 31]',
     'dob [DOB 1/2/1950], [ADDRESS 22 larch close]',
   ])('%j', expectRedaction);

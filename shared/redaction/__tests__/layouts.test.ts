@@ -9,6 +9,7 @@ describe('identifiers that wrap', () => {
     'Pacientka [NAME Brezi]-\n[NAME nová], 56 r.',
     'r.č. [ID 665402]/\n[ID 1290]',
     'tel. [PHONE 0905 123]\n[PHONE 456]',
+    'Matka informovaná ([PHONE 0944 782]\n[PHONE 015]).',
     'e-mail: [EMAIL olah]@\n[EMAIL example.com]',
     'Adresa: [ADDRESS Tehelná 4]    Sála: 2\n[ADDRESS Hlohovec]    Sestra: Malá',
     'MRN [ID 4471203]\n0815 knife to skin',

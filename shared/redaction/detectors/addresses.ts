@@ -13,6 +13,7 @@ import {
   takeTokens,
   type Token,
 } from '../parsing/tokens';
+import { isVerbBeforeValue } from '../parsing/wordClasses';
 import { ADDRESS_CONNECTORS, STREET_NOUNS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { COMMON_WORDS } from '../vocabulary/commonWords';
 import { MEDICAL_TITLES } from '../vocabulary/people';
@@ -42,7 +43,12 @@ function isAddressPart(token: Token): boolean {
   if (ADDRESS_CONNECTORS.hasWord(token)) {
     return token.next?.isCapitalized === true || /^[cp]$/.test(token.key);
   }
-  return token.isCapitalized && !MEDICAL_TITLES.hasWord(token) && !COMMON_WORDS.hasWord(token);
+  return (
+    token.isCapitalized &&
+    !MEDICAL_TITLES.hasWord(token) &&
+    !isVerbBeforeValue(token) &&
+    !COMMON_WORDS.hasWord(token)
+  );
 }
 
 function readCell(first: Token | undefined, predicate: (token: Token) => boolean): Token[] {

@@ -1,5 +1,5 @@
 import { estimateDocumentYear, isMonthName, isWellFormedDate, readDate } from '../parsing/dates';
-import { continuesNumber, isQuantity } from '../parsing/digits';
+import { continuesNumber, isQuantity, repairDigits } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { countDigits, joinTokens, markTokens, takeTokens, type Token } from '../parsing/tokens';
 import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';
@@ -29,7 +29,7 @@ function readIrregularDate(first: Token): Token[] {
   const isBirthNumber = countDigits(first.text) === 6 && first.next?.gap.includes('/');
   const isDate =
     parts.length > (first.type === 'word' ? 1 : 2) ||
-    parts.some(({ text }) => countDigits(text) >= 4);
+    parts.some(({ text }) => countDigits(text) > 4 || /^(19|20)\d\d/.test(repairDigits(text)));
   return isDate && !isBirthNumber ? parts : [];
 }
 

@@ -24,13 +24,13 @@ const SHORT_CODE =
   /^(?!KTS|IN|OUT|END|REZ|OD|DO)\p{Lu}{1,4}[/_–-]\d{4}$|^\p{Lu}{2,4}\d{4}$|^\p{Lu}{1,4}\d{4}\p{Lu}{1,2}$/u;
 
 /** Letters and digits alternate, as in `4TR7-KD2-HN58`. A tumour stage such as `T2N0M0` does too. */
-const MIXED_CODE = /^(?!T\d)[A-Z]*(\d+-?(?!X\d)[A-Z][A-Z-]*){2,}\d+[A-Z]*$/;
+const MIXED_CODE = /^(?!T\d)(?=.*[2-46-9])[A-Z]*(\d+-?(?!X\d)[A-Z][A-Z-]*){2,}\d+[A-Z]*$/;
 
 /** `08-44-19` and `0 8 4 4 1 9`. Dates are excluded beforehand. */
 const SHORT_GROUPS = /^\d\d(-\d\d){2,}$|^\d( \d){5,}$/;
 
 const SERIAL_WITH_YEAR = /^(1[3-9]|[2-9]\d|\d{3})\/2[3-9]$|^2[3-9][/-]\d{3}$/;
-const SPACED_DATE = /^[0-3] \d [01] \d 2 0 2 \d$/;
+const SPACED_DATE = /^[0-3] \d [01] \d (2 0 )?2 \d$/;
 const BILLING_CODES = /^\d{5}([ /]\d{5})*(-\w\w)?$/;
 const SEGMENT_SEPARATOR = /^[/_–-]$/;
 const CLOCK_TIMES = /^(?!\d{3} )(([01]\d|2[0-3]|[1-9])[0-5]\d(h|hrs)?([ –-]|$)){2,}$/;
@@ -126,7 +126,9 @@ function isIdentifyingCode(segments: Token[]): boolean {
 
 /** Reads `260 294`, `88 41 07` and `8 8 4 1 0 7`. */
 function readSpacedGroups(first: Token, dateTokens: Set<Token>): Token[] {
-  const groups = continuesNumber(first) ? [] : readDigitGroups(first);
+  const isInsideSpacedDigits =
+    first.gap === ' ' && /^\d\d$/.test(`${first.previous?.text}${first.text}`);
+  const groups = continuesNumber(first) || isInsideSpacedDigits ? [] : readDigitGroups(first);
   const minLength = Math.ceil((MIN_DIGIT_COUNT + 1) / groups.length);
   const isOneNumber =
     groups.length > 1 &&

@@ -10,7 +10,7 @@ import { createVocabulary } from '../parsing/vocabulary';
 
 const MAX_PART_COUNT = 8;
 const AT_SIGN = /^\s?\(?@\)?\s?$|^ ?\(?[©®] ?$/;
-const PART_SEPARATOR = /^[._+-]+(\n)?$/;
+const PART_SEPARATOR = /^[._+-]+$/;
 
 const AT_WORDS = createVocabulary('at, a, zavináč');
 const DOT_WORDS = createVocabulary('dot, bodka, tečka');
@@ -20,14 +20,16 @@ const TOP_LEVEL_DOMAINS = createVocabulary(
 
 /** Returns true when `token` continues the local part or the domain of its predecessor. */
 function continuesPart(token: Token): boolean {
-  const { gap, isCapitalized, isCellStart, isLineStart, previous } = token;
-  if (PART_SEPARATOR.test(gap)) return !(isLineStart && isCapitalized);
+  const { gap, isCellStart, previous, rawGap } = token;
+  if (PART_SEPARATOR.test(gap) || rawGap === '') return true;
   if (isCellStart) return false;
-  if (token.rawGap === '') return true;
   return (
     DOT_WORDS.hasWord(token) ||
     DOT_WORDS.hasWord(previous) ||
-    (/^ ?[.,] ?$/.test(gap) && TOP_LEVEL_DOMAINS.hasWord(token))
+    (/^ ?[.,] ?$/.test(gap) &&
+      !token.isCapitalized &&
+      TOP_LEVEL_DOMAINS.hasWord(token) &&
+      token.next?.gap !== ' ')
   );
 }
 

@@ -32,6 +32,7 @@ import {
 } from '../vocabulary/addresses';
 import { FUNCTION_WORDS } from '../vocabulary/commonWords';
 import { EPONYMS, INSTITUTIONS } from '../vocabulary/eponyms';
+import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 
 const MIN_DIGIT_COUNT = 5;
 const MAX_ITEM_TOKEN_COUNT = 7;
@@ -84,24 +85,49 @@ function isPossibleItemWord(token: Token): boolean {
   return [EPONYMS, STREET_SUFFIXES, LOCALITY_QUALIFIERS].some((words) => words.hasWord(token));
 }
 
+function isLoneName(cellStart: Token | undefined): boolean {
+  return cellStart?.identifier === 'name' && cellStart.next?.isCellStart === true;
+}
+
 function adjoinsAddress(first: Token, { next }: Token): boolean {
+  const nextPart = ORIGIN_PHRASES.hasWord(next) ? next?.next : next;
   return (
     (first.previous?.identifier === 'address' && LIST_SEPARATOR.test(first.gap)) ||
-    (next?.identifier === 'address' && LIST_SEPARATOR.test(next.gap))
+    (nextPart?.identifier === 'address' && LIST_SEPARATOR.test(next?.gap ?? ''))
   );
 }
 
-/** One word that shares its line with other cells is a heading, unless a town or a name fits there. */
-function isHeading(word: Token): boolean {
-  if (isNameShaped(word) || (word.isLineStart && word.next?.isLineStart)) return false;
+/** Above or below the identifiers, words are a heading unless a town or a name fits there. */
+function isHeading(item: Token[], first: Token, last: Token): boolean {
   const isOnSameLine =
-    findAdjacentIdentifier(word, 'previous', 0) ?? findAdjacentIdentifier(word, 'next', 0);
-  const continuesCellAbove = findCellIdentifier(word.above)?.identifier === 'address';
-  const isInColumn = [word.above, word.below].filter((cell) => cell?.identifier).length === 2;
-  const completesName = [word.above, word.below].some(
-    (cell) => cell?.identifier === 'name' && cell.next?.isCellStart,
+    findAdjacentIdentifier(first, 'previous', 0) ?? findAdjacentIdentifier(last, 'next', 0);
+  const continuesAddress = findCellIdentifier(first.above)?.identifier === 'address';
+  const verticalNeighbours = [first.above, first.below];
+  const isBetweenIdentifiers = verticalNeighbours.every((cell) => cell?.identifier);
+  const completesName = verticalNeighbours.some(isLoneName);
+  if (isOnSameLine || continuesAddress || isBetweenIdentifiers || completesName) return false;
+  if (
+    item.some(
+      (word) =>
+        ORDINARY_WORDS.hasWord(word) &&
+        !STREET_SUFFIXES.hasWord(word) &&
+        !LOCALITY_QUALIFIERS.hasWord(word),
+    )
+  )
+    return !item.some(hasDigit);
+  return first === last && !isNameShaped(first) && !(first.isLineStart && first.next?.isLineStart);
+}
+
+function isNameItem(item: Token[], first: Token, { next }: Token): boolean {
+  if (item.some(({ type }) => type === 'number')) return false;
+  const precedesName = next?.identifier === 'name' && next.gap === ', ';
+  const continuesNameField = first.field?.kind === 'name' && first.previous?.identifier === 'name';
+  return (
+    item.some(isUnambiguousGivenName) ||
+    precedesName ||
+    continuesNameField ||
+    isLoneName(first.above)
   );
-  return !(isOnSameLine || continuesCellAbove || isInColumn || completesName);
 }
 
 /** A proper noun beside an identifier is a name or a part of the address. */
@@ -114,16 +140,14 @@ function markProperNounItem(first: Token): void {
       markTokens(item, 'address');
     return;
   }
-  if (!item.every(isPossibleItemWord) || (first === last && isHeading(first))) return;
+  if (!item.every(isPossibleItemWord) || isHeading(item, first, last)) return;
   const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(last);
-  if (!isStreet && !item.some((word) => word.isCapitalized && isUnknownWord(word))) return;
-  const isName =
+  if (
     !isStreet &&
-    !item.some(hasDigit) &&
-    (item.some(isUnambiguousGivenName) ||
-      (last.next?.identifier === 'name' && last.next.gap === ', ') ||
-      (first.above?.identifier === 'name' && first.above.next?.isCellStart));
-  markTokens(item, isName ? 'name' : 'address');
+    !item.some((word) => word.isCapitalized && !isAbbreviation(word) && isUnknownWord(word))
+  )
+    return;
+  markTokens(item, !isStreet && isNameItem(item, first, last) ? 'name' : 'address');
 }
 
 function markDetail(token: Token): void {

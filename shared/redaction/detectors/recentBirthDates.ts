@@ -10,7 +10,7 @@ import { isClinicalWord } from '../parsing/wordClasses';
 import { PLACEHOLDERS } from '../placeholders';
 import { PROCEDURE_DATE_LABELS } from '../vocabulary/labels';
 import { DATE_PREPOSITIONS } from '../vocabulary/numbers';
-import { INFANT_WORDS } from '../vocabulary/people';
+import { INFANT_WORDS, PATIENT_WORDS } from '../vocabulary/people';
 
 /** A newer date beside a patient's name may be the date of the procedure. */
 const MIN_AGE_YEARS = 2;
@@ -54,25 +54,30 @@ function countDistinctDates(tokens: Token[]): number {
   return new Set(dates.filter(isWellFormedDate).map((date) => joinTokens(date.tokens))).size;
 }
 
-/** Matches an item of a line that has a name or a number before it, or a number after it. */
+/** Matches a date whose line has a name or a number before it, or a number after it. */
 function isOnSticker(first: Token, last: Token): boolean {
   const start = readLineContext(first, 'previous', MAX_STICKER_DISTANCE).at(-1) ?? first;
   const followsIdentifier =
     !start.isLineStart && ['name', 'id'].includes(start.previous?.identifier ?? '');
   const isBetweenIdentifiers = [first.above, first.below].every((cell) => cell?.identifier);
   const precedesNumber = findAdjacentIdentifier(last, 'next', 0)?.identifier === 'id';
-  return (
-    startsItem(first) &&
-    !first.gap.includes(':') &&
-    (followsIdentifier || isBetweenIdentifiers || precedesNumber)
-  );
+  return followsIdentifier || isBetweenIdentifiers || precedesNumber;
+}
+
+/** The words of `twin B` and `baby girl` describe the patient instead. */
+function followsUnlistedLabel(first: Token): boolean {
+  const { gap, previous } = first;
+  const isDescription = previous?.text.length === 1 || PATIENT_WORDS.hasWord(previous);
+  return gap.includes(':') || !(startsItem(first) || isDescription);
 }
 
 function isBirthDate(first: Token, date: DateMatch, dates: DocumentDates): boolean {
   const ageYears = dates.year - date.year;
   if (ageYears < 0 || isEventDate(first)) return false;
   const last = date.tokens.at(-1) ?? first;
-  if (dates.hasInfantDates && isOnSticker(first, last)) return true;
+  const isUnlabelled = !followsUnlistedLabel(first);
+  if (dates.hasInfantDates && (isUnlabelled || dates.hasProcedureDate) && isOnSticker(first, last))
+    return true;
   const predecessor = findAdjacentIdentifier(first, 'previous', 1);
   if (!predecessor) {
     const isNearPatient = !dates.hasBirthDate && findSurroundingIdentifiers(first, last).length > 0;
@@ -85,6 +90,8 @@ function isBirthDate(first: Token, date: DateMatch, dates: DocumentDates): boole
   }
   const completesSticker = predecessor.identifier === 'id' && !dates.hasBirthDate;
   if (ageYears >= (completesSticker ? 1 : MIN_AGE_YEARS)) return true;
+  // An unlisted label more often belongs to an admission or to the end of the procedure.
+  if (!isUnlabelled) return dates.hasInfantDates && dates.hasProcedureDate;
   const { next } = last;
   if (!next || next.isLineStart) return dates.hasProcedureDate;
   const continuesSentence =

@@ -67,18 +67,19 @@ function isMisreadName(key: string, index: NameIndex): boolean {
   return listFuzzyKeys(key).some((deletion) => index.deletions.has(deletion));
 }
 
-/** Matches a misread name, a shortened one such as `Seun`, and a joined one such as `jnovak`. */
+/** Matches a misread name, a shortened one such as `Seun`, and a joined one such as `jnovak77`. */
 function resemblesName(token: Token, index: NameIndex): boolean {
-  const { key } = token;
-  const isSimilar =
-    listAffixes(key, MIN_FUZZY_LENGTH).some((affix) => index.stems.has(affix)) ||
-    isMisreadName(key, index) ||
-    (token.isCapitalized && (index.affixes.has(key) || index.outlines.has(createOutline(key))));
+  const { isCapitalized, nameRole, next, previous } = token;
+  const isProtected = nameRole === 'probableStaff' && !HONORIFICS.hasWord(previous);
+  if (isProtected || !isUnknownWord(token)) return false;
+  const key = token.key.replace(/\d+$/, '');
+  const isShortened = index.affixes.has(key);
+  if (!isCapitalized && !isDelimited(token) && next?.rawGap !== '')
+    return isShortened && isMisreadName(key, index);
   return (
-    isSimilar &&
-    isUnknownWord(token) &&
-    (token.nameRole !== 'probableStaff' || HONORIFICS.hasWord(token.previous)) &&
-    (token.isCapitalized || isDelimited(token) || index.affixes.has(key))
+    isMisreadName(key, index) ||
+    listAffixes(key, MIN_FUZZY_LENGTH).some((affix) => index.stems.has(affix)) ||
+    (isCapitalized && (isShortened || index.outlines.has(createOutline(key))))
   );
 }
 

@@ -5,7 +5,9 @@ import { endsItem, startsItem } from '../parsing/phrases';
 import {
   getLaterToken,
   isFollowedByColon,
+  isLowerCase,
   isTitleCase,
+  isUpperCase,
   markTokens,
   takeTokens,
   type Direction,
@@ -83,7 +85,9 @@ function completesFullName(token: Token, direction: Direction, neighbour: Token)
   return (
     (isOnSticker || token.field?.kind === 'name') &&
     (direction === 'next' ? endsItem(last) : startsItem(first)) &&
-    (!isAbbreviation(token) || direction === 'previous')
+    (!isAbbreviation(token) ||
+      direction === 'previous' ||
+      (isUpperCase(neighbour) && isUnknownWord(token)))
   );
 }
 
@@ -96,7 +100,8 @@ function isNameLike(token: Token): boolean {
 /** Matches the half of a name that a separator, a column or a line break has cut off. */
 function isDetachedPart(token: Token, direction: Direction): boolean {
   const { gap } = getLaterToken(token, direction);
-  if (/[.:]/.test(gap) || token.nameRole === 'term') return false;
+  const startsWrappedCell = !token.isLineStart && isLowerCase(token.below);
+  if (/[.:]/.test(gap) || token.nameRole === 'term' || startsWrappedCell) return false;
   const isOuterEnd = direction === 'next' ? endsItem(token) : startsItem(token);
   if (isOuterEnd)
     return (

@@ -1,194 +1,24 @@
-import { hasNonPatientLabel } from '../parsing/fields';
-import { findAdjacentIdentifier, precedesBirthData } from '../parsing/neighbours';
-import { endsItem, startsItem } from '../parsing/phrases';
-import { isLowerCase, type NameRole } from '../parsing/tokens';
+import { isPatientLabel, type NameRole } from '../parsing/tokens';
 import { isInitial, isUnknownWord } from '../parsing/wordClasses';
-import { FUNCTION_WORDS } from '../vocabulary/commonWords';
-import { PERSONAL_PREDICATES } from '../vocabulary/people';
-import {
-  isInPatientBlock,
-  isNearIdentifier,
-  isPersonalIdentifier,
-  ownsBirthDate,
-  precedesIdentifier,
-  startsMisplacedSticker,
-} from './identifierEvidence';
+import { isInPatientBlock, precedesIdentifier } from './identifierEvidence';
 import type { NameCandidate } from './nameCandidates';
+import { hasHonorific, hasNameShape, isFullName, isPlausibleFullName } from './nameShapes';
+import { followsSalutation } from './patientEvidence';
 import {
-  hasHonorific,
-  hasNameShape,
-  hasRegistryFormat,
-  isFullName,
-  isPerson,
-  isPlausibleFullName,
-  isStandaloneName,
-} from './nameShapes';
+  EVIDENCE_RULES,
+  FALLBACK_RULES,
+  OWN_NAME_PREDICATES,
+  isLabelledPatient,
+  type KnownNames,
+} from './roleRules';
 import {
-  followsPatientCue,
-  followsSalutation,
-  hasLayHonorific,
-  isDativeObject,
-  isDescribedAsPatient,
-  isDescribedAsRelative,
-  isNameFieldValue,
-  isTitledRelative,
-} from './patientEvidence';
-import {
-  adjoinsActivityVerb,
   continuesStaffList,
   followsOperatorCue,
-  followsSignatureLabel,
   followsStaffCue,
-  followsStaffPreposition,
-  followsVerb,
   hasStaffTitle,
-  isAmongStaff,
-  isSignature,
-  isWrappedStaffSurname,
   precedesStaffCue,
-  startsWithInitial,
 } from './staffEvidence';
-import {
-  continuesClinicalField,
-  isCapitalizedByPosition,
-  isClinicalTerm,
-  isEponymUse,
-  isInClinicalPhrase,
-  isInstitutionName,
-  isModifier,
-  isUnknownLabel,
-} from './termEvidence';
-
-/** What the names that already have a role have established. */
-interface KnownNames {
-  /** True once a label or a sticker has given the patient's name. */
-  isPatientFound: boolean;
-  /** True once any evidence has given the name of the patient or of a relative. */
-  isLayPersonFound: boolean;
-  /** Once the operator is named, no name without evidence has to stay. */
-  isOperatorFound: boolean;
-  staffKeys: Set<string>;
-}
-
-type NamePredicate = (name: NameCandidate, known: KnownNames) => boolean;
-type RoleRule = [NamePredicate, NameRole];
-
-/** The patient can be a doctor, but a later `Name: Dr …` belongs to a signature. */
-function isLabelledPatient(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
-  return isNameFieldValue(name) && (!hasStaffTitle(name) || !isPatientFound);
-}
-
-/** Outranks a title or an empty label at the end of the line above. */
-function startsPatientLine(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
-  const { start, first, last } = name;
-  if (isPatientFound) return first.isLineStart && precedesBirthData(last);
-  if (first.isLineStart) return precedesIdentifier(name);
-  const startsLine = start.isLineStart && hasHonorific(name) && !hasStaffTitle(name);
-  return startsLine && isPersonalIdentifier(findAdjacentIdentifier(last, 'next', 1));
-}
-
-function startsFirstSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
-  return !isPatientFound && startsMisplacedSticker(name);
-}
-
-function isOnPatientSticker(name: NameCandidate, { isPatientFound }: KnownNames): boolean {
-  if (isClinicalTerm(name)) return false;
-  if (precedesIdentifier(name)) return true;
-  const isPlausible = !isPatientFound || hasNameShape(name);
-  return isPlausible && isNearIdentifier(name) && !precedesStaffCue(name);
-}
-
-/** Once the patient is known, another `Mr` is a surgeon, unless he does what a patient does. */
-function isOtherTitledPerson(name: NameCandidate, known: KnownNames): boolean {
-  const { start, last, titles } = name;
-  if (titles.length === 0 || PERSONAL_PREDICATES.hasPhraseStartingAt(last.next)) return false;
-  const isObject =
-    isLowerCase(start.previous) && start.gap === ' ' && !FUNCTION_WORDS.hasWord(start.previous);
-  const standsAlone = startsItem(start) && endsItem(last);
-  return (known.isPatientFound && !isObject) || (known.isLayPersonFound && standsAlone);
-}
-
-/** Once the patient is known, a name that starts a cell or a value is more likely a colleague's. */
-function isPossibleSignature({ start, last }: NameCandidate, known: KnownNames): boolean {
-  const isSubject = start === last && last.next?.gap === ' ' && isLowerCase(last.next);
-  const isAmongWords = !start.isLineStart && start.previous?.type === 'word';
-  const startsValue =
-    /:|\. ?\./.test(start.gap) || (start.isCellStart && (isAmongWords || !known.isOperatorFound));
-  return known.isPatientFound && startsValue && !isSubject && !start.field;
-}
-
-/** Restricts weak evidence against a person to texts that name the patient elsewhere. */
-function requireKnownPatient(predicate: NamePredicate): NamePredicate {
-  return (name, known) => (known.isLayPersonFound || !isPerson(name)) && predicate(name, known);
-}
-
-/** A name that one of these matches is the patient's own. */
-const OWN_NAME_PREDICATES = [
-  isLabelledPatient,
-  startsPatientLine,
-  startsFirstSticker,
-  isOnPatientSticker,
-];
-
-/** Rules on the words around a name, from the strongest to the weakest. The first match decides. */
-const EVIDENCE_RULES: RoleRule[] = [
-  [isLabelledPatient, 'patient'],
-  [startsPatientLine, 'patient'],
-  [(name, known) => !known.isPatientFound && ownsBirthDate(name), 'patient'],
-  [isTitledRelative, 'patient'],
-  [hasStaffTitle, 'staff'],
-  [followsPatientCue, 'patient'],
-  [startsFirstSticker, 'patient'],
-  [isDescribedAsRelative, 'patient'],
-  [followsSignatureLabel, 'probableStaff'],
-  [({ first }) => first.field?.kind === 'staff', 'staff'],
-  [hasLayHonorific, 'patient'],
-  [isDativeObject, 'patient'],
-  [({ first, last, titles }) => titles.length === 0 && isEponymUse(first, last), 'term'],
-  [(name) => isInstitutionName(name) && !precedesIdentifier(name), 'doubtful'],
-  [isOnPatientSticker, 'patient'],
-  [followsStaffCue, 'staff'],
-  [
-    (name, known) => !known.isPatientFound && hasRegistryFormat(name) && !isInClinicalPhrase(name),
-    'patient',
-  ],
-  [(name) => hasHonorific(name) && adjoinsActivityVerb(name), 'probableStaff'],
-  [isDescribedAsPatient, 'patient'],
-  [(name) => isClinicalTerm(name) && name.first.field?.kind === 'clinical', 'term'],
-  [isClinicalTerm, 'doubtful'],
-  [(name) => isPerson(name) && precedesStaffCue(name), 'staff'],
-  [continuesStaffList, 'staff'],
-];
-
-/** Rules for the remaining names, which use what `EVIDENCE_RULES` have found in the whole text. */
-const FALLBACK_RULES: RoleRule[] = [
-  [({ last }, { staffKeys }) => staffKeys.has(last.key), 'probableStaff'],
-  [adjoinsActivityVerb, 'probableStaff'],
-  [
-    (name, known) => followsStaffPreposition(name) && (isPerson(name) || !known.isOperatorFound),
-    'probableStaff',
-  ],
-  [isOtherTitledPerson, 'doubtful'],
-  [startsWithInitial, 'doubtful'],
-  [requireKnownPatient(isAmongStaff), 'probableStaff'],
-  [precedesStaffCue, 'probableStaff'],
-  [(name) => !isPerson(name) && !hasNameShape(name) && isUnknownLabel(name), 'term'],
-  [isPossibleSignature, 'doubtful'],
-  [requireKnownPatient((name, known) => !known.isOperatorFound && isSignature(name)), 'doubtful'],
-  [(name) => hasHonorific(name) || isFullName(name), 'patient'],
-  [requireKnownPatient(isInClinicalPhrase), 'doubtful'],
-  [
-    (name, known) => !known.isLayPersonFound && (isPerson(name) || isStandaloneName(name)),
-    'patient',
-  ],
-  [isWrappedStaffSurname, 'doubtful'],
-  [followsVerb, 'probableStaff'],
-  [({ first }) => hasNonPatientLabel(first), 'term'],
-  [(name, known) => known.isLayPersonFound && isCapitalizedByPosition(name), 'doubtful'],
-  [(name, known) => known.isLayPersonFound && continuesClinicalField(name), 'doubtful'],
-  [isUnknownLabel, 'doubtful'],
-  [isModifier, 'doubtful'],
-];
+import { isInstitutionName } from './termEvidence';
 
 function assignRole({ tokens }: NameCandidate, role: NameRole): void {
   for (const token of tokens) token.nameRole = role;
@@ -212,6 +42,18 @@ function applyEvidenceRules(name: NameCandidate, known: KnownNames): void {
   known.isPatientFound ||= isComplete && isOwnName;
 }
 
+/** Returns true when a title, or a cue on its own line, gives `name` to a colleague or a place. */
+function isAttributed(name: NameCandidate): boolean {
+  const { start, last } = name;
+  if (hasStaffTitle(name) || isInstitutionName(name) || precedesStaffCue(name)) return true;
+  // Some labels are ambiguous: `RESIDENT: Otis Quill  MEDICARE ID: …`.
+  const ownsLabelledNumber = isPatientLabel(last.next?.label) && precedesIdentifier(name);
+  if (start.isLineStart || (ownsLabelledNumber && !followsOperatorCue(name))) return false;
+  return (
+    followsStaffCue(name) || start.previous?.label?.kind === 'staff' || continuesStaffList(name)
+  );
+}
+
 /**
  * When no evidence names the patient, some has misled. Returns the likeliest name instead: one
  * beside the identifiers, or else the addressee of a letter, who can be a doctor.
@@ -220,18 +62,12 @@ function findUnrecognizedPatient(
   candidates: NameCandidate[],
   known: KnownNames,
 ): NameCandidate | undefined {
-  const isAttributed = (name: NameCandidate): boolean =>
-    hasStaffTitle(name) ||
-    isInstitutionName(name) ||
-    (!name.start.isLineStart &&
-      (followsStaffCue(name) ||
-        name.start.previous?.label?.kind === 'staff' ||
-        continuesStaffList(name)));
-  return (
-    candidates.find(
-      (name) => !isAttributed(name) && !precedesStaffCue(name) && isInPatientBlock(name),
-    ) ?? (known.isLayPersonFound ? undefined : candidates.find(followsSalutation))
+  const patient = candidates.find((name) =>
+    name.first.nameRole === 'patient'
+      ? isFullName(name)
+      : isInPatientBlock(name) && !isAttributed(name),
   );
+  return patient ?? (known.isLayPersonFound ? undefined : candidates.find(followsSalutation));
 }
 
 /**

@@ -74,12 +74,14 @@ export function isNameFieldValue(name: NameCandidate): boolean {
     ORDINARY_WORDS.hasWord(name.first);
   if (isHeading || (isCellStart && name.tokens.every(isClinicalWord))) return false;
   if (gap === ' ' && !isFollowedByColon(field.last) && isInstitutionName(name)) return false;
+  if (gap === ' ' && name.first.label && name.first.next?.label) return false;
   if (previous?.field === field)
     return isFollowedByColon(field.last) && name.titles.length === 0 && hasNameShape(name);
   return (
     /[:=_-]|\.\./.test(gap) ||
     isCellStart ||
     !name.tokens.every(isUpperCase) ||
+    !isUpperCase(field.first) ||
     hasNameShape(name) ||
     (name.tokens.every(isPossibleProperNoun) && endsValue(name.last))
   );
@@ -160,10 +162,11 @@ export function isDescribedAsRelative(name: NameCandidate): boolean {
   return precedesRelationship(name) && (isPerson(name) || name.tokens.every(isPossibleProperNoun));
 }
 
-/** Matches `dcéra MUDr. Eva Malá`. */
+/** Matches `dcéra MUDr. Eva Malá`, but not `my partner Dr. Reed`. */
 export function isTitledRelative({ start, titles }: NameCandidate): boolean {
   const followsRelationship = RELATIVES.hasWord(start.previous) && /^(:? | \()$/.test(start.gap);
-  return titles.length > 0 && start.isCapitalized && followsRelationship;
+  const isColleague = start.previous?.previous?.key === 'my';
+  return titles.length > 0 && start.isCapitalized && followsRelationship && !isColleague;
 }
 
 export function followsSalutation({ start, titles }: NameCandidate): boolean {

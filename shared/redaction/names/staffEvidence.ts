@@ -9,6 +9,7 @@ import {
 } from '../parsing/tokens';
 import { isInitial, startsQualification } from '../parsing/wordClasses';
 import { FUNCTION_WORDS } from '../vocabulary/commonWords';
+import { DOCUMENT_NOUNS } from '../vocabulary/labels';
 import {
   ACTIVITY_VERBS,
   COMPANION_PREPOSITIONS,
@@ -84,7 +85,7 @@ export function precedesStaffCue({ start, last }: NameCandidate): boolean {
   );
   if (start.isLineStart && startsQualification(last.next)) return true;
   const role = [word, ...signature].find(STAFF_ROLES.hasWord);
-  if (!role || isFollowedByColon(role)) return false;
+  if (!role || isFollowedByColon(role) || DOCUMENT_NOUNS.hasWord(role.next)) return false;
   if (last.next?.isLineStart && role.isCapitalized && !start.isCellStart) return false;
   const subject = findContentWord(role, 'next');
   return !(
@@ -189,5 +190,15 @@ export function followsSignatureLabel({ start }: NameCandidate): boolean {
   return (
     [start.field?.first, findContentWord(start, 'previous')].some(SIGNATURE_WORDS.hasWord) &&
     !start.isLineStart
+  );
+}
+
+/** Matches `Belianska Zdenka MUDr.`, the order of a database export. */
+export function precedesMedicalTitle({ last: { next } }: NameCandidate): boolean {
+  return (
+    next !== undefined &&
+    !next.isCellStart &&
+    MEDICAL_TITLES.hasWord(next) &&
+    /^\.?(\n|,|\s\s|$)/.test(next.next?.gap ?? '')
   );
 }

@@ -1,7 +1,7 @@
 import { isQuantity } from '../parsing/digits';
 import { isUnambiguousGivenName } from '../parsing/inflection';
 import { startsField } from '../parsing/labels';
-import { findAdjacentIdentifier, isLabelOfNumber } from '../parsing/neighbours';
+import { isLabelOfNumber } from '../parsing/neighbours';
 import {
   endsItem,
   readAdjacentWords,
@@ -167,14 +167,21 @@ export function isModifier(name: NameCandidate): boolean {
   return ARTICLES.hasWord(first.previous) || ORDINARY_WORDS.hasWord(word);
 }
 
-/** Matches `Nefajčiar.`: one word that starts a sentence or a cell and does not look like a name. */
+/** Matches `Nefajčiar.` at the start of a sentence or a cell, and words of a text in upper case. */
 export function isCapitalizedByPosition(name: NameCandidate): boolean {
-  const { first, last } = name;
+  const { first, last, tokens } = name;
+  const isInUpperCaseText =
+    tokens.every(isUpperCase) &&
+    [first.previous, last.next].some((word) => word && isUpperCase(word) && isUnredacted(word));
+  const followsWord = first.previous?.type === 'word' && /^(,? | \()$/.test(first.gap);
+  const isNameLike = isInUpperCaseText
+    ? tokens.some(isUnambiguousGivenName) ||
+      (hasNameShape(name) && startsItem(first) && endsItem(last))
+    : hasNameShape(name);
   return (
-    first === last &&
-    (first.isCellStart || /[.:]/.test(first.gap) || isUpperCase(first)) &&
-    !hasNameShape(name) &&
+    (isInUpperCaseText || (first === last && (!followsWord || isUpperCase(first)))) &&
+    !isNameLike &&
     !PERSONAL_PREDICATES.hasPhraseStartingAt(last.next) &&
-    !findAdjacentIdentifier(last, 'next', 0)
+    last.next?.identifier === undefined
   );
 }

@@ -1,8 +1,8 @@
 import { parseMonthName } from '@shared/date';
 import { normalizeText } from '@shared/text';
 import { FUTURE_DATE_CUES } from '../vocabulary/numbers';
-import { repairDigits } from './digits';
-import { hasDigit, isUnredacted, takeTokens, type Token } from './tokens';
+import { continuesNumber, repairDigits } from './digits';
+import { hasDigit, isUnredacted, joinTokens, matchTokens, takeTokens, type Token } from './tokens';
 import { memoizeByText } from './vocabulary';
 
 /** A two-digit year below this is in the 2000s. A constant keeps redaction free of the clock. */
@@ -14,6 +14,12 @@ const MIN_DOCUMENT_YEAR = 2010;
 const MAX_TABLE_ROW_COUNT = 8;
 const COMPACT_DATE = /^[\dOl]{1,2}([a-z][a-z0][a-z])(\w{2,4})$/i;
 const DAY_OR_MONTH = /^(?![sbzo]$)([0-3OlIZ]?[\dOlISBZ](st|nd|rd|th)?|[IVX]{1,4})$/i;
+const DAY = '([0-2]?\\d|3[01])';
+const HOUR_AND_MINUTE = '(?!202)([01]\\d|2[0-3])[0-5]\\d';
+const DATE_OR_TIME = new RegExp(
+  `^(${DAY}[./-] ?${DAY}[./-] ?202\\d|${DAY}[./]${DAY}[./]2\\d|${DAY}-(?!\\d{3})\\w{3}-202\\d|[0-2]?\\d:[0-5]\\d|${HOUR_AND_MINUTE}/${HOUR_AND_MINUTE})\\b`,
+  'i',
+);
 const DATE_SEPARATOR = /^(?! {3})[\s.,/-]{1,3}$/;
 
 export interface DateMatch {
@@ -57,7 +63,7 @@ function readCompactDate(token: Token): DateMatch | undefined {
 
 /** Reads anything shaped like a date. It need not exist: a misread date still identifies. */
 export function readDate(first: Token): DateMatch | undefined {
-  if (first.identifier) return undefined;
+  if (first.identifier || first.previous?.key.startsWith('apgar')) return undefined;
   const isYearFirst = first.type === 'number' && first.text.length === 4 && !isDayOrMonth(first);
   if (!isYearFirst && !isDayOrMonth(first)) return readCompactDate(first);
   if (!/\d/.test(first.text + (first.next?.text ?? ''))) return undefined;
@@ -110,4 +116,15 @@ export function findDateTokens(tokens: Token[]): Set<Token> {
 
 export function isMonthOfDate(token: Token): boolean {
   return isMonthName(token) && [token, token.previous].some((first) => first && readDate(first));
+}
+
+/** Sets `Token.isTemporal`. */
+export function protectDatesAndTimes(tokens: Token[]): void {
+  for (const token of tokens) {
+    if (token.type !== 'number' || (continuesNumber(token) && !token.previous?.isTemporal))
+      continue;
+    const parts = takeTokens(token, 3, (part, index) => index === 0 || !part.isCellStart);
+    for (const part of matchTokens(parts, DATE_OR_TIME, repairDigits(joinTokens(parts))))
+      part.isTemporal = true;
+  }
 }

@@ -28,11 +28,12 @@ export function continuesNumber({ gap, previous }: Token): boolean {
 export function readDigitGroups(first: Token | undefined, canWrap = false): Token[] {
   return takeTokens(first, MAX_GROUP_COUNT, (token, index) => {
     const isNumeric = token.type === 'number' || /^(?=.*\d)[\dOolISBZ]+$/.test(token.text);
-    if (!isNumeric || !isUnredacted(token)) return false;
+    if (!isNumeric || !isUnredacted(token) || token.isTemporal) return false;
     if (index === 0 || /^(\s?\/\s{0,40}|[.–-]|\)| \()$/.test(token.gap)) return true;
     const startsDate = token.text.length <= 2 && /^[./] ?$/.test(token.next?.gap ?? '');
     return (
-      (/^(\)? |\)\n)$/.test(token.gap) || (canWrap && /^\n$/.test(token.gap))) &&
+      (/^(\)? |\)\n)$/.test(token.gap) ||
+        (canWrap && token.gap === '\n' && token.text.length <= 4)) &&
       !isQuantity(token) &&
       !(startsDate && token.next?.type === 'number')
     );

@@ -90,6 +90,10 @@ function readLabel(first: Token): Label | undefined {
     const continuesSentence =
       last.next?.gap === ' ' && last.next.type === 'word' && !last.next.isCapitalized;
     const isFuzzy = allowsFuzzyMatch && last.key.length > 1 && !continuesSentence;
+    // `a dr.` and `by T.` are not `adr.` and `byt`.
+    const isAccidental =
+      last !== first && last.gap === ' ' && key.length === 3 && last.previous === first;
+    if (isAccidental) continue;
     const kind =
       getKindByKey().get(key) ??
       findAbbreviatedKind(key, last) ??

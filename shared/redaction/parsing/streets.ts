@@ -174,12 +174,25 @@ function readStreetName(first: Token): Token[] {
   return isStreetName(words) ? words : [];
 }
 
+/** In upper case, only the ending tells a street from any other unknown word. */
+function isToponym(word: Token): boolean {
+  return isUnknownWord(word) && (isTitleCase(word) || STREET_NAME_ENDING.test(word.text));
+}
+
 /** Returns the street `parts` with the localities after it. */
 function createStreet(parts: Token[], isCertain: boolean): Street {
   const tokens = appendLocalities(parts);
   const town = tokens.slice(parts.length);
-  const hasTown = town[0]?.gap === ', ' && town.some(isUnknownWord) && !parts.some(isClinicalWord);
-  return { tokens, hasTown, isCertain: isCertain || (hasTown && parts.some(isUnknownWord)) };
+  const hasTown =
+    town[0]?.gap === ', ' &&
+    town.some((word) => word.text.length > 2 && isUnknownWord(word)) &&
+    !parts.some(isClinicalWord);
+  return {
+    tokens,
+    hasTown,
+    isCertain:
+      isCertain || (hasTown && (parts.some(isToponym) || STREET_PREPOSITIONS.hasWord(parts[0]))),
+  };
 }
 
 /** Reads `Agátový rad 3, Nitra`. */
@@ -198,7 +211,8 @@ function readNameAndNumber(first: Token): Street | undefined {
     first.isCapitalized &&
     STREET_PREPOSITIONS.hasWord(first) &&
     isTitleCase(last) &&
-    isUnknownWord(last);
+    !ORDINARY_WORDS.hasWord(last) &&
+    !isVocabularyWord(last);
   const isCapitalizedInProse =
     isTitleCase(last) && isLowerCase(last.previous) && endsItem(end) && isUnknownWord(last);
   const isCertain =
@@ -212,7 +226,7 @@ function readNameAndNumber(first: Token): Street | undefined {
     first.previous?.identifier !== undefined &&
     (first.gap === ', ' ? isPossibleProperNoun : isUnknownWord)(last);
   const isClockTime = !hasStreetEnding && !isListItem && CLOCK_TIME.test(repairDigits(end.text));
-  const isToponym =
+  const hasToponym =
     isListItem ||
     hasStreetEnding ||
     street.hasTown ||
@@ -223,7 +237,7 @@ function readNameAndNumber(first: Token): Street | undefined {
         LOCALITY_QUALIFIERS.hasWord(word),
     );
   const isPossible =
-    isToponym && (street.tokens.at(-1) !== end || (endsClause(end) && !isClockTime));
+    hasToponym && (street.tokens.at(-1) !== end || (endsClause(end) && !isClockTime));
   return street.isCertain || isPossible ? street : undefined;
 }
 
@@ -238,7 +252,11 @@ function readNumberAndName(first: Token): Street | undefined {
   const words = isCertain
     ? run.slice(0, suffixIndex + 1)
     : trimLowerCaseEnd(readToponym(start, isStreetNameWord));
-  const isPossible = hasProperNoun(words) && words.slice(-1).some(endsClause);
+  const isPossible =
+    number.length === 1 &&
+    hasProperNoun(words) &&
+    words.some(isUnknownWord) &&
+    words.slice(-1).some(endsClause);
   return isCertain || isPossible ? createStreet([...number, ...words], isCertain) : undefined;
 }
 

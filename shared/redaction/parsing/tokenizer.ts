@@ -14,7 +14,7 @@ const HYPHENATED_WORD = `${LETTER}{2,30}-\\r?\\n {0,40}[a-zß-ž]{2,30}${WORD_EN
 /** A wrong encoding leaves these in place of an accented letter: `Mu?oz`, `NovÃ¡k`. */
 const DAMAGED_LETTER = `[?\\ufffd\\u00a1-\\u00a8\\u00ad\\u00b1-\\u00b3\\u00ba-\\u00bf™]{1,2}(?=[a-zÃ-Å])`;
 /** OCR has lost a space before the last character of `PatientJ`, `Date1` and `27L`. */
-const MISSING_SPACE = `(?<=[a-zà-ÿčěľňřšťůž]{3})(?:(?!Dr\\b|I[a-zà-ž]{0,3}${WORD_END})[A-ZÁ-ÝČĎĽŇŘŠŤŽ]${LETTER}|(?<=${LETTER}{4})\\d[\\d./]\\S)|(?<=\\d)[A-Z][a-z]{3}`;
+const MISSING_SPACE = `(?<=[a-zà-ÿčěľňřšťůž]{3})(?:(?!Dr\\b|I[a-zà-ž]{0,3}${WORD_END})[A-ZÁ-ÝČĎĽŇŘŠŤŽ]${LETTER}|(?<=${LETTER}{4})\\d[\\d./]\\S)|(?<=\\d)[A-Z][a-z]{3}|(?<=[a-z]{2}|\\d[a-z])\\d\\d?[.:]\\d|(?<=\\.202\\d)[a-z]`;
 const WORD = `(?:${LETTER}|\\d)(?:(?!${MISSING_SPACE})(?:${LETTER}|\\d|${DAMAGED_LETTER})){0,200}(?:['’]${LETTER}{3,})?`;
 const TOKEN = new RegExp(`${PLACEHOLDER}|${SPELLED_WORD}|${HYPHENATED_WORD}|${WORD}|$`, 'g');
 

@@ -47,6 +47,8 @@ export interface Token {
   label?: Label;
   /** The label whose value this token is part of. */
   field?: Label;
+  /** True in an unmistakable date or clock time, which only a date of birth can replace. */
+  isTemporal?: boolean;
   identifier?: IdentifierKind;
   nameRole?: NameRole;
 }
@@ -111,7 +113,9 @@ export function isFollowedByColon({ next }: Token): boolean {
 }
 
 export function markTokens(tokens: Token[], kind: IdentifierKind): void {
-  for (const token of tokens.filter(isUnredacted)) token.identifier = kind;
+  for (const token of tokens) {
+    if (isUnredacted(token) && (!token.isTemporal || kind === 'birthDate')) token.identifier = kind;
+  }
 }
 
 export function countDigits(text: string): number {

@@ -7,6 +7,7 @@ import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import {
   ACTIVITY_VERBS,
   COURTESY_TITLES,
+  INFANT_WORDS,
   MEDICAL_TITLES,
   NAMING_PHRASES,
   OPERATING_VERBS,
@@ -29,6 +30,7 @@ const NON_NAME_VOCABULARIES = [
   ACTIVITY_VERBS,
   COMMON_WORDS,
   EPONYM_PREFIXES,
+  INFANT_WORDS,
   OPERATING_VERBS,
   ORIGIN_PHRASES,
   PATIENT_WORDS,
@@ -40,6 +42,8 @@ const NON_NAME_VOCABULARIES = [
 /** Endings of English, Latin and Slavic derived words, which few names have. */
 const DERIVATIONAL_SUFFIX =
   /...(ed|ing|[st]ion|ment|ure|ive|ous|[^cnv]ic|[cinrt]al|ular|ary|[ae]nce|tio|alis|osus|[ae]ni[ea]|ní|os[tť]|[áéí]ci[aeu]|[aeknp]ce)$/i;
+
+const PARTICIPLE_ENDING = /..([čjřšv]en[aoáéý]?|ovala?|ov[aá]n[aoáéý]?)$/i;
 
 /** A word such as `Nurse` or `Major` is a title only before a name. */
 export function isTitle(token: Token): boolean {
@@ -55,6 +59,7 @@ export function isTitle(token: Token): boolean {
 
 /** A lone `M` is the patient's sex, although OCR folding gives it the key of `RN`. */
 export function startsQualification(token: Token | undefined): boolean {
+  if (token?.text === 'DO') return token.gap === ', ' && token.next?.gap !== ' ';
   if (token?.text.length !== 1) return STAFF_QUALIFICATIONS.hasWord(token);
   return (
     /^\. ?$/.test(token.next?.gap ?? '') &&
@@ -80,7 +85,8 @@ export function isFreeWord(token: Token): boolean {
     !token.identifier &&
     (!isLabel || isValue) &&
     !isTitle(token) &&
-    !isMonthOfDate(token)
+    !isMonthOfDate(token) &&
+    !isVerbBeforeValue(token)
   );
 }
 
@@ -119,4 +125,11 @@ export function isClinicalWord(token: Token): boolean {
 
 export function isNameShaped(token: Token): boolean {
   return isGivenName(token) || SURNAME_SHAPES.hasWord(token);
+}
+
+/** Matches `Zahájen 23:38` and `Šil MUDr. …`, where merged columns follow a name or an address. */
+export function isVerbBeforeValue({ next, text }: Token): boolean {
+  const precedesValue =
+    next?.gap === ' ' && (next.isTemporal === true || MEDICAL_TITLES.hasWord(next));
+  return precedesValue && PARTICIPLE_ENDING.test(text);
 }

@@ -11,16 +11,16 @@ export const STREET_SUFFIXES = createVocabulary(`
   street, st, road, rd, avenue, ave, lane, ln, drive, close, way, court, ct, place, crescent,
   terrace, gardens, grove, row, walk, square, hill, park, mews, rise, view, green, parade,
   boulevard, blvd, highway, parkway, circle, trail, cottage, cottages, wharf, quay, estate, house,
-  farm, site, tce, cres, gdns, cross, croft, wynd, lodge, mount, manor, mills, yard`);
+  farm, site, tce, cres, gdns, cross, croft, wynd, brae, loop, lodge, mount, manor, mills, yard`);
 
-const PREPOSITION_TABLE = 'nad, pod, pri, na, u, v, ve, k, ke, za';
+const PREPOSITION_TABLE = 'nad, pod, pri, na, u, v, ve, k, ke, ku, za';
 
 export const STREET_PREPOSITIONS = createVocabulary(PREPOSITION_TABLE);
 
 /** Short words inside the names of streets and towns. */
 export const ADDRESS_CONNECTORS = createVocabulary(
   PREPOSITION_TABLE,
-  "č., p., n., sv., nám., upon, on, the, 's, y, yr",
+  "č., p., n., sv., nám., upon, on, the, 's, y, yr, an, del",
 );
 
 /** Words in the names of towns that are also medical terms or labels. */

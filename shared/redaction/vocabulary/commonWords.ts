@@ -16,7 +16,7 @@ const SLAVIC_FUNCTION_WORDS = `a, aj, ale, alebo, ani, asi, až, bez, bol, bola,
   predvčera, předvčírem, doobeda, poobede, dopoledne, odpoledne, teraz, približne, zhruba, skoro,
   takmer, okolo, kolem, počas, během, tiež, taky, zase, opäť, opět, lebo, protože, vlastne,
   proste, pardon, oprava, nakoniec, nakonec, najprv, nejdřív, samostatne, kedy, kdy, kto, kdo,
-  komu, koho, jak, prečo, proč, kam`;
+  váš, vaša, vaše, vašej, vašem, vašemu, vašeho, vášho, vášmu, vám, komu, koho, jak, prečo, proč, kam`;
 
 const ENGLISH_FUNCTION_WORDS = `a, about, after, again, all, also, an, and, any, are, as, at, be,
   been, before, both, but, by, called, came, can, could, dear, during, for, from, had, has, have,

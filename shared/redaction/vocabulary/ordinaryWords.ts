@@ -10,11 +10,11 @@ const ENGLISH_WORDS = `abductor abnormal above access across active actual add a
   coil cold comfortable comment common community complete complex comorbidities conclusion confirm
   conjunctiva consider console continue contrast control convert coordinator cord core cornea correct
   count county course cover cuff current cut daily damage day deep defect deficit delay delivery
-  dense dental depth description diathermy diet difficult direct disc distal district door dorsal
+  dense dental depth description detail diathermy diet difficult direct disc distal district door dorsal
   dose down dressing drop dry due duodenum dura duty each ear early east easy edge effect either
   elbow elevate empty ensure entire entry estimate even event every exam excellent exit expiry extra
   eye face facility family fascia fast fat feed fell felt femur few fibula field film final finger
-  finish fit five flap flat flow fluid fluoro follow forceps forearm found free fresh frozen full
+  finish fit five flap flat flow fluid fluoro folder follow forceps forearm found free fresh fri frozen full
   further gas gauge gauze gentle give given gland glove glue good graft gross group guide gynae half
   head headache heart heavy height help high hold hole home however ileum image immediate incomplete
   index inferior inform inner inside inspect instruction instrument intact intake internal issue
@@ -22,31 +22,31 @@ const ENGLISH_WORDS = `abductor abnormal above access across active actual add a
   lead leak leave leg length lens less level ligament light likely limb line lip lobe log long loop
   loose loss low lower lumen main major mandible manual margin marker maximum measure median
   medicine medium membrane mesentery mesh method middle midline mild minor mobile mobilise mode
-  moderate monitor month more morning most motor mouth much mucosa multiple muscle must nail narrow
+  moderate mon monitor month more morning most motor mouth much mucosa multiple muscle must nail narrow
   narrative national near neck need needle negative nerve neuro never new night node normal north
   nothing notice numerous nylon oblique observe office old omentum once onset oral order other
-  otherwise outcome outpatient output outside ovary overall own pack paediatric pathway peak pelvis perineum
+  otherwise outcome outpatient output outside ovary overall own pack part paediatric pathway peak pelvis perineum
   peritoneum physio pin place plain plate please point poor port portal possible post posterior
   postop practice preop prep present pressure previous primary principal print prior priority
-  private probe problem proforma prophylaxis proximal pulse pump purulent push quick rate read ready
+  private probe problem provider proforma prophylaxis proximal pulse pump purulent push quick rate read ready
   reason receipt recommend rectum rectus recurrent reduce regional register regular release relief remain
   remove repeat request require residual responsible rest restart result resume retina return
-  review rhythm rib risk run sac safe saline same sample satisfactory scan scar scope score screw
+  review rhythm rib risk run sac safe saline same sample sat satisfactory scan scar scope score screw
   secondary see seen senior sensory sent septum series session severe shaft sheath shield short
   should show side sign silk simple since single sinus sit size sling slot slow small smooth soft
   some source south space special specialty specimen speech spine spleen splint sponge spoke stage
   standard staple start stay stem stent step sterile sternum still stitch stomach stop straight
-  strap strip study stump subject successful suction suite superior supply support surface suture
+  strap strip study stump subject successful suction suite sun superior supply support surface suture
   swab symptom system table tablet take target teaching technique teeth temp tendon term test testis
-  text therapy these thick thin third those three through throughout tibia tight tip tissue title
+  text therapy these thick thin third those three through thu throughout tibia tight tip tissue title
   toe tonsil tooth top tourniquet towards trace tract transfer transport transverse trial trocar
-  tube tumour twice unable uneventful unless until update upper ureter urethra urgency urine use
+  tube tue tumour twice unable uneventful unless until update upper ureter urethra urgency urine use
   usual uterus valid valve verbal version very vessel viable view visit volume wait wall warm wash
-  water wean week weight well west what whole wide will wire within woke women work written year zone`;
+  water wed wean week weight well west what whole wide will wire within woke women work written year zone`;
 
 const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikovať artéria balón bandáž báza berle bezkrvnosť
   bipolárne bolesť bránica brucho břicho celkem celý cesta céva cékum cieľ citlivosť čas časť
-  částečně ďakujem děkuji ďalej dále ďalší další dávka defekt deficit definitívny dekurz deň denne
+  částečně ďakujem děkuji ďalej dále ďalší další dávka defekt deficit definitívny dekurz deň denne detail
   denný desuflácia detská dětská dezinfekcia diéta distálne dlaha dĺžka doba dobre dobrý doklad dokument
   dolný domov domů doplnok doprava dorzálne dosiahnutý dosud dôvod drén drobný drôt druh druhý dutina
   důvod důvodem dýchanie efekt epikríza evakuovaný export fajčiar faktúra fascia fixovaný formulár
@@ -57,12 +57,12 @@ const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikova�
   komplikácie končatina končetina konečná kontrast konzola koreň kořen koža krajská krk krv krvná
   krevní krytie kultivácia kuřák kůže laboratórium laboratoř lalok laser laváž léčba liečba lieky
   léky likvor ložisko lumen mandle materiál mestská metóda mezentérium mezenteriolum mierne miesto
-  místo moč možný nácvik nadále náhrada nalačno náplň národný následne nástroje nástup návšteva názov
+  místo moč modul možný nácvik nadále náhrada nalačno náplň národný následne nástroje nástup návšteva názov
   název nebol nebyl negatívny nejíst není neodkladná nerv noc nočná nutný nyní nynější oba obe období objem
   objednané objektívne oblasť oblastná obnova obsah obväz obvodný odber odchod odjezd odkaz odoslal
   odeslal odpoveď odsatý odsáto odstránený odtok okraj okolie okresná oko opakovane opis opich
-  ostatné ošetrenie otok opuch overil pád pahýľ palec panva pánev papila parenchým periféria
-  personál pečiatka plán platnosť plátce plný plocha plod počet podaný podélný podklad podkožie
+  ostatné ošetrenie otok opuch overil pád pahýľ palec panva pánev pančucha punčocha papila parenchým periféria
+  personál pečiatka plán platnosť plátce plný plocha plod počet pobyt podaný podélný podklad podkožie
   podrobný podviazaný pohotovosť pohyb pokoj pokračovanie pokud pokus pokyny položka pomocou ponechaný
   pooperačný poradie pořadí poradňa porod port posledný postup postupne poté potíže potom potvrdenie
   použitý povrchový pozdĺžny pozitívny poznámka pracovisko pracoviště pracovník predbežná predchádzajúci
@@ -80,8 +80,8 @@ const SLAVIC_WORDS = `adnexa adresát aktívny antibiotiká aorta apex aplikova�
   vonkajší vpich vrstva všeobecná všetky všechny vstup výber vydal vyhotovil vykázaný výmena výpis
   výplach výsledok výsledek výsledný výstup vystavil vytlačené vytištěno výživa vzhľadom vzhledem vznik
   vzorka vzorek začali späť zpět uložiť odhlásiť zavrieť prehľad zadný zahájený základná zákaz zákrok založený zápis zapísané zapsáno záťaž
-  zátěž zavedený zkouška znesený způsob ztráta zub zväzok zvyšok žiadateľ žadatel žiadny žádný vám vás
-  váš vaša vašej vášho vašeho náš naša`;
+  zátěž zavedený zkouška znesený způsob ztráta zub zväzok zvyšok žiadateľ žadatel žiadny žádný náš
+  naša`;
 
 const PRODUCT_WORDS = `adrenaline amoksiklav amoxicillin ancef apgar apixaban aspirin aulin betadine bupivacaine
   cefazolin cefuroxime chloraprep clexane dacron dermabond dexamethasone doppler dormicum eliquis
