@@ -52,6 +52,7 @@ describe('a date, a time or a clinical code beside identifiers', () => {
     'Pacient: [NAME Ján Hruška] (tel. [PHONE 604 772 918])\n16.6.2026, sála 2',
     `${PATIENT_LINE}\n16/10/26  9.18-10.00`,
     'MRN [ID 4471203]\n10/18/25 0014 Procedure end',
+    `${PATIENT_LINE}\n24.9.25 11,10-12,05`,
     'Encounter date: 11/19/26',
     'Dátum operácie |2|7|0|1|2|0|2|6|',
     'OD/DO: 0921/1007',
@@ -75,6 +76,7 @@ describe("an infant's date of birth", () => {
     'NICU\n[NAME ODDIE, Tobias]   [ID 4471203]   [DOB 11/14/25]\nChest drain on 11/16/25',
     'Dieťa: [NAME Zboja Samuel], dvojča B [DOB 29.1.2026] 04:17\nDrenáž 31.1.2026',
     'Patient: [NAME Tobias Oddie], b. [DOB 28/11/25]',
+    '21/03/2026\n[NAME ODDIE Tobias] (M)   [DOB 09/02/2026]   [ID K5528013]   4.1 kg',
     'Chlapček sa narodil [DOB 14.3.2026] o 22:41.',
     'NICU\n[NAME ODDIE, Tobias]   [ID 4471203]   11/14/25\nChest drain inserted.',
   ])('%j', expectRedaction);

@@ -16,6 +16,7 @@ describe('tables with several rows', () => {
   it.each([
     '| Patient | Operation | Surgeon |\n| [NAME Reece] | Vasectomy | Sayer |\n| [NAME Thurlow] | left | Abdi |',
     '| Date | Patient | Operation |\n| 23/08 | [NAME Reece] | Removal of |\n| | [NAME Thurlow] | foreign body |',
+    'Date       Patient     Procedure\n23/10/25   [NAME Bridget]     Colonoscopy and\n           [NAME Mongan]      polypectomy',
     'PRIJMENI;JMENO;RC\n[NAME Zboja];[NAME Svorad];[ID 5412220716]',
   ])('%j', expectRedaction);
 });
@@ -23,6 +24,7 @@ describe('tables with several rows', () => {
 describe('a patient who looks like a colleague', () => {
   it.each([
     'RESIDENT: [NAME Otis Funderburk]    MRN: [ID 4471203]\nSURGEON: Dr. Reed',
+    'Resident [NAME Otis Twomey] Date 16.01.26\nBorn [DOB 03.03.49]',
     'This is my note on Dr. [NAME Wendell Yazzie], born [DOB June 3, 1952]. Dr. [NAME Yazzie] is a dentist.',
     'Dear Dr [NAME Oddie],\nI removed your cyst on 3 May 2026.\nMr Reed FRCS',
     'Meno: [NAME Sabina Zbojová]\nPodpis: [NAME Zbojová]',

@@ -49,6 +49,13 @@ function isEventDate({ previous, isCellStart }: Token): boolean {
   return DATE_PREPOSITIONS.hasWord(previous) || isClinicalWord(previous);
 }
 
+/** Matches `NICU` and the end of `4.1 kg`. */
+function isInfantCue(token: Token): boolean {
+  if (token.key !== 'kg') return INFANT_WORDS.hasPhraseStartingAt(token);
+  const decimals = token.previous;
+  return /^[.,]$/.test(decimals?.gap ?? '') && /^\d$/.test(decimals?.previous?.text ?? '');
+}
+
 function countDistinctDates(tokens: Token[]): number {
   const dates = tokens.flatMap((token) => (continuesNumber(token) ? [] : (readDate(token) ?? [])));
   return new Set(dates.filter(isWellFormedDate).map((date) => joinTokens(date.tokens))).size;
@@ -112,9 +119,7 @@ export function markRecentBirthDates(tokens: Token[]): void {
     hasBirthDate: hasMarkedBirthDate || hasBirthNumber(joinTokens(tokens)),
     hasProcedureDate: procedureDateStart !== undefined,
     hasInfantDates:
-      !hasMarkedBirthDate &&
-      tokens.some(INFANT_WORDS.hasPhraseStartingAt) &&
-      countDistinctDates(tokens) > 1,
+      !hasMarkedBirthDate && tokens.some(isInfantCue) && countDistinctDates(tokens) > 1,
   };
   let token = tokens[0];
   while (token) {

@@ -16,7 +16,13 @@ export function markWrappedParts(tokens: Token[]): void {
     const { gap, identifier, previous } = token;
     if (previous?.identifier && continuesPreviousLine(token))
       markTokens([token], previous.identifier);
-    if (identifier && previous?.isCapitalized && HYPHENATED_LINE_BREAK.test(gap))
+    if (
+      identifier &&
+      token.isCapitalized &&
+      previous?.isCapitalized &&
+      previous.nameRole !== 'staff' &&
+      HYPHENATED_LINE_BREAK.test(gap)
+    )
       markTokens([previous], identifier);
   }
 }

@@ -1,6 +1,6 @@
-import { isPatientLabel, type NameRole } from '../parsing/tokens';
+import { takeTokens, type NameRole } from '../parsing/tokens';
 import { isInitial, isUnknownWord } from '../parsing/wordClasses';
-import { isInPatientBlock, precedesIdentifier } from './identifierEvidence';
+import { isInPatientBlock } from './identifierEvidence';
 import type { NameCandidate } from './nameCandidates';
 import { hasHonorific, hasNameShape, isFullName, isPlausibleFullName } from './nameShapes';
 import { followsSalutation } from './patientEvidence';
@@ -19,6 +19,8 @@ import {
   precedesStaffCue,
 } from './staffEvidence';
 import { isInstitutionName } from './termEvidence';
+
+const MAX_LABEL_DISTANCE = 8;
 
 function assignRole({ tokens }: NameCandidate, role: NameRole): void {
   for (const token of tokens) token.nameRole = role;
@@ -43,12 +45,16 @@ function applyEvidenceRules(name: NameCandidate, known: KnownNames): void {
 }
 
 /** Returns true when a title, or a cue on its own line, gives `name` to a colleague or a place. */
-function isAttributed(name: NameCandidate): boolean {
+function isAttributed(name: NameCandidate, known: KnownNames): boolean {
   const { start, last } = name;
   if (hasStaffTitle(name) || isInstitutionName(name) || precedesStaffCue(name)) return true;
   // Some labels are ambiguous: `RESIDENT: Otis Quill  MEDICARE ID: …`.
-  const ownsLabelledNumber = isPatientLabel(last.next?.label) && precedesIdentifier(name);
-  if (start.isLineStart || (ownsLabelledNumber && !followsOperatorCue(name))) return false;
+  const precedesPatientLabel = takeTokens(last.next, MAX_LABEL_DISTANCE, () => true).some(
+    ({ label }) => label?.kind === 'id' || label?.kind === 'birthDate',
+  );
+  const ownsIdentifiers =
+    precedesPatientLabel && !known.isLayPersonFound && !followsOperatorCue(name);
+  if (start.isLineStart || ownsIdentifiers) return false;
   return (
     followsStaffCue(name) || start.previous?.label?.kind === 'staff' || continuesStaffList(name)
   );
@@ -65,7 +71,7 @@ function findUnrecognizedPatient(
   const patient = candidates.find((name) =>
     name.first.nameRole === 'patient'
       ? isFullName(name)
-      : isInPatientBlock(name) && !isAttributed(name),
+      : isInPatientBlock(name) && !isAttributed(name, known),
   );
   return patient ?? (known.isLayPersonFound ? undefined : candidates.find(followsSalutation));
 }

@@ -49,7 +49,7 @@ function hasForeignSeparator(middle: Token, last: Token, isYearFirst: boolean): 
   if (firstSeparator === '') {
     return isYearFirst || (last.gap === '.' && last.next?.gap === '.' && hasDigit(last.next));
   }
-  if (middle.gap === '.') return secondSeparator === '-';
+  if (/^([.,]-|-[.,])$/.test(middle.gap + secondSeparator)) return last.text.length < 4;
   return /[/-]/.test(firstSeparator) && secondSeparator === '' && last.text.length === 2;
 }
 

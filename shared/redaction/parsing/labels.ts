@@ -1,5 +1,5 @@
 import { createLazyGetter } from '@shared/lazy';
-import { WORD_SURNAMES } from '../vocabulary/commonWords';
+import { FUNCTION_WORDS, WORD_SURNAMES } from '../vocabulary/commonWords';
 import { DOCUMENT_NOUNS, LABELS, LABEL_KEYWORDS } from '../vocabulary/labels';
 import { NUMBER_NOUNS } from '../vocabulary/numbers';
 import { HONORIFICS, PATIENT_WORDS } from '../vocabulary/people';
@@ -159,6 +159,9 @@ function isStreetName({ gap, next, previous }: Token): boolean {
 function isInLabelPosition(label: Label): boolean {
   const { kind, first, last } = label;
   if (kind === 'clinical' && DOCUMENT_NOUNS.hasWord(last.next)) return false;
+  const { next } = last;
+  const startsProse = next?.gap === ' ' && isLowerCase(next) && FUNCTION_WORDS.hasWord(next);
+  if (kind === 'name' && startsProse) return false;
   // `MR` is also the label of a medical record number.
   if (HONORIFICS.hasWord(last) && !/\d/.test(last.next?.text ?? '') && !isFollowedByColon(last))
     return false;

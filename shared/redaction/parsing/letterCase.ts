@@ -4,7 +4,7 @@ import {
   STREET_PREPOSITIONS,
   STREET_SUFFIXES,
 } from '../vocabulary/addresses';
-import { FUNCTION_WORDS, WORD_SURNAMES } from '../vocabulary/commonWords';
+import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { EPONYMS } from '../vocabulary/eponyms';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
 import { NAMING_PHRASES } from '../vocabulary/people';
@@ -58,9 +58,7 @@ function readProperNoun(first: Token, isAmongIdentifiers: boolean): Token[] {
     return [];
   const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(item.at(-1));
   if (isStreet && first.type === 'number') return item;
-  const isValue =
-    (first.field?.kind === 'name' && !FUNCTION_WORDS.hasWord(first)) ||
-    first.field?.kind === 'address';
+  const isValue = first.field?.kind === 'name' || first.field?.kind === 'address';
   const isProperNoun = isStreet || item.some(isUnknownWord) || item.at(-1)?.type === 'number';
   const isLabel = item.length === 1 && /^\.?:? $/.test(first.next?.gap ?? '') && !first.next?.label;
   return (isValue || (isAmongIdentifiers && !isLabel)) &&

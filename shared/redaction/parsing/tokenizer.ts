@@ -1,5 +1,6 @@
 import { foldOcrConfusions, normalizeText } from '@shared/text';
 import { PLACEHOLDERS } from '../placeholders';
+import { linkColumns } from './columns';
 import { countDigits, type Token } from './tokens';
 
 /** The properties that depend only on a token's text. */
@@ -52,22 +53,6 @@ function normalizeGap(rawGap: string): string {
     .replace(/^ ?(\r\n?|\n) *$/, '\n')
     .replace(/\r\n?/g, '\n')
     .replace(/^ , ?$/, ', ');
-}
-
-function linkColumns(tokens: Token[]): void {
-  let upperCells: Token[] = [];
-  let cells: Token[] = [];
-  for (const token of tokens.filter(({ isCellStart, type }) => isCellStart && type !== 'end')) {
-    if (token.isLineStart) [upperCells, cells] = [cells, []];
-    // Borders also delimit empty cells.
-    const borderCount = token.gap.slice(token.gap.lastIndexOf('\n') + 1).split(/[|│;]/).length - 1;
-    const columnIndex = token.isLineStart
-      ? borderCount
-      : cells.length - 1 + Math.max(borderCount, 1);
-    cells[columnIndex] = token;
-    token.above = upperCells[columnIndex];
-    if (token.above) token.above.below = token;
-  }
 }
 
 /**

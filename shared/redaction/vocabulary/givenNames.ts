@@ -96,7 +96,7 @@ export const ENGLISH_GIVEN_NAMES = `Cian, Ciarán, Eoin, Oisín, Pádraig, Seamu
   Eimear, Enid, Eunice, Ffion, Gertrude, Gwendolyn, Keisha, Latoya, Maeve, Mairead, Marisol, Morag,
   Morwenna, Myfanwy, Ngozi, Nuala, Oonagh, Orla, Philomena, Rhiannon, Rosalind, Shona, Sorcha,
   Tabitha, Tamsin, Tanisha, Tanya, Thelma, Wilhelmina,
-  Abel, Alec, Alvin, Aled, Basil, Caolan, Chester, Clarence, Clement, Clyde, Cuthbert, Curtis, Dale,
+  Abel, Alec, Alvin, Aled, Bartholomew, Basil, Caolan, Chester, Clarence, Clement, Clyde, Cuthbert, Curtis, Dale,
   Darius, DeShawn, Donncha, Dwayne, Dwight, Elmer, Emlyn, Enda, Euan, Floyd, Gus, Harlan, Homer, Huw,
   Jago, Jesús, Leroy, Lester, Marvin, Melvin, Murdo, Orville, Otis, Peadar, Reuben, Rohan,
   Stefan, Virgil, Wendell, Wesley, Wilbur, Willard,

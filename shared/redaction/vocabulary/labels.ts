@@ -45,7 +45,7 @@ export const LABELS: Record<FieldKind, string> = {
     číslo vyšetrenia, č. vyšetrenia, č. vyš., číslo vyšetření, č. vyšetření,
     číslo pojištěnce, č. pojištěnce, č. poj., číslo poj., číslo pojištění, číslo hospitalizace,
     č. hospitalizace, číslo případu, evidenční číslo, identifikační číslo, číslo dokumentace,
-    ID, PID, MRN, MR, URN, UR, CRN, CSN, SSN, NHS, CHI, NHI, PPS, EHIC, H&C, hospital number,
+    ID, PID, MRN, MR, URN, UR, CRN, CSN, SSN, NHS, CHI, NHI, PPS, PPSN, EHIC, H&C, hospital number,
     hospital no, hosp no, hosp number, unit no, unit number, record number, record no,
     medical record, chart, case no, case number, case note, case notes, patient number,
     patient no, account, acct, encounter, episode, admission no, admission number, visit no,
