@@ -1,3 +1,4 @@
+import escapeHtml from 'escape-html';
 import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import { ImportFileError } from '../ImportFileError';
 import { MAX_UNPACKED_BYTES } from '../limits';
@@ -5,6 +6,7 @@ import { MAX_UNPACKED_BYTES } from '../limits';
 export const WORKBOOK_PATH = 'xl/workbook.xml';
 
 const XML_PATH = /\.xml(\.rels)?$/;
+const CDATA_SECTION = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
 const DATE_1904_ATTRIBUTE = /\sdate1904=["'](1|true)["']/;
 
 /** Returns the XML parts. No part grows past its declared size, so that sum bounds the memory. */
@@ -31,6 +33,13 @@ export function hasDateSystem1904(parts: Unzipped): boolean {
   return DATE_1904_ATTRIBUTE.test(readMarkup(parts, WORKBOOK_PATH));
 }
 
+/** Rewrites each CDATA section of a part as text, because read-excel-file skips them. */
+function unwrapCdata(parts: Unzipped, path: string): Uint8Array | undefined {
+  const markup = readMarkup(parts, path);
+  const unwrapped = markup.replace(CDATA_SECTION, (_, text: string) => escapeHtml(text));
+  return unwrapped === markup ? undefined : strToU8(unwrapped, true);
+}
+
 /**
  * Returns the input for read-excel-file. It is uncompressed, because the library inflates a part
  * over 512 KB in a Worker, which Hermes lacks. It is always in the 1900 date system, because the
@@ -38,5 +47,11 @@ export function hasDateSystem1904(parts: Unzipped): boolean {
  */
 export function repackArchive(parts: Unzipped): Uint8Array {
   const markup = readMarkup(parts, WORKBOOK_PATH).replace(DATE_1904_ATTRIBUTE, '');
-  return zipSync({ ...parts, [WORKBOOK_PATH]: strToU8(markup, true) }, { level: 0 });
+  const entries = Object.entries(parts).map(
+    ([path, part]) => [path, unwrapCdata(parts, path) ?? part] as const,
+  );
+  return zipSync(
+    { ...Object.fromEntries(entries), [WORKBOOK_PATH]: strToU8(markup, true) },
+    { level: 0 },
+  );
 }
