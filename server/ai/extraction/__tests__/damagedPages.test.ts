@@ -50,7 +50,7 @@ it.each([
     'Dňa: _3_/_3_/_2026_\nVýkon: _Cirkumcízia_\nOd _8.05_ do _8.35_',
     { date: '2026-03-03', durationMin: 30 },
   ],
-  ['a DICOM name', 'Procedure: Circumcision\nOperator: LEE^ANN', { operator: 'LEE ANN' }],
+  ['a DICOM name', 'Procedure: Circumcision\nOperator: LEE^ANN', { operator: 'ANN LEE' }],
 ])('reads %s', (_, text, expected) => {
   expect(extractValues('scan', text, expected)).toEqual(expected);
 });

@@ -1,10 +1,5 @@
-import { parseMonthName } from '@shared/date';
-import { isBareLabel } from './separateColumns';
+import { removeFieldNumbers } from './removeFieldNumbers';
 
-/** "4.", "(4)", "04", "B4" or "5.4", with the first word after it. */
-const FIELD_NUMBER =
-  /(?<!\S)([([]?)([A-HQ]|\d\.|)(\d\d?)([.)\]] {0,3}| {1,3})(?=(\p{L}[\p{L}-]{1,24}))/gu;
-const MIN_NUMBERED_LABEL_COUNT = 4;
 const SOAP_SECTION = /^ {0,4}([SOAPZ])(?:[:/)] ?| [-:] | {2,})/gm;
 const MIN_SOAP_SECTION_COUNT = 3;
 const PAGE_MARKS = [
@@ -14,54 +9,6 @@ const PAGE_MARKS = [
 ];
 /** A blank line, or the patient's name and number at the top of a page. */
 const RUNNING_HEADER = /^(?:[\s,/.()-]|\[[A-Z]+\])*$/;
-
-/** Removes the numbers of a form's fields, so that each label starts its cell: "4. Operation". */
-function removeFieldNumbers(text: string): string {
-  const matches = Array.from(text.matchAll(FIELD_NUMBER));
-  const getStyle = ([, opening, section = '', , closing = '']: string[]): string =>
-    `${opening}${section.length}${closing.trim()}`;
-  const labelled = matches.filter(([, , , , , word = '']) => isBareLabel(word));
-  const numbersByStyle = new Map<string, Set<string>>();
-  for (const match of labelled) {
-    const style = getStyle(match);
-    numbersByStyle.set(
-      style,
-      (numbersByStyle.get(style) ?? new Set()).add(`${match[2]}${match[3]}`),
-    );
-  }
-  const getCode = (match: string[], step: number): string =>
-    `${getStyle(match)} ${match[2]}${Number(match[3]) + step}`;
-  const codes = new Set(matches.map((match) => getCode(match, 0)));
-  const isNumberedForm = (match: string[]): boolean =>
-    (numbersByStyle.get(getStyle(match))?.size ?? 0) >= MIN_NUMBERED_LABEL_COUNT;
-  let matchIndex = 0;
-  let previousNumber = 0;
-  return text.replace(FIELD_NUMBER, (number) => {
-    const match = matches[matchIndex++];
-    if (!match || !isNumberedForm(match)) return number;
-    const word = match[5] ?? '';
-    const isCapitalized = /^\p{Lu}/u.test(word);
-    const preceding = text.slice(Math.max(0, match.index - 2), match.index);
-    const startsCell = /(?:^|\n ?| {2})$/.test(preceding);
-    const clues = [
-      isBareLabel(word),
-      isCapitalized,
-      startsCell,
-      codes.has(getCode(match, -1)),
-      codes.has(getCode(match, 1)),
-    ];
-    if (
-      clues.filter(Boolean).length < 3 ||
-      (preceding === ': ' && !isBareLabel(word)) ||
-      parseMonthName(word.toLowerCase()) !== null
-    )
-      return number;
-    // A number out of sequence is in a second column.
-    const isInSequence = Number(match[3]) - previousNumber <= 2;
-    previousNumber = Number(match[3]);
-    return startsCell || !isInSequence ? '' : '\n';
-  });
-}
 
 /** Removes the page numbers and fax lines that interrupt a sentence or a value. */
 function removePageBreaks(text: string): string {

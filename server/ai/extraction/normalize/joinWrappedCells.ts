@@ -1,8 +1,6 @@
 import type { Lexicon } from '../lexicon/lexicon';
 import { alignSequences } from '../pairs/alignSequences';
-import { findLabels } from '../pairs/findLabels';
-import { splitLines } from '../pairs/lines';
-import { MAX_COLUMN_COUNT, isAligned } from '../pairs/tables';
+import { MAX_COLUMN_COUNT, isAligned, splitLabelledLines } from '../pairs/tables';
 import { MID_LINE, hasType, isLowerCase, type Token } from '../token';
 import { continuesLabel, scoreContinuation, isFieldValue, isDateOrTime } from './scoreContinuation';
 import { splitSegments, type Segment } from './segments';
@@ -150,7 +148,7 @@ function createLine(segments: Segment[], isSideColumn: boolean): Token[] {
 
 /** Moves the wrapped text of each table cell and page column to the end of its first line. */
 export function joinWrappedCells(tokens: Token[], lexicon: Lexicon): Token[] {
-  const lines = splitLines(tokens, findLabels(tokens));
+  const lines = splitLabelledLines(tokens);
   let upperRow: Segment[] = [];
   let followsColumns = false;
   const remainders = lines.map(({ start, cells }, rowIndex) => {

@@ -1,4 +1,4 @@
-import { createLabel, isClinicalCategory, isLabelKeyword } from '../pairs/label';
+import { createLabel, isLabelKeyword } from '../pairs/label';
 import {
   hasType,
   isCapitalized,
@@ -90,17 +90,11 @@ export function restoreColumnGaps(tokens: Token[]): Token[] {
       const cells = splitSpan(tokens, row, (token, index) =>
         startsValue(token, tokens[index - 1], tokens[index + 1]),
       );
-      const areClinical =
-        headings.length === 2 &&
-        headings.every((heading) =>
-          isClinicalCategory(createLabel(tokens, heading, true).category),
-        );
-      return cells.length > 1 ||
-        (areClinical &&
-          !isUpperCase(tokens[line.start]) &&
-          !sliceSpan(tokens, line).every(isCapitalized)) ||
-        (areClinical &&
-          new Set(headings.map((heading) => createLabel(tokens, heading, true).category)).size > 1)
+      // `splitMergedColumns` can divide the row below "Diagnóza Výkon" by its words.
+      const categories = new Set(headings.map((span) => createLabel(tokens, span, true).category));
+      const isDivisible =
+        headings.length === 2 && categories.has('diagnosis') && categories.has('procedure');
+      return cells.length > 1 || isDivisible
         ? [...headings, ...cells].map(({ start }) => start)
         : [];
     }),

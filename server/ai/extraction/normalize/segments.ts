@@ -1,11 +1,10 @@
 import { createLabel, isLabelWord, type Label, type LabelCategory } from '../pairs/label';
-import { startsWithLabel, type Line } from '../pairs/lines';
+import { type Line } from '../pairs/lines';
 import { hasValueBelow, isHeaderRow, readHeaderRow } from '../pairs/tables';
 import {
   getEndColumn,
   isCapitalized,
   isLowerCase,
-  isNumericDate,
   joinTokens,
   sliceSpan,
   splitSpan,
@@ -28,39 +27,24 @@ export interface Segment {
   lineLengths: number[];
 }
 
-function followsGap(tokens: Token[], index: number): boolean {
-  const [previous, token] = [tokens[index - 1], tokens[index]];
-  return (
-    !previous ||
-    !token ||
-    token.startsLine ||
-    (token.startsCell && token.column > getEndColumn(previous) + 1)
-  );
+/** Returns the labels of `line`, and a first cell that the line below may complete: "Druh", "zákroku". */
+function indexLabels(tokens: Token[], line: Line): Map<number, Label> {
+  const [cell = line] = line.cells;
+  const words = sliceSpan(tokens, cell);
+  const hasRestBelow = isLowerCase(tokens[line.end]) && tokens[line.end + 1]?.key === ':';
+  const isLabelStart =
+    words.every(isLabelWord) || (hasRestBelow && words.length === 1 && isCapitalized(words[0]));
+  const partial = isLabelStart && cell.end < line.end ? [createLabel(tokens, cell, true)] : [];
+  return new Map([...partial, ...line.labels].map((label) => [label.start, label]));
 }
 
 /** Splits the line at `rowIndex` at each column gap and before each label. */
 export function splitSegments(tokens: Token[], lines: Line[], rowIndex: number): Segment[] {
-  const line = lines[rowIndex];
+  const [line, nextLine] = [lines[rowIndex], lines[rowIndex + 1]];
   if (!line) return [];
-  const labelsByStart = new Map(
-    line.labels
-      .filter(
-        ({ start }) =>
-          !isNumericDate(tokens[line.start]) ||
-          line.cells.length < 4 ||
-          !isLowerCase(tokens[start]),
-      )
-      .map((label) => [label.start, label]),
-  );
-  const nextLine = lines[rowIndex + 1];
+  const labelsByStart = indexLabels(tokens, line);
   const isHeader =
     isHeaderRow(tokens, lines, rowIndex) && (line.cells.length > 2 || nextLine?.cells.length !== 1);
-  const labelBelow = nextLine && startsWithLabel(nextLine) ? nextLine.labels[0] : undefined;
-  const hasLabelRestBelow =
-    labelBelow &&
-    isLowerCase(tokens[labelBelow.start]) &&
-    tokens[labelBelow.end - 1]?.key === ':' &&
-    isCapitalized(tokens[line.start]);
   const tableCells = readHeaderRow(tokens, lines, rowIndex - 1);
   const locatePartner = (
     span: Span,
@@ -81,14 +65,8 @@ export function splitSegments(tokens: Token[], lines: Line[], rowIndex: number):
   );
   for (const span of spans) {
     const previous = segments.at(-1);
-    // "Druh" is no label until "zákroku" follows below it.
-    const isLabelStart =
-      span.start === line.start &&
-      span.end < line.end &&
-      (sliceSpan(tokens, span).every(isLabelWord) ||
-        (hasLabelRestBelow && span.end === span.start + 1));
-    const label =
-      labelsByStart.get(span.start) ?? (isLabelStart ? createLabel(tokens, span, true) : undefined);
+    const label = labelsByStart.get(span.start);
+    const gapWidth = (tokens[span.start]?.column ?? 0) - getEndColumn(tokens[span.start - 1]);
     const heading = tableCells.find(({ value }) => value.start === span.start)?.label;
     const valueStart = Math.min(label?.end ?? span.start, span.end);
     const partner = locatePartner(span, label, previous);
@@ -98,7 +76,7 @@ export function splitSegments(tokens: Token[], lines: Line[], rowIndex: number):
       category: (partner === 'left' ? previous : (label ?? heading))?.category,
       partner,
       isInTable: tableCells.length > 0 && line.cells.length > 2,
-      followsGap: followsGap(tokens, span.start),
+      followsGap: !previous || (gapWidth > 1 && tokens[span.start]?.startsCell === true),
       lineLengths: [joinTokens(sliceSpan(tokens, span)).length],
     });
   }

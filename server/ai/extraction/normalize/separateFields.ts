@@ -14,27 +14,20 @@ import {
 const MIN_MERGED_LINE_COUNT = 3;
 const MAX_LINE_LENGTH = 20;
 const MIN_UPPER_CASE_LENGTH = 4;
+const POSSESSIVE = /(?:'s|ov(?:[aouyě]|ho|ej|ou|ým))$/;
+const GRADE = /^(?:[a-d]\d?|[ivx]+[a-c]?|\d)$/;
 const SERIAL_NUMBER = /^(?!(?:19|20)\d\d$)\d{4}|^\[ID\]/;
 
 /** Returns whether a field can end before `line[index]`. */
 function followsValue(line: Token[], index: number): boolean {
-  const previous = line[index - 1];
-  return (
-    previous !== undefined &&
-    line[index]?.separator === ' ' &&
-    !line[index].startsCell &&
-    !['.', ':', '-', '/', '('].includes(previous.key) &&
-    !previous.isOrdinal &&
-    !hasType(previous, 'title', 'attribution') &&
-    // A label has at least one word of its value beside it.
-    !line
-      .slice(
-        line.findLastIndex((token, offset) => offset < index && token.startsCell),
-        index,
-      )
-      .every(isLabelWord) &&
-    !hasOpenParenthesis(line.slice(0, index))
-  );
+  const [before, previous, token] = [line.slice(0, index), line[index - 1], line[index]];
+  if (!previous || token?.separator !== ' ' || token.startsCell) return false;
+  const isAttached =
+    ['.', ':', '-', '/'].includes(previous.key) ||
+    previous.isOrdinal ||
+    hasType(previous, 'title', 'attribution');
+  const cell = before.slice(before.findLastIndex(({ startsCell }) => startsCell));
+  return !isAttached && !cell.every(isLabelWord) && !hasOpenParenthesis(before);
 }
 
 /** "Konec" in "zubu 38 Konec 15:45", or "LOT" in "coiling LOT 8821". */
@@ -57,7 +50,8 @@ function startsKnownLabel(line: Token[], index: number): boolean {
   const standsOut = isUpperCase(token)
     ? !isUpperCase(previous) && token.key.length >= MIN_UPPER_CASE_LENGTH
     : isTitleCase(token) &&
-      (!isTitleCase(previous) || (hasLabel && hasType(token, ...FIELD_TYPES, 'otherLabel')));
+      (!isTitleCase(previous) ||
+        (hasLabel && hasType(token, ...FIELD_TYPES, 'otherLabel', 'performed')));
   const hasValue = line[index + 1]?.startsCell === false;
   const isPlausible = hasLabel
     ? hasValue || hasType(token, 'diagnosis', 'procedure')
@@ -76,16 +70,10 @@ function startsUnknownField(line: Token[], index: number): boolean {
   const [previous, token, next] = [line[index - 1], line[index], line[index + 1]];
   const isEponym =
     hasType(token, 'modifier', 'procedureName', 'title') ||
-    /(?:'s|ov(?:[aouy]|ho|ej|ou|ým)|ově)$/.test(token?.text ?? '') ||
+    POSSESSIVE.test(token?.text ?? '') ||
     hasType(next, 'eponymHead', 'procedureName', 'procedureAction', 'condition') ||
-    /^(?:[a-d]\d?|[ivx]+[a-c]?|\d)$/.test(next?.key ?? '');
-  return (
-    isTitleCase(token) &&
-    isLowerCase(previous) &&
-    next !== undefined &&
-    next.separator === ' ' &&
-    !isEponym
-  );
+    GRADE.test(next?.key ?? '');
+  return isTitleCase(token) && isLowerCase(previous) && next?.separator === ' ' && !isEponym;
 }
 
 function markFields(line: Token[], startsField: typeof startsKnownLabel): Token[] {

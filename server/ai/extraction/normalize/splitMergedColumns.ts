@@ -1,98 +1,66 @@
+import { isTitle } from '../mentions/people';
 import { isAdjective } from '../morphology/adjectives';
 import { isClinicalCategory } from '../pairs/label';
-import { isClinicalWord, isIncomplete, isNarrative, namesTerm } from '../pairs/valueItems';
-import { hasType, isCapitalized, isLowerCase, skipBackward, type Token } from '../token';
+import { isClinicalWord, isIncomplete, namesTerm } from '../pairs/valueItems';
+import { hasType, isLowerCase, isTitleCase, skipBackward, type Token } from '../token';
 import type { Segment } from './segments';
 
 const MAX_WORD_COUNT = 8;
+const MAX_UNIT_LENGTH = 3;
+const ENGLISH_ADJECTIVE = /(?:al|ic|ar|ed|ous|ive|^left|^right)$/;
 
 function isAttribute(token: Token): boolean {
-  return isAdjective(token.text) || /(?:al|ic|ar|ed|ous|ive|^left|^right)$/.test(token.key);
+  return isAdjective(token.text) || ENGLISH_ADJECTIVE.test(token.key);
+}
+
+function isLink(token: Token | undefined): boolean {
+  return token !== undefined && isIncomplete([token]);
+}
+
+/** A side ends a Slovak or Czech clinical phrase. A name or a number ends any other value. */
+function endsValue(token: Token, isClinical: boolean): boolean {
+  if (isClinical) return hasType(token, 'laterality') && !isAttribute(token);
+  return token.kind !== 'punctuation' && !isLowerCase(token);
 }
 
 /** Returns the index in `words` at which the text of the column `right` begins, or 0 or less. */
 function findColumnStart(words: Token[], right: Segment, isLeftClinical: boolean): number {
   const { value, category = 'other' } = right;
-  const last = value.at(-1);
-  if (category === 'staff' && !last)
-    return words.findLastIndex(
-      (word, index) => hasType(word, 'title') && !hasType(words[index - 1], 'title'),
-    );
+  if (category === 'staff' && value.length === 0)
+    return words.findLastIndex((word, index) => isTitle(word) && !isTitle(words[index - 1]));
   if (!isClinicalCategory(category)) return -1;
   const capitalIndex = words.findIndex(
-    (word, index) =>
-      index > 0 && /^\p{Lu}\p{Ll}/u.test(word.text) && namesTerm(words.slice(index), category),
+    (word, index) => index > 0 && isTitleCase(word) && namesTerm(words.slice(index), category),
   );
-  if (!last && capitalIndex > 0) return capitalIndex;
+  if (value.length === 0 && capitalIndex > 0) return capitalIndex;
   const termIndex = words.findIndex((word) => namesTerm([word], category));
-  const needsTerm = !namesTerm(value, category) || (isLeftClinical && category === 'procedure');
-  if (termIndex !== -1 && needsTerm)
-    return skipBackward(
-      words,
-      termIndex,
-      words.length,
-      (word) => isAttribute(word) || isIncomplete([word]),
-    );
-  // A name, a number or a side ends the left column's text.
+  const ownsTerm = !namesTerm(value, category) || (isLeftClinical && category === 'procedure');
+  if (termIndex !== -1 && ownsTerm)
+    return skipBackward(words, termIndex, termIndex, (word) => isAttribute(word) || isLink(word));
   const boundary = words.findIndex((word, index) => {
     const previous = words[index - 1];
-    const endsValue = isLeftClinical
-      ? hasType(previous, 'laterality') && !(previous && isAttribute(previous))
-      : previous?.kind === 'number' || previous?.kind === 'placeholder' || isCapitalized(previous);
-    return endsValue && isLowerCase(word) && (word.key.length > 3 || isIncomplete([word]));
+    const isUnit = word.key.length <= MAX_UNIT_LENGTH && !isLink(word);
+    return previous && endsValue(previous, isLeftClinical) && isLowerCase(word) && !isUnit;
   });
-  if (boundary !== -1 && (isIncomplete(value) || words.slice(boundary).some(isClinicalWord)))
-    return boundary;
-  const isUnfinished = isIncomplete(value) || (last !== undefined && isAttribute(last));
-  return isUnfinished && !isLeftClinical
-    ? words.findIndex(
-        (word, index) =>
-          index > 0 &&
-          isLowerCase(word) &&
-          isClinicalWord(word) &&
-          !isIncomplete(words.slice(0, index)),
-      )
-    : -1;
+  return isIncomplete(value) || words.slice(boundary).some(isClinicalWord) ? boundary : -1;
 }
 
 /** Below two fields without a gap between them, splits a line that holds text of both columns. */
 export function splitMergedColumns(upperRow: Segment[], lowerRow: Segment[]): Segment[] {
-  const [[left, right], [line]] = [upperRow, lowerRow];
-  if (
-    upperRow.length !== 2 ||
-    lowerRow.length !== 1 ||
-    !left ||
-    !right ||
-    !line ||
-    right.followsGap
-  )
-    return lowerRow;
-  if (
-    isNarrative(line.value.filter(({ kind }) => kind === 'word')) ||
-    line.value.some(({ key }) => key === '.')
-  )
-    return lowerRow;
-  if (
-    line.value.length > MAX_WORD_COUNT ||
-    (left.value.length === 0 && left.category === 'other' && right.value.length > 0)
-  )
-    return lowerRow;
-  const leftCategory = (line.label.length > 0 ? line : left).category;
-  const index =
-    leftCategory === right.category && isClinicalCategory(leftCategory)
-      ? -1
-      : findColumnStart(line.value, right, isClinicalCategory(leftCategory));
-  if (index <= 0) return lowerRow;
+  const [[left, right, third], [line, second]] = [upperRow, lowerRow];
+  if (!left || !right || !line || third || second || right.followsGap) return lowerRow;
+  const words = line.value;
+  const isSentence = words.some((word) => word.key === '.' || hasType(word, 'narrative'));
+  // "P: Výkon: …" is one field.
+  const isSectionLabel = left.value.length === 0 && left.category === 'other';
+  if (words.length > MAX_WORD_COUNT || isSentence || isSectionLabel) return lowerRow;
+  const { category } = line.label.length > 0 ? line : left;
+  const index = findColumnStart(words, right, isClinicalCategory(category));
+  if (index <= 0 || (category === right.category && right.value.length > 0)) return lowerRow;
+  const column = right.label[0]?.column ?? 0;
+  const value = words.slice(index).map((word) => ({ ...word, column }));
   return [
-    { ...line, value: line.value.slice(0, index), lineLengths: [0] },
-    {
-      label: [],
-      value: line.value
-        .slice(index)
-        .map((word) => ({ ...word, column: right.label[0]?.column ?? word.column })),
-      lineLengths: [0],
-      isInTable: false,
-      followsGap: true,
-    },
+    { ...line, value: words.slice(0, index), lineLengths: [0] },
+    { label: [], value, lineLengths: [0], isInTable: false, followsGap: true },
   ];
 }

@@ -10,11 +10,10 @@ import {
   type Token,
 } from '../token';
 import type { NormalizedText } from '../types';
-import { findLabels } from './findLabels';
 import { isLabelKeyword, type Label, type LabelCategory } from './label';
 import { getSoleLabel, readLabelBlock } from './labelBlocks';
 import { splitLines, startsWithLabel, type Line } from './lines';
-import { readHeaderRow, type Cell } from './tables';
+import { readHeaderRow, splitLabelledLines, type Cell } from './tables';
 import { isNarrative } from './valueItems';
 import { collectWrappedValue } from './wrappedValues';
 
@@ -158,7 +157,8 @@ function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
 
 /** Finds the label and value pairs. Speech has no layout: its labels are read as cue words. */
 export function findPairs(text: NormalizedText): SourceDocument {
-  const lines = splitLines(text.tokens, text.kind === 'scan' ? findLabels(text.tokens) : []);
+  const lines =
+    text.kind === 'scan' ? splitLabelledLines(text.tokens) : splitLines(text.tokens, []);
   const pairs = pairLabels(text.tokens, lines);
   const labelsByIndex = indexSpans(
     pairs.flatMap(({ label, valueSpans }) =>

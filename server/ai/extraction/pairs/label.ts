@@ -13,6 +13,8 @@ export interface Label extends Span {
   isDelimited: boolean;
 }
 
+export const MAX_LABEL_LENGTH = 7;
+export const MAX_REMARK_LENGTH = 6;
 const LABEL_TYPES = Object.keys(en.labels) as TermType[];
 
 /** The types of the words that name a field by themselves. */
@@ -46,6 +48,18 @@ export function isLabelWord(token: Pick<Token, 'types'> | undefined): boolean {
 /** Returns whether `types` include that of a label word with a meaning of its own. */
 export function isLabelKeyword({ types }: Pick<Token, 'types'>): boolean {
   return types.some((type) => type !== 'labelFiller' && LABEL_TYPES.includes(type));
+}
+
+/** "1. asistent", "II. asistence", "Assistant 2". */
+export function isRank(token: Token): boolean {
+  return (token.value !== undefined && token.value <= 3) || /^i{1,3}$/.test(token.key);
+}
+
+export function isLabelPart(token: Token): boolean {
+  const isOrdinalRank = isRank(token) && (token.isOrdinal === true || token.kind === 'word');
+  return (
+    isLabelWord(token) || isOrdinalRank || ['/', '&'].includes(token.key) || token.separator === '-'
+  );
 }
 
 /** Returns the index after a qualifier that ends a heading ("at operation"), or else `start`. */

@@ -1,7 +1,8 @@
 import { hasType, isLowerCase, isNumericDate, sliceSpan, type Span, type Token } from '../token';
 import { alignSequences } from './alignSequences';
+import { findLabels } from './findLabels';
 import { inferCategory, isLabelKeyword, type Label } from './label';
-import { startsWithLabel, type Line } from './lines';
+import { splitLines, startsWithLabel, type Line } from './lines';
 
 /** A label with the first line of its value. */
 export interface Cell {
@@ -15,6 +16,7 @@ export interface Cell {
 
 const CELL_SCORES = { aligned: 2, match: 2, unknown: 1, mismatch: -2 };
 export const MAX_COLUMN_COUNT = 12;
+const MIN_WIDE_TABLE_COLUMN_COUNT = 5;
 const MAX_ROW_COUNT = 12;
 const MAX_HEADING_LENGTH = 3;
 
@@ -106,6 +108,19 @@ export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): b
       placeholderCount < (labelCount > 3 ? 2 : 1) &&
       labelCount * 2 >= cells.length)
   );
+}
+
+/** Returns the labelled lines. In a row below column headings, a label word is a part of a value. */
+export function splitLabelledLines(tokens: Token[]): Line[] {
+  return splitLines(tokens, findLabels(tokens)).map((line, index, lines) => {
+    const isTableRow =
+      line.cells.length >= MIN_WIDE_TABLE_COLUMN_COUNT &&
+      line.cells.length === lines[index - 1]?.cells.length &&
+      !startsWithLabel(line) &&
+      isHeaderRow(tokens, lines, index - 1);
+    const labels = line.labels.filter(({ end }) => !isTableRow || !tokens[end]?.startsCell);
+    return { ...line, labels };
+  });
 }
 
 function scoreCell(tokens: Token[], heading: Span | Label, cell: Span): number {

@@ -129,14 +129,11 @@ export function collectWrappedValue(
   const spans = [cell.value];
   for (const [offset, line] of nextLines.entries()) {
     const fragment = { start: line.start, end: line.labels[0]?.start ?? line.end };
-    const hasColumns =
-      sliceSpan(tokens, fragment)
-        .slice(2)
-        .some(({ startsCell }) => startsCell) ||
-      (tokens[line.start + 1]?.startsCell &&
-        line.cells.length > 1 &&
-        fragment.end > line.start + 1 &&
-        /^\p{L}{3}/u.test(tokens[line.start]?.key ?? ''));
+    // A code or a list marker may stand apart from its item.
+    const hasMarker = !/^\p{L}{3}/u.test(tokens[line.start]?.key ?? '');
+    const hasColumns = tokens
+      .slice(line.start + (hasMarker ? 2 : 1), fragment.end)
+      .some(({ startsCell }) => startsCell);
     if (hasColumns || tokens[line.start]?.isSideColumn) break;
     const isNextRow =
       cell.isInTable &&
