@@ -42,16 +42,17 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
       (token) => isProcedureHead(token) && !hasType(token, 'procedure'),
     );
   const isAnaesthetic = hasType(head, 'anaestheticProcedure');
-  const intervals = collectIntervals(document, mentions, procedure);
+  const timingScope = { document, mentions, procedure };
+  const intervals = collectIntervals(timingScope);
   const intervalStart = selectConfident(intervals)?.start;
   const startTime = mentions.times.find(({ start }) => start === intervalStart);
   return {
-    date: collectDates(document, mentions, procedure, startTime),
+    date: collectDates(timingScope, startTime),
     procedure: procedures,
     diagnosis: collectDiagnoses(document, mentions, procedure),
     operator: collectOperators(document, mentions, { assignments, role, procedure, isAnaesthetic }),
     assistants: collectAssistants(assignments),
-    durationMin: collectDurations(document, mentions, procedure, intervals),
+    durationMin: collectDurations(timingScope, intervals),
     role: roles,
   };
 }

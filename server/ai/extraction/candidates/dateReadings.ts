@@ -3,6 +3,7 @@ import { type DateMention } from '../mentions/dateMention';
 import type { SourceDocument } from '../pairs/findPairs';
 import { hasType } from '../token';
 import type { Candidate } from '../types';
+import { EARLIEST_ENTRY_DATE } from '@shared/entry';
 
 export type DateReading = Omit<Candidate<LocalDate>, 'score'>;
 
@@ -33,7 +34,7 @@ export function inferDateOrder(
   return shownOrder ?? (Math.abs(difference) >= MIN_USAGE_DIFFERENCE ? usualOrder : null);
 }
 
-/** Returns the value of `mention`, which is unreliable if both orders give a past date. */
+/** Returns the value of `mention`, which is reliable if exactly one reading is in the past. */
 export function readDate(
   { start, end, readings }: DateMention,
   order: DateOrder | null,
@@ -43,7 +44,8 @@ export function readDate(
   const dates = date ? [date] : Object.values(readings).filter((reading) => reading !== null);
   const pastDates = dates.filter((reading) => reading <= referenceDate);
   const value = pastDates[0] ?? dates[0];
-  return value ? { start, end, value, isUnreliable: pastDates.length > 1 } : undefined;
+  if (!value) return undefined;
+  return { start, end, value, isUnreliable: pastDates.length !== 1 || value < EARLIEST_ENTRY_DATE };
 }
 
 /** Returns the latest past date that has a year, or else `referenceDate`. */

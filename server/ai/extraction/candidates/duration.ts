@@ -4,9 +4,8 @@ import { MINUTES_PER_DAY } from '../mentions/times';
 import type { SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { selectConfident } from '../rankCandidates';
-import { hasType, isCapitalized, isUnknownWord, sliceSpan, type Span, type Token } from '../token';
+import { hasType, isCapitalized, sliceSpan, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
-import { createContext, getContext } from './context';
 import { applyCorrections } from './corrections';
 import {
   classifyDuration,
@@ -15,6 +14,7 @@ import {
   type DurationSubject,
 } from './durationSubjects';
 import { isBareRange } from './timeIntervals';
+import { createContext, getContext, type TimingScope } from './timingContext';
 
 const SCORES: Record<DurationSubject, number> = {
   procedure: 0.95,
@@ -29,18 +29,11 @@ const MAX_DISAGREEMENT_MINUTES = 2;
 const MAX_ADJACENT_DISTANCE = 8;
 
 /** "Čas operácie: 1:25" is a duration, but "Čas operácie: 10:25" a time of day. */
-function isHoursAndMinutes(tokens: Token[], label: Label, [number, ...others]: Token[]): boolean {
-  const hasSecondTime = others
-    .filter((token) => !hasType(token, 'hourUnit'))
-    .slice(0, 2)
-    .some(({ kind }) => kind === 'number');
-  if (!number || hasSecondTime) return false;
-  // The last line of a fax gives the minutes and seconds of its transmission.
+function isHoursAndMinutes(label: Label, [number, ...others]: Token[]): boolean {
+  if (!number || others.slice(0, 3).some(({ kind }) => kind === 'number')) return false;
+  // Without seconds, "Duration 00:38" may be the minutes and seconds of a fax.
   const isTransmission =
-    number.key.startsWith('00:') &&
-    number.lineIndex === tokens.at(-1)?.lineIndex &&
-    !tokens[label.start]?.startsLine &&
-    !hasType(label, 'procedure');
+    /^00:\d\d$/.test(number.key) && !hasType(label, 'procedure') && others.length > 0;
   if (hasType(label, 'duration')) return /^(?:\d|0[0-5]):/.test(number.key) && !isTransmission;
   return hasType(label, 'time') && hasType(label, 'procedure') && /^[0-5]:/.test(number.key);
 }
@@ -68,7 +61,7 @@ function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[]
     const [number] = words;
     if (!span || number?.kind !== 'number' || hasType(label, 'date', 'start', 'end')) return [];
     const isDuration = number.key.includes(':')
-      ? isHoursAndMinutes(tokens, label, words)
+      ? isHoursAndMinutes(label, words)
       : isMinuteCount(label, span, words);
     const value = isDuration ? parseDuration(number.key) : null;
     const context = createContext([], { ...label, types: [...label.types, 'duration'] });
@@ -91,37 +84,28 @@ function collectClockNotations(document: SourceDocument, mentions: Mentions): Ca
 
 /** Returns whether `duration` and `interval` claim to measure the same event. */
 function isComparable(
-  { tokens, kind, labelsByIndex }: SourceDocument,
+  tokens: Token[],
   duration: Candidate<number>,
   interval: Candidate<number>,
 ): boolean {
   const distance = duration.start - interval.end;
   if (isBareRange(interval) && Math.abs(distance) > MAX_ADJACENT_DISTANCE) return false;
-  if (duration.score === SCORES.procedure || kind === 'voice') return true;
-  if (duration.score === SCORES.standalone)
-    return distance === 0 || (distance === 1 && !tokens[duration.start]?.startsCell);
-  if (
-    distance >= 0 &&
-    distance <= MAX_ADJACENT_DISTANCE &&
-    !tokens.slice(interval.end, duration.start).some(isUnknownWord)
-  )
-    return true;
-  return !followsOtherEventOnLine(tokens, duration);
+  if (duration.score === SCORES.procedure || distance === 0 || distance === 1) return true;
+  return duration.score !== SCORES.standalone && !followsOtherEventOnLine(tokens, duration);
 }
 
 /** When the stated duration and the times disagree, every candidate is unreliable. */
 export function collectDurations(
-  document: SourceDocument,
-  mentions: Mentions,
-  procedure: Span | undefined,
+  scope: TimingScope,
   intervals: Candidate<number>[],
 ): Candidate<number>[] {
+  const { document, mentions } = scope;
   const withUnit = mentions.durations
     .filter(({ minutes }) => minutes > 0 && minutes < MINUTES_PER_DAY)
     .map(({ minutes, ...span }) => ({
       ...span,
       value: Math.round(minutes),
-      score: SCORES[classifyDuration(document, mentions, span, procedure)],
+      score: SCORES[classifyDuration(scope, span)],
     }));
   const stated = [
     ...applyCorrections(document, withUnit),
@@ -133,7 +117,7 @@ export function collectDurations(
     duration &&
     interval &&
     Math.abs(duration.value - interval.value) > MAX_DISAGREEMENT_MINUTES &&
-    isComparable(document, duration, interval);
+    isComparable(document.tokens, duration, interval);
   return [...stated, ...intervals].map((candidate) =>
     isContradicted ? { ...candidate, isUnreliable: true } : candidate,
   );

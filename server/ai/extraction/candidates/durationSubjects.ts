@@ -1,4 +1,3 @@
-import type { Mentions } from '../mentions/findMentions';
 import { isProcedureHead } from '../mentions/phraseBounds';
 import { hasCue } from '../mentions/timingCues';
 import type { SourceDocument } from '../pairs/findPairs';
@@ -11,16 +10,16 @@ import {
   type Span,
   type Token,
 } from '../token';
+import { containsSpan, findSentence } from './context';
 import {
-  containsSpan,
-  findSentence,
-  getContext,
-  isLinkToken,
-  isOtherEvent,
-  namesOtherEvent,
-  namesOtherProcedure,
+  type TimingScope,
   type Context,
-} from './context';
+  namesOtherEvent,
+  isLinkToken,
+  namesOtherProcedure,
+  isOtherEvent,
+  getContext,
+} from './timingContext';
 
 /** What a duration measures, as far as the words around it show. */
 export type DurationSubject =
@@ -35,8 +34,7 @@ export type DurationSubject =
   | 'unknown'
   | 'otherEvent';
 
-const MAX_CLAUSE_LENGTH = 8;
-const MAX_SUBJECT_DISTANCE = 14;
+const MAX_CLAUSE_LENGTH = 14;
 const MAX_LINE_LENGTH = 20;
 /** "á 2 hod." The vocabulary ignores the accent that tells it from the conjunction. */
 const FREQUENCY_MARKER = /^[áàq]$/;
@@ -46,14 +44,10 @@ function isDelimiter(token: Token | undefined): boolean {
 }
 
 /** Returns the clause that ends at `end`. */
-function findClause(tokens: Token[], end: number, maxLength: number): Span {
-  const start = skipBackward(
-    tokens,
-    end,
-    maxLength,
-    (token, index) => !isDelimiter(token) && !tokens[index + 1]?.startsBlock,
-  );
-  return { start, end };
+function findClause(tokens: Token[], end: number): Span {
+  const isInClause = (token: Token, index: number): boolean =>
+    !isDelimiter(token) && !tokens[index + 1]?.startsBlock;
+  return { start: skipBackward(tokens, end, MAX_CLAUSE_LENGTH, isInClause), end };
 }
 
 /** "after 30 minutes", "six hours of pain", "dvě hodiny ležel". */
@@ -70,7 +64,7 @@ function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Spa
   if (next.key === 'of') return !hasType(second, 'procedure', 'duration');
   const hasOwnValue = [second, third].some(
     (token) =>
-      (token?.kind === 'number' && !(token.startsCell && tokens[start]?.startsCell)) ||
+      (token?.kind === 'number' && !tokens[start]?.startsCell) ||
       hasType(token, 'oneHour', 'duration', 'planned'),
   );
   return (
@@ -81,14 +75,10 @@ function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Spa
 
 /** "Turniket 250 mmHg, 52 min" times the tourniquet, but "local anaesthetic, 20 min" the procedure. */
 function continuesOtherEvent(tokens: Token[], start: number): boolean {
-  return (
-    [',', '('].includes(tokens[start - 1]?.key ?? '') &&
-    sliceSpan(tokens, findClause(tokens, start - 1, MAX_CLAUSE_LENGTH))
-      .filter(({ kind }) => kind === 'word')
-      .some(
-        (word, index) =>
-          hasType(word, 'otherEvent') && (index === 0 || !hasType(word, 'anaesthetist')),
-      )
+  if (![',', '('].includes(tokens[start - 1]?.key ?? '')) return false;
+  const words = sliceSpan(tokens, findClause(tokens, start - 1));
+  return words.some(
+    (word, index) => hasType(word, 'otherEvent') && (index === 0 || !hasType(word, 'anaesthetist')),
   );
 }
 
@@ -104,41 +94,32 @@ export function followsOtherEventOnLine(tokens: Token[], { start }: Span): boole
 }
 
 /** Returns whether `duration` is a whole clause that starts a sentence, or is in the procedure's or operator's. */
-function isStandalone(
-  tokens: Token[],
-  { reservedIndexes }: Mentions,
-  duration: Span,
-  procedure: Span | undefined,
-): boolean {
+function isStandalone({ document, mentions, procedure }: TimingScope, duration: Span): boolean {
+  const { tokens } = document;
   const sentence = findSentence(tokens, duration);
-  if (
-    duration.end !== sentence.end &&
-    !isDelimiter(tokens[duration.end]) &&
-    !tokens[duration.end]?.startsLine
-  )
-    return false;
+  const next = tokens[duration.end];
+  if (next && !next.startsCell && !isDelimiter(next)) return false;
+  const maxCount = duration.start - sentence.start;
   const start = skipBackward(
     tokens,
     duration.start,
-    duration.start - sentence.start,
+    maxCount,
     (token) => hasType(token, 'stopWord') || token.key === '~',
   );
   const words = sliceSpan(tokens, sentence);
   if (start === sentence.start) {
-    // The line above is the label of another event, or the cell on the left another duration.
+    // The line above may be the label of another event.
     const heading = tokens[skipBackward(tokens, start, 1, (token) => hasType(token, 'time')) - 1];
     return (
       ![heading, ...words].some((word) => hasType(word, 'otherEvent')) &&
-      !followsOtherEventOnLine(tokens, duration) &&
-      reservedIndexes.get(start - 1) !== 'duration'
+      !followsOtherEventOnLine(tokens, duration)
     );
   }
   const isAboutProcedure =
     (procedure !== undefined && containsSpan(sentence, procedure)) ||
-    procedure?.end === start - 1 ||
-    ['person', 'time'].includes(reservedIndexes.get(start - 2) ?? '') ||
+    ['person', 'time'].includes(mentions.reservedIndexes.get(start - 2) ?? '') ||
     words.some((word) => hasType(word, 'operator'));
-  return isAboutProcedure && isDelimiter(tokens[start - 1]) && !continuesOtherEvent(tokens, start);
+  return isAboutProcedure && isDelimiter(tokens[start - 1]);
 }
 
 /** "Za pol hodiny sme boli hotoví", "it was over in a quarter of an hour". */
@@ -169,30 +150,23 @@ export function classifyDurationLabel(
   if (hasType(context, 'duration', 'time') && hasType(context, 'procedure', 'method'))
     return 'procedure';
   if (kind === 'voice') {
-    if (isDuration && hasType(context, 'procedureName')) return 'procedure';
     // "I closed the skin, which took ten minutes"
     if (hasType(context, 'end')) return 'spokenStep';
     return hasType(context, 'duration', 'time', 'procedure', 'method') ? 'whole' : 'spokenMention';
   }
   const cue = context.words.findLast((word) => !isLinkToken(word)) ?? context.label;
-  // "zákrok cca 20 min", "operovali sme dve hodiny"
-  const isOperating =
-    hasType(context, 'operator') &&
-    hasType(context, 'actionVerb') &&
-    hasType(cue, 'operator', 'firstPersonAuxiliary', 'pluralAuxiliary');
-  const isEnding =
-    hasType(context, 'procedure') && hasType(context, 'end') && hasType(cue, 'offset');
-  if (isOperating || isEnding) return 'whole';
+  // "operovali sme dve hodiny", "the operation ended after 45 minutes"
+  const isOperating = hasType(context, 'operator') && hasType(cue, 'actionVerb', 'pluralAuxiliary');
+  if (isOperating || (hasType(context, 'procedure') && hasType(cue, 'offset'))) return 'whole';
   // "Resection time" is the time of one step.
-  if (context.hasUnknownWord || hasType(context, 'condition', 'procedureName')) return 'unknown';
+  if (context.hasUnknownWord || hasType(context, 'condition', 'procedureName', 'document'))
+    return 'unknown';
   const isTimingLabel =
-    hasType(cue, 'procedure') ||
-    (context.label &&
-      hasType(context, 'procedure', 'time', 'date') &&
-      !hasType(context, 'narrative', 'stopWord'));
-  return isDuration || (isTimingLabel && !hasType(context, 'otherLabel', 'offset'))
-    ? 'whole'
-    : 'unknown';
+    hasType(context.label, 'procedure', 'time', 'date') &&
+    !hasType(context, 'narrative', 'stopWord');
+  const followsProcedure =
+    (hasType(cue, 'procedure') || isTimingLabel) && !hasType(context, 'offset');
+  return isDuration || followsProcedure ? 'whole' : 'unknown';
 }
 
 /** Classifies a printed duration by its whole clause and by the word after it. */
@@ -202,36 +176,25 @@ function classifyProse(
   context: Context,
   procedure: Span | undefined,
 ): DurationSubject | undefined {
-  const clause = findClause(tokens, duration.start, MAX_SUBJECT_DISTANCE);
+  const clause = findClause(tokens, duration.start);
   const words = sliceSpan(tokens, clause);
-  if (hasType(context, 'duration')) {
-    const ownKeys = (procedure ? sliceSpan(tokens, procedure) : [])
-      .filter(isProcedureHead)
-      .map(({ key }) => key.split(' ').at(-1));
-    // "the release itself took", "Celý výkon od vpichu po fixaci zabral"
-    const namesOwnProcedure = words.some(
-      (word) => hasType(word, 'procedureName') || ownKeys.includes(word.key),
-    );
-    const hasProcedureSubject =
-      words.slice(0, 3).some((word) => hasType(word, 'procedure')) && !hasType(words[0], 'offset');
-    if (
-      (namesOwnProcedure || hasProcedureSubject) &&
-      !namesOtherProcedure(tokens, clause, procedure)
-    )
-      return 'procedure';
-  }
-  // "a 45-minute procedure", "Osmdesátiminutový výkon"
-  const next = tokens[duration.end];
-  const isAttribute =
-    duration.end === duration.start + 1 ||
-    hasType(tokens[duration.start - 1], 'article') ||
-    tokens[duration.start + 1]?.key === '-';
+  // "the release itself took", "Celý výkon od vpichu po fixaci zabral"
+  const ownHeads = (procedure ? sliceSpan(tokens, procedure) : []).filter(isProcedureHead);
+  const namesProcedure = words.some(
+    (word, index) =>
+      ownHeads.some(({ key }) => key.split(' ').includes(word.key)) ||
+      (index < 3 && hasType(word, 'procedure')),
+  );
   if (
-    isAttribute &&
-    !next?.startsBlock &&
-    (hasType(next, 'procedure') || duration.end === procedure?.start)
+    hasType(context, 'duration') &&
+    namesProcedure &&
+    !namesOtherProcedure(tokens, clause, procedure)
   )
     return 'whole';
+  // "a 45-minute procedure", "Osmdesátiminutový výkon"
+  const isAttribute =
+    duration.end === duration.start + 1 || tokens[duration.start + 1]?.key === '-';
+  if (isAttribute && hasType(tokens[duration.end], 'procedure', 'procedureName')) return 'whole';
   // "Od vpichu po uzáver tepny 68 min"
   const spansSteps =
     hasType(words[0], 'from') &&
@@ -240,32 +203,18 @@ function classifyProse(
   return spansSteps || isTimeToFinish(tokens, duration) ? 'standalone' : undefined;
 }
 
-/** "110 minutes in total", "80 minutes skin to skin". */
-function precedesTotal(tokens: Token[], { end }: Span): boolean {
-  const [next, second] = tokens.slice(end, end + 2);
-  return hasType(next, 'duration') && !next?.startsBlock && second?.kind !== 'number';
-}
-
-export function classifyDuration(
-  document: SourceDocument,
-  mentions: Mentions,
-  duration: Span,
-  procedure: Span | undefined,
-): DurationSubject {
+export function classifyDuration(scope: TimingScope, duration: Span): DurationSubject {
+  const { document, mentions, procedure } = scope;
   const { tokens, kind } = document;
   if (adjoinsOtherEvent(document, duration)) return 'otherEvent';
   if (kind === 'scan' && continuesOtherEvent(tokens, duration.start)) return 'otherEvent';
   const context = getContext(document, mentions, duration);
   const subject = classifyDurationLabel(context, kind);
-  if (subject === 'otherEvent' || subject === 'procedure') return subject;
-  const proseSubject =
-    kind === 'scan' ? classifyProse(tokens, duration, context, procedure) : undefined;
-  if (proseSubject === 'procedure') return proseSubject;
-  if (precedesTotal(tokens, duration) && !context.hasUnknownSubject) return 'whole';
-  if (subject !== 'unknown' || proseSubject)
-    return subject === 'whole' ? subject : (proseSubject ?? subject);
-  const hasOwnCaption = tokens[duration.start]?.startsBlock && context.hasUnknownSubject;
-  return !hasOwnCaption && isStandalone(tokens, mentions, duration, procedure)
-    ? 'standalone'
-    : 'unknown';
+  if (['otherEvent', 'procedure', 'whole'].includes(subject)) return subject;
+  // "110 minutes in total"
+  const [next, second] = tokens.slice(duration.end, duration.end + 2);
+  if (hasType(next, 'duration') && !next?.startsBlock && second?.kind !== 'number') return 'whole';
+  if (subject !== 'unknown') return subject;
+  const fallback = isStandalone(scope, duration) ? 'standalone' : 'unknown';
+  return classifyProse(tokens, duration, context, procedure) ?? fallback;
 }

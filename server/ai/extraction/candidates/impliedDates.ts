@@ -1,8 +1,9 @@
 import { addDays, type LocalDate } from '@shared/date';
-import { hasType, sliceSpan, type Span, type Token } from '../token';
+import { hasType, sliceSpan, type Token } from '../token';
 import { findSentence } from './context';
 import type { PrintedDate } from './printedDates';
 import { hasCue } from '../mentions/timingCues';
+import type { TimingScope } from './timingContext';
 
 const RECENT_DAY_COUNT = 7;
 
@@ -10,25 +11,17 @@ export function isRecent(date: LocalDate, referenceDate: LocalDate): boolean {
   return date > addDays(referenceDate, -RECENT_DAY_COUNT);
 }
 
-export function datesClinicalEvent({ subject, context }: PrintedDate): boolean {
-  return (
-    !['print', 'documentEvent', 'signature'].includes(subject) &&
-    !hasType(context, 'planned', 'past')
-  );
-}
-
 /** Returns the only day of the past week on which the text puts any clinical event. */
 export function findOnlyRecentDate(
   dates: PrintedDate[],
   referenceDate: LocalDate,
 ): PrintedDate | undefined {
-  const recentDates = dates.filter(
-    (date) => !date.isUnreliable && isRecent(date.value, referenceDate) && datesClinicalEvent(date),
-  );
+  const recentDates = dates.filter((date) => isRecent(date.value, referenceDate));
   const isOnlyDay = new Set(recentDates.map(({ value }) => value)).size === 1;
-  return isOnlyDay && !recentDates.some(({ context }) => hasType(context, 'departure'))
-    ? recentDates[0]
-    : undefined;
+  const isOtherDay = recentDates.some(({ context }) =>
+    hasType(context, 'departure', 'planned', 'past'),
+  );
+  return isOnlyDay && !isOtherDay ? recentDates[0] : undefined;
 }
 
 /** Returns the day of a stay that began and ended on it. */
@@ -45,11 +38,8 @@ export function findDayCaseDate(tokens: Token[], dates: PrintedDate[]): PrintedD
 }
 
 /** Returns the date to which "the same night" in the sentence of `procedure` refers. */
-export function findSameDayDate(
-  tokens: Token[],
-  dates: PrintedDate[],
-  procedure: Span | undefined,
-): PrintedDate | undefined {
+export function findSameDayDate(scope: TimingScope, dates: PrintedDate[]): PrintedDate | undefined {
+  const [{ tokens }, procedure] = [scope.document, scope.procedure];
   const sentence = procedure && findSentence(tokens, procedure);
   const cue =
     sentence && sliceSpan(tokens, sentence).find((word) => hasType(word, 'sameDay', 'nextDay'));
@@ -59,7 +49,7 @@ export function findSameDayDate(
     hasCue(cue, 'arrivalReference') || hasType(tokens[tokens.indexOf(cue) + 2], 'arrival');
   const date = refersToArrival
     ? (earlierDates.findLast(({ context }) => hasType(context, 'arrival')) ??
-      earlierDates.find(({ subject, context }) => subject === 'period' || hasType(context, 'from')))
+      earlierDates.find(({ subject }) => subject === 'period'))
     : earlierDates.at(-1);
   return date && { ...date, value: addDays(date.value, hasType(cue, 'nextDay') ? 1 : 0) };
 }

@@ -1,12 +1,13 @@
 import { addDays, type LocalDate } from '@shared/date';
-import { isRelativeDate } from '../mentions/dateMention';
 import { parseDateAt } from '../mentions/dates';
 import { MINUTES_PER_DAY, type TimeMention } from '../mentions/times';
-import { hasType, indexSpans, type Span } from '../token';
-import { type Context } from './context';
-import { findStampTime } from './dateCues';
+import { hasCue } from '../mentions/timingCues';
+import { hasType, indexSpans, skipBackward, skipForward, type Span, type Token } from '../token';
+import { containsTerm } from './context';
+import { collectEvidence } from './dateEvidence';
 import { findLatestCompleteDate, inferDateOrder, readDate, type DateReading } from './dateReadings';
-import { classifyDate, getDateContext, type DateScope, type DateSubject } from './dateSubjects';
+import { classifyDate, type DateSubject } from './dateSubjects';
+import { type Context, type TimingScope, isLinkToken } from './timingContext';
 
 export interface PrintedDate extends DateReading {
   subject: DateSubject;
@@ -14,7 +15,7 @@ export interface PrintedDate extends DateReading {
   /** The value is counted from the document's own date: "yesterday", "on Tuesday". */
   isRelative: boolean;
   /** The date has a time of day that is close to the start of the procedure. */
-  isNearStart: boolean;
+  isNearStart?: boolean;
 }
 
 /** The subjects that tell when the text was written, the most direct first. */
@@ -23,124 +24,129 @@ const WRITING_DATE_SUBJECTS: DateSubject[] = [
   'entry',
   'letter',
   'header',
-  'unknownDateLabel',
   'signature',
   'documentEvent',
   'unknownCaption',
-  'narrative',
 ];
 const MAX_OPENING_LENGTH = 25;
 const MAX_NEAR_START_MINUTES = 150;
 const MAX_OVERNIGHT_MINUTES = 6 * 60;
 
-/** Moves a timestamp that midnight separates from `startTime` to the day of the start. */
-function alignWithStart(
-  date: PrintedDate,
-  stampTime: TimeMention,
-  startTime: TimeMention,
-): PrintedDate {
-  if (stampTime === startTime)
-    return date.subject === 'procedureLabel' ? date : { ...date, subject: 'start' };
-  const difference = stampTime.minutes - startTime.minutes;
-  const dayOffset = Math.round(difference / MINUTES_PER_DAY);
-  const distance = Math.abs(difference - dayOffset * MINUTES_PER_DAY);
-  if (distance > MAX_OVERNIGHT_MINUTES) return date;
-  return {
-    ...date,
-    value: addDays(date.value, dayOffset),
-    isNearStart: distance <= MAX_NEAR_START_MINUTES,
-  };
+/** The discharge sheet of a day case, which gives the hour of the arrival, is no letter. */
+function isLetter({ document, mentions }: TimingScope): boolean {
+  const isDayCase = mentions.times.some(({ start }) =>
+    document.tokens
+      .slice(start - 2, start)
+      .some(
+        (token) => hasType(token, 'arrival') && mentions.reservedIndexes.get(start - 1) !== 'date',
+      ),
+  );
+  return !isDayCase && containsTerm(document, 'letter', 'dischargeSummary');
 }
 
-/** Of the entries of a log, only the last before `end` holds the procedure. */
-function selectEntry(dates: PrintedDate[], end: number): PrintedDate[] {
-  const entries = dates.filter(({ subject }) => subject === 'entry');
-  const ownEntry = entries.findLast(({ start }) => start < end) ?? entries[0];
+/** Returns the indexes at which the time of `date` may be: "14.7. 23:20", "23:20 on the 14th". */
+function listTimeIndexes(tokens: Token[], date: Span): number[] {
+  const nextIndex = skipForward(
+    tokens,
+    date.end,
+    2,
+    (token) => isLinkToken(token) && token.key !== '.',
+  );
+  const cueIndex = skipBackward(tokens, date.start, 1, (token) => hasType(token, 'article')) - 1;
+  // A date that has its own line heads the entry on the next one.
+  const isSeparate = tokens[nextIndex]?.startsLine && !tokens[date.start]?.startsLine;
+  return [
+    isSeparate ? [] : nextIndex,
+    hasCue(tokens[cueIndex], 'datePreposition') ? cueIndex - 1 : [],
+  ].flat();
+}
+
+/** Moves a timestamp that midnight separates from `startTime` to the day of the start. */
+function alignWithStart(date: PrintedDate, time: TimeMention, startTime: TimeMention): PrintedDate {
+  if (time === startTime)
+    return date.subject === 'procedureLabel' ? date : { ...date, subject: 'start' };
+  const difference = time.minutes - startTime.minutes;
+  const dayOffset = Math.round(difference / MINUTES_PER_DAY);
+  const distance = Math.abs(difference - dayOffset * MINUTES_PER_DAY);
+  const value = addDays(date.value, distance > MAX_OVERNIGHT_MINUTES ? 0 : dayOffset);
+  return { ...date, value, isNearStart: distance <= MAX_NEAR_START_MINUTES };
+}
+
+/** Returns the date of `subject` with the lowest `getRank`. */
+function selectLowest(
+  dates: PrintedDate[],
+  subject: DateSubject,
+  getRank: (date: PrintedDate) => number,
+): PrintedDate | undefined {
+  const rivals = dates.filter((date) => date.subject === subject);
+  return rivals.sort((first, second) => getRank(first) - getRank(second))[0];
+}
+
+/** Of a log's entries, the last before `end` holds the procedure. */
+function markOtherEntries(dates: PrintedDate[], end: number): PrintedDate[] {
+  const entry = selectLowest(dates, 'entry', ({ start }) => (start < end ? -start : start));
   return dates.map((date) =>
-    date.subject === 'entry' && date !== ownEntry ? { ...date, subject: 'otherEntry' } : date,
+    date.subject === 'entry' && date !== entry ? { ...date, subject: 'otherEntry' } : date,
   );
 }
 
-/** Of several dates in the procedure's sentence, only the nearest to its name is its own. */
-function selectSentenceDate(dates: PrintedDate[], procedure: Span | undefined): PrintedDate[] {
-  if (!procedure) return dates;
-  const measureDistance = ({ start, end }: Span): number =>
-    Math.max(start - procedure.end, procedure.start - end);
-  const [ownDate] = dates
-    .filter(({ subject }) => subject === 'procedureSentence')
-    .sort(
-      (first, second) =>
-        Number(first.isRelative) - Number(second.isRelative) ||
-        measureDistance(first) - measureDistance(second),
-    );
+/** Of the dates in the sentence of `procedure`, the nearest to it is its own. */
+function markSentenceDetails(dates: PrintedDate[], procedure: Span): PrintedDate[] {
+  const nearest = selectLowest(dates, 'procedureSentence', ({ start, end }) =>
+    Math.max(start - procedure.end, procedure.start - end),
+  );
   return dates.map((date) =>
-    date.subject === 'procedureSentence' && date !== ownDate
+    date.subject === nearest?.subject && date !== nearest
       ? { ...date, subject: 'narrative' }
       : date,
   );
 }
 
-function findWritingDate(dates: PrintedDate[], referenceDate: LocalDate): LocalDate | undefined {
-  // Of the dates in sentences, only one that opens the text can be its own.
-  const reliableDates = dates.filter(
-    ({ subject, isUnreliable, value, start, context }) =>
-      !isUnreliable &&
-      value <= referenceDate &&
-      (subject !== 'narrative' ||
-        (start < MAX_OPENING_LENGTH && !hasType(context, 'performed', 'ancillary', 'condition'))),
+/** Returns the document's own date. A sentence gives it only at the very start of the text. */
+function findWritingDate(dates: PrintedDate[]): PrintedDate | undefined {
+  const subject = WRITING_DATE_SUBJECTS.find((item) => dates.some((date) => date.subject === item));
+  // A text is dictated before it is signed, and a letter is written after the events in it.
+  const direction = subject === 'documentEvent' ? 1 : -1;
+  if (subject) return selectLowest(dates, subject, ({ value }) => direction * Date.parse(value));
+  return dates.findLast(
+    (date) =>
+      date.subject === 'narrative' &&
+      date.start < MAX_OPENING_LENGTH &&
+      !hasType(date.context, 'performed', 'ancillary', 'condition'),
   );
-  return WRITING_DATE_SUBJECTS.flatMap((subject) => {
-    const values = reliableDates
-      .filter((date) => date.subject === subject)
-      .map(({ value }) => value)
-      .sort();
-    // A text is dictated before it is signed, and a letter is written after the events in it.
-    return values.at(subject === 'documentEvent' || subject === 'signature' ? 0 : -1) ?? [];
-  })[0];
 }
 
 /** Returns the value and the subject of each date in a scanned document, in reading order. */
-export function listPrintedDates(
-  scope: DateScope,
-  startTime: TimeMention | undefined,
-): PrintedDate[] {
+export function listPrintedDates(scope: TimingScope, startTime?: TimeMention): PrintedDate[] {
   const { document, mentions, procedure } = scope;
-  const order = inferDateOrder(document, mentions.dates);
+  const [order, isInLetter] = [inferDateOrder(document, mentions.dates), isLetter(scope)];
   // The page may be scanned years later, so a missing year and "today" refer to its own dates.
   const resolveDates = (isRelative: boolean, referenceDate: LocalDate): PrintedDate[] =>
-    mentions.dates.flatMap((mention) => {
-      if (isRelativeDate(mention) !== isRelative) return [];
-      const date =
-        mention.form === 'complete'
-          ? mention
-          : parseDateAt({ ...document, referenceDate }, mention.start);
+    mentions.dates.flatMap(({ start, form }) => {
+      if (['relative', 'weekday'].includes(form) !== isRelative) return [];
+      const date = parseDateAt({ ...document, referenceDate }, start);
       const reading = date && readDate(date, order, document.referenceDate);
       if (!reading) return [];
-      const context = getDateContext(scope, date);
-      return {
-        ...reading,
-        subject: classifyDate(scope, date, context),
-        context,
-        isRelative,
-        isNearStart: false,
-      };
+      const evidence = collectEvidence(scope, date);
+      const subject = classifyDate(evidence, isInLetter || isRelative);
+      return { ...reading, subject, context: evidence.context, isRelative };
     });
 
-  const absoluteDates = selectEntry(
+  const absoluteDates = markOtherEntries(
     resolveDates(false, findLatestCompleteDate(mentions.dates, document.referenceDate)),
     Math.min(procedure?.start ?? 0, startTime?.start ?? Infinity),
   );
-  const writingDate = findWritingDate(absoluteDates, document.referenceDate);
-  // A relative date cannot be a dateline.
-  const relativeDates = (writingDate ? resolveDates(true, writingDate) : []).map(
-    (date): PrintedDate =>
-      WRITING_DATE_SUBJECTS.includes(date.subject) ? { ...date, subject: 'narrative' } : date,
+  const writingDate = findWritingDate(
+    absoluteDates.filter((date) => !date.isUnreliable && date.value <= document.referenceDate),
   );
+  const dates = [...absoluteDates, ...(writingDate ? resolveDates(true, writingDate.value) : [])];
   const timesByIndex = indexSpans(mentions.times);
-  return selectSentenceDate([...absoluteDates, ...relativeDates], procedure)
+  return (procedure ? markSentenceDetails(dates, procedure) : dates)
     .sort((first, second) => first.start - second.start)
     .map((date) => {
-      const stampTime = findStampTime(document.tokens, timesByIndex, date);
-      return stampTime && startTime ? alignWithStart(date, stampTime, startTime) : date;
+      const [time] = listTimeIndexes(document.tokens, date).flatMap(
+        (index) => timesByIndex.get(index) ?? [],
+      );
+      return time && startTime ? alignWithStart(date, time, startTime) : date;
     });
 }

@@ -1,8 +1,11 @@
+import type { LocalDate } from '@shared/date';
 import type { DateMention } from '../mentions/dateMention';
 import { hasType, isDenial, skipForward, type Span, type Token } from '../token';
-import { isOtherEvent, type Context } from './context';
-import { findEventCue } from './dateSubjects';
+import type { Candidate } from '../types';
+import { applyCorrections } from './corrections';
+import { inferDateOrder, readDate } from './dateReadings';
 import { isDutyWord } from './dutyCues';
+import { type Context, type TimingScope, getContext } from './timingContext';
 
 const SCORES = {
   ownAction: 0.92,
@@ -28,18 +31,25 @@ function precedesOwnAction(tokens: Token[], { end }: Span): boolean {
   );
 }
 
-export function scoreSpokenDate(tokens: Token[], date: DateMention, context: Context): number {
+function scoreSpokenDate(tokens: Token[], date: DateMention, { words }: Context): number {
   if (isDenial(tokens[date.start - 1])) return SCORES.none;
-  const cue = findEventCue(context);
-  if (isOtherEvent(cue) && !hasType(cue, 'performed')) {
-    // "Měl být včera Whipple" also dates what was done instead.
-    const isPastPlan =
-      hasType(context, 'planned') && hasType(tokens[date.start], 'yesterday', 'dayBeforeYesterday');
-    return isPastPlan ? SCORES.pastPlan : SCORES.none;
-  }
+  const cue = words.findLast(
+    (word) => hasType(word, 'otherEvent', 'planned', 'past') || isDutyWord(word),
+  );
+  // "Měl být včera Whipple" also dates what was done instead.
+  if (hasType(cue, 'planned') && hasType(tokens[date.start], 'yesterday')) return SCORES.pastPlan;
+  if (hasType(cue, 'otherEvent', 'planned', 'past')) return SCORES.none;
   if (precedesOwnAction(tokens, date)) return SCORES.ownAction;
-  const datesAdmission = context.words
-    .slice(-2)
-    .some((word) => hasType(word, 'admission') && !hasType(word, 'performed'));
+  const datesAdmission = !cue && words.slice(-2).some((word) => hasType(word, 'admission'));
   return datesAdmission ? SCORES.admission : SCORES[date.form];
+}
+
+export function collectSpokenDates({ document, mentions }: TimingScope): Candidate<LocalDate>[] {
+  const order = inferDateOrder(document, mentions.dates);
+  const candidates = mentions.dates.flatMap((date) => {
+    const reading = readDate(date, order, document.referenceDate);
+    const score = scoreSpokenDate(document.tokens, date, getContext(document, mentions, date));
+    return reading ? { ...reading, score } : [];
+  });
+  return applyCorrections(document, candidates);
 }

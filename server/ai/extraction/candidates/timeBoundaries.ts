@@ -1,15 +1,8 @@
 import { hasCue } from '../mentions/timingCues';
-import type { SourceDocument } from '../pairs/findPairs';
-import {
-  hasType,
-  isCapitalized,
-  isLowerCase,
-  isUnknownWord,
-  skipBackward,
-  type Token,
-} from '../token';
-import { isLinkToken, isOnSameLine, namesOtherEvent } from './context';
+import { hasType, skipBackward, type Token } from '../token';
+import { isOnSameLine } from './context';
 import type { TimedEvent } from './timedEvents';
+import { isLinkToken, namesOtherEvent } from './timingContext';
 
 type Side = 'start' | 'end';
 
@@ -32,12 +25,10 @@ const RANKS = {
 /** The token distance within which an implied boundary counts. */
 const MAX_IMPLIED_DISTANCE = 12;
 
-/** Returns whether `word` may name what started or ended. */
-function isQualifier(word: Token): boolean {
+function namesStep(word: Token | undefined): boolean {
   return (
-    isUnknownWord(word) ||
-    (hasType(word, 'procedureName', 'procedureAction', 'anaestheticProcedure') &&
-      !hasType(word, 'start', 'end'))
+    hasType(word, 'procedureName', 'procedureAction', 'anaestheticProcedure') &&
+    !hasType(word, 'start', 'end')
   );
 }
 
@@ -52,48 +43,31 @@ function getStatedSide({ context }: TimedEvent): Side | undefined {
   return preposition && (preposition === 'from' ? 'start' : 'end');
 }
 
-/** Returns the index of the word before the time of `event`. */
-function findCueIndex(tokens: Token[], { start }: TimedEvent): number {
-  return skipBackward(tokens, start, 1, (token) => token.key === ':' || hasType(token, 'at')) - 1;
-}
-
-function getImpliedSide(cue: Token | undefined): Side | undefined {
+function getImpliedSide(tokens: Token[], { start }: TimedEvent): Side | undefined {
+  const cue =
+    tokens[
+      skipBackward(tokens, start, 1, (token) => token.key === ':' || hasType(token, 'at')) - 1
+    ];
   if (hasCue(cue, 'removal')) return 'end';
-  const namesStep =
-    hasCue(cue, 'insertion') || hasType(cue, 'procedureName', 'procedureAction', 'procedure');
-  return namesStep ? 'start' : undefined;
+  return hasCue(cue, 'insertion') || hasType(cue, 'procedure') || namesStep(cue)
+    ? 'start'
+    : undefined;
 }
 
-function classifyBoundary(
-  { tokens, kind }: SourceDocument,
-  event: TimedEvent,
-): Boundary | undefined {
+function classifyBoundary(tokens: Token[], event: TimedEvent): Boundary | undefined {
   const { context } = event;
   if (namesOtherEvent(context)) return undefined;
   const side = getStatedSide(event);
-  const cueIndex = findCueIndex(tokens, event);
   if (!side) {
-    const impliedSide = getImpliedSide(tokens[cueIndex]);
+    const impliedSide = getImpliedSide(tokens, event);
     return impliedSide && { ...event, side: impliedSide, rank: RANKS.implied };
   }
   if (hasType(context, 'document', 'documentEvent')) return undefined;
   if (hasType(context, 'procedure')) return { ...event, side, rank: RANKS.procedure };
-  // The cue is independent of the words before it in "Tubus zavedený (začiatok)", and after another column.
-  const isIndependent =
-    tokens[cueIndex]?.key === ')'
-      ? hasType(tokens[cueIndex - 1], side)
-      : isCapitalized(tokens[cueIndex]) && isLowerCase(tokens[cueIndex - 1]);
-  if (isIndependent) return { ...event, side, rank: RANKS.plain };
-  const hasOtherSubject =
-    kind === 'scan' &&
-    (context.hasUnknownSubject ||
-      (context.label?.hasUnknownWord && !hasType(context, 'otherLabel')));
-  if (hasOtherSubject) return undefined;
-  return {
-    ...event,
-    side,
-    rank: context.words.some(isQualifier) ? RANKS.qualified : RANKS.plain,
-  };
+  // "IVT started" counts only directly before an end.
+  if (context.hasUnknownSubject) return { ...event, side, rank: RANKS.implied };
+  const isQualified = context.hasUnknownWord || context.words.some(namesStep);
+  return { ...event, side, rank: isQualified ? RANKS.qualified : RANKS.plain };
 }
 
 /** "Anaesthesia: start 8:00, end 9:30": the bare "end" belongs to the start before it. */
@@ -120,25 +94,16 @@ function selectHighestRanked(boundaries: Boundary[], side: Side): Boundary[] {
   return stated.filter(({ rank }) => rank === maxRank);
 }
 
-/** Returns the first start that an end follows closely, of those pairs that include `statedBoundary`. */
-function findAdjacentPair(
-  boundaries: Boundary[],
-  statedBoundary: Boundary | undefined,
-): Boundary[] {
+/** Returns the first start that an end follows closely. One of the two must be `statedBoundary`. */
+function findAdjacentPair(boundaries: Boundary[], statedBoundary?: Boundary): Boundary[] {
   const index = boundaries.findIndex((start, startIndex) => {
     const end = boundaries[startIndex + 1];
-    if (
-      start.side !== 'start' ||
-      end?.side !== 'end' ||
-      end.start - start.end > MAX_IMPLIED_DISTANCE
-    )
-      return false;
-    if (statedBoundary) return statedBoundary === start || statedBoundary === end;
+    if (start.side !== 'start' || end?.side !== 'end') return false;
     // "Probe in 10:12, out 10:31" names an instrument. A bare "in" and "out" time the room.
-    const [instrument, cue] = start.context.words.slice(-2);
-    return (
-      hasCue(cue, 'insertion') && (isUnknownWord(instrument) || hasType(instrument, 'modifier'))
-    );
+    const isSupported = statedBoundary
+      ? [start, end].includes(statedBoundary)
+      : start.context.words.length > 1 && !hasType(start.context, 'time');
+    return isSupported && end.start - start.end <= MAX_IMPLIED_DISTANCE;
   });
   return index === -1 ? [] : boundaries.slice(index, index + 2);
 }
@@ -155,13 +120,12 @@ function findInnerPair(starts: Boundary[], ends: Boundary[]): Boundary[] | undef
 
 /** Returns the `events` at which the procedure started and ended, as far as their words say so. */
 export function findBoundaries(
-  document: SourceDocument,
+  tokens: Token[],
   events: TimedEvent[],
 ): Partial<Record<Side, TimedEvent>> {
-  const { tokens } = document;
   const boundaries = events
     .filter((event, index) => !continuesOtherEvent(tokens, event, events[index - 1]))
-    .flatMap((event) => classifyBoundary(document, event) ?? []);
+    .flatMap((event) => classifyBoundary(tokens, event) ?? []);
   const starts = selectHighestRanked(boundaries, 'start');
   const [start] = starts;
   const ends = selectHighestRanked(boundaries, 'end');

@@ -1,12 +1,12 @@
 import type { Mentions } from '../mentions/findMentions';
 import { MINUTES_PER_DAY, MINUTES_PER_HALF_DAY } from '../mentions/times';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, type Span, type Token } from '../token';
+import { hasType } from '../token';
 import type { Candidate } from '../types';
-import { containsSpan, findSentence, isOnSameLine, namesOtherEvent } from './context';
-import { isInOperatingClause } from './dateCues';
+import { containsSpan, findSentence } from './context';
 import { findBoundaries } from './timeBoundaries';
 import { listTimedEvents, type TimedEvent } from './timedEvents';
+import { namesOtherEvent, type TimingScope } from './timingContext';
 
 const SCORES = {
   procedureTimes: 0.9,
@@ -33,19 +33,6 @@ export function isBareRange(interval: Candidate<number>): boolean {
   return interval.score <= SCORES.procedureClause;
 }
 
-/** A narrow table cell breaks "23:25-00:40" after the dash. */
-function isWrappedRange(tokens: Token[], first: Span, second: Span): boolean {
-  const [dash, next] = tokens.slice(first.end, first.end + 2);
-  const endTime = tokens[second.start];
-  return (
-    dash?.key === '-' &&
-    !dash.startsCell &&
-    next?.startsCell === true &&
-    endTime?.lineIndex === dash.lineIndex + 1 &&
-    endTime.startsCell
-  );
-}
-
 /** "8:10 - 9:30", "od 8 do 10", or the only two times in the row of one label. */
 function isRange(
   { tokens, labelsByIndex }: SourceDocument,
@@ -53,7 +40,6 @@ function isRange(
   first: TimedEvent,
   second: TimedEvent,
 ): boolean {
-  if (isWrappedRange(tokens, first, second)) return true;
   if (second.start - first.end > MAX_RANGE_GAP) return false;
   const [link, ...others] = tokens
     .slice(first.end, second.start)
@@ -66,10 +52,12 @@ function isRange(
       (index) => reservedIndexes.get(index) === 'time',
     );
     const secondLabel = labelsByIndex.get(second.start)?.label;
-    const sharesLabel = secondLabel
-      ? secondLabel === context.label
-      : hasType(context, 'time', 'until') && isOnSameLine(tokens, first, second);
-    return sharesLabel && !isSeries;
+    return (
+      !isSeries &&
+      (secondLabel
+        ? secondLabel === context.label
+        : hasType(context, 'time', 'until') && !tokens[second.start]?.startsLine)
+    );
   }
   // "Start / end: 22:10 / 23:35"
   if (link.key === '/')
@@ -116,16 +104,13 @@ function scoreRange(
 }
 
 /** Returns the minutes between the times at which the procedure started and ended. */
-export function collectIntervals(
-  document: SourceDocument,
-  mentions: Mentions,
-  procedure: Span | undefined,
-): Candidate<number>[] {
+export function collectIntervals(scope: TimingScope): Candidate<number>[] {
+  const { document, mentions, procedure } = scope;
   const { tokens, kind } = document;
   const events = listTimedEvents(document, mentions);
   const sentence = procedure && findSentence(tokens, procedure);
   const isInProcedureClause = (event: TimedEvent): boolean =>
-    kind === 'scan' && (containsSpan(sentence, event) || isInOperatingClause(tokens, event));
+    kind === 'scan' && containsSpan(sentence, event);
   const rangeEvents = new Set<TimedEvent>();
   const ranges = events.flatMap((event, index) => {
     const next = events[index + 1];
@@ -136,7 +121,7 @@ export function collectIntervals(
   });
 
   const singleEvents = events.filter((event) => !rangeEvents.has(event));
-  const { start: statedStart, end } = findBoundaries(document, singleEvents);
+  const { start: statedStart, end } = findBoundaries(tokens, singleEvents);
   // Without a stated start, the time "of the procedure" is its start.
   const start =
     statedStart ??

@@ -12,10 +12,6 @@ export type DateParser = (text: SourceDocument, start: number) => DateMention | 
 /** A date without a year that is at most this far ahead is upcoming, not almost a year old. */
 const MAX_UPCOMING_DAY_COUNT = 90;
 
-export function isRelativeDate({ form }: DateMention): boolean {
-  return form === 'relative' || form === 'weekday';
-}
-
 export function createMention(
   span: Span,
   date: LocalDate | undefined,

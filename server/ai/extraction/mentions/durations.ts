@@ -67,10 +67,6 @@ function parseDurationAt(tokens: Token[], start: number): DurationMention | unde
   if (first?.value !== undefined && hasUnit) {
     return { start, end: unitIndex + 1, minutes: first.value };
   }
-  // "1h05"
-  const [, joinedMinutes] = /^h([0-5]\d)(?:m|min)?$/.exec(tokens[start + 1]?.key ?? '') ?? [];
-  if (first?.value !== undefined && joinedMinutes)
-    return { start, end: start + 2, minutes: first.value * 60 + Number(joinedMinutes) };
   const hours = parseHours(tokens, start);
   const remainder = hours && parseRemainder(tokens, hours.end);
   return remainder

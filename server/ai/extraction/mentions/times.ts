@@ -26,6 +26,7 @@ interface ClockReading {
 
 export const MINUTES_PER_HALF_DAY = 12 * 60;
 export const MINUTES_PER_DAY = 24 * 60;
+const MIN_LETTERED_HOUR = 7;
 
 function getHour(token: Token | undefined): number | undefined {
   if (hasType(token, 'noon')) return 12;
@@ -41,6 +42,16 @@ function parseDigits(tokens: Token[], start: number): ClockReading | undefined {
     ? parseClockTime(key.replace(',', ':'))
     : null;
   return minutes === null ? undefined : { minutes, end: start + 1, isExplicit: !key.includes(',') };
+}
+
+/** "13h20". With fewer hours than `MIN_LETTERED_HOUR` it is a duration. */
+function parseLetteredTime(tokens: Token[], start: number): ClockReading | undefined {
+  const hour = getHour(tokens[start]) ?? 0;
+  const [unit, minute] = tokens.slice(start + 1, start + 3);
+  const hasMinute =
+    /^[0-5]\d$/.test(minute?.key ?? '') && !hasType(tokens[start + 3], 'minuteUnit');
+  if (hour < MIN_LETTERED_HOUR || unit?.key !== 'h' || !hasMinute) return undefined;
+  return { minutes: hour * 60 + Number(minute?.key), end: start + 3, isExplicit: true };
 }
 
 /** "half past eight", "ten to four", "štvrť na jedenásť", "čtyřicet minut po půlnoci". */
@@ -126,6 +137,7 @@ function hasClockContext(tokens: Token[], { start, end }: Span): boolean {
 function parseTime(tokens: Token[], start: number): TimeMention | undefined {
   const reading =
     parseDigits(tokens, start) ??
+    parseLetteredTime(tokens, start) ??
     parseOffsetFromHour(tokens, start) ??
     parseHalfHour(tokens, start) ??
     parseHourAndMinute(tokens, start);

@@ -90,6 +90,6 @@ export interface TimingCues {
   workup: PhraseList;
   /** Asks for the procedure, usually on its day. */
   request: PhraseList;
-  /** Starts a later statement that overrides the fields above it. */
-  amendment: PhraseList;
+  /** Heads a letter that is written on the day of the event. */
+  transfer: PhraseList;
 }

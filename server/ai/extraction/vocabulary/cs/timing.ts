@@ -6,7 +6,7 @@ export const timingLabels: TimingLabelTerms = {
   duration: `trvání, trval, trvala, trvalo, délka, délce, doba, zabral*, dohromady, celkem, celkově,
     čistý čas, čistého času, od kůže ke kůži, kůže kůže, řez sutura, trv, dél, minutáž,
     hotovo|hotové za, od řezu po|do zašití|suturu|sutury, uplynul*, časová náročnost,
-    čistý operační čas, jak dlouho`,
+    čistý operační čas, jak dlouho, celkový čas`,
   start: `začátek, zač, začal*, začat*, začín*, zahájení, zahájen*, zahájil*, zahajujeme, start,
     řez, kožní řez, incize, vpich, zavedení přístroje|endoskopu, zah, začátku, čas řezu,
     čas kožního řezu, punkce třísla|tepny|arterie|afc, čas punkce|vpichu, nářez, řízli, zahajuj*,
@@ -84,7 +84,7 @@ export const timingCues: TimingCues = {
   removal: `vytažen*, ven, ex, fixace, fixován*, krytí, obvaz`,
   procedureNoun: `aplikace, sezení, porod, studie, úkon, odběr, implantováno, aplikováno`,
   request: `žádost, žádá, požadavek, dotaz`,
-  amendment: `dodatek, oprava`,
   workup: `uz, mamografie, laboratoř, souhlas*, předanest*, komise, biometrie, stimulace, cytologie,
     srovnání, srovnávací, zjištěn*, vyrobeno`,
+  transfer: `překlad`,
 };

@@ -6,7 +6,7 @@ export const timingLabels: TimingLabelTerms = {
   duration: `trvanie, trvania, trvaní, trval, trvala, trvalo, dĺžka, doba, zabral*, dokopy, celkovo,
     celkom, spolu, čistý čas, čistého času, od kože po|ku kožu|koži, koža koža, rez sutúra, dížka,
     trv, dĺž, minutáž, hotovo|hotové za, od rezu po|do zašitie|sutúru|zašitia|sutúry, uplynul*,
-    časová náročnosť, čistý operačný|op čas, ako dlho`,
+    časová náročnosť, čistý operačný|op čas, ako dlho, celkový čas`,
   start: `začiatok, zač, začatie, začal*, začat*, začín*, zahájen*, zahájil*, štart, rez, kožný rez,
     incízia, vpich, zavedenie prístroja|endoskopu, zah, začiatku, čas rezu|incízie,
     čas kožného rezu, punkcia slabiny|tepny|artérie|afc, čas punkcie|vpichu, nárez,
@@ -88,7 +88,7 @@ export const timingCues: TimingCues = {
   removal: `vytiahnut*, von, ex, fixácia, fixovan*, krytie, obväz`,
   procedureNoun: `aplikácia, sedenie, pôrod, štúdia, úkon, odber, implantované, aplikované`,
   request: `žiadosť, žiada, požiadavka`,
-  amendment: `dodatok, oprava`,
   workup: `mr, usg, sono, mmg, mamografia, opg, lab, laboratórium, súhlas*, pm, tp, predanest*,
     indikačn*, komisi*, biometria, ovitrelle, hcg, tia, stimuláci*, cytológia, zisten*, predoper*`,
+  transfer: `preklad`,
 };
