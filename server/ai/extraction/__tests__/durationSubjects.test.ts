@@ -29,7 +29,7 @@ it.each([
   ],
   [
     'a field beside the time in theatre',
-    `${CZECH}Na sále      7:50 - 11:30\nDélka operace  2 h 45 min`,
+    `Na sále        7:50 - 11:30\nDélka operace  2 h 45 min\n${CZECH}`,
     165,
   ],
 ])('reads the duration from %s', (_, text, durationMin) => {

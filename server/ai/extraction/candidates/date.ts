@@ -2,7 +2,7 @@ import { countDaysBetween, type LocalDate } from '@shared/date';
 import type { TimeMention } from '../mentions/times';
 import { hasType, sliceSpan } from '../token';
 import type { Candidate } from '../types';
-import { SUBJECT_SCORES } from './dateSubjects';
+import { SUBJECT_SCORES, type DateSubject } from './dateSubjects';
 import { findDayCaseDate, findOnlyRecentDate, findSameDayDate, isRecent } from './impliedDates';
 import { listPrintedDates, type PrintedDate } from './printedDates';
 import { collectSpokenDates } from './spokenDates';
@@ -18,6 +18,7 @@ const SCORES = {
   dayCase: 0.65,
   onlyRecentDate: 0.6,
 };
+const FIELD_SUBJECTS: DateSubject[] = ['procedureLabel', 'performedLabel', 'start', 'dateLabel'];
 /** A weakly supported date that is older than the latest event by more days is history. */
 const MAX_WEAK_DATE_AGE = 14;
 
@@ -50,8 +51,7 @@ export function collectDates(scope: TimingScope, startTime?: TimeMention): Candi
   if (kind === 'voice') return collectSpokenDates(scope);
   // Only a date field makes a future date a misreading of the procedure's.
   const dates = listPrintedDates(scope, startTime).filter(
-    (date) =>
-      date.value <= referenceDate || SUBJECT_SCORES[date.subject] >= SUBJECT_SCORES.dateLabel,
+    (date) => date.value <= referenceDate || FIELD_SUBJECTS.includes(date.subject),
   );
   const events = dates.filter(({ subject }) => !['print', 'documentEvent'].includes(subject));
   const latestDate = events.reduce(

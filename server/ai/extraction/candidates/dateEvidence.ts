@@ -13,14 +13,14 @@ import {
   type DatePosition,
 } from './dateCues';
 import {
-  type TimingScope,
-  type Context,
   getContext,
   createContext,
   namesSubject,
   isOtherEvent,
   namesOtherProcedure,
   isLinkToken,
+  type TimingScope,
+  type Context,
 } from './timingContext';
 
 /** Everything that the rules in `dateSubjects.ts` know about one printed date. */
@@ -47,6 +47,7 @@ const EVENT_TYPES: TermType[] = [
 ];
 /** A date more tokens than this after the procedure's name belongs to something else. */
 const MAX_PROCEDURE_DISTANCE = 12;
+const MAX_AMENDMENT_LENGTH = 25;
 
 export function collectEvidence(scope: TimingScope, date: DateMention): DateEvidence {
   const { document, mentions, procedure } = scope;
@@ -126,7 +127,8 @@ export function hasProcedureLabel({ context, isField }: DateEvidence): boolean {
 /** "Operovaná", "Done on", "Session". */
 export function hasPerformedCaption({ context, caption, isField }: DateEvidence): boolean {
   const words = (context.label ? caption : context.words).filter((word) => !isLinkToken(word));
-  const isPerformed = (word: Token): boolean => hasType(word, 'procedure', 'performed', 'operator');
+  const isPerformed = (word: Token): boolean =>
+    hasType(word, 'procedure', 'performed', 'operator') && !hasCue(word, 'procedureNoun');
   const isPlain = words.every(
     (word) => isPerformed(word) || hasType(word, 'method', 'date', 'labelFiller'),
   );
@@ -163,6 +165,14 @@ export function followsProcedureWord(evidence: DateEvidence): boolean {
     isInOperatingClause(evidence) ||
     hasType(context, 'procedure') ||
     (hasType(context, 'performed') && !hasOtherObject)
+  );
+}
+
+/** "Addendum: the surgery took place on 2 June" overrides the fields above it. */
+export function isAmendment({ tokens, date, context, isField }: DateEvidence): boolean {
+  const words = sliceSpan(tokens, { start: date.start - MAX_AMENDMENT_LENGTH, end: date.start });
+  return (
+    !isField && hasType(context, 'procedure') && words.some((word) => hasCue(word, 'amendment'))
   );
 }
 

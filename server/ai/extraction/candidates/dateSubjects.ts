@@ -11,6 +11,7 @@ import {
   hasOtherProcedureLabel,
   hasPerformedCaption,
   hasProcedureLabel,
+  isAmendment,
   isInProcedureSentence,
   type DateEvidence,
 } from './dateEvidence';
@@ -18,6 +19,7 @@ import { createContext, isLinkToken } from './timingContext';
 
 /** What a printed date can date, and how strongly that indicates the day of the procedure. */
 export const SUBJECT_SCORES = {
+  amendment: 0.97,
   procedureLabel: 0.96,
   start: 0.92,
   procedureSentence: 0.89,
@@ -75,7 +77,7 @@ function classifyProcedureDate(evidence: DateEvidence): DateSubject | undefined 
   if (isInProcedureSentence(evidence)) return 'procedureSentence';
   if (tokens[date.start]?.startsCell && isOnSameLine(tokens, date, procedure))
     return 'procedureRow';
-  if (followsProcedureWord(evidence)) return 'procedureWord';
+  if (followsProcedureWord(evidence)) return isAmendment(evidence) ? 'amendment' : 'procedureWord';
   if (hasType(context, 'theatre')) return 'sameDayEvent';
   if (hasType(context.label, 'attendance')) return 'dateLabel';
   return datesAttendance(evidence) ? 'attendance' : undefined;

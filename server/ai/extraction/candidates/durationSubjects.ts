@@ -12,13 +12,13 @@ import {
 } from '../token';
 import { containsSpan, findSentence } from './context';
 import {
-  type TimingScope,
-  type Context,
   namesOtherEvent,
   isLinkToken,
   namesOtherProcedure,
   isOtherEvent,
   getContext,
+  type TimingScope,
+  type Context,
 } from './timingContext';
 
 /** What a duration measures, as far as the words around it show. */
@@ -144,7 +144,7 @@ export function classifyDurationLabel(
   kind: SourceDocument['kind'],
 ): DurationSubject {
   const timesTheatre =
-    kind === 'scan' && hasType(context, 'theatre') && !hasType(context, 'procedure');
+    kind === 'scan' && hasType(context, 'theatre', 'attendance') && !hasType(context, 'procedure');
   if (namesOtherEvent(context) || timesTheatre) return 'otherEvent';
   const isDuration = hasType(context, 'duration');
   if (hasType(context, 'duration', 'time') && hasType(context, 'procedure', 'method'))

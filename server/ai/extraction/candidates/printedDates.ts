@@ -7,7 +7,7 @@ import { containsTerm } from './context';
 import { collectEvidence } from './dateEvidence';
 import { findLatestCompleteDate, inferDateOrder, readDate, type DateReading } from './dateReadings';
 import { classifyDate, type DateSubject } from './dateSubjects';
-import { type Context, type TimingScope, isLinkToken } from './timingContext';
+import { isLinkToken, type Context, type TimingScope } from './timingContext';
 
 export interface PrintedDate extends DateReading {
   subject: DateSubject;

@@ -92,8 +92,7 @@ function scoreRange(
     !hasType(context, 'procedure', 'performed');
   if (timesStay) return unexplainedScore;
   if (hasType(context, 'procedure', 'start', 'duration', 'performed')) return SCORES.procedureTimes;
-  if (kind === 'voice' || hasType(context, 'operator') || context.types.at(-1) === 'time')
-    return SCORES.genericTimes;
+  if (kind === 'voice' || context.types.at(-1) === 'time') return SCORES.genericTimes;
   const hasOtherSubject =
     (context.hasUnknownWord && !hasType(context, 'procedureName', 'procedureAction')) ||
     hasType(context, 'otherLabel', 'otherStaff');

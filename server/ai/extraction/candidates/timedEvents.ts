@@ -14,7 +14,7 @@ import {
   type Token,
 } from '../token';
 import { isCorrection } from './corrections';
-import { type Context, createContext, getContext } from './timingContext';
+import { createContext, getContext, type Context } from './timingContext';
 
 /** A time of day with the words that say what happened at it. */
 export interface TimedEvent extends TimeMention {

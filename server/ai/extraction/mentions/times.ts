@@ -118,6 +118,9 @@ function hasClockContext(tokens: Token[], { start, end }: Span): boolean {
   const [previous, next] = [tokens[start - 1], tokens[end]];
   if (isMeridiem(next)) return true;
   if (hasType(next, 'minuteUnit', 'dayUnit', 'weekUnit', 'assistant')) return false;
+  // "puncture to closure 1 hour 34 minutes" is a duration.
+  if (hasType(tokens[end + 2], 'minuteUnit') && hasType(next, 'hourUnit'))
+    return hasType(previous, 'at');
   if (hasType(previous, 'at', 'from', 'until', 'start', 'end')) return true;
   if (isCommaRange(tokens, start) || isCommaRange(tokens, start - 2)) return true;
   if (hasType(next, 'until'))

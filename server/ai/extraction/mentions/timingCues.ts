@@ -9,8 +9,8 @@ type CueType = keyof TimingCues;
 
 function compilePattern(type: CueType): RegExp {
   const phrases = [sk, cs, en].flatMap((cues) => splitPhraseList(cues[type]));
-  const sources = phrases.map((phrase) => splitKeys(phrase).join(' ').replace('*', '\\S*'));
-  return new RegExp(`^(?:${sources.join('|')})$`);
+  const sources = phrases.map((phrase) => `(?:${splitKeys(phrase).join(') (?:')})`);
+  return new RegExp(`^(?:${sources.join('|').replaceAll('*', '\\S*')})$`);
 }
 
 const PATTERNS = new Map(

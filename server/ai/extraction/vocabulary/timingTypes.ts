@@ -84,12 +84,14 @@ export interface TimingCues {
   insertion: PhraseList;
   /** Implies the end when the time of the start is near: "out". */
   removal: PhraseList;
-  /** Stands for the procedure in a caption: "Session". */
+  /** May stand for the procedure in a caption: "Session". */
   procedureNoun: PhraseList;
   /** A test or a formality on an earlier day. */
   workup: PhraseList;
   /** Asks for the procedure, usually on its day. */
   request: PhraseList;
+  /** Starts a later statement that overrides the fields above it. */
+  amendment: PhraseList;
   /** Heads a letter that is written on the day of the event. */
   transfer: PhraseList;
 }

@@ -27,7 +27,8 @@ export const timingLabels: TimingLabelTerms = {
     odtok plodové vody, přeložen*, lačn*, konzolov*, ecc, cpb, dokován*, i|ii|iii doba, rentgen,
     snímek, začátek|konec|zač|kon|zahájení|ukončení ca, ordinační hodiny, celkov* anestez*,
     exspirace, zařazen*, přenos, čas u|na konzole|konzoli, sedaci, kalibrace, žádost, žádosti, žádá,
-    rf čas, klamping, dospání, manžeta, perfuz*, narkosa, dodatek, datum stanovení|překladu`,
+    rf čas, klamping, dospání, manžeta, perfuz*, narkosa, dodatek, datum stanovení|překladu,
+    sál celkem`,
   arrival: `přijat*, přijet*, příjem, příjmu, příjezd*, příchod*, přivezen*`,
   departure: `propuštěn*, odjezd*, odchod*, dimis*, dimit*`,
   sameDayEvent: `odběru, odebrán*, pobyt*`,
@@ -36,12 +37,12 @@ export const timingLabels: TimingLabelTerms = {
     vytvořil, vytvořila, napsal*, uložen*, propustil*, propouští, založeno`,
   printEvent: `tisk, tisku, vytiš*, vytisk*, export*, platnost, platné od, rev, staženo, zveřejněn*,
     zpřístupněno, vygenerován*, vykázáno, vyúčtováno, zpracoval*, archivován*, hlášení odesláno,
-    datum odeslání|vyplnění, vyplněno, vyplnil*, uzávěrka, sestava, splatnos*`,
+    datum odeslání|vyplnění, vyplněno, vyplnil*, uzávěrka, sestava, splatnos*, sestavil*`,
 };
 
 export const timingGrammar: TimingGrammarTerms = {
   theatre: `na sál|sále, na operační|op sál, ze sálu`,
-  attendance: `dostavil*, přišel, přišla, pobyt dne, pobytu dne, návštěva`,
+  attendance: `dostavil*, přišel, přišla, pobyt dne, pobytu dne, návštěva, návštěvy`,
   today: `dnes, dneska, dnešn*, právě jsem, teď jsem, před chvílí, dnešek`,
   yesterday: `včera, včerejš*, minulou noc`,
   dayBeforeYesterday: `předevčírem, předvčírem, předevčer*`,
@@ -87,4 +88,5 @@ export const timingCues: TimingCues = {
   workup: `uz, mamografie, laboratoř, souhlas*, předanest*, komise, biometrie, stimulace, cytologie,
     srovnání, srovnávací, zjištěn*, vyrobeno`,
   transfer: `překlad`,
+  amendment: `dodatek`,
 };

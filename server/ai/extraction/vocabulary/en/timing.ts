@@ -97,10 +97,11 @@ export const timingCues: TimingCues = {
   insertion: `in, inserted, insertion, introduced, passed, access`,
   removal: `out, off, done, removed, withdrawn, secured, sutured, dressing, dressed, complete,
     haemostasis, hemostasis`,
-  procedureNoun: `session, delivery, implanted, injected, treated`,
+  procedureNoun: `session, delivery, implanted, injected, treated, delivered`,
   request: `request, sent`,
   workup: `ct, cta, mri, mrcp, pet, ecg, ekg, emg, echo, xr, xray, mammogram, duplex, imaging,
     bloods, labs, platelets, inr, hb, mdt, consent, consented, consulted, authoris*, authoriz*,
     preauth*, approval, trigger, effective, calibration, injured, ictus, diagnosed, lmp, mrsa`,
   transfer: `transfer`,
+  amendment: `addendum, erratum`,
 };

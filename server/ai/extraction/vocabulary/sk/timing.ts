@@ -29,7 +29,7 @@ export const timingLabels: TimingLabelTerms = {
     i|ii|iii doba, röntgen, snímka, začiatok|koniec|zač|kon|ukončenie ca, ordinačné hodiny,
     celkov* anestéz*, výroby, exspiráci*, objednávk*, zaraden*, prenos, polohovan*, observovan*,
     hemodialýz*, prenos ok, kalibráci*, žiadosť, žiadosti, žiada, rf čas, klamping, dospanie,
-    manžeta, perfúzi*, dodatok, dátum stanovenia|prekladu`,
+    manžeta, perfúzi*, dodatok, dátum stanovenia|prekladu, sála spolu|celkom`,
   arrival: `prijat*, príjem, príjmu, príchod*, privezen*, prij`,
   departure: `prepusten*, odchod*, demit*, dimis*`,
   sameDayEvent: `odberu, odobrat*, pobyt*`,
@@ -38,7 +38,7 @@ export const timingLabels: TimingLabelTerms = {
     autorizov*, vytvoril, vytvorila, napísal*, uložen*, prepustil*, prepúšťa`,
   printEvent: `tlač, tlače, vytlač*, export*, platnosť, platné od, rev, stiahnuté, zverejnen*,
     sprístupnené, vygenerovan*, vykázané, vyúčtované, spracoval*, archivovan*, hlásenie odoslané,
-    dátum odoslania|vyplnenia, vyplnené, vyplnil*, uzávierka, zostava, splatnos*`,
+    dátum odoslania|vyplnenia, vyplnené, vyplnil*, uzávierka, zostava, splatnos*, zostavil*`,
 };
 
 export const timingGrammar: TimingGrammarTerms = {
@@ -91,4 +91,5 @@ export const timingCues: TimingCues = {
   workup: `mr, usg, sono, mmg, mamografia, opg, lab, laboratórium, súhlas*, pm, tp, predanest*,
     indikačn*, komisi*, biometria, ovitrelle, hcg, tia, stimuláci*, cytológia, zisten*, predoper*`,
   transfer: `preklad`,
+  amendment: `dodatok`,
 };
