@@ -16,6 +16,7 @@ import {
 import { isVerbBeforeValue } from '../parsing/wordClasses';
 import { ADDRESS_CONNECTORS, STREET_NOUNS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { COMMON_WORDS } from '../vocabulary/commonWords';
+import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { MEDICAL_TITLES } from '../vocabulary/people';
 
 const MAX_ADDRESS_TOKEN_COUNT = 16;
@@ -124,7 +125,8 @@ function readWrappedLocality(valueStart: Token): Token[] {
   const first = line.at(-1)?.next;
   const words = first && !first.field ? readLocality(first) : [];
   const last = words.at(-1);
-  return last && endsValue(last) && !isFollowedByColon(last) ? words : [];
+  const isTown = last && endsValue(last) && !isFollowedByColon(last) && !last.next?.isTemporal;
+  return isTown && !words.every(ORDINARY_WORDS.hasWord) ? words : [];
 }
 
 /** In the value of a procedure or a date, only a street with its town counts. */

@@ -104,7 +104,9 @@ function isHeading(item: Token[], first: Token, last: Token): boolean {
   const continuesAddress = findCellIdentifier(first.above)?.identifier === 'address';
   const verticalNeighbours = [first.above, first.below];
   const isBetweenIdentifiers = verticalNeighbours.every((cell) => cell?.identifier);
-  const completesName = verticalNeighbours.some(isLoneName);
+  const isWrappedCell =
+    first.isLineStart && / {3}$/.test(first.rawGap) && first.below?.identifier === 'id';
+  const completesName = verticalNeighbours.some(isLoneName) || isWrappedCell;
   if (isOnSameLine || continuesAddress || isBetweenIdentifiers || completesName) return false;
   if (
     item.some(

@@ -1,5 +1,5 @@
 import { isMonthOfDate } from '../parsing/dates';
-import { listNameForms, listStems } from '../parsing/inflection';
+import { isNameForm, listStems } from '../parsing/inflection';
 import { endsItem, startsItem } from '../parsing/phrases';
 import { isUpperCase, type Token } from '../parsing/tokens';
 import { listDeletions } from '../parsing/vocabulary';
@@ -23,7 +23,6 @@ const MAX_FUZZY_LENGTH = 24;
 interface NameIndex {
   keys: Set<string>;
   stems: Set<string>;
-  inflectedForms: Set<string>;
   deletions: Set<string>;
   affixes: Set<string>;
   outlines: Set<string>;
@@ -56,7 +55,6 @@ function createNameIndex(nameTokens: Token[]): NameIndex {
   return {
     keys: new Set(keys),
     stems: new Set(keys.flatMap(listStems)),
-    inflectedForms: new Set(keys.flatMap(listNameForms)),
     deletions: new Set(keys.flatMap(listFuzzyKeys)),
     outlines: new Set(keys.map(createOutline)),
     affixes: new Set(keys.flatMap((key) => listAffixes(key, MIN_AFFIX_LENGTH))),
@@ -71,7 +69,9 @@ function isMisreadName(key: string, index: NameIndex): boolean {
 function resemblesName(token: Token, index: NameIndex): boolean {
   const { isCapitalized, nameRole, next, previous } = token;
   const isProtected = nameRole === 'probableStaff' && !HONORIFICS.hasWord(previous);
-  if (isProtected || !isUnknownWord(token)) return false;
+  const isInProse = !isCapitalized && token.gap === ' ' && next?.rawGap === ' ';
+  if (isProtected || (isInProse && !index.affixes.has(token.key)) || !isUnknownWord(token))
+    return false;
   const key = token.key.replace(/\d+$/, '');
   const isShortened = index.affixes.has(key);
   if (!isCapitalized && !isDelimited(token) && next?.rawGap !== '')
@@ -87,7 +87,7 @@ function resemblesName(token: Token, index: NameIndex): boolean {
 function startsSplitName(token: Token | undefined, index: NameIndex): boolean {
   const next = token?.next;
   if (!token || next?.type !== 'word' || !/^([ |!.'-]|-\s+)$/.test(next.gap)) return false;
-  if (!token.isCapitalized || index.inflectedForms.has(token.key)) return false;
+  if (!token.isCapitalized || isNameForm(token.key, index.stems)) return false;
   const key = token.key + next.key;
   return index.keys.has(key) || (/[|!]/.test(next.gap) && isMisreadName(key, index));
 }
@@ -135,7 +135,7 @@ export function findMentions(tokens: Token[], nameTokens: Token[]): Token[] {
 
   const isInflectedName = (token: Token | undefined): boolean =>
     token?.type === 'word' &&
-    index.inflectedForms.has(token.key) &&
+    isNameForm(token.key, index.stems) &&
     (token.isCapitalized ||
       !isCaseSignificant ||
       isDelimited(token) ||

@@ -63,10 +63,10 @@ function readCompactDate(token: Token): DateMatch | undefined {
 
 /** Reads anything shaped like a date. It need not exist: a misread date still identifies. */
 export function readDate(first: Token): DateMatch | undefined {
+  if (!hasDigit(first) && !(first.next && hasDigit(first.next))) return undefined;
   if (first.identifier || first.previous?.key.startsWith('apgar')) return undefined;
   const isYearFirst = first.type === 'number' && first.text.length === 4 && !isDayOrMonth(first);
   if (!isYearFirst && !isDayOrMonth(first)) return readCompactDate(first);
-  if (!/\d/.test(first.text + (first.next?.text ?? ''))) return undefined;
   const tokens = takeTokens(
     first,
     first.next?.key === 'of' ? 4 : 3,

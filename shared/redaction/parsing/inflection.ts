@@ -14,6 +14,7 @@ const SURNAME_ENDINGS = [
 
 const DIMINUTIVE_ENDINGS = parseKeys('ka, ko, ku, ky, ke, kom, kem, kou, kovi');
 const MIN_DIMINUTIVE_BASE_LENGTH = 5;
+const MAX_ENDING_LENGTH = 5;
 
 /** Returns `key` without its ending, and without the vowel that drops out in Pavel, Pavla. */
 export function listStems(key: string): string[] {
@@ -24,25 +25,27 @@ export function listStems(key: string): string[] {
   return [key, stem, stem.replace(/(?<=..)[eo]([ckir])$/, '$1')];
 }
 
-function listForms(key: string, endings: string[]): string[] {
-  return listStems(key).flatMap((stem) => endings.map((ending) => stem + ending));
+function hasStemAndEnding(key: string, stems: Set<string>, endings: string[]): boolean {
+  for (let length = Math.max(1, key.length - MAX_ENDING_LENGTH); length <= key.length; length++) {
+    if (stems.has(key.slice(0, length)) && endings.includes(key.slice(length))) return true;
+  }
+  return false;
 }
 
-/** Returns the keys of the Slovak and Czech case forms of a name, among some impossible ones. */
-export function listNameForms(key: string): string[] {
-  return listForms(key, SURNAME_ENDINGS);
+/** Returns true when `key` is a Slovak or Czech case form of a name with one of `stems`. */
+export function isNameForm(key: string, stems: Set<string>): boolean {
+  return hasStemAndEnding(key, stems, SURNAME_ENDINGS);
 }
 
-const getGivenNameForms = createLazyGetter(
-  () =>
-    new Set([
-      ...parseKeys(ENGLISH_GIVEN_NAMES),
-      ...parseKeys(SLAVIC_GIVEN_NAMES).flatMap((key) => listForms(key, NOUN_ENDINGS)),
-      ...parseKeys(SLAVIC_GIVEN_NAMES)
-        .filter((key) => key.length >= MIN_DIMINUTIVE_BASE_LENGTH)
-        .flatMap((key) => listForms(key, DIMINUTIVE_ENDINGS)),
-    ]),
-);
+const getGivenNameIndex = createLazyGetter(() => {
+  const slavicKeys = parseKeys(SLAVIC_GIVEN_NAMES);
+  const diminutiveBases = slavicKeys.filter((key) => key.length >= MIN_DIMINUTIVE_BASE_LENGTH);
+  return {
+    englishKeys: new Set(parseKeys(ENGLISH_GIVEN_NAMES)),
+    stems: new Set(slavicKeys.flatMap(listStems)),
+    diminutiveStems: new Set(diminutiveBases.flatMap(listStems)),
+  };
+});
 
 const NOMINATIVE_GIVEN_NAMES = createVocabulary(ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES);
 
@@ -57,5 +60,11 @@ export function isUnambiguousGivenName(token: Token): boolean {
 }
 
 export function isGivenName(token: Pick<Token, 'key'> | undefined): boolean {
-  return token !== undefined && getGivenNameForms().has(token.key);
+  if (!token) return false;
+  const { englishKeys, stems, diminutiveStems } = getGivenNameIndex();
+  return (
+    englishKeys.has(token.key) ||
+    hasStemAndEnding(token.key, stems, NOUN_ENDINGS) ||
+    hasStemAndEnding(token.key, diminutiveStems, DIMINUTIVE_ENDINGS)
+  );
 }

@@ -38,6 +38,12 @@ const getKindByDeletion = createLazyGetter(
     ),
 );
 
+function listEnds(key: string): string[] {
+  return [`^${key.slice(0, 3)}`, key.slice(-3)];
+}
+
+const getLabelEnds = createLazyGetter(() => new Set([...getKindByKey().keys()].flatMap(listEnds)));
+
 const getKindsByPrefix = createLazyGetter(() => {
   const kindsByPrefix = new Map<string, Set<FieldKind>>();
   for (const [key, kind] of getKindByKey()) {
@@ -59,6 +65,8 @@ function findAbbreviatedKind(key: string, last: Token): FieldKind | undefined {
 function findFuzzyKind(key: string, last: Token): FieldKind | undefined {
   const minLength = isFollowedByColon(last) ? MIN_FUZZY_LENGTH_WITH_COLON : MIN_FUZZY_LENGTH;
   if (key.length < minLength || key.length > MAX_FUZZY_LENGTH) return undefined;
+  // One edit leaves the beginning or the end of a label intact.
+  if (!listEnds(key).some((end) => getLabelEnds().has(end))) return undefined;
   return listDeletions(key)
     .map((deletion) => getKindByDeletion().get(deletion))
     .find(Boolean);

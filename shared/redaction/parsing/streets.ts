@@ -195,8 +195,18 @@ function createStreet(parts: Token[], isCertain: boolean): Street {
   };
 }
 
+function precedesNumber(first: Token): boolean {
+  const words = takeTokens(
+    first.next,
+    MAX_WORD_COUNT,
+    ({ type, isCellStart }) => type === 'word' && !isCellStart,
+  );
+  return (words.at(-1) ?? first).next?.type === 'number';
+}
+
 /** Reads `Agátový rad 3, Nitra`. */
 function readNameAndNumber(first: Token): Street | undefined {
+  if ((isLowerCase(first) && !isStreetNoun(first)) || !precedesNumber(first)) return undefined;
   const words = readStreetName(first);
   const last = words.at(-1);
   const number =

@@ -1,5 +1,5 @@
 import { createLazyGetter } from '@shared/lazy';
-import { foldOcrConfusions, splitWords } from '@shared/text';
+import { foldOcrConfusions, normalizeText } from '@shared/text';
 import { createKey } from './tokenizer';
 import { takeTokens, type Direction, type Token } from './tokens';
 
@@ -23,7 +23,7 @@ export function memoizeByText(predicate: (word: Token) => boolean): Vocabulary['
 
 /** Returns the keys of the comma-separated entries of `table`. */
 export function parseKeys(table: string): string[] {
-  return table.split(',').map(createKey).filter(Boolean);
+  return createKey(table).split(',').filter(Boolean);
 }
 
 /** Returns `key` and its one-character deletions. Keys one edit apart have a member in common. */
@@ -71,10 +71,13 @@ function getStem(key: string): string {
 }
 
 /** Matches the words of `listTexts()` in any grammatical case or number. */
-export function createStemVocabulary(listTexts: () => string[]): Pick<Vocabulary, 'hasWord'> {
+export function createStemVocabulary(
+  listTexts: () => string[],
+  minLength = 1,
+): Pick<Vocabulary, 'hasWord'> {
   const getStems = createLazyGetter(() => {
-    const words = new Set(splitWords(listTexts().join(' ')));
-    return new Set([...words].map((word) => getStem(foldOcrConfusions(word))));
+    const keys = new Set(foldOcrConfusions(normalizeText(listTexts().join(' '))).match(/\w+/g));
+    return new Set([...keys].filter(({ length }) => length >= minLength).map(getStem));
   });
   return { hasWord: memoizeByText(({ key }) => getStems().has(getStem(key))) };
 }

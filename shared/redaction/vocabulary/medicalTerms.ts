@@ -1,6 +1,5 @@
 import { listProcedures } from '@shared/catalog';
 import { createLazyGetter } from '@shared/lazy';
-import { splitWords } from '@shared/text';
 import type { Token } from '../parsing/tokens';
 import { createStemVocabulary, createVocabulary } from '../parsing/vocabulary';
 import { EPONYMS } from './eponyms';
@@ -32,10 +31,9 @@ export const CLINICAL_WORDS = createVocabulary(`
   *oma, *thorax, *torax, *pathy, *patia, *patie, *émia, *émie, *úria, *urie, *algia, *plasia, *cele,
   *kéla, *rhage, *phagia, *cardia, *spadias, *cephalus, *cefalus, *ism, *gram, *lýza, *déza`);
 
-const CATALOG_WORDS = createStemVocabulary(() =>
-  listProcedures()
-    .flatMap(({ names, synonyms }) => splitWords([...Object.values(names), ...synonyms].join(' ')))
-    .filter(({ length }) => length >= MIN_CATALOG_WORD_LENGTH),
+const CATALOG_WORDS = createStemVocabulary(
+  () => listProcedures().flatMap(({ names, synonyms }) => [...Object.values(names), ...synonyms]),
+  MIN_CATALOG_WORD_LENGTH,
 );
 
 const getCatalogAbbreviations = createLazyGetter(
