@@ -46,6 +46,16 @@ it.each([
     { diagnosis: 'Typical atrial flutter' },
   ],
   [
+    'no outcome as the diagnosis',
+    'Assessment: Doing well, no haematoma\nIndication: Goitre\nProcedure: Thyroidectomy',
+    { diagnosis: 'Goitre' },
+  ],
+  [
+    'no aside in a labelled value',
+    'Dg.: Lipóm chrbta, asi 3 roky\nVýkon: Exstirpácia',
+    { diagnosis: 'Lipóm chrbta' },
+  ],
+  [
     'no diagnosis from two equal rivals',
     'Procedure: Laparoscopy\n\nLeft ovarian cyst\n\nLeft ovarian mass',
     { diagnosis: undefined },

@@ -57,35 +57,37 @@ function scoreDiagnosisLabel(label: Pick<Label, 'types'>): number {
   return hasType(label, 'complaint') ? SCORES.complaintLabel : SCORES.conclusionLabel;
 }
 
+/** Returns whether a conclusion names the disease, rather than the outcome: "Well, no haematoma". */
+function namesDisease(value: Token[]): boolean {
+  const namesBodyPart = includesType(value, 'modifier');
+  const index = value.findIndex(
+    (token) =>
+      isIcdCode(token) ||
+      (isConditionHead(token) && (namesBodyPart || !hasType(token, 'genericTerm'))),
+  );
+  const preceding = value.slice(0, Math.max(0, index));
+  // In "nephrectomy for a tumour", the diagnosis is the phrase after "for".
+  const isReason = includesType(preceding, 'reason') && preceding.some(isProcedureHead);
+  return index !== -1 && !isReason && !includesType(preceding, 'negation');
+}
+
 function scorePair(label: Label, value: Token[]): number {
+  const [first] = value;
   // "dx." at the start of a wrapped line is "dexter".
-  if (
-    hasType(label, 'secondary', 'past') ||
-    (hasType(label, 'laterality') && value[0]?.kind === 'number')
-  )
-    return SCORES.narrativeMention;
-  // In "Conclusion: nephrectomy for a tumour", the diagnosis is the phrase after "for".
-  const reasonIndex = value.findIndex((token) => hasType(token, 'reason'));
-  const beforeReason = value.slice(0, Math.max(0, reasonIndex));
-  if (
-    hasType(label, 'conclusion') &&
-    beforeReason.some(isProcedureHead) &&
-    !beforeReason.some(isConditionHead)
-  )
-    return SCORES.none;
-  const namesCondition = value.some((token) => isConditionHead(token) || isIcdCode(token));
-  if (value.length === 1 && isIcdCode(value[0])) return SCORES.otherLabel;
-  if (namesCondition) return scoreDiagnosisLabel(label);
-  if (!label.isDelimited && !hasType(label, 'diagnosis')) return SCORES.none;
-  // A conclusion without a condition reports the outcome: "Successful PCI".
-  if (!hasType(label, 'diagnosis', 'indication')) {
-    return value.length === 1 ||
-      value.some((token) => hasType(token, 'procedureName', 'procedure', 'emptyValue'))
-      ? SCORES.none
-      : SCORES.otherLabel;
+  const isSide = hasType(label, 'laterality') && first?.kind === 'number';
+  if (isSide || hasType(label, 'secondary', 'past')) return SCORES.narrativeMention;
+  if (value.length === 1 && isIcdCode(first)) return SCORES.otherLabel;
+  if (!hasType(label, 'diagnosis', 'indication', 'preoperative', 'postoperative')) {
+    if (namesDisease(value)) return scoreDiagnosisLabel(label);
+    const isOutcome =
+      value.length === 1 || includesType(value, 'procedureName', 'procedure', 'emptyValue');
+    return isOutcome || !label.isDelimited ? SCORES.none : SCORES.otherLabel;
   }
-  const isStrayWord = value.length === 1 && /^\p{L}\p{Ll}{1,4}$/u.test(value[0]?.text ?? '');
-  if (isStrayWord || lacksName(value)) return SCORES.narrativeMention;
+  if (value.some((token) => isConditionHead(token) || isIcdCode(token)))
+    return scoreDiagnosisLabel(label);
+  if (!label.isDelimited && !hasType(label, 'diagnosis')) return SCORES.none;
+  const isStrayWord = value.length === 1 && /^\p{L}\p{Ll}{1,4}$/u.test(first?.text ?? '');
+  if (isStrayWord || first?.key === '(' || lacksName(value)) return SCORES.narrativeMention;
   return label.hasUnknownWord ? SCORES.otherLabel : scoreDiagnosisLabel(label);
 }
 
@@ -123,11 +125,7 @@ function listCueWords(document: SourceDocument, mentions: Mentions, phrase: Span
 }
 
 /** Returns whether `phrase` is denied, past, secondary, or too general to be a diagnosis. */
-export function isExcluded(
-  document: SourceDocument,
-  mentions: Mentions,
-  phrase: PhraseMention,
-): boolean {
+function isExcluded(document: SourceDocument, mentions: Mentions, phrase: PhraseMention): boolean {
   const introducer = findIntroducer(document.tokens, phrase);
   return (
     (isGenericPhrase(phrase) && !hasType(introducer, 'reason', 'diagnosis')) ||

@@ -7,7 +7,9 @@ import { isLabelWord } from '../pairs/label';
 import { isListMarker, splitItems } from '../pairs/valueItems';
 import {
   hasType,
+  isCapitalized,
   isLowerCase,
+  isUpperCase,
   MID_LINE,
   skipBackward,
   skipForward,
@@ -128,8 +130,10 @@ function completeName(
   const head = tokens[headIndex];
   if (!head || !isHead(head) || mentions.reservedIndexes.get(headIndex) !== 'phrase')
     return undefined;
-  const [first, ...others] = createPhrase(context, headIndex, span.end).words;
-  if (!first || !isLowerCase(first) || !(first.startsCell || first === head)) return undefined;
+  // Only a cell boundary shows that the words before the noun belong to it.
+  const { words } = createPhrase(context, headIndex, span.end);
+  const [first, ...others] = words.slice(words[0]?.startsCell ? 0 : words.indexOf(head));
+  if (!first || !isLowerCase(first)) return undefined;
   return [...sliceSpan(tokens, span), { ...first, ...MID_LINE, separator: ' ' }, ...others];
 }
 
@@ -147,14 +151,26 @@ function isDescription(item: Token[]): boolean {
   return isAdverbial || hasType(first, 'preposition', 'offset', 'at');
 }
 
-/** Returns `item` without a closing remark: "Appendectomy, no complications". */
+/** "Appendectomy, no complications", "Hernia, asi 2 roky", "Varix Trvání nemoci 6 týdnů" */
+function startsRemark(item: Token[], index: number): boolean {
+  const [previous, token, next] = [item[index - 1], item[index], item[index + 1]];
+  if (token?.key === ',' || (token?.key === '-' && token.separator === ' ')) {
+    const deniesComplication =
+      hasType(next, 'negation') && /^[ck]ompli[ck]/.test(item[index + 2]?.key ?? '');
+    const isAside = hasType(next, 'stopWord', 'offset') && item[index + 2]?.kind === 'number';
+    return deniesComplication || isAside;
+  }
+  const isCapitalInLine = isCapitalized(token) && !isUpperCase(token) && isLowerCase(previous);
+  const isLabel =
+    hasType(token, 'otherLabel', 'duration', 'conclusion', 'pathology') &&
+    !hasType(token, 'modifier');
+  return isLabel && isCapitalInLine;
+}
+
+/** Returns `item` without the remark that follows its first clinical term. */
 function removeRemark(item: Token[]): Token[] {
-  const end = item.findIndex(
-    (token, index) =>
-      token.key === ',' &&
-      hasType(item[index + 1], 'negation') &&
-      /^[ck]ompli[ck]/.test(item[index + 2]?.key ?? ''),
-  );
+  const termIndex = item.findIndex(isClinicalTerm);
+  const end = item.findIndex((_, index) => index > termIndex && startsRemark(item, index));
   return end === -1 ? item : item.slice(0, end);
 }
 

@@ -6,7 +6,7 @@ import { isProcedureHead } from '../mentions/phraseBounds';
 import type { Pair, SourceDocument } from '../pairs/findPairs';
 import type { Label } from '../pairs/label';
 import { joinItems } from '../pairs/valueItems';
-import { hasType, isUpperCase, joinTokens, type Span, type Token } from '../token';
+import { hasType, isLowerCase, isUpperCase, joinTokens, type Span, type Token } from '../token';
 import type { Candidate } from '../types';
 import { containsTerm, findSentence } from './context';
 import { applyCorrections } from './corrections';
@@ -88,7 +88,8 @@ function scoreLabel(label: Label, value: Token[]): number {
     .slice(1, headIndex)
     .some((token) => hasType(token, 'performed') && !hasType(token, 'actionVerb'));
   const isTitle = hasType(value.at(-1), 'document') && !label.isDelimited;
-  if (isTiming || isSentence || isTitle) return SCORES.none;
+  const isAdverbial = isLowerCase(value[0]) && hasType(value[0], 'until', 'from');
+  if (isTiming || isSentence || isTitle || isAdverbial) return SCORES.none;
   if (!isExact) return SCORES.otherLabel;
   return hasType(label, 'performed') ? SCORES.performedLabel : SCORES.label;
 }
@@ -131,9 +132,9 @@ function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase:
 
 function calculatePenalty({ tokens }: SourceDocument, phrase: PhraseMention): number {
   const heads = phrase.words.filter(isProcedureHead);
-  const isTimingWord = phrase.words.every((word) => hasType(word, 'start', 'end', 'otherEvent'));
+
   if (isGenericPhrase(phrase)) return PENALTIES.genericTerm;
-  if (isTimingWord || heads.every((head) => hasType(head, 'ancillary'))) return PENALTIES.ancillary;
+  if (heads.every((head) => hasType(head, 'ancillary'))) return PENALTIES.ancillary;
   if (heads.every((head) => hasType(head, 'procedure'))) return PENALTIES.unspecific;
   if (hasType(findIntroducer(tokens, phrase), 'reason')) return PENALTIES.reason;
   if (hasType(heads[0], 'anaestheticProcedure')) return PENALTIES.anaesthetic;

@@ -8,7 +8,7 @@ import { isUnknownLabelValue } from './headings';
 import { isStatedAsPerformed } from './performedCues';
 import { includesType, listPrecedingWords } from './phraseCues';
 import { COMMON_CUES, listEvidence, type CueTable, type PhraseEvidence } from './phraseEvidence';
-import { describesCourse, hasTitleTerm } from './procedureRecord';
+import { hasTitleTerm } from './procedureRecord';
 
 interface ProcedureEvidence extends PhraseEvidence {
   heads: Token[];
@@ -18,7 +18,7 @@ interface ProcedureEvidence extends PhraseEvidence {
   isRepeated: boolean;
   /** A condition in the text shares a word with the phrase, usually the organ. */
   matchesCondition: boolean;
-  hasCourse: boolean;
+
   hasOtherTitle: boolean;
 }
 
@@ -76,11 +76,12 @@ export const PROCEDURE_CUES: CueTable<ProcedureEvidence> = {
   // "HSIL z biopsie" gives the source of the diagnosis.
   afterPreposition: [
     -5,
-    ({ introducer, first }) => hasType(introducer, 'preposition', 'at') && !first?.startsBlock,
+    ({ introducer, first }) =>
+      hasType(introducer, 'preposition', 'at') && !first?.startsBlock && introducer?.key !== 'of',
   ],
-  noCourse: [-2, ({ hasCourse }) => !hasCourse],
+
   noCondition: [
-    -6,
+    -8,
     ({ mentions, isPerformed }) => mentions.conditions.length === 0 && !isPerformed,
   ],
   otherDocument: [-5, ({ hasOtherTitle }) => hasOtherTitle],
@@ -109,7 +110,7 @@ export function listProcedureEvidence(
 ): ProcedureEvidence[] {
   const stemCounts = countStems(phrases);
   const conditionStemCounts = countStems(mentions.conditions);
-  const hasCourse = describesCourse(document, mentions);
+
   const hasOtherTitle = hasTitleTerm(document, 'otherDocument');
   return listEvidence(document, mentions, phrases).map((evidence, index) => {
     const { words } = evidence.phrase;
@@ -123,7 +124,6 @@ export function listProcedureEvidence(
       isPerformed: isStatedAsPerformed(document, mentions, evidence.phrase),
       isRepeated,
       matchesCondition,
-      hasCourse,
       hasOtherTitle,
     };
   });

@@ -1,14 +1,13 @@
 import { MIN_CONFIDENCE } from '@shared/draft';
-import type { Mentions } from '../mentions/findMentions';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isListMarker, isNarrative } from '../pairs/valueItems';
 import { hasType, isUpperCase, sliceSpan } from '../token';
 import type { TermType } from '../vocabulary/types';
-import { containsTerm } from './context';
 import type { Assignment } from './duty';
 
 const TITLE_LINE_COUNT = 5;
 const MIN_DOUBTFUL_SCORE = 0.56;
+const MIN_WEAK_SIGN_COUNT = 2;
 
 export function hasTitleTerm({ tokens }: SourceDocument, type: TermType): boolean {
   return tokens.some((token) => token.lineIndex < TITLE_LINE_COUNT && hasType(token, type));
@@ -44,25 +43,6 @@ function hasOutcomeField({ tokens, pairs }: SourceDocument): boolean {
   );
 }
 
-/** Returns whether the text has the words of a procedure's course, which a letter about one lacks. */
-export function describesCourse(
-  document: SourceDocument,
-  { conditions, times, durations }: Mentions,
-): boolean {
-  return (
-    containsTerm(
-      document,
-      'operator',
-      'assistant',
-      'anaesthetist',
-      'underAnaesthesia',
-      'theatre',
-    ) ||
-    (conditions.length > 0 &&
-      (times.length > 1 || (durations.length > 0 && containsTerm(document, 'duration'))))
-  );
-}
-
 /**
  * Returns whether a printed text is about a performed procedure. With a low `procedureScore`, its
  * labels or staff must show that, because a laboratory result has a date and a diagnosis too.
@@ -79,11 +59,15 @@ export function isProcedureRecord(
     document.pairs.some(
       ({ label }) => hasType(label, ...types) && !hasType(label, 'planned', 'past'),
     );
-  const hasDoubtfulProcedure = procedureScore >= MIN_DOUBTFUL_SCORE;
-  const namesOperator = assignments.some(({ duty }) => duty === 'operator' || duty === 'performed');
+  const weakSigns = [
+    procedureScore >= MIN_DOUBTFUL_SCORE,
+    assignments.some(({ duty }) => duty === 'operator' || duty === 'performed'),
+    hasLabel('diagnosis', 'indication'),
+  ];
   return (
     procedureScore >= MIN_CONFIDENCE ||
     hasLabel('procedure', 'operator', 'postoperative') ||
-    (hasDoubtfulProcedure && (namesOperator || hasLabel('diagnosis', 'indication')))
+    (weakSigns.filter(Boolean).length >= MIN_WEAK_SIGN_COUNT &&
+      !hasTitleTerm(document, 'otherDocument'))
   );
 }

@@ -148,7 +148,7 @@ export const medical: MedicalTerms = {
     chevron and akin, neck of femur, post dural puncture, post traumatic|stroke|partum|menopausal,
     type a|b, nasal, ears, eyes, teeth, calf, temple, forehead, in situ, argon plasma,
     cold|hot snare, meckel, hodgkin, morton, lithotomy, capnography, cardiotocography, tocography,
-    cardiac, maxillary, reservoir, aponeurosis, stoma, stroma`,
+    cardiac, maxillary, reservoir, aponeurosis, stoma, stroma, seed, seeds`,
   laterality: `left, right, bilateral, l, r, lt, rt`,
   urgency: `elective, emergency, emergent, urgent, expedited, inpatient, outpatient, major, minor`,
   sameValue: `same, the same, unchanged,

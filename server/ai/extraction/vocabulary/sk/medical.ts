@@ -16,7 +16,7 @@ export const nouns: NounLemmas = {
     dermabrázia, eviscerácia, defibrilácia, plikácia, plombáž, hemisekcia, egalizácia, dekapsulácia,
     *lapaxia, *klázia, lapcholka, cholka, gastroška, kolonoška, intravitreálka, *embryotransfer,
     sanácia, barbotáž, *synoviortéza, inseminácia, venepunkcia, venesekcia, elektrokonvulzia,
-    *angiografia, endosonografia`,
+    *angiografia, endosonografia, baráž, laserizácia, dezinvaginácia, desinvaginácia`,
   procedureAction: `operácia, revízia, rekonštrukcia, náhrada, výmena, odstránenie, zavedenie,
     založenie, ošetrenie, uvoľnenie, vybratie, vybavenie, zošitie, šitie, zrušenie, zanorenie,
     evakuácia, dilatácia, stabilizácia, korekcia, redukcia, augmentácia, transpozícia, explorácia,
