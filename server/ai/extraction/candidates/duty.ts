@@ -1,3 +1,4 @@
+import type { PersonName } from '../mentions/people';
 import { hasType, type Span, type Token } from '../token';
 import type { TermType } from '../vocabulary/types';
 
@@ -18,17 +19,20 @@ const DUTIES = [
   'documentEvent',
 ] as const satisfies TermType[];
 
-export type Duty = Exclude<(typeof DUTIES)[number], 'assistedBy'>;
+export type Duty = Exclude<(typeof DUTIES)[number], 'assistedBy'> | 'examiner';
 
 /** A statement that someone had a duty in the procedure. */
-export interface Assignment extends Span {
+export interface Assignment extends Span, Partial<PersonName> {
   duty: Duty;
-  name?: string;
   /** 1 for the first assistant or surgeon, 2 for the second. */
   rank?: number;
   source: 'label' | 'sentence';
   /** Set when the duty is the speaker's. It is implied when the sentence has no subject. */
   speaker?: 'stated' | 'implied';
+}
+
+export function isNamed(assignment: Assignment): assignment is Assignment & PersonName {
+  return Boolean(assignment.name);
 }
 
 export function getDuty(subject: Pick<Token, 'types'> | undefined): Duty | undefined {

@@ -1,5 +1,5 @@
 import type { Mentions } from '../mentions/findMentions';
-import { createPerson, isTitle, type PersonMention } from '../mentions/people';
+import { createPerson, isNameWord, isTitle, type PersonMention } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
 import {
   hasType,
@@ -29,25 +29,38 @@ const MAX_LINK_COUNT = 5;
 const MAX_ACRONYM_LENGTH = 4;
 const MAX_AUXILIARY_DISTANCE = 9;
 
-function findSubjectBefore(state: SearchState, cueIndex: number): Subject | undefined {
-  const { tokens } = state.document;
-  const index =
+/** Matches the words that may stand between a duty and its subject, on either side. */
+function isSubjectLink(token: Token): boolean {
+  const isObjectPronoun = hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson');
+  return isLink(token) || getDuty(token) === 'performed' || isObjectPronoun;
+}
+
+/** Returns the index of the last token before the cue that can be its subject. */
+function skipLinksBefore({ tokens, kind }: SourceDocument, cueIndex: number): number {
+  const [cue, next] = [tokens[cueIndex], tokens[cueIndex + 1]];
+  // "my fellow, Mr Cole, performed", "Dr Rao (SpR) operated"
+  const isWrittenActiveVerb =
+    kind === 'scan' &&
+    hasType(cue, 'transitiveVerb') &&
+    hasType(cue, 'performed', 'operator') &&
+    !hasType(next, 'agentMarker', 'preposition');
+  const isRemarkPart = (token: Token, index: number): boolean =>
+    isWrittenActiveVerb
+      ? [',', ')'].includes(token.key) || hasType(token, 'degree')
+      : isApposition(tokens, cueIndex) && isDegreePart(tokens, index);
+  return (
     skipBackward(
       tokens,
       cueIndex,
       MAX_LINK_COUNT,
-      (token, tokenIndex) =>
-        isLink(token) ||
-        // "my fellow, Mr Cole, performed"
-        (token.key === ',' &&
-          state.document.kind === 'scan' &&
-          hasType(tokens[cueIndex], 'transitiveVerb') &&
-          getDuty(tokens[cueIndex]) === 'performed' &&
-          !hasType(tokens[cueIndex + 1], 'agentMarker', 'preposition')) ||
-        (isApposition(tokens, cueIndex) && isDegreePart(tokens, tokenIndex)) ||
-        getDuty(token) === 'performed' ||
-        (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
-    ) - 1;
+      (token, index) => isSubjectLink(token) || isRemarkPart(token, index),
+    ) - 1
+  );
+}
+
+function findSubjectBefore(state: SearchState, cueIndex: number): Subject | undefined {
+  const { tokens } = state.document;
+  const index = skipLinksBefore(state.document, cueIndex);
   const [token, person] = [tokens[index], state.peopleByIndex.get(index)];
   if (index < state.consumedEnd) {
     // "nurse Delgado helping" gives one person a second duty, unless another subject follows.
@@ -96,16 +109,18 @@ function isAgent(state: SearchState, index: number, cueIndex: number): boolean {
 }
 
 /** Returns the index of the first token after the cue that can be its subject. */
-function skipLinksAfter({ tokens }: SourceDocument, cueIndex: number): number {
+function skipLinksAfter({ tokens, kind }: SourceDocument, cueIndex: number): number {
+  // "the operating surgeon, Dr Cho"
+  const hasApposition =
+    kind === 'scan' &&
+    hasType(tokens[cueIndex], 'operator') &&
+    hasType(tokens[cueIndex - 1], 'article', 'operator') &&
+    tokens[cueIndex + 1]?.key === ',';
   return skipForward(
     tokens,
-    cueIndex + 1,
+    cueIndex + (hasApposition ? 2 : 1),
     MAX_LINK_COUNT,
-    (token) =>
-      isLink(token) ||
-      hasType(token, 'agentMarker') ||
-      getDuty(token) === 'performed' ||
-      (hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson')),
+    (token) => isSubjectLink(token) || hasType(token, 'agentMarker'),
   );
 }
 
@@ -142,11 +157,18 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
     hasType(cue, 'transitiveVerb') ||
     (hasType(cue, 'actionVerb') && state.document.language === 'en');
   if (takesObject && !isPassive) return undefined;
+  // "by my registrar Dr Cho", "provedl 8. dubna MUDr. Vlk"
   const personIndex = skipForward(
     tokens,
     index,
-    2,
-    (token) => token.key === 'my' || (hasType(token, 'thirdPerson') && !isTitle(token)),
+    MAX_LINK_COUNT,
+    (token, tokenIndex) =>
+      token.key === 'my' ||
+      (hasType(token, 'thirdPerson') && !isTitle(token)) ||
+      (state.document.kind === 'scan' &&
+        state.mentions.reservedIndexes.get(tokenIndex) === 'date' &&
+        !tokens[tokenIndex + 1]?.startsBlock &&
+        /la?$/.test(cue?.key ?? '')),
   );
   const [token, person] = [tokens[index], state.peopleByIndex.get(personIndex)];
   if (person) {
@@ -189,7 +211,7 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
     3,
     (token, index) =>
       isName(token, index) &&
-      isCapitalized(token) &&
+      isNameWord(token) &&
       (!isUpperCase(token) ||
         token.key.length === 1 ||
         (isUpperCase(cue) && token.key.length > MAX_ACRONYM_LENGTH && isThirdPerson)),

@@ -1,39 +1,31 @@
 import { PLACEHOLDERS } from '@shared/redaction';
-import { isNameWord, isTitle, STAFF_TYPES, type PersonMention } from '../mentions/people';
+import { isAcronym, isNameWord, isTitle, type PersonMention } from '../mentions/people';
 import { isProcedureHead } from '../mentions/phraseBounds';
-import { toNominativeName } from '../morphology/personalNames';
 import { getValueTokens, type Pair, type SourceDocument } from '../pairs/findPairs';
-import { isListMarker, isProse } from '../pairs/valueItems';
+import { isListMarker } from '../pairs/valueItems';
 import {
-  hasOpenParenthesis,
   hasType,
-  indexSpans,
   isCapitalized,
-  isLowerCase,
-  isUnknownWord,
   isUpperCase,
-  isWrappedLineStart,
   joinTokens,
   skipBackward,
   skipForward,
   sliceSpan,
-  type Span,
   type Token,
 } from '../token';
-import { findSentence } from './context';
 import { getDuty, getRank, type Assignment, type Duty } from './duty';
-import { getOwnDuty, hasTitle, isSeparator, splitEntries, type StaffEntry } from './staffLists';
+import {
+  createAssignment,
+  getOwnDuty,
+  hasTitle,
+  isSeparator,
+  splitEntries,
+  type StaffEntry,
+} from './staffLists';
+import { findAnnotatedStaff } from './annotatedStaff';
 
-const MAX_STAFF_LINE_LENGTH = 30;
-const MAX_SIGNATURE_LENGTH = 6;
+const MAX_NAME_CELL_LENGTH = 6;
 const MAX_BARE_NAME_LENGTH = 3;
-const MAX_REMARK_LENGTH = 5;
-const SIGNATURE_LINE_COUNT = 4;
-
-function createAssignment(span: Span, entry: StaffEntry, duty: Duty, rank?: number): Assignment {
-  const name = joinTokens([...entry.titles, ...entry.name]);
-  return { start: span.start, end: span.end, duty, rank, name, source: 'label' };
-}
 
 /** An anatomical stem may match a surname: "žil*" and "Žilinčík". */
 function isBareName(token: Token): boolean {
@@ -85,11 +77,15 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
     sliceSpan(document.tokens, label).some(isSeparator);
   const duty = isCombined ? 'operator' : getDuty(label);
   if (!duty && hasType(document.tokens[label.start], 'agentMarker')) return 'doctor';
+  // "I operated on" introduces the patient.
+  if (document.tokens[label.end - 1]?.key === 'on') return undefined;
   if (duty !== 'operator') return duty;
   // "Sedaci vedla"
   if (hasType(label, 'otherEvent')) return 'anaesthetist';
+  if (hasType(label, 'examiner') && !hasType(label, 'procedure')) return 'examiner';
+  if (hasType(label, 'past')) return undefined;
   // A "consultant surgeon" ranks below a "resident surgeon", and both below any other surgeon.
-  if (hasType(label, 'seniorDoctor')) return 'doctor';
+  if (hasType(label, 'seniorDoctor', 'planned')) return 'doctor';
   return hasType(label, 'degree') && !hasType(label, 'primaryRole') ? 'performed' : duty;
 }
 
@@ -99,7 +95,7 @@ function getStaffTokens({ tokens, labelsByIndex }: SourceDocument, pair: Pair): 
   const rowStart = skipBackward(
     tokens,
     start,
-    MAX_SIGNATURE_LENGTH,
+    MAX_NAME_CELL_LENGTH,
     (_, index) => !tokens[index + 1]?.startsLine,
   );
   const row = tokens.slice(rowStart, start);
@@ -119,6 +115,10 @@ function getStaffTokens({ tokens, labelsByIndex }: SourceDocument, pair: Pair): 
     (/^(?:1|\d{3,6})$/.test(value[0]?.text ?? '') && value[1]?.kind === 'word')
     ? value.slice(1)
     : value;
+}
+
+function isAcronymEntry({ name }: StaffEntry): boolean {
+  return name.length === 1 && name.every(isAcronym);
 }
 
 function readPair(document: SourceDocument, pair: Pair): Assignment[] {
@@ -147,8 +147,9 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
       (language === 'en' ? !hasType(label, 'agentMarker') : value.some(isProcedureHead)));
   const entries = splitEntries(value.slice(0, end), language === 'en').filter(
     (entry) =>
-      (!needsTitle || hasTitle(entry)) &&
-      !entry.ownRemarks.some(({ text }) => text === 'RN' && labelDuty !== 'performed'),
+      (hasTitle(entry) ||
+        !(needsTitle || (isAcronymEntry(entry) && !isUpperCase(tokens[label.start])))) &&
+      !entry.ownRemarks.some(({ key }) => key === 'rn' && labelDuty !== 'performed'),
   );
   const rank = sliceSpan(tokens, label).map(getRank).find(Boolean);
   const unassigned = entries.filter((entry) => !getOwnDuty(entry));
@@ -166,98 +167,10 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   });
 }
 
-/** "Registrar to Miss Holroyd" and "předán dr. Maškové" are not signed by the person named. */
-function isObject(words: Token[], { titles, name }: StaffEntry, isEnglish: boolean): boolean {
-  const preceding = words[words.findIndex((word) => word === titles[0]) - 1];
-  const surname = name.at(-1)?.text ?? '';
-  return (
-    hasType(preceding, 'preposition', 'reason') ||
-    (isUnknownWord(preceding) && isLowerCase(preceding)) ||
-    words.some(({ key }) => ['you', 'his', 'her'].includes(key)) ||
-    (isEnglish &&
-      words.at(-1)?.key === '.' &&
-      isUnknownWord(words.at(-2)) &&
-      isLowerCase(words.at(-2))) ||
-    (!isEnglish && toNominativeName([surname], 'unknown')[0] !== surname)
-  );
-}
-
-/** Reads a line of names without a label: a signature, or "MUDr. Novák (operatér)". */
-function readNameLine(
-  { tokens, language }: SourceDocument,
-  line: Span,
-  isSignature: boolean,
-): Assignment[] {
-  if (line.end - line.start > MAX_STAFF_LINE_LENGTH) return [];
-  const words = sliceSpan(tokens, line);
-  const isInRemark = hasOpenParenthesis(
-    sliceSpan(tokens, { start: line.start - MAX_STAFF_LINE_LENGTH, end: line.start }),
-  );
-  if (isInRemark || (words.length > MAX_SIGNATURE_LENGTH && isWrappedLineStart(tokens, line.start)))
-    return [];
-  const continuesAfterName = words.some(
-    (word, index) =>
-      index > 2 &&
-      /^[\p{Ll}\d]*\.$/u.test(word.text) &&
-      !hasType(word, ...STAFF_TYPES) &&
-      /^\p{Lu}\p{Ll}*$/u.test(words[index + 1]?.text ?? '') &&
-      isLowerCase(words[index + 2]),
-  );
-  const isSentence =
-    continuesAfterName || isProse(words.slice(0, Math.max(0, words.findIndex(isTitle))));
-  if (isSentence || words.some((word) => hasType(word, 'narrative', 'letter'))) return [];
-  return splitEntries(words, language === 'en').flatMap((entry) => {
-    const hasShortRemarks =
-      entry.remarks.filter((token) => token.kind === 'word').length <= MAX_REMARK_LENGTH;
-    const duty = getOwnDuty(entry) ?? (isSignature ? 'signature' : undefined);
-    if ((duty === 'signature' || duty === 'performed') && isObject(words, entry, language === 'en'))
-      return [];
-    const isInitialed =
-      /^\p{Lu}\.$/u.test(entry.name[0]?.text ?? '') &&
-      entry.name[0] === words[0] &&
-      (entry.name.length === words.length ||
-        entry.remarks.some((token) => hasType(token, 'degree') || getDuty(token)));
-    // "Urology Registrar" is a grade without a name.
-    const isFullName = hasTitle(entry) && entry.titles.length + entry.name.length > 1;
-    return (isFullName || isInitialed) && hasShortRemarks && duty
-      ? [createAssignment(line, entry, duty)]
-      : [];
-  });
-}
-
-/** Returns the staff that a printed document lists under labels, beside duties or as signatures. */
+/** Returns the staff that a printed document lists under labels, or with duties beside or below them. */
 export function findLabelledStaff(document: SourceDocument, people: PersonMention[]): Assignment[] {
-  const { tokens, lines, pairs, labelsByIndex } = document;
-  const firstSignatureIndex = Math.max(lines.length / 2, lines.length - SIGNATURE_LINE_COUNT);
-  const peopleByIndex = indexSpans(people);
-  const unlabelled = lines.flatMap(({ cells }, index) =>
-    cells.flatMap(({ start, end }) => {
-      const label = labelsByIndex.get(end - 1)?.label;
-      if (
-        label &&
-        ((label.category === 'staff' && label.end > start) ||
-          hasType(label, 'documentEvent', 'patient') ||
-          (hasType(label, 'planned') && label.end > start))
-      )
-        return [];
-      // The last name of the cell can wrap onto the next line.
-      return readNameLine(
-        document,
-        { start: Math.max(start, label?.end ?? 0), end: peopleByIndex.get(end - 1)?.end ?? end },
-        index >= firstSignatureIndex,
-      );
-    }),
-  );
-  // A note of one paragraph is signed after its last sentence.
-  const closing = findSentence(tokens, { start: tokens.length - 1, end: tokens.length });
-  const isInlineSignature =
-    tokens[closing.start]?.startsCell === false &&
-    labelsByIndex.get(closing.start)?.label.category !== 'staff' &&
-    !unlabelled.some(({ end }) => end === closing.end);
-  const inline = isInlineSignature ? readNameLine(document, closing, true) : [];
   return [
-    ...pairs.flatMap((pair) => readPair(document, pair)),
-    ...unlabelled,
-    ...inline.filter(({ duty }) => duty === 'signature'),
+    ...document.pairs.flatMap((pair) => readPair(document, pair)),
+    ...findAnnotatedStaff(document, people),
   ];
 }

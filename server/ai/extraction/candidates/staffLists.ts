@@ -1,4 +1,5 @@
-import { isNameWord, isTitle, startsName } from '../mentions/people';
+import { splitPhraseList, toKey } from '../lexicon/phraseList';
+import { followsCompleteName, isNameWord, isTitle, startsName } from '../mentions/people';
 import { isLabelWord } from '../pairs/label';
 import {
   hasType,
@@ -6,12 +7,16 @@ import {
   isLowerCase,
   isUnknownWord,
   isUpperCase,
+  joinTokens,
   skipForward,
   sliceSpan,
   splitSpan,
+  type Span,
   type Token,
 } from '../token';
-import { getDuty, type Duty } from './duty';
+import { JOB_WORDS } from '../vocabulary/jobWords';
+import type { TermType } from '../vocabulary/types';
+import { getDuty, type Assignment, type Duty } from './duty';
 
 /** One person in a list of staff. */
 export interface StaffEntry {
@@ -24,6 +29,24 @@ export interface StaffEntry {
 }
 
 const MAX_NAME_LENGTH = 5;
+
+const JOB_WORD_KEYS = new Set(Object.values(JOB_WORDS).flatMap(splitPhraseList).map(toKey));
+const COMMON_WORD_TYPES: TermType[] = [
+  'emptyValue',
+  'firstPerson',
+  'article',
+  'stopWord',
+  'sameValue',
+  'signatureReference',
+];
+
+function isCommonWord(token: Token): boolean {
+  return (
+    isLabelWord(token) ||
+    hasType(token, ...COMMON_WORD_TYPES) ||
+    token.key.split(' ').every((key) => JOB_WORD_KEYS.has(key))
+  );
+}
 
 export function isSeparator(token: Token): boolean {
   return (
@@ -63,7 +86,7 @@ function parseEntry(segment: Token[]): StaffEntry {
     nameStart,
     MAX_NAME_LENGTH,
     (token, index) =>
-      isNameWord(token) ||
+      (isNameWord(token) && !(index > nameStart && followsCompleteName(segment, index))) ||
       (index > nameStart && token.separator === '-') ||
       // "Zd. Kopřiva"
       (index === nameStart + 1 &&
@@ -105,7 +128,10 @@ function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean
 
 function appendRemarks(entry: StaffEntry, remarks: Token[]): void {
   entry.remarks.push(...remarks);
-  const startsNextEntry = ['/', ';'].includes(remarks[0]?.key ?? '');
+  // The name after ", as." or ", pomáhal" is on the next line.
+  const startsNextEntry =
+    ['/', ';'].includes(remarks[0]?.key ?? '') ||
+    (remarks[0]?.key === ',' && /^as$|[ai]la?$/.test(remarks.at(-1)?.key ?? ''));
   if (
     !startsNextEntry &&
     !remarks.some((token) => isUnknownWord(token) || token.kind === 'placeholder')
@@ -141,13 +167,7 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
   for (const span of splitSpan(value, { start: 0, end: value.length }, startsSegment)) {
     const [entry, previous] = [parseEntry(sliceSpan(value, span)), entries.at(-1)];
     const isName = entry.name.some(
-      (token) =>
-        token.key.length > 1 &&
-        (entry.titles.length > 0 ||
-          !(
-            isLabelWord(token) ||
-            hasType(token, 'emptyValue', 'firstPerson', 'article', 'stopWord', 'sameValue')
-          )),
+      (token) => token.key.length > 1 && (entry.titles.length > 0 || !isCommonWord(token)),
     );
     if (previous && entry.name.length > 0 && isGivenName(previous, entry, isEnglish)) {
       previous.name.push(...entry.remarks.slice(0, 1), ...entry.name);
@@ -185,4 +205,14 @@ export function getOwnDuty({ ownRemarks }: StaffEntry): Duty | undefined {
   const isJobTitle = types.includes('seniorDoctor') && !types.includes('supervisor');
   const duty = isJobTitle ? undefined : getDuty({ types });
   return duty === 'doctor' || duty === 'team' ? undefined : duty;
+}
+
+export function createAssignment(
+  { start, end }: Span,
+  entry: StaffEntry,
+  duty: Duty,
+  rank?: number,
+): Assignment {
+  const words = [...entry.titles, ...entry.name];
+  return { start, end, duty, rank, name: joinTokens(words), words, source: 'label' };
 }

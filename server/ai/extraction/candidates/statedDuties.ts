@@ -44,11 +44,13 @@ function statesDuty({ tokens, labelsByIndex }: SourceDocument, index: number): b
 /** "Narkózu viedol dr. Kos", but "pôrod viedla dr. Malá". */
 function leadsAnaesthesia(tokens: Token[], index: number): boolean {
   if (!/^v(?:edl|iedo?l)a?$/.test(tokens[index]?.key ?? '')) return false;
+  // A remark or a relative pronoun can separate the verb from its object.
+  const followsAside = /^(?:\)|kterou|ktoru)$/.test(tokens[index - 1]?.key ?? '');
   const start = skipBackward(
     tokens,
     index,
     MAX_OBJECT_DISTANCE,
-    (token) => token.key !== '.' && (token.key !== ',' || tokens[index - 1]?.key === ')'),
+    ({ key }) => key !== '.' && (key !== ',' || followsAside),
   );
   return tokens.slice(start, index).some(({ key }) => /anest|narkoz|sedac|ventila|^ca$/.test(key));
 }
@@ -113,8 +115,10 @@ function isRetracted(
   );
 }
 
-function describeSubject(subject: Subject | undefined): Pick<Assignment, 'name' | 'speaker'> {
-  if (typeof subject === 'object') return { name: subject.name };
+function describeSubject(
+  subject: Subject | undefined,
+): Pick<Assignment, 'name' | 'words' | 'speaker'> {
+  if (typeof subject === 'object') return { name: subject.name, words: subject.words };
   if (subject === 'unnamed') return {};
   return { speaker: subject ? 'stated' : 'implied' };
 }

@@ -38,6 +38,8 @@ const SUPERTYPES: Partial<Record<TermType, TermType>> = {
   sameDayEvent: 'otherEvent',
   printEvent: 'documentEvent',
   nonMedicalTitle: 'title',
+  medicalDegree: 'degree',
+  nonMedicalDegree: 'degree',
   closing: 'letter',
 };
 

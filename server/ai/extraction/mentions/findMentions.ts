@@ -6,10 +6,11 @@ import type { DateMention } from './dateMention';
 import { findDates } from './dates';
 import { findDescribedActions } from './describedActions';
 import { findDurations, type DurationMention } from './durations';
-import { findPeople, type PersonMention } from './people';
+import { type PersonMention } from './people';
 import { isConditionHead } from './phraseBounds';
 import { findTimes, type TimeMention } from './times';
 import { findProcedurePhrases, findUnknownProcedures } from './procedurePhrases';
+import { findPeople } from './findPeople';
 
 /** Everything in the text that has the form of a value, whatever it refers to. */
 export interface Mentions {

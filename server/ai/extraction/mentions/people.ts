@@ -3,34 +3,30 @@ import { toNominativeName, type NameAgreement } from '../morphology/personalName
 import {
   hasType,
   isCapitalized,
-  isClauseSeparator,
-  isLowerCase,
   isUnknownWord,
   isUpperCase,
   joinTokens,
-  scanSpans,
-  skipBackward,
-  skipForward,
   sliceSpan,
   type Span,
   type Token,
 } from '../token';
-import type { NormalizedText, ReservedIndexes } from '../types';
+import type { NormalizedText } from '../types';
 import type { TermType } from '../vocabulary/types';
 import { isGivenName } from '@shared/redaction';
 import { isLabelKeyword } from '../pairs/label';
 
-export interface PersonMention extends Span {
+export interface PersonName {
   /** In the nominative, with its written titles. */
   name: string;
+  /** The titles and the name as the text has them. */
+  words: Token[];
+}
+
+export interface PersonMention extends Span, PersonName {
   /** The name is in a case other than the nominative, so it is not the subject of a verb. */
   isOblique: boolean;
 }
 
-const MEDICAL_DEGREE = /^(?:M\.?D|D\.?O|DPM|DDS|DMD|M[UD]Dr)\.?$/;
-const TRAINING_GRADE = /^(?:[SC]T\d|IMT\d|SpR)$/;
-const MAX_TITLE_COUNT = 4;
-const MAX_NAME_LENGTH = 4;
 export const STAFF_TYPES: TermType[] = [
   'title',
   'spokenTitle',
@@ -58,6 +54,34 @@ export function isTitle(token: Token | undefined): boolean {
   return hasType(token, 'title', 'spokenTitle');
 }
 
+export function isInitial(token: Token | undefined): boolean {
+  return /^\p{Lu}\.$/u.test(token?.text ?? '');
+}
+
+export function isAcronym(token: Token): boolean {
+  return /^(?!I+$)[A-Z]{2,3}$/.test(token.text);
+}
+
+/** Returns whether the word at `index` is a degree or the next field: "Ann Reed ACCS", "Reed Theatre 4". */
+export function followsCompleteName(tokens: Token[], index: number): boolean {
+  const [first, previous, token, next] = [-2, -1, 0, 1].map((offset) => tokens[index + offset]);
+  if (!previous || !token || token.separator === '-' || isGivenName(token)) return false;
+  const isFullWord = (word: Token | undefined): boolean =>
+    word !== undefined && isNameWord(word) && word.key.length > 1 && !hasType(word, 'nameParticle');
+  const hasSurname =
+    previous.key.endsWith('ova') ||
+    (isFullWord(first) && isFullWord(previous) && !isGivenName(previous));
+  if (isLabelKeyword(token) || hasType(token, 'urgency'))
+    return (
+      hasSurname ||
+      (next?.kind === 'number' &&
+        !next.startsCell &&
+        isFullWord(previous) &&
+        !isGivenName(previous))
+    );
+  return isAcronym(token) && !isUpperCase(previous) && (hasSurname || !isUnknownWord(token));
+}
+
 function getAgreement(titles: Token[]): NameAgreement {
   const title = titles.findLast((token) => hasType(token, 'spokenTitle'));
   if (!title) return 'unknown';
@@ -66,7 +90,10 @@ function getAgreement(titles: Token[]): NameAgreement {
 }
 
 /** `span` holds any titles, then the name. */
-export function createPerson({ tokens, language }: NormalizedText, span: Span): PersonMention {
+export function createPerson(
+  { tokens, language, kind }: NormalizedText,
+  span: Span,
+): PersonMention {
   const titles = sliceSpan(tokens, span).filter(isTitle);
   const nameTokens = tokens.slice(span.start + titles.length, span.end);
   const written = joinTokens(
@@ -74,12 +101,21 @@ export function createPerson({ tokens, language }: NormalizedText, span: Span): 
       hasType(token, 'nameParticle') ? token : { ...token, text: capitalizeText(token.text) },
     ),
   );
-  const agreement = language === 'en' ? 'nominative' : getAgreement(titles);
+  // A signature or a field is in the nominative, whatever its ending: "MUDr. Salem".
+  const next = tokens[span.end];
+  const isField =
+    kind === 'scan' &&
+    (next?.startsCell !== false || next.key === ',') &&
+    (tokens[span.start]?.startsBlock || tokens[span.start - 1]?.key === ':');
+  const agreement = language === 'en' || isField ? 'nominative' : getAgreement(titles);
   const name = toNominativeName(written.replace(/'s$/, '').split(' '), agreement).join(' ');
   const writtenTitles = titles.filter((token) => hasType(token, 'title'));
   return {
     ...span,
-    name: [...writtenTitles.map((token) => capitalizeText(token.text)), name].join(' '),
+    name: [...writtenTitles.map(({ text }) => (isField ? text : capitalizeText(text))), name].join(
+      ' ',
+    ),
+    words: sliceSpan(tokens, span),
     isOblique: agreement.startsWith('oblique') || name !== written,
   };
 }
@@ -97,87 +133,4 @@ export function startsName(token: Token | undefined): boolean {
       token.key.length > 3 &&
       !hasType(token, 'stopWord'))
   );
-}
-
-function continuesName(tokens: Token[], index: number): boolean {
-  const [title, previous, token, next] = tokens.slice(index - 2, index + 2);
-  const isWrappedSurname =
-    isTitle(title) &&
-    token?.lineIndex === (previous?.lineIndex ?? 0) + 1 &&
-    next?.startsLine !== false;
-  if (token?.kind !== 'word' || (token.startsBlock && !isWrappedSurname)) return false;
-  if (token.separator === '-' || hasType(previous, 'nameParticle')) return true;
-  if (!isNameWord(token)) return false;
-  if (/^\p{Lu}\.$/u.test(token.text) || previous?.key.length === 1) return true;
-  if (isTitle(title) && isGivenName(previous) && !isLabelKeyword(token)) return true;
-  const isAcronym = isUpperCase(token) && !isUpperCase(previous);
-  return isUnknownWord(token) ? !isAcronym : hasType(token, 'nameParticle', 'modifier');
-}
-
-/** "asistoval som kováčovi", "s Novákom": the case ending marks a surname without a title. */
-function isUntitledColleague({ tokens, kind, language }: NormalizedText, index: number): boolean {
-  const token = tokens[index];
-  if (kind !== 'voice' || language === 'en' || !token || !isUnknownWord(token)) return false;
-  const introducer = tokens[index - (hasType(tokens[index - 1], 'firstPersonAuxiliary') ? 2 : 1)];
-  if (hasType(introducer, 'assistant')) return /(?:ovi|ovej|ové|ému)$/.test(token.text);
-  const isEponym =
-    hasType(tokens[index + 1], 'procedureName', 'procedureAction', 'condition', 'modifier') &&
-    token.key.endsWith('ovou');
-  return (
-    hasType(introducer, 'companion') &&
-    /^\p{Lu}\p{Ll}+(?:om|em|ým|ovou)$/u.test(token.text) &&
-    !isEponym
-  );
-}
-
-/** "Priya Rao, MD", "Novák, traumatológ", "Okafor ST5", or the name below "Kind regards". */
-function isUntitledDoctor(tokens: Token[], { start, end }: Span): boolean {
-  const [previous, next] = [tokens[start - 1], tokens[end]];
-  if (next?.startsLine !== false) {
-    const closing = tokens[skipBackward(tokens, start, 1, ({ key }) => key === ',') - 1];
-    return end > start + 1 && tokens[start]?.startsLine === true && hasType(closing, 'closing');
-  }
-  const qualification = [',', '('].includes(next.key) ? tokens[end + 1] : next;
-  if (end > start + 1 && MEDICAL_DEGREE.test(qualification?.text ?? '')) return true;
-  const startsClause = tokens[start]?.startsCell === true || isClauseSeparator(previous);
-  const isSpecialist =
-    next.key === ',' &&
-    isLowerCase(qualification) &&
-    hasType(qualification, 'doctor', 'operator') &&
-    !/la?$/.test(qualification?.key ?? '');
-  return (
-    startsClause &&
-    !isUpperCase(tokens[end - 1]) &&
-    (isSpecialist || TRAINING_GRADE.test(qualification?.text ?? ''))
-  );
-}
-
-/** Returns the names of staff that start outside `reservedIndexes`. */
-export function findPeople(
-  text: NormalizedText,
-  reservedIndexes: ReservedIndexes,
-): PersonMention[] {
-  const { tokens } = text;
-  return scanSpans(tokens, (start) => {
-    if (isUntitledColleague(text, start)) return createPerson(text, { start, end: start + 1 });
-    const nameStart = skipForward(tokens, start, MAX_TITLE_COUNT, isTitle);
-    const isTitled = nameStart > start;
-    if (reservedIndexes.has(nameStart) || !startsName(tokens[nameStart])) return undefined;
-    if (
-      !isTitled &&
-      (text.kind === 'voice' || !isCapitalized(tokens[start]) || !isUnknownWord(tokens[start]))
-    )
-      return undefined;
-    const end = skipForward(
-      tokens,
-      nameStart + 1,
-      MAX_NAME_LENGTH - 1,
-      (_, index) => !reservedIndexes.has(index) && continuesName(tokens, index),
-    );
-    const isTrailingTitle =
-      tokens[start - 1]?.key === ',' && tokens[nameStart]?.startsLine === true;
-    return (isTitled ? !isTrailingTitle : isUntitledDoctor(tokens, { start, end }))
-      ? createPerson(text, { start, end })
-      : undefined;
-  });
 }

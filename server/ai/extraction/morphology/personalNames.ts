@@ -19,6 +19,8 @@ const FEMININE_GIVEN_NAME_RULES: EndingRule[] = [...A_STEM_RULES, [/(?<!i)[eě]$
 
 /** Restore the vowel that a masculine stem loses before a case ending: Němečk-em, Němeček. */
 const STEM_RULES: EndingRule[] = [
+  [/ňk$/, 'něk'],
+  [/(?<=(?<![eo]v)ic)$/, 'a'],
   [/(?<=[eíáa][čšn]|[iouů][čš]|[aeiouáí][jžřňď]|[aeu]r|[aá]l|ous|áz)k$/, 'ek'],
   [/(?<=[mvn])c$/, 'ec'],
 ];
@@ -59,10 +61,13 @@ export function toNominativeName(words: string[], titleAgreement: NameAgreement)
   if (titleAgreement === 'nominative') return words;
   const isObliqueFeminine = words.some((word) => /ov(?:ej|ou|ú|é)$/.test(word));
   const agreement = isObliqueFeminine ? 'obliqueFeminine' : titleAgreement;
-  return words.map(
+  const converted = words.map(
     (word, index) =>
       applyRules(word, ADJECTIVAL_RULES) ??
       convertNoun(word, agreement, index === words.length - 1) ??
       word,
   );
+  // The words of a name agree, so "Vilem Jeřábek" is in the nominative despite its first ending.
+  const hasNominativeSurname = agreement === 'unknown' && converted.at(-1) === words.at(-1);
+  return hasNominativeSurname ? words : converted;
 }

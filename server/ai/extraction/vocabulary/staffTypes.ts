@@ -23,7 +23,26 @@ export interface StaffGrammarTerms {
   /** Omitted from the draft. */
   spokenTitle: PhraseList;
   nominativeTitle?: PhraseList;
+  /** Follows a name, and is not a part of it. */
   degree: PhraseList;
+  /** A `degree`, a grade or a mark of signing that shows an untitled name to be a doctor's. */
+  medicalDegree: PhraseList;
+  /** The `degree` of a nurse or a technician. */
+  nonMedicalDegree?: PhraseList;
+  /** An `operator` label that yields to a more specific one: "Vyšetril". */
+  examiner?: PhraseList;
+  /** A doctor's grade, spelled out: "registrar". */
+  grade?: PhraseList;
+  /** Beside a name, marks a relative or a colleague with no part in the procedure. */
+  otherParty: PhraseList;
+  /** Introduces the writer of a report, not its typist or reviewer. */
+  authorship: PhraseList;
+  /** Stands in an operator field in place of the signer's name: "see stamp". */
+  signatureReference: PhraseList;
+  /** Marks the second signature of a report. */
+  countersignature: PhraseList;
+  /** Introduces a sentence that overrides the staff under the labels: "entered in error". */
+  clericalError: PhraseList;
   nameParticle?: PhraseList;
   /** Marks the directly following duty as a topic, not as the speaker's: "meno operatéra". */
   nameOf?: PhraseList;

@@ -125,7 +125,7 @@ export const medical: MedicalTerms = {
     potvrzení o úhradě|převzetí`,
   step: `inciz*, fixac*, laparotom*, sternotom*, torakotom*, punkce, exkochleace, infiltrace,
     odběr`,
-  closing: `pozdravem`,
+  closing: `pozdravem, srdečně, srdečně váš|vaše, úctou`,
   implantation: `implantace`,
   complication: `luxace, dysfunkce, malfunkce, dehiscence, infekce, rejekce`,
   symptom: `otok, otokem, klaudikace, hypotenze, horečk*, průjem, rezistence, kolekce, jizva, uzel`,

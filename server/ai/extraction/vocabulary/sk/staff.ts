@@ -30,14 +30,16 @@ export const staffLabels: StaffLabelTerms = {
   otherStaff: `sestra, sestry, sestrou, sestrič*, inštrumentárka, inštrument*, inštr, sanitár*,
     perfuz*, technik, laborant*, neonatológ*, pediater, patológ, odosiel*, odoslal*, žiadateľ,
     žiadajúc*, indikoval*, indikujúc*, praktický, obvodný, všeobecný, konzult*, pôrodná asistentka,
-    rádiol|rádiologický asistent, neonat, obiehajúc*, na vedomie, do rúk, adresát, žiada`,
+    rádiol|rádiologický asistent, neonat, obiehajúc*, na vedomie, do rúk, adresát, žiada, posiela,
+    poslal, poslala, fakturoval*, vykázal*, odčítal*, odčíta, prikrojil*, preväzoval*, previazal*,
+    schvaľuje, hlási, hlásil*, embryológ*, fyzik, prijímajúci|prijímajúca lekár|lekárka`,
   signature: `podpis, podpísal*`,
 };
 
 export const staffGrammar: StaffGrammarTerms = {
   title: `mudr, mddr, dr, doc, prof, prim, mudr|mddr|mgr|bc et mudr|mddr|mgr|bc|ing|rndr|phdr,
-    mudr|mddr ing|rndr|phdr|judr|pharmdr, dr med, plk, pplk, mjr, kpt, npor, por mudr`,
-  nonMedicalTitle: `mgr, bc, muc, ing`,
+    mudr|mddr ing|rndr|phdr|judr|pharmdr, dr med, plk, pplk, mjr, kpt, npor, por mudr, dr h c`,
+  nonMedicalTitle: `mgr, bc, muc, ing, bc th`,
   spokenTitle: `doktor*, docent*, profesor*, primár, primára, primárovi, primárom, primárk*,
     prednost*, kolega, kolegom, kolegovi, kolegu, kolegyň*,
     pánom doktorom|primárom|docentom|profesorom`,
@@ -66,4 +68,11 @@ export const staffGrammar: StaffGrammarTerms = {
     pustil|pustila|pustili ma k tomu, ma k tomu pustil|pustila|pustili, vlastnoručne, sólo,
     nechal|nechala|nechali odoperovať|operovať|zoperovať|urobiť|spraviť|robiť`,
   primaryRole: `hlavný, hlavná`,
+  medicalDegree: `v r, md`,
+  examiner: `vyšetril, vyšetrila, vyšetrujúc*, ošetril, ošetrila, viedol, viedla`,
+  countersignature: `kontrasign*, za oddelenie|kliniku, prim`,
+  clericalError: `omylom, nedopatrením, chybne uvedený|uvedená, v skutočnosti, správne má byť`,
+  otherParty: `prevzal*, prijal, prijala, odporučil*, informovaný, informovaná, komu, kópia`,
+  authorship: `zapísal, zapísala, diktoval*`,
+  signatureReference: `viď|pozri pečiatka|pečiatku|podpis`,
 };
