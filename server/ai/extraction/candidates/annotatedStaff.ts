@@ -1,4 +1,4 @@
-import { isInitial, isTitle, type PersonMention } from '../mentions/people';
+import { isInitial, isPastVerb, isTitle, type PersonMention } from '../mentions/people';
 import { isProcedureHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isProse } from '../pairs/valueItems';
@@ -12,9 +12,16 @@ import {
   isWrappedLineStart,
   sliceSpan,
   type Span,
+  type Token,
 } from '../token';
 import { getDuty, type Assignment, type Duty } from './duty';
-import { splitEntries, getOwnDuty, hasTitle, createAssignment } from './staffLists';
+import {
+  splitEntries,
+  getOwnDuty,
+  hasTitle,
+  createAssignment,
+  type StaffEntry,
+} from './staffLists';
 
 const MAX_CELL_LENGTH = 30;
 const MAX_WRAPPED_CELL_LENGTH = 6;
@@ -49,6 +56,17 @@ function isRunningText({ tokens }: SourceDocument, cell: Span): boolean {
   );
 }
 
+/** "Dr Cho performed triage" and "sedaci vedla dr. Malá" are clauses, whose verb has its own object. */
+function isClause({ remarks }: StaffEntry, duty: Duty, firstOfCell: Token | undefined): boolean {
+  const words = remarks.filter(isLowerCase);
+  const followsObject =
+    remarks[0] !== firstOfCell && isLowerCase(remarks[0]) && isPastVerb(remarks[0]);
+  const hasObject =
+    (duty !== 'operator' && words.some(isProcedureHead)) ||
+    (duty === 'performed' && words.some(isUnknownWord));
+  return followsObject || hasObject || remarks.some((word) => hasType(word, 'assistedBy'));
+}
+
 /** Reads the names of `cell` that have a duty beside them: "MUDr. Novák (operatér)". */
 function readAnnotatedNames(document: SourceDocument, cell: Span): Assignment[] {
   if (isRunningText(document, cell)) return [];
@@ -61,20 +79,7 @@ function readAnnotatedNames(document: SourceDocument, cell: Span): Assignment[] 
     const isFullName = hasTitle(entry)
       ? entry.titles.length + entry.name.length > 1
       : isInitial(words[0]) && entry.name[0] === words[0];
-    // "Dr Cho performed triage"
-    const followsVerb =
-      isLowerCase(entry.remarks[0]) &&
-      /[aeid]la?$/.test(entry.remarks[0]?.key ?? '') &&
-      entry.remarks[0] !== words[0];
-    const isSentence =
-      followsVerb ||
-      entry.remarks.some(
-        (word) =>
-          hasType(word, 'assistedBy') ||
-          (duty !== 'operator' && isLowerCase(word) && isProcedureHead(word)) ||
-          (duty === 'performed' && isUnknownWord(word) && isLowerCase(word)),
-      );
-    return duty && isFullName && hasShortRemarks && !isSentence
+    return duty && isFullName && hasShortRemarks && !isClause(entry, duty, words[0])
       ? createAssignment(cell, entry, duty)
       : [];
   });

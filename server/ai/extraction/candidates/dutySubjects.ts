@@ -1,5 +1,11 @@
 import type { Mentions } from '../mentions/findMentions';
-import { createPerson, isNameWord, isTitle, type PersonMention } from '../mentions/people';
+import {
+  createPerson,
+  isNameWord,
+  isPastVerb,
+  isTitle,
+  type PersonMention,
+} from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
 import {
   hasType,
@@ -158,17 +164,18 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
     (hasType(cue, 'actionVerb') && state.document.language === 'en');
   if (takesObject && !isPassive) return undefined;
   // "by my registrar Dr Cho", "provedl 8. dubna MUDr. Vlk"
+  const isGrade = (token: Token): boolean =>
+    token.key === 'my' || (hasType(token, 'thirdPerson') && !isTitle(token));
+  const isDateOfVerb = (tokenIndex: number): boolean =>
+    state.document.kind === 'scan' &&
+    isPastVerb(cue) &&
+    state.mentions.reservedIndexes.get(tokenIndex) === 'date' &&
+    !tokens[tokenIndex + 1]?.startsBlock;
   const personIndex = skipForward(
     tokens,
     index,
     MAX_LINK_COUNT,
-    (token, tokenIndex) =>
-      token.key === 'my' ||
-      (hasType(token, 'thirdPerson') && !isTitle(token)) ||
-      (state.document.kind === 'scan' &&
-        state.mentions.reservedIndexes.get(tokenIndex) === 'date' &&
-        !tokens[tokenIndex + 1]?.startsBlock &&
-        /la?$/.test(cue?.key ?? '')),
+    (token, tokenIndex) => isGrade(token) || isDateOfVerb(tokenIndex),
   );
   const [token, person] = [tokens[index], state.peopleByIndex.get(personIndex)];
   if (person) {
@@ -199,7 +206,7 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
   const cue = tokens[cueIndex];
   const start = skipLinksAfter(document, cueIndex);
   // Without "som", a singular "robila" is in the third person.
-  const isThirdPerson = document.language !== 'en' && /la?$/.test(cue?.key ?? '');
+  const isThirdPerson = document.language !== 'en' && isPastVerb(cue);
   const takesObject =
     hasType(cue, 'transitiveVerb', 'observer') || (getDuty(cue) === 'performed' && !isThirdPerson);
   if (takesObject && !hasType(tokens[start - 1], 'agentMarker')) return undefined;

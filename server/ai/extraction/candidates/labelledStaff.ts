@@ -69,6 +69,7 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
   if (label.category === 'procedure') {
     return isAbbreviatedOperator(document, pair) ? (getDuty(label) ?? 'operator') : undefined;
   }
+
   if (label.category !== 'staff') return getInitialDuty(document, pair);
   // "Operatér / asistent: A / B"
   const isCombined =

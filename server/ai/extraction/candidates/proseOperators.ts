@@ -140,6 +140,7 @@ export function scoreWrittenPerson(
   // "provedena dr. Kosem"
   const isInstrumentalAgent =
     /(?:[oe]m|ym|ou)$/.test(tokens[person.end - 1]?.key ?? '') &&
+    !hasType(tokens[person.start - 2], 'companion') &&
     !hasType(introducer, 'companion', 'doctor', 'otherStaff', 'documentEvent', 'planned');
   const isObject =
     (person.isOblique && !isInstrumentalAgent) ||

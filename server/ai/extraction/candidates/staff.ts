@@ -143,7 +143,8 @@ function scoreReportNames(
 ): ScoredName[] {
   const { assignments, procedure, sentence } = evidence;
   const narrator = mentions.people.find(
-    (person) => isSpeakerName(document, person) && !hasType(person.words[0], 'civilTitle'),
+    (person) =>
+      isSpeakerName(document, person) && !hasType(person.words[0], 'civilTitle', 'otherStaff'),
   );
   const isFirstPerson = isFirstPersonAccount(document, sentence);
   // The ward doctor writes and signs a discharge summary.

@@ -2,9 +2,18 @@ import { isGivenName, PLACEHOLDERS } from '@shared/redaction';
 import { splitWords } from '@shared/text';
 import { isNameWord, isTitle, type PersonName } from '../mentions/people';
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, isLowerCase, isUnknownWord, joinTokens, skipForward, type Token } from '../token';
+import {
+  hasType,
+  isLowerCase,
+  isUnknownWord,
+  isUpperCase,
+  joinTokens,
+  skipForward,
+  type Token,
+} from '../token';
 
 const MAX_SURNAME_LENGTH = 3;
+const MAX_ACRONYM_LENGTH = 5;
 const MAX_COLUMN_OFFSET = 12;
 const REDACTED_SURNAMES: string[] = [PLACEHOLDERS.name, PLACEHOLDERS.address];
 
@@ -51,14 +60,13 @@ function readIsolatedSurname({ tokens, labelsByIndex }: SourceDocument, start: n
 
 /**
  * Appends the surname that wraps below a given name in a stamp or a narrow column. Returns an empty
- * string when that surname is redacted.
+ * string when that surname is redacted, or when `words` holds only initials.
  */
 export function completeName(document: SourceDocument, { name, words }: PersonName): string {
   const nameWords = words.filter((word) => !isTitle(word));
   const [first, last] = [words[0], nameWords.at(-1)];
-  const lacksSurname = hasType(last, 'nameParticle')
-    ? isLowerCase(last)
-    : nameWords.length === 1 && isGivenName(last);
+  if (nameWords.every(({ key }) => key.length === 1)) return '';
+  const lacksSurname = hasType(last, 'nameParticle') ? isLowerCase(last) : nameWords.length === 1;
   if (!first || !last || !lacksSurname) return name;
   const surname = document.tokens
     .flatMap(({ lineIndex, startsCell, column }, index) => {
@@ -68,6 +76,13 @@ export function completeName(document: SourceDocument, { name, words }: PersonNa
       return isBelow ? [readIsolatedSurname(document, index)] : [];
     })
     .findLast(({ length }) => length > 0);
-  if (!surname) return name;
+  // A given name outside the vocabulary shows only by the capitals of a stamp below it.
+  const isStamp =
+    first.startsLine &&
+    isTitle(first) &&
+    isUpperCase(surname?.[0]) &&
+    !isUpperCase(last) &&
+    (surname?.[0]?.key.length ?? 0) > MAX_ACRONYM_LENGTH;
+  if (!surname || !(isGivenName(last) || hasType(last, 'nameParticle') || isStamp)) return name;
   return surname[0]?.kind === 'placeholder' ? '' : `${name} ${joinTokens(surname)}`;
 }

@@ -55,6 +55,15 @@ function leadsAnaesthesia(tokens: Token[], index: number): boolean {
   return tokens.slice(start, index).some(({ key }) => /anest|narkoz|sedac|ventila|^ca$/.test(key));
 }
 
+/** "Op." abbreviates the operator, not the operation, in "op. Vlk, as. Malá". */
+function isAbbreviatedOperator({ tokens }: SourceDocument, index: number): boolean {
+  const next = tokens[skipForward(tokens, index + 2, 1, ({ key }) => [',', '/'].includes(key))];
+  const isSurname = isUnknownWord(tokens[index + 1]) && isCapitalized(tokens[index + 1]);
+  return (
+    tokens[index]?.key === 'op' && isSurname && hasType(next, 'assistant') && !next?.startsLine
+  );
+}
+
 /** "first assistant", "asistoval som ako prvý". */
 function findRank(tokens: Token[], cueIndex: number): number | undefined {
   const nearby = tokens.slice(Math.max(0, cueIndex - 1), findComplementIndex(tokens, cueIndex));
@@ -133,6 +142,14 @@ export function findStatedDuties(document: SourceDocument, mentions: Mentions): 
     consumedEnd: 0,
   };
   const assignments = tokens.flatMap((token, start): Assignment[] => {
+    if (isAbbreviatedOperator(document, start))
+      return [
+        {
+          ...createPerson(document, { start: start + 1, end: start + 2 }),
+          duty: 'operator',
+          source: 'sentence',
+        },
+      ];
     const duty = leadsAnaesthesia(tokens, start) ? 'anaesthetist' : getDuty(token);
     if (!duty || start < state.consumedEnd || !statesDuty(document, start)) return [];
     const found = findSubject(state, start);

@@ -19,6 +19,7 @@ import {
   followsCompleteName,
   isInitial,
   isNameWord,
+  isPastVerb,
   isTitle,
   STAFF_TYPES,
   startsName,
@@ -94,7 +95,7 @@ function isJobTitle(tokens: Token[], start: number): boolean {
         (word) =>
           hasType(word, 'doctor', 'operator', 'medicalDegree', 'grade') &&
           !hasType(word, 'performed') &&
-          !/la?$/.test(word.key),
+          !isPastVerb(word),
       ) && !words.some((word) => word.key === ':' || isTitle(word))
   );
 }
@@ -130,10 +131,12 @@ function isUntitledDoctor(tokens: Token[], { start, end }: Span): boolean {
     remarkIndex > end &&
     (isLowerCase(remark) ? next.key === ',' : isFullName && endsDocument) &&
     isJobTitle(tokens, remarkIndex);
+  // One word is only the given name in "Reed, Ann MD".
+  const isGradedSurname = previous?.key !== ',' && isQualification(tokens, remarkIndex);
   return (
     isInSlashes ||
     isSpecialist ||
-    isQualification(tokens, remarkIndex) ||
+    isGradedSurname ||
     (isInitialed && hasType(remark, 'degree', ...STAFF_TYPES))
   );
 }

@@ -27,6 +27,7 @@ export interface PersonMention extends Span, PersonName {
   isOblique: boolean;
 }
 
+const MAX_WRAP_OFFSET = 30;
 export const STAFF_TYPES: TermType[] = [
   'title',
   'spokenTitle',
@@ -58,6 +59,11 @@ export function isInitial(token: Token | undefined): boolean {
   return /^\p{Lu}\.$/u.test(token?.text ?? '');
 }
 
+/** Returns whether `token` has the ending of a Slovak or Czech verb in the past tense. */
+export function isPastVerb(token: Token | undefined): boolean {
+  return /la?$/.test(token?.key ?? '');
+}
+
 export function isAcronym(token: Token): boolean {
   return /^(?!I+$)[A-Z]{2,3}$/.test(token.text);
 }
@@ -66,6 +72,11 @@ export function isAcronym(token: Token): boolean {
 export function followsCompleteName(tokens: Token[], index: number): boolean {
   const [first, previous, token, next] = [-2, -1, 0, 1].map((offset) => tokens[index + offset]);
   if (!previous || !token || token.separator === '-' || isGivenName(token)) return false;
+  // The first cell of the next row, which may hold the patient, does not continue the last column.
+  const isJoinedLine = !token.startsLine && token.lineIndex > previous.lineIndex;
+  const isInRow = [first, next].some((word) => word?.startsCell && !word.startsLine);
+  const isFarLeft = token.column > 0 && previous.column - token.column > MAX_WRAP_OFFSET;
+  if (isJoinedLine && isInRow && isFarLeft) return true;
   const isFullWord = (word: Token | undefined): boolean =>
     word !== undefined && isNameWord(word) && word.key.length > 1 && !hasType(word, 'nameParticle');
   const hasSurname =
@@ -107,7 +118,12 @@ export function createPerson(
     kind === 'scan' &&
     (next?.startsCell !== false || next.key === ',') &&
     (tokens[span.start]?.startsBlock || tokens[span.start - 1]?.key === ':');
-  const agreement = language === 'en' || isField ? 'nominative' : getAgreement(titles);
+  // So is the subject of "operoval".
+  const isSubject =
+    kind === 'scan' &&
+    hasType(tokens[span.start - 1], 'operator') &&
+    isPastVerb(tokens[span.start - 1]);
+  const agreement = language === 'en' || isField || isSubject ? 'nominative' : getAgreement(titles);
   const name = toNominativeName(written.replace(/'s$/, '').split(' '), agreement).join(' ');
   const writtenTitles = titles.filter((token) => hasType(token, 'title'));
   return {

@@ -11,7 +11,7 @@ export const staffLabels: StaffLabelTerms = {
     provedl|provedla|operoval|operovala a zapsal|zapsala, první ruka,
     reponoval|reponovala a zapsal|zapsala, intervenuje, intervenoval*, punktoval*, *skopoval,
     *skopovala, výkon provedl|provedla a zapsal|zapsala, kdo vás operoval, bronchoskopista,
-    punktoval|punktovala a zapsal|zapsala`,
+    punktoval|punktovala a zapsal|zapsala, fecit, bioptoval*, kanyloval*, u jehly`,
   assistant: `asistent, asistence, asisten*, asistoval*, asistuj*, asist, asis,
     držel|držela háky|kameru, držel|držela jsem háky|kameru, na hácích, pomáhal*, as,
     točil|točila|vedl|vedla kameru, točil|točila|vedl|vedla jsem kameru, na kameře, druhá ruka,
@@ -22,7 +22,8 @@ export const staffLabels: StaffLabelTerms = {
     intenzivista, *chirurg, kdo, lék, revmatolog, psychiatr`,
   seniorDoctor: `přednosta, přednostka, primář, primářka, vedoucí, odpovědný, zodpovědný`,
   supervisor: `školitel*, dohled*, dozor*, dohlíž*, superviz*, pod vedením, kontroluje,
-    koukal|koukala|dívala|díval na mě, stál|stála za zády, stál|stála mi za zády, radil, radila`,
+    koukal|koukala|dívala|díval na mě, stál|stála za zády, stál|stála mi za zády, radil, radila,
+    garant`,
   anaesthetist: `anesteziolog, anesteziolog*, anest, anestezie, anestezii, uspával*, uspal*, aro,
     anestezii|narkózu|ca vedl|vedla|podal|podala`,
   otherStaff: `sestra, sestry, sestrou, sestřič*, instrumentářka, instrumentář*, instrumentoval*,
@@ -30,7 +31,7 @@ export const staffLabels: StaffLabelTerms = {
     žadatel, žádajíc*, indikoval*, indikujíc*, praktický, obvodní, konzult*, porodní asistentka,
     radiol|radiologický asistent, neonat, obíhajíc*, na vědomí, k rukám, adresát, žádá, posílá,
     poslal, poslala, fakturoval*, vykázal*, odečetl*, odečte, odečítá, přikrojil*, převázal*,
-    schvaluje, hlásí, hlásil*, embryolog*, fyzik, přijímající lékař|lékařka`,
+    schvaluje, hlásí, hlásil*, embryolog*, fyzik, přijímající lékař|lékařka, obíhá`,
   signature: `podpis, podepsal*`,
 };
 

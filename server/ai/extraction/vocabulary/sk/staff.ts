@@ -11,7 +11,8 @@ export const staffLabels: StaffLabelTerms = {
     vykonal|vykonala|operoval|operovala a zapísal|zapísala, prvá ruka, punguje, chir1, lek oper,
     blok|blokádu podal|podala, reponoval|reponovala a zapísal|zapísala, intervenuje, intervenoval*,
     punktoval*, *skopoval, *skopovala, výkon vykonal|vykonala a zapísal|zapísala,
-    *skopoval|*skopovala a zapísal|zapísala, kto vás operoval, bronchoskopista, op1`,
+    *skopoval|*skopovala a zapísal|zapísala, kto vás operoval, bronchoskopista, op1, fecit,
+    bioptoval*, kanyloval*, pri ihle`,
   assistant: `asistent, asistencia, asisten*, asistoval*, asistuj*, asist, asis,
     držal|držala háky|kameru, držal|držala som háky|kameru, na hákoch, pomáhal*, as,
     točil|točila|viedol|viedla kameru, točil|točila|viedol|viedla som kameru, na kamere, druhá ruka,
@@ -23,7 +24,7 @@ export const staffLabels: StaffLabelTerms = {
   seniorDoctor: `prednosta, prednostka, primár, primárka, vedúci, vedúca, zodpovedný`,
   supervisor: `školiteľ*, dohľad*, dozor*, dohliad*, dozeral*, supervíz*, pod vedením, kontroluje,
     pozeral|pozerala|dívala|díval na mňa, stál|stála za chrbtom, stál|stála mi za chrbtom, radil,
-    radila`,
+    radila, garant`,
   anaesthetist: `anestéziológ, anestéziolog*, anest, anestézia, anestéziu, anestéza, uspával*,
     uspal*, aro, oaim, anesteziológ, anestetista,
     anestéziu|anestézu|narkózu|ca viedol|viedla|podal|podala`,
@@ -32,7 +33,7 @@ export const staffLabels: StaffLabelTerms = {
     žiadajúc*, indikoval*, indikujúc*, praktický, obvodný, všeobecný, konzult*, pôrodná asistentka,
     rádiol|rádiologický asistent, neonat, obiehajúc*, na vedomie, do rúk, adresát, žiada, posiela,
     poslal, poslala, fakturoval*, vykázal*, odčítal*, odčíta, prikrojil*, preväzoval*, previazal*,
-    schvaľuje, hlási, hlásil*, embryológ*, fyzik, prijímajúci|prijímajúca lekár|lekárka`,
+    schvaľuje, hlási, hlásil*, embryológ*, fyzik, prijímajúci|prijímajúca lekár|lekárka, obieha`,
   signature: `podpis, podpísal*`,
 };
 
