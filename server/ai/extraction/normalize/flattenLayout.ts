@@ -5,7 +5,6 @@ const CHECKED_BOX = /[xX✓✔☒☑⊠■]/;
 const OPTION_END = / {2}|$/;
 const CSV_HEADER_AND_ROW =
   /^(?:"?\p{L}[\p{L}\d_ ]{0,30}"?,){3,12}"?\p{L}[\p{L}\d_ ]{0,30}"?\n.{1,400}$/gmu;
-const CSV_HEADER = /^(?:[\p{L}\d_]{2,30};){1,12}[\p{L}\d_]{2,30}$/u;
 /** A comma outside quotation marks. */
 const CSV_SEPARATOR = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
 const MIN_RECORD_FIELD_COUNT = 4;
@@ -60,9 +59,7 @@ function resolveCheckboxes(line: string): string[] {
 }
 
 /** Semicolons separate fields in a CSV row, and in a line where a label or a date field follows one. */
-function splitRecord(line: string, index: number, lines: string[]): string {
-  if ([line, lines[index - 1] ?? ''].some((row) => CSV_HEADER.test(row)))
-    return line.replaceAll(';', COLUMN_GAP);
+function splitRecord(line: string): string {
   const fields = line.split(';');
   const isRecord =
     !line.includes('; ') || /; [\p{L}. ]{2,30}(?::|\d\d?[./]\d\d?[./]\d{2,4};)/u.test(line);

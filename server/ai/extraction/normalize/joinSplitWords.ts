@@ -18,12 +18,11 @@ function getWordParts(tokens: Token[], index: number): [Token, Token] | undefine
 }
 
 /** Returns whether a known word is split after the token at `index`: "durat ion". */
-function isSplitWord(tokens: Token[], index: number, { phrases, labelWords }: Lexicon): boolean {
+function isSplitWord(tokens: Token[], index: number, { phrases }: Lexicon): boolean {
   const [first, second] = getWordParts(tokens, index) ?? [];
   if (!first || !second) return false;
   const key = first.key + second.key;
-  if (labelWords.has(key) && tokens.slice(index + 2, index + 4).some((token) => token.key === ':'))
-    return true;
+
   if (key.length < MIN_WORD_LENGTH || second.key.length === 1 || phrases.hasWord(second.key))
     return false;
   // A stem or a suffix also matches two whole words.

@@ -35,12 +35,7 @@ function splitsName(lineBreak: LineBreak): boolean {
   const [first] = after;
   if (!first || !last || !isNameWord(first) || isLabelKeyword(first) || startsField(lineBreak))
     return false;
-  if (hasType(last, 'title'))
-    return (
-      !before.slice(1).some(({ startsCell }) => startsCell) &&
-      introducer?.key !== ',' &&
-      !isUnknownWord(introducer)
-    );
+
   if (
     !isNameWord(last) ||
     !(isTitle(introducer) || introducer?.key === ':' || last.key.length === 1)
@@ -55,7 +50,7 @@ function splitsName(lineBreak: LineBreak): boolean {
   const [next, second] = after.slice(nameEnd);
   const hasDegree = hasType(next?.key === ',' ? second : next, 'degree');
   if (!isTitle(introducer)) return hasDegree;
-  const endsName = !next || next.kind === 'punctuation' || next.startsCell;
+  const endsName = !next || next.kind === 'punctuation';
   const clues = [
     endsName,
     isGivenName(last),

@@ -1,5 +1,5 @@
 import { parseMonthName } from '@shared/date';
-import { isBareLabel } from './separateColumns';
+import { isBareLabel } from './columns/separateColumns';
 
 /** "4.", "(4)", "04", "B4" or "5.4", with the first word after it. */
 const FIELD_NUMBER =

@@ -1,8 +1,8 @@
-import { alignBorderedTables } from './alignBorderedTables';
+import { alignBorderedTables } from './columns/alignBorderedTables';
 import { flattenForms } from './flattenForms';
 import { flattenLayout } from './flattenLayout';
 import { COLUMN_GAP, applyRepairs, type Repair } from './repairs';
-import { separateColumns } from './separateColumns';
+import { separateColumns } from './columns/separateColumns';
 
 const ICD_CODE = /^[OI]\d\d(?:\.\d{1,2})?\.?$/;
 

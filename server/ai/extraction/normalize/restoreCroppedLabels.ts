@@ -2,13 +2,13 @@ import { calculateMedian } from '@shared/statistics';
 import { capitalizeText } from '@shared/text';
 import type { Lexicon } from '../lexicon/lexicon';
 import { isLabelKeyword } from '../pairs/label';
-import { isCapitalized, isLowerCase, isUpperCase, type Token } from '../token';
+import { isUpperCase, type Token } from '../token';
 
 const MIN_FRAGMENT_LENGTH = 2;
 const MIN_EVIDENCE_LENGTH = 3;
 const MAX_CROPPED_LETTER_COUNT = 5;
-const MIN_CROPPED_LABEL_COUNT = 3;
-const MIN_CROPPED_SENTENCE_COUNT = 2;
+const MIN_CROPPED_LABEL_COUNT = 2;
+
 const MAX_LABEL_LENGTH = 4;
 
 /** Returns the label words that end with the fragment at `index`, if it starts a line. */
@@ -45,21 +45,7 @@ export function restoreCroppedLabels(tokens: Token[], lexicon: Lexicon): Token[]
       lengths.length > 0 && key.length >= MIN_EVIDENCE_LENGTH && !lexicon.labelWords.has(key);
     return isEvidence ? [Math.min(...lengths)] : [];
   });
-  const sentenceCount = tokens.filter(
-    (token, index) =>
-      token.startsLine &&
-      isLowerCase(token) &&
-      !lexicon.phrases.hasWord(token.key) &&
-      (tokens[index + 1]?.key === ':'
-        ? isCapitalized(tokens[index + 2])
-        : tokens[index - 1]?.key === '.'),
-  ).length;
-  const labelCount =
-    croppedCounts.length +
-    (croppedCounts.length > 0 && sentenceCount >= MIN_CROPPED_SENTENCE_COUNT
-      ? sentenceCount - 1
-      : 0);
-  if (labelCount < MIN_CROPPED_LABEL_COUNT) return tokens;
+  if (croppedCounts.length < MIN_CROPPED_LABEL_COUNT) return tokens;
   const croppedCount = calculateMedian(croppedCounts);
   return tokens.map((token, index) => {
     const measureDeviation = (word: string): number =>

@@ -3,7 +3,6 @@ import type { Lexicon } from '../lexicon/lexicon';
 import {
   hasType,
   isCapitalized,
-  isLowerCase,
   isUnknownWord,
   isUpperCase,
   mergeSpans,
@@ -46,8 +45,7 @@ function findSimilarLabelTypes(key: string, { labelWords }: Lexicon): TermType[]
   for (const [word, types] of labelWords) {
     if (word.length < MIN_FUZZY_LENGTH || Math.abs(word.length - key.length) >= best.editCount)
       continue;
-    // "Neurológia" is derived from "neurológ", not misread.
-    if (key.length > word.length + 1 && key.startsWith(word)) continue;
+
     const editCount = distance(key, word);
     if (editCount < best.editCount && (editCount < 2 || key[0] === word[0]))
       best = { editCount, types };
@@ -83,7 +81,7 @@ function isInLabelPosition(tokens: Token[], index: number): boolean {
     hasType(next, 'title') ||
     (isCapitalized(next) && !isUpperCase(tokens[index])) ||
     /^\d+[.:/]\d/.test(next?.key ?? '');
-  return (precedesValue && !next?.startsLine) || (hasType(next, 'procedure') && isLowerCase(next));
+  return precedesValue && !next?.startsLine;
 }
 
 /** Tags an unknown word in the position of a label as the word that it abbreviates or resembles. */

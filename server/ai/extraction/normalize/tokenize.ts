@@ -1,5 +1,5 @@
 import { toKey } from '../lexicon/phraseList';
-import { hasOpenParenthesis, isLowerCase, type Token } from '../token';
+import { getEndColumn, hasOpenParenthesis, isLowerCase, type Token } from '../token';
 
 const PLACEHOLDER = /\[[A-Z]{2,12}\](?:'s)?/;
 const NUMBER = /\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:(?:st|nd|rd|th|ST|ND|RD|TH)\b)?/;
@@ -82,8 +82,7 @@ function tokenizeLine(line: string, lineIndex: number, options: TokenizerOptions
 }
 
 function measureLine(line: Token[]): number {
-  const last = line.at(-1);
-  return last ? last.column + last.text.length : 0;
+  return getEndColumn(line.at(-1));
 }
 
 /** Returns the ninth decile of the line lengths. The longest line may be a fax header. */
@@ -114,9 +113,6 @@ function isWrapped(previousLine: Token[], line: Token[]): boolean {
   const isRunningText =
     measureLine(line) >=
       Math.min(FULL_LINE_LENGTH, measureLine(previousLine) * MIN_FULL_LINE_SHARE) ||
-    (previousLine[0]?.startsBlock === false &&
-      line[0]?.kind === 'number' &&
-      !TIMESTAMP.test(line[0].key.replace(/^\d{4}$/, ''))) ||
     line.some(({ key }) => key === '.') ||
     line.at(-1)?.text.endsWith('.') === true;
   const followsFullLine =

@@ -4,7 +4,6 @@ import {
   isLowerCase,
   isTitleCase,
   isUnknownWord,
-  isUpperCase,
   skipBackward,
   type Token,
 } from '../token';
@@ -42,12 +41,7 @@ function skipRemarkBackward(tokens: Token[], end: number): number {
 
 /** Returns the start of a label that follows the value of another one without a column gap. */
 function findEmbeddedLabelStart(tokens: Token[], end: number): number {
-  const knownStart = skipBackwardInCell(
-    tokens,
-    end,
-    (token) =>
-      isLabelPart(token) && (isRank(token) || !isUnknownWord(token) || token === tokens[end - 1]),
-  );
+  const knownStart = skipBackwardInCell(tokens, end, isLabelPart);
   const capitalOffset = tokens.slice(knownStart, end).findIndex((token) => !isLowerCase(token));
   if (capitalOffset !== -1) return knownStart + capitalOffset;
   const start = skipBackward(tokens, end, MAX_UNKNOWN_LABEL_LENGTH - 1, isLowerCase) - 1;
@@ -92,10 +86,7 @@ export function parseLabelBeforeColon(
     (isLowerCase(first) || isWrappedSurname(tokens, runStart)) &&
     tokens.slice(runStart + 1, end).some(isTitleCase);
   const startsSegment =
-    first?.startsLine ||
-    (first?.startsCell && preceding !== ':') ||
-    preceding === '.' ||
-    (preceding === ',' && isUpperCase(first) && !isUpperCase(tokens[runStart - 2]));
+    first?.startsLine || (first?.startsCell && preceding !== ':') || preceding === '.';
   const start =
     startsSegment && !followsWrappedValue ? runStart : findEmbeddedLabelStart(tokens, end);
   return createLabel(

@@ -1,5 +1,4 @@
 import {
-  hasOpenParenthesis,
   hasType,
   indexSpans,
   isCapitalized,
@@ -14,6 +13,7 @@ import { parseLabelBeforeColon } from './colonLabels';
 import { parseDescriptiveLabel } from './descriptiveLabels';
 import {
   createLabel,
+  isClinicalCategory,
   isLabelKeyword,
   isLabelPart,
   isLabelWord,
@@ -32,7 +32,7 @@ function startsValue(label: Label, first: Token, next: Token, hasCapitals: boole
   if (next.kind === 'number' || next.kind === 'placeholder')
     return !hasType(first, 'procedureName');
   if (hasType(next, 'title')) return true;
-  const isClinical = label.category === 'procedure' || label.category === 'diagnosis';
+  const isClinical = isClinicalCategory(label.category);
   // A field of a one-line record: "datum 24.6.26; vykon fenestracia cysty".
   const isRecordField = !first.startsLine && (isLowerCase(first) || isClinical);
   if (next.kind !== 'word' || !(first.startsLine || isRecordField) || hasType(label, 'method'))
@@ -48,23 +48,11 @@ function startsValue(label: Label, first: Token, next: Token, hasCapitals: boole
 function continuesLabel(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || token.startsCell) return false;
-  // The last word of "Date of block" or "Datum implantace" need not be a label word.
-  const endsDateLabel =
-    token.kind === 'word' &&
-    (tokens[index - 1]?.key === 'of' || hasType(tokens[index - 1], 'date')) &&
-    !next?.startsLine;
   if (!next || next.startsCell)
-    return (
-      endsDateLabel ||
-      isLabelPart(token) ||
-      isRank(token) ||
-      hasType(token, 'from', 'until', 'minuteUnit')
-    );
+    return isLabelPart(token) || isRank(token) || hasType(token, 'from', 'until', 'minuteUnit');
   // In "Výkon Operačná hysteroskopia", the value starts with a label word.
   const isValueStart = isCapitalized(token) && isLowerCase(next) && !isLabelWord(next);
-  return (
-    (isLabelPart(token) && !isValueStart) || (hasType(token, 'from') && hasType(next, 'until'))
-  );
+  return isLabelPart(token) && !isValueStart;
 }
 
 /** Returns the index after the ")" of a remark that begins at `start`, or else `start`. */
@@ -98,11 +86,9 @@ function continuesSentence(tokens: Token[], start: number): boolean {
     skipBackward(tokens, start, MAX_LINE_LENGTH, ({ startsLine }) => !startsLine) - 1;
   const line = sliceSpan(tokens, { start: lineStart, end: start });
   return (
-    hasType(tokens[start + 1], 'agentMarker') ||
-    hasOpenParenthesis(line) ||
-    (line.at(-1)?.key !== '.' &&
-      (isNarrative(line.filter(({ kind }) => kind === 'word')) ||
-        line.some((token, index) => token.key === '.' && isCapitalized(line[index + 1]))))
+    line.at(-1)?.key !== '.' &&
+    (isNarrative(line.filter(({ kind }) => kind === 'word')) ||
+      line.some((token, index) => token.key === '.' && isCapitalized(line[index + 1])))
   );
 }
 

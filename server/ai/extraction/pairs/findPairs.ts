@@ -1,17 +1,8 @@
 import { isProcedureHead, isConditionHead } from '../mentions/phraseBounds';
-import {
-  hasType,
-  indexSpans,
-  isLowerCase,
-  isUpperCase,
-  skipForward,
-  sliceSpan,
-  type Span,
-  type Token,
-} from '../token';
+import { hasType, indexSpans, skipForward, sliceSpan, type Span, type Token } from '../token';
 import type { NormalizedText } from '../types';
-import { isLabelKeyword, type Label, type LabelCategory } from './label';
-import { getSoleLabel, readLabelBlock } from './labelBlocks';
+import { isClinicalCategory, isLabelKeyword, type Label, type LabelCategory } from './label';
+import { endsLabelBlock, readLabelBlock } from './labelBlocks';
 import { splitLines, startsWithLabel, type Line } from './lines';
 import { readHeaderRow, splitLabelledLines, type Cell } from './tables';
 import { isNarrative } from './valueItems';
@@ -34,7 +25,7 @@ export interface SourceDocument extends NormalizedText {
 /** A line with more labels is running text, whose values do not wrap. */
 const MAX_WRAPPING_LABEL_COUNT = 4;
 const MAX_VALUE_LENGTH = 400;
-const MIN_BLOCK_LENGTH = 3;
+
 const MAX_NAME_LENGTH = 16;
 const FIELD_TYPES = ['operator', 'assistant', 'anaesthetist', 'duration', 'diagnosis'] as const;
 
@@ -42,13 +33,7 @@ const FIELD_TYPES = ['operator', 'assistant', 'anaesthetist', 'duration', 'diagn
 function startsNextField(token: Token, previous: Token | undefined, label: Label): boolean {
   if (hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier')) return false;
   if ([',', ';', '/'].includes(previous?.key ?? '') && hasType(token, ...FIELD_TYPES)) return true;
-  if (
-    isUpperCase(token) &&
-    isLowerCase(previous) &&
-    token.key.length > 3 &&
-    hasType(token, ...FIELD_TYPES, 'postoperative')
-  )
-    return true;
+
   return !label.isDelimited && /^\p{Lu}\p{Ll}{2}/u.test(token.text) && isLabelKeyword(token);
 }
 
@@ -76,21 +61,17 @@ function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell
   const [line, nextLine] = lines.slice(rowIndex, rowIndex + 2);
   if (!line) return [];
   return line.labels.map((label, index) => {
-    const isLogEntry =
-      label.start > line.start && /^\d\d?[:.]\d\d$/.test(tokens[line.start]?.key ?? '');
-    const isHeading =
-      !isLogEntry &&
-      (index === 0 ||
-        ((label.category === 'timing'
-          ? nextLine?.cells.length === 1
-          : line.labels[index - 1]?.end !== label.start && !tokens[line.end]?.isSideColumn) &&
-          tokens[label.end - 1]?.key === ':'));
-    // The line below a block of labels is the value of its first label.
-    const endsBlock =
-      rowIndex >= MIN_BLOCK_LENGTH &&
-      lines.slice(rowIndex - MIN_BLOCK_LENGTH, rowIndex).every(getSoleLabel);
+    const isOpenField =
+      tokens[label.end - 1]?.key === ':' &&
+      (label.category === 'timing'
+        ? nextLine?.cells.length === 1
+        : line.labels[index - 1]?.end !== label.start && !tokens[line.end]?.isSideColumn);
     const isAbove =
-      label.end === line.end && isHeading && !endsBlock && nextLine && !startsWithLabel(nextLine);
+      label.end === line.end &&
+      !endsLabelBlock(lines, rowIndex) &&
+      (index === 0 || isOpenField) &&
+      nextLine &&
+      !startsWithLabel(nextLine);
     const available = isAbove
       ? { start: nextLine.start, end: nextLine.labels[0]?.start ?? nextLine.end }
       : { start: label.end, end: line.labels[index + 1]?.start ?? line.end };
@@ -136,7 +117,9 @@ function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
         canWrap(cell) || (label.category === 'procedure' && cell.label.category !== 'procedure');
       pairs.set(cell.label, {
         label,
-        valueSpans: collectWrappedValue(tokens, lines, { ...cell, label }, ownsNextLine),
+        valueSpans: ownsNextLine
+          ? collectWrappedValue(tokens, lines, { ...cell, label })
+          : [cell.value],
       });
     }
   };
@@ -144,12 +127,12 @@ function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
     // Of the values on one line, only one wraps: the last procedure or diagnosis, or final staff.
     const wrappingLabel = labels
       .slice(labels.length > MAX_WRAPPING_LABEL_COUNT ? -1 : 0)
-      .findLast(({ category }) => category === 'procedure' || category === 'diagnosis');
+      .findLast(({ category }) => isClinicalCategory(category));
     const canWrap = ({ label }: Cell): boolean =>
       label === wrappingLabel ||
       (!wrappingLabel && label.category === 'staff' && label === labels.at(-1));
     addCells(readLabelBlock(tokens, lines, rowIndex), () => false);
-    addCells(readHeaderRow(tokens, lines, rowIndex), canWrap);
+    addCells(readHeaderRow(tokens, lines, rowIndex), () => false);
     addCells(readInlineCells(tokens, lines, rowIndex), canWrap);
   });
   return [...pairs.values()];

@@ -7,9 +7,14 @@ const MAX_BLOCK_LENGTH = 30;
 /** A title may pass for the first label, and an unknown label for the first value. */
 const ROW_OFFSETS = [0, -1, 1, -2, 2];
 
-export function getSoleLabel(line: Line | undefined): Label | undefined {
+function getSoleLabel(line: Line | undefined): Label | undefined {
   const label = line?.labels[0];
   return label?.start === line?.start && label?.end === line?.end ? label : undefined;
+}
+
+/** The line below a block of labels is the value of its first label, not of its last. */
+export function endsLabelBlock(lines: Line[], rowIndex: number): boolean {
+  return [1, 2, 3].every((distance) => getSoleLabel(lines[rowIndex - distance]));
 }
 
 /** Returns the labels of the block at `rowIndex`, with undefined for one that is not recognised. */

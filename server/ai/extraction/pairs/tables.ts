@@ -1,7 +1,7 @@
 import { hasType, isLowerCase, isNumericDate, sliceSpan, type Span, type Token } from '../token';
 import { alignSequences } from './alignSequences';
 import { findLabels } from './findLabels';
-import { inferCategory, isLabelKeyword, type Label } from './label';
+import { inferCategory, type Label } from './label';
 import { splitLines, startsWithLabel, type Line } from './lines';
 
 /** A label with the first line of its value. */
@@ -10,8 +10,6 @@ export interface Cell {
   value: Span;
   /** The position of the line of `value` among the lines that are not blank. */
   rowIndex: number;
-  /** The label is a column heading. */
-  isInTable?: boolean;
 }
 
 const CELL_SCORES = { aligned: 2, match: 2, unknown: 1, mismatch: -2 };
@@ -31,34 +29,17 @@ export function hasValueBelow(
   rowIndex: number,
   label: Label,
 ): boolean {
-  const [line, ...nextLines] = lines.slice(rowIndex, rowIndex + 3);
-  const index =
-    line?.cells.findIndex(({ start, end }) => start === label.start && end === label.end) ?? -1;
-  const beside = line?.cells[index + 1];
-  const [below, wrapped] = nextLines.map(({ cells, labels }) =>
-    labels.some(({ start, isDelimited }) => isDelimited && start === cells[index]?.start)
-      ? undefined
-      : cells[index],
-  );
-  if (
-    !beside ||
-    !below ||
-    label.category === 'other' ||
-    line.cells.length !== nextLines[0]?.cells.length
-  )
+  const [line, nextLine] = [lines[rowIndex], lines[rowIndex + 1]];
+  if (!line || line.cells.length !== nextLine?.cells.length || label.category === 'other')
     return false;
-  const neighbour = sliceSpan(tokens, beside);
-  const isForeign =
-    neighbour.some(isLabelKeyword) ||
-    (label.category !== 'staff' &&
-      !isLowerCase(tokens[below.start]) &&
-      !neighbour.some(
-        (word) => hasType(word, 'modifier', 'laterality') || word.kind === 'placeholder',
-      ));
-  const category =
-    inferCategory(tokens, below) ??
-    (wrapped && isLowerCase(tokens[wrapped.start]) && inferCategory(tokens, wrapped));
-  return isForeign && !inferCategory(tokens, beside) && category === label.category;
+  const index = line.cells.findIndex(({ end }) => end === label.end);
+  const [beside, below] = [line.cells[index + 1], nextLine.cells[index]];
+  if (!beside || !below || isLowerCase(tokens[below.start]) || inferCategory(tokens, beside))
+    return false;
+  const isLabel = nextLine.labels.some(
+    ({ start, isDelimited }) => isDelimited && start === below.start,
+  );
+  return !isLabel && inferCategory(tokens, below) === label.category;
 }
 
 export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): boolean {
@@ -83,6 +64,11 @@ export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): b
     ),
   );
   if (hasValueBeside) return false;
+  if (
+    nextLine?.labels.length === 0 &&
+    labels.some((label) => hasValueBelow(tokens, lines, rowIndex, label))
+  )
+    return true;
   // Unknown headings are short, and look like no value.
   const looksLikeHeader =
     cells.length > 2 &&
@@ -101,8 +87,6 @@ export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): b
   const placeholderCount = words.filter(({ kind }) => kind === 'placeholder').length;
   return (
     looksLikeHeader ||
-    (nextLine?.labels.length === 0 &&
-      labels.some((label) => hasValueBelow(tokens, lines, rowIndex, label))) ||
     (labelCount >= 2 &&
       !alternatesWithValues &&
       placeholderCount < (labelCount > 3 ? 2 : 1) &&
@@ -185,6 +169,6 @@ export function readHeaderRow(tokens: Token[], lines: Line[], headerIndex: numbe
         );
   return header.labels.flatMap((label) => {
     const value = values[headings.indexOf(label)];
-    return value ? [{ label, value, rowIndex, isInTable: true }] : [];
+    return value ? [{ label, value, rowIndex }] : [];
   });
 }

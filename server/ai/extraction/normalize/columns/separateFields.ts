@@ -1,5 +1,5 @@
-import { FIELD_TYPES, isLabelKeyword, isLabelWord } from '../pairs/label';
-import { isClinicalWord, isIncomplete, isNarrative } from '../pairs/valueItems';
+import { FIELD_TYPES, isLabelKeyword, isLabelWord } from '../../pairs/label';
+import { isClinicalWord, isIncomplete, isNarrative } from '../../pairs/valueItems';
 import {
   groupLines,
   hasOpenParenthesis,
@@ -8,14 +8,14 @@ import {
   isTitleCase,
   isUpperCase,
   type Token,
-} from '../token';
+} from '../../token';
 
 /** On a page with this many lines of several fields, OCR has lost the gap between two columns. */
 const MIN_MERGED_LINE_COUNT = 3;
 const MAX_LINE_LENGTH = 20;
 const MIN_UPPER_CASE_LENGTH = 4;
 const POSSESSIVE = /(?:'s|ov(?:[aouyě]|ho|ej|ou|ým))$/;
-const GRADE = /^(?:[a-d]\d?|[ivx]+[a-c]?|\d)$/;
+const GRADE = /^(?:[a-d]\d?|[ivx]+[a-c]?)$/;
 const SERIAL_NUMBER = /^(?!(?:19|20)\d\d$)\d{4}|^\[ID\]/;
 
 /** Returns whether a field can end before `line[index]`. */

@@ -1,6 +1,6 @@
-import { createLabel, isLabelWord, type Label, type LabelCategory } from '../pairs/label';
-import { type Line } from '../pairs/lines';
-import { hasValueBelow, isHeaderRow, readHeaderRow } from '../pairs/tables';
+import { createLabel, isLabelWord, type Label, type LabelCategory } from '../../pairs/label';
+import { type Line } from '../../pairs/lines';
+import { hasValueBelow, isHeaderRow, readHeaderRow } from '../../pairs/tables';
 import {
   getEndColumn,
   isCapitalized,
@@ -10,7 +10,7 @@ import {
   splitSpan,
   type Span,
   type Token,
-} from '../token';
+} from '../../token';
 
 /** The part of a line that lies in one column: a label, a value, or both. */
 export interface Segment {

@@ -1,8 +1,8 @@
-import { isTitle } from '../mentions/people';
-import { isAdjective } from '../morphology/adjectives';
-import { isClinicalCategory } from '../pairs/label';
-import { isClinicalWord, isIncomplete, namesTerm } from '../pairs/valueItems';
-import { hasType, isLowerCase, isTitleCase, skipBackward, type Token } from '../token';
+import { isTitle } from '../../mentions/people';
+import { isAdjective } from '../../morphology/adjectives';
+import { isClinicalCategory } from '../../pairs/label';
+import { isIncomplete, namesTerm } from '../../pairs/valueItems';
+import { hasType, isLowerCase, isTitleCase, skipBackward, type Token } from '../../token';
 import type { Segment } from './segments';
 
 const MAX_WORD_COUNT = 8;
@@ -29,20 +29,17 @@ function findColumnStart(words: Token[], right: Segment, isLeftClinical: boolean
   if (category === 'staff' && value.length === 0)
     return words.findLastIndex((word, index) => isTitle(word) && !isTitle(words[index - 1]));
   if (!isClinicalCategory(category)) return -1;
-  const capitalIndex = words.findIndex(
-    (word, index) => index > 0 && isTitleCase(word) && namesTerm(words.slice(index), category),
-  );
+  const capitalIndex = words.findIndex((word, index) => index > 0 && isTitleCase(word));
   if (value.length === 0 && capitalIndex > 0) return capitalIndex;
   const termIndex = words.findIndex((word) => namesTerm([word], category));
   const ownsTerm = !namesTerm(value, category) || (isLeftClinical && category === 'procedure');
   if (termIndex !== -1 && ownsTerm)
     return skipBackward(words, termIndex, termIndex, (word) => isAttribute(word) || isLink(word));
-  const boundary = words.findIndex((word, index) => {
+  return words.findIndex((word, index) => {
     const previous = words[index - 1];
     const isUnit = word.key.length <= MAX_UNIT_LENGTH && !isLink(word);
     return previous && endsValue(previous, isLeftClinical) && isLowerCase(word) && !isUnit;
   });
-  return isIncomplete(value) || words.slice(boundary).some(isClinicalWord) ? boundary : -1;
 }
 
 /** Below two fields without a gap between them, splits a line that holds text of both columns. */

@@ -1,7 +1,7 @@
-import type { Lexicon } from '../lexicon/lexicon';
-import { alignSequences } from '../pairs/alignSequences';
-import { MAX_COLUMN_COUNT, isAligned, splitLabelledLines } from '../pairs/tables';
-import { MID_LINE, hasType, isLowerCase, type Token } from '../token';
+import type { Lexicon } from '../../lexicon/lexicon';
+import { alignSequences } from '../../pairs/alignSequences';
+import { MAX_COLUMN_COUNT, isAligned, splitLabelledLines } from '../../pairs/tables';
+import { MID_LINE, hasType, isLowerCase, type Token } from '../../token';
 import { continuesLabel, scoreContinuation, isFieldValue, isDateOrTime } from './scoreContinuation';
 import { splitSegments, type Segment } from './segments';
 import { splitMergedColumns } from './splitMergedColumns';
@@ -154,14 +154,13 @@ export function joinWrappedCells(tokens: Token[], lexicon: Lexicon): Token[] {
   const remainders = lines.map(({ start, cells }, rowIndex) => {
     const lowerRow = splitMergedColumns(upperRow, splitSegments(tokens, lines, rowIndex));
     // In running text, a label at the end of a line has its value on the next.
-    const isRunningText =
-      upperRow.at(-1)?.partner === 'below' &&
-      upperRow.at(-1)?.value.length === 0 &&
-      !upperRow.at(-1)?.followsGap;
+    const isRunningText = upperRow.at(-1)?.value.length === 0 && !upperRow.at(-1)?.followsGap;
     const isNarrow = (lowerRow[0]?.lineLengths[0] ?? 0) <= MAX_CELL_LENGTH;
+    const hasGap = lowerRow.slice(1).some(({ followsGap }) => followsGap);
+    const hasColumns =
+      hasGap || (!isRunningText && (cells.length > 1 || (followsColumns && isNarrow)));
     const canContinue =
-      (lowerRow.slice(1).some(({ followsGap }) => followsGap) ||
-        (!isRunningText && (cells.length > 1 || (followsColumns && isNarrow)))) &&
+      hasColumns &&
       tokens[start]?.lineIndex === (tokens[start - 1]?.lineIndex ?? 0) + 1 &&
       Math.max(lowerRow.length, upperRow.length) <= MAX_COLUMN_COUNT &&
       !isDateOrTime(tokens[start]);

@@ -1,9 +1,9 @@
 import { isGivenName } from '@shared/redaction';
-import { isNameWord } from '../mentions/people';
-import { isAdjective } from '../morphology/adjectives';
-import { isLabelWord } from '../pairs/label';
-import { isClinicalWord, isIncomplete, isListMarker, namesTerm } from '../pairs/valueItems';
-import { hasType, isCapitalized, isLowerCase, type Token } from '../token';
+import { isNameWord } from '../../mentions/people';
+import { isAdjective } from '../../morphology/adjectives';
+import { isLabelWord, MAX_LABEL_LENGTH } from '../../pairs/label';
+import { isClinicalWord, isIncomplete, isListMarker, namesTerm } from '../../pairs/valueItems';
+import { hasType, isCapitalized, isLowerCase, type Token } from '../../token';
 import type { Segment } from './segments';
 
 interface LayoutClues {
@@ -29,6 +29,8 @@ const SCORES = {
 };
 /** For each character of the upper line: of two cells with equal clues, the longer one wrapped. */
 const LENGTH_BONUS = 0.01;
+/** Bounds the scans of a cell that continues on every line. */
+const MAX_VALUE_LENGTH = 60;
 const MIN_COLUMN_WIDTH = 12;
 const MAX_COLUMN_WIDTH = 75;
 
@@ -56,6 +58,7 @@ export function continuesLabel(upper: Segment, lower: Segment): boolean {
   const words = [...lower.label, ...lower.value];
   return (
     upper.value.length === 0 &&
+    upper.label.length < MAX_LABEL_LENGTH &&
     upper.partner !== 'below' &&
     isCapitalized(upper.label[0]) &&
     upper.label.at(-1)?.key !== ':' &&
@@ -85,7 +88,7 @@ function scoreName(value: Token[], fragment: Token[]): number {
       first.types.every((type) => type === 'modifier' || type === 'nameParticle') &&
       !isLowerCase(fragment[1]));
   if (isName && names.every((name) => isGivenName(name))) return SCORES.certain;
-  const isRemark = first?.key === '(' || hasType(first, 'degree');
+  const isRemark = first?.key === '(' || (hasType(first, 'degree') && fragment.length === 1);
   return isRemark || isIncomplete(value) || (isName && names.length === 1 && fragment.length === 1)
     ? SCORES.possible
     : SCORES.impossible;
@@ -134,7 +137,8 @@ export function scoreContinuation(
   const { value, category } = upper;
   if (value.length === 0 && upper.partner === 'below' && isInSameColumn && canBeValue(upper, lower))
     return SCORES.possible;
-  if (value.length === 0 || upper.partner === 'tableRow') return SCORES.impossible;
+  if (value.length === 0 || value.length > MAX_VALUE_LENGTH || upper.partner === 'tableRow')
+    return SCORES.impossible;
   if (
     hasType(value[0], 'title') ||
     (category === 'staff' && !hasClinicalWord(upper) && !value.some(isLowerCase))

@@ -1,4 +1,4 @@
-import { createLabel, isLabelKeyword } from '../pairs/label';
+import { createLabel, isLabelKeyword } from '../../pairs/label';
 import {
   hasType,
   isCapitalized,
@@ -8,7 +8,7 @@ import {
   splitSpan,
   type Span,
   type Token,
-} from '../token';
+} from '../../token';
 
 const MAX_HEADER_LENGTH = 18;
 const MIN_LABELLED_SHARE = 0.66;
@@ -20,9 +20,7 @@ function startsHeading(token: Token, previous: Token | undefined): boolean {
     hasType(previous, 'labelFiller') ||
     (hasType(previous, 'preoperative', 'postoperative', 'planned', 'secondary') &&
       /^\p{Lu}\S*$/u.test(previous?.text ?? '')) ||
-    hasType(token, 'document') ||
-    (/^(?:Date|Time|Name|Performed|Details|By)$/.test(token.text) &&
-      hasType(previous, 'procedure', 'start', 'end', 'patient', 'performed'));
+    hasType(token, 'document');
   return (
     isCapitalized(token) &&
     token.separator === ' ' &&
