@@ -10,6 +10,7 @@ describe('identifiers that wrap', () => {
     'r.č. [ID 665402]/\n[ID 1290]',
     'tel. [PHONE 0905 123]\n[PHONE 456]',
     'Matka informovaná ([PHONE 0944 782]\n[PHONE 015]).',
+    'H&C [ID 362 118]   haemothorax\n[ID 4979]',
     'e-mail: [EMAIL olah]@\n[EMAIL example.com]',
     'Adresa: [ADDRESS Tehelná 4]    Sála: 2\n[ADDRESS Hlohovec]    Sestra: Malá',
     'MRN [ID 4471203]\n0815 knife to skin',
@@ -20,6 +21,8 @@ describe('identifiers with little context', () => {
   it.each([
     'Priezv.: [NAME Galbavá]',
     '[NAME Qorba]\n[ID 560923/6140]',
+    '[NAME Ján Hruška], [ID 51 56 23/077], [ADDRESS Pod Skalou 3, Rokycany]',
+    '1.04 Surname [NAME ODDIE-BRIGGS] 1.05 Born [DOB 1/2/1950]',
     'cyklus [ID K26/188]',
     'os. č. [ID 418 226]',
     'BYDLISKO: [ADDRESS NIŽNÝ KONIEC 41, ODORÍN]',

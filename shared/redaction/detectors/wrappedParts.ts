@@ -1,3 +1,4 @@
+import { findCellIdentifier } from '../parsing/neighbours';
 import { markTokens, type Token } from '../parsing/tokens';
 
 const HYPHENATED_LINE_BREAK = /^-\n *$/;
@@ -10,12 +11,20 @@ function continuesPreviousLine({ gap, text, previous, next }: Token): boolean {
   return followsNumber && /^\n$/.test(gap) && /^\d{3,4}$/.test(text) && endsClause;
 }
 
+/** Matches a digit group that fills the cell below a number, unless it is a time or a year. */
+function continuesNumberAbove({ above, next, text }: Token): boolean {
+  const isDigitGroup = /^(?!([01]\d|2[0-3])[0-5]\d)\d{4}$/.test(text);
+  const fillsCell = next?.isCellStart || next?.type === 'end';
+  return isDigitGroup && fillsCell && findCellIdentifier(above)?.identifier === 'id';
+}
+
 /** Marks the part of an identifier that a narrow column has left on another line. */
 export function markWrappedParts(tokens: Token[]): void {
   for (const token of tokens) {
     const { gap, identifier, previous } = token;
     if (previous?.identifier && continuesPreviousLine(token))
       markTokens([token], previous.identifier);
+    if (continuesNumberAbove(token)) markTokens([token], 'id');
     if (
       identifier &&
       token.isCapitalized &&

@@ -35,7 +35,7 @@ export function readDigitGroups(first: Token | undefined, canWrap = false): Toke
       (/^(\)? |\)\n)$/.test(token.gap) ||
         (canWrap && token.gap === '\n' && token.text.length <= 4)) &&
       !isQuantity(token) &&
-      !(startsDate && token.next?.type === 'number')
+      !(startsDate && token.next?.type === 'number' && token.next.text.length <= 2)
     );
   });
 }

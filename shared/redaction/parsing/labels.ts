@@ -177,6 +177,8 @@ function isInLabelPosition(label: Label): boolean {
   if (!['name', 'staff', 'clinical'].includes(kind) || first.isCellStart) return true;
   if (first.previous?.label?.first.isLineStart && endsHeaderRow(label)) return true;
   const followsWord = first.gap === ' ' && first.previous?.type === 'word';
+  const isNumbered = first.previous?.type === 'number' && !PATIENT_WORDS.hasWord(first);
+  if (kind === 'name' && isNumbered && first.isCapitalized) return true;
   if (kind === 'name') return isFollowedByColon(last) && (first.isCapitalized || !followsWord);
   return isFollowedByColon(last) || first.previous?.type === 'number';
 }

@@ -26,7 +26,7 @@ const CAPITALIZED_WORD = /^0|^([dl]['’]|[hlt])?\p{Lu}/u;
 
 /** Returns `text` without case, accents, punctuation, spaces and OCR confusions. */
 export function createKey(text: string): string {
-  return foldOcrConfusions(normalizeText(text).replace(/[ .'’/|-]/g, ''));
+  return foldOcrConfusions(normalizeText(text).replace(/[ .'’/|&-]/g, ''));
 }
 
 function getTokenType(text: string): Token['type'] {

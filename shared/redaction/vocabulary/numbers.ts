@@ -16,7 +16,7 @@ export const NUMBER_WORDS = createVocabulary(
 );
 
 export const UNITS = createVocabulary(`
-  min, mins, minút*, hod, hodin*, hour*, hrs, ml, mg, kg, mm, cm, mmHg, IU, Fr, Gy, ks, Kč, atm, mcg, rok*, let, year*`);
+  min, mins, minút*, hod, hodin*, hour*, hrs, ml, mg, kg, mm, cm, mmHg, IU, Fr, Gy, ks, Kč, atm, mcg, rok, roky, rokov, roků, let, year*`);
 
 const AGE_ADJECTIVE_TABLE = `*ročný, *ročná, *ročného, *ročnej, *ročnú, *letý, *letá, *letého,
   *leté, *letou`;

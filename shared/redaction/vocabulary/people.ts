@@ -18,7 +18,7 @@ export const COURTESY_TITLES = createVocabulary(
 );
 
 export const MEDICAL_TITLES = createVocabulary(`
-  MUDr, MUC, MUD, MUDI, MDDr, Dr, Drs, doc, prof, prim, doktor*, docent*, profesor*, primár, primára,
+  MUDr, MUD, MUDI, MDDr, Dr, Drs, doc, prof, prim, doktor*, docent*, profesor*, primár, primára,
   primárovi, primárom, primáře, primáři, primářem, primárk*, prednost*, kolega, kolegom, kolegovi,
   kolegou, kolego, kolegyn*, medik, medička, medičkou, sestra, sestrou, sestričk*, inštrumentárk*,
   doctor, professor, nurse, sister, Sr, midwife`);
