@@ -56,6 +56,11 @@ it.each([
     { diagnosis: 'Lipóm chrbta' },
   ],
   [
+    'no surname as an eponym',
+    'Dnes vykonaná apendektómia Kováčovej.',
+    { procedure: 'Apendektómia' },
+  ],
+  [
     'no diagnosis from two equal rivals',
     'Procedure: Laparoscopy\n\nLeft ovarian cyst\n\nLeft ovarian mass',
     { diagnosis: undefined },

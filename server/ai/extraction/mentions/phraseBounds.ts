@@ -55,9 +55,12 @@ function isEponym(tokens: Token[], index: number): boolean {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   // "with Limberg rhomboid flap"
   const namesTechnique = previous?.key === 'with' && isUnknownWord(next) && isLowerCase(next);
+  // Without a noun after it, "Kováčovej" is a woman's surname.
+  const precedesNoun =
+    isUnknownWord(next) || isProcedureHead(next) || hasType(next, 'modifier', 'condition');
   return (
     namesTechnique ||
-    isPossessive(tokens[index]?.text ?? '') ||
+    (precedesNoun && isPossessive(tokens[index]?.text ?? '')) ||
     hasType(previous, 'attribution', 'laterality', 'article') ||
     hasType(next, 'eponymHead')
   );
