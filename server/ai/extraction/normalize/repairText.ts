@@ -114,6 +114,11 @@ const OCR_REPAIRS: Repair[] = [
     () => ' ',
   ],
   [/(?<=Dr\.? ?\p{Lu}\p{Ll}{2,12})(?<!Mac|Fitz|Van|Del)(?=\p{Lu}\p{Ll})/gu, () => ' '],
+  // A Roman month: "8.V11.2026".
+  [
+    /(?<=\d\. ?)(?:[1l][VX]|[VX][1lI]{1,3})(?=\. ?(?:2[0O])?\d\d)/g,
+    (month) => month.replace(/[1l]/g, 'I'),
+  ],
   // The letter of an ICD code: "l63.4".
   [/(?<= )l(?=\d\d\.\d\d? \p{L}{4})/gu, () => 'I'],
   // Letters read for digits: "2O26", "l5".
