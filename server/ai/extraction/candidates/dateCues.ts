@@ -4,7 +4,6 @@ import { isProse } from '../pairs/valueItems';
 import {
   hasOpenParenthesis,
   hasType,
-  isClauseSeparator,
   isUnknownWord,
   skipBackward,
   skipForward,
@@ -13,7 +12,7 @@ import {
   type Token,
 } from '../token';
 import { containsSpan, findSentence } from './context';
-import { isLinkToken } from './timingContext';
+import { findClause, isLinkToken } from './timingContext';
 
 export interface DatePosition {
   tokens: Token[];
@@ -87,14 +86,8 @@ export function precedesPerformedVerb({ tokens, date }: DatePosition): boolean {
 
 /** "I operated on this gentleman as a day case on 2 June", "Ošetření proběhlo 25. listopadu". */
 export function isInOperatingClause({ tokens, date }: DatePosition): boolean {
-  const sentence = findSentence(tokens, date);
-  const start = skipBackward(
-    tokens,
-    date.start,
-    date.start - sentence.start,
-    (token) => !isClauseSeparator(token),
-  );
-  const words = tokens.slice(start, Math.min(date.end + MAX_CUE_DISTANCE, sentence.end));
+  const end = Math.min(date.end + MAX_CUE_DISTANCE, findSentence(tokens, date).end);
+  const words = tokens.slice(findClause(tokens, date.start).start, end);
   const clause = { types: words.flatMap(({ types }) => types) };
   const isOwnAction =
     hasType(clause, 'firstPerson', 'firstPersonAuxiliary', 'pluralAuxiliary') &&

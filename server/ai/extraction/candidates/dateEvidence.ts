@@ -21,6 +21,7 @@ import {
   isLinkToken,
   type TimingScope,
   type Context,
+  findClause,
 } from './timingContext';
 
 /** Everything that the rules in `dateSubjects.ts` know about one printed date. */
@@ -155,8 +156,8 @@ export function followsProcedureWord(evidence: DateEvidence): boolean {
     (hasCue(noun, 'procedureNoun') || hasType(noun, 'method'))
   )
     return true;
-  const words = { start: findSentence(tokens, date).start, end: date.end };
-  if (!isField && namesOtherProcedure(tokens, words, procedure)) return false;
+  if (!isField && namesOtherProcedure(tokens, findClause(tokens, date.start), procedure))
+    return false;
   const hasOtherObject =
     hasType(context, 'modifier', 'laterality', 'agentMarker', 'title') ||
     (!hasType(context, 'operator') &&

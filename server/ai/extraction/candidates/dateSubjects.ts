@@ -62,7 +62,11 @@ function classifyOtherEvent(evidence: DateEvidence): DateSubject | undefined {
     return 'signature';
   // "Form completed"
   const endsDocument = hasType(context, 'document') && hasType(context, 'end');
-  return endsDocument || hasType(event, 'documentEvent') ? 'documentEvent' : undefined;
+  // The "DD" of "Day of operation (DD MM YY)" is no date of dictation.
+  const isDocumentEvent =
+    hasType(event, 'documentEvent') &&
+    !(caption.some(({ key }) => key === '(') && hasProcedureLabel(evidence));
+  return endsDocument || isDocumentEvent ? 'documentEvent' : undefined;
 }
 
 function classifyProcedureDate(evidence: DateEvidence): DateSubject | undefined {
@@ -97,7 +101,10 @@ function classifyDateline(evidence: DateEvidence): DateSubject {
   if (hasPreposition && isInFooter) return 'signature';
   const isHeading =
     hasType(context, 'document') || context.words.some((word) => hasCue(word, 'noteHeading'));
-  if (hasType(context, 'date') && !(hasPreposition && context.words.length > 1)) {
+  // "Nález zo dňa" and "Day 7 after the injury (" hold a word for a date, but are no labels.
+  const isPhrase =
+    context.words.length > 1 && (hasPreposition || tokens[date.start - 1]?.key === '(');
+  if (hasType(context, 'date') && !isPhrase) {
     // "Date of report"
     if (hasType(context, 'document')) return 'signature';
     return context.hasUnknownWord ? 'unknownDateLabel' : 'dateLabel';

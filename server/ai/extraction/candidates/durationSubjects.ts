@@ -19,6 +19,8 @@ import {
   getContext,
   type TimingScope,
   type Context,
+  findClause,
+  isDelimiter,
 } from './timingContext';
 
 /** What a duration measures, as far as the words around it show. */
@@ -34,21 +36,9 @@ export type DurationSubject =
   | 'unknown'
   | 'otherEvent';
 
-const MAX_CLAUSE_LENGTH = 14;
 const MAX_LINE_LENGTH = 20;
 /** "á 2 hod." The vocabulary ignores the accent that tells it from the conjunction. */
 const FREQUENCY_MARKER = /^[áàq]$/;
-
-function isDelimiter(token: Token | undefined): boolean {
-  return /^[.,;()]$/.test(token?.key ?? '');
-}
-
-/** Returns the clause that ends at `end`. */
-function findClause(tokens: Token[], end: number): Span {
-  const isInClause = (token: Token, index: number): boolean =>
-    !isDelimiter(token) && !tokens[index + 1]?.startsBlock;
-  return { start: skipBackward(tokens, end, MAX_CLAUSE_LENGTH, isInClause), end };
-}
 
 /** "after 30 minutes", "six hours of pain", "dvě hodiny ležel". */
 function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Span): boolean {

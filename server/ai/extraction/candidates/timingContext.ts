@@ -38,6 +38,7 @@ export interface Context {
 }
 
 const MAX_CONTEXT_LENGTH = 6;
+const MAX_CLAUSE_LENGTH = 14;
 const STEM_LENGTH = 6;
 const SUBJECT_TYPES: TermType[] = [
   'procedure',
@@ -104,7 +105,7 @@ export function isLinkToken(token: Token): boolean {
 }
 
 /** Returns the start of the clause that ends at `end`. A date is skipped only next to `end`. */
-function findClauseStart(
+function findContextStart(
   { tokens, labelsByIndex, language }: SourceDocument,
   { reservedIndexes }: Mentions,
   end: number,
@@ -142,6 +143,17 @@ function findLeftCaption(tokens: Token[], start: number): Token[] {
     : [];
 }
 
+export function isDelimiter(token: Token | undefined): boolean {
+  return /^[.,;()]$/.test(token?.key ?? '');
+}
+
+/** Returns the whole clause that ends at `end`, of which a `Context` holds only the last words. */
+export function findClause(tokens: Token[], end: number): Span {
+  const isInClause = (token: Token, index: number): boolean =>
+    !isDelimiter(token) && !tokens[index + 1]?.startsBlock;
+  return { start: skipBackward(tokens, end, MAX_CLAUSE_LENGTH, isInClause), end };
+}
+
 export function namesSubject(words: Token[]): boolean {
   return words.some((word) => hasType(word, ...SUBJECT_TYPES) || isUnknownWord(word));
 }
@@ -170,7 +182,7 @@ function findOwnLabel(
 /** Returns the words of the clause or cell before `span`, and its label. */
 export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
   const { tokens } = document;
-  const start = findClauseStart(document, mentions, span.start);
+  const start = findContextStart(document, mentions, span.start);
   const label = findOwnLabel(document, mentions, { start, end: span.start });
   const clause = tokens
     .slice(start, span.start)
