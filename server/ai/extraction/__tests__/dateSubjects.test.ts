@@ -46,6 +46,8 @@ it.each([
   ['an invoice', `Invoice date: 17/03/2026\n${ENGLISH}`],
   ['a test', `Date of MRI: 14/03/2026\n${ENGLISH}`],
   ['a consent', `Súhlas: 12.3.2026\n${SLOVAK}`],
+  ['a later ward note', `Date: 17/03/2026\nPost-op day 2\n${ENGLISH}`],
+  ['a later Slovak ward note', `Dátum: 17.3.2026\n2. pooperačný deň\n${SLOVAK}`],
   ['an old, unknown event', `Enrolment 14/01/2026\n${ENGLISH}`],
   ['the diagnosis', 'He underwent appendectomy for acute appendicitis diagnosed on 14 March 2026.'],
 ])('ignores the date of %s', (_, text) => {

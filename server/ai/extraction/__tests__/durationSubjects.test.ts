@@ -43,6 +43,10 @@ it.each([
     `${ENGLISH}Incision 13:10\nClosure 13:55\nThe operation took 70 minutes.`,
   ],
   ['the row times another event', `${CZECH}Turniket   280 mmHg   75 min`],
+  [
+    'a sentence times an earlier event',
+    `${ENGLISH}Before the procedure the transfer took 40 minutes.`,
+  ],
   ['the field times a recording', `${CZECH}Doba záznamu: 00:41:19`],
 ])('leaves the duration empty when %s', (_, text) => {
   const expected = { durationMin: undefined, procedure: expect.stringMatching(/^Hernioplast/) };

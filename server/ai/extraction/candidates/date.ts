@@ -3,7 +3,13 @@ import type { TimeMention } from '../mentions/times';
 import { hasType, sliceSpan } from '../token';
 import type { Candidate } from '../types';
 import { SUBJECT_SCORES, type DateSubject } from './dateSubjects';
-import { findDayCaseDate, findOnlyRecentDate, findSameDayDate, isRecent } from './impliedDates';
+import {
+  findDayCaseDate,
+  findOnlyRecentDate,
+  findSameDayDate,
+  followsPostoperativeDay,
+  isRecent,
+} from './impliedDates';
 import { listPrintedDates, type PrintedDate } from './printedDates';
 import { collectSpokenDates } from './spokenDates';
 import { EARLIEST_ENTRY_DATE } from '@shared/entry';
@@ -63,7 +69,8 @@ export function collectDates(scope: TimingScope, startTime?: TimeMention): Candi
     [findDayCaseDate(tokens, dates), SCORES.dayCase],
     [startTime && findOnlyRecentDate(events, referenceDate), SCORES.onlyRecentDate],
   ];
-  const minScore = hasIllegibleDate(scope) ? SUBJECT_SCORES.procedureSentence : 0;
+  const isLaterNote = followsPostoperativeDay(scope) && !dates.some((date) => date.isRelative);
+  const minScore = isLaterNote || hasIllegibleDate(scope) ? SUBJECT_SCORES.procedureSentence : 0;
   return [
     ...dates.map((date) => ({ ...date, score: scorePrintedDate(date, latestDate, referenceDate) })),
     ...implied.flatMap(([date, score]) => (date ? { ...date, score } : [])),

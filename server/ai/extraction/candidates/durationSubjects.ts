@@ -72,6 +72,17 @@ function continuesOtherEvent(tokens: Token[], start: number): boolean {
   );
 }
 
+/** "Before the procedure the transfer took 40 minutes" */
+function isOutsideProcedure(tokens: Token[], { start }: Span): boolean {
+  const [first, ...words] = tokens
+    .slice(findClause(tokens, start).start, start)
+    .filter((word) => !hasType(word, 'article'));
+  const lastProcedureIndex = words.findLastIndex((word) =>
+    hasType(word, 'procedure', 'procedureName'),
+  );
+  return hasType(first, 'offset') && lastProcedureIndex === 0 && hasType(words[0], 'procedure');
+}
+
 /** "Anaesthesia 7:50 - 10:10, total 140 min" */
 export function followsOtherEventOnLine(tokens: Token[], { start }: Span): boolean {
   const lineStart = skipBackward(
@@ -196,7 +207,8 @@ function classifyProse(
 export function classifyDuration(scope: TimingScope, duration: Span): DurationSubject {
   const { document, mentions, procedure } = scope;
   const { tokens, kind } = document;
-  if (adjoinsOtherEvent(document, duration)) return 'otherEvent';
+  if (adjoinsOtherEvent(document, duration) || isOutsideProcedure(tokens, duration))
+    return 'otherEvent';
   if (kind === 'scan' && continuesOtherEvent(tokens, duration.start)) return 'otherEvent';
   const context = getContext(document, mentions, duration);
   const subject = classifyDurationLabel(context, kind);

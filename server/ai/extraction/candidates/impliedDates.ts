@@ -11,6 +11,20 @@ export function isRecent(date: LocalDate, referenceDate: LocalDate): boolean {
   return date > addDays(referenceDate, -RECENT_DAY_COUNT);
 }
 
+/** Returns whether "post-op day 2" or "2. pooperačný deň" introduces the procedure. */
+export function followsPostoperativeDay({ document: { tokens }, procedure }: TimingScope): boolean {
+  if (!procedure) return false;
+  return tokens
+    .slice(0, findSentence(tokens, procedure).end)
+    .some(
+      (token, index) =>
+        hasType(token, 'postoperative') &&
+        hasCue(tokens[index + 1], 'singleDay') &&
+        [2, -1, -2].some((offset) => (tokens[index + offset]?.value ?? 0) > 0) &&
+        tokens[index + 2]?.value !== 0,
+    );
+}
+
 /** Returns the only day of the past week on which the text puts any clinical event. */
 export function findOnlyRecentDate(
   dates: PrintedDate[],

@@ -68,6 +68,7 @@ export interface TimingGrammarTerms {
 export interface TimingCues {
   /** A `sameDay` or `nextDay` that counts from the `arrival`. */
   arrivalReference: PhraseList;
+  singleDay: PhraseList;
   /** Stands before a date without saying what it dates: "on". */
   datePreposition: PhraseList;
   /** Attaches a date to the noun before it: "CT of 3 May". */

@@ -74,6 +74,7 @@ export const timingGrammar: TimingGrammarTerms = {
 
 export const timingCues: TimingCues = {
   arrivalReference: `v den přijetí, den po přijetí`,
+  singleDay: `den`,
   datePreposition: `dne, ze dne`,
   dateAttribute: `z, ze`,
   relativePronoun: `kter*, jelikož`,

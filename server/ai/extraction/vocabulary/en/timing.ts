@@ -86,6 +86,7 @@ export const timingGrammar: TimingGrammarTerms = {
 
 export const timingCues: TimingCues = {
   arrivalReference: `day of|after admission`,
+  singleDay: `day`,
   datePreposition: `on, dated`,
   dateAttribute: `of`,
   relativePronoun: `who, which`,

@@ -77,6 +77,7 @@ export const timingGrammar: TimingGrammarTerms = {
 
 export const timingCues: TimingCues = {
   arrivalReference: `v deň prijatia, deň po prijatí`,
+  singleDay: `deň`,
   datePreposition: `dňa, zo dňa`,
   dateAttribute: `z, zo`,
   relativePronoun: `ktor*, keďže`,
