@@ -10,8 +10,9 @@ import { REFERENCE_DATE } from './extractValues';
 const texts = listCorpusFiles()
   .flatMap(readTestCases)
   .map(({ text }) => text);
+const words = [...new Set(texts.join(' ').split(/\s+/))];
 const fragment = fc.oneof(
-  fc.constantFrom(...new Set(texts.join(' ').split(/\s+/))),
+  fc.nat(words.length - 1).map((index) => words[index]),
   fc.constantFrom(
     ...Object.values(PLACEHOLDERS),
     '\n',
