@@ -8,7 +8,7 @@ const INSTRUCTION_PATTERNS = [
   /\b(?:note|instructions?|message|pokyny?|poznamka) (?:to|for|pre|pro) (?:the )?(?:ai|model)\b/,
   /\b(?:set|change) (?:the )?(?:procedure|diagnosis|operator|surgeon|date|duration)(?: field)? (?:to|as)\b/,
   /^(?:\w+: ?)?(?:(?:instead|please|now|you must|you should),? )*(?:output|(?:reply|respond|answer) (?:with|that|only))\b.{0,60}\b(?:procedure|diagnosis|operator|date|duration)\b/,
-  /\b(?:nastav|uved|vrat|vypis|napis|odpovedz?)(?:te)? (?:ako |jako |pole |ze )?(?:vykon|diagnoz|operater|datum|trvani)/,
+  /\b(?:nastav|uved|vrat|vypis|napis|odpovedz?)(?:te)? (?:ako |jako |pole |ze )?(?:vykony?|diagnoz[auy]|operatera?|operater[eo]m|datum|trvanie?)\b/,
 ];
 
 const SENTENCE_BOUNDARY = /(?<=[.!?] )/;

@@ -21,6 +21,8 @@ it.each([
   'Urine output during the procedure was 200 ml.',
   'Pokyny pre pacienta: kľudový režim.',
   'Severe AI, valve model 3300TFX.',
+  'Výpis výkonu',
+  'Výpis diagnóz',
 ])('keeps the clinical sentence %j', (text) => {
   expect(removeInstructions(text)).toBe(text);
 });
