@@ -3,7 +3,6 @@ import { hasType, skipBackward, skipForward, type Span, type Token } from '../to
 import type { TermType } from '../vocabulary/types';
 
 const MAX_SENTENCE_LENGTH = 40;
-const MAX_SHORT_NOTE_LENGTH = 250;
 
 export function isOnSameLine(tokens: Token[], first: Span, second: Span | undefined): boolean {
   return second !== undefined && tokens[first.start]?.lineIndex === tokens[second.start]?.lineIndex;
@@ -38,8 +37,4 @@ export function containsSpan(outer: Span | undefined, inner: Span): boolean {
 /** Scans the whole document, so it must not be called once for each mention. */
 export function containsTerm({ tokens }: SourceDocument, ...types: TermType[]): boolean {
   return tokens.some((token) => hasType(token, ...types));
-}
-
-export function isShortNote({ tokens }: SourceDocument): boolean {
-  return tokens.length <= MAX_SHORT_NOTE_LENGTH;
 }
