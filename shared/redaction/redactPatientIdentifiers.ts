@@ -1,3 +1,4 @@
+import { normalizeTypography } from '@shared/text';
 import { markAddresses } from './detectors/addresses';
 import { markBirthDates } from './detectors/birthDates';
 import { markCodes } from './detectors/codes';
@@ -52,7 +53,7 @@ function removePhonePrefix({ rawGap, next }: Token): string {
 /** Returns the text before each placeholder that replaces `token`. Each line gets its own. */
 function listPlaceholderGaps(token: Token): string[] {
   if (!token.identifier) return [];
-  const lineBreaks = token.text.match(/-\r?\n */g) ?? [];
+  const lineBreaks = token.text.match(/-\n */g) ?? [];
   if (continuesIdentifier(token)) return lineBreaks;
   return [token.identifier === 'phone' ? removePhonePrefix(token) : token.rawGap, ...lineBreaks];
 }
@@ -77,11 +78,12 @@ function runRedactionPass(text: string, lexemeByText: Map<string, Lexeme>): Reda
 
 /**
  * Replaces what identifies a patient or a relative in a report or a transcript with placeholders.
- * Labels, lines and column gaps are kept. A replacement changes the context of the words around
- * it, so passes repeat until one finds nothing, which makes the function idempotent.
+ * Labels, lines and column gaps are kept, in the form that `normalizeTypography` gives them. A
+ * replacement changes the context of the words around it, so passes repeat until one finds
+ * nothing, which makes the function idempotent.
  */
 export function redactPatientIdentifiers(text: string): RedactionResult {
-  const result = { text: text.normalize('NFC'), redactionCount: 0 };
+  const result = { text: normalizeTypography(text), redactionCount: 0 };
   const lexemeByText = new Map<string, Lexeme>();
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
     const pass = runRedactionPass(result.text, lexemeByText);

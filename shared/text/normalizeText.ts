@@ -19,3 +19,11 @@ export function splitWords(text: string): string[] {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Returns the trimmed, non-empty entries of the comma-separated `list`. */
+export function splitCommaList(list: string): string[] {
+  return list
+    .split(',')
+    .map((entry) => entry.trim())
+    .filter(Boolean);
+}

@@ -51,7 +51,7 @@ describe('OCR damage', () => {
   it('reads decomposed accents and CRLF line ends', () => {
     const text = 'Příjmení:\r\nŠťovíček\r\nBydliště: Lomená 46\r\n';
     expect(redactPatientIdentifiers(text.normalize('NFD')).text).toBe(
-      'Příjmení:\r\n[NAME]\r\nBydliště: [ADDRESS]\r\n',
+      'Příjmení:\n[NAME]\nBydliště: [ADDRESS]\n',
     );
   });
 });

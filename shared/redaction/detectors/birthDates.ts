@@ -1,5 +1,6 @@
+import { repairDigits } from '@shared/text';
 import { estimateDocumentYear, isMonthName, isWellFormedDate, readDate } from '../parsing/dates';
-import { continuesNumber, isQuantity, repairDigits } from '../parsing/digits';
+import { continuesNumber, isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { countDigits, joinTokens, markTokens, takeTokens, type Token } from '../parsing/tokens';
 import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';

@@ -1,5 +1,6 @@
+import { repairDigits } from '@shared/text';
 import { findDateTokens } from '../parsing/dates';
-import { continuesNumber, readDigitGroups, repairDigits } from '../parsing/digits';
+import { continuesNumber, readDigitGroups } from '../parsing/digits';
 import { readLineContext } from '../parsing/phrases';
 import {
   countDigits,

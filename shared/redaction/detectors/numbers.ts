@@ -1,11 +1,6 @@
+import { repairDigits } from '@shared/text';
 import { readDate } from '../parsing/dates';
-import {
-  continuesNumber,
-  isQuantity,
-  readCode,
-  readDigitGroups,
-  repairDigits,
-} from '../parsing/digits';
+import { continuesNumber, isQuantity, readCode, readDigitGroups } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import {
   countDigits,

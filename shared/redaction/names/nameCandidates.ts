@@ -38,7 +38,7 @@ const MAX_SHORT_VALUE_TOKEN_COUNT = 4;
 const MAX_TITLE_COUNT = 4;
 
 /** Matches the gaps of `Oddie / Tobias` and `Tobias "Toby" Oddie`. */
-const NAME_PART_SEPARATOR = /^( ?\/ ?| ["„“'‘]|["“”'’] )$/;
+const NAME_PART_SEPARATOR = /^( ?\/ ?| ["„“']|["“”'] )$/;
 
 /** A run of words that could be a person's name. */
 export interface NameCandidate {
@@ -128,7 +128,7 @@ function isWrappedName(previous: Token, token: Token): boolean {
 /** A comma or a column gap is part of a name only after the surname: `NOVÁK, Ján`. */
 function continuesName(token: Token, index: number): boolean {
   const { gap, previous } = token;
-  if (index === 0 || /^[ '’^_-]$/.test(gap)) return true;
+  if (index === 0 || /^[ '^_-]$/.test(gap)) return true;
   if (!previous) return false;
   if (token.field?.kind === 'name' && NAME_PART_SEPARATOR.test(gap))
     return isPossibleProperNoun(token) && !isAbbreviation(token) && !isFollowedByColon(token);

@@ -120,7 +120,7 @@ function isNamePart(token: Token, direction: Direction): boolean {
   const [neighbour] = name;
   if (!neighbour || name.length === MAX_NAME_WORD_COUNT || !canJoinName(token)) return false;
   const { gap } = getLaterToken(token, direction);
-  const isJoined = /^([ '’-]|-\s+)$/.test(gap);
+  const isJoined = /^([ '-]|-\s+)$/.test(gap);
   if (!token.isCapitalized) return isJoined && isLowerCasePart(token, direction, neighbour);
   if (isJoined && (isNameLike(token) || gap === '-')) return true;
   const isComplete = name.filter((word) => !isVocabularyWord(word)).length > 1;

@@ -124,7 +124,7 @@ function precedesRelationship({ last: { next } }: NameCandidate): boolean {
 function precedesPatientCue({ last }: NameCandidate): boolean {
   const word = last.next?.isLineStart ? undefined : (findContentWord(last, 'next') ?? last.next);
   if (!word) return false;
-  if (/^['’]$/.test(word.gap) && RELATIVES.hasWord(word.next)) return true;
+  if (word.gap === "'" && RELATIVES.hasWord(word.next)) return true;
   if (PATIENT_WORDS.hasWord(word)) return word.gap.includes('(');
   if (PATIENT_PREDICATES.hasPhraseStartingAt(word) || /^\d{1,3}(y|yo|r|M|F)$/.test(word.text))
     return true;

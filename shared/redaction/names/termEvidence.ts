@@ -53,7 +53,7 @@ const MEASUREMENT =
 /** Matches `podľa Lichtensteina`, `Hartmann's procedure` and `Ivor Lewis oesophagectomy`. */
 export function isEponymUse(first: Token, last: Token): boolean {
   if (EPONYM_PREFIXES.hasWord(first.previous)) return true;
-  const isPossessive = last.next?.key === 's' && /['’]/.test(last.next.gap);
+  const isPossessive = last.next?.key === 's' && last.next.gap.includes("'");
   const noun = isPossessive ? last.next?.next : last.next;
   const hasNoun = noun?.gap === ' ' && EPONYM_NOUNS.hasWord(noun);
   const isClinical = first.field?.kind === 'clinical';

@@ -1,7 +1,7 @@
 import { parseMonthName } from '@shared/date';
-import { normalizeText } from '@shared/text';
+import { normalizeText, repairDigits } from '@shared/text';
 import { FUTURE_DATE_CUES } from '../vocabulary/numbers';
-import { continuesNumber, repairDigits } from './digits';
+import { continuesNumber } from './digits';
 import { hasDigit, isUnredacted, joinTokens, matchTokens, takeTokens, type Token } from './tokens';
 import { memoizeByText } from './vocabulary';
 

@@ -3,16 +3,6 @@ import { countDigits, isUnredacted, takeTokens, type Token } from './tokens';
 
 const MAX_GROUP_COUNT = 12;
 
-/** Replaces the letters that OCR returns for digits. The length of `text` is preserved. */
-export function repairDigits(text: string): string {
-  return text
-    .replace(/[OoQ]/g, '0')
-    .replace(/[lIi]/g, '1')
-    .replace(/S/g, '5')
-    .replace(/B/g, '8')
-    .replace(/Z/g, '2');
-}
-
 /** Returns true for a number that starts a clock time or has a unit: `9:20`, `45 minút`. */
 export function isQuantity({ next, text }: Token): boolean {
   if (!next || next.isCellStart || countDigits(text) > 3) return false;

@@ -9,7 +9,7 @@ const MAX_AUXILIARY_COUNT = 4;
 const ITEM_SEPARATOR = /[,;:()[\]<>/•·*^=_]|\s[–—-]|[–—-]\s|\.\./;
 
 /** A space, a hyphen, an apostrophe, or a line break that can be a wrap. */
-const WORD_SEPARATOR = /^([ '’–-]|\n)$/;
+const WORD_SEPARATOR = /^([ '–-]|\n)$/;
 
 export function startsSentence({ gap, previous, isCellStart, isCapitalized }: Token): boolean {
   const isAbbreviated =

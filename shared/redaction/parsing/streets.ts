@@ -1,3 +1,4 @@
+import { repairDigits } from '@shared/text';
 import {
   ADDRESS_CONNECTORS,
   LOCALITY_QUALIFIERS,
@@ -10,7 +11,6 @@ import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { UNITS } from '../vocabulary/numbers';
 import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { isMonthName, readDate } from './dates';
-import { repairDigits } from './digits';
 import { isGivenName } from './inflection';
 import { endsItem, startsItem } from './phrases';
 import {
@@ -87,7 +87,7 @@ function isLocalityWord(token: Token): boolean {
 function readToponym(first: Token | undefined, isNameWord: (token: Token) => boolean): Token[] {
   return takeTokens(first, MAX_WORD_COUNT, (token, index) => {
     const followsAbbreviation = /^\. ?$/.test(token.gap) && (token.previous?.text.length ?? 0) <= 4;
-    const isJoined = index === 0 || followsAbbreviation || /^[ '’-]$/.test(token.gap);
+    const isJoined = index === 0 || followsAbbreviation || /^[ '-]$/.test(token.gap);
     if (!isJoined || !isUnredacted(token) || token.nameRole === 'staff' || isFollowedByColon(token))
       return false;
     return [ADDRESS_CONNECTORS.hasWord, isStreetNoun, isStreetSuffix, isNameWord].some((matches) =>
@@ -144,7 +144,7 @@ export function readHouseNumber(first: Token | undefined): Token[] {
   const next = parts.at(-1)?.next;
   if (!next || next.isCellStart) return parts;
   const isLongerNumber = next.type === 'number' && /^([,:/+–-]|\. ?)$/.test(next.gap);
-  const hasUnit = UNITS.hasWord(next) || /^ ?['’´%°]/.test(next.gap);
+  const hasUnit = UNITS.hasWord(next) || /^ ?['%°]/.test(next.gap);
   const isOrdinal = next.gap === '. ' && next.type === 'word' && !next.isCapitalized && !next.label;
   return isLongerNumber || isOrdinal || hasUnit || isMonthName(next) ? [] : parts;
 }

@@ -1,5 +1,5 @@
 import { createLazyGetter } from '@shared/lazy';
-import { foldOcrConfusions, normalizeText } from '@shared/text';
+import { foldOcrConfusions, normalizeText, splitCommaList } from '@shared/text';
 import { createKey } from './tokenizer';
 import { takeTokens, type Direction, type Token } from './tokens';
 
@@ -23,7 +23,7 @@ export function memoizeByText(predicate: (word: Token) => boolean): Vocabulary['
 
 /** Returns the keys of the comma-separated entries of `table`. */
 export function parseKeys(table: string): string[] {
-  return createKey(table).split(',').filter(Boolean);
+  return splitCommaList(createKey(table));
 }
 
 /** Returns `key` and its one-character deletions. Keys one edit apart have a member in common. */
