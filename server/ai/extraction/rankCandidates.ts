@@ -1,7 +1,7 @@
 import {
   DRAFT_FIELDS,
-  MIN_CONFIDENCE,
   isSuccessfulDraft,
+  MIN_CONFIDENCE,
   structuredDraftSchema,
   type DraftField,
   type StructuredDraft,

@@ -1,7 +1,8 @@
 import type { LocalDate } from '@shared/date';
 import type { CaptureKind } from '@shared/draft';
 import type { Locale } from '@shared/profile';
-import type { Span, Token } from './token';
+import type { Span } from './span';
+import type { Token } from './token';
 
 export interface ExtractionInput {
   /** The output of `redactPatientIdentifiers`. */

@@ -1,21 +1,22 @@
-import { type DraftField, type DraftValues } from '@shared/draft';
+import type { DraftField, DraftValues } from '@shared/draft';
+import { isProcedureHead } from '../mentions/clinical/phraseWords';
 import { findMentions } from '../mentions/findMentions';
-import { isProcedureHead } from '../mentions/phraseBounds';
 import type { SourceDocument } from '../pairs/findPairs';
 import { selectBest, selectConfident } from '../rankCandidates';
-import { hasType, sliceSpan } from '../token';
+import { sliceSpan } from '../span';
+import { hasType, includesType } from '../token';
 import type { Candidate } from '../types';
-import { collectDates } from './date';
-import { collectDiagnoses } from './diagnosis';
-import { collectDurations } from './duration';
-import { findLabelledStaff } from './labelledStaff';
-import { collectProcedures } from './procedure';
+import { collectDiagnoses } from './clinical/collectDiagnoses';
+import { collectProcedures } from './clinical/collectProcedures';
+import { collectDates } from './date/collectDates';
+import { collectDurations } from './duration/collectDurations';
+import { collectIntervals } from './duration/collectIntervals';
 import { isProcedureRecord } from './procedureRecord';
-import { collectRoles } from './role';
-import { collectAssistants, collectOperators } from './staff';
-import { findStatedDuties } from './statedDuties';
-import { collectIntervals } from './timeIntervals';
-import { containsTerm } from './context';
+import { findLabelledStaff } from './staff/assignments/labelledStaff';
+import { findStatedDuties } from './staff/assignments/statedDuties';
+import { collectAssistants } from './staff/collectAssistants';
+import { collectOperators } from './staff/collectOperators';
+import { collectRoles } from './staff/collectRoles';
 
 export type FieldCandidates = { [Field in DraftField]?: Candidate<DraftValues[Field]>[] };
 
@@ -33,7 +34,7 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
   const recordsProcedure =
     document.kind === 'scan'
       ? isProcedureRecord(document, selectBest(procedures)?.score ?? 0, assignments)
-      : procedure !== undefined || role !== undefined || containsTerm(document, 'diagnosis');
+      : procedure !== undefined || role !== undefined || includesType(document.tokens, 'diagnosis');
   if (!recordsProcedure) return {};
 
   const head =

@@ -1,9 +1,10 @@
 import { MIN_CONFIDENCE } from '@shared/draft';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isListMarker, isNarrative } from '../pairs/valueItems';
-import { hasType, isUpperCase, sliceSpan } from '../token';
+import { sliceSpan } from '../span';
+import { hasType, isUpperCase } from '../token';
 import type { TermType } from '../vocabulary/types';
-import type { Assignment } from './duty';
+import type { Assignment } from './staff/duty';
 
 const TITLE_LINE_COUNT = 5;
 const MIN_DOUBTFUL_SCORE = 0.56;

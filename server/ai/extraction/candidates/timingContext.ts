@@ -2,6 +2,7 @@ import type { Mentions } from '../mentions/findMentions';
 import { hasCue } from '../mentions/timingCues';
 import type { SourceDocument } from '../pairs/findPairs';
 import { isLabelKeyword, isLabelWord, type Label } from '../pairs/label';
+import { skipBackward, sliceSpan, type Span } from '../span';
 import {
   hasType,
   isCapitalized,
@@ -9,9 +10,6 @@ import {
   isLowerCase,
   isUnknownWord,
   isUpperCase,
-  skipBackward,
-  sliceSpan,
-  type Span,
   type Token,
 } from '../token';
 import type { TermType } from '../vocabulary/types';

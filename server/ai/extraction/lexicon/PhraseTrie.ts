@@ -1,4 +1,5 @@
-import { scanSpans, type Span, type Token } from '../token';
+import { scanSpans, type Span } from '../span';
+import type { Token } from '../token';
 import type { TermType } from '../vocabulary/types';
 import { splitKeys } from './phraseList';
 

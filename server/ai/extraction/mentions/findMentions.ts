@@ -1,16 +1,17 @@
 import type { SourceDocument } from '../pairs/findPairs';
-import { hasType, indexSpans, type Span, type Token } from '../token';
+import { indexSpans, type Span } from '../span';
+import { hasType, type Token } from '../token';
 import type { MentionKind, ReservedIndexes } from '../types';
-import { findPhrases, type PhraseMention } from './clinicalPhrases';
-import type { DateMention } from './dateMention';
-import { findDates } from './dates';
-import { findDescribedActions } from './describedActions';
-import { findDurations, type DurationMention } from './durations';
-import { type PersonMention } from './people';
-import { isConditionHead } from './phraseBounds';
-import { findTimes, type TimeMention } from './times';
-import { findProcedurePhrases, findUnknownProcedures } from './procedurePhrases';
-import { findPeople } from './findPeople';
+import { findDescribedActions } from './clinical/describedActions';
+import { findPhrases, type PhraseMention } from './clinical/findPhrases';
+import { isConditionHead } from './clinical/phraseWords';
+import { findProcedurePhrases, findUnknownProcedures } from './clinical/procedurePhrases';
+import { findPeople } from './people/findPeople';
+import type { PersonMention } from './people/personNames';
+import type { DateMention } from './timing/dateMention';
+import { findDates } from './timing/findDates';
+import { findDurations, type DurationMention } from './timing/findDurations';
+import { findTimes, type TimeMention } from './timing/findTimes';
 
 /** Everything in the text that has the form of a value, whatever it refers to. */
 export interface Mentions {

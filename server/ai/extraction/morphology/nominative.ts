@@ -1,5 +1,5 @@
 import type { Locale } from '@shared/profile';
-import { VOCABULARIES, listTerms } from '../lexicon/lexicon';
+import { listTerms, VOCABULARIES } from '../lexicon/lexicon';
 import { splitPhraseList, toKey } from '../lexicon/phraseList';
 import { isAdjective, toNominativeAdjective } from './adjectives';
 import { listNounForms, replaceEnding, type NounForm } from './declension';

@@ -1,5 +1,6 @@
-import { isProcedureHead } from '../mentions/phraseBounds';
-import { hasType, skipForward, type Token } from '../token';
+import { isProcedureHead } from '../mentions/clinical/phraseWords';
+import { skipForward } from '../span';
+import { hasType, type Token } from '../token';
 
 const SPOKEN_PUNCTUATION = [
   ['spokenComma', ','],

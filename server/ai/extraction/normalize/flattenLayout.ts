@@ -1,4 +1,4 @@
-import { COLUMN_GAP, applyRepairs, type Repair } from './repairs';
+import { applyRepairs, COLUMN_GAP, type Repair } from './repairs';
 
 const CHECKBOX = /(\[[ xX✓✔_]?\]|\([ xX]\)|[☐□☒☑⊠■])/;
 const CHECKED_BOX = /[xX✓✔☒☑⊠■]/;

@@ -1,5 +1,6 @@
 import type { Lexicon } from '../lexicon/lexicon';
-import { getEndColumn, hasType, mergeSpans, scanSpans, type Token } from '../token';
+import { mergeSpans, scanSpans } from '../span';
+import { getEndColumn, hasType, type Token } from '../token';
 
 const MIN_WORD_LENGTH = 6;
 /** No word starts like this, unless the vocabulary lists it. */

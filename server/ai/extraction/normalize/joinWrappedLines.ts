@@ -1,17 +1,8 @@
 import { isGivenName } from '@shared/redaction';
+import { isNameWord, isTitle } from '../mentions/people/personNames';
 import { isLabelKeyword, isLabelWord } from '../pairs/label';
-import {
-  hasType,
-  isLowerCase,
-  isNumericDate,
-  isUnknownWord,
-  MID_LINE,
-  skipBackward,
-  skipForward,
-  sliceSpan,
-  type Token,
-} from '../token';
-import { isNameWord, isTitle } from '../mentions/people';
+import { skipBackward, skipForward, sliceSpan } from '../span';
+import { hasType, isLowerCase, isNumericDate, isUnknownWord, MID_LINE, type Token } from '../token';
 
 /** The tokens around a line break. `before` ends with the last token of the upper line. */
 interface LineBreak {

@@ -1,7 +1,8 @@
 import { capitalizeText } from '@shared/text';
 import { createLabel, inferCategory, isLabelKeyword } from '../pairs/label';
 import { splitLines, type Line } from '../pairs/lines';
-import { MID_LINE, hasType, sliceSpan, type Span, type Token } from '../token';
+import { sliceSpan, type Span } from '../span';
+import { hasType, MID_LINE, type Token } from '../token';
 import { createColon } from './restoreColons';
 
 const MAX_CAPTION_LENGTH = 7;

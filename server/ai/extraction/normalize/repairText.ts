@@ -1,8 +1,8 @@
 import { alignBorderedTables } from './columns/alignBorderedTables';
+import { separateColumns } from './columns/separateColumns';
 import { flattenForms } from './flattenForms';
 import { flattenLayout } from './flattenLayout';
-import { COLUMN_GAP, applyRepairs, type Repair } from './repairs';
-import { separateColumns } from './columns/separateColumns';
+import { applyRepairs, COLUMN_GAP, type Repair } from './repairs';
 
 const ICD_CODE = /^[OI]\d\d(?:\.\d{1,2})?\.?$/;
 

@@ -2,7 +2,7 @@ import { parseMonthName } from '@shared/date';
 import type { Lexicon } from '../lexicon/lexicon';
 import { toKey } from '../lexicon/phraseList';
 import { isLabelKeyword } from '../pairs/label';
-import { MID_LINE, hasType, type Token } from '../token';
+import { hasType, MID_LINE, type Token } from '../token';
 
 const MAX_WORD_LENGTH = 30;
 const MIN_PART_LENGTH = 3;

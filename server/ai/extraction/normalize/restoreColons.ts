@@ -1,15 +1,7 @@
 import { capitalizeText } from '@shared/text';
 import { FIELD_TYPES, isLabelWord } from '../pairs/label';
-import {
-  hasType,
-  indexSpans,
-  isCapitalized,
-  isLowerCase,
-  MID_LINE,
-  scanSpans,
-  skipBackward,
-  type Token,
-} from '../token';
+import { indexSpans, scanSpans, skipBackward } from '../span';
+import { hasType, isCapitalized, isLowerCase, MID_LINE, type Token } from '../token';
 
 const MAX_LABEL_LENGTH = 4;
 const MAX_DICTATED_VALUE_LENGTH = 14;

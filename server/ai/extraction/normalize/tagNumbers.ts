@@ -1,5 +1,6 @@
 import type { Lexicon } from '../lexicon/lexicon';
-import { hasType, mergeSpans, scanSpans, skipForward, type Token } from '../token';
+import { mergeSpans, scanSpans, skipForward } from '../span';
+import { hasType, type Token } from '../token';
 
 const MAX_NUMBER_WORD_COUNT = 4;
 

@@ -1,13 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Lexicon } from '../lexicon/lexicon';
-import {
-  hasType,
-  isCapitalized,
-  isUnknownWord,
-  isUpperCase,
-  mergeSpans,
-  type Token,
-} from '../token';
+import { mergeSpans } from '../span';
+import { hasType, isCapitalized, isUnknownWord, isUpperCase, type Token } from '../token';
 import type { TermType } from '../vocabulary/types';
 
 const MIN_ABBREVIATION_LENGTH = 3;

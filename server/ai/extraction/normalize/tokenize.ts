@@ -14,7 +14,7 @@ const FULL_LINE_LENGTH = 60;
 const MIN_PAGE_WIDTH = 28;
 const MIN_FULL_LINE_SHARE = 0.78;
 
-export interface TokenizerOptions {
+interface TokenizerOptions {
   abbreviations: ReadonlySet<string>;
   /** Sentences start with a capital letter, so a period before lower case ends an abbreviation. */
   hasSentenceCase: boolean;

@@ -1,10 +1,10 @@
+import { skipBackward } from '../span';
 import {
   hasType,
   isCapitalized,
   isLowerCase,
   isTitleCase,
   isUnknownWord,
-  skipBackward,
   type Token,
 } from '../token';
 import {

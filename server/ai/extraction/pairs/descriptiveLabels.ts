@@ -1,10 +1,11 @@
-import { hasType, isCapitalized, isLowerCase, skipForward, type Token } from '../token';
+import { skipForward } from '../span';
+import { hasType, isCapitalized, isLowerCase, type Token } from '../token';
 import {
-  MAX_LABEL_LENGTH,
   createLabel,
   isClinicalCategory,
   isLabelKeyword,
   isLabelPart,
+  MAX_LABEL_LENGTH,
   type Label,
 } from './label';
 import { isClinicalWord, isNarrative, namesTerm } from './valueItems';

@@ -1,14 +1,5 @@
-import {
-  hasType,
-  indexSpans,
-  isCapitalized,
-  isLowerCase,
-  scanSpans,
-  skipBackward,
-  skipForward,
-  sliceSpan,
-  type Token,
-} from '../token';
+import { indexSpans, scanSpans, skipBackward, skipForward, sliceSpan } from '../span';
+import { hasType, isCapitalized, isLowerCase, type Token } from '../token';
 import { parseLabelBeforeColon } from './colonLabels';
 import { parseDescriptiveLabel } from './descriptiveLabels';
 import {

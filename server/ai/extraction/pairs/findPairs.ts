@@ -1,5 +1,6 @@
-import { isProcedureHead, isConditionHead } from '../mentions/phraseBounds';
-import { hasType, indexSpans, skipForward, sliceSpan, type Span, type Token } from '../token';
+import { isConditionHead, isProcedureHead } from '../mentions/clinical/phraseWords';
+import { indexSpans, skipForward, sliceSpan, type Span } from '../span';
+import { hasType, type Token } from '../token';
 import type { NormalizedText } from '../types';
 import { isClinicalCategory, isLabelKeyword, type Label, type LabelCategory } from './label';
 import { endsLabelBlock, readLabelBlock } from './labelBlocks';

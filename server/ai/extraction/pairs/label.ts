@@ -1,4 +1,5 @@
-import { hasType, skipForward, sliceSpan, type Span, type Token } from '../token';
+import { skipForward, sliceSpan, type Span } from '../span';
+import { hasType, type Token } from '../token';
 import { en } from '../vocabulary/en';
 import type { TermType } from '../vocabulary/types';
 

@@ -1,4 +1,5 @@
-import { splitSpan, type Span, type Token } from '../token';
+import { splitSpan, type Span } from '../span';
+import type { Token } from '../token';
 import type { Label } from './label';
 
 export interface Line extends Span {

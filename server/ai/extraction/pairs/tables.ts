@@ -1,4 +1,5 @@
-import { hasType, isLowerCase, isNumericDate, sliceSpan, type Span, type Token } from '../token';
+import { sliceSpan, type Span } from '../span';
+import { hasType, isLowerCase, isNumericDate, type Token } from '../token';
 import { alignSequences } from './alignSequences';
 import { findLabels } from './findLabels';
 import { inferCategory, type Label } from './label';

@@ -1,3 +1,4 @@
+import { splitSpan } from '../span';
 import {
   hasOpenParenthesis,
   hasType,
@@ -5,7 +6,6 @@ import {
   isUnknownWord,
   isUpperCase,
   joinTokens,
-  splitSpan,
   type Token,
 } from '../token';
 import type { LabelCategory } from './label';

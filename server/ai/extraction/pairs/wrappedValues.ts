@@ -1,4 +1,5 @@
 import { isAdjective } from '../morphology/adjectives';
+import { sliceSpan, type Span } from '../span';
 import {
   hasType,
   isCapitalized,
@@ -6,12 +7,11 @@ import {
   isNumericDate,
   isUnknownWord,
   isUpperCase,
-  sliceSpan,
-  type Span,
   type Token,
 } from '../token';
 import type { LabelCategory } from './label';
 import { startsWithLabel, type Line } from './lines';
+import { isAligned, type Cell } from './tables';
 import {
   isIcdCode,
   isIncomplete,
@@ -20,7 +20,6 @@ import {
   isProse,
   namesTerm,
 } from './valueItems';
-import { isAligned, type Cell } from './tables';
 
 const MAX_WRAPPED_LINE_COUNT = 12;
 const MAX_FRAGMENT_LENGTH = 8;

@@ -1,8 +1,8 @@
 import type { Lexicon } from '../../lexicon/lexicon';
 import { alignSequences } from '../../pairs/alignSequences';
-import { MAX_COLUMN_COUNT, isAligned, splitLabelledLines } from '../../pairs/tables';
-import { MID_LINE, hasType, isLowerCase, type Token } from '../../token';
-import { continuesLabel, scoreContinuation, isFieldValue, isDateOrTime } from './scoreContinuation';
+import { isAligned, MAX_COLUMN_COUNT, splitLabelledLines } from '../../pairs/tables';
+import { hasType, isLowerCase, MID_LINE, type Token } from '../../token';
+import { continuesLabel, isDateOrTime, isFieldValue, scoreContinuation } from './scoreContinuation';
 import { splitSegments, type Segment } from './segments';
 import { splitMergedColumns } from './splitMergedColumns';
 

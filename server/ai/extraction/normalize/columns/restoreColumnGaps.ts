@@ -1,14 +1,6 @@
 import { createLabel, isLabelKeyword } from '../../pairs/label';
-import {
-  hasType,
-  isCapitalized,
-  isLowerCase,
-  isUpperCase,
-  sliceSpan,
-  splitSpan,
-  type Span,
-  type Token,
-} from '../../token';
+import { sliceSpan, splitSpan, type Span } from '../../span';
+import { hasType, isCapitalized, isLowerCase, isUpperCase, type Token } from '../../token';
 
 const MAX_HEADER_LENGTH = 18;
 const MIN_LABELLED_SHARE = 0.66;

@@ -1,5 +1,5 @@
 import { isGivenName } from '@shared/redaction';
-import { isNameWord } from '../../mentions/people';
+import { isNameWord } from '../../mentions/people/personNames';
 import { isAdjective } from '../../morphology/adjectives';
 import { isLabelWord, MAX_LABEL_LENGTH } from '../../pairs/label';
 import { isClinicalWord, isIncomplete, isListMarker, namesTerm } from '../../pairs/valueItems';

@@ -1,16 +1,8 @@
 import { createLabel, isLabelWord, type Label, type LabelCategory } from '../../pairs/label';
-import { type Line } from '../../pairs/lines';
+import type { Line } from '../../pairs/lines';
 import { hasValueBelow, isHeaderRow, readHeaderRow } from '../../pairs/tables';
-import {
-  getEndColumn,
-  isCapitalized,
-  isLowerCase,
-  joinTokens,
-  sliceSpan,
-  splitSpan,
-  type Span,
-  type Token,
-} from '../../token';
+import { sliceSpan, splitSpan, type Span } from '../../span';
+import { getEndColumn, isCapitalized, isLowerCase, joinTokens, type Token } from '../../token';
 
 /** The part of a line that lies in one column: a label, a value, or both. */
 export interface Segment {

@@ -1,7 +1,7 @@
 import { splitWords } from '@shared/text';
 import { LEXICONS } from '../../lexicon/lexicon';
-import { CELL_GAP } from '../repairs';
 import { isLabelWord } from '../../pairs/label';
+import { CELL_GAP } from '../repairs';
 
 /** A line as its left and right cell. Either may be empty. */
 type Row = [left: string, right: string];

@@ -1,7 +1,7 @@
 import { FIELD_TYPES, isLabelKeyword, isLabelWord } from '../../pairs/label';
 import { isClinicalWord, isIncomplete, isNarrative } from '../../pairs/valueItems';
+import { groupLines } from '../../span';
 import {
-  groupLines,
   hasOpenParenthesis,
   hasType,
   isLowerCase,

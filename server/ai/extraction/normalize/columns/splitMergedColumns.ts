@@ -1,8 +1,9 @@
-import { isTitle } from '../../mentions/people';
+import { isTitle } from '../../mentions/people/personNames';
 import { isAdjective } from '../../morphology/adjectives';
 import { isClinicalCategory } from '../../pairs/label';
 import { isIncomplete, namesTerm } from '../../pairs/valueItems';
-import { hasType, isLowerCase, isTitleCase, skipBackward, type Token } from '../../token';
+import { skipBackward } from '../../span';
+import { hasType, isLowerCase, isTitleCase, type Token } from '../../token';
 import type { Segment } from './segments';
 
 const MAX_WORD_COUNT = 8;

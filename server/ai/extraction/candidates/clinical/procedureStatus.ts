@@ -1,0 +1,120 @@
+import { isConditionHead, isProcedureHead } from '../../mentions/clinical/phraseWords';
+import type { Mentions } from '../../mentions/findMentions';
+import type { SourceDocument } from '../../pairs/findPairs';
+import { isNarrative } from '../../pairs/valueItems';
+import { findSentence, skipBackward, skipForward, sliceSpan, type Span } from '../../span';
+import { hasType, includesType, isClauseSeparator, type Token } from '../../token';
+import type { MentionKind } from '../../types';
+import { findIntroducer, listPrecedingWords } from './phraseContext';
+
+const MAX_REASON_LENGTH = 10;
+
+/** A log entry needs no verb: "4.6. pro apendicitidu apendektomie". */
+function isLogEntry(words: Token[], firstMention: MentionKind | undefined): boolean {
+  const startsEntry =
+    firstMention === 'date' || firstMention === 'time' || hasType(words[0], 'reason');
+  return (
+    startsEntry && words.some(isConditionHead) && !includesType(words, 'narrative', 'admission')
+  );
+}
+
+/** Returns whether a reason separates `phrase` from its verb: "provedli pro kýlu plastiku". */
+function followsVerbAndReason(tokens: Token[], phrase: Span): boolean {
+  const start = skipBackward(
+    tokens,
+    phrase.start,
+    MAX_REASON_LENGTH,
+    (token) => !hasType(token, 'reason') && !isProcedureHead(token) && token.key !== '.',
+  );
+  const { start: sentenceStart } = findSentence(tokens, phrase);
+  return (
+    hasType(tokens[start - 1], 'reason') &&
+    tokens.slice(sentenceStart, start).some((word) => hasType(word, 'performed'))
+  );
+}
+
+/** "Fasciotomy. Surgeon Mr Cole" */
+function precedesOperator(tokens: Token[], { end }: Span): boolean {
+  const next = tokens[end + 1];
+  return isClauseSeparator(tokens[end]) && hasType(next, 'operator') && !next?.startsLine;
+}
+
+/** Returns whether the printed sentence around `phrase` says that the procedure took place. */
+export function isStatedAsPerformed(
+  document: SourceDocument,
+  mentions: Mentions,
+  phrase: Span,
+): boolean {
+  const { tokens } = document;
+  const sentence = findSentence(tokens, phrase);
+  const words = sliceSpan(tokens, sentence);
+  const following = tokens.slice(phrase.end, Math.min(sentence.end, phrase.end + 3));
+  return (
+    includesType(
+      listPrecedingWords(document, mentions, phrase),
+      'performed',
+      'operator',
+      'start',
+      'underAnaesthesia',
+    ) ||
+    includesType(following, 'performed', 'underAnaesthesia') ||
+    (hasType(words[0], 'today') && !isNarrative(words)) ||
+    (findIntroducer(tokens, phrase)?.key === 'had' && includesType(words, 'today', 'admission')) ||
+    followsVerbAndReason(tokens, phrase) ||
+    precedesOperator(tokens, phrase) ||
+    isLogEntry(words, mentions.reservedIndexes.get(sentence.start))
+  );
+}
+
+/** Returns whether the text gives the phrase at `span` as denied, planned or past. */
+export function isNonCurrent(document: SourceDocument, mentions: Mentions, span: Span): boolean {
+  const { tokens, labelsByIndex } = document;
+  const [verb, day] = tokens.slice(
+    skipForward(tokens, span.end, 1, ({ key }) => key === ','),
+    span.end + 3,
+  );
+  // "s/p hip arthroplasty, done yesterday"
+  if (hasType(verb, 'performed') && hasType(day, 'today', 'yesterday')) return false;
+  const introducer = findIntroducer(tokens, span);
+  if (hasType(introducer, 'negation', 'offset') && !hasType(introducer, 'at')) return true;
+  // A transcript may have no sentence boundaries.
+  const words =
+    document.kind === 'voice'
+      ? listPrecedingWords(document, mentions, span)
+      : tokens.slice(findSentence(tokens, span).start, span.start);
+  const label = labelsByIndex.get(span.start)?.label;
+  if (document.kind === 'scan' && (hasType(words[0], 'past') || hasType(label, 'planned', 'past')))
+    return true;
+  const cue = words.findLast(
+    (word, index) =>
+      // "Měl být včera Whipple" dates the plan.
+      (hasType(word, 'today', 'yesterday') && !hasType(words[index - 1], 'planned')) ||
+      hasType(
+        word,
+        'planned',
+        'past',
+        'performed',
+        'conversion',
+        'outcome',
+        'operator',
+        'assistant',
+      ),
+  );
+  // "v minulosti podstúpila"
+  if (hasType(cue, 'planned', 'past') || (cue && hasType(words[words.indexOf(cue) - 1], 'past')))
+    return true;
+  const nextIndex = skipForward(
+    tokens,
+    span.end,
+    2,
+    (token) =>
+      token.key === '(' ||
+      hasType(token, 'preposition', 'copula', 'firstPersonAuxiliary', 'pluralAuxiliary'),
+  );
+  if (tokens[nextIndex]?.startsLine) return false;
+  // "PEG 2/25"
+  const isYear =
+    /^(?:(?:19|20)\d\d|\d\d?\/(?:20)?[12]\d)$/.test(tokens[nextIndex]?.key ?? '') &&
+    (document.language !== 'en' || !tokens[nextIndex]?.key.includes('/'));
+  return isYear || hasType(tokens[nextIndex], 'otherOccasion');
+}

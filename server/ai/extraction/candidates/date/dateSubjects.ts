@@ -1,0 +1,129 @@
+import { hasCue } from '../../mentions/timingCues';
+import { isOnSameLine } from '../../span';
+import { hasType } from '../../token';
+import { createContext, isLinkToken } from '../timingContext';
+import {
+  datesAttendance,
+  datesOtherEvent,
+  datesSameDayEvent,
+  datesWorkup,
+  followsProcedureWord,
+  hasOtherProcedureLabel,
+  hasPerformedCaption,
+  hasProcedureLabel,
+  isAmendment,
+  isInProcedureSentence,
+  type DateEvidence,
+} from './dateEvidence';
+import { boundsPeriod, isPrintStamp, startsEntry } from './datePosition';
+
+/** What a printed date can date, and how strongly that indicates the day of the procedure. */
+export const SUBJECT_SCORES = {
+  amendment: 0.97,
+  procedureLabel: 0.96,
+  start: 0.92,
+  procedureSentence: 0.89,
+  performedLabel: 0.88,
+  procedureRow: 0.87,
+  dateLabel: 0.85,
+  procedureWord: 0.75,
+  unknownDateLabel: 0.74,
+  entry: 0.72,
+  header: 0.7,
+  sameDayEvent: 0.68,
+  end: 0.66,
+  attendance: 0.65,
+  signature: 0.62,
+  unknownCaption: 0.62,
+  request: 0.61,
+  letter: 0.4,
+  documentEvent: 0.4,
+  otherEntry: 0.4,
+  narrative: 0.4,
+  period: 0.3,
+  print: 0.3,
+  otherEvent: 0,
+};
+
+export type DateSubject = keyof typeof SUBJECT_SCORES;
+
+const FOOTER_LINE_COUNT = 4;
+
+function classifyOtherEvent(evidence: DateEvidence): DateSubject | undefined {
+  const { caption, context, event } = evidence;
+  if (hasCue(caption[0], 'request')) return 'request';
+  if (boundsPeriod(evidence) && !hasType(context, 'procedure', 'start', 'end')) return 'period';
+  if (hasCue(caption[0], 'transfer')) return 'letter';
+  if (datesOtherEvent(evidence)) return datesSameDayEvent(evidence) ? 'sameDayEvent' : 'otherEvent';
+  if (datesWorkup(evidence) || hasOtherProcedureLabel(evidence)) return 'otherEvent';
+  if (isPrintStamp(evidence) || hasType(event, 'printEvent')) return 'print';
+  const captionContext = createContext(caption);
+  if (hasType(captionContext, 'performed') && hasType(captionContext, 'signature'))
+    return 'signature';
+  // "Form completed"
+  const endsDocument = hasType(context, 'document') && hasType(context, 'end');
+  // The "DD" of "Day of operation (DD MM YY)" is no date of dictation.
+  const isDocumentEvent =
+    hasType(event, 'documentEvent') &&
+    !(caption.some(({ key }) => key === '(') && hasProcedureLabel(evidence));
+  return endsDocument || isDocumentEvent ? 'documentEvent' : undefined;
+}
+
+function classifyProcedureDate(evidence: DateEvidence): DateSubject | undefined {
+  const { tokens, date, context, procedure } = evidence;
+  const isBoundary =
+    hasType(context, 'procedure') ||
+    !(context.hasUnknownWord || hasType(context, 'procedureAction'));
+  if (isBoundary && hasType(context, 'start', 'end'))
+    return hasType(context, 'end') ? 'end' : 'start';
+  if (hasProcedureLabel(evidence)) return 'procedureLabel';
+  if (hasPerformedCaption(evidence)) return 'performedLabel';
+  if (isInProcedureSentence(evidence)) return 'procedureSentence';
+  if (tokens[date.start]?.startsCell && isOnSameLine(tokens, date, procedure))
+    return 'procedureRow';
+  if (followsProcedureWord(evidence)) return isAmendment(evidence) ? 'amendment' : 'procedureWord';
+  if (hasType(context, 'theatre')) return 'sameDayEvent';
+  if (hasType(context.label, 'attendance')) return 'dateLabel';
+  return datesAttendance(evidence) ? 'attendance' : undefined;
+}
+
+/** Classifies a date that names no event by its label and its position on the page. */
+function classifyDateline(evidence: DateEvidence): DateSubject {
+  const { tokens, mentions, date, context, procedure, isField } = evidence;
+  const followsDate =
+    mentions.reservedIndexes.get(date.start - 1) === 'date' && !tokens[date.start]?.startsLine;
+  if (!isField || (followsDate && !context.label)) return 'narrative';
+  const lineIndex = tokens[date.start]?.lineIndex ?? 0;
+  const isBelowProcedure = lineIndex > (tokens[procedure?.start ?? 0]?.lineIndex ?? 0) + 1;
+  const isInFooter =
+    isBelowProcedure && lineIndex > (tokens.at(-1)?.lineIndex ?? 0) - FOOTER_LINE_COUNT;
+  const hasPreposition = hasCue(tokens[date.start - 1], 'datePreposition');
+  if (hasPreposition && isInFooter) return 'signature';
+  const isHeading =
+    hasType(context, 'document') || context.words.some((word) => hasCue(word, 'noteHeading'));
+  // "Nález zo dňa" and "Day 7 after the injury (" hold a word for a date, but are no labels.
+  const isPhrase =
+    context.words.length > 1 && (hasPreposition || tokens[date.start - 1]?.key === '(');
+  if (hasType(context, 'date') && !isPhrase) {
+    // "Date of report"
+    if (hasType(context, 'document')) return 'signature';
+    return context.hasUnknownWord ? 'unknownDateLabel' : 'dateLabel';
+  }
+  const isTitle =
+    isHeading || hasType(context, 'institution', 'dischargeSummary', 'anaesthesiaRecord');
+  if (!isTitle && hasType(context, 'procedureName', 'condition', 'indication')) return 'narrative';
+  const hasUnknownCaption = !isTitle && (context.label || !context.words.every(isLinkToken));
+  if (hasUnknownCaption) return isBelowProcedure ? 'narrative' : 'unknownCaption';
+  if (isBelowProcedure) return isInFooter ? 'signature' : 'unknownCaption';
+  return isHeading || startsEntry(evidence) ? 'entry' : 'header';
+}
+
+/** A letter, unlike a note, may be dated days after the procedure. */
+export function classifyDate(evidence: DateEvidence, isLetter: boolean): DateSubject {
+  const subject = classifyOtherEvent(evidence) ?? classifyProcedureDate(evidence);
+  if (subject) return subject;
+  const dateline = classifyDateline(evidence);
+  const isProcedureField =
+    dateline === 'dateLabel' && evidence.date.start > (evidence.procedure?.start ?? Infinity);
+  return isLetter && dateline !== 'narrative' && !isProcedureField ? 'letter' : dateline;
+}

@@ -1,0 +1,214 @@
+import { isProcedureHead } from '../../mentions/clinical/phraseWords';
+import { hasCue } from '../../mentions/timingCues';
+import type { SourceDocument } from '../../pairs/findPairs';
+import { containsSpan, findSentence, skipBackward, sliceSpan, type Span } from '../../span';
+import { hasType, isDenial, isUnknownWord, type Token } from '../../token';
+import {
+  findClause,
+  getContext,
+  isDelimiter,
+  isLinkToken,
+  isOtherEvent,
+  namesOtherEvent,
+  namesOtherProcedure,
+  type Context,
+  type TimingScope,
+} from '../timingContext';
+
+/** What a duration measures, as far as the words around it show. */
+export type DurationSubject =
+  /** "Operating time" */
+  | 'procedure'
+  /** "Duration", "it took" */
+  | 'whole'
+  /** Only its position ties it to the procedure. */
+  | 'standalone'
+  | 'spokenMention'
+  | 'spokenStep'
+  | 'unknown'
+  | 'otherEvent';
+
+const MAX_LINE_LENGTH = 20;
+/** "á 2 hod." The vocabulary ignores the accent that tells it from the conjunction. */
+const FREQUENCY_MARKER = /^[áàq]$/;
+
+/** "after 30 minutes", "six hours of pain", "dvě hodiny ležel". */
+function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Span): boolean {
+  const previousIndex =
+    skipBackward(tokens, start, 2, (token) => hasType(token, 'article', 'stopWord')) - 1;
+  const previous = tokens[previousIndex];
+  // "The operation ended after 45 minutes"
+  const isOffset = hasType(previous, 'offset') && !hasType(tokens[previousIndex - 1], 'end');
+  if (isOffset || FREQUENCY_MARKER.test(previous?.text ?? '') || isDenial(previous)) return true;
+  const [next, second, third] = tokens.slice(end, end + 3);
+  if (!next || next.startsCell || second?.key === ':') return false;
+  if (kind === 'scan' && hasType(next, 'beforeHour', 'offset')) return true;
+  if (next.key === 'of') return !hasType(second, 'procedure', 'duration');
+  const hasOwnValue = [second, third].some(
+    (token) =>
+      (token?.kind === 'number' && !tokens[start]?.startsCell) ||
+      hasType(token, 'oneHour', 'duration', 'planned'),
+  );
+  return (
+    hasType(next, 'otherOccasion') ||
+    (hasType(next, 'otherEvent') && !hasOwnValue && !isUnknownWord(second))
+  );
+}
+
+/** "Turniket 250 mmHg, 52 min" times the tourniquet, but "local anaesthetic, 20 min" the procedure. */
+function continuesOtherEvent(tokens: Token[], start: number): boolean {
+  if (![',', '('].includes(tokens[start - 1]?.key ?? '')) return false;
+  const words = sliceSpan(tokens, findClause(tokens, start - 1));
+  return words.some(
+    (word, index) => hasType(word, 'otherEvent') && (index === 0 || !hasType(word, 'anaesthetist')),
+  );
+}
+
+/** "Before the procedure the transfer took 40 minutes" */
+function isOutsideProcedure(tokens: Token[], { start }: Span): boolean {
+  const [first, ...words] = tokens
+    .slice(findClause(tokens, start).start, start)
+    .filter((word) => !hasType(word, 'article'));
+  const lastProcedureIndex = words.findLastIndex((word) =>
+    hasType(word, 'procedure', 'procedureName'),
+  );
+  return hasType(first, 'offset') && lastProcedureIndex === 0 && hasType(words[0], 'procedure');
+}
+
+/** "Anaesthesia 7:50 - 10:10, total 140 min" */
+export function followsOtherEventOnLine(tokens: Token[], { start }: Span): boolean {
+  const lineStart = skipBackward(
+    tokens,
+    start,
+    MAX_LINE_LENGTH,
+    (token, index) => token.key !== '.' && !tokens[index + 1]?.startsLine,
+  );
+  return tokens.slice(lineStart, start).some((token) => hasType(token, 'otherEvent'));
+}
+
+/** Returns whether `duration` is a whole clause that starts a sentence, or is in the procedure's or operator's. */
+function isStandalone({ document, mentions, procedure }: TimingScope, duration: Span): boolean {
+  const { tokens } = document;
+  const sentence = findSentence(tokens, duration);
+  const next = tokens[duration.end];
+  if (next && !next.startsCell && !isDelimiter(next)) return false;
+  const maxCount = duration.start - sentence.start;
+  const start = skipBackward(
+    tokens,
+    duration.start,
+    maxCount,
+    (token) => hasType(token, 'stopWord') || token.key === '~',
+  );
+  const words = sliceSpan(tokens, sentence);
+  if (start === sentence.start) {
+    // The line above may be the label of another event.
+    const heading = tokens[skipBackward(tokens, start, 1, (token) => hasType(token, 'time')) - 1];
+    return (
+      ![heading, ...words].some((word) => hasType(word, 'otherEvent')) &&
+      !followsOtherEventOnLine(tokens, duration)
+    );
+  }
+  const isAboutProcedure =
+    (procedure !== undefined && containsSpan(sentence, procedure)) ||
+    ['person', 'time'].includes(mentions.reservedIndexes.get(start - 2) ?? '') ||
+    words.some((word) => hasType(word, 'operator'));
+  return isAboutProcedure && isDelimiter(tokens[start - 1]);
+}
+
+/** "Za pol hodiny sme boli hotoví", "it was over in a quarter of an hour". */
+function isTimeToFinish(tokens: Token[], { start, end }: Span): boolean {
+  const cueEnd = skipBackward(
+    tokens,
+    start,
+    2,
+    (token) => hasType(token, 'article') || hasCue(token, 'approximation'),
+  );
+  return (
+    hasCue(tokens[cueEnd - 1], 'withinDuration') &&
+    sliceSpan(tokens, { start: cueEnd - 4, end: end + 3 }).some((word) =>
+      hasCue(word, 'completion'),
+    )
+  );
+}
+
+/** Classifies a duration by the words of its label, or by those that directly precede it. */
+export function classifyDurationLabel(
+  context: Context,
+  kind: SourceDocument['kind'],
+): DurationSubject {
+  const timesTheatre =
+    kind === 'scan' && hasType(context, 'theatre', 'attendance') && !hasType(context, 'procedure');
+  if (namesOtherEvent(context) || timesTheatre) return 'otherEvent';
+  const isDuration = hasType(context, 'duration');
+  if (hasType(context, 'duration', 'time') && hasType(context, 'procedure', 'method'))
+    return 'procedure';
+  if (kind === 'voice') {
+    // "I closed the skin, which took ten minutes"
+    if (hasType(context, 'end')) return 'spokenStep';
+    return hasType(context, 'duration', 'time', 'procedure', 'method') ? 'whole' : 'spokenMention';
+  }
+  const cue = context.words.findLast((word) => !isLinkToken(word)) ?? context.label;
+  // "operovali sme dve hodiny", "the operation ended after 45 minutes"
+  const isOperating = hasType(context, 'operator') && hasType(cue, 'actionVerb', 'pluralAuxiliary');
+  if (isOperating || (hasType(context, 'procedure') && hasType(cue, 'offset'))) return 'whole';
+  // "Resection time" is the time of one step.
+  if (context.hasUnknownWord || hasType(context, 'condition', 'procedureName', 'document'))
+    return 'unknown';
+  const isTimingLabel =
+    hasType(context.label, 'procedure', 'time', 'date') &&
+    !hasType(context, 'narrative', 'stopWord');
+  const followsProcedure =
+    (hasType(cue, 'procedure') || isTimingLabel) && !hasType(context, 'offset');
+  return isDuration || followsProcedure ? 'whole' : 'unknown';
+}
+
+/** Classifies a printed duration by its whole clause and by the word after it. */
+function classifyProse(
+  tokens: Token[],
+  duration: Span,
+  context: Context,
+  procedure: Span | undefined,
+): DurationSubject | undefined {
+  const clause = findClause(tokens, duration.start);
+  const words = sliceSpan(tokens, clause);
+  // "the release itself took", "Celý výkon od vpichu po fixaci zabral"
+  const ownHeads = (procedure ? sliceSpan(tokens, procedure) : []).filter(isProcedureHead);
+  const namesProcedure = words.some(
+    (word, index) =>
+      ownHeads.some(({ key }) => key.split(' ').includes(word.key)) ||
+      (index < 3 && hasType(word, 'procedure')),
+  );
+  if (
+    hasType(context, 'duration') &&
+    namesProcedure &&
+    !namesOtherProcedure(tokens, clause, procedure)
+  )
+    return 'whole';
+  // "a 45-minute procedure", "Osmdesátiminutový výkon"
+  const isAttribute =
+    duration.end === duration.start + 1 || tokens[duration.start + 1]?.key === '-';
+  if (isAttribute && hasType(tokens[duration.end], 'procedure', 'procedureName')) return 'whole';
+  // "Od vpichu po uzáver tepny 68 min"
+  const spansSteps =
+    hasType(words[0], 'from') &&
+    words.some((word) => hasType(word, 'start') || hasCue(word, 'insertion')) &&
+    !words.some(isOtherEvent);
+  return spansSteps || isTimeToFinish(tokens, duration) ? 'standalone' : undefined;
+}
+
+export function classifyDuration(scope: TimingScope, duration: Span): DurationSubject {
+  const { document, mentions, procedure } = scope;
+  const { tokens, kind } = document;
+  if (adjoinsOtherEvent(document, duration) || isOutsideProcedure(tokens, duration))
+    return 'otherEvent';
+  if (kind === 'scan' && continuesOtherEvent(tokens, duration.start)) return 'otherEvent';
+  const context = getContext(document, mentions, duration);
+  const subject = classifyDurationLabel(context, kind);
+  if (['otherEvent', 'procedure', 'whole'].includes(subject)) return subject;
+  // "110 minutes in total"
+  const [next, second] = tokens.slice(duration.end, duration.end + 2);
+  if (hasType(next, 'duration') && !next?.startsBlock && second?.kind !== 'number') return 'whole';
+  if (subject !== 'unknown') return subject;
+  const fallback = isStandalone(scope, duration) ? 'standalone' : 'unknown';
+  return classifyProse(tokens, duration, context, procedure) ?? fallback;
+}

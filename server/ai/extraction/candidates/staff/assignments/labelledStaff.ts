@@ -1,0 +1,174 @@
+import { PLACEHOLDERS } from '@shared/redaction';
+import { isProcedureHead } from '../../../mentions/clinical/phraseWords';
+import {
+  isAcronym,
+  isNameWord,
+  isTitle,
+  type PersonMention,
+} from '../../../mentions/people/personNames';
+import { getValueTokens, type Pair, type SourceDocument } from '../../../pairs/findPairs';
+import { isListMarker } from '../../../pairs/valueItems';
+import { skipBackward, skipForward, sliceSpan } from '../../../span';
+import { hasType, isCapitalized, isUpperCase, joinTokens, type Token } from '../../../token';
+import { getDuty, getRank, type Assignment, type Duty } from '../duty';
+import { findAnnotatedStaff } from './annotatedStaff';
+import {
+  createAssignment,
+  getOwnDuty,
+  hasTitle,
+  isSeparator,
+  splitEntries,
+  type StaffEntry,
+} from './staffLists';
+
+const MAX_NAME_CELL_LENGTH = 6;
+const MAX_BARE_NAME_LENGTH = 3;
+
+/** An anatomical stem may match a surname: "žil*" and "Žilinčík". */
+function isBareName(token: Token): boolean {
+  return isCapitalized(token) && token.types.every((type) => type === 'modifier');
+}
+
+/** "Op." abbreviates the operator as well as the operation. */
+function isAbbreviatedOperator({ tokens, labelsByIndex }: SourceDocument, pair: Pair): boolean {
+  const start = pair.valueSpans[0]?.start ?? pair.label.end;
+  const nameEnd = skipForward(tokens, start, MAX_BARE_NAME_LENGTH, isBareName);
+  const next = tokens[skipForward(tokens, nameEnd, 1, isSeparator)];
+  // Of two consecutive lines with the label "Op.", the first holds the procedure.
+  const isRepeated = labelsByIndex.get(pair.label.start - 1)?.label.category === 'procedure';
+  const precedesStaff =
+    nameEnd > start &&
+    next?.separator !== '-' &&
+    hasType(next, 'assistant', 'otherStaff') &&
+    (!next?.startsLine || isRepeated);
+  const isInStaffList =
+    nameEnd === start + 1 && tokens[nameEnd]?.key === '/' && !isUpperCase(tokens[start]);
+  const nextLabel = labelsByIndex.get(pair.label.end)?.label;
+  const isStaffColumn =
+    nameEnd > start && nameEnd >= (pair.valueSpans[0]?.end ?? 0) && hasType(nextLabel, 'assistant');
+  return (
+    hasType(pair.label, 'procedure') &&
+    (isTitle(tokens[start]) || precedesStaff || isInStaffList || isStaffColumn)
+  );
+}
+
+/** Returns the duty of a one-letter label, unless its value is a text, as in a SOAP note. */
+function getInitialDuty({ tokens, language }: SourceDocument, pair: Pair): Duty | undefined {
+  const initial = joinTokens(sliceSpan(tokens, pair.label));
+  const words = getValueTokens(tokens, pair).filter((token) => token.kind !== 'punctuation');
+  if (!isTitle(words[0]) && (language === 'en' || !words.every(isBareName))) return undefined;
+  if (initial === (language === 'en' ? 'S:' : 'O:')) return 'operator';
+  return initial === 'A:' ? 'assistant' : undefined;
+}
+
+function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
+  const { label } = pair;
+  if (label.category === 'procedure') {
+    return isAbbreviatedOperator(document, pair) ? (getDuty(label) ?? 'operator') : undefined;
+  }
+
+  if (label.category !== 'staff') return getInitialDuty(document, pair);
+  // "Operatér / asistent: A / B"
+  const isCombined =
+    hasType(label, 'operator', 'procedure', 'performed') &&
+    hasType(label, 'assistant') &&
+    sliceSpan(document.tokens, label).some(isSeparator);
+  const duty = isCombined ? 'operator' : getDuty(label);
+  if (!duty && hasType(document.tokens[label.start], 'agentMarker')) return 'doctor';
+  // "I operated on" introduces the patient.
+  if (document.tokens[label.end - 1]?.key === 'on') return undefined;
+  if (duty !== 'operator') return duty;
+  // "Sedaci vedla"
+  if (hasType(label, 'otherEvent')) return 'anaesthetist';
+  if (hasType(label, 'examiner') && !hasType(label, 'procedure')) return 'examiner';
+  if (hasType(label, 'past')) return undefined;
+  // A "consultant surgeon" ranks below a "resident surgeon", and both below any other surgeon.
+  if (hasType(label, 'seniorDoctor', 'planned')) return 'doctor';
+  return hasType(label, 'degree') && !hasType(label, 'primaryRole') ? 'performed' : duty;
+}
+
+/** In a table of names and duties, the duty ends the row and the name precedes it. */
+function getStaffTokens({ tokens, labelsByIndex }: SourceDocument, pair: Pair): Token[] {
+  const { start, end } = pair.label;
+  const rowStart = skipBackward(
+    tokens,
+    start,
+    MAX_NAME_CELL_LENGTH,
+    (_, index) => !tokens[index + 1]?.startsLine,
+  );
+  const row = tokens.slice(rowStart, start);
+  const followsName =
+    tokens[end]?.startsLine !== false &&
+    tokens[end - 1]?.key !== ':' &&
+    row[0]?.startsLine === true &&
+    labelsByIndex.get(rowStart)?.label.start !== rowStart &&
+    row.every(
+      (token) =>
+        isTitle(token) || isNameWord(token) || hasType(token, 'degree') || token.key === ',',
+    );
+  if (followsName) return row;
+  // A redacted staff code or the rank of "Surgeon 1" can precede the name.
+  const value = getValueTokens(tokens, pair);
+  return value[0]?.text === PLACEHOLDERS.id ||
+    (/^(?:1|\d{3,6})$/.test(value[0]?.text ?? '') && value[1]?.kind === 'word')
+    ? value.slice(1)
+    : value;
+}
+
+function isAcronymEntry({ name }: StaffEntry): boolean {
+  return name.length === 1 && name.every(isAcronym);
+}
+
+function readPair(document: SourceDocument, pair: Pair): Assignment[] {
+  const { tokens, language } = document;
+  const { label } = pair;
+  const labelDuty = getLabelDuty(document, pair);
+  const value = getStaffTokens(document, pair);
+  const isNumbered = isListMarker(value, 0) && value[0]?.key === '1';
+  if (!labelDuty || (value[0]?.kind === 'number' && !isNumbered)) return [];
+  const end = skipForward(
+    value,
+    0,
+    value.length,
+    (token, index) => token.kind !== 'placeholder' && (token.key !== '.' || index <= 1),
+  );
+  // "Anaesthesia: General", "Operating microscope: Zeiss" and "Provedeno: ERCP" name nobody.
+  const needsTitle =
+    label.hasUnknownWord ||
+    hasType(label, 'institution') ||
+    value.some(
+      (token) => hasType(token, 'institution') || (!label.isDelimited && hasType(token, 'reason')),
+    ) ||
+    (label.start === 0 && !label.isDelimited) ||
+    hasType(label, 'otherEvent') ||
+    (labelDuty === 'performed' &&
+      (language === 'en' ? !hasType(label, 'agentMarker') : value.some(isProcedureHead)));
+  const entries = splitEntries(value.slice(0, end), language === 'en').filter(
+    (entry) =>
+      (hasTitle(entry) ||
+        !(needsTitle || (isAcronymEntry(entry) && !isUpperCase(tokens[label.start])))) &&
+      !entry.ownRemarks.some(({ key }) => key === 'rn' && labelDuty !== 'performed'),
+  );
+  const rank = sliceSpan(tokens, label).map(getRank).find(Boolean);
+  const unassigned = entries.filter((entry) => !getOwnDuty(entry));
+  // Of several surgeons, the primary or else the first operates and the others assist.
+  const primaryEntry =
+    (rank ?? 1) === 1
+      ? (entries.find((entry) => getOwnDuty(entry) === 'operator') ??
+        unassigned.find(({ remarks }) => remarks.some((token) => hasType(token, 'primaryRole'))) ??
+        unassigned[0])
+      : undefined;
+  return entries.map((entry) => {
+    const assists = (labelDuty === 'operator' || labelDuty === 'team') && entry !== primaryEntry;
+    const duty = getOwnDuty(entry) ?? (assists ? 'assistant' : labelDuty);
+    return createAssignment(label, entry, duty, labelDuty === 'assistant' ? rank : undefined);
+  });
+}
+
+/** Returns the staff that a printed document lists under labels, or with duties beside or below them. */
+export function findLabelledStaff(document: SourceDocument, people: PersonMention[]): Assignment[] {
+  return [
+    ...document.pairs.flatMap((pair) => readPair(document, pair)),
+    ...findAnnotatedStaff(document, people),
+  ];
+}

@@ -1,0 +1,168 @@
+import type { Mentions } from '../../../mentions/findMentions';
+import { createPerson, isTitle, type PersonMention } from '../../../mentions/people/personNames';
+import type { SourceDocument } from '../../../pairs/findPairs';
+import { indexSpans, skipBackward, skipForward } from '../../../span';
+import { hasType, isCapitalized, isUnknownWord, type Token } from '../../../token';
+import { isCorrection } from '../../spokenCorrections';
+import { getDuty, getRank, type Assignment } from '../duty';
+import { isDutyWord, isLink } from './dutyCues';
+import { findSubject, type SearchState, type Subject } from './dutySubjects';
+
+const MAX_COMPLEMENT_DISTANCE = 5;
+const MAX_RETRACTION_LENGTH = 8;
+const MAX_OBJECT_DISTANCE = 14;
+
+function findComplementIndex(tokens: Token[], cueIndex: number): number {
+  return skipForward(
+    tokens,
+    cueIndex + 1,
+    MAX_COMPLEMENT_DISTANCE,
+    (token) => isLink(token) || hasType(token, 'firstPersonAuxiliary'),
+  );
+}
+
+/** The verb in "robil som prvú asistenciu" states no duty of its own, nor does "operating time". */
+function statesDuty({ tokens, labelsByIndex }: SourceDocument, index: number): boolean {
+  const label = labelsByIndex.get(index)?.label;
+  // The value of "Team" or "Provedeno" can be running text.
+  const isListed =
+    label?.category === 'staff' &&
+    (index < label.end || !['team', 'performed'].includes(getDuty(label) ?? ''));
+  if (!isDutyWord(tokens[index]) || isListed) return false;
+  const complement = tokens[findComplementIndex(tokens, index)];
+  const isLightVerb = getDuty(tokens[index]) === 'performed' && hasType(complement, 'dutyNoun');
+  return !isLightVerb && !hasType(tokens[index + 1], 'time');
+}
+
+/** "Narkózu viedol dr. Kos", but "pôrod viedla dr. Malá". */
+function leadsAnaesthesia(tokens: Token[], index: number): boolean {
+  if (!/^v(?:edl|iedo?l)a?$/.test(tokens[index]?.key ?? '')) return false;
+  // A remark or a relative pronoun can separate the verb from its object.
+  const followsAside = /^(?:\)|kterou|ktoru)$/.test(tokens[index - 1]?.key ?? '');
+  const start = skipBackward(
+    tokens,
+    index,
+    MAX_OBJECT_DISTANCE,
+    ({ key }) => key !== '.' && (key !== ',' || followsAside),
+  );
+  return tokens.slice(start, index).some(({ key }) => /anest|narkoz|sedac|ventila|^ca$/.test(key));
+}
+
+/** "Op." abbreviates the operator, not the operation, in "op. Vlk, as. Malá". */
+function isAbbreviatedOperator({ tokens }: SourceDocument, index: number): boolean {
+  const next = tokens[skipForward(tokens, index + 2, 1, ({ key }) => [',', '/'].includes(key))];
+  const isSurname = isUnknownWord(tokens[index + 1]) && isCapitalized(tokens[index + 1]);
+  return (
+    tokens[index]?.key === 'op' && isSurname && hasType(next, 'assistant') && !next?.startsLine
+  );
+}
+
+/** "first assistant", "asistoval som ako prvý". */
+function findRank(tokens: Token[], cueIndex: number): number | undefined {
+  const nearby = tokens.slice(Math.max(0, cueIndex - 1), findComplementIndex(tokens, cueIndex));
+  return getRank(nearby.find((token) => token.isOrdinal));
+}
+
+/** Returns the index after "operoval som to ja" or "operatér ja". */
+function skipOwnPronouns(tokens: Token[], cueIndex: number, subject: Subject | undefined): number {
+  const next = tokens[cueIndex + 1];
+  if (subject === 'speaker' && hasType(next, 'firstPerson') && next?.key !== 'i')
+    return cueIndex + 2;
+  if (!hasType(next, 'firstPersonAuxiliary')) return cueIndex + 1;
+  return skipForward(
+    tokens,
+    cueIndex + 2,
+    2,
+    (token, index) =>
+      token.key === 'to' ||
+      (hasType(token, 'firstPerson') && !hasType(tokens[index + 1], 'firstPersonAuxiliary')),
+  );
+}
+
+/** Follows "Dr Dawson, no, not Dawson, Dr Rahman" to the name that the speaker means. */
+function resolveCorrectedName(
+  { document, peopleByIndex, mentions }: SearchState,
+  person: PersonMention,
+): PersonMention {
+  const { tokens } = document;
+  const surname = tokens[person.end - 1]?.key;
+  const index = skipForward(
+    tokens,
+    person.end,
+    10,
+    (token) =>
+      token.key === surname || !(isTitle(token) || isUnknownWord(token) || isDutyWord(token)),
+  );
+  const isBareName =
+    isUnknownWord(tokens[index]) &&
+    isCapitalized(tokens[index]) &&
+    !mentions.reservedIndexes.has(index);
+  const next = isBareName
+    ? createPerson(document, { start: index, end: index + 1 })
+    : peopleByIndex.get(index);
+  return next && isCorrection(document, person, next) ? next : person;
+}
+
+/** "Operoval jsem, teda ne, operoval doktor Vaculík" retracts the first statement. */
+function isRetracted(
+  document: SourceDocument,
+  assignment: Assignment,
+  next: Assignment | undefined,
+): boolean {
+  return (
+    next?.duty === assignment.duty &&
+    (next.name === undefined) !== (assignment.name === undefined) &&
+    next.start - assignment.end <= MAX_RETRACTION_LENGTH &&
+    isCorrection(document, assignment, next)
+  );
+}
+
+function describeSubject(
+  subject: Subject | undefined,
+): Pick<Assignment, 'name' | 'words' | 'speaker'> {
+  if (typeof subject === 'object') return { name: subject.name, words: subject.words };
+  if (subject === 'unnamed') return {};
+  return { speaker: subject ? 'stated' : 'implied' };
+}
+
+/** Returns who each duty word in running text refers to: "operoval primár Vlk", "I assisted". */
+export function findStatedDuties(document: SourceDocument, mentions: Mentions): Assignment[] {
+  const { tokens } = document;
+  const state: SearchState = {
+    document,
+    mentions,
+    peopleByIndex: indexSpans(mentions.people),
+    consumedEnd: 0,
+  };
+  const assignments = tokens.flatMap((token, start): Assignment[] => {
+    if (isAbbreviatedOperator(document, start))
+      return [
+        {
+          ...createPerson(document, { start: start + 1, end: start + 2 }),
+          duty: 'operator',
+          source: 'sentence',
+        },
+      ];
+    const duty = leadsAnaesthesia(tokens, start) ? 'anaesthetist' : getDuty(token);
+    if (!duty || start < state.consumedEnd || !statesDuty(document, start)) return [];
+    const found = findSubject(state, start);
+    const subject = typeof found === 'object' ? resolveCorrectedName(state, found) : found;
+    state.consumedEnd = Math.max(
+      skipOwnPronouns(tokens, start, subject),
+      typeof subject === 'object' ? subject.end : 0,
+    );
+    return [
+      {
+        start,
+        end: start + 1,
+        duty,
+        rank: findRank(tokens, start),
+        source: 'sentence',
+        ...describeSubject(subject),
+      },
+    ];
+  });
+  return assignments.filter(
+    (assignment, index) => !isRetracted(document, assignment, assignments[index + 1]),
+  );
+}

@@ -1,0 +1,53 @@
+import { isTitle, type PersonMention } from '../../mentions/people/personNames';
+import type { SourceDocument } from '../../pairs/findPairs';
+import { sliceSpan, type Span } from '../../span';
+import { hasType, isUpperCase } from '../../token';
+
+const MAX_INITIALS_LENGTH = 4;
+
+/** Maps the initials that a legend defines, as in "EM = Dr E. Moss" or "Dr E. Moss (EM)", to people. */
+function readLegend(
+  { tokens }: SourceDocument,
+  people: PersonMention[],
+): Map<string, PersonMention> {
+  const legend = new Map<string, PersonMention>();
+  for (const person of people) {
+    const { start, end } = person;
+    const isDefinition = ['=', '-'].includes(tokens[start - 1]?.key ?? '');
+    const isRemark = tokens[end]?.key === '(' && tokens[end + 2]?.key === ')';
+    if (!isDefinition && !isRemark) continue;
+    const initials = tokens[isDefinition ? start - 2 : end + 1];
+    const abbreviatesName = person.words.some(
+      (word) => !isTitle(word) && word.key[0] === initials?.key[0],
+    );
+    if (
+      initials &&
+      abbreviatesName &&
+      isUpperCase(initials) &&
+      initials.key.length <= MAX_INITIALS_LENGTH
+    )
+      legend.set(initials.text, person);
+  }
+  return legend;
+}
+
+/** Returns the person whose initials follow an operator label, or else mark the log line of `procedure`. */
+export function findOperatorByInitials(
+  document: SourceDocument,
+  people: PersonMention[],
+  procedure: Span | undefined,
+): PersonMention | undefined {
+  const { tokens, lines, pairs } = document;
+  const legend = readLegend(document, people);
+  const lineIndex = lines.findIndex(({ end }) => end > (procedure?.start ?? tokens.length));
+  const spans = [
+    ...pairs.flatMap(({ label, valueSpans }) =>
+      label.category === 'staff' && hasType(label, 'operator', 'performed') ? valueSpans : [],
+    ),
+    ...lines.slice(lineIndex, lineIndex + 1),
+  ];
+  return spans
+    .flatMap((span) => sliceSpan(tokens, span))
+    .map(({ text }) => legend.get(text))
+    .find(Boolean);
+}

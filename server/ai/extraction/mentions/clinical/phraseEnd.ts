@@ -1,0 +1,172 @@
+import { isEnglishAdjective, isMedicalAdjective, isPossessive } from '../../morphology/adjectives';
+import { isObliqueNoun } from '../../morphology/nominative';
+import { skipBackward, skipForward } from '../../span';
+import { hasType, isLowerCase, isUnknownWord, isUpperCase, type Token } from '../../token';
+import { findPhraseStart } from './phraseStart';
+import { isConditionHead, isDescriptor, isProcedureHead, type PhraseContext } from './phraseWords';
+
+const MAX_PHRASE_LENGTH = 24;
+const MAX_MODIFIER_COUNT = 4;
+
+function isLink(token: Token | undefined): boolean {
+  return hasType(token, 'preposition', 'conjunction', 'article') || token?.key === '+';
+}
+
+/** Returns whether the head at `index` belongs to the phrase of the head at `headIndex`. */
+function isComplement(
+  { tokens, language, kind }: PhraseContext,
+  headIndex: number,
+  index: number,
+  link: Token | undefined,
+): boolean {
+  const [head, token] = [tokens[headIndex], tokens[index]];
+  if (!head || !token) return false;
+  if (!isProcedureHead(head)) return isConditionHead(token) || hasType(head, 'complication');
+  // "s intubáciou repozíciu": an accusative after an instrumental is the object of the verb.
+  const isObject = head.key.endsWith('ou') && /[^o]u\b/.test(token.key);
+  if (isProcedureHead(token)) return link !== undefined || !isObject;
+  if (link) return !hasType(link, 'conjunction');
+  // "Excision BCC nasal tip"
+  if (language === 'en') return kind === 'scan' && hasType(head, 'compoundHead');
+  // Czech nouns in "-e" and "-í" have one form for the nominative and the genitive.
+  const mayBeGenitive =
+    language === 'cs' &&
+    /[ei]$/.test(token.key) &&
+    index === headIndex + 1 &&
+    !/tomi|skopi| /.test(head.key);
+  return (
+    mayBeGenitive || isObliqueNoun(token.text, language) || /(?:ov|ů|ho \S+)$/.test(token.text)
+  );
+}
+
+/** A Slovak or Czech complement is in the genitive, so a nominative or a verb ends the phrase. */
+function startsNextClause({ tokens, language, kind }: PhraseContext, index: number): boolean {
+  const [token, next] = [tokens[index], tokens[index + 1]];
+  if (language === 'en' || !token || !isLowerCase(token)) return false;
+  // "šesť krúžkov", but not the genitive "šiestich zubov".
+  if (token.kind === 'number')
+    return !token.isOrdinal && isUnknownWord(next) && !/(?:ch|ou|i|ho|ej|ne|yr)$/.test(token.key);
+  if (!isUnknownWord(token)) return false;
+  const isVerb = /\p{L}{2}(?:[ai]l[io]?|ila)$/u.test(token.text);
+  const isNominativeAdjective =
+    /[áý]$/.test(token.text) && isUnknownWord(next) && !next?.startsBlock;
+  // A genitive plural may end in a consonant too: "žlčových ciest".
+  const isUninflected =
+    kind === 'voice' && /.{3}[bdgkprt]$/.test(token.text) && !tokens[index - 1]?.key.endsWith('ch');
+  const isSerialNumber = /^[cč]\.$/.test(token.text) && next?.kind === 'number';
+  // "krvácanie zastavené tlakom"
+  const isPredicate =
+    /.{4}[čdřšvz]en[aáéoyý]?$/.test(token.text) && !hasType(next, 'modifier', 'condition');
+  return isSerialNumber || isPredicate || isVerb || isNominativeAdjective || isUninflected;
+}
+
+/** "varixy pri insuficiencii", "laparoscopy converted to laparotomy" */
+function introducesRelatedHead(context: PhraseContext, headIndex: number, index: number): boolean {
+  const { tokens, kind } = context;
+  const isConversion = kind === 'scan' && hasType(tokens[index], 'conversion');
+  if (isProcedureHead(tokens[headIndex])) return isConversion && isLink(tokens[index + 1]);
+  if (!hasType(tokens[index], 'cause')) return false;
+  const causeIndex = skipForward(
+    tokens,
+    index + 1,
+    MAX_MODIFIER_COUNT,
+    (token, wordIndex) => !isConditionHead(token) && isDescriptor(context, wordIndex),
+  );
+  return isConditionHead(tokens[causeIndex]);
+}
+
+/** English is head-final, except for the site in a terse note: "BCC nasal tip", "kyphoplasty L1". */
+function startsSite({ tokens, kind }: PhraseContext, index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  const isCode = isUpperCase(token) && /\d/.test(token?.key ?? '');
+  const isTerse = isUpperCase(previous) || (kind === 'scan' && !token?.startsLine);
+  // "bleeding duodenal ulcer"
+  const followsParticiple =
+    previous?.key.endsWith('ing') === true && isEnglishAdjective(token?.key ?? '');
+  return (
+    followsParticiple ||
+    hasType(token, 'laterality') ||
+    (isTerse && (isCode || hasType(token, 'modifier')))
+  );
+}
+
+/** Returns whether a side and a body part follow `index` in English, and end their clause. */
+function precedesSite(context: PhraseContext, index: number): boolean {
+  const { tokens, kind, language } = context;
+  if (kind !== 'scan' || language !== 'en' || !hasType(tokens[index + 1], 'laterality'))
+    return false;
+  const end = skipForward(
+    tokens,
+    index + 1,
+    MAX_MODIFIER_COUNT,
+    (token, wordIndex) => !token.startsBlock && isDescriptor(context, wordIndex),
+  );
+  return tokens[end]?.kind !== 'word' || tokens[end].startsBlock;
+}
+
+/** "zubu 22 s cystektomií", "uzlin 7 a 4R" */
+function isSiteNumber({ tokens, kind }: PhraseContext, index: number): boolean {
+  return (
+    kind === 'scan' &&
+    /^\d\d?$/.test(tokens[index]?.text ?? '') &&
+    hasType(tokens[index + 1], 'companion', 'conjunction')
+  );
+}
+
+/** Returns whether another field starts at `index`, with no separator but its capital letter. */
+function startsOtherField({ tokens, reservedIndexes }: PhraseContext, index: number): boolean {
+  const [previous, token] = [tokens[index - 1], tokens[index]];
+  if (hasType(token, 'start', 'end') && reservedIndexes.get(index + 1) === 'time') return true;
+  if (!token || !/^\p{Lu}\p{Ll}+$/u.test(token.text) || isPossessive(token.text)) return false;
+  const isCommonWord =
+    isMedicalAdjective(token.key) ||
+    hasType(token, 'preposition', 'genericTerm', 'symptom', 'complication', 'step');
+  return isCommonWord && isLowerCase(previous);
+}
+
+/** Returns the end of the noun phrase whose head is at `headIndex`. */
+export function findPhraseEnd(context: PhraseContext, headIndex: number): number {
+  const { tokens, language, reservedIndexes } = context;
+  let end = headIndex + 1;
+  let lastHeadEnd = end;
+  for (let index = end; index < headIndex + MAX_PHRASE_LENGTH; index++) {
+    const token = tokens[index];
+    if (!token || token.startsBlock || reservedIndexes.has(index)) break;
+    if (startsOtherField(context, index)) break;
+    // "osteoarthritis, left knee"
+    if (token.key === ',' && index === end && precedesSite(context, index)) continue;
+    const isCompound = language === 'en' && tokens[index + 1]?.separator === '-';
+    if ((isProcedureHead(token) && !isCompound) || isConditionHead(token)) {
+      // The head of "stone extraction" is its second word.
+      if (
+        language === 'en' &&
+        hasType(tokens[index + 1], 'procedureAction') &&
+        isConditionHead(token) &&
+        isProcedureHead(tokens[headIndex])
+      )
+        continue;
+      const start = findPhraseStart(context, index, lastHeadEnd);
+      const link = tokens[skipBackward(tokens, start, 2, isLink)];
+      if (!isComplement(context, headIndex, index, isLink(link) ? link : undefined))
+        return Math.min(end, start);
+      lastHeadEnd = end = index + 1;
+      continue;
+    }
+    if (
+      (isLink(token) && token.separator !== '-') ||
+      introducesRelatedHead(context, headIndex, index)
+    )
+      continue;
+    const followsFinalHead =
+      language === 'en' &&
+      index === lastHeadEnd &&
+      token.separator !== '-' &&
+      !startsSite(context, index);
+    if (followsFinalHead || !(isSiteNumber(context, index) || isDescriptor(context, index))) break;
+    if (index === end && startsNextClause(context, index)) break;
+    // After a conjunction, only a further head or a known modifier extends the phrase.
+    const followsConjunction = hasType(tokens[end], 'conjunction') && tokens[end]?.text !== 'a.';
+    if (!followsConjunction || token.types.length > 0) end = index + 1;
+  }
+  return end;
+}
