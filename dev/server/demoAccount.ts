@@ -1,7 +1,7 @@
 import { DEMO_EMAIL } from '@dev/demoEmail';
 import { createDemoLogbook } from '@dev/sampleData';
 import { createTimestamp } from '@dev/sampleData/sampleDates';
-import { findOrCreateAccount } from '@server/account/accounts';
+import { createSession, revokeSession, verifyAccessToken } from '@server/auth/sessions';
 import type { AppDependencies } from '@server/dependencies';
 import { createSyncService } from '@server/sync/syncService';
 import { syncEnvelopeSchema, type SyncReply, type SyncRequest } from '@shared/api';
@@ -29,16 +29,16 @@ async function pullRevisions(sendSync: SendSync): Promise<Map<string, number>> {
  * so that they end today again; on the same day the upload is a replay. Added records stay.
  */
 export async function seedDemoAccount(dependencies: AppDependencies): Promise<void> {
-  const now = dependencies.getNow();
-  const account = await findOrCreateAccount(dependencies, DEMO_EMAIL, now);
+  const { accessToken, refreshToken, user } = await createSession(dependencies, DEMO_EMAIL);
+  const sessionKey = await verifyAccessToken(dependencies, accessToken);
   const { syncAccount } = createSyncService(dependencies);
   const sendSync: SendSync = (request) =>
     syncAccount(
-      account.id,
+      sessionKey,
       syncEnvelopeSchema.parse({ deviceId: SEED_DEVICE_ID, cursor: 0, ...request }),
     );
 
-  const today = toLocalDate(now);
+  const today = toLocalDate(dependencies.getNow());
   const { profile, entries, milestones, badges } = createDemoLogbook(today);
   const revisionById = await pullRevisions(sendSync);
   const toWrite = <Sample extends { id: string }>(
@@ -57,5 +57,6 @@ export async function seedDemoAccount(dependencies: AppDependencies): Promise<vo
   });
   if (rejected.length > 0) throw new Error(`Invalid sample records: ${JSON.stringify(rejected)}`);
   // The sample has more milestones than the free tier can create.
-  if (isNewAccount) await setEntitlementState(dependencies, account.id, 'active');
+  if (isNewAccount) await setEntitlementState(dependencies, user.id, 'active');
+  await revokeSession(dependencies, refreshToken);
 }

@@ -1,6 +1,6 @@
 import { Router, json } from 'express';
 import { z } from 'zod';
-import { getAccountId, requireAccount } from '@server/auth/authentication';
+import { getAccountId, requireSession } from '@server/auth/authentication';
 import { getEntitlement } from '@server/billing/entitlement';
 import type { AppDependencies } from '@server/dependencies';
 import { ApiError, parseRequest } from '@server/http/errors';
@@ -24,7 +24,7 @@ export function createDevRouter(dependencies: AppDependencies, smtpSink: SmtpSin
       if (!message) throw new ApiError('not_found', 'The mailbox has no message for this email.');
       response.json({ code: message.code });
     })
-    .put('/dev/entitlement', requireAccount(dependencies), json(), async (request, response) => {
+    .put('/dev/entitlement', requireSession(dependencies), json(), async (request, response) => {
       const { state } = parseRequest(entitlementRequestSchema, request.body);
       const accountId = getAccountId(response);
       await setEntitlementState(dependencies, accountId, state);

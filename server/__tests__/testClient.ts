@@ -51,12 +51,11 @@ export const createTombstone = (id: string, baseRevision: number, minute: number
   deletedAt: getTimestamp(minute),
 });
 
-export function createDevice(url: string, accessToken: string) {
-  const deviceId = randomUUID();
+export function createDevice(url: string, accessToken: string, deviceId = randomUUID()) {
   const http = request.agent(url).auth(accessToken, { type: 'bearer' });
   const postSync = (body = {}) => http.post('/sync').send({ deviceId, cursor: 0, ...body });
   const sync = async (body = {}) => syncReplySchema.parse((await postSync(body).expect(200)).body);
-  return { http, postSync, sync };
+  return { deviceId, http, postSync, sync };
 }
 
 export async function signInDevice(server: TestServer, email?: string) {

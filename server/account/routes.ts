@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { getAccountId, limitAccountRate, requireAccount } from '@server/auth/authentication';
+import { getAccountId, limitAccountRate, requireSession } from '@server/auth/authentication';
 import { runTransaction } from '@server/db/database';
 import type { AppDependencies } from '@server/dependencies';
 import type { RateLimit } from '@server/http/rateLimit';
@@ -11,10 +11,10 @@ const EXPORT_RATE_LIMIT: RateLimit = { name: 'export', maxRequestCount: 30, wind
 export function createAccountRouter(dependencies: AppDependencies): Router {
   const limitExportRate = limitAccountRate(dependencies, EXPORT_RATE_LIMIT);
   return Router()
-    .get('/export', requireAccount(dependencies), limitExportRate, async (_request, response) => {
+    .get('/export', requireSession(dependencies), limitExportRate, async (_request, response) => {
       response.json(await exportAccount(dependencies, getAccountId(response)));
     })
-    .delete('/account', requireAccount(dependencies), async (_request, response) => {
+    .delete('/account', requireSession(dependencies), async (_request, response) => {
       await runTransaction(dependencies.database, (transaction) =>
         deleteAccounts(transaction, [getAccountId(response)]),
       );

@@ -1,7 +1,7 @@
 import { Router, json, raw, type Request, type RequestHandler, type Response } from 'express';
 import { getAccount } from '@server/account/accounts';
 import { decryptAccountState } from '@server/account/accountState';
-import { getAccountId, limitAccountRate, requireAccount } from '@server/auth/authentication';
+import { getAccountId, limitAccountRate, requireSession } from '@server/auth/authentication';
 import { createAccountCipher } from '@server/crypto/accountCipher';
 import type { Keyring } from '@server/crypto/keyring';
 import type { AccountRow } from '@server/db/schema';
@@ -100,7 +100,7 @@ async function sendDraft(
 }
 
 export function createAiRouter(dependencies: AppDependencies): Router {
-  const guards = [requireAccount(dependencies), limitAccountRate(dependencies, RATE_LIMIT)];
+  const guards = [requireSession(dependencies), limitAccountRate(dependencies, RATE_LIMIT)];
   return Router()
     .post(
       '/ai/scan',

@@ -1,47 +1,40 @@
 import type { Request, RequestHandler, Response } from 'express';
-import { createAuthenticationError, getAccount } from '@server/account/accounts';
 import type { AppDependencies } from '@server/dependencies';
-import { ApiError } from '@server/http/errors';
 import { createRateLimiter, type RateLimit } from '@server/http/rateLimit';
+import { assertSessionExists, verifyAccessToken, type SessionKey } from './sessions';
 
-async function authenticateRequest(
-  { database, tokenSigner, getNow }: AppDependencies,
-  request: Request,
-): Promise<string> {
-  const bearer = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  const token = tokenSigner.verifyToken('access', bearer, getNow());
-  if (!token) throw new ApiError('unauthorized', 'The bearer token is missing or invalid.');
-  const { claims, isExpired } = token;
-  if (isExpired) {
-    throw await createAuthenticationError(database, claims.sub, 'The access token has expired.');
-  }
-  return claims.sub;
+function getBearerToken(request: Request): string {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
-/** Returns the account id that `requireAccount` or `requireAccessToken` authenticated. */
+/** Returns the session that `requireSession` or `requireAccessToken` authenticated. */
+export function getSessionKey(response: Response): SessionKey {
+  const sessionKey: SessionKey | undefined = response.locals.sessionKey;
+  if (!sessionKey) throw new Error('The route lacks requireSession.');
+  return sessionKey;
+}
+
 export function getAccountId(response: Response): string {
-  const { accountId } = response.locals;
-  if (typeof accountId !== 'string') throw new Error('The route lacks requireAccount.');
-  return accountId;
+  return getSessionKey(response).accountId;
 }
 
 /**
- * Checks the bearer token without a query. The account may be deleted, so this suits only a route
- * that reads the account's row itself; the others use `requireAccount`.
+ * Checks the bearer token without a query. The session may be revoked, so this suits only a route
+ * that reads the session's row itself; the others use `requireSession`.
  */
 export function requireAccessToken(dependencies: AppDependencies): RequestHandler {
   return async (request, response, next) => {
-    response.locals.accountId = await authenticateRequest(dependencies, request);
+    response.locals.sessionKey = await verifyAccessToken(dependencies, getBearerToken(request));
     next();
   };
 }
 
-/** Answers 401 `unauthorized` or `account_deleted` unless the token is of an existing account. */
-export function requireAccount(dependencies: AppDependencies): RequestHandler {
+/** Answers 401 `unauthorized` or `account_deleted` unless the token is of an existing session. */
+export function requireSession(dependencies: AppDependencies): RequestHandler {
   return async (request, response, next) => {
-    const accountId = await authenticateRequest(dependencies, request);
-    await getAccount(dependencies.database, accountId);
-    response.locals.accountId = accountId;
+    const sessionKey = await verifyAccessToken(dependencies, getBearerToken(request));
+    await assertSessionExists(dependencies.database, sessionKey);
+    response.locals.sessionKey = sessionKey;
     next();
   };
 }

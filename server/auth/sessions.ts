@@ -3,6 +3,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { createAuthenticationError, findOrCreateAccount } from '@server/account/accounts';
 import { decryptAccountState, toUser } from '@server/account/accountState';
 import { createAccountCipher } from '@server/crypto/accountCipher';
+import type { Queryable } from '@server/db/database';
 import { sessions } from '@server/db/schema';
 import type { AppDependencies } from '@server/dependencies';
 import { ApiError } from '@server/http/errors';
@@ -11,8 +12,40 @@ import { getTokenExpiry } from './tokens';
 
 const DIGEST_SCOPE = 'refresh-token';
 
+export interface SessionKey {
+  accountId: string;
+  sessionId: string;
+}
+
 function matchSession(accountId: string, sessionId: string): SQL | undefined {
   return and(eq(sessions.accountId, accountId), eq(sessions.id, sessionId));
+}
+
+/** Returns the 401 error for an authentic token whose session has no row. */
+export function createRevocationError(database: Queryable, accountId: string): Promise<ApiError> {
+  return createAuthenticationError(database, accountId, 'The session was revoked.');
+}
+
+/** Checks the signature and the expiry, but not whether the session still exists. */
+export async function verifyAccessToken(
+  { database, tokenSigner, getNow }: AppDependencies,
+  accessToken: string,
+): Promise<SessionKey> {
+  const token = tokenSigner.verifyToken('access', accessToken, getNow());
+  if (!token) throw new ApiError('unauthorized', 'The bearer token is missing or invalid.');
+  const { sub: accountId, sessionId } = token.claims;
+  if (token.isExpired) {
+    throw await createAuthenticationError(database, accountId, 'The access token has expired.');
+  }
+  return { accountId, sessionId };
+}
+
+export async function assertSessionExists(
+  database: Queryable,
+  { accountId, sessionId }: SessionKey,
+): Promise<void> {
+  const sessionCount = await database.$count(sessions, matchSession(accountId, sessionId));
+  if (sessionCount === 0) throw await createRevocationError(database, accountId);
 }
 
 function issueTokens(
@@ -21,9 +54,10 @@ function issueTokens(
   sessionId: string,
   parentDigest: string | null,
 ): TokenPair {
-  const refreshClaims = { sub: accountId, jti: randomUUID(), sessionId, parentDigest };
+  const accessClaims = { sub: accountId, sessionId };
+  const refreshClaims = { ...accessClaims, jti: randomUUID(), parentDigest };
   return {
-    accessToken: tokenSigner.signToken('access', { sub: accountId }, getNow()),
+    accessToken: tokenSigner.signToken('access', accessClaims, getNow()),
     refreshToken: tokenSigner.signToken('refresh', refreshClaims, getNow()),
   };
 }
@@ -71,7 +105,7 @@ export async function refreshSession(
     .where(and(matchSession(accountId, sessionId), inArray(sessions.tokenDigest, validDigests)));
   if (rowCount === 0) {
     await database.delete(sessions).where(matchSession(accountId, sessionId));
-    throw await createAuthenticationError(database, accountId, 'The session was revoked.');
+    throw await createRevocationError(database, accountId);
   }
   return issueTokens(dependencies, accountId, sessionId, tokenDigest.toString('hex'));
 }

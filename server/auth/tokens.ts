@@ -6,7 +6,7 @@ const ALGORITHM = 'HS256';
 
 interface ClaimsByTokenType {
   /** `sub` is the account id. */
-  access: { sub: string };
+  access: { sub: string; sessionId: string };
   /** `parentDigest` identifies the refresh token that was exchanged for this one. */
   refresh: { sub: string; jti: string; sessionId: string; parentDigest: string | null };
 }

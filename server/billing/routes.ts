@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { getAccountId, limitAccountRate, requireAccount } from '@server/auth/authentication';
+import { getAccountId, limitAccountRate, requireSession } from '@server/auth/authentication';
 import type { AppDependencies } from '@server/dependencies';
 import type { RateLimit } from '@server/http/rateLimit';
 import { getEntitlement, startTrial } from './entitlement';
@@ -9,7 +9,7 @@ const RATE_LIMIT: RateLimit = { name: 'entitlement', maxRequestCount: 600, windo
 export function createBillingRouter(dependencies: AppDependencies): Router {
   const { database, getNow } = dependencies;
   return Router()
-    .use('/entitlement', requireAccount(dependencies), limitAccountRate(dependencies, RATE_LIMIT))
+    .use('/entitlement', requireSession(dependencies), limitAccountRate(dependencies, RATE_LIMIT))
     .get('/entitlement', async (_request, response) => {
       response.json(await getEntitlement(database, getAccountId(response), getNow()));
     })

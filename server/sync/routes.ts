@@ -1,5 +1,5 @@
 import { Router, json } from 'express';
-import { getAccountId, limitAccountRate, requireAccessToken } from '@server/auth/authentication';
+import { getSessionKey, limitAccountRate, requireAccessToken } from '@server/auth/authentication';
 import type { AppDependencies } from '@server/dependencies';
 import { ApiError, parseRequest } from '@server/http/errors';
 import { clearRateLimits, type RateLimit } from '@server/http/rateLimit';
@@ -19,13 +19,15 @@ export function createSyncRouter(dependencies: AppDependencies): Router {
     limitAccountRate(dependencies, RATE_LIMIT),
     json({ limit: MAX_BODY_BYTES }),
     async (request, response) => {
-      const accountId = getAccountId(response);
+      const sessionKey = getSessionKey(response);
       try {
-        response.json(await syncAccount(accountId, parseRequest(syncEnvelopeSchema, request.body)));
+        response.json(
+          await syncAccount(sessionKey, parseRequest(syncEnvelopeSchema, request.body)),
+        );
       } catch (error) {
         // The request was counted before the deletion was known, and no row of it may remain.
         if (error instanceof ApiError && error.code === 'account_deleted') {
-          await clearRateLimits(dependencies.database, [accountId]);
+          await clearRateLimits(dependencies.database, [sessionKey.accountId]);
         }
         throw error;
       }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { lockAccount } from '@server/account/accounts';
 import { decryptAccountState, encryptAccountState } from '@server/account/accountState';
+import type { SessionKey } from '@server/auth/sessions';
 import { toEntitlement } from '@server/billing/entitlement';
 import { createAccountCipher } from '@server/crypto/accountCipher';
 import { runTransaction } from '@server/db/database';
@@ -17,7 +18,7 @@ import { createSyncStore, type SyncStore } from './syncStore';
 import { createRecordValidator, type ValidatedRequest } from './validateRecords';
 
 export interface SyncService {
-  syncAccount: (accountId: string, envelope: SyncEnvelope) => Promise<SyncReply>;
+  syncAccount: (sessionKey: SessionKey, envelope: SyncEnvelope) => Promise<SyncReply>;
 }
 
 class ConcurrentWriteError extends Error {}
@@ -26,12 +27,12 @@ class ConcurrentWriteError extends Error {}
 async function attemptSync(
   { keyring, getNow }: AppDependencies,
   store: SyncStore,
-  accountId: string,
+  sessionKey: SessionKey,
   validatedRequest: ValidatedRequest,
 ): Promise<SyncReply> {
   const now = getNow();
   const { account, usage, targetRows } = await store.getSnapshot(
-    accountId,
+    sessionKey,
     getUsageMonth(now),
     listTargetKeys(validatedRequest),
   );
@@ -72,15 +73,15 @@ export function createSyncService(dependencies: AppDependencies): SyncService {
   const store = createSyncStore(database);
   const validateRecords = createRecordValidator(getNow);
   return {
-    syncAccount: async (accountId, envelope) => {
+    syncAccount: async (sessionKey, envelope) => {
       const request = validateRecords(envelope);
       try {
-        return await attemptSync(dependencies, store, accountId, request);
+        return await attemptSync(dependencies, store, sessionKey, request);
       } catch (error) {
         if (!(error instanceof ConcurrentWriteError)) throw error;
         return runTransaction(database, async (transaction) => {
-          await lockAccount(transaction, accountId);
-          return attemptSync(dependencies, createSyncStore(transaction), accountId, request);
+          await lockAccount(transaction, sessionKey.accountId);
+          return attemptSync(dependencies, createSyncStore(transaction), sessionKey, request);
         });
       }
     },

@@ -1,16 +1,16 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import { createAuthenticationError } from '@server/account/accounts';
+import { createRevocationError, type SessionKey } from '@server/auth/sessions';
 import type { Queryable } from '@server/db/database';
-import { accounts, monthlyUsage, records, type AccountRow } from '@server/db/schema';
+import { accounts, monthlyUsage, records, sessions, type AccountRow } from '@server/db/schema';
 import { MAX_SYNC_RECORD_COUNT } from '@shared/api';
 import type { Usage } from '@shared/billing';
 import type { RecordKey, RecordRow } from './storedRecords';
 
 /** The statements of a sync. Each is prepared and takes one round trip. */
 export interface SyncStore {
-  /** `targetRows` are the stored records among `targetKeys`. */
+  /** `targetRows` are the stored records among `targetKeys`. Throws 401 for a revoked session. */
   getSnapshot: (
-    accountId: string,
+    sessionKey: SessionKey,
     usageMonth: string,
     targetKeys: RecordKey[],
   ) => Promise<{ account: AccountRow; usage: Usage; targetRows: RecordRow[] }>;
@@ -63,6 +63,10 @@ function prepareGetSnapshot(database: Queryable): SyncStore['getSnapshot'] {
       },
     })
     .from(accounts)
+    .innerJoin(
+      sessions,
+      and(eq(sessions.accountId, accounts.id), eq(sessions.id, placeholder('sessionId'))),
+    )
     .leftJoin(
       monthlyUsage,
       and(eq(monthlyUsage.accountId, accounts.id), eq(monthlyUsage.month, placeholder('month'))),
@@ -71,9 +75,9 @@ function prepareGetSnapshot(database: Queryable): SyncStore['getSnapshot'] {
     .leftJoinLateral(target, sql`true`)
     .where(eq(accounts.id, placeholder('accountId')))
     .prepare('sync_get_snapshot');
-  return async (accountId, month, targetKeys) => {
-    const rows = await statement.execute({ accountId, month, ...toKeyArrays(targetKeys) });
-    if (!rows[0]) throw await createAuthenticationError(database, accountId);
+  return async (sessionKey, month, targetKeys) => {
+    const rows = await statement.execute({ ...sessionKey, month, ...toKeyArrays(targetKeys) });
+    if (!rows[0]) throw await createRevocationError(database, sessionKey.accountId);
     return {
       account: rows[0].account,
       usage: { month, scans: 0, voice: 0, ...rows[0].counts },

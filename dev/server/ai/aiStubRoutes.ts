@@ -1,5 +1,5 @@
 import { Router, json } from 'express';
-import { getAccountId, requireAccount } from '@server/auth/authentication';
+import { getAccountId, requireSession } from '@server/auth/authentication';
 import type { AppDependencies } from '@server/dependencies';
 import { parseRequest } from '@server/http/errors';
 import { aiSettingsSchema, type AiStub } from './aiStub';
@@ -9,7 +9,7 @@ export function createAiStubRouter(dependencies: AppDependencies, aiStub: AiStub
     .get('/dev/ai', (_request, response) => {
       response.json({ isTranscriptSample: aiStub.isTranscriptSample });
     })
-    .put('/dev/ai', requireAccount(dependencies), json(), (request, response) => {
+    .put('/dev/ai', requireSession(dependencies), json(), (request, response) => {
       aiStub.updateSettings(getAccountId(response), parseRequest(aiSettingsSchema, request.body));
       response.status(204).end();
     });

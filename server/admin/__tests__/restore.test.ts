@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { dumpDatabase, restoreDatabase } from '@dev/testing/databaseDump';
 import {
+  createDevice,
   createEntry,
   expectError,
   getTimestamp,
@@ -13,14 +14,18 @@ import { completeRestore, listDeletedAccountIds } from '../restore';
 
 const server = setUpServer();
 
-/** Returns a function that restores the database to its present state. */
-async function createBackup() {
+/** Returns a function that restores the database to its present state and signs `devices` in again. */
+async function createBackup(...devices) {
   const { database } = server.dependencies;
   const dump = await dumpDatabase(database);
   return async ({ isCompleted = true } = {}) => {
     const deletedAccountIds = await listDeletedAccountIds(database);
     await restoreDatabase(database, dump);
     if (isCompleted) await completeRestore(database, deletedAccountIds);
+    for (const device of devices) {
+      const { accessToken } = await server.signIn(device.user.email);
+      Object.assign(device, createDevice(server.url, accessToken, device.deviceId));
+    }
   };
 }
 
@@ -28,7 +33,7 @@ it('loses and duplicates nothing when two devices upload everything again', asyn
   const { phone, tablet } = await signInTwoDevices(server);
   const entries = [createEntry(), createEntry(), createEntry()];
   await phone.sync({ entries: entries.slice(0, 1) });
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(phone, tablet);
   const { cursor, syncEpoch } = await phone.sync({ entries });
   await restoreBackup();
 
@@ -51,7 +56,7 @@ it.each([true, false])(
     const createEdit = (procedure: string, minute: number) => ({
       entries: [{ ...entry, baseRevision: 1, procedure, updatedAt: getTimestamp(minute) }],
     });
-    const restoreBackup = await createBackup();
+    const restoreBackup = await createBackup(phone, tablet);
     const { cursor, syncEpoch } = await phone.sync({ entries: [entry] });
     await restoreBackup({ isCompleted });
 
@@ -75,6 +80,7 @@ it('applies deletions again and ends the sessions in the backup', async () => {
   await restoreBackup();
 
   expectError(await deletedAccount.postSync(), 401, 'account_deleted');
+  expectError(await otherAccount.postSync(), 401, 'unauthorized');
   expectError(await refreshTokens(server.url, otherAccount.refreshToken), 401, 'unauthorized');
 });
 

@@ -12,7 +12,22 @@ import { generateKey } from '@server/crypto/cipher';
 import { DAY_MS, MINUTE_MS } from '@shared/date';
 import { createTokenSigner } from '../tokens';
 
+const PROTECTED_ROUTES = [
+  ['post', '/sync'],
+  ['post', '/ai/scan'],
+  ['post', '/ai/voice'],
+  ['get', '/export'],
+  ['get', '/entitlement'],
+  ['post', '/entitlement/trial'],
+  ['delete', '/account'],
+];
+const EMPTY_SYNC_REQUEST = { deviceId: crypto.randomUUID(), cursor: 0 };
+
 const server = setUpServer();
+
+function logOut(refreshToken: string) {
+  return request(server.url).post('/auth/logout').send({ refreshToken }).expect(204);
+}
 
 async function rotateToken(refreshToken: string) {
   return (await refreshTokens(server.url, refreshToken).expect(200)).body.refreshToken;
@@ -34,13 +49,14 @@ describe('access tokens', () => {
     await createDevice(server.url, body.accessToken).sync();
   });
 
-  it.each([
-    ['post', '/sync'],
-    ['get', '/export'],
-    ['get', '/entitlement'],
-    ['post', '/entitlement/trial'],
-    ['delete', '/account'],
-  ] as const)('are required by %s %s', async (method, path) => {
+  it.each(PROTECTED_ROUTES)('are refused by %s %s after a logout', async (method, path) => {
+    const { phone, tablet } = await signInTwoDevices(server);
+    await logOut(phone.refreshToken);
+    expectError(await phone.http[method](path).send(EMPTY_SYNC_REQUEST), 401, 'unauthorized');
+    await tablet.sync();
+  });
+
+  it.each(PROTECTED_ROUTES)('are required by %s %s', async (method, path) => {
     const { user, accessToken, refreshToken } = await server.signIn();
     const { signToken } = createTokenSigner(generateKey());
     const otherKeyToken = signToken('access', { sub: user.id }, server.dependencies.getNow());
@@ -66,6 +82,7 @@ describe('refresh tokens', () => {
     const newestToken = await rotateToken(await rotateToken(phone.refreshToken));
     await expectRefusal(phone.refreshToken);
     await expectRefusal(newestToken);
+    expectError(await phone.postSync(), 401, 'unauthorized');
     await rotateToken(tablet.refreshToken);
   });
 
@@ -93,9 +110,7 @@ describe('refresh tokens', () => {
   it('end with a logout, which can be repeated', async () => {
     const { refreshToken } = await server.signIn();
     const successor = await rotateToken(refreshToken);
-    for (const token of [refreshToken, refreshToken, 'malformed']) {
-      await request(server.url).post('/auth/logout').send({ refreshToken: token }).expect(204);
-    }
+    for (const token of [refreshToken, refreshToken, 'malformed']) await logOut(token);
     await expectRefusal(successor);
   });
 });

@@ -109,7 +109,7 @@ describe('with the server', () => {
     const restoreBackup = await createBackup(server);
     await app.addSyncedEntries(1);
     app.proxy.handlers['/sync'] = dropConnection;
-    await restoreBackup();
+    await restoreBackup({ changesEpoch: false });
     expect(await exportAllData(app.state)).toMatchObject({
       origin: 'server_and_device',
       entries: [{}],

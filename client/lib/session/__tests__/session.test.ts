@@ -214,7 +214,7 @@ describe('signing out', () => {
       await app.manager.signOut();
       reply.pipe(response);
     };
-    await app.state.api.getEntitlement();
+    await expect(app.state.api.getEntitlement()).rejects.toMatchObject({ code: 'unauthorized' });
 
     app.expectErased('none');
   });

@@ -40,14 +40,14 @@ export class Simulation {
   sequenceNumber = 0;
 
   static async start(server, deviceCount) {
-    const tokens = await server.signIn();
+    const session = await server.signIn();
     const directory = mkdtempSync(path.join(tmpdir(), 'sutura-'));
     const devices = await Promise.all(
       Array.from({ length: deviceCount }, (_, index) =>
-        SyncDevice.open(server.url, tokens, path.join(directory, `${index}.db`)),
+        SyncDevice.open(server.url, session, path.join(directory, `${index}.db`)),
       ),
     );
-    const newDevice = await SyncDevice.open(server.url, tokens);
+    const newDevice = await SyncDevice.open(server.url, session);
     return Object.assign(new Simulation(), { directory, devices, newDevice });
   }
 

@@ -35,10 +35,14 @@ export class SyncDevice {
   maxByteCount;
 
   /** Without `filePath`, the database is in memory. */
-  static async open(apiUrl, tokens, filePath) {
-    const api = createTestApiClient(apiUrl, tokens);
+  static async open(apiUrl, session, filePath) {
+    const api = createTestApiClient(apiUrl, session);
     const database = await openTestDatabase(filePath);
-    return Object.assign(new SyncDevice(), { api, database, filePath });
+    return Object.assign(new SyncDevice(), { api, database, filePath, user: session.user });
+  }
+
+  async signIn(server) {
+    this.api = createTestApiClient(server.url, await server.signIn(this.user.email));
   }
 
   async reopenDatabase() {
@@ -127,9 +131,9 @@ export class SyncDevice {
 
 /** Opens `count` devices of one new account until the current test ends. */
 export async function openDevices(server, count, apiUrl = server.url) {
-  const tokens = await server.signIn();
+  const session = await server.signIn();
   const devices = await Promise.all(
-    Array.from({ length: count }, () => SyncDevice.open(apiUrl, tokens)),
+    Array.from({ length: count }, () => SyncDevice.open(apiUrl, session)),
   );
   onTestFinished(() => Promise.all(devices.map(({ database }) => database.close())));
   return devices;

@@ -8,12 +8,13 @@ export function setUpServer() {
   return registerTestServer({ overrides: { getNow: () => NOW } });
 }
 
-/** Returns a function that restores the server to its current state. */
-export async function createBackup(server) {
+/** Returns a function that restores the server to its current state and signs `devices` in again. */
+export async function createBackup(server, devices = []) {
   const { database } = server.dependencies;
   const dump = await dumpDatabase(database);
   return async ({ changesEpoch = true } = {}) => {
     await restoreDatabase(database, dump);
     if (changesEpoch) await completeRestore(database, []);
+    for (const device of devices) await device.signIn(server);
   };
 }

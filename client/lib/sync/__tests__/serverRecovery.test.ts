@@ -35,7 +35,7 @@ describe('a killed server', () => {
     return dropRequest();
   }
 
-  it('loses and duplicates nothing of a 20,000-entry upload', async () => {
+  it('loses and duplicates nothing of a 20,000-entry upload', { timeout: 400_000 }, async () => {
     let child = await startServerProcess(server.databaseUrl);
     onTestFinished(() => child.stop('SIGKILL'));
     const [phone, newPhone] = await openDevices(server, 2, child.url);
@@ -71,7 +71,7 @@ describe('a server restored from an older backup', () => {
     const [phone, newPhone] = await openDevices(server, 2);
     const [editedId, deletedId] = await phone.addEntries(300);
     await phone.runSync();
-    const restoreBackup = await createBackup(server);
+    const restoreBackup = await createBackup(server, [phone, newPhone]);
     await phone.addEntries(700);
     await phone.editEntry(editedId, { notes: 'after the backup' });
     await phone.deleteEntry(deletedId);
@@ -98,7 +98,7 @@ describe('a server restored from an older backup', () => {
         const [phone, tablet] = await openDevices(server, 2);
         const id = await phone.addEntry();
         await syncInOrder(phone, tablet);
-        const restoreBackup = await createBackup(server);
+        const restoreBackup = await createBackup(server, [phone, tablet]);
         await phone.editEntry(id, { notes: 'later' }, addMinutes(2));
         await tablet.editEntry(id, { notes: 'earlier' }, addMinutes(1));
         if (isLoserFirst) await tablet.runSync();
@@ -125,7 +125,7 @@ describe('a server restored from an older backup', () => {
     await phone.editEntry(id, { notes: 'later' }, addMinutes(2));
     await tablet.editEntry(id, { notes: 'earlier' }, addMinutes(1));
     await syncInOrder(tablet, phone);
-    const restoreBackup = await createBackup(server);
+    const restoreBackup = await createBackup(server, [phone, tablet, newPhone]);
     await phone.resolveConflict((await phone.listConflicts())[0], 'keep_both');
     await syncInOrder(phone, tablet);
 

@@ -99,7 +99,10 @@ describe('generated schedules', { timeout: 120_000 + SCHEDULE_COUNT * 10_000 }, 
     const steps = createStepsArbitrary(20);
     await checkSchedules(3, fc.tuple(steps, steps, steps), async (simulation, phases) => {
       await runSteps(simulation, phases[0]);
-      const restoreBackup = await createBackup(server);
+      const restoreBackup = await createBackup(server, [
+        ...simulation.devices,
+        simulation.newDevice,
+      ]);
       await runSteps(simulation, phases[1]);
       await restoreBackup();
       await runSteps(simulation, phases[2]);
