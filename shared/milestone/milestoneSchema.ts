@@ -24,7 +24,7 @@ const milestoneRulesSchema = z.object({
   keywords: keywordsSchema,
   /** Match only at word boundaries: `OS` must not match "laparoskopie". */
   wholeWordKeywords: keywordsSchema,
-  /** Each cancels the listed procedure that contains it. */
+  /** Each cancels the listed procedure that it describes; with a leading `!`, the whole entry. */
   excludedKeywords: keywordsSchema,
   matchesAnyProcedure: z.boolean(),
   roles: z.array(roleSchema).min(1, 'role_required').max(ROLES.length, 'too_many_items'),

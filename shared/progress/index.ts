@@ -1,6 +1,7 @@
 export * from './badges';
 export * from './completion';
 export * from './cumulativeCurve';
+export { FAILURE_KEYWORDS, HISTORY_KEYWORDS } from './exclusions/vocabulary';
 export * from './forecast';
 export * from './matching';
 export * from './progressSchema';

@@ -1,7 +1,12 @@
 import type { EntryFields, Role } from '@shared/entry';
 import type { MilestoneRules } from '@shared/milestone';
 import { normalizeText, splitWords } from '@shared/text';
-import { removeExcludedItems } from './exclusions';
+import {
+  findOccurrences,
+  parseExcludedKeyword,
+  type ExcludedPattern,
+} from './exclusions/findOccurrences';
+import { removeExcludedClauses } from './exclusions/removeExcludedClauses';
 
 export type MilestoneTags = Pick<EntryFields, 'milestoneIds' | 'excludedMilestoneIds'>;
 export type MatchableEntry = Pick<EntryFields, 'procedure' | 'role'> & Partial<MilestoneTags>;
@@ -24,8 +29,7 @@ export interface NormalizedRules {
   keyPatterns: string[];
   /** Substrings of `procedureWords`. */
   wordPatterns: string[];
-  /** The normalized `excludedKeywords`. */
-  excludedPatterns: string[];
+  excludedPatterns: ExcludedPattern[];
 }
 
 function delimitWords(text: string): string {
@@ -53,7 +57,9 @@ export function normalizeRules(milestone: MatchableMilestone): NormalizedRules {
     matchesAnyProcedure: milestone.matchesAnyProcedure ?? false,
     keyPatterns: milestone.keywords.map(normalizeText).filter(isNonBlank),
     wordPatterns: (milestone.wholeWordKeywords ?? []).map(delimitWords).filter(isNonBlank),
-    excludedPatterns: (milestone.excludedKeywords ?? []).map(normalizeText).filter(isNonBlank),
+    excludedPatterns: (milestone.excludedKeywords ?? [])
+      .map(parseExcludedKeyword)
+      .filter(({ text }) => isNonBlank(text)),
   };
 }
 
@@ -67,10 +73,14 @@ function matchesProcedure(key: string, words: string, rules: NormalizedRules): b
 
 /** Returns whether `procedureKey` has an excluded keyword and lists no other matching procedure. */
 export function isProcedureExcluded(procedureKey: string, rules: NormalizedRules): boolean {
-  const remainingTexts = removeExcludedItems(procedureKey, rules.excludedPatterns);
+  if (rules.excludedPatterns.length === 0) return false;
+  const keywords = [...rules.keyPatterns, ...rules.wordPatterns];
+  const occurrences = findOccurrences(procedureKey, rules.excludedPatterns, keywords);
   return (
-    remainingTexts !== null &&
-    !remainingTexts.some((text) => matchesProcedure(text, delimitWords(text), rules))
+    occurrences.length > 0 &&
+    !removeExcludedClauses(procedureKey, occurrences).some((text) =>
+      matchesProcedure(text, delimitWords(text), rules),
+    )
   );
 }
 

@@ -17,7 +17,7 @@ export const milestone = {
     dueDate: 'Podle termínu zkoušky uvidíte, zda stíháte.',
     keywords: 'Záznam se počítá, pokud název výkonu obsahuje některé z nich.',
     excludedKeywords:
-      'Výkon, který obsahuje některé z nich, se nepočítá. Výkony oddělené čárkou, středníkem, „+“ nebo „a“ se posuzují každý zvlášť.',
+      'Vyloučené slovo ruší jen výkon, kterého se týká: „CŽK, neúspěšně“ se nepočítá, „CŽK po neúspěšném PŽK“ ano. Začíná-li znakem „!“, ruší i ostatní výkony v záznamu.',
     matchesAnyProcedure: 'Například 500 operací celkem',
   },
   form: {

@@ -17,7 +17,7 @@ export const milestone = {
     dueDate: 'With your exam date, Sutura shows whether you’re on track.',
     keywords: 'An entry counts when its procedure contains one of them.',
     excludedKeywords:
-      'A procedure that contains one doesn’t count. Procedures separated by a comma, semicolon, “+” or “and” are checked one by one.',
+      'An excluded word cancels only the procedure it describes: “CVC, failed” doesn’t count, “CVC after failed cannula” does. Start it with “!” to cancel the other procedures in the entry too.',
     matchesAnyProcedure: 'For a goal like 500 as operator',
   },
   form: {

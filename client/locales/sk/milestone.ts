@@ -17,7 +17,7 @@ export const milestone = {
     dueDate: 'Podľa termínu atestácie uvidíte, či stíhate.',
     keywords: 'Záznam sa počíta, ak názov výkonu obsahuje niektoré z nich.',
     excludedKeywords:
-      'Výkon, ktorý obsahuje niektoré z nich, sa nepočíta. Výkony oddelené čiarkou, bodkočiarkou, „+“ alebo „a“ sa posudzujú každý zvlášť.',
+      'Vylúčené slovo ruší len výkon, ktorého sa týka: „CVK, neúspešne“ sa nepočíta, „CVK po neúspešnej PVK“ áno. Ak sa začína znakom „!“, ruší aj ostatné výkony v zázname.',
     matchesAnyProcedure: 'Napríklad 500 operácií celkovo',
   },
   form: {

@@ -11,26 +11,8 @@ import { normalizeTerm } from '../keywords/keywordSets';
 import { listTerms } from '../procedures';
 import { ROW_WORDINGS } from './wordings';
 
-/** Wordings that the excluded keywords do not classify correctly. */
-const KNOWN_MISCOUNTS = [
-  // Counted, because the deciding word is in another item of the list.
-  'CŽK, neúspěšný pokus',
-  'Central line, failed',
-  'Odstranění PMK a CŽK',
-  'Osteosyntéza hlezna, sádrová dlaha',
-  // Counted, because the deciding word also occurs in wordings that must count.
-  'Krvavá repozice luxace ramene',
-  'Převaz infikované tržné rány',
-  'Removal of below-knee plaster cast',
-  'Repozice luxované TEP kyčle',
-  // Not counted, because the excluded keyword describes something else in the same item.
-  'Insertion and removal of chest drain',
-  'Pleurální punkce s odstraněním 800 ml výpotku',
-  'Thoracentesis with removal of 1200 ml',
-];
-
 it.each(ROW_WORDINGS)(
-  '$templateId, row $rowId miscounts only the known wordings',
+  '$templateId, row $rowId counts each wording as labelled',
   ({ templateId, rowId, wordings }) => {
     const { rows } = MILESTONE_TEMPLATES.find(({ id }) => id === templateId);
     const milestone = createTemplateMilestone(
@@ -41,14 +23,16 @@ it.each(ROW_WORDINGS)(
       ({ procedure, shouldCount }) =>
         matchesMilestone({ procedure, role: milestone.roles[0] }, milestone) !== shouldCount,
     );
-    expect(miscounts).toEqual(
-      wordings.filter(({ procedure }) => KNOWN_MISCOUNTS.includes(procedure)),
-    );
+    expect(miscounts).toEqual([]);
   },
 );
 
 it('excludes no catalog name that a template row or a procedure milestone matches', () => {
-  const terms = listProcedures().flatMap(listTerms).map(normalizeTerm);
+  // The stent row's keywords name the device, so it matches the removal and must exclude it.
+  const terms = listProcedures()
+    .filter(({ id }) => id !== 'ureteric_stent_removal')
+    .flatMap(listTerms)
+    .map(normalizeTerm);
   const milestones = [
     ...MILESTONE_TEMPLATES.flatMap(({ rows }) =>
       rows.map((row) => createTemplateMilestone(row, 'en')),

@@ -1,102 +1,84 @@
-// Lists of `excludedKeywords`, separated by semicolons. A word that also occurs in wordings that
-// must count ("ORIF after failed reduction") is listed only within a phrase. Slovak and Czech nouns
-// keep the nominative ending, so that "extrakce" does not exclude "reosteosyntéza s extrakcí kovu".
+import { FAILURE_KEYWORDS, HISTORY_KEYWORDS } from '@shared/progress';
 
-export const SUTURE_REMOVAL_LIST = `
-  suture removal; removal of sutures; removal of staples; odstranění stehů; odstránenie stehov;
-  extrakce stehů; extrakcia stehov; vytažení stehů; vytiahnutie stehov; vybratie stehov;
-  stitches removed`;
+// Lists of `excludedKeywords`, separated by semicolons.
+
+export const FAILURE_LIST = FAILURE_KEYWORDS.join('; ');
 
 export const AFTERCARE_LIST = `
-  převaz; dressing change; change of dressing; kontrola po; wound check; ${SUTURE_REMOVAL_LIST}`;
+  převaz; dressing change; change of dressing; repacking; wound check; follow-up; stehy ex;
+  suture removal; removal of sutures; removal of staples; sutures removed; staples removed;
+  stitches removed; odstranění stehů; odstránenie stehov; extrakce stehů; extrakcia stehov;
+  vytažení stehů; vytiahnutie stehov; vybratie stehov`;
 
-/** Care after an operation, and the treatment of its wound complications. */
-export const POSTOPERATIVE_LIST = `
-  ${AFTERCARE_LIST}; revize rány po; revízia rany po; resutura rány po; hematomu po; seromu po;
-  wound washout after; debridement after; exploration after; seroma aspiration after;
-  haematoma after; hematoma after`;
+/**
+ * A procedure that was not completed, or that is named only as an earlier event. Not for keywords
+ * that name an injury or a body part: "ortéza po distorzi" must count.
+ */
+export const NOT_PERFORMED_LIST = [FAILURE_LIST, ...HISTORY_KEYWORDS].join('; ');
 
-export const ATTEMPT_LIST = `
-  pokus o; attempted; abandoned; neúspěšná; neúspěšný pokus; neúspěšné zavedení; failed attempt`;
+export const OPERATION_LIST = `${AFTERCARE_LIST}; ${NOT_PERFORMED_LIST}`;
+
+/** For keywords that name a lesion or a body part, which can also be only examined. */
+export const EXAMINATION_LIST = `
+  kontrola; review; assessment; vyšetření; konzil; konzultac; USS of; ultrasound of; scan; X-ray;
+  MRI; UZ; USG; RTG`;
+
+export const REMOVAL_LIST = `
+  removal; removed; pulled; odstraněn; extrakc; vytažen; vytiahnut; vybrat; vynětí; zrušen; sejmut;
+  snesen; sundán; zložen; demontáž; ex`;
 
 /** The removal or maintenance of a drain or catheter, and a failure to insert one. */
 const CATHETER_LIST = `
-  removal; odstranění; extrakce; extrakcia; removed; vytažení; vytiahnutie; vybratie; zrušení;
-  ukončení; ex; proplach; preplach; flush; repositioning; clamping; unsuccessful; ${ATTEMPT_LIST};
-  ${AFTERCARE_LIST}`;
+  ${REMOVAL_LIST}; out; ukončen; proplach; preplach; flush; repositioning; clamping; uzavřen;
+  uzatvoren; line tip; odběr; cultures from; ${OPERATION_LIST}`;
 
 /** An exchange through an existing tract needs no new puncture. */
-const STOMA_CATHETER_LIST = `výměna; change; ${CATHETER_LIST}`;
+const EXCHANGE_LIST = 'výměna; change; exchange; tube change';
+
+/** An existing tube as the access for another procedure: "pleurodesis via chest drain". */
+const ROUTE_LIST = 'via; přes; cez';
+
+const STOMA_CATHETER_LIST = `${EXCHANGE_LIST}; ${CATHETER_LIST}; ${ROUTE_LIST}`;
 
 /** By procedure id. A variant does not inherit the list. */
 export const EXCLUSION_LISTS: Record<string, string> = {
-  appendectomy: `
-    po apendektomii; po APPE; po laparoskopické apend; po laparoskopickej apend; po LAPPE;
-    after append; following append; after laparoscopic append; post-append; ${AFTERCARE_LIST}`,
-  arthroscopy: `po artroskopii; po ASK; after arthroscopy; ${AFTERCARE_LIST}`,
-  caesarean_section: `
-    porod po SC; porod po předch; pôrod po predch; birth after; vaginal delivery after; SVD after;
-    VBAC after; VEX po; revize po; revízia po; laparotomie po; laparotómia po; laparotomy after;
-    resekce jizvy po; resekcia jazvy po; section scar; anaesthesia for; anesthesia for;
-    ${POSTOPERATIVE_LIST}`,
-  cast_application: 'cast removal; backslab removal; removal of plaster; removal of backslab; ex',
-  central_venous_catheter_insertion: `
-    ${CATHETER_LIST}; failed CVC; failed central; failed left; failed right`,
-  chest_drain_insertion: `
-    ${CATHETER_LIST}; failed chest; failed pleural; failed thora; via chest drain`,
-  cystoscopy: `${ATTEMPT_LIST}; failed cysto; failed flexible; failed rigid`,
+  appendectomy: OPERATION_LIST,
+  arthroscopy: OPERATION_LIST,
+  caesarean_section: `${OPERATION_LIST}; previous; section scar; anaesthesia for; anesthesia for`,
+  cast_application: `${REMOVAL_LIST}; off`,
+  central_venous_catheter_insertion: CATHETER_LIST,
+  chest_drain_insertion: `${CATHETER_LIST}; ${ROUTE_LIST}`,
+  cystoscopy: NOT_PERFORMED_LIST,
   hernia_repair: `
-    síťky po; sieťky po; mesh removal after; removal of mesh after; removal of infected hernia;
-    manuální repozice; manuálna repozícia; repozice kýly; repozícia prietrže; manual reduction of;
-    hernie disku; ${POSTOPERATIVE_LIST}`,
-  hysteroscopy: `${ATTEMPT_LIST}; failed hysteroscopy; po hysteroskopii; after hysteroscopy`,
-  joint_aspiration: `${ATTEMPT_LIST}; failed joint; failed knee asp; failed hip asp`,
+    ${OPERATION_LIST}; removal of infected; manuální repozice; manuálna repozícia; repozice kýly;
+    repozícia prietrže; manual reduction of; hernia reduced; hernie disku`,
+  hysteroscopy: NOT_PERFORMED_LIST,
+  joint_aspiration: NOT_PERFORMED_LIST,
   joint_replacement: `
-    zavřená repozice; zatvorená repozícia; closed reduction of; punkce; punkcia; aspiration of;
-    redres; manipulation; MUA; ${AFTERCARE_LIST}`,
-  laparoscopy: `
-    laparotomie po; laparotómia po; laparotomy after; jizvě po laparoskop; jazve po laparoskop;
-    recidivu po TAPP; ${POSTOPERATIVE_LIST}`,
-  limb_amputation: `nekrektomie po; nekrektómia po; ${POSTOPERATIVE_LIST}`,
+    repozic; closed reduction; relocation; punkce; punkcia; aspiration; redres; manipulation; MUA;
+    ${OPERATION_LIST}`,
+  laparoscopy: OPERATION_LIST,
+  limb_amputation: OPERATION_LIST,
   negative_pressure_wound_therapy: `
     VAC removal; removal of VAC; sejmutí VAC; zrušení VAC; zrušenie VAC; odstranění VAC;
     odstránenie VAC`,
-  operative_vaginal_delivery: `
-    ${ATTEMPT_LIST}; neúspěšný VEX; po neúspěšné vakuum; po neúspešnej vákuum; po VEX;
-    failed ventouse; failed vacuum; failed forceps; failed instrumental; repair after`,
-  osteosynthesis: `
-    šroubů po osteosynt; skrutiek po osteosynt; drátů po osteosynt; drôtov po osteosynt;
-    extrakce; extrakcia; removal of DHS; ex-fix removal; sejmutí zevní; odstránenie; vynětí;
-    vybratie; snesení zevní; demontáž zevní; demontáž exter; zloženie; odstranění osteosynt;
-    odstranění kov; odstranění DHS; odstranění PFN; odstranění zevní; fixátor ex; úprava;
-    dynamizace; dynamizácia; TEP kyčle po; TEP bedra po; odstranění dlahy; odstranění šroub;
-    revize po; revízia po; DHS removal; PFN removal; PFNA removal; TBW removal; fixation removal;
-    hip screw removal; removal of PFN; removal of TBW; removal of dynamic; removal of tension;
-    removal of ex-fix; removal of external fixation; removal of internal; removal of osteosynth;
-    removal of left; removal of right; removal after; removal following; zrušení zevní;
-    zrušenie exter; zrušenie vonkaj; after ORIF; after internal fixation; after osteosynthesis;
-    adjustment; ${POSTOPERATIVE_LIST}`,
-  percutaneous_nephrostomy: `
-    ${STOMA_CATHETER_LIST}; failed nephrostomy; failed percutaneous; failed PCN; via PCN`,
-  pilonidal_sinus_excision: AFTERCARE_LIST,
-  prostate_biopsy: `${ATTEMPT_LIST}; after prostate biopsy; after TRUS`,
+  operative_vaginal_delivery: NOT_PERFORMED_LIST,
+  osteosynthesis: `${REMOVAL_LIST}; úprava; adjustment; dynamizac; !pin site; ${OPERATION_LIST}`,
+  percutaneous_nephrostomy: STOMA_CATHETER_LIST,
+  pilonidal_sinus_excision: OPERATION_LIST,
+  prostate_biopsy: NOT_PERFORMED_LIST,
   regional_anaesthesia: `
-    ${ATTEMPT_LIST}; failed spinal; failed epidural; zrušení epidur; zrušenie epidur;
-    removal of nerve block; block catheter removal`,
-  spontaneous_vaginal_delivery: `
-    after SVD; after NVD; after spontaneous deliver; after spontaneous vaginal; after normal`,
-  suprapubic_catheter_insertion: `${STOMA_CATHETER_LIST}; failed suprapubic`,
-  thyroidectomy: `
-    revize po; revízia po; krvácení po; krvácania po; post-thyroidectomy; ${POSTOPERATIVE_LIST}`,
+    ${NOT_PERFORMED_LIST}; zrušení epidur; zrušenie epidur; removal of nerve block;
+    block catheter removal`,
+  spontaneous_vaginal_delivery: NOT_PERFORMED_LIST,
+  suprapubic_catheter_insertion: STOMA_CATHETER_LIST,
+  thyroidectomy: OPERATION_LIST,
   tracheostomy: `
-    výměna; change; dekanyl; decannulation; uzávěr trache; zrušení trache; zrušenie trache;
-    closure of trache; tracheostomy closure; removal of trache; tube removal; via trache;
-    přes trache; cez trache`,
-  transurethral_resection_of_bladder_tumour: 'po TURB; po TURT; po TUR-; after TURB; post-TURB',
-  ureteric_stent_insertion: `
-    ${ATTEMPT_LIST}; failed JJ; unsuccessful; failed ureteric stent; failed ureteral stent`,
-  ureteroscopy: `
-    ${ATTEMPT_LIST}; failed uretero; failed URS; po URS; po ureteroskopii; after uretero;
-    after URS; post URS`,
-  varicose_vein_surgery: `UZ po; USG po; scan after; slabiny po; třísla po; ${POSTOPERATIVE_LIST}`,
+    ${EXCHANGE_LIST}; výměna kanyly; downsiz; dekanyl; decannulation; uzávěr trache; zrušení trache;
+    zrušenie trache; closure of trache; tracheostomy closure; removal of trache; tube removal;
+    toaleta; care; ${ROUTE_LIST}; ${OPERATION_LIST}`,
+  transurethral_resection_of_bladder_tumour: NOT_PERFORMED_LIST,
+  ureteric_stent_insertion: NOT_PERFORMED_LIST,
+  ureteroscopy: NOT_PERFORMED_LIST,
+  varicose_vein_surgery: OPERATION_LIST,
 };

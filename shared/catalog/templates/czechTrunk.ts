@@ -1,5 +1,5 @@
 import type { Role } from '@shared/entry';
-import { ATTEMPT_LIST, SUTURE_REMOVAL_LIST } from '../keywords/exclusionLists';
+import { AFTERCARE_LIST, FAILURE_LIST } from '../keywords/exclusionLists';
 import type { MilestoneTemplate, TemplateRow } from './types';
 
 export const OPERATOR_ROLES: Role[] = ['operator'];
@@ -21,24 +21,33 @@ export function citeDecree(annexNumber: number): Pick<MilestoneTemplate, 'source
 
 export const WOUND_KEYWORD_LIST = `
   ošetření rány; ošetření ran; ošetrenie rany; ošetrenie rán; sutura ran; tržné rány; tržnej rany;
-  řezné rány; reznej rany; zhmožděné rány; kousné rány; toaleta rány; sutura VLC; wound treatment;
-  scalp laceration; facial laceration; hand laceration; forearm laceration; leg laceration`;
+  tržná rána; řezné rány; reznej rany; řezná rána; zhmožděné rány; zhmožděná rána; kousné rány;
+  bodné rány; bodnej rany; hryznej rany; toaleta rány; VLC; wound treatment; wound washout;
+  scalp laceration; facial laceration; forehead laceration; eyebrow laceration; lip laceration;
+  chin laceration; hand laceration; finger laceration; arm laceration-; leg laceration;
+  knee laceration; pretibial laceration; foot laceration; laceration sutur-; laceration clos-;
+  scalp wound; facial wound; bite wound`;
 
-export const WOUND_EXCLUSION_LIST = `
-  ${SUTURE_REMOVAL_LIST}; převaz tržn; převaz řezn; převaz kousn; převaz zhmožd; kontrola tržn;
-  kontrola řezn; kontrola kousn; dressing change of; wound check`;
+export const WOUND_EXCLUSION_LIST = `${AFTERCARE_LIST}; kontrola; review; ${FAILURE_LIST}`;
 
 export const JOINT_INJURY_KEYWORD_LIST = `
-  distorz-; distors-; podvrtnut-; sprain-; reduction of dislocat-; dislocation reduction;
-  repozice luxovan-; repozícia luxovan-; repozice vykloub-; repozícia vykĺb-; repositio luxat-;
-  reduction of elbow dislocat-; reduction of finger dislocat-; reduction of hip dislocat-;
-  reduction of patellar dislocat-; ošetření kontuz-; ošetrenie kontúz-; strapping; taping;
+  distorz-; distors-; podvrtnut-; sprain-; dislocation; dislocated; luxace; luxácia; luxácie;
+  luxovan-; luxati-; vykloub-; vykĺb-; ošetření kontuz-; ošetrenie kontúz-; strapping; taping;
   tejpován-; elastická bandáž; konzervativní ošetření poranění; konzervatívne ošetrenie poranenia;
   conservative treatment of joint; conservative treatment of soft tissue`;
 
+/** A reduction or cast that is listed with an operation is not conservative treatment. */
+const OPERATIVE_TREATMENT_LIST = `
+  !otevřená repozice; !otvorená repozícia; !krvavá repozic; !open reduction; !osteosyntéz;
+  !osteosynthesis; !OS; !ORIF; !CRIF; !transfixac; !wire fixation; !wiring; !pinning; !plating;
+  !nailing; !TBW; !+ K-wir; !and K-wir`;
+
 export const JOINT_INJURY_EXCLUSION_LIST = `
-  otevřená repozice; otvorená repozícia; open reduction; ${ATTEMPT_LIST}; failed shoulder;
-  failed reduction of; removal of strapping; kontrola po; sejmutí ortézy; zloženie ortézy`;
+  removal; sejmut; sundán; zložen; kontrola; review; follow-up; ${FAILURE_LIST};
+  ${OPERATIVE_TREATMENT_LIST}; !arthroscop; !artroskop; !ASK; operac; stabilizac; stabilisation;
+  stabilization; rekonstrukc; reconstruction; repair; reviz; revision; for recurrent; pro recidiv;
+  pre recidív; failed reduction; reduction failed; unsuccessful reduction; reduction unsuccessful;
+  neúspěšná repozic; repozice neúspěšn; repozícia neúspešn`;
 
 export const CONSERVATIVE_FRACTURE_ROW: Omit<TemplateRow, 'targetCount'> = {
   id: 'conservative_fractures',
@@ -55,12 +64,13 @@ export const CONSERVATIVE_FRACTURE_ROW: Omit<TemplateRow, 'targetCount'> = {
     konzervatívna liečba zlomenin-; konzervativní ošetření zlomenin-;
     konzervatívne ošetrenie zlomenin-; imobilizace zlomenin-; imobilizácia zlomenin-; sádra;
     sádrován-; přiložení sádr-; priloženie sadr-; closed reduction of distal radius;
-    conservative fracture; casting`,
-  // A leading separator also cancels the reduction that is listed before the fixation.
-  exclusionList: `
-    osteosynt; transfixac; wire fixation; pinning; a osteosynt; , osteosynt; + osteosynt;
-    a transfixac; + transfixac; and K-wir; and percutaneous pinning; zrušení skelet;
-    odstranění skelet; removal of skeletal; traction removal`,
+    conservative fracture; casting; cast; back slab; SF; sádrové fixac-; sadrovej fixác-;
+    sádrovou; MUA distal radius`,
+  exclusionList: `${FAILURE_LIST}; kontrola; check; ${OPERATIVE_TREATMENT_LIST}`,
 };
 
-export const FIXATION_KEYWORD_LIST = 'screw fixation; K-wiring; zevní fixát-; externý fixátor';
+export const FIXATION_KEYWORD_LIST = `
+  screw fixation; cannulated screw-; volar plating; K-wiring; IM nail; gamma nail; femoral nail;
+  tibial nail; external fixator; zevní fixát-; externý fixátor; transfixac-; OS zlomenin-;
+  OS radia; OS ulny; OS olekran-; OS fibuly; OS bérce; OS predkolenia; OS krčku; OS krčka;
+  OS prox-; OS dist-`;

@@ -1,4 +1,4 @@
-import { ATTEMPT_LIST } from '../keywords/exclusionLists';
+import { EXAMINATION_LIST, FAILURE_LIST, OPERATION_LIST } from '../keywords/exclusionLists';
 import { OPERATOR_ROLES, citeDecree } from './czechTrunk';
 import type { MilestoneTemplate } from './types';
 
@@ -30,6 +30,9 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       targetCount: 20,
       roles: OPERATOR_ROLES,
       procedureIds: ['caesarean_section'],
+      keywordList: `
+        caesarean; cesarean; EMCS; ELCS; EmLSCS; ElLSCS; akutní s.c.; akútny s.c.; plánovaný s.c.;
+        porod s.c.; per s.c.`,
     },
     {
       id: 'postpartum_exploration',
@@ -43,8 +46,8 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       procedureIds: ['postpartum_uterine_exploration', 'manual_removal_of_placenta'],
       keywordList: `
         revize dělohy po porodu; revízia maternice po pôrode; kyretáž po porodu;
-        kyretáž po pôrode`,
-      exclusionList: ATTEMPT_LIST,
+        kyretáž po pôrode; manuální lýz-; manuálna lýz-`,
+      exclusionList: FAILURE_LIST,
     },
     {
       id: 'gynaecological_ultrasound',
@@ -58,7 +61,9 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       procedureIds: ['gynaecological_ultrasound'],
       keywordList: `
         gynekologická ultrazvuk-; gyn. UZ; gyn. USG; UZ malé pánve; USG malej panvy;
-        pelvic ultrasound; transvaginální UZ; transvaginálne USG`,
+        pelvic ultrasound; transvaginální UZ; transvaginálne USG; vaginální UZ-; vaginálne USG-;
+        TVS; transvaginal scan; TV USG; TV UZ; TV scan`,
+      exclusionList: FAILURE_LIST,
     },
     {
       id: 'obstetric_ultrasound',
@@ -72,7 +77,9 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       procedureIds: ['obstetric_ultrasound'],
       keywordList: `
         porodnická ultrazvuk-; ultrazvuk plodu; ultrazvuk v těhotenství; ultrazvuk v tehotenstve;
-        UZ v graviditě; USG v gravidite; UZ biometrie; growth scan; dating scan`,
+        UZ v graviditě; USG v gravidite; UZ biometrie; growth scan; dating scan; UZ screening;
+        USG skríning; USG biometria; nuchal scan; viability scan`,
+      exclusionList: FAILURE_LIST,
     },
     {
       id: 'hysteroscopy_curettage',
@@ -97,11 +104,11 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       roles: OPERATOR_ROLES,
       procedureIds: ['surgical_management_of_miscarriage', 'surgical_termination_of_pregnancy'],
       keywordList: `
-        vakutáž-; vakuumaspirac-; vakuová aspirac-; vacuum aspiration; suction curettage;
+        vakutáž-; vakuumaspirac-; vakuová aspirac-; vacuum aspiration; suction curettage; MVA;
         RCUI pro missed; RCUI pre missed; RCUI pro abort-; RCUI pre abort-`,
       exclusionList: `
         farmakologická; farmakologické UPT; farmakologické UUT; farmakologické umělé;
-        medikamentózna; medikamentózní interrupce; kontrola po`,
+        medikamentózna; medikamentózní interrupce; ${FAILURE_LIST}; ${EXAMINATION_LIST}`,
     },
     {
       id: 'adnexal_laparoscopy',
@@ -126,8 +133,13 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
         laparoscopic ovar-; laparoscopic oophor-; laparoscopic salping-; laparoscopic adnex-;
         laparoscopic tubal; laparoscopic left salping-; laparoscopic right salping-;
         laparoscopic bilateral salping-; laparoscopic left ovar-; laparoscopic right ovar-;
-        laparoscopic BSO`,
-      exclusionList: `${ATTEMPT_LIST}; laparotomy after`,
+        laparoscopic BSO; LSK, adnex-; LSK, salping-; LSK, ovar-; LSK, steriliz-;
+        LSK, enukleace cyst-; LSK, enukleácia cyst-; lap BSO; lap USO; lap salping-; lap ovar-;
+        lap oophor-; lap sterili-; lap L salping-; lap R salping-; lap left salping-;
+        lap right salping-; lap bilateral salping-; laparoscopy + salping-;
+        laparoscopy + left salping-; laparoscopy + right salping-; laparoscopy and salping-;
+        laparoscopy and left salping-; laparoscopy and right salping-`,
+      exclusionList: OPERATION_LIST,
     },
     {
       id: 'operative_delivery',
@@ -139,7 +151,8 @@ export const GYNAECOLOGY_TRUNK: MilestoneTemplate = {
       targetCount: 5,
       roles: OPERATOR_ROLES,
       procedureIds: ['operative_vaginal_delivery'],
-      keywordList: 'východový forceps; outlet forceps; low forceps',
+      keywordList: 'forceps; Kiwi',
+      exclusionList: 'polyp forceps; sponge forceps; biopsy forceps; ovum forceps',
     },
   ],
 };

@@ -1,4 +1,4 @@
-import { AFTERCARE_LIST } from '../keywords/exclusionLists';
+import { EXAMINATION_LIST, OPERATION_LIST } from '../keywords/exclusionLists';
 import {
   ASSISTANT_ROLES,
   CONSERVATIVE_FRACTURE_ROW,
@@ -32,11 +32,14 @@ const MINOR_OPERATION_RULES = {
     operace přednoží; operácia prednožia; forefoot surgery; hallux rigidus; extrakce dlahy;
     extrakcia dlahy; extrakce šroub-; extrakcia skrut-; extrakce hřebu; extrakcia klinca;
     extrakce K-drát-; extrakcia K-drôt-; plate removal; screw removal; removal of plate;
-    removal of screw-; metalwork removal; removal of K-wire-; K-wire removal; removal of DHS;
+    removal of screw-; metalwork; removal of K-wire-; K-wire removal; removal of DHS;
     removal of PFN-; extrakce DHS; extrakcia DHS; extrakce PFN-; extrakcia PFN-; extrakcia kovu;
     odstranění kovu; odstránenie kovu; odstránenie kovov; odstranění dlahy; odstránenie dlahy;
-    odstranění osteosynt-; odstránenie osteosynt-`,
-  exclusionList: `obstřik; obstrek; injection for; ${AFTERCARE_LIST}`,
+    odstranění osteosynt-; odstránenie osteosynt-; carpal tunnel; karpálního tunel-;
+    karpálním tunel-; karpálneho tunel-; karpálnom tunel-; trigger finger; lupav-; skákav-; Scarf;
+    Akin; chevron osteotomy; šroubu z; šroubů ze; skrutky z; skrutiek z; vynětí kov-;
+    vynětí dlahy; vynětí šroub-`,
+  exclusionList: `obstřik; obstrek; injection; ${OPERATION_LIST}; ${EXAMINATION_LIST}; EMG`,
 };
 
 export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
@@ -94,8 +97,9 @@ export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
         rekonstrukční artroskop-; rekonštrukčná artroskop-; reconstructive arthroscop-;
         artroskopická rekonstruk-; artroskopická stabiliz-; arthroscopic stabili-;
         arthroscopic shoulder stabili-; ASK stabiliz-; Bankart-; náhrada LCA; plastika LCP;
-        PCL reconstruction`,
-      exclusionList: `removal after; meniscectomy after; punkce; punkcia; ${AFTERCARE_LIST}`,
+        PCL reconstruction; sutura RM; rekonstrukce RM; rekonštrukcia RM; cuff repair;
+        labral repair; SLAP repair`,
+      exclusionList: OPERATION_LIST,
     },
     {
       id: 'assist_minor_operations',
@@ -127,10 +131,9 @@ export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
       ],
       keywordList: `
         endoprotéz-; hip replacement; knee replacement; náhrada kyčel-; náhrada kolen-;
-        valgizační osteotom-; valgizačná osteotóm-`,
-      exclusionList: `
-        extrakce dlahy; extrakcia dlahy; extrakce kov; extrakcia kov; plate removal after;
-        hardware removal after; metalwork after`,
+        valgizační osteotom-; valgizačná osteotóm-; hemiarthroplast-; TEP P; TEP L kyčle;
+        TEP L kolen-; explantace TEP; explantácia TEP; otevřená repozice luxace TEP;
+        otvorená repozícia luxácie TEP`,
     },
     {
       id: 'assist_fixation',
@@ -177,6 +180,7 @@ export const ORTHOPAEDICS_TRUNK: MilestoneTemplate = {
       targetCount: 5,
       roles: OPERATOR_ROLES,
       procedureIds: ['arthroscopy'],
+      keywordList: 'knee scope; shoulder scope; ankle scope; hip scope',
     },
   ],
 };

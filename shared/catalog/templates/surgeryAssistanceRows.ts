@@ -1,4 +1,4 @@
-import { AFTERCARE_LIST } from '../keywords/exclusionLists';
+import { AFTERCARE_LIST, FAILURE_LIST } from '../keywords/exclusionLists';
 import { ASSISTANT_ROLES, FIXATION_KEYWORD_LIST } from './czechTrunk';
 import type { TemplateRow } from './types';
 
@@ -22,7 +22,7 @@ export const SURGERY_ASSISTANCE_ROWS: TemplateRow[] = [
       splenektómia pre úraz; trauma thoracotomy; resuscitative thoracotomy; trauma splenectomy;
       splenectomy for trauma; laparotomy for trauma; splenic rupture; liver packing;
       abdominal trauma; splenorrhaph-`,
-    exclusionList: `FAST scan for; ${AFTERCARE_LIST}`,
+    exclusionList: `${AFTERCARE_LIST}; ${FAILURE_LIST}; FAST; CT`,
   },
   {
     id: 'assist_limb_injuries',
@@ -39,7 +39,6 @@ export const SURGERY_ASSISTANCE_ROWS: TemplateRow[] = [
       'anterior_cruciate_ligament_reconstruction',
     ],
     keywordList: FIXATION_KEYWORD_LIST,
-    exclusionList: 'removal after ACL',
   },
   {
     id: 'assist_neck',

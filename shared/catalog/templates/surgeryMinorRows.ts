@@ -1,4 +1,9 @@
-import { AFTERCARE_LIST } from '../keywords/exclusionLists';
+import {
+  AFTERCARE_LIST,
+  EXAMINATION_LIST,
+  FAILURE_LIST,
+  OPERATION_LIST,
+} from '../keywords/exclusionLists';
 import { OPERATOR_ROLES, WOUND_EXCLUSION_LIST, WOUND_KEYWORD_LIST } from './czechTrunk';
 import type { TemplateRow } from './types';
 
@@ -42,9 +47,12 @@ export const SURGERY_MINOR_ROWS: TemplateRow[] = [
     keywordList: `
       ruky; ruce; ruke; dlaně; fingertip; thumb; index finger; middle finger; ring finger;
       little finger; of finger; finger laceration; left hand; right hand; of hand;
-      hand laceration; ganglia zápěstí; ganglia zápästia; wrist ganglion; panarit-; panaríc-`,
+      hand laceration; ganglia zápěstí; ganglia zápästia; wrist ganglion; panarit-; panaríc-;
+      paronych-; carpal tunnel; karpálního; karpálním; karpálneho; karpálnom; trigger finger;
+      lupav-; skákav-; trigger thumb`,
     exclusionList: `
-      ${AFTERCARE_LIST}; sádrová; sejmutí sádry; zloženie sadry; spica; IV cannula; kanyla`,
+      ${AFTERCARE_LIST}; ${FAILURE_LIST}; sádr; spica; IV cannula; kanyla; nohy; toe;
+      ${EXAMINATION_LIST}; splint for`,
   },
   {
     id: 'central_venous_catheter',
@@ -56,6 +64,9 @@ export const SURGERY_MINOR_ROWS: TemplateRow[] = [
     targetCount: 5,
     roles: OPERATOR_ROLES,
     procedureIds: ['central_venous_catheter_insertion'],
+    keywordList: `
+      subclavian line; IJ line; jugular line; centrálního žilního kat-;
+      centrálneho venózneho kat-; kanylace VJI; kanylácia VJI`,
   },
   {
     id: 'chest_drainage',
@@ -67,6 +78,10 @@ export const SURGERY_MINOR_ROWS: TemplateRow[] = [
     targetCount: 5,
     roles: OPERATOR_ROLES,
     procedureIds: ['thoracentesis', 'chest_drain_insertion', 'needle_chest_decompression'],
+    keywordList: `
+      hrudní drén-; hrudního drén-; hrudný drén-; hrudného drén-; chest tube; pleural drain-;
+      drenáž pravého hemi-; drenáž levého hemi-; drenáž ľavého hemi-; drenáž PNO; drenáž pneumot-;
+      drenáž fluidot-; drenáž hemot-; punkce pleur-; punkcia pleur-`,
   },
   {
     id: 'superficial_lesions',
@@ -80,9 +95,13 @@ export const SURGERY_MINOR_ROWS: TemplateRow[] = [
     procedureIds: ['naevus_excision', 'sebaceous_cyst_excision', 'lipoma_excision'],
     keywordList: `
       incize abscesu; incízia abscesu; incize a drenáž abscesu; incízia a drenáž abscesu;
-      podkožního abscesu; podkožného abscesu; incision and drainage; I&D; hlízy; furunk-;
-      furunc-; karbunk-; carbunc-; ateromu; sebaceous cyst; excize kožní-; excízia kožn-;
-      excize fibromu; excízia fibrómu; excision of skin; skin lesion excision`,
-    exclusionList: `${AFTERCARE_LIST}; peritonsil; peritonzil`,
+      podkožního abscesu; podkožného abscesu; incision and drainage; I&D; hlízy; furunk-; furunc-;
+      karbunk-; carbunc-; ateromu; sebaceous cyst; excize kožní-; excízia kožn-; excize fibromu;
+      excízia fibrómu; excision of skin; skin lesion excision; aterom; lipomu; névu; névov;
+      naevus; nevus; epidermoid cyst; evakuace abscesu; evakuácia abscesu; lipómov; lipoma;
+      lipomas`,
+    exclusionList: `
+      ${OPERATION_LIST}; peritonsil; peritonzil; ${EXAMINATION_LIST}; dermatoskop; dermoscop;
+      !laparo; !kranio`,
   },
 ];

@@ -1,4 +1,4 @@
-import { AFTERCARE_LIST, ATTEMPT_LIST, POSTOPERATIVE_LIST } from '../keywords/exclusionLists';
+import { EXAMINATION_LIST, OPERATION_LIST } from '../keywords/exclusionLists';
 import {
   CONSERVATIVE_FRACTURE_ROW,
   JOINT_INJURY_EXCLUSION_LIST,
@@ -39,6 +39,8 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       targetCount: 25,
       roles: OPERATOR_ROLES,
       procedureIds: ['hernia_repair'],
+      keywordList: 'RIH; LIH',
+      exclusionList: EXAMINATION_LIST,
     },
     {
       id: 'appendectomy',
@@ -57,6 +59,10 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       targetCount: 10,
       roles: OPERATOR_ROLES,
       procedureIds: ['varicose_vein_surgery'],
+      keywordList: `
+        varicose vein-; varixů PDK; varixů LDK; varixov PDK; varixov ĽDK; stripping VSP; RFA GSV;
+        GSV RFA; GSV ablation; GSV stripping; SFJ ligation`,
+      exclusionList: `${EXAMINATION_LIST}; duplex`,
     },
     {
       id: 'laparoscopy',
@@ -68,6 +74,12 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       targetCount: 10,
       roles: OPERATOR_ROLES,
       procedureIds: ['laparoscopy'],
+      // "Lap" alone is not a keyword: "ex lap" is a laparotomy.
+      keywordList: `
+        lap append-; lap apend-; lap APPE; lap CHE; lap subtotal; lap fundopl-; lap Nissen;
+        lap adhe-; lap resek-; lap hemicol-; lap hemikol-; lap herni-; lap IPOM; lap. append-;
+        lap. apend-; lap. chole-; lap. fundopl-; lap. adhe-; lap. resek-; lap. hemikol-;
+        lap. herni-`,
     },
     {
       id: 'amputation',
@@ -80,11 +92,11 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       roles: OPERATOR_ROLES,
       procedureIds: ['limb_amputation'],
       keywordList: `
-        amputace I; amputace II; amputace III; amputace IV; amputace V; amputácia I;
-        amputácia II; amputácia III; amputácia IV; amputácia V; amputace pravé; amputace levé;
-        amputácia pravej; amputácia ľavej; amputace nohy; amputácia nohy; amputace bérce;
-        amputácia predkolenia; ray amputation; amputation of toe; amputation of finger;
-        exartikulac-; disarticulation`,
+        amputace I; amputace II; amputace III; amputace IV; amputace V; amputácia I; amputácia II;
+        amputácia III; amputácia IV; amputácia V; amputace pravé; amputace levé; amputácia pravej;
+        amputácia ľavej; amputace nohy; amputácia nohy; amputace bérce; amputácia predkolenia;
+        ray amputation; amputation of toe; amputation of finger; exartikulac-; disarticulation;
+        AKA; hallux amputation; amputace halux-; amputácia halux-; digital amputation`,
     },
     {
       id: 'anus',
@@ -109,7 +121,7 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       keywordList: `
         hemoroid-; haemorrhoid-; hemorrhoid-; perianál-; periprokt-; anal fissure; anální fisur-;
         análnej fisúr-; divulze anu; divulzia anu`,
-      exclusionList: `${AFTERCARE_LIST}; ${ATTEMPT_LIST}`,
+      exclusionList: `${OPERATION_LIST}; kontrola; review`,
     },
     {
       id: 'pilonidal_sinus',
@@ -122,6 +134,7 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       roles: OPERATOR_ROLES,
       procedureIds: ['pilonidal_sinus_excision'],
       keywordList: 'pilonid-',
+      exclusionList: EXAMINATION_LIST,
     },
     {
       id: 'joint_injuries',
@@ -148,8 +161,10 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       procedureIds: ['tendon_repair'],
       keywordList: `
         poranění šlach-; poranenia šliach; poranenia šľach-; reinzerce šlach-; reinzercia šľach-;
-        sutúra šliach`,
-      exclusionList: `tenolysis after; tenolýza po; ${AFTERCARE_LIST}`,
+        sutúra šliach; EPL repair; FPL repair; FDP repair; FDS repair; EDC repair;
+        Achilles repair; repair of flexor; repair of extensor; repair of Achilles; sutura EPL;
+        sutura FPL; sutura FDP; sutura FDS; sutura Achil-; sutura AŠ`,
+      exclusionList: OPERATION_LIST,
     },
     { ...CONSERVATIVE_FRACTURE_ROW, targetCount: 20 },
     {
@@ -179,12 +194,13 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       ],
       keywordList: `
         kolostom-; colostom-; ileostomy; ileostomie; ileostómia; sigmoideostom-; sigmoidostom-;
-        transverzostom-; enterotom-; gastrotom-; pyloroplast-; sutura žaludku; sutúra žalúdka`,
+        transverzostom-; enterotom-; gastrotom-; pyloroplast-; sutura žaludku; sutúra žalúdka;
+        sutura perforace žaludku; sutúra perforácie žalúdka; sutura perforace duoden-;
+        sutúra perforácie duodén-`,
       exclusionList: `
-        sáčku; vrecka; bag; ošetření kolostom; ošetrenie kolostóm; ošetření ileostom;
-        ošetrenie ileostóm; stomy care; koloskopie; kolonoskopia; colonoscopy via;
-        colonoscopy after; gastroskopie; gastroskopia; gastroscopy after; irigace; irigácia; relaparotomy after;
-        ${POSTOPERATIVE_LIST}`,
+        ${OPERATION_LIST}; sáčku; vrecka; bag; ošetření kolostom; ošetrenie kolostóm;
+        ošetření ileostom; ošetrenie ileostóm; stomy care; koloskopie; kolonoskopia; colonoscopy;
+        gastroskopi; gastroscopy; irigac; výměna; change; ${EXAMINATION_LIST}`,
     },
     {
       id: 'breast',
@@ -199,8 +215,9 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       keywordList: `
         abscesu prsu; abscesu prsníka; abscesu mammy; breast abscess; fibroadenom-; breast lump;
         tumoru mammy; tumoru pravého prsu; tumoru levého prsu; tumoru pravého prsníka;
-        tumoru ľavého prsníka`,
-      exclusionList: AFTERCARE_LIST,
+        tumoru ľavého prsníka; abscesu pravého prsu; abscesu levého prsu; abscesu pravého prsníka;
+        abscesu ľavého prsníka`,
+      exclusionList: `${OPERATION_LIST}; ${EXAMINATION_LIST}`,
     },
     {
       id: 'regional_anaesthesia',
@@ -212,7 +229,9 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
       targetCount: 10,
       roles: OPERATOR_ROLES,
       procedureIds: ['regional_anaesthesia'],
-      keywordList: 'svodné anestez-; zvodovej anestéz-; wrist block; ankle block',
+      keywordList: `
+        svodné anestez-; zvodovej anestéz-; wrist block; ankle block; fascia iliaca;
+        femoral block; sciatic block; adductor canal block; plexus block; penile block; Bier`,
     },
     {
       id: 'joint_aspiration',
@@ -225,7 +244,11 @@ export const SURGERY_TRUNK: MilestoneTemplate = {
         punkcia ľavého kolen-; punkce ramen-; punkcia ramen-; punkce lokte;
         punkce loketního kloubu; punkcia lakťa; punkce hlez-; punkcia členk-; punkce kyč-;
         shoulder aspiration; elbow aspiration; ankle aspiration; hip aspiration;
-        aspiration of knee`,
+        aspiration of knee; punkce P kolen-; punkce L kolen-; punkcia P kolen-; punkcia Ľ kolen-;
+        aspiration of L knee; aspiration of R knee; aspiration of left knee;
+        aspiration of right knee; aspiration and injection; wrist aspiration; punkce hemartr-;
+        punkcia hemartr-`,
+      exclusionList: 'ganglion; cyst; bursa',
     },
     ...SURGERY_ASSISTANCE_ROWS,
   ],

@@ -1,4 +1,4 @@
-import { AFTERCARE_LIST } from '../keywords/exclusionLists';
+import { OPERATION_LIST, REMOVAL_LIST } from '../keywords/exclusionLists';
 import { OPERATOR_ROLES, citeDecree } from './czechTrunk';
 import type { MilestoneTemplate } from './types';
 
@@ -18,6 +18,7 @@ export const UROLOGY_TRUNK: MilestoneTemplate = {
       targetCount: 50,
       roles: OPERATOR_ROLES,
       procedureIds: ['cystoscopy'],
+      keywordList: 'cysto',
     },
     {
       id: 'pyelography_stent',
@@ -30,9 +31,9 @@ export const UROLOGY_TRUNK: MilestoneTemplate = {
       roles: OPERATOR_ROLES,
       procedureIds: ['retrograde_pyelography', 'ureteric_stent_insertion'],
       keywordList: `
-        výměna JJ; výměna DJ; výměna ureterálního stentu; výmena ureterálneho stentu; inzerce JJ;
-        inzercia JJ; JJ stent exchange; ureteric stent exchange; insertion of JJ;
-        insertion of ureteric stent`,
+        JJ; DJ; double J; ureteric stent-; ureteral stent-; ureterálního stent-;
+        ureterálneho stent-; RPG`,
+      exclusionList: `${REMOVAL_LIST}; JJ in situ; stent in situ`,
     },
     {
       id: 'epicystostomy',
@@ -44,6 +45,7 @@ export const UROLOGY_TRUNK: MilestoneTemplate = {
       targetCount: 5,
       roles: OPERATOR_ROLES,
       procedureIds: ['suprapubic_catheter_insertion'],
+      keywordList: 'epicystostom-; suprapubic catheter; SPC',
     },
     {
       id: 'prostate_biopsy',
@@ -66,6 +68,7 @@ export const UROLOGY_TRUNK: MilestoneTemplate = {
       targetCount: 5,
       roles: OPERATOR_ROLES,
       procedureIds: ['percutaneous_nephrostomy'],
+      keywordList: 'nefrostom-; nephrostomy; nephrostomies',
     },
     {
       id: 'ureteroscopy',
@@ -112,10 +115,10 @@ export const UROLOGY_TRUNK: MilestoneTemplate = {
         'genital_wart_removal',
       ],
       keywordList: `
-        fimózy; fimózu; phimosis; plastika frenula; prepucioplastik-; preputioplast-;
-        dorsal slit; dorzální discize; dorzálna discízia; operace spermatokély;
-        operácia spermatokély; operace kondylomat; excize kondylomat`,
-      exclusionList: `${AFTERCARE_LIST}; spermiogram; semen analysis`,
+        fimózy; fimózu; phimosis; plastika frenula; prepucioplastik-; preputioplast-; dorsal slit;
+        dorzální discize; dorzálna discízia; operace spermatokély; operácia spermatokély;
+        operace kondylomat; excize kondylomat; frenuloplastik-`,
+      exclusionList: `${OPERATION_LIST}; jazyk; rtu; pery`,
     },
   ],
 };

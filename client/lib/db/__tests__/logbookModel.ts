@@ -12,7 +12,9 @@ export function foldText(text) {
 function matchesProcedure(procedure, milestone) {
   const containsKeyword = (keyword) => procedure.includes(foldText(keyword));
   return (
-    !milestone.excludedKeywords.some(containsKeyword) &&
+    !milestone.excludedKeywords.some((keyword) =>
+      new RegExp(`\\b${foldText(keyword)}`).test(procedure),
+    ) &&
     (milestone.matchesAnyProcedure ||
       milestone.keywords.some(containsKeyword) ||
       milestone.wholeWordKeywords.some((keyword) =>

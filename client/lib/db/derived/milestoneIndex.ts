@@ -18,7 +18,7 @@ async function listExcludedProcedureKeys(
   rules: NormalizedRules,
 ): Promise<string[]> {
   const condition = joinConditions(
-    rules.excludedPatterns.map((pattern) => createContainsCondition('term_key', pattern)),
+    rules.excludedPatterns.map(({ text }) => createContainsCondition('term_key', text)),
     'OR',
   );
   const rows = await connection.queryRows<{ key: string }>(
