@@ -16,7 +16,8 @@ export const HAS_BYTECODE_COMPILER = process.platform !== 'linux' || process.arc
 export async function buildServer(): Promise<Metafile> {
   const { metafile } = await build({
     absWorkingDir: REPOSITORY_ROOT,
-    entryPoints: ['server/index.ts', 'server/admin.ts'],
+    entryPoints: ['server/index.ts', 'server/admin.ts', 'server/ai/extractionTasks.ts'],
+    entryNames: '[name]',
     outdir: 'dist/server',
     outExtension: { '.js': '.mjs' },
     bundle: true,

@@ -1,6 +1,7 @@
 import pino from 'pino';
 import { createDraftGenerator } from './ai/draftGenerator';
 import { configureLanguageModel, configureTranscriber } from './ai/env';
+import { createTaskRunner } from './ai/taskRunner';
 import { createApp } from './app';
 import { createSmtpMailer, parseSmtpUrl } from './auth/mailer';
 import { createTokenSigner } from './auth/tokens';
@@ -21,6 +22,9 @@ runCommand(async () => {
     tokenSigner: createTokenSigner(env.TOKEN_SECRET),
     mailer: createSmtpMailer(parseSmtpUrl(env.SMTP_URL), env.MAIL_FROM),
     draftGenerator: createDraftGenerator({
+      taskRunner: createTaskRunner({
+        filename: new URL('extractionTasks.mjs', import.meta.url).href,
+      }),
       transcriber: configureTranscriber(env),
       languageModel: configureLanguageModel(env),
       logger,

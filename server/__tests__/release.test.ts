@@ -9,6 +9,8 @@ import { createReleaseEnv, generateSecret } from '@dev/testing/releaseEnv';
 import { spawnServer, type ServerProcess } from '@dev/testing/serverProcess';
 import { createEmail } from '@dev/testing/testAccounts';
 import { createTestDatabase, type TestDatabase } from '@dev/testing/testDatabase';
+import { MAX_SCAN_TEXT_LENGTH } from '@shared/api';
+import { buildServer } from '../../scripts/bundles';
 import { parseEnv, serverEnvSchema } from '../env';
 import { holdAccountLock } from './accountLock';
 import { createDevice, createMilestone, expectError, requestCode, verifyCode } from './testClient';
@@ -81,7 +83,8 @@ describe('release process', () => {
   let env: Record<string, string>;
   let server: ServerProcess;
 
-  const startRelease = (variables = {}) => spawnServer('server/index.ts', { ...env, ...variables });
+  const startRelease = (variables = {}) =>
+    spawnServer('dist/server/index.mjs', { ...env, ...variables });
 
   async function signInWithCode(url: string) {
     const email = createEmail();
@@ -90,6 +93,7 @@ describe('release process', () => {
   }
 
   beforeAll(async () => {
+    await buildServer();
     database = await createTestDatabase();
     smtpSink = await startSmtpSink();
     env = createReleaseEnv(database.url, smtpSink.url);
@@ -107,6 +111,12 @@ describe('release process', () => {
     expect((await phone.sync({ milestones: [createMilestone()] })).cursor).toBe(1);
     const scan = await phone.http.post('/ai/scan').send({ text: 'Výkon: Apendektómia' });
     expect(scan.body.procedure).toBe('Apendektómia');
+  });
+
+  it('reads the longest text on its worker thread', async () => {
+    const { http } = await signInWithCode(server.url);
+    const text = 'Výkon: Apendektómia\n\n'.padEnd(MAX_SCAN_TEXT_LENGTH, 'Bez komplikácií. ');
+    expect((await http.post('/ai/scan').send({ text })).body.procedure).toBe('Apendektómia');
   });
 
   it('serves no dev route and no CORS header', async () => {

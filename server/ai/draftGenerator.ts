@@ -1,10 +1,8 @@
-import type { Logger } from 'pino';
 import type { LocalDate } from '@shared/date';
 import type { StructuredDraft } from '@shared/draft';
 import type { Locale } from '@shared/profile';
 import type { Audio } from './audio';
-import type { LanguageModel } from './languageModel/languageModel';
-import { structureText } from './structureText';
+import { structureText, type StructuringOptions } from './structureText';
 import type { Transcriber } from './transcription/transcriber';
 
 export type Capture = { kind: 'scan'; text: string } | { kind: 'voice'; audio: Audio };
@@ -23,22 +21,19 @@ export interface DraftGenerator {
   generateDraft(request: DraftRequest): Promise<StructuredDraft>;
 }
 
-interface DraftGeneratorOptions {
+interface DraftGeneratorOptions extends StructuringOptions {
   transcriber: Transcriber;
-  languageModel: LanguageModel | undefined;
-  logger: Logger;
 }
 
 export function createDraftGenerator(options: DraftGeneratorOptions): DraftGenerator {
-  const { transcriber, languageModel, logger } = options;
   return {
     async generateDraft({ capture, locale, referenceDate, signal }) {
       const text =
         capture.kind === 'scan'
           ? capture.text
-          : await transcriber.transcribeAudio(capture.audio, locale, signal);
+          : await options.transcriber.transcribeAudio(capture.audio, locale, signal);
       const input = { text, kind: capture.kind, locale, referenceDate };
-      return structureText(input, { languageModel, logger, signal });
+      return structureText(input, options, signal);
     },
   };
 }

@@ -1,18 +1,15 @@
 import type { Logger } from 'pino';
 import { isSuccessfulDraft, type StructuredDraft } from '@shared/draft';
-import { redactPatientIdentifiers } from '@shared/redaction';
-import { extractDraft, type ExtractionInput } from './extraction';
-import { selectSupportedValues } from './languageModel/evidence';
-import { removeInstructions } from './languageModel/instructions';
+import type { ExtractionInput } from './extraction';
 import type { LanguageModel } from './languageModel/languageModel';
 import { mergeModelValues } from './languageModel/mergeModelValues';
 import { ModelError } from './modelClient';
-import { throttleExtraction } from './throttleExtraction';
+import type { TaskRunner } from './taskRunner';
 
-interface StructuringOptions {
+export interface StructuringOptions {
+  taskRunner: TaskRunner;
   languageModel: LanguageModel | undefined;
   logger: Logger;
-  signal: AbortSignal;
 }
 
 /**
@@ -21,18 +18,21 @@ interface StructuringOptions {
  */
 export async function structureText(
   rawInput: ExtractionInput,
-  { languageModel, logger, signal }: StructuringOptions,
+  { taskRunner, languageModel, logger }: StructuringOptions,
+  signal: AbortSignal,
 ): Promise<StructuredDraft> {
-  const { input, builtInDraft } = await throttleExtraction(rawInput.text, signal, () => {
-    const text = removeInstructions(redactPatientIdentifiers(rawInput.text).text);
-    const redactedInput = { ...rawInput, text };
-    return { input: redactedInput, builtInDraft: extractDraft(redactedInput) };
-  });
+  const { input, builtInDraft } = await taskRunner.runTask(
+    'redactAndExtractDraft',
+    rawInput,
+    signal,
+  );
   if (!languageModel || input.text.trim() === '') return builtInDraft;
   try {
-    const proposedValues = await languageModel.proposeValues(input, signal);
-    const supportedValues = await throttleExtraction(input.text, signal, () =>
-      selectSupportedValues(proposedValues, input),
+    const values = await languageModel.proposeValues(input, signal);
+    const supportedValues = await taskRunner.runTask(
+      'selectSupportedValues',
+      { ...input, values },
+      signal,
     );
     return mergeModelValues(builtInDraft, supportedValues);
   } catch (error) {

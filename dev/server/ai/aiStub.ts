@@ -12,6 +12,7 @@ import { ModelError } from '@server/ai/modelClient';
 import type { Transcriber } from '@server/ai/transcription/transcriber';
 import { parseEnv } from '@server/env';
 import { FIXED_DRAFTS, SAMPLE_TRANSCRIPTS } from './samples';
+import { sourceTaskRunner } from './sourceTaskRunner';
 
 /** Above the app's timeout for a scan, and below the one for a dictation. */
 const DEFAULT_DELAY_MS = 20_000;
@@ -75,7 +76,8 @@ export function createAiStub(env: Record<string, string | undefined>, logger: Lo
       if (isFixed) return FIXED_DRAFTS[request.capture.kind];
       const transcriber =
         transcript === undefined ? defaultTranscriber : createStubTranscriber(transcript);
-      return createDraftGenerator({ transcriber, languageModel, logger }).generateDraft(request);
+      const options = { transcriber, taskRunner: sourceTaskRunner, languageModel, logger };
+      return createDraftGenerator(options).generateDraft(request);
     },
   };
 }
