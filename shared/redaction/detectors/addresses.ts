@@ -4,15 +4,19 @@ import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { startsField } from '../parsing/labels';
 import { endsValue } from '../parsing/neighbours';
 import { startsItem } from '../parsing/phrases';
-import { readLocality, readStreet } from '../parsing/streets';
+import { readStreet } from '../parsing/streets';
 import {
+  hasDigit,
   isFollowedByColon,
+  isNumber,
   isUnredacted,
   joinTokens,
   markTokens,
   takeTokens,
   type Token,
 } from '../parsing/tokens';
+import { readLocality } from '../parsing/toponyms';
+import { isListedIn } from '../parsing/vocabulary';
 import { isVerbBeforeValue } from '../parsing/wordClasses';
 import { ADDRESS_CONNECTORS, STREET_NOUNS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { COMMON_WORDS } from '../vocabulary/commonWords';
@@ -40,7 +44,7 @@ function endsSentence({ gap, previous }: Token): boolean {
 function isAddressPart(token: Token): boolean {
   if (token.type === 'number') return !isQuantity(token) && !readDate(token);
   if (BRITISH_POSTCODE_END.test(token.text)) return true;
-  if (STREET_NOUNS.hasWord(token) || STREET_SUFFIXES.hasWord(token)) return true;
+  if (isListedIn(token, STREET_NOUNS, STREET_SUFFIXES)) return true;
   if (ADDRESS_CONNECTORS.hasWord(token)) {
     return token.next?.isCapitalized === true || /^[cp]$/.test(token.key);
   }
@@ -52,7 +56,10 @@ function isAddressPart(token: Token): boolean {
   );
 }
 
-function readCell(first: Token | undefined, predicate: (token: Token) => boolean): Token[] {
+function readUnlabelledTokens(
+  first: Token | undefined,
+  predicate: (token: Token) => boolean,
+): Token[] {
   return takeTokens(
     first,
     MAX_ADDRESS_TOKEN_COUNT,
@@ -66,7 +73,7 @@ function readCell(first: Token | undefined, predicate: (token: Token) => boolean
 }
 
 function readAddressParts(first: Token | undefined): Token[] {
-  return readCell(
+  return readUnlabelledTokens(
     first,
     (token) => isAddressPart(token) && (token === first || !endsSentence(token)),
   );
@@ -77,26 +84,25 @@ function hasPostcode(parts: Token[]): boolean {
   return POSTCODE_FORMATS.some((format) => format.test(text));
 }
 
-function hasNumber(parts: Token[]): boolean {
-  return parts.some(({ type }) => type === 'number');
-}
-
 function hasStreetNoun(parts: Token[]): boolean {
-  return parts.length > 2 && parts.slice(0, 2).some(STREET_NOUNS.hasWord) && hasNumber(parts);
+  return parts.length > 2 && parts.slice(0, 2).some(STREET_NOUNS.hasWord) && parts.some(isNumber);
 }
 
 /** A form's value fills its cell. In prose, the address ends where the sentence goes on. */
 function readLabelledAddress(first: Token): Token[] {
   if (readDate(first)) return [];
-  if (first.gap.includes(':') && !first.isLineStart) return readCell(first, () => true);
+  if (first.gap.includes(':') && !first.isLineStart) return readUnlabelledTokens(first, () => true);
   const parts = readAddressParts(first);
   const street = readStreet(first)?.tokens ?? [];
   if (street.length > parts.length) return street;
   if (parts.length > 0)
-    return hasNumber(parts) || !COMMON_WORDS.hasWord(first.previous) ? parts : [];
-  const words = readCell(first, (token) => token.type === 'word' && !COMMON_WORDS.hasWord(token));
+    return parts.some(isNumber) || !COMMON_WORDS.hasWord(first.previous) ? parts : [];
+  const words = readUnlabelledTokens(
+    first,
+    (token) => token.type === 'word' && !COMMON_WORDS.hasWord(token),
+  );
   const numberParts = readAddressParts(words.at(-1)?.next);
-  return words.length <= 2 && numberParts[0]?.type === 'number' ? [...words, ...numberParts] : [];
+  return words.length <= 2 && isNumber(numberParts[0]) ? [...words, ...numberParts] : [];
 }
 
 /** Returns the following cells up to the one that holds the postcode, if there is one. */
@@ -136,21 +142,18 @@ function markStreet(first: Token): void {
   if (street.isCertain || readContinuation(street.tokens).length > 0) markAddress(street.tokens);
 }
 
-/** A postcode or a noun such as `ulica` vouches for the whole clause, whatever its other words. */
+/** A postcode or a noun such as `ulica` makes the whole clause an address. */
 function markPostalClause(first: Token): void {
-  if (!startsItem(first) && !/\d/.test(first.text) && !STREET_NOUNS.hasWord(first)) return;
+  if (!startsItem(first) && !hasDigit(first) && !STREET_NOUNS.hasWord(first)) return;
   if (continuesNumber(first)) return;
-  // An address reaches its first word within a house number and a postcode.
-  if (
-    takeTokens(first, MAX_LEADING_NUMBER_COUNT + 1, ({ text }) => /^\d+$/.test(text)).length >
-    MAX_LEADING_NUMBER_COUNT
-  )
-    return;
+  // At most a house number and a postcode precede the first word of an address.
+  const numbers = takeTokens(first, MAX_LEADING_NUMBER_COUNT + 1, ({ text }) => /^\d+$/.test(text));
+  if (numbers.length > MAX_LEADING_NUMBER_COUNT) return;
   const parts = readAddressParts(first);
   if (!parts.some(({ text }) => /\D/.test(text))) return;
   // A leading clause without a number is the addressee, which the name detector needs unmarked.
   const commaIndex = parts.findIndex(({ gap }, index) => index > 0 && gap.includes(','));
-  if (commaIndex > 1 && !hasNumber(parts.slice(0, commaIndex))) return;
+  if (commaIndex > 1 && !parts.slice(0, commaIndex).some(isNumber)) return;
   if (hasPostcode(parts) || hasStreetNoun(parts)) markAddress(parts);
 }
 

@@ -1,8 +1,21 @@
 import { repairDigits } from '@shared/text';
-import { estimateDocumentYear, isMonthName, isWellFormedDate, readDate } from '../parsing/dates';
+import {
+  estimateDocumentYear,
+  isFourDigitYear,
+  isMonthName,
+  isWellFormedDate,
+  readDate,
+} from '../parsing/dates';
 import { continuesNumber, isQuantity } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
-import { countDigits, joinTokens, markTokens, takeTokens, type Token } from '../parsing/tokens';
+import {
+  countDigits,
+  joinTokens,
+  markTokens,
+  readTokens,
+  takeTokens,
+  type Token,
+} from '../parsing/tokens';
 import { DATE_CONNECTORS, LABEL_SUFFIXES, NUMBER_WORDS } from '../vocabulary/numbers';
 
 const MAX_SPOKEN_TOKEN_COUNT = 9;
@@ -10,7 +23,7 @@ const MAX_SPOKEN_TOKEN_COUNT = 9;
 /** An unlabelled date this much older than the document is taken for a date of birth. */
 const MIN_UNLABELLED_AGE_YEARS = 15;
 
-/** A date this much older is one whatever its label says, which may be shifted or cropped. */
+/** A date this much older is a date of birth under any label, which may be shifted or cropped. */
 const MIN_MISLABELLED_AGE_YEARS = 20;
 
 const AGE_IN_PARENTHESES = /^\S+ \((aged? |vek |věk )?\d{1,3} ?(y|r|let|mo|mes|měs)/i;
@@ -48,16 +61,13 @@ export function markBirthDates(tokens: Token[]): void {
   }
   for (const token of tokens) {
     const hasBirthSign = followsBirthSign(token);
-    if (hasBirthSign && /^(19|20)\d\d$/.test(token.text)) markTokens([token], 'birthDate');
+    if (hasBirthSign && isFourDigitYear(token)) markTokens([token], 'birthDate');
     const date = readDate(token);
-    if (!date) continue;
+    if (!date || continuesNumber(token) || token.previous?.label?.kind === 'id') continue;
     const isLabelled = hasNonPatientLabel(token) && token.field?.kind !== 'staff';
     const minAgeYears = isLabelled ? MIN_MISLABELLED_AGE_YEARS : MIN_UNLABELLED_AGE_YEARS;
-    if (continuesNumber(token) || token.previous?.label?.kind === 'id') continue;
     const isOld = documentYear - date.year >= minAgeYears && isWellFormedDate(date);
-    const hasAge = AGE_IN_PARENTHESES.test(
-      joinTokens(takeTokens(date.tokens.at(-1), 4, () => true)),
-    );
+    const hasAge = AGE_IN_PARENTHESES.test(joinTokens(readTokens(date.tokens.at(-1), 4)));
     if (hasBirthSign || isOld || (hasAge && !isLabelled)) markTokens(date.tokens, 'birthDate');
   }
 }

@@ -31,6 +31,8 @@ const MIXED_CODE = /^(?!T\d)(?=.*[2-46-9])[A-Z]*(\d+-?(?!X\d)[A-Z][A-Z-]*){2,}\d
 const SHORT_GROUPS = /^\d\d(-\d\d){2,}$|^\d( \d){5,}$/;
 
 const SERIAL_WITH_YEAR = /^(1[3-9]|[2-9]\d|\d{3})\/2[3-9]$|^2[3-9][/-]\d{3}$/;
+const IDENTIFYING_FORMATS = [SHORT_CODE, MIXED_CODE, SHORT_GROUPS, SERIAL_WITH_YEAR];
+
 const SPACED_DATE = /^[0-3] \d [01] \d (2 0 )?2 \d$/;
 const BILLING_CODES = /^\d{5}([ /]\d{5})*(-\w\w)?$/;
 const SEGMENT_SEPARATOR = /^[/_–-]$/;
@@ -105,15 +107,8 @@ function isDoseOrBillingCode(segments: Token[]): boolean {
 function isIdentifyingCode(segments: Token[]): boolean {
   const text = joinTokens(segments);
   const [first] = segments;
-  if (!first || followsImpersonalLabel(first)) return false;
-  if (SPACED_DATE.test(text)) return false;
-  if (
-    SHORT_CODE.test(text) ||
-    MIXED_CODE.test(text) ||
-    SHORT_GROUPS.test(text) ||
-    SERIAL_WITH_YEAR.test(text)
-  )
-    return true;
+  if (!first || followsImpersonalLabel(first) || SPACED_DATE.test(text)) return false;
+  if (IDENTIFYING_FORMATS.some((format) => format.test(text))) return true;
   if (/^\d{4,5}$/.test(text) && followsNumberSign(first)) return true;
   const numbers = segments.filter(hasDigit);
   const couldBeRatio = numbers.length > 1 && !/^[A-Z]/.test(text);

@@ -2,6 +2,7 @@ import {
   getLaterToken,
   isUnredacted,
   markTokens,
+  startsValue,
   takeTokens,
   type Direction,
   type Token,
@@ -65,7 +66,7 @@ function readEmailAround(domainStart: Token): Token[] {
 function readMisreadEmail(first: Token): Token[] {
   if (first.label || !PART_SEPARATOR.test(first.next?.gap ?? '')) return [];
   const part = readPart(first, 'next');
-  const isLabelled = first.field?.kind === 'email' && first.previous?.field !== first.field;
+  const isLabelled = first.field?.kind === 'email' && startsValue(first);
   return hasTopLevelDomain(part) || (isLabelled && part.length > 1) ? part : [];
 }
 

@@ -19,10 +19,8 @@ const CODE = /[2-46-9]|\d\d|^(?=.{3,4}$).+[\p{Lu}\d]/u;
 export function markNames(tokens: Token[]): void {
   const isPatientFound = tokens.some(({ text }) => text === PLACEHOLDERS.name);
   assignNameRoles(findNameCandidates(tokens), isPatientFound);
-  markTokens(
-    tokens.filter(({ nameRole }) => nameRole === 'patient'),
-    'name',
-  );
+  const patientTokens = tokens.filter(({ nameRole }) => nameRole === 'patient');
+  markTokens(patientTokens, 'name');
   markNameParts(tokens);
   const nameTokens = tokens.filter(({ identifier }) => identifier === 'name');
   markTokens(findMentions(tokens, nameTokens), 'name');
@@ -48,20 +46,14 @@ export function markFurtherMentions(tokens: Token[]): void {
   }
 }
 
-/**
- * Marks each unknown capitalized word that has no role. A word also counts as known when the same
- * text uses it in lower case, in a clinical field or for a colleague.
- */
+function isExplained(token: Token): boolean {
+  if (!isUnredacted(token)) return false;
+  return isLowerCase(token) || token.nameRole === 'staff' || token.field?.kind === 'clinical';
+}
+
+/** Marks each unknown capitalized word that has no role and no explained use in the same text. */
 export function markUnexplainedWords(tokens: Token[]): void {
-  const knownKeys = new Set(
-    tokens
-      .filter(
-        (token) =>
-          isLowerCase(token) || token.nameRole === 'staff' || token.field?.kind === 'clinical',
-      )
-      .filter(isUnredacted)
-      .map(({ key }) => key),
-  );
+  const knownKeys = new Set(tokens.filter(isExplained).map(({ key }) => key));
   const words = tokens.filter(
     (token) =>
       token.nameRole === 'unexplained' &&

@@ -7,6 +7,7 @@ import {
   joinTokens,
   markTokens,
   matchTokens,
+  readRun,
   takeTokens,
   type Token,
 } from '../parsing/tokens';
@@ -37,19 +38,13 @@ function readLabelledNumber(valueStart: Token, minDigitCount: number): Token[] {
     (token) => NUMBER_WORDS.hasWord(token) && !isQuantity(token),
   );
   if (words.length >= MIN_SPOKEN_WORD_COUNT) return words;
-  const code =
-    [false, true]
-      .map((canWrap) => readCode(first, minDigitCount, canWrap))
-      .find(({ length }) => length > 0) ?? [];
+  const unwrappedCode = readCode(first, minDigitCount);
+  const code = unwrappedCode.length > 0 ? unwrappedCode : readCode(first, minDigitCount, true);
   const separator = code.at(-1)?.next;
   if (separator && SPOKEN_SEPARATORS.hasWord(separator)) {
     return [...code, separator, ...readDigitGroups(separator.next)];
   }
-  const segments = takeTokens(
-    first,
-    MAX_SEGMENT_COUNT,
-    ({ gap }, index) => index === 0 || /^[/_-]$/.test(gap),
-  );
+  const segments = readRun(first, MAX_SEGMENT_COUNT, ({ gap }) => /^[/_-]$/.test(gap));
   const isSegmented =
     segments.length > code.length && countDigits(joinTokens(segments)) >= minDigitCount;
   return isSegmented ? segments : code;

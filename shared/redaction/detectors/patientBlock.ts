@@ -8,20 +8,23 @@ import {
   findSurroundingIdentifiers,
 } from '../parsing/neighbours';
 import { readItem, startsItem } from '../parsing/phrases';
-import { readHouseNumber, readLocality, readStreet } from '../parsing/streets';
+import { readHouseNumber, readStreet } from '../parsing/streets';
 import {
   hasDigit,
   isFollowedByColon,
   isLowerCase,
+  isNumber,
   isUnredacted,
   markTokens,
   type Token,
 } from '../parsing/tokens';
+import { readLocality } from '../parsing/toponyms';
+import { isListedIn } from '../parsing/vocabulary';
 import {
   isAbbreviation,
   isClinicalWord,
   isNameShaped,
-  isUnknownWord,
+  isUnknownFullWord,
   isUnlistedWord,
 } from '../parsing/wordClasses';
 import {
@@ -52,7 +55,7 @@ function followsOriginPhrase({ previous }: Token): boolean {
   );
 }
 
-function isClaimed(token: Token): boolean {
+function isAssigned(token: Token): boolean {
   return token.nameRole === 'staff' || hasNonPatientLabel(token) || !isUnredacted(token);
 }
 
@@ -61,7 +64,7 @@ function readProperNounItem(first: Token): Token[] {
   if (!startsItem(first) || isLowerCase(first) || continuesNumber(first)) return [];
   const item = readItem(first, MAX_ITEM_TOKEN_COUNT);
   const words = item.filter(({ type }) => type === 'word');
-  const numberStart = item.find(({ type }) => type === 'number');
+  const numberStart = item.find(isNumber);
   const isProperNoun =
     item.length === words.length + readHouseNumber(numberStart).length &&
     words.filter(isLowerCase).length <= MAX_LOWER_CASE_WORD_COUNT &&
@@ -70,22 +73,22 @@ function readProperNounItem(first: Token): Token[] {
       (word) =>
         word.isCapitalized && word.text.length > 2 && !isAbbreviation(word) && !hasDigit(word),
     );
-  const isFree = (token: Token): boolean =>
-    !isClaimed(token) &&
+  const isCandidate = (token: Token): boolean =>
+    !isAssigned(token) &&
     !token.label &&
     token.nameRole !== 'probableStaff' &&
     token.nameRole !== 'term' &&
     !isFollowedByColon(token);
-  return isProperNoun && item.every(isFree) ? item : [];
+  return isProperNoun && item.every(isCandidate) ? item : [];
 }
 
 function isPossibleItemWord(token: Token): boolean {
   if (token.type === 'number' || FUNCTION_WORDS.hasWord(token) || isUnlistedWord(token))
     return true;
-  return [EPONYMS, STREET_SUFFIXES, LOCALITY_QUALIFIERS].some((words) => words.hasWord(token));
+  return isListedIn(token, EPONYMS, STREET_SUFFIXES, LOCALITY_QUALIFIERS);
 }
 
-function isLoneName(cellStart: Token | undefined): boolean {
+function isSingleWordNameCell(cellStart: Token | undefined): boolean {
   return cellStart?.identifier === 'name' && cellStart.next?.isCellStart === true;
 }
 
@@ -106,29 +109,22 @@ function isHeading(item: Token[], first: Token, last: Token): boolean {
   const isBetweenIdentifiers = verticalNeighbours.every((cell) => cell?.identifier);
   const isWrappedCell =
     first.isLineStart && / {3}$/.test(first.rawGap) && first.below?.identifier === 'id';
-  const completesName = verticalNeighbours.some(isLoneName) || isWrappedCell;
+  const completesName = verticalNeighbours.some(isSingleWordNameCell) || isWrappedCell;
   if (isOnSameLine || continuesAddress || isBetweenIdentifiers || completesName) return false;
-  if (
-    item.some(
-      (word) =>
-        ORDINARY_WORDS.hasWord(word) &&
-        !STREET_SUFFIXES.hasWord(word) &&
-        !LOCALITY_QUALIFIERS.hasWord(word),
-    )
-  )
-    return !item.some(hasDigit);
+  const words = item.filter((word) => !isListedIn(word, STREET_SUFFIXES, LOCALITY_QUALIFIERS));
+  if (words.some(ORDINARY_WORDS.hasWord)) return !item.some(hasDigit);
   return first === last && !isNameShaped(first) && !(first.isLineStart && first.next?.isLineStart);
 }
 
 function isNameItem(item: Token[], first: Token, { next }: Token): boolean {
-  if (item.some(({ type }) => type === 'number')) return false;
+  if (item.some(isNumber)) return false;
   const precedesName = next?.identifier === 'name' && next.gap === ', ';
   const continuesNameField = first.field?.kind === 'name' && first.previous?.identifier === 'name';
   return (
     item.some(isUnambiguousGivenName) ||
     precedesName ||
     continuesNameField ||
-    isLoneName(first.above)
+    isSingleWordNameCell(first.above)
   );
 }
 
@@ -144,11 +140,7 @@ function markProperNounItem(first: Token): void {
   }
   if (!item.every(isPossibleItemWord) || isHeading(item, first, last)) return;
   const isStreet = item.length > 1 && STREET_SUFFIXES.hasWord(last);
-  if (
-    !isStreet &&
-    !item.some((word) => word.isCapitalized && !isAbbreviation(word) && isUnknownWord(word))
-  )
-    return;
+  if (!isStreet && !item.some((word) => word.isCapitalized && isUnknownFullWord(word))) return;
   markTokens(item, !isStreet && isNameItem(item, first, last) ? 'name' : 'address');
 }
 
@@ -166,9 +158,9 @@ export function markPatientBlock(tokens: Token[]): void {
   const dateTokens = findDateTokens(tokens);
   let distance = Infinity;
   for (const token of tokens) {
-    // An unlabelled date that stays starts the account of the procedure.
+    // An unlabelled, unredacted date ends the block: the description of the procedure follows.
     if (dateTokens.has(token) && !token.field) distance = Infinity;
-    if (distance < MAX_DISTANCE && !token.label && !isClaimed(token) && !dateTokens.has(token))
+    if (distance < MAX_DISTANCE && !token.label && !isAssigned(token) && !dateTokens.has(token))
       markDetail(token);
     markProperNounItem(token);
     distance = token.identifier ? 0 : distance + 1;

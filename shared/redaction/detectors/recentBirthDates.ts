@@ -1,5 +1,11 @@
 import { hasBirthNumber } from '../birthNumber';
-import { estimateDocumentYear, isWellFormedDate, readDate, type DateMatch } from '../parsing/dates';
+import {
+  estimateDocumentYear,
+  isFourDigitYear,
+  isWellFormedDate,
+  readDate,
+  type DateMatch,
+} from '../parsing/dates';
 import { continuesNumber } from '../parsing/digits';
 import { findValueStarts, hasNonPatientLabel } from '../parsing/fields';
 import { findAdjacentIdentifier, findSurroundingIdentifiers } from '../parsing/neighbours';
@@ -36,8 +42,7 @@ function isProcedureDate(valueStart: Token): boolean {
 
 function readDateOrYear(token: Token): DateMatch | undefined {
   const isBareYear =
-    /^(19|20)\d\d$/.test(token.text) &&
-    findAdjacentIdentifier(token, 'previous', 0)?.identifier === 'name';
+    isFourDigitYear(token) && findAdjacentIdentifier(token, 'previous', 0)?.identifier === 'name';
   return (
     readDate(token) ?? (isBareYear ? { tokens: [token], year: Number(token.text) } : undefined)
   );

@@ -8,7 +8,7 @@ function continuesPreviousLine({ gap, text, previous, next }: Token): boolean {
   if (HYPHENATED_LINE_BREAK.test(gap)) return /^[\p{Ll}\d]/u.test(text);
   const followsNumber = previous?.identifier === 'id' || previous?.identifier === 'phone';
   const endsClause = next?.isLineStart || /^([,;)]|\.?$|\. )/.test(next?.gap ?? '');
-  return followsNumber && /^\n$/.test(gap) && /^\d{3,4}$/.test(text) && endsClause;
+  return followsNumber && gap === '\n' && /^\d{3,4}$/.test(text) && endsClause;
 }
 
 /** Matches a digit group that fills the cell below a number, unless it is a time or a year. */
@@ -25,13 +25,9 @@ export function markWrappedParts(tokens: Token[]): void {
     if (previous?.identifier && continuesPreviousLine(token))
       markTokens([token], previous.identifier);
     if (continuesNumberAbove(token)) markTokens([token], 'id');
-    if (
-      identifier &&
-      token.isCapitalized &&
-      previous?.isCapitalized &&
-      previous.nameRole !== 'staff' &&
-      HYPHENATED_LINE_BREAK.test(gap)
-    )
+    const endsCompound =
+      token.isCapitalized && previous?.isCapitalized && HYPHENATED_LINE_BREAK.test(gap);
+    if (identifier && endsCompound && previous.nameRole !== 'staff')
       markTokens([previous], identifier);
   }
 }

@@ -6,11 +6,18 @@ import {
   precedesBirthData,
 } from '../parsing/neighbours';
 import { startsSentence } from '../parsing/phrases';
-import { isFollowedByColon, isTitleCase, takeTokens, type Token } from '../parsing/tokens';
+import {
+  isFollowedByColon,
+  isTitleCase,
+  readTokens,
+  takeTokens,
+  type Token,
+} from '../parsing/tokens';
 import {
   isAbbreviation,
   isPossibleProperNoun,
   isTitle,
+  isUnknownFullWord,
   isUnknownWord,
 } from '../parsing/wordClasses';
 import { NAME_PART_LABELS } from '../vocabulary/labels';
@@ -38,13 +45,11 @@ export function precedesIdentifier(name: NameCandidate): boolean {
     return true;
   const precedesNamePart =
     !last.next?.isLineStart && NAME_PART_LABELS.hasPhraseStartingAt(last.next);
-  if (precedesNamePart && isUnknownWord(last) && !isAbbreviation(last)) return true;
+  if (precedesNamePart && isUnknownFullWord(last)) return true;
   if (hasNameShape(name) || titles.length > 0) return isPersonal || neighbour !== undefined;
-  const isSeparateWord =
-    isUnknownWord(last) &&
-    !isAbbreviation(last) &&
-    (last.next?.gap !== ' ' || !last.next.identifier);
   if (!isPersonal) return false;
+  const isSeparateWord =
+    isUnknownFullWord(last) && (last.next?.gap !== ' ' || !last.next.identifier);
   if (tokens.length > 1 || isSeparateWord) return true;
   return start.isCellStart && start.text.length > 3 && !ORDINARY_WORDS.hasWord(start);
 }
@@ -52,27 +57,16 @@ export function precedesIdentifier(name: NameCandidate): boolean {
 /** Matches a sticker in the field of another label, as when OCR has joined or shifted columns. */
 export function startsMisplacedSticker(name: NameCandidate): boolean {
   const { first, last, titles, tokens } = name;
-  const followsLabel =
-    !first.isLineStart && first.field !== undefined && first.previous?.label === first.field;
-  if (
-    titles.length > 0 ||
-    tokens.length < 2 ||
-    followsLabel ||
-    (!first.isLineStart && followsStaffCue(name))
-  )
-    return false;
+  if (titles.length > 0 || tokens.length < 2) return false;
+  const { field, isLineStart, previous } = first;
+  const followsLabel = field !== undefined && previous?.label === field;
+  if (!isLineStart && (followsLabel || followsStaffCue(name))) return false;
   const isName =
-    first.field?.kind === 'clinical' && !precedesBirthData(last)
+    field?.kind === 'clinical' && !precedesBirthData(last)
       ? isFullName(name) && tokens.every(isPossibleProperNoun)
       : tokens.some(isUnknownWord);
-  const maxLineBreakCount =
-    first.isLineStart &&
-    hasNameShape(name) &&
-    !first.previous?.nameRole &&
-    !isTitle(first.previous ?? first)
-      ? 1
-      : 0;
-  return isName && isPersonalIdentifier(findAdjacentIdentifier(last, 'next', maxLineBreakCount));
+  const canWrap = isLineStart && hasNameShape(name) && !previous?.nameRole && !isTitle(previous);
+  return isName && isPersonalIdentifier(findAdjacentIdentifier(last, 'next', canWrap ? 1 : 0));
 }
 
 /** Matches a name after an identifier, or alone in its cell on the line above or below one. */
@@ -94,7 +88,7 @@ export function isNearIdentifier(name: NameCandidate): boolean {
 }
 
 /** Matches the person named last before a date of birth in one sentence, even a doctor. */
-export function ownsBirthDate(name: NameCandidate): boolean {
+export function isSubjectOfBirthDate(name: NameCandidate): boolean {
   const { first, last, titles } = name;
   if (first.field?.kind === 'staff' || !/^(,| \()/.test(last.next?.gap ?? '')) return false;
   const details = takeTokens(
@@ -113,8 +107,8 @@ export function ownsBirthDate(name: NameCandidate): boolean {
 /** Matches a full name within a few tokens of a personal identifier, on any line. */
 export function isInPatientBlock(name: NameCandidate): boolean {
   const context = [
-    ...takeTokens(name.start.previous, MAX_OWNER_DISTANCE, () => true, 'previous'),
-    ...takeTokens(name.last.next, MAX_OWNER_DISTANCE, () => true),
+    ...readTokens(name.start.previous, MAX_OWNER_DISTANCE, 'previous'),
+    ...readTokens(name.last.next, MAX_OWNER_DISTANCE),
   ];
   return isPlausibleFullName(name) && context.some(isPersonalIdentifier);
 }

@@ -1,10 +1,10 @@
 import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
 import { takeTokens, type Token } from '../parsing/tokens';
 import {
-  isFreeWord,
+  isNonNameWord,
   isPossibleProperNoun,
+  isUnassignedWord,
   isUnknownWord,
-  isVocabularyWord,
 } from '../parsing/wordClasses';
 import { CLINICAL_WORDS } from '../vocabulary/medicalTerms';
 import { NUMBER_WORDS } from '../vocabulary/numbers';
@@ -49,8 +49,8 @@ function readWords(first: Token, isCaseless: boolean): Token[] {
     MAX_WORD_COUNT,
     (token, index) =>
       (token.text.length > 2 || NAME_PARTICLES.hasWord(token)) &&
-      isFreeWord(token) &&
-      !isVocabularyWord(token) &&
+      isUnassignedWord(token) &&
+      !isNonNameWord(token) &&
       (isGivenName(token) || !CLINICAL_WORDS.hasWord(token)) &&
       (index === 0 || continuesName(token, index, isCaseless)),
   );

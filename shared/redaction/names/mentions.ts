@@ -1,6 +1,6 @@
 import { isMonthOfDate } from '../parsing/dates';
 import { isNameForm, listStems } from '../parsing/inflection';
-import { endsItem, startsItem } from '../parsing/phrases';
+import { fillsItem } from '../parsing/phrases';
 import { isUpperCase, type Token } from '../parsing/tokens';
 import { listDeletions } from '../parsing/vocabulary';
 import { isClinicalWord, isUnknownWord } from '../parsing/wordClasses';
@@ -19,13 +19,13 @@ const MIN_AFFIX_LENGTH = 4;
 const MIN_FUZZY_LENGTH = 5;
 const MAX_FUZZY_LENGTH = 24;
 
-/** The spellings by which the words of the known identifiers can return. */
+/** The look-up keys for other spellings of the words of the known identifiers. */
 interface NameIndex {
   keys: Set<string>;
   stems: Set<string>;
   deletions: Set<string>;
   affixes: Set<string>;
-  outlines: Set<string>;
+  fingerprints: Set<string>;
 }
 
 function listFuzzyKeys(key: string): string[] {
@@ -44,7 +44,7 @@ function listAffixes(key: string, minLength: number): string[] {
 }
 
 /** Returns what two damaged letters inside a word leave intact: its ends and its length. */
-function createOutline(key: string): string {
+function createFingerprint(key: string): string {
   return `${key.slice(0, 2)}${key.length}${key.slice(key.endsWith('ova') ? -5 : -2)}`;
 }
 
@@ -56,7 +56,7 @@ function createNameIndex(nameTokens: Token[]): NameIndex {
     keys: new Set(keys),
     stems: new Set(keys.flatMap(listStems)),
     deletions: new Set(keys.flatMap(listFuzzyKeys)),
-    outlines: new Set(keys.map(createOutline)),
+    fingerprints: new Set(keys.map(createFingerprint)),
     affixes: new Set(keys.flatMap((key) => listAffixes(key, MIN_AFFIX_LENGTH))),
   };
 }
@@ -79,7 +79,7 @@ function resemblesName(token: Token, index: NameIndex): boolean {
   return (
     isMisreadName(key, index) ||
     listAffixes(key, MIN_FUZZY_LENGTH).some((affix) => index.stems.has(affix)) ||
-    (isCapitalized && (isShortened || index.outlines.has(createOutline(key))))
+    (isCapitalized && (isShortened || index.fingerprints.has(createFingerprint(key))))
   );
 }
 
@@ -93,19 +93,14 @@ function startsSplitName(token: Token | undefined, index: NameIndex): boolean {
 }
 
 function isDelimited(token: Token): boolean {
-  return (startsItem(token) && endsItem(token)) || token.gap === '_' || token.next?.gap === '_';
+  return fillsItem(token) || token.gap === '_' || token.next?.gap === '_';
 }
 
 /** Tells `Malá panva` and `Hartmann's procedure` from Mrs Malá and Mr Hartmann. */
 function isOrdinaryUse(token: Token): boolean {
   if (HONORIFICS.hasWord(token.previous) || followsShortHonorific(token)) return false;
-  if (
-    token.label ||
-    COMMON_WORDS.hasWord(token) ||
-    isMonthOfDate(token) ||
-    isEponymUse(token, token)
-  )
-    return true;
+  if (token.label || COMMON_WORDS.hasWord(token)) return true;
+  if (isMonthOfDate(token) || isEponymUse(token, token)) return true;
   const isCapitalizedByPosition =
     !/^(,| [–-])? $/.test(token.gap) || token.previous?.type !== 'word' || isUpperCase(token);
   if (token.isCapitalized && !isCapitalizedByPosition) return false;

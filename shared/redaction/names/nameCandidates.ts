@@ -10,14 +10,15 @@ import {
   takeTokens,
   type Token,
 } from '../parsing/tokens';
+import { isListedIn } from '../parsing/vocabulary';
 import {
   isAbbreviation,
-  isFreeWord,
   isInitial,
+  isNonNameWord,
   isPossibleProperNoun,
   isTitle,
+  isUnassignedWord,
   isUnknownWord,
-  isVocabularyWord,
   startsQualification,
 } from '../parsing/wordClasses';
 import { EMPTY_VALUES } from '../vocabulary/commonWords';
@@ -100,12 +101,12 @@ function isHyphenatedSyllable({ gap, next, text }: Token): boolean {
 
 function isNameWord(token: Token): boolean {
   if (isParticle(token)) return true;
-  if (!isFreeWord(token)) return false;
+  if (!isUnassignedWord(token)) return false;
   if (isInSurnamePosition(token) || isShortName(token)) return true;
   if (isProcedureAfterSurname(token)) return false;
   if (token.gap === ', ' && startsQualification(token)) return false;
-  if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isVocabularyWord(token);
-  return (token.isCapitalized || isHyphenatedSyllable(token)) && !isVocabularyWord(token);
+  if (isInitial(token)) return token.next?.gap.startsWith('.') === true || !isNonNameWord(token);
+  return (token.isCapitalized || isHyphenatedSyllable(token)) && !isNonNameWord(token);
 }
 
 /** A narrow label or column breaks a name between the given name and the surname. */
@@ -133,7 +134,7 @@ function continuesName(token: Token, index: number): boolean {
   if (token.field?.kind === 'name' && NAME_PART_SEPARATOR.test(gap))
     return isPossibleProperNoun(token) && !isAbbreviation(token) && !isFollowedByColon(token);
   if (isInitial(previous)) return /^\. ?$/.test(gap);
-  if (/^\n$/.test(gap)) {
+  if (gap === '\n') {
     const lacksSurname =
       index === 1 ||
       (previous.field !== undefined && findAdjacentIdentifier(token, 'next', 0) !== undefined);
@@ -142,8 +143,7 @@ function continuesName(token: Token, index: number): boolean {
       (isLowerCase(previous) && isParticle(previous))
     );
   }
-  const hasParticle =
-    index === 2 && [SHORT_NAMES, NAME_PARTICLES].some((words) => words.hasWord(previous.previous));
+  const hasParticle = index === 2 && isListedIn(previous.previous, SHORT_NAMES, NAME_PARTICLES);
   const followsSurname =
     index === 1 || hasParticle || previous.gap === '-' || isUpperCase(previous);
   if (!followsSurname) return false;
@@ -177,11 +177,12 @@ function readShortValue(first: Token): Token[] {
   const words = takeTokens(
     first,
     MAX_SHORT_VALUE_TOKEN_COUNT + 1,
-    (token, index) => isFreeWord(token) && continuesName(token, index) && !isFollowedByColon(token),
+    (token, index) =>
+      isUnassignedWord(token) && continuesName(token, index) && !isFollowedByColon(token),
   );
   const isName = words.every(
     (word, index) =>
-      (index < 2 && word.isCapitalized) || word.text.length < 3 || !isVocabularyWord(word),
+      (index < 2 && word.isCapitalized) || word.text.length < 3 || !isNonNameWord(word),
   );
   const isSurname =
     words.length === 1 && first.isCapitalized && endsItem(first) && !EMPTY_VALUES.hasWord(first);
@@ -189,7 +190,7 @@ function readShortValue(first: Token): Token[] {
     isSurname ||
     words.some(
       (word) =>
-        !isVocabularyWord(word) && (word.isCapitalized || isUnknownWord(word) || words.length < 3),
+        !isNonNameWord(word) && (word.isCapitalized || isUnknownWord(word) || words.length < 3),
     );
   return words.length <= MAX_SHORT_VALUE_TOKEN_COUNT && isName && hasNameWord ? words : [];
 }
@@ -199,8 +200,7 @@ function readStickerName(first: Token): Token[] {
   const { isCapitalized, label, next } = first;
   if (!isCapitalized || next?.gap !== ' ' || !isUnambiguousGivenName(next)) return [];
   const isIntroduction =
-    label?.kind === 'name' ||
-    [PATIENT_WORDS, COURTESY_TITLES].some((words) => words.hasWord(first));
+    label?.kind === 'name' || isListedIn(first, PATIENT_WORDS, COURTESY_TITLES);
   return !isIntroduction && startsItem(first) && precedesBirthData(next) ? [first, next] : [];
 }
 

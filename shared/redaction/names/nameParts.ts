@@ -1,7 +1,7 @@
 import { hasNonPatientLabel } from '../parsing/fields';
 import { isGivenName } from '../parsing/inflection';
 import { findAdjacentIdentifier } from '../parsing/neighbours';
-import { endsItem, startsItem } from '../parsing/phrases';
+import { endsItem, fillsItem, startsItem } from '../parsing/phrases';
 import {
   getLaterToken,
   isFollowedByColon,
@@ -13,12 +13,14 @@ import {
   type Direction,
   type Token,
 } from '../parsing/tokens';
+import { isListedIn } from '../parsing/vocabulary';
 import {
   isAbbreviation,
+  isNonNameWord,
   isTitle,
+  isUnknownFullWord,
   isUnknownWord,
   isUnlistedWord,
-  isVocabularyWord,
 } from '../parsing/wordClasses';
 import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { EPONYMS, EPONYM_NOUNS } from '../vocabulary/eponyms';
@@ -54,7 +56,7 @@ function canJoinName(token: Token): boolean {
     !isTitle(token) &&
     !isProcedureAbbreviation(token) &&
     (!isIntroduction || isSurname) &&
-    ![STAFF_ROLES, DEMOGRAPHIC_WORDS, EPONYM_NOUNS].some((words) => words.hasWord(token))
+    !isListedIn(token, STAFF_ROLES, DEMOGRAPHIC_WORDS, EPONYM_NOUNS)
   );
 }
 
@@ -91,10 +93,8 @@ function completesFullName(token: Token, direction: Direction, neighbour: Token)
   );
 }
 
-function isNameLike(token: Token): boolean {
-  return isGivenName(token)
-    ? isUnlistedWord(token)
-    : isUnknownWord(token) && !isAbbreviation(token);
+function isProbableName(token: Token): boolean {
+  return isGivenName(token) ? isUnlistedWord(token) : isUnknownFullWord(token);
 }
 
 /** Matches the half of a name that a separator, a column or a line break has cut off. */
@@ -103,16 +103,10 @@ function isDetachedPart(token: Token, direction: Direction): boolean {
   const startsWrappedCell = !token.isLineStart && isLowerCase(token.below);
   if (/[.:]/.test(gap) || token.nameRole === 'term' || startsWrappedCell) return false;
   const isOuterEnd = direction === 'next' ? endsItem(token) : startsItem(token);
-  if (isOuterEnd)
-    return (
-      isNameLike(token) ||
-      (/^(\s+|[/^])$/.test(gap) &&
-        (EPONYMS.hasWord(token) || WORD_SURNAMES.hasWord(token)) &&
-        !token.label &&
-        startsItem(token) &&
-        endsItem(token))
-    );
-  return isNameLike(token) && /^\s+$/.test(gap) && token.nameRole !== 'doubtful';
+  if (isProbableName(token))
+    return isOuterEnd || (/^\s+$/.test(gap) && token.nameRole !== 'doubtful');
+  const isListedSurname = isListedIn(token, EPONYMS, WORD_SURNAMES) && !token.label;
+  return isListedSurname && /^(\s+|[/^])$/.test(gap) && fillsItem(token);
 }
 
 function isNamePart(token: Token, direction: Direction): boolean {
@@ -122,8 +116,8 @@ function isNamePart(token: Token, direction: Direction): boolean {
   const { gap } = getLaterToken(token, direction);
   const isJoined = /^([ '-]|-\s+)$/.test(gap);
   if (!token.isCapitalized) return isJoined && isLowerCasePart(token, direction, neighbour);
-  if (isJoined && (isNameLike(token) || gap === '-')) return true;
-  const isComplete = name.filter((word) => !isVocabularyWord(word)).length > 1;
+  if (isJoined && (isProbableName(token) || gap === '-')) return true;
+  const isComplete = name.filter((word) => !isNonNameWord(word)).length > 1;
   if (isComplete || hasNonPatientLabel(token)) return false;
   const isListed = isJoined || /^(, ?|[/^])$/.test(gap);
   if (isListed && completesFullName(token, direction, neighbour)) return true;

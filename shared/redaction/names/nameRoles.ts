@@ -1,4 +1,4 @@
-import { takeTokens, type NameRole } from '../parsing/tokens';
+import { readTokens, type NameRole } from '../parsing/tokens';
 import { isInitial, isUnknownWord } from '../parsing/wordClasses';
 import { isInPatientBlock } from './identifierEvidence';
 import type { NameCandidate } from './nameCandidates';
@@ -44,12 +44,12 @@ function applyEvidenceRules(name: NameCandidate, known: KnownNames): void {
   known.isPatientFound ||= isComplete && isOwnName;
 }
 
-/** Returns true when a title, or a cue on its own line, gives `name` to a colleague or a place. */
+/** Returns true when a title, or a cue on its own line, shows a colleague or an institution. */
 function isAttributed(name: NameCandidate, known: KnownNames): boolean {
   const { start, last } = name;
   if (hasStaffTitle(name) || isInstitutionName(name) || precedesStaffCue(name)) return true;
   // Some labels are ambiguous: `RESIDENT: Otis Quill  MEDICARE ID: …`.
-  const precedesPatientLabel = takeTokens(last.next, MAX_LABEL_DISTANCE, () => true).some(
+  const precedesPatientLabel = readTokens(last.next, MAX_LABEL_DISTANCE).some(
     ({ label }) => label?.kind === 'id' || label?.kind === 'birthDate',
   );
   const ownsIdentifiers =
@@ -61,8 +61,8 @@ function isAttributed(name: NameCandidate, known: KnownNames): boolean {
 }
 
 /**
- * When no evidence names the patient, some has misled. Returns the likeliest name instead: one
- * beside the identifiers, or else the addressee of a letter, who can be a doctor.
+ * Returns the likeliest patient when no rule has found one: a name beside the identifiers, or else
+ * the addressee of a letter, who can be a doctor.
  */
 function findUnrecognizedPatient(
   candidates: NameCandidate[],

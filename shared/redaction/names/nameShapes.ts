@@ -2,6 +2,7 @@ import { hasNonPatientLabel } from '../parsing/fields';
 import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
 import { startsItem } from '../parsing/phrases';
 import { isFollowedByColon, isTitleCase, isUpperCase, type Token } from '../parsing/tokens';
+import { isListedIn } from '../parsing/vocabulary';
 import {
   isAbbreviation,
   isInitial,
@@ -19,6 +20,11 @@ export function hasNameShape({ tokens }: NameCandidate): boolean {
   return tokens.some(isNameShaped);
 }
 
+/** A hyphenated compound counts as one word. */
+export function isOneWord({ tokens }: NameCandidate): boolean {
+  return tokens.slice(1).every(({ gap }) => gap === '-');
+}
+
 export function isFullName({ tokens }: NameCandidate): boolean {
   return tokens.filter((token) => !isInitial(token)).length > 1 && tokens.some(isGivenName);
 }
@@ -29,30 +35,30 @@ export function followsShortHonorific({ gap, previous }: Token): boolean {
   return /^([Ss][l1]\.|(pi|[Pp]í)\.?) $/.test(`${previous?.text}${gap}`);
 }
 
+/** Where any word would be capitalized, only an unambiguous given name counts. */
+function isSingleWordName(word: Token): boolean {
+  if (followsShortHonorific(word) || (word.gap === ' ' && isGivenName(word))) return true;
+  return (word.isCellStart || /[.:]/.test(word.gap)) && isUnambiguousGivenName(word);
+}
+
 /**
  * Matches a given name, or several capitalized words that no vocabulary lists. A run in upper case
  * must fill its cell.
  */
-function isUnexplainedName({ tokens, first, last }: NameCandidate): boolean {
-  const { next } = last;
-  const isOneWord = tokens.slice(1).every(({ gap }) => gap === '-');
+function isUnexplainedName(name: NameCandidate): boolean {
+  const { tokens, first, last } = name;
   if (!first.isCapitalized || hasNonPatientLabel(first)) return false;
   const words = tokens.filter((token) => !SHORT_NAMES.hasWord(token) && !isInitial(token));
   // After a first name, an eponym is a surname like any other.
   const areUnlisted = words.every(
-    (word, index) => isUnlistedWord(word) || (index > 0 && !isOneWord && EPONYMS.hasWord(word)),
+    (word, index) =>
+      isUnlistedWord(word) || (index > 0 && !isOneWord(name) && EPONYMS.hasWord(word)),
   );
   if (isFollowedByColon(last) || !areUnlisted || !words.some(isUnknownWord)) return false;
-  const fillsCell = (first.isCellStart || first.gap.includes(':')) && next?.gap !== ' ';
-  if (isOneWord)
-    return (
-      !isUpperCase(first) &&
-      (followsShortHonorific(first) ||
-        (first.gap === ' ' && isGivenName(first)) ||
-        ((first.isCellStart || /[.:]/.test(first.gap)) && isUnambiguousGivenName(first)))
-    );
+  if (isOneWord(name)) return !isUpperCase(first) && isSingleWordName(first);
   if (last.gap === '^') return true;
   if (words.every(isAbbreviation)) return false;
+  const fillsCell = (first.isCellStart || first.gap.includes(':')) && last.next?.gap !== ' ';
   return fillsCell || words.some(isTitleCase);
 }
 
@@ -82,8 +88,7 @@ export function isPlausibleFullName({ start, tokens }: NameCandidate): boolean {
   );
   const partCount = words.filter(({ gap }) => gap !== '-').length;
   const isPlausible = (word: Token): boolean =>
-    nameWords.includes(word) ||
-    [EPONYMS, WORD_SURNAMES, SHORT_NAMES].some((list) => list.hasWord(word));
+    nameWords.includes(word) || isListedIn(word, EPONYMS, WORD_SURNAMES, SHORT_NAMES);
   return (
     startsItem(start) &&
     partCount > 1 &&

@@ -4,9 +4,11 @@ import {
   isFollowedByColon,
   isUpperCase,
   joinTokens,
+  readTokens,
   takeTokens,
   type Token,
 } from '../parsing/tokens';
+import { isListedIn } from '../parsing/vocabulary';
 import {
   isAbbreviation,
   isClinicalWord,
@@ -117,7 +119,7 @@ export function followsPatientCue(name: NameCandidate): boolean {
 function precedesRelationship({ last: { next } }: NameCandidate): boolean {
   if (!next || !/^( \(|, | [–-] )$/.test(next.gap) || isFollowedByColon(next)) return false;
   if (next.next?.gap !== ' ') return RELATIVES.hasWord(next);
-  return (RELATIVES.hasWord(next) || SIBLINGS.hasWord(next)) && PATIENT_WORDS.hasWord(next.next);
+  return isListedIn(next, RELATIVES, SIBLINGS) && PATIENT_WORDS.hasWord(next.next);
 }
 
 /** Matches `, 67 rokov`, `is a 54-year-old`, `(54)`, `, female`, `'s wife` and `was admitted`. */
@@ -153,7 +155,7 @@ export function isDescribedAsPatient(name: NameCandidate): boolean {
   const couldBePerson =
     hasHonorific(name) ||
     hasNameShape(name) ||
-    (isUnlisted && PERSONAL_DESCRIPTION.test(joinTokens(takeTokens(name.last, 4, () => true)))) ||
+    (isUnlisted && PERSONAL_DESCRIPTION.test(joinTokens(readTokens(name.last, 4)))) ||
     ((name.tokens.length === 2 || isPlausibleFullName(name)) && isSubject);
   return couldBePerson && precedesPatientCue(name);
 }

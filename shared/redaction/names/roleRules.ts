@@ -1,13 +1,13 @@
 import { hasNonPatientLabel } from '../parsing/fields';
 import { findAdjacentIdentifier, precedesBirthData } from '../parsing/neighbours';
-import { endsItem, startsItem } from '../parsing/phrases';
+import { fillsItem } from '../parsing/phrases';
 import { isLowerCase, type NameRole } from '../parsing/tokens';
 import { FUNCTION_WORDS } from '../vocabulary/commonWords';
 import { PERSONAL_PREDICATES } from '../vocabulary/people';
 import {
   isNearIdentifier,
   isPersonalIdentifier,
-  ownsBirthDate,
+  isSubjectOfBirthDate,
   precedesIdentifier,
   startsMisplacedSticker,
 } from './identifierEvidence';
@@ -102,7 +102,7 @@ function isOtherTitledPerson(name: NameCandidate, known: KnownNames): boolean {
   if (titles.length === 0 || PERSONAL_PREDICATES.hasPhraseStartingAt(last.next)) return false;
   const isObject =
     isLowerCase(start.previous) && start.gap === ' ' && !FUNCTION_WORDS.hasWord(start.previous);
-  const standsAlone = startsItem(start) && endsItem(last);
+  const standsAlone = fillsItem(start, last);
   return (
     (known.isPatientFound && !(isObject && hasHonorific(name))) ||
     (known.isLayPersonFound && standsAlone)
@@ -113,9 +113,9 @@ function isOtherTitledPerson(name: NameCandidate, known: KnownNames): boolean {
 function isPossibleSignature({ start, last }: NameCandidate, known: KnownNames): boolean {
   const isSubject = start === last && last.next?.gap === ' ' && isLowerCase(last.next);
   const isAmongWords = !start.isLineStart && start.previous?.type === 'word';
-  const startsValue =
+  const isValueStart =
     /:|\. ?\./.test(start.gap) || (start.isCellStart && (isAmongWords || !known.isOperatorFound));
-  return known.isPatientFound && startsValue && !isSubject && !start.field;
+  return known.isPatientFound && isValueStart && !isSubject && !start.field;
 }
 
 /** Restricts weak evidence against a person to texts that name the patient elsewhere. */
@@ -135,7 +135,7 @@ export const OWN_NAME_PREDICATES = [
 export const EVIDENCE_RULES: RoleRule[] = [
   [isLabelledPatient, 'patient'],
   [startsPatientLine, 'patient'],
-  [(name, known) => !known.isPatientFound && ownsBirthDate(name), 'patient'],
+  [(name, known) => !known.isPatientFound && isSubjectOfBirthDate(name), 'patient'],
   [isTitledRelative, 'patient'],
   [hasStaffTitle, 'staff'],
   [followsPatientCue, 'patient'],
@@ -156,7 +156,6 @@ export const EVIDENCE_RULES: RoleRule[] = [
   ],
   [(name) => hasHonorific(name) && adjoinsActivityVerb(name), 'probableStaff'],
   [isDescribedAsPatient, 'patient'],
-  [(name) => isClinicalTerm(name) && name.first.field?.kind === 'clinical', 'term'],
   [isClinicalTerm, 'doubtful'],
   [(name) => isPerson(name) && precedesStaffCue(name), 'staff'],
   [continuesStaffList, 'staff'],

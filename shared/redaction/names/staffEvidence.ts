@@ -4,9 +4,11 @@ import {
   isFollowedByColon,
   isTitleCase,
   isUnredacted,
+  readCell,
   takeTokens,
   type Token,
 } from '../parsing/tokens';
+import { isListedIn } from '../parsing/vocabulary';
 import { isInitial, startsQualification } from '../parsing/wordClasses';
 import { FUNCTION_WORDS } from '../vocabulary/commonWords';
 import { DOCUMENT_NOUNS } from '../vocabulary/labels';
@@ -27,6 +29,7 @@ import {
   SURGEON_HONORIFICS,
 } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
+import { isOneWord } from './nameShapes';
 
 const MAX_LINE_TOKEN_COUNT = 8;
 const MAX_PRECEDING_DISTANCE = 6;
@@ -55,7 +58,7 @@ function endsProseLine(last: Token): boolean {
 
 export function followsStaffCue({ start }: NameCandidate): boolean {
   const word = findContentWord(start, 'previous');
-  if (!STAFF_ROLES.hasWord(word) && !STAFF_VERBS.hasWord(word)) return false;
+  if (!isListedIn(word, STAFF_ROLES, STAFF_VERBS)) return false;
   return !start.isLineStart || endsProseLine(start.previous ?? start);
 }
 
@@ -74,6 +77,7 @@ export function precedesStaffCue({ start, last }: NameCandidate): boolean {
   if (SPEAKER_CONJUNCTIONS.hasPhraseStartingAt(last.next)) return true;
   if (STAFF_VERBS.hasWord(word))
     return word?.next?.key !== 'by' && !PATIENT_PREDICATES.hasPhraseStartingAt(last.next);
+  if (start.isLineStart && startsQualification(last.next)) return true;
   const signature = takeTokens(
     last.next,
     3,
@@ -83,16 +87,11 @@ export function precedesStaffCue({ start, last }: NameCandidate): boolean {
       isUnredacted(token) &&
       !isFollowedByColon(token),
   );
-  if (start.isLineStart && startsQualification(last.next)) return true;
   const role = [word, ...signature].find(STAFF_ROLES.hasWord);
   if (!role || isFollowedByColon(role) || DOCUMENT_NOUNS.hasWord(role.next)) return false;
   if (last.next?.isLineStart && role.isCapitalized && !start.isCellStart) return false;
   const subject = findContentWord(role, 'next');
-  return !(
-    MEDICAL_TITLES.hasWord(subject) ||
-    COURTESY_TITLES.hasWord(subject) ||
-    isGivenName(subject)
-  );
+  return !(isListedIn(subject, MEDICAL_TITLES, COURTESY_TITLES) || isGivenName(subject));
 }
 
 /** Matches a name that stands alone at the end of the text. */
@@ -110,8 +109,7 @@ export function followsVerb({ first }: NameCandidate): boolean {
 function isStaffWord(token: Token): boolean {
   return (
     token.nameRole === 'staff' ||
-    STAFF_ROLES.hasWord(token) ||
-    MEDICAL_TITLES.hasWord(token) ||
+    isListedIn(token, STAFF_ROLES, MEDICAL_TITLES) ||
     startsQualification(token)
   );
 }
@@ -141,19 +139,14 @@ export function isAmongStaff({ start, last, titles }: NameCandidate): boolean {
 }
 
 /** Matches one word on the line or in the cell below `Dr Nana`. */
-export function isWrappedStaffSurname({ first, tokens }: NameCandidate): boolean {
-  const cellAbove = takeTokens(
-    first.above,
-    MAX_PRECEDING_DISTANCE,
-    (token, index) => index === 0 || !token.isCellStart,
-  );
-  const isOneWord = tokens.slice(1).every(({ gap }) => gap === '-');
+export function isWrappedStaffSurname(name: NameCandidate): boolean {
+  const { first } = name;
+  if (!first.isCellStart || !isOneWord(name)) return false;
+  const cellAbove = readCell(first.above, MAX_PRECEDING_DISTANCE);
   const isIncompleteName = (token: Token | undefined): boolean =>
     token?.nameRole === 'staff' &&
     (token.previous?.nameRole !== 'staff' || /^-\s/.test(token.next?.gap ?? ''));
-  return (
-    isOneWord && first.isCellStart && [first.previous, cellAbove.at(-1)].some(isIncompleteName)
-  );
+  return [first.previous, cellAbove.at(-1)].some(isIncompleteName);
 }
 
 /** Matches the second name of `Mr Grant and Miss Lee` and of `Mr Dawson, no, sorry, Mr Rahman`. */

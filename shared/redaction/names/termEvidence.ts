@@ -4,6 +4,7 @@ import { startsField } from '../parsing/labels';
 import { isLabelOfNumber } from '../parsing/neighbours';
 import {
   endsItem,
+  fillsItem,
   readAdjacentWords,
   readLineContext,
   startsItem,
@@ -16,15 +17,16 @@ import {
   isUnredacted,
   isUpperCase,
   joinTokens,
+  readTokens,
   takeTokens,
   type Token,
 } from '../parsing/tokens';
 import {
   isClinicalWord,
   isNameShaped,
+  isNonNameWord,
   isTitle,
   isUnknownWord,
-  isVocabularyWord,
 } from '../parsing/wordClasses';
 import { ARTICLES, FUNCTION_WORDS, WORD_SURNAMES } from '../vocabulary/commonWords';
 import {
@@ -97,17 +99,13 @@ export function isClinicalTerm(name: NameCandidate): boolean {
 
 /** Matches `Herbert screw`, `Fuchsova endotelová dystrofie` and `plastika Karina`. */
 function isAttributeOfNoun({ first, last }: NameCandidate): boolean {
+  if (first.gap === ' ' && EPONYM_NOUNS.hasWord(first.previous)) return true;
   const words = readAdjacentWords(last, 'next', 2);
-  const isPossessive = POSSESSIVE_ENDING.test(last.text) && !FUNCTION_WORDS.hasWord(words[0]);
-  return (
-    (first.gap === ' ' && EPONYM_NOUNS.hasWord(first.previous)) ||
-    (isPossessive && words.some(isClinicalWord)) ||
-    words
-      .slice(0, 1)
-      .some(
-        (word) => ORDINARY_WORDS.hasWord(word) || (isClinicalWord(word) && !isVocabularyWord(word)),
-      )
-  );
+  const [word] = words;
+  if (!word) return false;
+  const isPossessive = POSSESSIVE_ENDING.test(last.text) && !FUNCTION_WORDS.hasWord(word);
+  if (isPossessive && words.some(isClinicalWord)) return true;
+  return ORDINARY_WORDS.hasWord(word) || (isClinicalWord(word) && !isNonNameWord(word));
 }
 
 function followsDiagnosisCode(first: Token): boolean {
@@ -148,12 +146,8 @@ export function isUnknownLabel({ first, last }: NameCandidate): boolean {
   if ([last, ...words].some(isFollowedByColon) || isLabelOfNumber(last)) return true;
   const { next } = last;
   if (next && first.isLineStart && DOTTED_LEADER.test(next.gap)) return true;
-  if (!next || next.isLineStart || !/^\.? +$/.test(next.gap)) return false;
-  return (
-    !next.identifier &&
-    ((hasDigit(next) && isQuantity(next)) ||
-      MEASUREMENT.test(joinTokens(takeTokens(next, 3, () => true))))
-  );
+  if (!next || next.isLineStart || next.identifier || !/^\.? +$/.test(next.gap)) return false;
+  return (hasDigit(next) && isQuantity(next)) || MEASUREMENT.test(joinTokens(readTokens(next, 3)));
 }
 
 /** Matches `Kelly clamps` and `Svorka naložená`, but not `Seun knows`. */
@@ -174,13 +168,12 @@ export function isCapitalizedByPosition(name: NameCandidate): boolean {
     tokens.every(isUpperCase) &&
     [first.previous, last.next].some((word) => word && isUpperCase(word) && isUnredacted(word));
   const followsWord = first.previous?.type === 'word' && /^(,? | \()$/.test(first.gap);
-  const isNameLike = isInUpperCaseText
-    ? tokens.some(isUnambiguousGivenName) ||
-      (hasNameShape(name) && startsItem(first) && endsItem(last))
+  const isProbableName = isInUpperCaseText
+    ? tokens.some(isUnambiguousGivenName) || (hasNameShape(name) && fillsItem(first, last))
     : hasNameShape(name);
   return (
     (isInUpperCaseText || (first === last && (!followsWord || isUpperCase(first)))) &&
-    !isNameLike &&
+    !isProbableName &&
     !PERSONAL_PREDICATES.hasPhraseStartingAt(last.next) &&
     last.next?.identifier === undefined
   );

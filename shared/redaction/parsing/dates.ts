@@ -2,7 +2,17 @@ import { parseMonthName } from '@shared/date';
 import { normalizeText, repairDigits } from '@shared/text';
 import { FUTURE_DATE_CUES } from '../vocabulary/numbers';
 import { continuesNumber } from './digits';
-import { hasDigit, isUnredacted, joinTokens, matchTokens, takeTokens, type Token } from './tokens';
+import {
+  hasDigit,
+  isNumber,
+  isUnredacted,
+  joinTokens,
+  matchTokens,
+  readCell,
+  readTokens,
+  takeTokens,
+  type Token,
+} from './tokens';
 import { memoizeByText } from './vocabulary';
 
 /** A two-digit year below this is in the 2000s. A constant keeps redaction free of the clock. */
@@ -35,6 +45,10 @@ function isDayOrMonth(token: Token): boolean {
   return DAY_OR_MONTH.test(token.text) || isMonthName(token);
 }
 
+export function isFourDigitYear({ text }: Token): boolean {
+  return /^(19|20)\d\d$/.test(text);
+}
+
 function parseYear(text: string): number | undefined {
   const digits = repairDigits(text);
   if (!/^(19|20)?\d\d$/.test(digits)) return undefined;
@@ -44,7 +58,7 @@ function parseYear(text: string): number | undefined {
 }
 
 /** Tells `641108/1925 2.9.`, `Flat 2/1 86`, `9.18-10.00` and `1 03.03.2026` from one date. */
-function hasForeignSeparator(middle: Token, last: Token, isYearFirst: boolean): boolean {
+function hasMismatchedSeparators(middle: Token, last: Token, isYearFirst: boolean): boolean {
   const [firstSeparator, secondSeparator] = [middle.gap.trim(), last.gap.trim()];
   if (firstSeparator === '') {
     return isYearFirst || (last.gap === '.' && last.next?.gap === '.' && hasDigit(last.next));
@@ -74,7 +88,7 @@ export function readDate(first: Token): DateMatch | undefined {
   );
   const [, middle, last] = tokens.filter(({ key }) => key !== 'of');
   if (!middle || !last || !isDayOrMonth(middle)) return undefined;
-  if (hasForeignSeparator(middle, last, isYearFirst)) return undefined;
+  if (hasMismatchedSeparators(middle, last, isYearFirst)) return undefined;
   const year = parseYear((isYearFirst ? first : last).text);
   return year && (!isYearFirst || isDayOrMonth(last)) ? { tokens, year } : undefined;
 }
@@ -95,7 +109,7 @@ function isFutureDate(first: Token): boolean {
     ({ next }) => !next?.isLineStart,
     'previous',
   );
-  const headings = takeTokens(first.above, MAX_TABLE_ROW_COUNT, () => true, 'above');
+  const headings = readTokens(first.above, MAX_TABLE_ROW_COUNT, 'above');
   return [...precedingWords, ...(first.isLineStart ? [] : headings)].some(
     FUTURE_DATE_CUES.hasPhraseStartingAt,
   );
@@ -121,9 +135,8 @@ export function isMonthOfDate(token: Token): boolean {
 /** Sets `Token.isTemporal`. */
 export function protectDatesAndTimes(tokens: Token[]): void {
   for (const token of tokens) {
-    if (token.type !== 'number' || (continuesNumber(token) && !token.previous?.isTemporal))
-      continue;
-    const parts = takeTokens(token, 3, (part, index) => index === 0 || !part.isCellStart);
+    if (!isNumber(token) || (continuesNumber(token) && !token.previous?.isTemporal)) continue;
+    const parts = readCell(token, 3);
     for (const part of matchTokens(parts, DATE_OR_TIME, repairDigits(joinTokens(parts))))
       part.isTemporal = true;
   }

@@ -10,11 +10,13 @@ import {
   isLowerCase,
   isPatientLabel,
   joinTokens,
+  startsValue,
   takeTokens,
   type FieldKind,
   type Label,
   type Token,
 } from './tokens';
+import { isListedIn } from './vocabulary';
 import { isTitle, isUnknownWord } from './wordClasses';
 
 /** A label can head a whole narrative; only its beginning counts as the value. */
@@ -88,7 +90,7 @@ function assignInlineValues(row: Row): void {
 }
 
 function isHeadingWord(token: Token): boolean {
-  if (COURTESY_TITLES.hasWord(token) || EPONYMS.hasWord(token)) return false;
+  if (isListedIn(token, COURTESY_TITLES, EPONYMS)) return false;
   return token.type === 'word' && !isUnknownWord(token) && !isGivenName(token);
 }
 
@@ -204,11 +206,11 @@ export function assignFields(tokens: Token[]): void {
 
 /** Returns the first token of each value whose label is of `kind`. */
 export function findValueStarts(tokens: Token[], kind: FieldKind): Token[] {
-  return tokens.filter(({ field, previous }) => field?.kind === kind && previous?.field !== field);
+  return tokens.filter((token) => token.field?.kind === kind && startsValue(token));
 }
 
 /** Returns true when a label directly before or above `token` says that it is not patient data. */
-export function hasNonPatientLabel({ field, previous }: Token): boolean {
-  if (field?.kind === 'other') return previous?.field !== field;
-  return field?.kind === 'clinical' || field?.kind === 'staff';
+export function hasNonPatientLabel(token: Token): boolean {
+  const kind = token.field?.kind;
+  return kind === 'clinical' || kind === 'staff' || (kind === 'other' && startsValue(token));
 }

@@ -3,7 +3,7 @@ import { WORD_SURNAMES } from '../vocabulary/commonWords';
 import { EPONYMS } from '../vocabulary/eponyms';
 import { ENGLISH_GIVEN_NAMES, SLAVIC_GIVEN_NAMES } from '../vocabulary/givenNames';
 import type { Token } from './tokens';
-import { createVocabulary, parseKeys } from './vocabulary';
+import { createVocabulary, isListedIn, parseKeys } from './vocabulary';
 
 const NOUN_ENDINGS = ['', ...parseKeys('a, e, i, o, u, y, ou, om, em, ovi')];
 const SURNAME_ENDINGS = [
@@ -54,8 +54,7 @@ export function isUnambiguousGivenName(token: Token): boolean {
   return (
     token.text.length > 3 &&
     NOMINATIVE_GIVEN_NAMES.hasWord(token) &&
-    !WORD_SURNAMES.hasWord(token) &&
-    !EPONYMS.hasWord(token)
+    !isListedIn(token, WORD_SURNAMES, EPONYMS)
   );
 }
 

@@ -6,6 +6,7 @@ import { HONORIFICS, PATIENT_WORDS } from '../vocabulary/people';
 import {
   isFollowedByColon,
   isLowerCase,
+  isNumber,
   isPatientLabel,
   takeTokens,
   type FieldKind,
@@ -38,11 +39,13 @@ const getKindByDeletion = createLazyGetter(
     ),
 );
 
-function listEnds(key: string): string[] {
+function listOuterTrigrams(key: string): string[] {
   return [`^${key.slice(0, 3)}`, key.slice(-3)];
 }
 
-const getLabelEnds = createLazyGetter(() => new Set([...getKindByKey().keys()].flatMap(listEnds)));
+const getLabelTrigrams = createLazyGetter(
+  () => new Set([...getKindByKey().keys()].flatMap(listOuterTrigrams)),
+);
 
 const getKindsByPrefix = createLazyGetter(() => {
   const kindsByPrefix = new Map<string, Set<FieldKind>>();
@@ -66,7 +69,7 @@ function findFuzzyKind(key: string, last: Token): FieldKind | undefined {
   const minLength = isFollowedByColon(last) ? MIN_FUZZY_LENGTH_WITH_COLON : MIN_FUZZY_LENGTH;
   if (key.length < minLength || key.length > MAX_FUZZY_LENGTH) return undefined;
   // One edit leaves the beginning or the end of a label intact.
-  if (!listEnds(key).some((end) => getLabelEnds().has(end))) return undefined;
+  if (!listOuterTrigrams(key).some((trigram) => getLabelTrigrams().has(trigram))) return undefined;
   return listDeletions(key)
     .map((deletion) => getKindByDeletion().get(deletion))
     .find(Boolean);
@@ -95,13 +98,10 @@ function readLabel(first: Token): Label | undefined {
   let key = '';
   for (const last of readLabelWords(first)) {
     key += last.key;
-    const continuesSentence =
-      last.next?.gap === ' ' && last.next.type === 'word' && !last.next.isCapitalized;
+    const continuesSentence = last.next?.gap === ' ' && isLowerCase(last.next);
     const isFuzzy = allowsFuzzyMatch && last.key.length > 1 && !continuesSentence;
     // `a dr.` and `by T.` are not `adr.` and `byt`.
-    const isAccidental =
-      last !== first && last.gap === ' ' && key.length === 3 && last.previous === first;
-    if (isAccidental) continue;
+    if (key.length === 3 && last.previous === first && last.gap === ' ') continue;
     const kind =
       getKindByKey().get(key) ??
       findAbbreviatedKind(key, last) ??
@@ -157,7 +157,7 @@ function isSurname(token: Token): boolean {
 }
 
 /** Matches `koniec` in `Nižný koniec 41, Odorín`. */
-function isStreetName({ gap, next, previous }: Token): boolean {
+function endsStreetName({ gap, next, previous }: Token): boolean {
   const precedesHouseNumber =
     next?.gap === ' ' && /^\d{1,3}$/.test(next.text) && next.next?.gap === ', ';
   return precedesHouseNumber && gap === ' ' && /[ýí]$/i.test(previous?.text ?? '');
@@ -166,14 +166,14 @@ function isStreetName({ gap, next, previous }: Token): boolean {
 /** Words such as `patient`, `name` and `operation` are labels only where a form would put one. */
 function isInLabelPosition(label: Label): boolean {
   const { kind, first, last } = label;
-  if (kind === 'clinical' && DOCUMENT_NOUNS.hasWord(last.next)) return false;
   const { next } = last;
+  if (kind === 'clinical' && DOCUMENT_NOUNS.hasWord(next)) return false;
   const startsProse = next?.gap === ' ' && isLowerCase(next) && FUNCTION_WORDS.hasWord(next);
   if (kind === 'name' && startsProse) return false;
   // `MR` is also the label of a medical record number.
   if (HONORIFICS.hasWord(last) && !/\d/.test(last.next?.text ?? '') && !isFollowedByColon(last))
     return false;
-  if (isSurname(last) || (kind === 'other' && isStreetName(last))) return false;
+  if (isSurname(last) || (kind === 'other' && endsStreetName(last))) return false;
   if (!['name', 'staff', 'clinical'].includes(kind) || first.isCellStart) return true;
   if (first.previous?.label?.first.isLineStart && endsHeaderRow(label)) return true;
   const followsWord = first.gap === ' ' && first.previous?.type === 'word';
@@ -218,7 +218,5 @@ export function assignLabels(tokens: Token[]): void {
 
 /** Without a colon or a number after it, a label's word can be part of a value: `Mr Ward`. */
 export function startsField({ label }: Token): boolean {
-  return (
-    label !== undefined && (isFollowedByColon(label.last) || label.last.next?.type === 'number')
-  );
+  return label !== undefined && (isFollowedByColon(label.last) || isNumber(label.last.next));
 }

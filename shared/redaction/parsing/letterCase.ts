@@ -13,12 +13,13 @@ import { hasNonPatientLabel } from './fields';
 import { isGivenName } from './inflection';
 import { readItem, startsItem } from './phrases';
 import { isUnredacted, type Token } from './tokens';
+import { isListedIn } from './vocabulary';
 import {
   isClinicalWord,
-  isFreeWord,
+  isNonNameWord,
   isTitle,
+  isUnassignedWord,
   isUnknownWord,
-  isVocabularyWord,
 } from './wordClasses';
 
 const MAX_ITEM_TOKEN_COUNT = 5;
@@ -36,19 +37,23 @@ export function isCaselessText(tokens: Token[]): boolean {
 function canBeInProperNoun(token: Token): boolean {
   if (token.type === 'number') return !isQuantity(token);
   return (
-    (isFreeWord(token) && !isVocabularyWord(token) && !CLINICAL_WORDS.hasWord(token)) ||
+    (isUnassignedWord(token) && !isNonNameWord(token) && !CLINICAL_WORDS.hasWord(token)) ||
     token.text.length <= 2 ||
-    [ADDRESS_CONNECTORS, STREET_SUFFIXES, LOCALITY_QUALIFIERS, WORD_SURNAMES, EPONYMS].some(
-      (words) => words.hasWord(token),
+    isListedIn(
+      token,
+      ADDRESS_CONNECTORS,
+      STREET_SUFFIXES,
+      LOCALITY_QUALIFIERS,
+      WORD_SURNAMES,
+      EPONYMS,
     )
   );
 }
 
 /** Reads a short item in the value of a name or an address, or among the identifiers. */
 function readProperNoun(first: Token, isAmongIdentifiers: boolean): Token[] {
-  const followsTitle = first.previous !== undefined && isTitle(first.previous);
-  if (!(startsItem(first) || followsTitle) || !isUnredacted(first) || hasNonPatientLabel(first))
-    return [];
+  if (!startsItem(first) && !isTitle(first.previous)) return [];
+  if (!isUnredacted(first) || hasNonPatientLabel(first)) return [];
   const item = readItem(first, MAX_ITEM_TOKEN_COUNT);
   if (
     !item.every(canBeInProperNoun) ||
@@ -61,11 +66,8 @@ function readProperNoun(first: Token, isAmongIdentifiers: boolean): Token[] {
   const isValue = first.field?.kind === 'name' || first.field?.kind === 'address';
   const isProperNoun = isStreet || item.some(isUnknownWord) || item.at(-1)?.type === 'number';
   const isLabel = item.length === 1 && /^\.?:? $/.test(first.next?.gap ?? '') && !first.next?.label;
-  return (isValue || (isAmongIdentifiers && !isLabel)) &&
-    !STREET_PREPOSITIONS.hasWord(item.at(-1)) &&
-    isProperNoun
-    ? item
-    : [];
+  const isInPosition = isValue || (isAmongIdentifiers && !isLabel);
+  return isInPosition && isProperNoun && !STREET_PREPOSITIONS.hasWord(item.at(-1)) ? item : [];
 }
 
 /** In caseless text, sets `Token.isCapitalized` where a name, a street or a town can stand. */
@@ -73,10 +75,8 @@ export function restoreLetterCase(tokens: Token[]): void {
   if (!isCaselessText(tokens)) return;
   const words = tokens.flatMap((token, index) => {
     const context = tokens.slice(Math.max(0, index - MAX_DISTANCE), index + MAX_DISTANCE);
-    return readProperNoun(
-      token,
-      context.some(({ identifier }) => identifier),
-    );
+    const isAmongIdentifiers = context.some(({ identifier }) => identifier);
+    return readProperNoun(token, isAmongIdentifiers);
   });
   for (const word of words) word.isCapitalized = word.type === 'word';
 }

@@ -10,6 +10,7 @@ import {
   type Direction,
   type Token,
 } from './tokens';
+import { isListedIn } from './vocabulary';
 import { isNameShaped } from './wordClasses';
 
 const MAX_FILLER_COUNT = 7;
@@ -33,7 +34,7 @@ function isFiller(token: Token): boolean {
   return (
     isPatientLabel(token.label) ||
     isLabelOfNumber(token) ||
-    [DEMOGRAPHIC_WORDS, AGE_UNITS, COURTESY_TITLES].some((words) => words.hasWord(token))
+    isListedIn(token, DEMOGRAPHIC_WORDS, AGE_UNITS, COURTESY_TITLES)
   );
 }
 

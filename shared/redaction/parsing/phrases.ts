@@ -39,18 +39,18 @@ export function endsItem({ next }: Token): boolean {
   return ITEM_SEPARATOR.test(next.gap) || next.label?.first === next || startsSentence(next);
 }
 
+export function fillsItem(first: Token, last = first): boolean {
+  return startsItem(first) && endsItem(last);
+}
+
 /** Returns at most `maxCount` words beside `token`, nearest first, up to the next punctuation. */
 export function readAdjacentWords(token: Token, direction: Direction, maxCount: number): Token[] {
-  const isJoined = (word: Token): boolean => {
+  const isJoinedWord = (word: Token): boolean => {
     const later = getLaterToken(word, direction);
-    return WORD_SEPARATOR.test(later.gap) && !(later.isLineStart && later.isCapitalized);
+    if (later.isLineStart && later.isCapitalized) return false;
+    return word.type === 'word' && WORD_SEPARATOR.test(later.gap);
   };
-  return takeTokens(
-    token[direction],
-    maxCount,
-    (word) => word.type === 'word' && isJoined(word),
-    direction,
-  );
+  return takeTokens(token[direction], maxCount, isJoinedWord, direction);
 }
 
 /** Returns at most `maxCount` tokens of the line of `token`, nearest first, up to an identifier. */

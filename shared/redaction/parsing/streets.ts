@@ -2,37 +2,34 @@ import { repairDigits } from '@shared/text';
 import {
   ADDRESS_CONNECTORS,
   LOCALITY_QUALIFIERS,
-  STREET_NOUNS,
   STREET_PREPOSITIONS,
-  STREET_SUFFIXES,
 } from '../vocabulary/addresses';
-import { INSTITUTIONS } from '../vocabulary/eponyms';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
 import { UNITS } from '../vocabulary/numbers';
 import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { isMonthName, readDate } from './dates';
 import { isGivenName } from './inflection';
 import { endsItem, startsItem } from './phrases';
+import { isLowerCase, isTitleCase, isUnredacted, takeTokens, type Token } from './tokens';
 import {
-  isFollowedByColon,
-  isLowerCase,
-  isTitleCase,
-  isUnredacted,
-  takeTokens,
-  type Token,
-} from './tokens';
+  MAX_TOPONYM_WORD_COUNT,
+  appendLocalities,
+  endsClause,
+  hasProperNoun,
+  isStreetNoun,
+  isStreetSuffix,
+  readToponym,
+  trimLowerCaseEnd,
+} from './toponyms';
+import { isListedIn } from './vocabulary';
 import {
-  isAbbreviation,
   isClinicalWord,
-  isFreeWord,
+  isNonNameWord,
   isPossibleProperNoun,
   isTitle,
+  isUnassignedWord,
   isUnknownWord,
-  isVocabularyWord,
 } from './wordClasses';
-
-const MAX_WORD_COUNT = 6;
-const MAX_LOCALITY_COUNT = 3;
 
 /** Slovak and Czech streets are mostly possessives and adjectives: `Štúrova`, `Libušská`. */
 const STREET_NAME_ENDING = /..(ov[aáo]|[sc]k[aá]|n[aáí]|[eé]ho)$/i;
@@ -49,93 +46,17 @@ interface Street {
   isCertain: boolean;
 }
 
-/** Without its full stop, `nám.` is a pronoun. `cesta` needs a town's adjective. */
-function isStreetNoun(token: Token): boolean {
-  return (
-    STREET_NOUNS.hasWord(token) ||
-    (token.key === 'cesta' && /[sc]k[aá]$/i.test(token.previous?.text ?? '')) ||
-    (token.key === 'nam' && token.next?.gap[0] === '.')
-  );
-}
-
-function isStreetSuffix(token: Token): boolean {
-  return token.isCapitalized && STREET_SUFFIXES.hasWord(token);
-}
-
 /** Beside a house number a medical word counts too: `Krátka 4`, `Nemocniční 12`. */
 function isStreetNameWord(token: Token): boolean {
-  if (!isFreeWord(token) || token.label || isMonthName(token)) return false;
+  if (!isUnassignedWord(token) || token.label || isMonthName(token)) return false;
   const isStreetForm =
     STREET_NAME_ENDING.test(token.text) || ADDRESS_CONNECTORS.hasWord(token.previous);
-  return !isVocabularyWord(token) || (token.isCapitalized && isStreetForm);
+  return !isNonNameWord(token) || (token.isCapitalized && isStreetForm);
 }
 
 /** Before a suffix, any capitalized word or ordinal counts: `Hospital Lane`, `W 63rd Street`. */
 function canPrecedeSuffix({ isCapitalized, text }: Token): boolean {
   return isCapitalized || /^\d+(st|nd|rd|th)$/.test(text);
-}
-
-function isLocalityWord(token: Token): boolean {
-  return (
-    LOCALITY_QUALIFIERS.hasWord(token) ||
-    (token.gap === '-' && token.type === 'word') ||
-    isPossibleProperNoun(token)
-  );
-}
-
-/** Reads the name of a street or a town, with its connectors and abbreviations. */
-function readToponym(first: Token | undefined, isNameWord: (token: Token) => boolean): Token[] {
-  return takeTokens(first, MAX_WORD_COUNT, (token, index) => {
-    const followsAbbreviation = /^\. ?$/.test(token.gap) && (token.previous?.text.length ?? 0) <= 4;
-    const isJoined = index === 0 || followsAbbreviation || /^[ '-]$/.test(token.gap);
-    if (!isJoined || !isUnredacted(token) || token.nameRole === 'staff' || isFollowedByColon(token))
-      return false;
-    return [ADDRESS_CONNECTORS.hasWord, isStreetNoun, isStreetSuffix, isNameWord].some((matches) =>
-      matches(token),
-    );
-  });
-}
-
-function hasProperNoun(words: Token[]): boolean {
-  const isSignificant = (word: Token): boolean =>
-    word.text.length > 2 && !isAbbreviation(word) && !ADDRESS_CONNECTORS.hasWord(word);
-  return (
-    words.some(({ isCapitalized }) => isCapitalized) &&
-    words.some((word) => isSignificant(word) || isStreetNoun(word))
-  );
-}
-
-function trimLowerCaseEnd(words: Token[]): Token[] {
-  return words.slice(
-    0,
-    words.findLastIndex(({ isCapitalized, gap }) => isCapitalized || gap === '-') + 1,
-  );
-}
-
-function endsClause({ next }: Token): boolean {
-  if (next?.gap !== ' ' || next.label || !isUnredacted(next)) return true;
-  // Merged columns leave the start of another cell, in `Cavan Done by`.
-  return (
-    isTitle(next) ||
-    (isTitleCase(next) && isVocabularyWord(next) && !INSTITUTIONS.hasWord(next)) ||
-    readDate(next) !== undefined
-  );
-}
-
-/** Reads a proper noun such as `Nové Mesto nad Váhom`. */
-export function readLocality(first: Token | undefined): Token[] {
-  const words = first?.isCapitalized ? trimLowerCaseEnd(readToponym(first, isLocalityWord)) : [];
-  return hasProperNoun(words) ? words : [];
-}
-
-function appendLocalities(street: Token[]): Token[] {
-  const address = [...street];
-  for (let count = 0; count < MAX_LOCALITY_COUNT; count++) {
-    const next = address.at(-1)?.next;
-    const words = /^(,\s| )$/.test(next?.gap ?? '') ? readLocality(next) : [];
-    if (words.slice(-1).some(endsClause)) address.push(...words);
-  }
-  return address;
 }
 
 export function readHouseNumber(first: Token | undefined): Token[] {
@@ -145,7 +66,7 @@ export function readHouseNumber(first: Token | undefined): Token[] {
   if (!next || next.isCellStart) return parts;
   const isLongerNumber = next.type === 'number' && /^([,:/+–-]|\. ?)$/.test(next.gap);
   const hasUnit = UNITS.hasWord(next) || /^ ?['%°]/.test(next.gap);
-  const isOrdinal = next.gap === '. ' && next.type === 'word' && !next.isCapitalized && !next.label;
+  const isOrdinal = next.gap === '. ' && isLowerCase(next) && !next.label;
   return isLongerNumber || isOrdinal || hasUnit || isMonthName(next) ? [] : parts;
 }
 
@@ -174,6 +95,18 @@ function readStreetName(first: Token): Token[] {
   return isStreetName(words) ? words : [];
 }
 
+function hasStreetEnding(word: Token): boolean {
+  return STREET_NAME_ENDING.test(word.text) && !isMedicalTerm(word);
+}
+
+function isOrdinaryWord(word: Token): boolean {
+  return ORDINARY_WORDS.hasWord(word) || isNonNameWord(word);
+}
+
+function canBeInToponym(word: Token): boolean {
+  return !isOrdinaryWord(word) || isListedIn(word, ADDRESS_CONNECTORS, LOCALITY_QUALIFIERS);
+}
+
 /** In upper case, only the ending tells a street from any other unknown word. */
 function isToponym(word: Token): boolean {
   return isUnknownWord(word) && (isTitleCase(word) || STREET_NAME_ENDING.test(word.text));
@@ -187,21 +120,27 @@ function createStreet(parts: Token[], isCertain: boolean): Street {
     town[0]?.gap === ', ' &&
     town.some((word) => word.text.length > 2 && isUnknownWord(word)) &&
     !parts.some(isClinicalWord);
-  return {
-    tokens,
-    hasTown,
-    isCertain:
-      isCertain || (hasTown && (parts.some(isToponym) || STREET_PREPOSITIONS.hasWord(parts[0]))),
-  };
+  const isConfirmed = hasTown && (parts.some(isToponym) || STREET_PREPOSITIONS.hasWord(parts[0]));
+  return { tokens, hasTown, isCertain: isCertain || isConfirmed };
 }
 
 function precedesNumber(first: Token): boolean {
   const words = takeTokens(
     first.next,
-    MAX_WORD_COUNT,
+    MAX_TOPONYM_WORD_COUNT,
     ({ type, isCellStart }) => type === 'word' && !isCellStart,
   );
   return (words.at(-1) ?? first).next?.type === 'number';
+}
+
+/** Matches the words from `first` to `last` in `Na Vyhliadke 3` and `Štúrova 41`. */
+function hasStreetForm(first: Token, last: Token, numberEnd: Token): boolean {
+  const hasPreposition =
+    first !== last && first.isCapitalized && STREET_PREPOSITIONS.hasWord(first);
+  if (hasPreposition && isTitleCase(last) && !isOrdinaryWord(last)) return true;
+  if (!hasStreetEnding(last)) return false;
+  const isCapitalizedInProse = isTitleCase(last) && isLowerCase(last.previous);
+  return startsItem(last) || (isCapitalizedInProse && endsItem(numberEnd) && isUnknownWord(last));
 }
 
 /** Reads `Agátový rad 3, Nitra`. */
@@ -209,46 +148,23 @@ function readNameAndNumber(first: Token): Street | undefined {
   if ((isLowerCase(first) && !isStreetNoun(first)) || !precedesNumber(first)) return undefined;
   const words = readStreetName(first);
   const last = words.at(-1);
-  const number =
-    /^\.? $/.test(last?.next?.gap ?? '') || /^[IVX]+\/$/.test(`${last?.text}${last?.next?.gap}`)
-      ? readHouseNumber(last?.next)
-      : [];
+  if (!last?.next) return undefined;
+  const isJoined = /^\.? $/.test(last.next.gap) || /^[IVX]+\/$/.test(last.text + last.next.gap);
+  const number = isJoined ? readHouseNumber(last.next) : [];
   const end = number.at(-1);
-  if (!last || !end) return undefined;
-  const hasStreetEnding = STREET_NAME_ENDING.test(last.text) && !isMedicalTerm(last);
-  const hasPreposition =
-    first !== last &&
-    first.isCapitalized &&
-    STREET_PREPOSITIONS.hasWord(first) &&
-    isTitleCase(last) &&
-    !ORDINARY_WORDS.hasWord(last) &&
-    !isVocabularyWord(last);
-  const isCapitalizedInProse =
-    isTitleCase(last) && isLowerCase(last.previous) && endsItem(end) && isUnknownWord(last);
-  const isCertain =
-    words.some(isStreetNoun) ||
-    hasPreposition ||
-    (hasStreetEnding && (startsItem(last) || isCapitalizedInProse));
+  if (!end) return undefined;
+  const isCertain = words.some(isStreetNoun) || hasStreetForm(first, last, end);
   const street = createStreet([...words, ...number], isCertain);
+  if (street.isCertain) return street;
   const isListItem =
     startsItem(first) &&
     !first.isLineStart &&
     first.previous?.identifier !== undefined &&
     (first.gap === ', ' ? isPossibleProperNoun : isUnknownWord)(last);
-  const isClockTime = !hasStreetEnding && !isListItem && CLOCK_TIME.test(repairDigits(end.text));
-  const hasToponym =
-    isListItem ||
-    hasStreetEnding ||
-    street.hasTown ||
-    words.some(
-      (word) =>
-        !(ORDINARY_WORDS.hasWord(word) || isVocabularyWord(word)) ||
-        ADDRESS_CONNECTORS.hasWord(word) ||
-        LOCALITY_QUALIFIERS.hasWord(word),
-    );
-  const isPossible =
-    hasToponym && (street.tokens.at(-1) !== end || (endsClause(end) && !isClockTime));
-  return street.isCertain || isPossible ? street : undefined;
+  const isProbable = isListItem || hasStreetEnding(last);
+  if (!isProbable && !street.hasTown && !words.some(canBeInToponym)) return undefined;
+  const isClockTime = !isProbable && CLOCK_TIME.test(repairDigits(end.text));
+  return street.tokens.at(-1) !== end || (endsClause(end) && !isClockTime) ? street : undefined;
 }
 
 /** Reads `86 Dalmeny Loan`. */
@@ -275,19 +191,12 @@ function readHouseName(first: Token): Street | undefined {
   const { isCapitalized, next } = first;
   const isHouse =
     isCapitalized && next?.gap === ' ' && isStreetSuffix(next) && next.next?.gap === ', ';
-  if (
-    !isHouse ||
-    !isUnknownWord(first) ||
-    isGivenName(first) ||
-    (first.previous && isTitle(first.previous))
-  )
-    return undefined;
-  return createStreet([first, next], false);
+  if (!isHouse || isGivenName(first) || isTitle(first.previous)) return undefined;
+  return isUnknownWord(first) ? createStreet([first, next], false) : undefined;
 }
 
 /** Reads a proper noun with a house number, in either order, or the name of a house. */
 export function readStreet(first: Token): Street | undefined {
-  return isUnredacted(first)
-    ? (readNameAndNumber(first) ?? readNumberAndName(first) ?? readHouseName(first))
-    : undefined;
+  if (!isUnredacted(first)) return undefined;
+  return readNameAndNumber(first) ?? readNumberAndName(first) ?? readHouseName(first);
 }

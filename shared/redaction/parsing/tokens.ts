@@ -68,6 +68,29 @@ export function takeTokens(
   return tokens;
 }
 
+/** Returns at most `maxCount` consecutive tokens, starting at `first`. */
+export function readTokens(
+  first: Token | undefined,
+  maxCount: number,
+  direction?: Direction | 'above',
+): Token[] {
+  return takeTokens(first, maxCount, () => true, direction);
+}
+
+/** Returns `first` and the following tokens that satisfy `continuesRun`, at most `maxCount`. */
+export function readRun(
+  first: Token | undefined,
+  maxCount: number,
+  continuesRun: (token: Token) => boolean,
+): Token[] {
+  return takeTokens(first, maxCount, (token) => token === first || continuesRun(token));
+}
+
+/** Returns at most `maxCount` tokens from `first` to the end of its cell. */
+export function readCell(first: Token | undefined, maxCount: number): Token[] {
+  return readRun(first, maxCount, ({ isCellStart }) => !isCellStart);
+}
+
 /** Returns the token whose `gap` a walk in `direction` crosses to reach `token`. */
 export function getLaterToken(token: Token, direction: Direction): Token {
   return direction === 'next' ? token : (token.next ?? token);
@@ -103,6 +126,10 @@ export function isLowerCase(token: Token | undefined): boolean {
   return token?.type === 'word' && !token.isCapitalized;
 }
 
+export function isNumber(token: Token | undefined): boolean {
+  return token?.type === 'number';
+}
+
 export function hasDigit({ text }: Token): boolean {
   return /\d/.test(text);
 }
@@ -110,6 +137,11 @@ export function hasDigit({ text }: Token): boolean {
 /** Also accepts the `=` of an exported `key=value` pair. */
 export function isFollowedByColon({ next }: Token): boolean {
   return next !== undefined && /^([ .)#_]*:|=$)/.test(next.gap);
+}
+
+/** Returns true for the first token of a label's value. */
+export function startsValue({ field, previous }: Token): boolean {
+  return field !== undefined && previous?.field !== field;
 }
 
 export function markTokens(tokens: Token[], kind: IdentifierKind): void {

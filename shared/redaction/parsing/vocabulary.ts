@@ -1,7 +1,7 @@
 import { createLazyGetter } from '@shared/lazy';
 import { foldOcrConfusions, normalizeText, splitCommaList } from '@shared/text';
 import { createKey } from './tokenizer';
-import { takeTokens, type Direction, type Token } from './tokens';
+import { readTokens, type Direction, type Token } from './tokens';
 
 const MAX_PHRASE_TOKEN_COUNT = 3;
 const STEM_LENGTH = 7;
@@ -53,7 +53,7 @@ export function createVocabulary(...tables: string[]): Vocabulary {
 
   const hasPhrase = (token: Token | undefined, direction: Direction): boolean => {
     let phrase = '';
-    return takeTokens(token, MAX_PHRASE_TOKEN_COUNT, () => true, direction).some(({ key }) => {
+    return readTokens(token, MAX_PHRASE_TOKEN_COUNT, direction).some(({ key }) => {
       phrase = direction === 'next' ? phrase + key : key + phrase;
       return getIndex().keys.has(phrase);
     });
@@ -64,6 +64,13 @@ export function createVocabulary(...tables: string[]): Vocabulary {
     hasPhraseStartingAt: (token) => hasWord(token) || hasPhrase(token, 'next'),
     hasPhraseEndingAt: (token) => hasWord(token) || hasPhrase(token, 'previous'),
   };
+}
+
+export function isListedIn(
+  token: Token | undefined,
+  ...vocabularies: Pick<Vocabulary, 'hasWord'>[]
+): boolean {
+  return vocabularies.some(({ hasWord }) => hasWord(token));
 }
 
 function getStem(key: string): string {

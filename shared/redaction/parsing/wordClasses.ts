@@ -21,7 +21,7 @@ import { isMonthName, isMonthOfDate } from './dates';
 import { isGivenName, isUnambiguousGivenName } from './inflection';
 import { startsField } from './labels';
 import { isUpperCase, type Token } from './tokens';
-import { memoizeByText } from './vocabulary';
+import { isListedIn, memoizeByText } from './vocabulary';
 
 /** Four capitals with an accent are more often a word: `LÚKA`. */
 const ABBREVIATION_SHAPE = /^(.{1,3}|\w{4})$/;
@@ -46,8 +46,8 @@ const DERIVATIONAL_SUFFIX =
 const PARTICIPLE_ENDING = /..([čjřšv]en[aoáéý]?|ovala?|ov[aá]n[aoáéý]?)$/i;
 
 /** A word such as `Nurse` or `Major` is a title only before a name. */
-export function isTitle(token: Token): boolean {
-  if (!MEDICAL_TITLES.hasWord(token) && !COURTESY_TITLES.hasWord(token)) return false;
+export function isTitle(token: Token | undefined): boolean {
+  if (!token || !(MEDICAL_TITLES.hasWord(token) || COURTESY_TITLES.hasWord(token))) return false;
   const { field, key, next, previous, text } = token;
   const endsName = !next || next.isCellStart || !/^\.? $/.test(next.gap) || startsField(next);
   const isInName = field?.kind === 'name' || (token.gap === ' ' && isGivenName(previous));
@@ -77,7 +77,8 @@ export function isAbbreviation(token: Token): boolean {
   return ABBREVIATION_SHAPE.test(token.text) && (isUpperCase(token) || isInitial(token));
 }
 
-export function isFreeWord(token: Token): boolean {
+/** Returns true for a word that is not an identifier, a label, a title or a part of a date. */
+export function isUnassignedWord(token: Token): boolean {
   const isLabel = token.label && (token.label.kind !== 'other' || startsField(token));
   const isValue = token.field?.kind === 'name' && !startsField(token) && token.isCapitalized;
   return (
@@ -90,17 +91,16 @@ export function isFreeWord(token: Token): boolean {
   );
 }
 
-export const isVocabularyWord = memoizeByText((word) =>
-  NON_NAME_VOCABULARIES.some((vocabulary) => vocabulary.hasWord(word)),
-);
+/** Returns true for a word that is a name only in the position of one: `Mrs Child`. */
+export const isNonNameWord = memoizeByText((word) => isListedIn(word, ...NON_NAME_VOCABULARIES));
 
-const isTechnicalWord = memoizeByText((word) =>
-  [isMedicalTerm, isMonthName, NUMBER_WORDS.hasWord, UNITS.hasWord].some((lists) => lists(word)),
+const isTechnicalWord = memoizeByText(
+  (word) => isMedicalTerm(word) || isMonthName(word) || isListedIn(word, NUMBER_WORDS, UNITS),
 );
 
 /** Returns true for a given name, and for a word that no vocabulary lists. */
 export function isUnlistedWord(token: Token): boolean {
-  if (!isFreeWord(token) || isVocabularyWord(token)) return false;
+  if (!isUnassignedWord(token) || isNonNameWord(token)) return false;
   return !(token.label || isTechnicalWord(token)) || isUnambiguousGivenName(token);
 }
 
@@ -115,6 +115,10 @@ export function isPossibleProperNoun(token: Token): boolean {
 export function isUnknownWord(token: Token): boolean {
   if (!isPossibleProperNoun(token)) return false;
   return !ORDINARY_WORDS.hasWord(token) || isUnambiguousGivenName(token);
+}
+
+export function isUnknownFullWord(token: Token): boolean {
+  return !isAbbreviation(token) && isUnknownWord(token);
 }
 
 /** Returns true for a word of a procedure or a diagnosis, unless it is also a person's name. */
