@@ -53,7 +53,7 @@ function removePhonePrefix({ rawGap, next }: Token): string {
 /** Returns the text before each placeholder that replaces `token`. Each line gets its own. */
 function listPlaceholderGaps(token: Token): string[] {
   if (!token.identifier) return [];
-  const lineBreaks = token.text.match(/-\n */g) ?? [];
+  const lineBreaks = token.text.match(/- *\n */g) ?? [];
   if (continuesIdentifier(token)) return lineBreaks;
   return [token.identifier === 'phone' ? removePhonePrefix(token) : token.rawGap, ...lineBreaks];
 }

@@ -86,3 +86,52 @@ describe('reports in lower case', () => {
     'dob [DOB 1/2/1950], [ADDRESS 22 larch close]',
   ])('%j', expectRedaction);
 });
+
+describe('a surname beside a procedure or a diagnosis', () => {
+  it.each([
+    'Apendektómia [NAME Nováková]',
+    'APENDEKTÓMIA [NAME ZBOJOVÁ]',
+    'apendektómia [NAME nováková]',
+    'Vykon: Apendektomia [NAME Zbojova]\nOperater: MUDr. Kovac',
+    'Výkon: Apendektómia [NAME Zbojová] Operatér: MUDr. Kováč',
+    'Výkon: Apendektómia [NAME Jana Zbojová]',
+    'Výkon: Apendektómia [NAME Weberová]',
+    'Výkon: Apendektómia [NAME Novák]',
+    'Dg.: Hernia vpravo ([NAME Veselá])',
+    'Dnes som robil apendektómiu [NAME Zbojovej], 45 minút',
+    '[NAME Nováková] apendektómia 45 min',
+    `${SLOVAK_HEADER}\nPotom cholecystektómia [NAME Zbojová] o 10:00.`,
+    'Výkon: operácia Hartmannova',
+    'Výkon: Plastika podľa Kubáčkovej',
+    'Výkon: Apendektómia, Zbojová asistovala',
+    'Operatér: MUDr. Zbojová\nApendektómia Zbojová',
+    'Dg.: H18.5 Fuchsova endotelová dystrofie',
+    'Ústav pľúcnych chorôb Lesná',
+    `${SLOVAK_HEADER}\nVýkon: Priebojníková biopsia`,
+    `${SLOVAK_HEADER}\nVÝKON: BIOPSIA PRIEBOJNÍKOVÁ`,
+  ])('%j', expectRedaction);
+});
+
+describe('a colleague with an abbreviated or indirect role', () => {
+  it.each([
+    `${SLOVAK_HEADER}\nVýkon: Apendektómia\nRana pokojná, VAS 3. (s. Gerová)`,
+    `${SLOVAK_HEADER}\nVýkon: Apendektómia\nPreväz u sestry Gerovej.`,
+    `Prihlásený: MUDr. Gerová\n${SLOVAK_HEADER}`,
+    `${SLOVAK_HEADER}\nVýkon: Excízia\n412 | MUDr. Kazimír\n001 | Gero  tel. [PHONE 469 620 334]`,
+    `${ENGLISH_HEADER}\nBooked on Mr Hatton's list.`,
+    `${ENGLISH_HEADER}\nDiscussed with Miss Penhaligon, Consultant.`,
+    `${ENGLISH_HEADER}\nReferred to Mr Ollerenshaw for cholecystectomy.`,
+  ])('%j', expectRedaction);
+});
+
+describe('a patient or a relative beside what looks like a role', () => {
+  it.each([
+    'Skia 30 s. [NAME Zbojová] súhlasí.',
+    `${SLOVAK_HEADER}\nVýkon: Apendektómia\nBude bývať u sestry [NAME Zuzany].`,
+    `${SLOVAK_HEADER}\nVýkon: Apendektómia\nBude bývať u sestry [NAME Hruškovej].`,
+    'Signed in as: Dr [NAME Tobias Oddie]\nProcedure: Colonoscopy',
+    `${ENGLISH_HEADER}\nChecked Mr [NAME Quill]'s list.`,
+    `${ENGLISH_HEADER}\nLeaflet given to Mr [NAME Quill]. RN Cottle`,
+    `${SLOVAK_HEADER}\nOperatér: MUDr. Gero, pán [NAME Hruška] poučený`,
+  ])('%j', expectRedaction);
+});

@@ -17,11 +17,11 @@ import {
 } from '../parsing/tokens';
 import { readLocality } from '../parsing/toponyms';
 import { isListedIn } from '../parsing/vocabulary';
-import { isVerbBeforeValue } from '../parsing/wordClasses';
+import { isInitial, isVerbBeforeValue } from '../parsing/wordClasses';
 import { ADDRESS_CONNECTORS, STREET_NOUNS, STREET_SUFFIXES } from '../vocabulary/addresses';
 import { COMMON_WORDS } from '../vocabulary/commonWords';
 import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
-import { MEDICAL_TITLES } from '../vocabulary/people';
+import { MEDICAL_TITLES, STAFF_ROLES } from '../vocabulary/people';
 
 const MAX_ADDRESS_TOKEN_COUNT = 16;
 const MAX_CONTINUATION_COUNT = 3;
@@ -50,9 +50,9 @@ function isAddressPart(token: Token): boolean {
   }
   return (
     token.isCapitalized &&
-    !MEDICAL_TITLES.hasWord(token) &&
-    !isVerbBeforeValue(token) &&
-    !COMMON_WORDS.hasWord(token)
+    !isListedIn(token, MEDICAL_TITLES, COMMON_WORDS) &&
+    !(STAFF_ROLES.hasWord(token) && token.next !== undefined && isInitial(token.next)) &&
+    !isVerbBeforeValue(token)
   );
 }
 

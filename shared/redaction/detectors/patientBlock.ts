@@ -71,7 +71,10 @@ function readProperNounItem(first: Token): Token[] {
     !isLowerCase(item.at(-1)) &&
     words.some(
       (word) =>
-        word.isCapitalized && word.text.length > 2 && !isAbbreviation(word) && !hasDigit(word),
+        word.isCapitalized &&
+        word.text.length > 2 &&
+        !hasDigit(word) &&
+        (!isAbbreviation(word) || STREET_SUFFIXES.hasWord(word)),
     );
   const isCandidate = (token: Token): boolean =>
     !isAssigned(token) &&
@@ -113,7 +116,14 @@ function isHeading(item: Token[], first: Token, last: Token): boolean {
   if (isOnSameLine || continuesAddress || isBetweenIdentifiers || completesName) return false;
   const words = item.filter((word) => !isListedIn(word, STREET_SUFFIXES, LOCALITY_QUALIFIERS));
   if (words.some(ORDINARY_WORDS.hasWord)) return !item.some(hasDigit);
-  return first === last && !isNameShaped(first) && !(first.isLineStart && first.next?.isLineStart);
+  const startsList =
+    last.next?.gap === ', ' && last.next.isCapitalized && isUnknownFullWord(last.next);
+  return (
+    first === last &&
+    !startsList &&
+    !isNameShaped(first) &&
+    !(first.isLineStart && first.next?.isLineStart)
+  );
 }
 
 function isNameItem(item: Token[], first: Token, { next }: Token): boolean {

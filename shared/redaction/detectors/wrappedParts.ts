@@ -1,14 +1,14 @@
 import { findCellIdentifier } from '../parsing/neighbours';
 import { markTokens, type Token } from '../parsing/tokens';
 
-const HYPHENATED_LINE_BREAK = /^-\n *$/;
+const HYPHENATED_LINE_BREAK = '-\n';
 
 /** Matches the rest of a hyphenated word, or the last digit group of a number. */
 function continuesPreviousLine({ gap, text, previous, next }: Token): boolean {
-  if (HYPHENATED_LINE_BREAK.test(gap)) return /^[\p{Ll}\d]/u.test(text);
+  if (gap === HYPHENATED_LINE_BREAK) return /^[\p{Ll}\d]/u.test(text);
   const followsNumber = previous?.identifier === 'id' || previous?.identifier === 'phone';
   const endsClause = next?.isLineStart || /^([,;)]|\.?$|\. )/.test(next?.gap ?? '');
-  return followsNumber && gap === '\n' && /^\d{3,4}$/.test(text) && endsClause;
+  return followsNumber && /^\n\n?$/.test(gap) && /^\d{3,4}$/.test(text) && endsClause;
 }
 
 /** Matches a digit group that fills the cell below a number, unless it is a time or a year. */
@@ -26,7 +26,7 @@ export function markWrappedParts(tokens: Token[]): void {
       markTokens([token], previous.identifier);
     if (continuesNumberAbove(token)) markTokens([token], 'id');
     const endsCompound =
-      token.isCapitalized && previous?.isCapitalized && HYPHENATED_LINE_BREAK.test(gap);
+      token.isCapitalized && previous?.isCapitalized && gap === HYPHENATED_LINE_BREAK;
     if (identifier && endsCompound && previous.nameRole !== 'staff')
       markTokens([previous], identifier);
   }

@@ -8,6 +8,7 @@ import { COMMON_WORDS, WORD_SURNAMES } from '../vocabulary/commonWords';
 import {
   AUXILIARY_WORDS,
   HONORIFICS,
+  LAY_HONORIFICS,
   MEDICAL_TITLES,
   PERSONAL_PREDICATES,
 } from '../vocabulary/people';
@@ -143,7 +144,7 @@ export function findMentions(tokens: Token[], nameTokens: Token[]): Token[] {
     if (token.type !== 'word' || token.identifier) return false;
     const fullNameEnd = [token, token.next].find(endsFullName);
     if (fullNameEnd && !MEDICAL_TITLES.hasWord(fullNameEnd.previous?.previous)) return true;
-    if (token.nameRole === 'staff')
+    if (token.nameRole === 'staff' && !LAY_HONORIFICS.hasWord(token.previous))
       return titledKeys.has(token.key) && token.field?.kind !== 'staff';
     if (startsSplitName(token, index) || startsSplitName(token.previous, index)) return true;
     return (isInflectedName(token) || resemblesName(token, index)) && !isOrdinaryUse(token);

@@ -16,6 +16,7 @@ import {
   followsOperatorCue,
   followsStaffCue,
   hasStaffTitle,
+  isStaffLogin,
   precedesStaffCue,
 } from './staffEvidence';
 import { isInstitutionName } from './termEvidence';
@@ -62,7 +63,7 @@ function isAttributed(name: NameCandidate, known: KnownNames): boolean {
 
 /**
  * Returns the likeliest patient when no rule has found one: a name beside the identifiers, or else
- * the addressee of a letter, who can be a doctor.
+ * the user of a portal or the addressee of a letter, who can be a doctor.
  */
 function findUnrecognizedPatient(
   candidates: NameCandidate[],
@@ -73,7 +74,9 @@ function findUnrecognizedPatient(
       ? isFullName(name)
       : isInPatientBlock(name) && !isAttributed(name, known),
   );
-  return patient ?? (known.isLayPersonFound ? undefined : candidates.find(followsSalutation));
+  const isAddressee = (name: NameCandidate): boolean =>
+    !known.isLayPersonFound && followsSalutation(name);
+  return patient ?? candidates.find((name) => isStaffLogin(name) || isAddressee(name));
 }
 
 /**

@@ -30,9 +30,12 @@ export function isFullName({ tokens }: NameCandidate): boolean {
 }
 
 /** Matches `p.`, `pí` and `sl.`, whose keys are ambiguous, but not `st. p.`, status post. */
-export function followsShortHonorific({ gap, previous }: Token): boolean {
-  if (previous?.text === 'p') return gap === '. ' && !previous.gap.includes('.');
-  return /^([Ss][l1]\.|(pi|[Pp]í)\.?) $/.test(`${previous?.text}${gap}`);
+export function followsShortHonorific(token: Token): boolean {
+  const { gap, previous } = token;
+  if (!previous) return false;
+  const text = isUpperCase(token) ? previous.text.toLowerCase() : previous.text;
+  if (text === 'p') return gap === '. ' && !previous.gap.includes('.');
+  return /^([Ss][l1]\.|(pi|[Pp]í)\.?) $/.test(text + gap);
 }
 
 /** Where any word would be capitalized, only an unambiguous given name counts. */

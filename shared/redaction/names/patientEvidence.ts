@@ -1,7 +1,8 @@
 import { endsValue } from '../parsing/neighbours';
-import { findContentWord, readAdjacentWords, startsSentence } from '../parsing/phrases';
+import { endsItem, findContentWord, readAdjacentWords, startsSentence } from '../parsing/phrases';
 import {
   isFollowedByColon,
+  isLowerCase,
   isUpperCase,
   joinTokens,
   readTokens,
@@ -17,6 +18,7 @@ import {
   isUnknownWord,
   isUnlistedWord,
 } from '../parsing/wordClasses';
+import { NAME_NOUNS } from '../vocabulary/labels';
 import {
   AGE_ADJECTIVES,
   AGE_UNITS,
@@ -78,12 +80,17 @@ export function isNameFieldValue(name: NameCandidate): boolean {
   if (gap === ' ' && !isFollowedByColon(field.last) && isInstitutionName(name)) return false;
   if (gap === ' ' && name.first.label && name.first.next?.label) return false;
   if (previous?.field === field)
-    return isFollowedByColon(field.last) && name.titles.length === 0 && hasNameShape(name);
+    return (
+      isFollowedByColon(field.last) &&
+      name.titles.length === 0 &&
+      (hasNameShape(name) || isPlausibleFullName(name))
+    );
   return (
     /[:=_-]|\.\./.test(gap) ||
     isCellStart ||
     !name.tokens.every(isUpperCase) ||
     !isUpperCase(field.first) ||
+    NAME_NOUNS.hasWord(field.last) ||
     hasNameShape(name) ||
     (name.tokens.every(isPossibleProperNoun) && endsValue(name.last))
   );
@@ -110,7 +117,13 @@ export function followsPatientCue(name: NameCandidate): boolean {
   const isProperNoun = name.last.next?.identifier ? isUnlistedWord : isPossibleProperNoun;
   const isApposition = tokens.every(isProperNoun) && !precedesStaffCue(name);
   if (tokens.every((token) => isUpperCase(token) || isInitial(token))) {
-    return isApposition && (tokens.length > 1 || !isAbbreviation(start));
+    // In upper-case text, a word of four letters need not be an abbreviation: `BABY BOY VANG`.
+    const isShortName =
+      start.text.length === 4 &&
+      !isLowerCase(start.previous) &&
+      endsItem(start) &&
+      isUnknownWord(start);
+    return isApposition && (tokens.length > 1 || !isAbbreviation(start) || isShortName);
   }
   return /^\.?\s$/.test(start.gap) || tokens.length === 2 || isApposition;
 }

@@ -31,7 +31,9 @@ import {
 } from './patientEvidence';
 import {
   adjoinsActivityVerb,
+  completesStaffName,
   continuesStaffList,
+  followsAmbiguousRole,
   followsSignatureLabel,
   followsStaffCue,
   followsStaffPreposition,
@@ -39,6 +41,8 @@ import {
   hasStaffTitle,
   isAmongStaff,
   isSignature,
+  isStaffLogin,
+  isTitledSurgeon,
   isWrappedStaffSurname,
   precedesMedicalTitle,
   precedesStaffCue,
@@ -133,11 +137,13 @@ export const OWN_NAME_PREDICATES = [
 
 /** Rules on the words around a name, from the strongest to the weakest. The first match decides. */
 export const EVIDENCE_RULES: RoleRule[] = [
+  [isStaffLogin, 'probableStaff'],
   [isLabelledPatient, 'patient'],
   [startsPatientLine, 'patient'],
   [(name, known) => !known.isPatientFound && isSubjectOfBirthDate(name), 'patient'],
   [isTitledRelative, 'patient'],
   [hasStaffTitle, 'staff'],
+  [(name, known) => known.isLayPersonFound && isTitledSurgeon(name), 'probableStaff'],
   [followsPatientCue, 'patient'],
   [startsFirstSticker, 'patient'],
   [isDescribedAsRelative, 'patient'],
@@ -165,6 +171,8 @@ export const EVIDENCE_RULES: RoleRule[] = [
 export const FALLBACK_RULES: RoleRule[] = [
   [({ last }, { staffKeys }) => staffKeys.has(last.key), 'probableStaff'],
   [adjoinsActivityVerb, 'probableStaff'],
+  [followsAmbiguousRole, 'probableStaff'],
+  [(name, known) => known.isPatientFound && completesStaffName(name), 'probableStaff'],
   [
     (name, known) => followsStaffPreposition(name) && (isPerson(name) || !known.isOperatorFound),
     'probableStaff',

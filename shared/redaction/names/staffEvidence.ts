@@ -1,7 +1,13 @@
-import { isGivenName } from '../parsing/inflection';
-import { findContentWord, readLineContext, startsSentence } from '../parsing/phrases';
+import { isGivenName, isUnambiguousGivenName } from '../parsing/inflection';
+import {
+  findContentWord,
+  readAdjacentWords,
+  readLineContext,
+  startsSentence,
+} from '../parsing/phrases';
 import {
   isFollowedByColon,
+  isNumber,
   isTitleCase,
   isUnredacted,
   readCell,
@@ -9,18 +15,22 @@ import {
   type Token,
 } from '../parsing/tokens';
 import { isListedIn } from '../parsing/vocabulary';
-import { isInitial, startsQualification } from '../parsing/wordClasses';
+import { isInitial, isTitle, isUnknownFullWord, startsQualification } from '../parsing/wordClasses';
 import { FUNCTION_WORDS } from '../vocabulary/commonWords';
-import { DOCUMENT_NOUNS } from '../vocabulary/labels';
+import { DOCUMENT_NOUNS, LOGIN_LABELS } from '../vocabulary/labels';
 import {
   ACTIVITY_VERBS,
   COMPANION_PREPOSITIONS,
   COURTESY_TITLES,
+  DATIVE_SURNAMES,
   MEDICAL_TITLES,
   NAME_CONJUNCTIONS,
   OPERATOR_CUES,
   PATIENT_PREDICATES,
+  PRACTICE_NOUNS,
+  ROLE_ABBREVIATIONS,
   SHORT_NAMES,
+  SIBLINGS,
   SIGNATURE_WORDS,
   SPEAKER_CONJUNCTIONS,
   STAFF_PREPOSITIONS,
@@ -35,8 +45,17 @@ const MAX_LINE_TOKEN_COUNT = 8;
 const MAX_PRECEDING_DISTANCE = 6;
 const MAX_FOLLOWING_DISTANCE = 2;
 
+/** In `Mr Quill. RN Cottle`, the qualification is the title of the next name. */
 export function hasStaffTitle({ titles, last: { next } }: NameCandidate): boolean {
-  return titles.some(MEDICAL_TITLES.hasWord) || (!next?.isLineStart && startsQualification(next));
+  if (titles.some(MEDICAL_TITLES.hasWord)) return true;
+  if (!next || next.isLineStart || !startsQualification(next)) return false;
+  const [word] = readAdjacentWords(next, 'next', 1);
+  return !(startsSentence(next) && word?.isCapitalized && isUnknownFullWord(word));
+}
+
+/** Matches `Přihlášen: MUDr. Kubalová` in the menu bar of a hospital system. */
+export function isStaffLogin(name: NameCandidate): boolean {
+  return LOGIN_LABELS.hasPhraseEndingAt(name.start.field?.last) && hasStaffTitle(name);
 }
 
 /** Returns true when the line that `last` ends has one cell, so that its sentence can wrap. */
@@ -60,6 +79,29 @@ export function followsStaffCue({ start }: NameCandidate): boolean {
   const word = findContentWord(start, 'previous');
   if (!isListedIn(word, STAFF_ROLES, STAFF_VERBS)) return false;
   return !start.isLineStart || endsProseLine(start.previous ?? start);
+}
+
+/**
+ * Matches `(s. Hůlková)` and `u sestry Mráčkové`, but not the word after `30 s.`, `a. s.` or
+ * `the lab.`, nor the patient's sister in `u sestry Jany`.
+ */
+export function followsAmbiguousRole(name: NameCandidate): boolean {
+  const { gap, previous: role } = name.start;
+  if (!role || role.isCapitalized || !isOneWord(name) || isGivenName(name.first)) return false;
+  if (SIBLINGS.hasWord(role)) return /^\s$/.test(gap) && DATIVE_SURNAMES.hasWord(name.first);
+  if (!ROLE_ABBREVIATIONS.hasWord(role) || !/^\. ?$/.test(gap)) return false;
+  if (role.gap === ' ') return role.text === 's' && !isNumber(role.previous);
+  return !(/^\. ?$/.test(role.gap) && role.previous?.text.length === 1) && role.gap !== "'";
+}
+
+/** Matches `Mr Coker's clinic` and `Miss Penhaligon, Consultant`. */
+export function isTitledSurgeon({ titles, last: { next } }: NameCandidate): boolean {
+  if (!next || !titles.some(SURGEON_HONORIFICS.hasWord)) return false;
+  if (next.gap === ', ') return next.text === 'Consultant' && /^(\.|$)/.test(next.next?.gap ?? '');
+  // A patient has a `clinic appointment` and a `list of medicines`.
+  const [noun, nextWord] = readAdjacentWords(next, 'next', 2);
+  const endsPhrase = !nextWord || (FUNCTION_WORDS.hasWord(nextWord) && nextWord.key !== 'of');
+  return next.gap === "'" && PRACTICE_NOUNS.hasWord(noun) && endsPhrase;
 }
 
 /** A verb with a capital letter after a name starts another cell: `Packie Done on …`. */
@@ -117,7 +159,7 @@ function isStaffWord(token: Token): boolean {
 /** Matches a cell that holds only a role, whose name stands above or below it. */
 function isRoleCell(cellStart: Token | undefined): boolean {
   return (
-    STAFF_ROLES.hasWord(cellStart) &&
+    isListedIn(cellStart, STAFF_ROLES, STAFF_VERBS) &&
     cellStart?.next?.isCellStart === true &&
     !isFollowedByColon(cellStart)
   );
@@ -149,6 +191,14 @@ export function isWrappedStaffSurname(name: NameCandidate): boolean {
   return [first.previous, cellAbove.at(-1)].some(isIncompleteName);
 }
 
+/** Matches the surname below `MUDr. Tomáš` in a stamp, whose other columns hold numbers. */
+export function completesStaffName(name: NameCandidate): boolean {
+  const { above, isLineStart } = name.first;
+  const givenName = readCell(above, MAX_PRECEDING_DISTANCE).at(-1);
+  if (isLineStart || !givenName || !MEDICAL_TITLES.hasWord(above)) return false;
+  return isTitle(givenName.previous) && isUnambiguousGivenName(givenName) && isOneWord(name);
+}
+
 /** Matches the second name of `Mr Grant and Miss Lee` and of `Mr Dawson, no, sorry, Mr Rahman`. */
 export function continuesStaffList({ start }: NameCandidate): boolean {
   const isStaffName = ({ nameRole }: Token): boolean => nameRole === 'staff';
@@ -162,7 +212,9 @@ export function continuesStaffList({ start }: NameCandidate): boolean {
   return isJoined && words.some(isStaffName);
 }
 
-export function followsStaffPreposition({ start: { previous }, titles }: NameCandidate): boolean {
+export function followsStaffPreposition({ start, titles }: NameCandidate): boolean {
+  const { gap, previous } = start;
+  if (gap.includes('.')) return false;
   return (
     STAFF_PREPOSITIONS.hasPhraseEndingAt(previous) ||
     (COMPANION_PREPOSITIONS.hasWord(previous) && !titles.some(SURGEON_HONORIFICS.hasWord))

@@ -160,7 +160,7 @@ function isSurname(token: Token): boolean {
 function endsStreetName({ gap, next, previous }: Token): boolean {
   const precedesHouseNumber =
     next?.gap === ' ' && /^\d{1,3}$/.test(next.text) && next.next?.gap === ', ';
-  return precedesHouseNumber && gap === ' ' && /[ýí]$/i.test(previous?.text ?? '');
+  return precedesHouseNumber && gap === ' ' && /([ýí]|n[yi])$/i.test(previous?.text ?? '');
 }
 
 /** Words such as `patient`, `name` and `operation` are labels only where a form would put one. */

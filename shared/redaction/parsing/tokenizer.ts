@@ -11,9 +11,9 @@ const PLACEHOLDER = PLACEHOLDER_TEXTS.join('|').replace(/[[\]]/g, '\\$&');
 const LETTER = '[A-Za-zÀ-ÖØ-öø-ʯΆ-ӿḀ-ỿ]';
 const WORD_END = `(?!${LETTER}|\\d)`;
 const SPELLED_WORD = `(?:(?:${LETTER} ){3,30}|(?:[A-Z]-){2,30}|(?:${LETTER}\\|){2,30})${LETTER}${WORD_END}`;
-const HYPHENATED_WORD = `${LETTER}{2,30}-\\n {0,40}[a-zß-ž]{2,30}${WORD_END}(?!:)`;
-/** A wrong encoding leaves these in place of an accented letter: `Mu?oz`, `NovÃ¡k`. */
-const DAMAGED_LETTER = `[?\\ufffd\\u00a1-\\u00a8\\u00b1-\\u00b3\\u00ba-\\u00bf™]{1,2}(?=[a-zÃ-Å])`;
+const HYPHENATED_WORD = `${LETTER}{2,30}- {0,4}\\n {0,40}[a-zß-ž]{2,30}${WORD_END}(?!:)`;
+/** A wrong encoding leaves these in place of an accented letter: `Mu?oz`, `MU?OZ`, `NovÃ¡k`. */
+const DAMAGED_LETTER = `[?\\ufffd\\u00a1-\\u00a8\\u00b1-\\u00b3\\u00ba-\\u00bf™]{1,2}(?=[a-zÃ-Å])|(?<=[A-Z])[?\\ufffd]{1,2}(?=[A-Z]{2})`;
 /** OCR has lost a space before the last character of `PatientJ`, `Date1` and `27L`. */
 const MISSING_SPACE = `(?<=[a-zà-ÿčěľňřšťůž]{3})(?:(?!Dr\\b|I[a-zà-ž]{0,3}${WORD_END})[A-ZÁ-ÝČĎĽŇŘŠŤŽ]${LETTER}|(?<=${LETTER}{4})\\d[\\d./]\\S)|(?<=\\d)[A-Z][a-z]{3}|(?<=[a-z]{2}|\\d[a-z])\\d\\d?[.:]\\d|(?<=\\.202\\d)[a-z]`;
 const WORD = `(?:${LETTER}|\\d)(?:(?!${MISSING_SPACE})(?:${LETTER}|\\d|${DAMAGED_LETTER})){0,200}(?:'${LETTER}{3,})?`;
@@ -48,7 +48,7 @@ function createLexeme(text: string): Lexeme {
 /** Restores a lost space, and unifies the spacing of a line break and of a comma. */
 function normalizeGap(rawGap: string): string {
   if (rawGap === '' || rawGap === ' ') return ' ';
-  return rawGap.replace(/^ ?\n *$/, '\n').replace(/^ , ?$/, ', ');
+  return rawGap.replace(/^(\S?) *\n *$/, '$1\n').replace(/^ , ?$/, ', ');
 }
 
 /**

@@ -8,6 +8,7 @@ const STEM_LENGTH = 7;
 const INFLECTIONAL_ENDING = /(?<=....)(ych|ymi|eho|ej|ym|ou|es|[aeiouys])$/;
 
 interface Vocabulary {
+  hasKey(key: string): boolean;
   hasWord(token: Token | undefined): boolean;
   hasPhraseStartingAt(token: Token | undefined): boolean;
   hasPhraseEndingAt(token: Token | undefined): boolean;
@@ -46,10 +47,11 @@ function indexEntries(entries: string[]): { keys: Set<string>; affixPattern: Reg
 export function createVocabulary(...tables: string[]): Vocabulary {
   const getIndex = createLazyGetter(() => indexEntries(tables.flatMap(parseKeys)));
 
-  const hasWord = memoizeByText(({ key }) => {
+  const hasKey = (key: string): boolean => {
     const { keys, affixPattern } = getIndex();
     return keys.has(key) || affixPattern.test(key);
-  });
+  };
+  const hasWord = memoizeByText(({ key }) => hasKey(key));
 
   const hasPhrase = (token: Token | undefined, direction: Direction): boolean => {
     let phrase = '';
@@ -60,6 +62,7 @@ export function createVocabulary(...tables: string[]): Vocabulary {
   };
 
   return {
+    hasKey,
     hasWord,
     hasPhraseStartingAt: (token) => hasWord(token) || hasPhrase(token, 'next'),
     hasPhraseEndingAt: (token) => hasWord(token) || hasPhrase(token, 'previous'),

@@ -29,7 +29,7 @@ const ENGLISH_FUNCTION_WORDS = `a, about, after, again, all, also, an, and, any,
   basically, back, where, because, plus, like, what, why, how`;
 
 const SLAVIC_DOCUMENT_WORDS = `nemocnic*, klinik*, poliklinik*, oddelen*, ambulan*, centrum, ústav,
-  fakult*, univerzit*, operač*, operáci*, operace, operovan*, protokol*, záznam*, správa, zpráva,
+  fakult*, univerzit*, operač*, operovan*, protokol*, záznam*, správa, zpráva,
   nález, nálezu, nálezy, list, vložka, prepúšťac*, propouštěc*, súhlas*, souhlas*, informovan*, poučen*, údaje,
   identifik*, strana, dátum*, číslo, kód, poisť*, pojišť*, zdravot*, VšZP, VZP, OZP, ČPZP, ZPMV,
   Dôvera, Union, diagnóz*, výkon*, vyšetren*, anamnéz*, indik*, záver*, priebeh, průběh, popis,
@@ -37,7 +37,7 @@ const SLAVIC_DOCUMENT_WORDS = `nemocnic*, klinik*, poliklinik*, oddelen*, ambula
   privezen*, preložen*, prepusten*, propuštěn*, hospitaliz*, stabil*, akútn*, plánovan*, urgent*,
   chronick*, chirurgi*, ortopedi*, laparoskop*, endoskop*, otvoren*, otevřen*, totáln*, resekc*,
   excíz*, incíz*, revíz*, sutúr*, drenáž*, amputác*, implant*, extrak*, exstirp*, biops*, punkc*,
-  zlomenin*, fraktúr*, fractur*, karcinóm*, nádor*, tumor*, herni*, cisársk*, císařsk*, vpravo, vľavo,
+  zlomenin*, fraktúr*, fractur*, karcinóm*, nádor*, tumor*, herni*, cisársk*, vpravo, vľavo,
   vlevo, rana, rany, ranu, stav, izba, sála, sál, lôžko, lůžko, JIS, JIP, ARO, OAIM, neznám*,
   výmenný, lístok, žiadank*, žádank*, pozvánk*, neuveden*, prišiel, prišla, přišel, *lógia, *logie, *logick, *logické, *logická, *logický, *itída,
   *itídu, *itídou, *ácia, *áciu, *áciou, *izace, *ikace, *iáza, *álna, *álny, *ální, *ročný, *ročná,

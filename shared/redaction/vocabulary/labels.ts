@@ -8,6 +8,14 @@ const PROCEDURE_DATE_TABLE = `dátum, dátum operácie, dátum výkonu, dátum v
 
 export const PROCEDURE_DATE_LABELS = createVocabulary(PROCEDURE_DATE_TABLE);
 
+const LOGIN_TABLE = 'signed in as, logged in as, prihlásený, prihlásená, přihlášen';
+
+/** The user of a patient portal is the patient, and the user of a hospital system a colleague. */
+export const LOGIN_LABELS = createVocabulary(LOGIN_TABLE);
+
+/** Unlike `patient`, these labels never start a sentence about the patient. */
+export const NAME_NOUNS = createVocabulary('meno, priezvisko, jméno, příjmení, name, surname');
+
 /** A surname precedes these, even when its own label is unreadable. */
 export const NAME_PART_LABELS = createVocabulary(
   'meno, jméno, krstné meno, forename*, first name, given name, rod., roz., rodená, rozená, née',
@@ -34,7 +42,7 @@ export const LABELS: Record<FieldKind, string> = {
     patient, pt, name, patient's name, name of patient, full name, surname, forename, forenames,
     first name, last name, middle name, given name, given names, family name, maiden name,
     preferred name, known as, client, child, baby, infant, mother, father, parent, guardian,
-    signed in as, logged in as, prihlásený, prihlásená, přihlášen, přihlášena, escort, relative, collected by, accompanied by, odvoz,
+    ${LOGIN_TABLE}, escort, relative, collected by, accompanied by, odvoz,
     spouse, next of kin, NOK, emergency contact, carer, patient details, patient label, addressograph, re`,
   id: `rodné číslo, rod. číslo, rod. č., r. č., číslo poistenca, č. poistenca, č. poist.,
     chorobopis, chorobopisu, č. chor., chor., číslo pacienta, č. pacienta, ID pacienta, kód pacienta,
@@ -74,7 +82,8 @@ export const LABELS: Record<FieldKind, string> = {
     vykonala, vyšetril, vyšetrila, vyšetrujúci, vyšetřující, ošetrujúci, ošetřující, zapísal, zapísala, dozor, dohľad, školiteľ,
     operačný tím, tím, podpis, schválil, ošetrujúci lekár, odosielajúci lekár, chirurg,
     asistence, instrumentářka, lékař, lékaře, provedl, provedla, zapsal, zapsala, operační tým,
-    tým, ošetřující lékař, pôrodník, sanitár, adresát, endoskopista,
+    tým, ošetřující lékař, pôrodník, sanitár, adresát, endoskopista, asistujúca sestra,
+    asistující sestra,
     surgeon, surgeons, surgeon's name, lead surgeon, primary surgeon, operating surgeon,
     attending surgeon, name of surgeon, operator, operators, assistant, assistants,
     first assistant, second assistant, anaesthetist, anesthetist, anesthesiologist, consultant,

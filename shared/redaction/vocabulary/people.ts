@@ -8,6 +8,7 @@ const DEGREE_TABLE = `Ing, Mgr, Bc, JUDr, PhDr, RNDr, PaedDr, PharmDr, MVDr, ThD
   corporal, plk, pplk, mjr, kpt, npor, rtm, nrtm, prap`;
 
 export const SURGEON_HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE);
+export const LAY_HONORIFICS = createVocabulary(LAY_HONORIFIC_TABLE);
 export const HONORIFICS = createVocabulary(SURGEON_HONORIFIC_TABLE, LAY_HONORIFIC_TABLE);
 
 /** Titles that do not tell staff from patients. */
@@ -40,6 +41,7 @@ export const STAFF_ROLES = createVocabulary(`
   podpis*, schválil*, vypracoval*, sanitár*, pozdravom, pozdravem, úctou, srdečne, vedúci, vedoucí, sekundár*,
   inštr., asis., anestézia, anestezie, odoperoval*, zoperoval*, katetriz*, endoskopist*, vyšetril*,
   vyšetrujúc*, ošetril*, ošetrujúc*, ošetřujíc*, vyšetřujíc*, realizoval*, pôrodník, perfuz*, neonat., laborant*, technik,
+  záchranár, fyzioterapeut, fyzioterapeutka, koordinátorka, kodérka, anestez.,
   háky, hákoch, hácích, kameru, *ológ, *ologička, *oložka, *chirurg,
   colleague, physicist, surg, asst, anaes, cons, supv, MW, HCA, HCSW, SN, implanter, accoucheur, proceduralist, intensivist, dentist,
   surgeon*, operator*, assistant*, assist, consultant*, registrar*, resident, attending, fellow,
@@ -47,10 +49,16 @@ export const STAFF_ROLES = createVocabulary(`
   practitioner, director, secretary, lead, scrub, circulator, technician, radiographer, *ologist,
   *thetist, *scopist, perfusionist, obstetrician, GP, sincerely, faithfully, regards, camera, retractor*`);
 
+/** Nurse, assistant, anaesthetist and laboratory technician. They count only with a full stop. */
+export const ROLE_ABBREVIATIONS = createVocabulary('s., as., an., lab.');
+
 /** The roles and verbs that name the person who did the procedure. */
 export const OPERATOR_CUES = createVocabulary(`
   op., oper., operatér*, operoval*, operuj*, vykonal*, provedl*, chirurg, endoskopist*,
   surgeon*, operator*, endoscopist, performed, operated`);
+
+/** Nouns whose possessor is a colleague: `Mr Coker's clinic`. */
+export const PRACTICE_NOUNS = createVocabulary('clinic, list, team, firm, secretary, registrar');
 
 /** The patient signs too. */
 export const SIGNATURE_WORDS = createVocabulary('podpis*, podepsal*, signature, signed');
@@ -67,7 +75,9 @@ export const ACTIVITY_VERBS = createVocabulary(`
   leading, signed, verified, authorised, closed, taught, took, talked, showed, perform, operate`);
 
 /** Before an English honorific these more often introduce a colleague than a patient. */
-export const STAFF_PREPOSITIONS = createVocabulary('by, with, under, alongside, care of, d/w');
+export const STAFF_PREPOSITIONS = createVocabulary(
+  'by, with, under, alongside, care of, d/w, referred to',
+);
 
 /** Slovak and Czech for `with`. Before an English honorific, `so` is the English word. */
 export const COMPANION_PREPOSITIONS = createVocabulary('s, so, se');
@@ -163,16 +173,23 @@ export const SHORT_NAMES = createVocabulary(
   'Ali, An, Can, Do, He, Ho, Len, Ma, Mai, My, O, Oh, Pak, Sai, Sam, So, Tam, To, Tu, Vo',
 );
 
-/** Typical endings of surnames, and frequent surnames that have none. */
-export const SURNAME_SHAPES = createVocabulary(`
-  *ová, *ovej, *ovú, *ovou, *ovi, *ský, *ská, *ského, *skej, *ski, *ák, *áka, *ček, *čka, *čík,
-  *nek, *šek, *lík, *ník, *rík, *vič, *son, *ton, *ley, *ford, *wood, *field, *worth, *mann,
+const MASCULINE_SURNAME_TABLE = `*ský, *ák, *ček, *čík, *nek, *šek, *lík, *ník, *rík, *vič,
   Horváth, Kováč, Varga, Tóth, Nagy, Baláž, Szabó, Molnár, Svoboda, Novotný, Černý, Procházka,
-  Kučera, Veselý, Němec, Pokorný, Pospíšil, Král, Beneš, Fiala, Navrátil, Urban,
+  Kučera, Veselý, Němec, Pokorný, Pospíšil, Král, Beneš, Fiala, Navrátil, Urban`;
+
+/** The Slovak and Czech members of `SURNAME_SHAPES` in the masculine nominative. */
+export const MASCULINE_SURNAME_SHAPES = createVocabulary(MASCULINE_SURNAME_TABLE);
+
+/** Typical endings of surnames, and frequent surnames that have none. */
+export const SURNAME_SHAPES = createVocabulary(
+  MASCULINE_SURNAME_TABLE,
+  `*ová, *ovej, *ovú, *ovou, *ovi, *ská, *ského, *skej, *ski, *áka, *čka,
+  *son, *ton, *ley, *ford, *wood, *field, *worth, *mann,
   Smith, Jones, Taylor, Brown, Williams, Davies, Davis, Evans, Roberts, Walker, Wright, Hughes,
-  Edwards, Harris, Clark, Clarke, Miller, Baker, Murphy, Patel, Khan, Singh, Garcia, Nguyen`);
+  Edwards, Harris, Clark, Clarke, Miller, Baker, Murphy, Patel, Khan, Singh, Garcia, Nguyen`,
+);
 
 export const INFANT_WORDS = createVocabulary(`
-  novoroden*, novorozen*, nedonos*, nedonoš*, dvojča, dvojče, dojča, kojenec, kojenc*, chlapček,
+  novoroden*, novorozen*, nedonos*, dvojča, dvojče, dojča, kojenec, kojenc*, chlapček,
   chlapeček, dievčatko, holčička, JIRP, JVSN, neonat*, baby, infant, newborn, twin, preterm, NICU,
   SCBU, NNU, day-old, week-old, month-old, days old, weeks old, months old`);
