@@ -80,6 +80,15 @@ export function tokenizeText(text: string, lexemeByText: Map<string, Lexeme>): T
       type,
       isCapitalized,
       predicateResults,
+      // Setting every property here gives all tokens one hidden class.
+      next: undefined,
+      above: undefined,
+      below: undefined,
+      label: undefined,
+      field: undefined,
+      isTemporal: false,
+      identifier: undefined,
+      nameRole: undefined,
     };
     if (previous) previous.next = token;
     tokens.push(token);
