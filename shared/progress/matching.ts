@@ -63,7 +63,7 @@ export function normalizeRules(milestone: MatchableMilestone): NormalizedRules {
   };
 }
 
-function matchesProcedure(key: string, words: string, rules: NormalizedRules): boolean {
+function matchesKeywords(key: string, words: string, rules: NormalizedRules): boolean {
   return (
     rules.matchesAnyProcedure ||
     rules.keyPatterns.some((pattern) => key.includes(pattern)) ||
@@ -72,15 +72,27 @@ function matchesProcedure(key: string, words: string, rules: NormalizedRules): b
 }
 
 /** Returns whether `procedureKey` has an excluded keyword and lists no other matching procedure. */
-export function isProcedureExcluded(procedureKey: string, rules: NormalizedRules): boolean {
+function isProcedureExcluded(procedureKey: string, rules: NormalizedRules): boolean {
   if (rules.excludedPatterns.length === 0) return false;
   const keywords = [...rules.keyPatterns, ...rules.wordPatterns];
   const occurrences = findOccurrences(procedureKey, rules.excludedPatterns, keywords);
   return (
     occurrences.length > 0 &&
     !removeExcludedClauses(procedureKey, occurrences).some((text) =>
-      matchesProcedure(text, delimitWords(text), rules),
+      matchesKeywords(text, delimitWords(text), rules),
     )
+  );
+}
+
+/** Applies the keywords and the excluded keywords of `rules`, without roles or manual tags. */
+export function matchesProcedureKey(
+  procedureKey: string,
+  rules: NormalizedRules,
+  procedureWords = delimitWords(procedureKey),
+): boolean {
+  return (
+    matchesKeywords(procedureKey, procedureWords, rules) &&
+    !isProcedureExcluded(procedureKey, rules)
   );
 }
 
@@ -92,8 +104,7 @@ export function matchesNormalizedRules(entry: NormalizedEntry, rules: Normalized
   }
   return (
     rules.roles.includes(entry.role) &&
-    matchesProcedure(entry.procedureKey, entry.procedureWords, rules) &&
-    !isProcedureExcluded(entry.procedureKey, rules)
+    matchesProcedureKey(entry.procedureKey, rules, entry.procedureWords)
   );
 }
 

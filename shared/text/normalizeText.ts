@@ -1,4 +1,5 @@
-const COMBINING_AND_INVISIBLE_CHARACTERS = /[\u0300-\u036f\u00ad\u200b-\u200d\u2060\ufeff]/g;
+// Includes NUL and unpaired surrogates, which SQLite drivers do not return unchanged.
+const COMBINING_AND_INVISIBLE_CHARACTERS = /[\u0300-\u036f\0\p{Cf}\p{Cs}]/gu;
 
 /** Returns `text` in lower case, without accents or invisible characters, with single spaces. */
 export function normalizeText(text: string): string {

@@ -9,6 +9,7 @@ import {
   getProgressOverview,
   listBadges,
   listEntries,
+  listMilestones,
   previewRules,
   setMilestoneMembership,
   setValues,
@@ -169,4 +170,13 @@ test('lists and counts the matches removed from one milestone', async ({ connect
     count: 2,
     excludedCount: 0,
   });
+});
+
+test('counts stored procedures with a NUL, an emoji or half of one', async ({ connection }) => {
+  for (const character of ['\u0000', '😀', '\ud83d']) {
+    await addEntry(connection, { procedure: `Left ${character} hernia repair` });
+  }
+  await addMilestone(connection, { keywords: ['hernia'] });
+
+  expect(await listMilestones(connection)).toMatchObject([{ count: 3 }]);
 });

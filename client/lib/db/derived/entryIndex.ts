@@ -24,7 +24,6 @@ function createIndexRow(entry: Entry, normalized: NormalizedEntry): (string | nu
     entry.source,
     entry.durationMin ?? 0,
     normalized.procedureKey,
-    normalized.procedureWords,
     entry.milestoneIds.join(),
     entry.excludedMilestoneIds.join(),
   ];
@@ -38,7 +37,7 @@ async function indexEntries(connection: SqlConnection, entries: readonly Entry[]
     connection,
     `INSERT INTO entry_index
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10
+       value ->> 6, value ->> 7, value ->> 8, value ->> 9
      FROM json_each(?)`,
     pairs.map(({ entry, normalized }) => createIndexRow(entry, normalized)),
   );

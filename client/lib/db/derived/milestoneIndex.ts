@@ -1,6 +1,7 @@
 import type { SqlConnection } from '@/services/types';
 import type { Milestone } from '@shared/milestone';
-import { isProcedureExcluded, normalizeRules, type NormalizedRules } from '@shared/progress';
+import { matchesProcedureKey, normalizeRules, type NormalizedRules } from '@shared/progress';
+import { splitWords } from '@shared/text';
 import { isLiveRecord, type RecordVersion } from '../records/recordTypes';
 import {
   createContainsCondition,
@@ -12,42 +13,52 @@ import {
   type SqlFragment,
 } from '../sql';
 
-/** Returns the logbook's distinct procedure keys for which `isProcedureExcluded` is true. */
-async function listExcludedProcedureKeys(
+/** Returns the logbook's distinct procedure keys that contain one of `substrings`. */
+async function findProcedureKeys(
   connection: SqlConnection,
-  rules: NormalizedRules,
+  substrings: string[],
 ): Promise<string[]> {
   const condition = joinConditions(
-    rules.excludedPatterns.map(({ text }) => createContainsCondition('term_key', text)),
+    substrings.map((substring) => createContainsCondition('term_key', substring)),
     'OR',
   );
   const rows = await connection.queryRows<{ key: string }>(
     `SELECT term_key AS key FROM terms WHERE field = 'procedure' AND ${condition.sql}`,
     condition.parameters,
   );
-  return rows.map(({ key }) => key).filter((key) => isProcedureExcluded(key, rules));
+  return rows.map(({ key }) => key);
 }
 
-/**
- * Returns `matchesNormalizedRules` as a condition on `entry_index`, so that applying `rules` to
- * the whole logbook transfers only the distinct procedures with an excluded keyword out of SQLite.
- */
+/** Each distinct procedure is judged once, and leaves SQLite only if it contains a keyword. */
+async function createProcedureCondition(
+  connection: SqlConnection,
+  rules: NormalizedRules,
+): Promise<SqlFragment> {
+  if (rules.matchesAnyProcedure) {
+    const keys = await findProcedureKeys(
+      connection,
+      rules.excludedPatterns.map(({ text }) => text),
+    );
+    const excludedKeys = keys.filter((key) => !matchesProcedureKey(key, rules));
+    return negateCondition(createInCondition('procedure_key', excludedKeys));
+  }
+  const firstWords = rules.wordPatterns.flatMap((pattern) => splitWords(pattern).slice(0, 1));
+  const keys = await findProcedureKeys(connection, [...rules.keyPatterns, ...firstWords]);
+  return createInCondition(
+    'procedure_key',
+    keys.filter((key) => matchesProcedureKey(key, rules)),
+  );
+}
+
+/** Returns `matchesNormalizedRules` as a condition on `entry_index`. */
 export async function createMatchCondition(
   connection: SqlConnection,
   rules: NormalizedRules,
 ): Promise<SqlFragment> {
-  const conditions = [createInCondition('role', rules.roles)];
-  if (!rules.matchesAnyProcedure) {
-    const keywordConditions = [
-      ...rules.keyPatterns.map((pattern) => createContainsCondition('procedure_key', pattern)),
-      ...rules.wordPatterns.map((pattern) => createContainsCondition('procedure_words', pattern)),
-    ];
-    conditions.push(joinConditions(keywordConditions, 'OR'));
-  }
-  if (rules.excludedPatterns.length > 0) {
-    const excludedKeys = await listExcludedProcedureKeys(connection, rules);
-    conditions.push(negateCondition(createInCondition('procedure_key', excludedKeys)));
-  }
+  const conditions = [
+    createInCondition('role', rules.roles),
+    await createProcedureCondition(connection, rules),
+  ];
   if (rules.milestoneId === null) return joinConditions(conditions, 'AND');
   conditions.push(createFragment('instr(excluded_milestone_ids, ?) = 0', rules.milestoneId));
   const tagCondition = createContainsCondition('tagged_milestone_ids', rules.milestoneId);

@@ -17,11 +17,14 @@ const INDEX_REJECTED_RECORDS = `
   CREATE INDEX milestones_rejected ON milestones (id) WHERE rejection IS NOT NULL;
 `;
 
+const DROP_PROCEDURE_WORDS = 'ALTER TABLE entry_index DROP COLUMN procedure_words;';
+
 /** The script at index N migrates version N to N + 1. Released scripts never change. */
 export const MIGRATIONS: readonly string[] = [
   INITIAL_TABLES + INITIAL_DERIVED_TABLES,
   ADD_EXCLUDED_KEYWORDS,
   INDEX_REJECTED_RECORDS,
+  DROP_PROCEDURE_WORDS,
 ];
 
 /** The database was written by a newer version of the app. */
