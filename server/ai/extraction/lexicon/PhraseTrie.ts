@@ -99,14 +99,6 @@ export class PhraseTrie {
       for (let end = start + 1; nodes.length > 0; end++) {
         const types = nodes.reduce<TermType[]>((all, node) => all.concat(node.types), []);
         if (types.length > 0) match = { start, end, types };
-        // "Koža - koža" is spelled with a hyphen in the vocabulary.
-        if (
-          tokens[end]?.key === '-' &&
-          nodes.some((node) =>
-            node.children.get(tokens[end + 1]?.key ?? '')?.types.includes('duration'),
-          )
-        )
-          end += 1;
         const next = tokens[end];
         nodes =
           next && !next.startsBlock ? nodes.flatMap((node) => findChildren(node, next.key)) : [];

@@ -2,7 +2,7 @@ import { normalizeText } from '@shared/text';
 
 /**
  * Comma-separated phrases. Within a word, `a|b` lists alternatives, `stem*` accepts any ending
- * and `*suffix` any beginning. Case, accents, hyphens and periods are ignored.
+ * and `*suffix` any beginning. Case, accents, periods and the hyphens inside a word are ignored.
  */
 export type PhraseList = string;
 
@@ -16,7 +16,5 @@ export function toKey(word: string): string {
 }
 
 export function splitKeys(phrase: string): string[] {
-  return toKey(phrase)
-    .split(/[ .-]+/)
-    .filter(Boolean);
+  return toKey(phrase).match(/[^ .-]+|(?<= )-(?= )/g) ?? [];
 }

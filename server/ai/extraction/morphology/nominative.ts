@@ -88,12 +88,9 @@ export function toNominative(phrase: string, language: Locale, governedCase: Gov
     .split(' a ')
     .map((conjunct, index) => {
       const words = conjunct.split(' ');
-      // In "a PTA dialyzačnej fistuly", the acronym is the noun and the rest its complement.
-      const isGenitive = index > 0 && /^\p{Lu}+ \S+(?:ej|ho) /u.test(conjunct);
-      const converted =
-        followsPreposition || isGenitive
-          ? words
-          : convertNounPhrase(words, language, index === 0 ? governedCase : 'unknown');
+      const converted = followsPreposition
+        ? words
+        : convertNounPhrase(words, language, index === 0 ? governedCase : 'unknown');
       followsPreposition ||= words.some((word) => prepositions.includes(word));
       return converted.join(' ');
     })

@@ -3,10 +3,6 @@ import { applyRepairs, COLUMN_GAP, type Repair } from './repairs';
 const CHECKBOX = /(\[[ xX✓✔_]?\]|\([ xX]\)|[☐□☒☑⊠■])/;
 const CHECKED_BOX = /[xX✓✔☒☑⊠■]/;
 const OPTION_END = / {2}|$/;
-const CSV_HEADER_AND_ROW =
-  /^(?:"?\p{L}[\p{L}\d_ ]{0,30}"?,){3,12}"?\p{L}[\p{L}\d_ ]{0,30}"?\n.{1,400}$/gmu;
-/** A comma outside quotation marks. */
-const CSV_SEPARATOR = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
 const MIN_RECORD_FIELD_COUNT = 4;
 
 /** "DG_TEXT", "procedureName" and "ASIST1" become separate words. */
@@ -15,18 +11,8 @@ function splitIdentifier(identifier: string): string {
 }
 
 const MARKUP_REPAIRS: Repair[] = [
-  // Longer than any placeholder, or not in ASCII capitals.
-  [/^\[(?![A-Z]{2,7}\])(\p{L}[\p{L} ]{2,30})\]:?/gmu, (_, label) => `${label}:`],
-  [/^> /gm, () => ''],
-  [/^"(.{1,40}";".{0,400})"$/gm, (_, fields = '') => fields.replaceAll('";"', COLUMN_GAP)],
   [/(?<=[^\s:]) [•·] /g, () => COLUMN_GAP],
   [/(?<=^\p{Lu}[\p{L} ]{2,40})\?(?= |$)/gmu, () => ':'],
-  [/<(\w{2,40})>([^<\n]{0,300})<\/\1>/g, (_, key, value) => `${key}: ${value}${COLUMN_GAP}`],
-  [
-    /"([\p{L}\d_ ]{2,40})": ?(?:"([^"\n]{0,300})",?)?/gu,
-    (_, key, value = '') => `${COLUMN_GAP}${key}: ${value}`,
-  ],
-  [/(?<=^\p{L}[\p{L}\d_]{1,40}=.{1,200}[^\s;]) (?=\p{L}[\p{L}\d_]{1,40}=)/gmu, () => COLUMN_GAP],
   [
     /(?<=^ ?| {2}|; ?)(\p{L}[\p{L}\d_]{1,40})(?:=|(?=:))/gmu,
     (match, key = '') => splitIdentifier(key) + (match.endsWith('=') ? ': ' : ''),
@@ -66,18 +52,9 @@ function splitRecord(line: string): string {
   return isRecord && fields.length >= MIN_RECORD_FIELD_COUNT ? fields.join(COLUMN_GAP) : line;
 }
 
-/** Turns a comma-separated header and a row of as many values into a table. */
-function splitCsvRows(text: string): string {
-  return text.replace(CSV_HEADER_AND_ROW, (rows) => {
-    const cells = rows.split('\n').map((row) => row.split(CSV_SEPARATOR));
-    if (cells[0]?.length !== cells[1]?.length) return rows;
-    return cells.map((row) => row.join(COLUMN_GAP).replaceAll('"', '')).join('\n');
-  });
-}
-
 /** Rewrites checkboxes, database exports and markup as plain labels and values. */
 export function flattenLayout(text: string): string {
-  return applyRepairs(splitCsvRows(text), MARKUP_REPAIRS)
+  return applyRepairs(text, MARKUP_REPAIRS)
     .split('\n')
     .flatMap(resolveCheckboxes)
     .map(splitRecord)

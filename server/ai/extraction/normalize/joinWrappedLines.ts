@@ -1,8 +1,8 @@
 import { isGivenName } from '@shared/redaction';
 import { isNameWord, isTitle } from '../mentions/people/personNames';
-import { isLabelKeyword, isLabelWord } from '../pairs/label';
-import { skipBackward, skipForward, sliceSpan } from '../span';
-import { hasType, isLowerCase, isNumericDate, isUnknownWord, MID_LINE, type Token } from '../token';
+import { isLabelKeyword } from '../pairs/label';
+import { skipForward, sliceSpan } from '../span';
+import { hasType, isLowerCase, isUnknownWord, MID_LINE, type Token } from '../token';
 
 /** The tokens around a line break. `before` ends with the last token of the upper line. */
 interface LineBreak {
@@ -53,12 +53,6 @@ function splitsName(lineBreak: LineBreak): boolean {
 
 /** "1 h" above "15 min", or "74" above "minutes". */
 function splitsDuration({ before, after: [first, second] }: LineBreak): boolean {
-  const isTimeBelowDate =
-    !second &&
-    /^\d\d?:\d\d$/.test(first?.key ?? '') &&
-    before.at(-2)?.key === ':' &&
-    before.slice(-1).some(isNumericDate);
-  if (isTimeBelowDate) return true;
   return hasType(before.at(-1), 'hourUnit') ||
     (hasType(before.at(-1), 'time') && before.length > 2) ||
     (before.slice(-2).some((word) => hasType(word, 'duration')) && isLowerCase(before.at(-1)))
@@ -66,45 +60,6 @@ function splitsDuration({ before, after: [first, second] }: LineBreak): boolean 
     : before.at(-1)?.kind === 'number' &&
         isLowerCase(first) &&
         hasType(first, 'minuteUnit', 'hourUnit');
-}
-
-/** "DATE OF" above "SERVICE:", or "Duration" above "(min):". */
-function splitsLabel({ before, after }: LineBreak): boolean {
-  const [last, [first]] = [before.at(-1), after];
-  const words = after.slice(
-    0,
-    Math.max(
-      0,
-      after.findIndex(({ key }) => key === ':'),
-    ),
-  );
-  const isLabelEnd =
-    words.length > 0 &&
-    words.every(
-      (word) => isLabelWord(word) || word.kind === 'punctuation' || hasType(word, 'minuteUnit'),
-    );
-  const isUnfinished = hasType(last, 'labelFiller', 'preoperative', 'postoperative');
-  return (
-    isLabelEnd &&
-    isLabelWord(last) &&
-    (isUnfinished
-      ? (first?.followsFullLine === true || hasType(last, 'preposition')) &&
-        (!hasType(last, 'preposition', 'conjunction') || isLabelWord(before.at(-2)))
-      : first?.kind === 'punctuation')
-  );
-}
-
-/** A label that ends a line of running text has its value on the next line. */
-function splitsField(lineBreak: LineBreak): boolean {
-  const { before } = lineBreak;
-  const labelStart = skipBackward(before, before.length - 1, CONTEXT_LENGTH, isLabelWord);
-  return (
-    before.at(-1)?.key === ':' &&
-    labelStart > 0 &&
-    labelStart < before.length - 1 &&
-    (before[labelStart - 1]?.key === '.' || lineBreak.after.length === 1) &&
-    !startsField(lineBreak)
-  );
 }
 
 /** The upper line ends with a word that cannot end a sentence. */
@@ -118,7 +73,7 @@ function splitsSentence(lineBreak: LineBreak): boolean {
   );
 }
 
-/** Removes each line break inside a name, a duration or a label, and marks those inside a sentence. */
+/** Removes each line break inside a name or a duration, and marks those inside a sentence. */
 export function joinWrappedLines(tokens: Token[]): Token[] {
   return tokens.map((token, index) => {
     if (!token.startsLine) return token;
@@ -130,8 +85,7 @@ export function joinWrappedLines(tokens: Token[]): Token[] {
       before: nearby.filter(({ lineIndex }) => lineIndex === token.lineIndex - 1),
       after: nearby.filter(({ lineIndex }) => lineIndex === token.lineIndex),
     };
-    if ([splitsName, splitsDuration, splitsLabel, splitsField].some((splits) => splits(lineBreak)))
-      return { ...token, ...MID_LINE };
+    if (splitsName(lineBreak) || splitsDuration(lineBreak)) return { ...token, ...MID_LINE };
     return splitsSentence(lineBreak) ? { ...token, startsBlock: false } : token;
   });
 }

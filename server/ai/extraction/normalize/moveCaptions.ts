@@ -3,7 +3,7 @@ import { createLabel, inferCategory, isLabelKeyword } from '../pairs/label';
 import { splitLines, type Line } from '../pairs/lines';
 import { sliceSpan, type Span } from '../span';
 import { hasType, MID_LINE, type Token } from '../token';
-import { createColon } from './restoreColons';
+import { createColon } from './restoreDictatedColons';
 
 const MAX_CAPTION_LENGTH = 7;
 const MIN_VOTE_MARGIN = 2;

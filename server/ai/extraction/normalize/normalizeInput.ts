@@ -10,8 +10,8 @@ import { joinWrappedLines } from './joinWrappedLines';
 import { moveCaptions } from './moveCaptions';
 import { repairText } from './repairText';
 import { repairMisreadWords, splitMergedWords } from './repairWords';
-import { restoreColons, restoreDictatedColons } from './restoreColons';
 import { restoreCroppedLabels } from './restoreCroppedLabels';
+import { restoreDictatedColons } from './restoreDictatedColons';
 import { tagNumbers } from './tagNumbers';
 import { tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
 import { tokenizeText } from './tokenize';
@@ -20,7 +20,6 @@ const WORD_REPAIRS = [restoreCroppedLabels, joinSplitWords, repairMisreadWords, 
 
 /** These need the vocabulary types. */
 const LAYOUT_REPAIRS = [
-  restoreColons,
   restoreDictatedColons,
   moveCaptions,
   restoreColumnGaps,

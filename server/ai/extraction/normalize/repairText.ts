@@ -1,7 +1,8 @@
 import { alignBorderedTables } from './columns/alignBorderedTables';
 import { separateColumns } from './columns/separateColumns';
-import { flattenForms } from './flattenForms';
 import { flattenLayout } from './flattenLayout';
+import { labelAssessment } from './labelAssessment';
+import { removeFieldNumbers } from './removeFieldNumbers';
 import { applyRepairs, COLUMN_GAP, type Repair } from './repairs';
 
 const ICD_CODE = /^[OI]\d\d(?:\.\d{1,2})?\.?$/;
@@ -60,8 +61,6 @@ const WRAP_REPAIRS: Repair[] = [
   ],
   [/(?<=\p{Ll}{2}-)\n {0,40}(?=\p{Lu}\p{Ll}{1,20}(?![\p{L}:]))/gu, () => ''],
   // A date that wraps after its day or month.
-  [/(?<=: \p{Lu}\p{Ll}{2,9})\n(?=\d\d?, 20\d\d)/gu, () => ' '],
-  [/(?<=\d\.? \p{L}{3,9})\n(?=20\d\d[ ,.)])/gu, () => ' '],
   [/(?<=[ .]\d\d?\.)\n(?=(?:\p{Ll}{3,9} |\d\d?\. ?)?20\d\d[ ,.)])/gu, () => ' '],
 ];
 
@@ -78,15 +77,6 @@ const OCR_REPAIRS: Repair[] = [
   [
     /(?<![\d.,] {0,3})([0-3]) (\d) {1,3}([01]) (\d) {1,3}(2) (\d)(?! {0,3}\d\b|\d)/g,
     (run) => run.replaceAll(' ', '').replace(/(..)(..)/, '$1.$2.'),
-  ],
-  // One part of a date in each box.
-  [
-    /(?<![\d.,:/-])([0-3]\d) {1,2}(0\d|1[0-2]) {1,2}(20[1-3]\d)(?![\d.:])/g,
-    (_, day, month, year) => `${day}.${month}.${year}`,
-  ],
-  [
-    /(?<![\d.,:/-] ?)(20[1-3]\d) (0\d|1[0-2]) ([0-3]\d)(?![\d.:])/g,
-    (_, year, month, day) => `${year}-${month}-${day}`,
   ],
   [/(?<!\S)\S(?: {1,3}\S:?(?!\S)){2,120}/g, removeLetterSpacing],
   // Dot leaders, rules and emphasis.
@@ -137,18 +127,15 @@ const OCR_REPAIRS: Repair[] = [
   [/(?<=\p{Lu})l(?=\p{Lu}{2})|(?<=\p{Lu}{3})1(?=\p{Lu}{2})/gu, () => 'I'],
   [/(?<=\p{Lu})(?<!\d[a-d]?N)0(?=\p{Lu})|(?<![\p{L}\d.,:/-])0(?=\p{L}{4})/gu, () => 'O'],
   [/(?<=\p{L})0(?=\p{Ll}{2})|(?<=\p{Ll}{2})0(?=\p{Ll})/gu, () => 'o'],
-  [/(?<=\p{Ll}{2})6(?=\p{Ll}{2})/gu, () => 'ó'],
   [/(?<=^| {2})5(?=[ut]\p{Ll}{3})/gmu, () => 'S'],
   [/(?<=\p{Lu}{4})0\b/gu, () => 'O'],
   [/(?<=: {1,3})[01](?=\d\d\.\d \p{Lu}\p{Ll}{3})/gu, (digit) => (digit === '0' ? 'O' : 'I')],
   // Similar glyphs: "disIocation", "CIosed", "lll. st.", "vl'avo", "Dg,:".
   [/(?<=\p{L}\p{Ll})(?<!Ma?c)I(?![\p{Lu}\d])|(?<=\b[A-HJ-NP-Z])I(?=\p{Ll}{2})/gu, () => 'l'],
-  [/(?<=\b[Dd])l(?=agn)/g, () => 'i'],
   [/(?<![\p{L}'])l(?=[nms][bcdfgjptv]\p{Ll}{3})|(?<=\d\. )l(?=\. 20\d\d)/gu, () => 'I'],
   [/(?<= )(?:lll?|l[VX]|Vlll?)(?=[., ])/g, (numeral) => numeral.replaceAll('l', 'I')],
   [/(?:l|(?<=\p{Ll})1)'(?=[aou]\p{Ll}|(?<=\p{Ll}..)a\b)/gu, () => 'ľ'],
   [/(?<=\p{L}),(?=:)/gu, () => '.'],
-  [/(?<=\p{L}) (?=\.:)/gu, () => ''],
   [/(?<=\bMUD[rR]),(?= \p{Lu}\p{Ll})/gu, () => '.'],
   [/(?<!\p{L})rn(?=\p{Ll})|rn(?=[bp])(?<= \p{Ll}{3,20})/gu, () => 'm'],
 ];
@@ -170,10 +157,6 @@ function hasLostSpaces(text: string): boolean {
 const DATE_REPAIRS: Repair[] = [
   // The formats of exported records: "2026-03-16T08:35", "20260316", "16MAR2026".
   [/(?<=\d(?:st|nd|rd|th)? [A-Z][a-z]{2,8} )'(?=\d\d\b)/g, () => '20'],
-  [
-    /\b(\d\d)(\d\d)(\d\d)(?= {1,3}\(DDMM[RY]{2}\))/g,
-    (_, day, month, year) => `${day}.${month}.${year}`,
-  ],
   [/(?<=\d{4}-\d\d-\d\d)T(?=\d\d:)/g, () => ' '],
   [/\b(20[1-3]\d)(0[1-9]|1[0-2])([0-3]\d)\b/g, (_, year, month, day) => `${year}-${month}-${day}`],
   [
@@ -207,5 +190,6 @@ export function repairText(text: string, isOcrOutput: boolean): string {
     ...OCR_REPAIRS,
   ]);
   const spaced = applyRepairs(repaired, hasLostSpaces(repaired) ? SPACING_REPAIRS : []);
-  return applyRepairs(separateColumns(flattenForms(spaced)), [...WRAP_REPAIRS, ...DATE_REPAIRS]);
+  const labelled = labelAssessment(removeFieldNumbers(spaced));
+  return applyRepairs(separateColumns(labelled), [...WRAP_REPAIRS, ...DATE_REPAIRS]);
 }

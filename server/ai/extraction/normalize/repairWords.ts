@@ -43,8 +43,8 @@ export function repairMisreadWords(tokens: Token[], { phrases }: Lexicon): Token
 function isTermBoundary(first: string, second: string, { phrases }: Lexicon): boolean {
   return (
     Math.min(first.length, second.length) >= MIN_TERM_LENGTH &&
-    hasType({ types: phrases.getTypes(first) }, 'procedureName', 'procedureAction', 'condition') &&
-    hasType({ types: phrases.getListedTypes(second) }, 'laterality', 'condition')
+    hasType({ types: phrases.getListedTypes(second) }, 'laterality', 'condition') &&
+    hasType({ types: phrases.getTypes(first) }, 'procedureName', 'procedureAction', 'condition')
   );
 }
 
@@ -69,13 +69,7 @@ function segmentKey(key: string, lexicon: Lexicon): string[] {
       isLabelKeyword({ types: phrases.getListedTypes(...parts) })
     )
       return parts;
-    if (
-      rest.length >= MIN_TERM_LENGTH &&
-      phrases.getListedTypes(rest).length > 0 &&
-      !phrases.hasWord(key) &&
-      isTermBoundary(first, rest, lexicon)
-    )
-      return [first, rest];
+    if (isTermBoundary(first, rest, lexicon)) return [first, rest];
   }
   return [];
 }

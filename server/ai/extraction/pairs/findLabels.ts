@@ -1,7 +1,6 @@
 import { indexSpans, scanSpans, skipBackward, skipForward, sliceSpan } from '../span';
 import { hasType, isCapitalized, isLowerCase, type Token } from '../token';
 import { parseLabelBeforeColon } from './colonLabels';
-import { parseDescriptiveLabel } from './descriptiveLabels';
 import {
   createLabel,
   isClinicalCategory,
@@ -14,25 +13,24 @@ import {
   skipQualifier,
   type Label,
 } from './label';
-import { isNarrative } from './valueItems';
+import { isClinicalWord, isNarrative } from './valueItems';
 
 const MAX_LINE_LENGTH = 24;
+const MAX_BILINGUAL_LABEL_LENGTH = 5;
 
 /** Returns whether `next` can start the value of a `label` that has no delimiter. */
-function startsValue(label: Label, first: Token, next: Token, hasCapitals: boolean): boolean {
+function startsValue(label: Label, first: Token, next: Token): boolean {
   if (next.kind === 'number' || next.kind === 'placeholder')
     return !hasType(first, 'procedureName');
   if (hasType(next, 'title')) return true;
   const isClinical = isClinicalCategory(label.category);
   // A field of a one-line record: "datum 24.6.26; vykon fenestracia cysty".
   const isRecordField = !first.startsLine && (isLowerCase(first) || isClinical);
-  if (next.kind !== 'word' || !(first.startsLine || isRecordField) || hasType(label, 'method'))
-    return false;
+  if (next.kind !== 'word' || !(first.startsLine || isRecordField)) return false;
   if (hasType(next, 'narrative', 'stopWord', 'preposition', 'negation')) return false;
   if (label.category === 'staff')
     return isCapitalized(next) && hasType(label, 'operator', 'assistant', 'doctor', 'agentMarker');
-  const isMarked = isCapitalized(first) || first.text.endsWith('.') || isCapitalized(next);
-  return isClinical && (isMarked || !hasCapitals || isRecordField);
+  return isClinical;
 }
 
 /** Returns whether the token at `index` continues a label that has no colon. */
@@ -111,7 +109,24 @@ function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefin
   if (isLowerCase(first) && first.followsFullLine && continuesSentence(tokens, start))
     return undefined;
   const label = createLabel(tokens, { start, end }, false);
-  return startsValue(label, first, next, !isLowerCase(tokens[0])) ? label : undefined;
+  return startsValue(label, first, next) ? label : undefined;
+}
+
+/** Parses a cell that has a known label after one in another language: "Máinlia / Surgeon". */
+function parseBilingualLabel(tokens: Token[], start: number): Label | undefined {
+  if (!tokens[start]?.startsBlock || !isCapitalized(tokens[start])) return undefined;
+  const end = skipForward(tokens, start + 1, MAX_LABEL_LENGTH, ({ startsCell }) => !startsCell);
+  const words = tokens.slice(start, end);
+  const slashIndex = words.findIndex(({ key }) => key === '/');
+  const [foreign, known] = [words.slice(0, slashIndex), words.slice(slashIndex)];
+  const isBilingual =
+    known.length > 1 &&
+    words.length <= MAX_BILINGUAL_LABEL_LENGTH &&
+    known.every(isLabelPart) &&
+    foreign.every((word) => word.kind === 'word' && !isLabelKeyword(word) && !isClinicalWord(word));
+  return isBilingual
+    ? { ...createLabel(tokens, { start, end }, true), hasUnknownWord: false }
+    : undefined;
 }
 
 /** Returns the labels of a printed document, in reading order. */
@@ -130,7 +145,7 @@ export function findLabels(tokens: Token[]): Label[] {
         hasType(colonLabel, 'procedureName');
       return followsLabel && introducesList ? undefined : colonLabel;
     }
-    const label = parseDescriptiveLabel(tokens, index) ?? parseLabelWithoutColon(tokens, index);
+    const label = parseBilingualLabel(tokens, index) ?? parseLabelWithoutColon(tokens, index);
     if (!label || colonLabelsByIndex.has(label.end - 1)) return undefined;
     // So is "Operácia prietrže" below the heading "Výkon".
     const isValue = followsLabel && !label.isDelimited && label.category === 'procedure';

@@ -2,10 +2,11 @@ import { isConditionHead, isProcedureHead } from '../mentions/clinical/phraseWor
 import { indexSpans, skipForward, sliceSpan, type Span } from '../span';
 import { hasType, type Token } from '../token';
 import type { NormalizedText } from '../types';
+import { findLabels } from './findLabels';
 import { isClinicalCategory, isLabelKeyword, type Label, type LabelCategory } from './label';
 import { endsLabelBlock, readLabelBlock } from './labelBlocks';
 import { splitLines, startsWithLabel, type Line } from './lines';
-import { readHeaderRow, splitLabelledLines, type Cell } from './tables';
+import { readHeaderRow, type Cell } from './tables';
 import { isNarrative } from './valueItems';
 import { collectWrappedValue } from './wrappedValues';
 
@@ -81,7 +82,7 @@ function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell
   });
 }
 
-/** "Performed" and "Operation of 8 July" can head a procedure, and "Condition" a diagnosis. */
+/** "Performed" can head a procedure, and "Condition" a diagnosis. */
 function resolveCategory(tokens: Token[], { label, value }: Cell): LabelCategory {
   const end = skipForward(
     tokens,
@@ -94,16 +95,11 @@ function resolveCategory(tokens: Token[], { label, value }: Cell): LabelCategory
   if (hasType(words[0], 'title') && words[1]?.kind === 'word')
     return label.category === 'diagnosis' ? 'other' : label.category;
   if (isNarrative(words)) return label.category;
-  const isDatedHeading =
-    label.category === 'timing' &&
-    label.types[0] === 'procedure' &&
-    hasType(label, 'date') &&
-    words.some(({ key }) => key === ':');
   const isVerb =
     label.category === 'staff' &&
     hasType(label, 'performed') &&
     !hasType(label, 'agentMarker', 'operator');
-  if ((isDatedHeading || isVerb) && words.some(isProcedureHead)) return 'procedure';
+  if (isVerb && words.some(isProcedureHead)) return 'procedure';
   return label.category === 'other' && hasType(label, 'complaint') && words.some(isConditionHead)
     ? 'diagnosis'
     : label.category;
@@ -141,8 +137,7 @@ function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
 
 /** Finds the label and value pairs. Speech has no layout: its labels are read as cue words. */
 export function findPairs(text: NormalizedText): SourceDocument {
-  const lines =
-    text.kind === 'scan' ? splitLabelledLines(text.tokens) : splitLines(text.tokens, []);
+  const lines = splitLines(text.tokens, text.kind === 'scan' ? findLabels(text.tokens) : []);
   const pairs = pairLabels(text.tokens, lines);
   const labelsByIndex = indexSpans(
     pairs.flatMap(({ label, valueSpans }) =>
@@ -153,12 +148,5 @@ export function findPairs(text: NormalizedText): SourceDocument {
 }
 
 export function getValueTokens(tokens: Token[], pair: Pair): Token[] {
-  return pair.valueSpans
-    .flatMap((span, spanIndex) =>
-      // A wrapped table cell starts a line of its column.
-      sliceSpan(tokens, span).map((token, offset) =>
-        spanIndex > 0 && offset === 0 && !token.startsLine ? { ...token, startsLine: true } : token,
-      ),
-    )
-    .slice(0, MAX_VALUE_LENGTH);
+  return pair.valueSpans.flatMap((span) => sliceSpan(tokens, span)).slice(0, MAX_VALUE_LENGTH);
 }

@@ -1,9 +1,8 @@
 import { sliceSpan, type Span } from '../span';
 import { hasType, isLowerCase, isNumericDate, type Token } from '../token';
 import { alignSequences } from './alignSequences';
-import { findLabels } from './findLabels';
 import { inferCategory, type Label } from './label';
-import { splitLines, startsWithLabel, type Line } from './lines';
+import { startsWithLabel, type Line } from './lines';
 
 /** A label with the first line of its value. */
 export interface Cell {
@@ -15,7 +14,6 @@ export interface Cell {
 
 const CELL_SCORES = { aligned: 2, match: 2, unknown: 1, mismatch: -2 };
 export const MAX_COLUMN_COUNT = 12;
-const MIN_WIDE_TABLE_COLUMN_COUNT = 5;
 const MAX_ROW_COUNT = 12;
 const MAX_HEADING_LENGTH = 3;
 
@@ -24,12 +22,7 @@ export function isAligned(first: Token | undefined, second: Token | undefined): 
 }
 
 /** Returns whether the cell below `label` suits it, and the cell beside it does not. */
-export function hasValueBelow(
-  tokens: Token[],
-  lines: Line[],
-  rowIndex: number,
-  label: Label,
-): boolean {
+function hasValueBelow(tokens: Token[], lines: Line[], rowIndex: number, label: Label): boolean {
   const [line, nextLine] = [lines[rowIndex], lines[rowIndex + 1]];
   if (!line || line.cells.length !== nextLine?.cells.length || label.category === 'other')
     return false;
@@ -93,19 +86,6 @@ export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): b
       placeholderCount < (labelCount > 3 ? 2 : 1) &&
       labelCount * 2 >= cells.length)
   );
-}
-
-/** Returns the labelled lines. In a row below column headings, a label word is a part of a value. */
-export function splitLabelledLines(tokens: Token[]): Line[] {
-  return splitLines(tokens, findLabels(tokens)).map((line, index, lines) => {
-    const isTableRow =
-      line.cells.length >= MIN_WIDE_TABLE_COLUMN_COUNT &&
-      line.cells.length === lines[index - 1]?.cells.length &&
-      !startsWithLabel(line) &&
-      isHeaderRow(tokens, lines, index - 1);
-    const labels = line.labels.filter(({ end }) => !isTableRow || !tokens[end]?.startsCell);
-    return { ...line, labels };
-  });
 }
 
 function scoreCell(tokens: Token[], heading: Span | Label, cell: Span): number {

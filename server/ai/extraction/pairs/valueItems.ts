@@ -109,25 +109,6 @@ function trimItem(item: Token[]): Token[] {
   return start === -1 ? [] : item.slice(start, end + 1);
 }
 
-/** Returns the part of `item` before the clause in which it turns into a sentence. */
-function removeNarrativeClause(item: Token[]): Token[] {
-  const narrativeIndex = item.findIndex((token) => isNarrative([token]));
-  const end = item
-    .slice(0, narrativeIndex)
-    .findLastIndex((token) => [',', '(', '-', ';'].includes(token.key) || token.startsLine);
-  // "Arthroscopy of the left knee was performed"
-  const isNameComplete =
-    item[narrativeIndex]?.kind === 'placeholder' ||
-    (end === -1 && item[narrativeIndex + 1]?.key === 'performed');
-  const name = item.slice(0, isNameComplete ? narrativeIndex : Math.max(0, end));
-  const namesTerm = name.some((token) =>
-    hasType(token, 'procedureName', 'procedureAction', 'condition'),
-  );
-  return namesTerm && !hasType(name[0], 'offset', 'preposition', 'stopWord', 'article')
-    ? trimItem(name)
-    : [];
-}
-
 /** Splits a value into its list items and sentences, up to where the narrative begins. */
 export function splitItems(value: Token[]): Token[][] {
   const startsItem = (_: Token, index: number): boolean =>
@@ -138,12 +119,7 @@ export function splitItems(value: Token[]): Token[][] {
     )
     .filter((item) => item.length > 0);
   const narrativeIndex = items.findIndex(isNarrative);
-  if (narrativeIndex === -1) return items;
-  if (narrativeIndex > 0) return items.slice(0, narrativeIndex);
-  return items
-    .slice(0, 1)
-    .map(removeNarrativeClause)
-    .filter((item) => item.length > 0);
+  return narrativeIndex === -1 ? items : items.slice(0, narrativeIndex);
 }
 
 /** Cuts an item that is too long at its last comma or conjunction, or else at a word boundary. */

@@ -59,10 +59,8 @@ function continuesValue(
   if ((isLowerCase(first) || startsWithAttribute) && last.key !== '.') return true;
   if (isNarrative(fragment) || fragment.some((token) => hasType(token, 'document', 'institution')))
     return false;
-  const lacksTerm = !namesTerm(value, category) && hasType(last, 'modifier', 'laterality');
   const isIndented = first.column > 0 && isAligned(first, value[0]);
-  if (!value[0]?.startsLine && (isIndented || (lacksTerm && namesTerm(fragment, category))))
-    return true;
+  if (!value[0]?.startsLine && isIndented) return true;
   if (fragment.length > MAX_FRAGMENT_LENGTH) return false;
   if ((fragment.at(-1)?.key === '.') !== (last.key === '.')) return false;
 

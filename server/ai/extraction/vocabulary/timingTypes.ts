@@ -73,10 +73,6 @@ export interface TimingCues {
   datePreposition: PhraseList;
   /** Attaches a date to the noun before it: "CT of 3 May". */
   dateAttribute: PhraseList;
-  /** Starts a clause whose date is not that of the main clause. */
-  relativePronoun: PhraseList;
-  /** Heads a note beside its date: "Ward round". */
-  noteHeading: PhraseList;
   approximation: PhraseList;
   /** Stands before the time to a `completion`: "done in". */
   withinDuration: PhraseList;
@@ -93,6 +89,4 @@ export interface TimingCues {
   request: PhraseList;
   /** Starts a later statement that overrides the fields above it. */
   amendment: PhraseList;
-  /** Heads a letter that is written on the day of the event. */
-  transfer: PhraseList;
 }

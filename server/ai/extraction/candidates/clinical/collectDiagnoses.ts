@@ -12,7 +12,7 @@ import type { Candidate } from '../../types';
 import { applyCorrections } from '../spokenCorrections';
 import { DIAGNOSIS_CUES, listDiagnosisEvidence } from './diagnosisCues';
 import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './impliedConditions';
-import { lacksName, readClinicalItems, refersToPrecedingValue } from './labelledValues';
+import { isOtherLabel, readClinicalItems, refersToPrecedingValue } from './labelledValues';
 import { findIntroducer, isGenericPhrase, listPrecedingWords, toCandidate } from './phraseContext';
 import { scoreByCues } from './scoreByCues';
 
@@ -82,7 +82,7 @@ function scorePair(label: Label, value: Token[]): number {
     return scoreDiagnosisLabel(label);
   if (!label.isDelimited && !hasType(label, 'diagnosis')) return SCORES.none;
   const isStrayWord = value.length === 1 && /^\p{L}\p{Ll}{1,4}$/u.test(first?.text ?? '');
-  if (isStrayWord || first?.key === '(' || lacksName(value)) return SCORES.narrativeMention;
+  if (isStrayWord || first?.key === '(' || isOtherLabel(value)) return SCORES.narrativeMention;
   return label.hasUnknownWord ? SCORES.otherLabel : scoreDiagnosisLabel(label);
 }
 

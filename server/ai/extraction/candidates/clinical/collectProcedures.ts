@@ -17,7 +17,7 @@ import {
 } from '../../token';
 import type { Candidate } from '../../types';
 import { applyCorrections } from '../spokenCorrections';
-import { lacksName, readClinicalItems, refersToPrecedingValue } from './labelledValues';
+import { isOtherLabel, readClinicalItems, refersToPrecedingValue } from './labelledValues';
 import { findIntroducer, isGenericPhrase, listPrecedingWords, toCandidate } from './phraseContext';
 import { listProcedureEvidence, PROCEDURE_CUES } from './procedureCues';
 import { isNonCurrent } from './procedureStatus';
@@ -50,23 +50,16 @@ const PENALTIES = {
 
 const MIN_NAME_LENGTH = 9;
 const MAX_CONVERSION_LENGTH = 4;
-const ADJECTIVE_ENDING = /[áéý]$/;
 
 /** Returns whether `value` may name a procedure that the vocabulary lacks. */
 function isUnknownName(value: Token[]): boolean {
   const [first] = value;
-  const hasNoun = value.some(
-    (token) =>
-      token.kind === 'word' &&
-      token.key.length > 2 &&
-      !ADJECTIVE_ENDING.test(token.text) &&
-      !hasType(token, 'urgency', 'hourUnit', 'minuteUnit', 'start', 'end'),
-  );
   const isQuantity = first?.kind === 'number' || hasType(first, 'title', 'from', 'start', 'time');
   // One ordinary word is more often the heading of the next column.
   const isStrayWord =
     value.length === 1 && !isUpperCase(first) && (first?.key.length ?? 0) < MIN_NAME_LENGTH;
-  return hasNoun && !isQuantity && !isStrayWord && !lacksName(value);
+  const hasNoun = value.some(({ kind, text }) => kind === 'word' && !/[áéý]$/.test(text));
+  return hasNoun && !isQuantity && !isStrayWord && !isOtherLabel(value);
 }
 
 function scoreLabel(label: Label, value: Token[]): number {

@@ -1,24 +1,12 @@
-import { createPhrase } from '../../mentions/clinical/findPhrases';
-import { endsInAdjective } from '../../mentions/clinical/wrappedPhrases';
 import type { Mentions } from '../../mentions/findMentions';
-import { isEnglishAdjective } from '../../morphology/adjectives';
 import { getValueTokens, type Pair, type SourceDocument } from '../../pairs/findPairs';
 import { isLabelWord } from '../../pairs/label';
 import { isListMarker, splitItems } from '../../pairs/valueItems';
-import { skipBackward, skipForward, sliceSpan } from '../../span';
-import {
-  hasType,
-  isCapitalized,
-  isLowerCase,
-  isUpperCase,
-  MID_LINE,
-  type Token,
-} from '../../token';
+import { skipBackward, skipForward } from '../../span';
+import { hasType, isCapitalized, isLowerCase, isUpperCase, type Token } from '../../token';
 
 const MAX_NAME_LENGTH = 8;
-const MAX_NOUN_DISTANCE = 40;
-const MAX_NOUN_LINE_OFFSET = 2;
-const MAX_FRAGMENT_LENGTH = 3;
+const MAX_LABEL_WORD_COUNT = 3;
 const CLOCK_DIGITS = /^(?:\d\d?\.|0\d|1[0-8])\d\d$/;
 
 function isClinicalTerm(token: Token): boolean {
@@ -59,14 +47,11 @@ function listClinicalTokens(
   for (const span of pair.valueSpans) {
     for (let index = span.start; index < span.end; index++) {
       const kind = reservedIndexes.get(index);
-      const isName =
-        kind === 'person' ||
-        (hasType(tokens[index], 'civilTitle') && tokens[index + 1]?.kind === 'placeholder');
       const isTiming =
         kind === 'date' ||
         (kind === 'duration' && pair.label.category === 'procedure') ||
         (kind === 'time' && isClockTime(tokens, index));
-      if (!isTiming && !isName) continue;
+      if (!isTiming && kind !== 'person') continue;
       const start = skipBackward(
         tokens,
         index,
@@ -88,51 +73,14 @@ function listClinicalTokens(
   return omitTokens(getValueTokens(tokens, pair), omitted);
 }
 
-/** Returns whether a `value` without a known term is another label, or only adjectives: "Acute left". */
-export function lacksName(value: Token[]): boolean {
+/** Returns whether a `value` without a known term is the label of another field. */
+export function isOtherLabel(value: Token[]): boolean {
   const last = value.at(-1);
-  const isAdjectival = (word: Token): boolean =>
-    hasType(word, 'laterality', 'urgency', 'modifier') ||
-    isEnglishAdjective(word.key) ||
-    /[ýá]$/.test(last?.text ?? '');
-  const isLabel = isLabelWord(last) && !hasType(last, 'modifier', 'laterality', 'procedure');
-  return value.length <= MAX_FRAGMENT_LENGTH && (isLabel || value.every(isAdjectival));
-}
-
-/**
- * Returns the name whose adjectives fill the first line of the value of `pair`, when a page header
- * or another column separates them from their noun: "Typical atrial", "consent signed", "flutter".
- */
-function completeName(
-  document: SourceDocument,
-  mentions: Mentions,
-  pair: Pair,
-  isHead: (token: Token) => boolean,
-): Token[] | undefined {
-  const { tokens } = document;
-  const [span] = pair.valueSpans;
-  const context = { ...document, reservedIndexes: new Map() };
-  if (
-    !span ||
-    getValueTokens(tokens, pair).some(isHead) ||
-    !endsInAdjective({ ...document, ...mentions }, span)
-  )
-    return undefined;
-  const lastLineIndex = (tokens[span.start]?.lineIndex ?? 0) + MAX_NOUN_LINE_OFFSET;
-  const headIndex = skipForward(
-    tokens,
-    span.end,
-    MAX_NOUN_DISTANCE,
-    (token) => !isHead(token) && token.lineIndex <= lastLineIndex,
+  return (
+    value.length <= MAX_LABEL_WORD_COUNT &&
+    isLabelWord(last) &&
+    !hasType(last, 'modifier', 'laterality', 'procedure')
   );
-  const head = tokens[headIndex];
-  if (!head || !isHead(head) || mentions.reservedIndexes.get(headIndex) !== 'phrase')
-    return undefined;
-  // Only a cell boundary shows that the words before the noun belong to it.
-  const { words } = createPhrase(context, headIndex, span.end);
-  const [first, ...others] = words.slice(words[0]?.startsCell ? 0 : words.indexOf(head));
-  if (!first || !isLowerCase(first)) return undefined;
-  return [...sliceSpan(tokens, span), { ...first, ...MID_LINE, separator: ' ' }, ...others];
 }
 
 /** Returns whether the value of `pair` only says "same", "idem" or "as planned". */
@@ -186,8 +134,7 @@ export function readClinicalItems(
   pair: Pair,
   isHead: (token: Token) => boolean,
 ): Token[][] {
-  const value =
-    completeName(document, mentions, pair, isHead) ?? listClinicalTokens(document, mentions, pair);
+  const value = listClinicalTokens(document, mentions, pair);
   const items = splitItems(value).map(removeRemark);
   const [first = []] = items;
   const isEmpty = hasType(first[0], 'emptyValue', 'degree') && !first.some(isClinicalTerm);

@@ -1,8 +1,8 @@
 import type { SourceDocument } from '../../pairs/findPairs';
 import { isLabelKeyword } from '../../pairs/label';
 import { isNarrative } from '../../pairs/valueItems';
-import { containsSpan, findSentence, sliceSpan, type Span } from '../../span';
-import { hasType, isCapitalized, isNumericDate, isSentenceStart, isUnknownWord } from '../../token';
+import { containsSpan, sliceSpan, type Span } from '../../span';
+import { hasType, includesType, isCapitalized, isSentenceStart, isUnknownWord } from '../../token';
 
 const MAX_HEADING_LINE_COUNT = 14;
 const MAX_CELL_COUNT = 14;
@@ -16,32 +16,14 @@ export function isHeading({ tokens, lines, labelsByIndex }: SourceDocument, phra
   if (!cell || cell.end - cell.start > MAX_HEADING_LENGTH) return false;
   const label = labelsByIndex.get(phrase.start)?.label;
   if (label && !hasType(label, 'document') && !containsSpan(label, phrase)) return false;
-  // "Fixácia: 10 % formol" is a label.
-  const isLabel = tokens[phrase.end]?.key === ':' && !tokens[phrase.end + 1]?.startsLine;
-  if (
-    isLabel ||
-    sliceSpan(tokens, { start: cell.start, end: phrase.start }).some((word) =>
-      hasType(word, 'otherEvent'),
-    )
-  )
-    return false;
+  if (includesType(tokens.slice(cell.start, phrase.start), 'otherEvent')) return false;
   const words = sliceSpan(tokens, cell);
   const otherWords = [
     ...tokens.slice(cell.start, phrase.start),
     ...tokens.slice(phrase.end, cell.end),
   ];
-  // "trombolýza 16:48" is an event in a timeline.
-  if (
-    /^\d\d?[:.]\d\d$/.test(tokens[phrase.end]?.key ?? '') &&
-    !tokens[phrase.end]?.startsCell &&
-    tokens[phrase.end + 1]?.key !== '-'
-  )
-    return false;
-  // A line with several dates lists earlier events.
-  const dateCount = words.filter(isNumericDate).length;
   return (
     words[0]?.startsBlock === true &&
-    dateCount <= 1 &&
     !isNarrative(words) &&
     !words.some((word) => hasType(word, 'institution') || word.key === '.') &&
     otherWords.filter(isUnknownWord).length <= MAX_EXTRA_WORD_COUNT
@@ -59,14 +41,7 @@ export function isStandalonePhrase({ tokens }: SourceDocument, phrase: Span): bo
 }
 
 /** Returns whether `phrase` starts the value of a label that the vocabulary lacks. */
-export function isUnknownLabelValue(
-  { tokens, labelsByIndex }: SourceDocument,
-  phrase: Span,
-): boolean {
+export function isUnknownLabelValue({ labelsByIndex }: SourceDocument, phrase: Span): boolean {
   const value = labelsByIndex.get(phrase.start);
-  return (
-    value?.label.end === phrase.start &&
-    !isLabelKeyword(value.label) &&
-    !isNarrative(sliceSpan(tokens, findSentence(tokens, phrase)))
-  );
+  return value?.label.end === phrase.start && !isLabelKeyword(value.label);
 }

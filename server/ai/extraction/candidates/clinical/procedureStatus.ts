@@ -1,13 +1,10 @@
-import { isConditionHead, isProcedureHead } from '../../mentions/clinical/phraseWords';
+import { isConditionHead } from '../../mentions/clinical/phraseWords';
 import type { Mentions } from '../../mentions/findMentions';
 import type { SourceDocument } from '../../pairs/findPairs';
-import { isNarrative } from '../../pairs/valueItems';
-import { findSentence, skipBackward, skipForward, sliceSpan, type Span } from '../../span';
+import { findSentence, skipForward, sliceSpan, type Span } from '../../span';
 import { hasType, includesType, isClauseSeparator, type Token } from '../../token';
 import type { MentionKind } from '../../types';
 import { findIntroducer, listPrecedingWords } from './phraseContext';
-
-const MAX_REASON_LENGTH = 10;
 
 /** A log entry needs no verb: "4.6. pro apendicitidu apendektomie". */
 function isLogEntry(words: Token[], firstMention: MentionKind | undefined): boolean {
@@ -15,21 +12,6 @@ function isLogEntry(words: Token[], firstMention: MentionKind | undefined): bool
     firstMention === 'date' || firstMention === 'time' || hasType(words[0], 'reason');
   return (
     startsEntry && words.some(isConditionHead) && !includesType(words, 'narrative', 'admission')
-  );
-}
-
-/** Returns whether a reason separates `phrase` from its verb: "provedli pro kýlu plastiku". */
-function followsVerbAndReason(tokens: Token[], phrase: Span): boolean {
-  const start = skipBackward(
-    tokens,
-    phrase.start,
-    MAX_REASON_LENGTH,
-    (token) => !hasType(token, 'reason') && !isProcedureHead(token) && token.key !== '.',
-  );
-  const { start: sentenceStart } = findSentence(tokens, phrase);
-  return (
-    hasType(tokens[start - 1], 'reason') &&
-    tokens.slice(sentenceStart, start).some((word) => hasType(word, 'performed'))
   );
 }
 
@@ -58,9 +40,6 @@ export function isStatedAsPerformed(
       'underAnaesthesia',
     ) ||
     includesType(following, 'performed', 'underAnaesthesia') ||
-    (hasType(words[0], 'today') && !isNarrative(words)) ||
-    (findIntroducer(tokens, phrase)?.key === 'had' && includesType(words, 'today', 'admission')) ||
-    followsVerbAndReason(tokens, phrase) ||
     precedesOperator(tokens, phrase) ||
     isLogEntry(words, mentions.reservedIndexes.get(sentence.start))
   );

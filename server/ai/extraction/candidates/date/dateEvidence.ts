@@ -178,11 +178,8 @@ export function isAmendment({ tokens, date, context, isField }: DateEvidence): b
 }
 
 /** "attended on 3 May", "this morning, 17 July", "byla dnes operována". */
-export function datesAttendance({ tokens, date, context, isField }: DateEvidence): boolean {
+export function datesAttendance({ tokens, date, context }: DateEvidence): boolean {
   if (hasType(tokens[date.start], 'today') && date.form === 'complete') return true;
-  // "Dne 1. 4. 2026 v 9:05 vpich v prostoru L4/5"
-  if (!isField && context.label && hasType(tokens[date.end], 'at'))
-    return hasType(context.label, 'date');
   if (hasType(tokens[date.start], 'today', 'yesterday')) {
     const words = sliceSpan(tokens, findSentence(tokens, date));
     return words.some((word) => hasType(word, 'performed', 'operator', 'theatre', 'attendance'));

@@ -1,7 +1,7 @@
 import { hasCue } from '../../mentions/timingCues';
 import { isOnSameLine } from '../../span';
-import { hasType } from '../../token';
-import { createContext, isLinkToken } from '../timingContext';
+import { hasType, includesType } from '../../token';
+import { isLinkToken } from '../timingContext';
 import {
   datesAttendance,
   datesOtherEvent,
@@ -53,20 +53,11 @@ function classifyOtherEvent(evidence: DateEvidence): DateSubject | undefined {
   const { caption, context, event } = evidence;
   if (hasCue(caption[0], 'request')) return 'request';
   if (boundsPeriod(evidence) && !hasType(context, 'procedure', 'start', 'end')) return 'period';
-  if (hasCue(caption[0], 'transfer')) return 'letter';
   if (datesOtherEvent(evidence)) return datesSameDayEvent(evidence) ? 'sameDayEvent' : 'otherEvent';
   if (datesWorkup(evidence) || hasOtherProcedureLabel(evidence)) return 'otherEvent';
   if (isPrintStamp(evidence) || hasType(event, 'printEvent')) return 'print';
-  const captionContext = createContext(caption);
-  if (hasType(captionContext, 'performed') && hasType(captionContext, 'signature'))
-    return 'signature';
-  // "Form completed"
-  const endsDocument = hasType(context, 'document') && hasType(context, 'end');
-  // The "DD" of "Day of operation (DD MM YY)" is no date of dictation.
-  const isDocumentEvent =
-    hasType(event, 'documentEvent') &&
-    !(caption.some(({ key }) => key === '(') && hasProcedureLabel(evidence));
-  return endsDocument || isDocumentEvent ? 'documentEvent' : undefined;
+  if (includesType(caption, 'performed') && includesType(caption, 'signature')) return 'signature';
+  return hasType(event, 'documentEvent') ? 'documentEvent' : undefined;
 }
 
 function classifyProcedureDate(evidence: DateEvidence): DateSubject | undefined {
@@ -89,18 +80,15 @@ function classifyProcedureDate(evidence: DateEvidence): DateSubject | undefined 
 
 /** Classifies a date that names no event by its label and its position on the page. */
 function classifyDateline(evidence: DateEvidence): DateSubject {
-  const { tokens, mentions, date, context, procedure, isField } = evidence;
-  const followsDate =
-    mentions.reservedIndexes.get(date.start - 1) === 'date' && !tokens[date.start]?.startsLine;
-  if (!isField || (followsDate && !context.label)) return 'narrative';
+  const { tokens, date, context, procedure, isField } = evidence;
+  if (!isField) return 'narrative';
   const lineIndex = tokens[date.start]?.lineIndex ?? 0;
   const isBelowProcedure = lineIndex > (tokens[procedure?.start ?? 0]?.lineIndex ?? 0) + 1;
   const isInFooter =
     isBelowProcedure && lineIndex > (tokens.at(-1)?.lineIndex ?? 0) - FOOTER_LINE_COUNT;
   const hasPreposition = hasCue(tokens[date.start - 1], 'datePreposition');
   if (hasPreposition && isInFooter) return 'signature';
-  const isHeading =
-    hasType(context, 'document') || context.words.some((word) => hasCue(word, 'noteHeading'));
+  const isHeading = hasType(context, 'document');
   // "Nález zo dňa" and "Day 7 after the injury (" hold a word for a date, but are no labels.
   const isPhrase =
     context.words.length > 1 && (hasPreposition || tokens[date.start - 1]?.key === '(');
@@ -111,7 +99,6 @@ function classifyDateline(evidence: DateEvidence): DateSubject {
   }
   const isTitle =
     isHeading || hasType(context, 'institution', 'dischargeSummary', 'anaesthesiaRecord');
-  if (!isTitle && hasType(context, 'procedureName', 'condition', 'indication')) return 'narrative';
   const hasUnknownCaption = !isTitle && (context.label || !context.words.every(isLinkToken));
   if (hasUnknownCaption) return isBelowProcedure ? 'narrative' : 'unknownCaption';
   if (isBelowProcedure) return isInFooter ? 'signature' : 'unknownCaption';

@@ -59,9 +59,7 @@ export function findSameDayDate(scope: TimingScope, dates: PrintedDate[]): Print
     sentence && sliceSpan(tokens, sentence).find((word) => hasType(word, 'sameDay', 'nextDay'));
   if (!cue) return undefined;
   const earlierDates = dates.filter(({ start }) => start < sentence.end);
-  const refersToArrival =
-    hasCue(cue, 'arrivalReference') || hasType(tokens[tokens.indexOf(cue) + 2], 'arrival');
-  const date = refersToArrival
+  const date = hasCue(cue, 'arrivalReference')
     ? (earlierDates.findLast(({ context }) => hasType(context, 'arrival')) ??
       earlierDates.find(({ subject }) => subject === 'period'))
     : earlierDates.at(-1);

@@ -29,8 +29,6 @@ export type DurationSubject =
   | 'otherEvent';
 
 const MAX_LINE_LENGTH = 20;
-/** "á 2 hod." The vocabulary ignores the accent that tells it from the conjunction. */
-const FREQUENCY_MARKER = /^[áàq]$/;
 
 /** "after 30 minutes", "six hours of pain", "dvě hodiny ležel". */
 function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Span): boolean {
@@ -39,7 +37,7 @@ function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Spa
   const previous = tokens[previousIndex];
   // "The operation ended after 45 minutes"
   const isOffset = hasType(previous, 'offset') && !hasType(tokens[previousIndex - 1], 'end');
-  if (isOffset || FREQUENCY_MARKER.test(previous?.text ?? '') || isDenial(previous)) return true;
+  if (isOffset || isDenial(previous)) return true;
   const [next, second, third] = tokens.slice(end, end + 3);
   if (!next || next.startsCell || second?.key === ':') return false;
   if (kind === 'scan' && hasType(next, 'beforeHour', 'offset')) return true;
@@ -52,15 +50,6 @@ function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Spa
   return (
     hasType(next, 'otherOccasion') ||
     (hasType(next, 'otherEvent') && !hasOwnValue && !isUnknownWord(second))
-  );
-}
-
-/** "Turniket 250 mmHg, 52 min" times the tourniquet, but "local anaesthetic, 20 min" the procedure. */
-function continuesOtherEvent(tokens: Token[], start: number): boolean {
-  if (![',', '('].includes(tokens[start - 1]?.key ?? '')) return false;
-  const words = sliceSpan(tokens, findClause(tokens, start - 1));
-  return words.some(
-    (word, index) => hasType(word, 'otherEvent') && (index === 0 || !hasType(word, 'anaesthetist')),
   );
 }
 
@@ -201,7 +190,6 @@ export function classifyDuration(scope: TimingScope, duration: Span): DurationSu
   const { tokens, kind } = document;
   if (adjoinsOtherEvent(document, duration) || isOutsideProcedure(tokens, duration))
     return 'otherEvent';
-  if (kind === 'scan' && continuesOtherEvent(tokens, duration.start)) return 'otherEvent';
   const context = getContext(document, mentions, duration);
   const subject = classifyDurationLabel(context, kind);
   if (['otherEvent', 'procedure', 'whole'].includes(subject)) return subject;

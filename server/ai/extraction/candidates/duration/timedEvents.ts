@@ -68,16 +68,14 @@ function getTimeContext(document: SourceDocument, mentions: Mentions, time: Time
 }
 
 /** In print, "at 12 o'clock" is a position, and "2019" is a year unless a cue makes it a time. */
-function isPrintedTime(tokens: Token[], { reservedIndexes }: Mentions, event: TimedEvent): boolean {
+function isPrintedTime(tokens: Token[], event: TimedEvent): boolean {
   const { start, end, minutes, isTwelveHour, context } = event;
   const key = tokens[start]?.key ?? '';
   if (/\d[:.,]\d\d/.test(key)) return true;
   if (!/^\d{4}$/.test(key)) return end > start + 1 && (!isTwelveHour || minutes % 60 !== 0);
-  // Both numbers of "21 JUL 26 0912-0956" follow the date.
   const rangeStart = tokens[start - 1]?.key === '-' ? start - 2 : start;
   return (
     tokens[rangeStart]?.key.startsWith('0') ||
-    reservedIndexes.get(rangeStart - 1) === 'date' ||
     hasType(context, 'time', 'start', 'end', 'at', 'from', 'until', 'procedure', 'duration') ||
     context.words.some((word) => hasCue(word, 'removal'))
   );
@@ -94,7 +92,7 @@ export function listTimedEvents(document: SourceDocument, mentions: Mentions): T
       ? getLogContext(listFollowingClauses(tokens, time))
       : getTimeContext(document, mentions, time);
     const event = { ...time, context };
-    if (kind === 'scan' && !isPrintedTime(tokens, mentions, event)) continue;
+    if (kind === 'scan' && !isPrintedTime(tokens, event)) continue;
     const previous = events.at(-1);
     if (
       previous &&

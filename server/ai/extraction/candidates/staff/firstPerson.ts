@@ -1,6 +1,6 @@
 import type { SourceDocument } from '../../pairs/findPairs';
 import { containsSpan, skipBackward, sliceSpan, type Span } from '../../span';
-import { hasType, isUnknownWord, type Token } from '../../token';
+import { hasType, includesType, type Token } from '../../token';
 
 /** Matches the subject in "I performed" and "vykonala som", and the agent in "done by me". */
 function refersToAuthor(tokens: Token[], index: number): boolean {
@@ -16,13 +16,6 @@ function refersToAuthor(tokens: Token[], index: number): boolean {
   );
 }
 
-function isActionWord(word: Token): boolean {
-  return (
-    hasType(word, 'performed', 'operator') ||
-    (isUnknownWord(word) && /(?:ed|[ai]la?)$/.test(word.key))
-  );
-}
-
 /** Returns whether the author reports doing the procedure. */
 export function isFirstPersonAccount(
   { tokens }: SourceDocument,
@@ -32,20 +25,23 @@ export function isFirstPersonAccount(
     (_, start) =>
       refersToAuthor(tokens, start) &&
       (containsSpan(procedureSentence, { start, end: start + 1 }) ||
-        sliceSpan(tokens, { start: start - 2, end: start + 3 }).some(isActionWord)),
+        includesType(
+          sliceSpan(tokens, { start: start - 2, end: start + 3 }),
+          'performed',
+          'operator',
+        )),
   );
 }
 
 /** Returns whether `procedure` is the object of "I performed". */
 export function hasFirstPersonSubject(
-  { tokens, kind }: SourceDocument,
+  { tokens }: SourceDocument,
   procedure: Span | undefined,
 ): boolean {
   const verbIndex =
     skipBackward(tokens, procedure?.start ?? 0, 1, (token) => hasType(token, 'article')) - 1;
   const verb = tokens[verbIndex];
   return (
-    kind === 'scan' &&
     hasType(verb, 'performed') &&
     !hasType(verb, 'actionVerb') &&
     tokens[verbIndex - 1]?.text === 'I'

@@ -3,14 +3,7 @@ import { splitWords } from '@shared/text';
 import { isNameWord, isTitle, type PersonName } from '../../mentions/people/personNames';
 import type { SourceDocument } from '../../pairs/findPairs';
 import { skipForward } from '../../span';
-import {
-  hasType,
-  isLowerCase,
-  isUnknownWord,
-  isUpperCase,
-  joinTokens,
-  type Token,
-} from '../../token';
+import { hasType, isUnknownWord, isUpperCase, joinTokens, type Token } from '../../token';
 
 const MAX_SURNAME_LENGTH = 3;
 const MAX_ACRONYM_LENGTH = 5;
@@ -43,19 +36,17 @@ function readIsolatedSurname({ tokens, labelsByIndex }: SourceDocument, start: n
     MAX_SURNAME_LENGTH,
     ({ separator }) => separator === '-',
   );
-  const [previous, first, next] = [tokens[start - 1], tokens[start], tokens[end]];
+  const [first, next] = [tokens[start], tokens[end]];
   if (!first || isInLabel(start)) return [];
   const isSurname =
     REDACTED_SURNAMES.includes(first.text) ||
     (isUnknownWord(first) && isNameWord(first) && first.key.length > 2);
-  const followsBorder = previous?.startsLine === true && previous.kind === 'punctuation';
-  const startsText = first.startsCell || followsBorder || previous?.kind === 'placeholder';
   const endsText =
     next?.startsCell !== false ||
     [',', '/', ')'].includes(next.key) ||
     hasType(next, 'degree') ||
     isInLabel(end);
-  return isSurname && startsText && endsText ? tokens.slice(start, end) : [];
+  return isSurname && endsText ? tokens.slice(start, end) : [];
 }
 
 /**
@@ -66,13 +57,13 @@ export function completeName(document: SourceDocument, { name, words }: PersonNa
   const nameWords = words.filter((word) => !isTitle(word));
   const [first, last] = [words[0], nameWords.at(-1)];
   if (nameWords.every(({ key }) => key.length === 1)) return '';
-  const lacksSurname = hasType(last, 'nameParticle') ? isLowerCase(last) : nameWords.length === 1;
-  if (!first || !last || !lacksSurname) return name;
+  if (!first || !last || nameWords.length > 1) return name;
   const surname = document.tokens
     .flatMap(({ lineIndex, startsCell, column }, index) => {
       const isBelow =
         lineIndex === last.lineIndex + 1 &&
-        (!startsCell || Math.abs(column - first.column) <= MAX_COLUMN_OFFSET);
+        startsCell &&
+        Math.abs(column - first.column) <= MAX_COLUMN_OFFSET;
       return isBelow ? [readIsolatedSurname(document, index)] : [];
     })
     .findLast(({ length }) => length > 0);
@@ -83,6 +74,6 @@ export function completeName(document: SourceDocument, { name, words }: PersonNa
     isUpperCase(surname?.[0]) &&
     !isUpperCase(last) &&
     (surname?.[0]?.key.length ?? 0) > MAX_ACRONYM_LENGTH;
-  if (!surname || !(isGivenName(last) || hasType(last, 'nameParticle') || isStamp)) return name;
+  if (!surname || !(isGivenName(last) || isStamp)) return name;
   return surname[0]?.kind === 'placeholder' ? '' : `${name} ${joinTokens(surname)}`;
 }

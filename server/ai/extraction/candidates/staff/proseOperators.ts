@@ -8,7 +8,6 @@ import {
   hasOpenParenthesis,
   hasType,
   isCapitalized,
-  isLowerCase,
   isUnknownWord,
   isUpperCase,
   type Token,
@@ -118,7 +117,7 @@ export function scoreWrittenPerson(
   { procedure, sentence }: ProcedureContext,
 ): number {
   const { tokens, labelsByIndex } = document;
-  const [introducer, next] = [findIntroducer(tokens, person), tokens[person.end]];
+  const introducer = findIntroducer(tokens, person);
   const isInProcedureSentence = containsSpan(sentence, person);
   if (annotatesOtherEvent(tokens, person, procedure)) return 0;
   if (mayBePatient(tokens, person) && introducer?.key !== '(') return 0;
@@ -130,10 +129,7 @@ export function scoreWrittenPerson(
     return SCORES.agent;
 
   const isListed = labelsByIndex.get(person.start)?.label.category === 'staff';
-  // "with Dr Cho giving sedation"
-  const hasOwnTask =
-    introducer?.key === 'with' && isLowerCase(next) && !hasType(next, 'preposition', 'reason');
-  if (!isInProcedureSentence || isListed || hasOwnTask) return 0;
+  if (!isInProcedureSentence || isListed) return 0;
   // "provedena dr. Kosem"
   const isInstrumentalAgent =
     /(?:[oe]m|ym|ou)$/.test(tokens[person.end - 1]?.key ?? '') &&

@@ -57,12 +57,7 @@ function getSurroundingWords(tokens: Token[], person: Span): [before: Token[], a
     ({ startsCell, key }) => !startsCell && key !== '/',
   );
   const startsCell = tokens[person.start]?.startsCell || tokens[person.start - 1]?.key === '/';
-  const continuesSentence =
-    start < person.start &&
-    end <= cellEnd &&
-    tokens[end - 1]?.key === '.' &&
-    tokens[end]?.kind !== 'number';
-  return startsCell && cellEnd - person.end <= MAX_SIGNATURE_LENGTH && !continuesSentence
+  return startsCell && cellEnd - person.end <= MAX_SIGNATURE_LENGTH
     ? [[], tokens.slice(person.end, cellEnd)]
     : [tokens.slice(start, person.start), tokens.slice(person.end, end)];
 }
@@ -79,7 +74,6 @@ function standsAlone({ tokens, labelsByIndex }: SourceDocument, person: PersonMe
   const isInSentence =
     isProse(words) ||
     hasOpenParenthesis(before) ||
-    (isProseWord(after[0]) && after[0]?.separator === ' ' && !after[0].startsCell) ||
     (after.at(-1)?.key === '.' && words.some(isProseWord));
   const isObject =
     person.isOblique ||

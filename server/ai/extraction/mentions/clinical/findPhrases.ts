@@ -5,10 +5,8 @@ import { hasType, joinTokens, type Token } from '../../token';
 import { findPhraseEnd } from './phraseEnd';
 import { findPhraseStart } from './phraseStart';
 import type { PhraseContext } from './phraseWords';
-import { unwrapColumn } from './wrappedPhrases';
 
 export interface PhraseMention extends Span {
-  /** Includes the tokens outside the span, when the phrase wraps within a column. */
   words: Token[];
   /** Capitalized and in the nominative. */
   wording: string;
@@ -51,23 +49,6 @@ export function createPhrase(
   return { start: span.start - 1, end: span.end, words: [previous, ...words], wording };
 }
 
-/** Extends the phrase at `headIndex` with its words in the cells above and below. */
-function createWrappedPhrase(
-  context: PhraseContext,
-  headIndex: number,
-  minStart: number,
-): PhraseMention {
-  const phrase = createPhrase(context, headIndex, minStart);
-  const unwrapped = unwrapColumn(context, headIndex);
-  if (!unwrapped) return phrase;
-  const { column, indexes } = unwrapped;
-  const columnStart = context.tokens[phrase.start]?.startsCell
-    ? 0
-    : Math.max(0, indexes.indexOf(phrase.start));
-  const { words, wording } = createPhrase(column, indexes.indexOf(headIndex), columnStart);
-  return words.length > phrase.words.length ? { ...phrase, words, wording } : phrase;
-}
-
 /** Returns the noun phrases around the tokens for which `isHead` holds. */
 export function findPhrases(
   context: PhraseContext,
@@ -75,7 +56,7 @@ export function findPhrases(
 ): PhraseMention[] {
   return scanSpans(context.tokens, (index, previousEnd) =>
     isHead(index) && !context.reservedIndexes.has(index)
-      ? createWrappedPhrase(context, index, previousEnd)
+      ? createPhrase(context, index, previousEnd)
       : undefined,
   );
 }

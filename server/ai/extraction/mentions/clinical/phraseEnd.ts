@@ -1,4 +1,4 @@
-import { isEnglishAdjective, isMedicalAdjective, isPossessive } from '../../morphology/adjectives';
+import { isEnglishAdjective, isPossessive } from '../../morphology/adjectives';
 import { isObliqueNoun } from '../../morphology/nominative';
 import { skipBackward, skipForward } from '../../span';
 import { hasType, isLowerCase, isUnknownWord, isUpperCase, type Token } from '../../token';
@@ -40,7 +40,7 @@ function isComplement(
 }
 
 /** A Slovak or Czech complement is in the genitive, so a nominative or a verb ends the phrase. */
-function startsNextClause({ tokens, language, kind }: PhraseContext, index: number): boolean {
+function startsNextClause({ tokens, language }: PhraseContext, index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (language === 'en' || !token || !isLowerCase(token)) return false;
   // "šesť krúžkov", but not the genitive "šiestich zubov".
@@ -50,14 +50,8 @@ function startsNextClause({ tokens, language, kind }: PhraseContext, index: numb
   const isVerb = /\p{L}{2}(?:[ai]l[io]?|ila)$/u.test(token.text);
   const isNominativeAdjective =
     /[áý]$/.test(token.text) && isUnknownWord(next) && !next?.startsBlock;
-  // A genitive plural may end in a consonant too: "žlčových ciest".
-  const isUninflected =
-    kind === 'voice' && /.{3}[bdgkprt]$/.test(token.text) && !tokens[index - 1]?.key.endsWith('ch');
   const isSerialNumber = /^[cč]\.$/.test(token.text) && next?.kind === 'number';
-  // "krvácanie zastavené tlakom"
-  const isPredicate =
-    /.{4}[čdřšvz]en[aáéoyý]?$/.test(token.text) && !hasType(next, 'modifier', 'condition');
-  return isSerialNumber || isPredicate || isVerb || isNominativeAdjective || isUninflected;
+  return isSerialNumber || isVerb || isNominativeAdjective;
 }
 
 /** "varixy pri insuficiencii", "laparoscopy converted to laparotomy" */
@@ -118,9 +112,14 @@ function startsOtherField({ tokens, reservedIndexes }: PhraseContext, index: num
   const [previous, token] = [tokens[index - 1], tokens[index]];
   if (hasType(token, 'start', 'end') && reservedIndexes.get(index + 1) === 'time') return true;
   if (!token || !/^\p{Lu}\p{Ll}+$/u.test(token.text) || isPossessive(token.text)) return false;
-  const isCommonWord =
-    isMedicalAdjective(token.key) ||
-    hasType(token, 'preposition', 'genericTerm', 'symptom', 'complication', 'step');
+  const isCommonWord = hasType(
+    token,
+    'preposition',
+    'genericTerm',
+    'symptom',
+    'complication',
+    'step',
+  );
   return isCommonWord && isLowerCase(previous);
 }
 

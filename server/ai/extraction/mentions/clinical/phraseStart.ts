@@ -29,32 +29,20 @@ function isEnglishPremodifier(context: PhraseContext, index: number, head: Token
   // "hernia repair", but not "appendicitis appendectomy".
   if (isConditionHead(token) && hasType(next, 'procedureAction', 'condition', 'compoundHead'))
     return true;
-  // "pacing wire insertion", "bleeding gastric ulcer", "EUS-guided biopsy"
-  const isParticiple =
-    (isProcedureHead(token) || (isConditionHead(token) && isConditionHead(head))) &&
-    /(?:ing|al)$/.test(token?.key ?? '');
-  return (
-    isParticiple ||
-    (isProcedureHead(token) && hasType(next, 'complication')) ||
-    token?.separator === '-' ||
-    next?.separator === '-' ||
-    isDescriptor(context, index)
-  );
+  // "pacing wire insertion", "shunt infection"
+  const isAttribute = /(?:ing|al)$/.test(token?.key ?? '') || hasType(next, 'complication');
+  return (isProcedureHead(token) && isAttribute) || isDescriptor(context, index);
 }
 
 function isSlavicPremodifier(context: PhraseContext, index: number, head: Token): boolean {
   const [previous, token, next] = [-1, 0, 1].map((offset) => context.tokens[index + offset]);
   if (!token || token.kind === 'number' || !isDescriptor(context, index)) return false;
-  // Only an adjective stands between a verb or "pre" and its noun, whatever its stem.
-  const followsGovernor =
-    isUnknownWord(token) && hasType(previous, 'performed', 'reason', 'admission');
   // A loanword is not declined: "tarzálna strip plastika".
   const isLoanword =
     isUnknownWord(token) && /[^aeiouyjm]$/.test(token.key) && isProcedureHead(next);
   const adjective = (isLoanword ? previous : token)?.text ?? '';
   return (
-    (isLoanword && (isCapitalized(token) || followsGovernor)) ||
-    ((followsGovernor || isAdjective(adjective)) && agreesWithNoun(adjective, head.text)) ||
+    (isAdjective(adjective) && agreesWithNoun(adjective, head.text)) ||
     (isCapitalized(token) && isPossessive(token.text)) ||
     (hasType(token, 'laterality') && isAdjective(token.text)) ||
     isUpperCase(token) ||

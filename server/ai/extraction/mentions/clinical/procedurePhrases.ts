@@ -31,7 +31,7 @@ function isSpecificProcedure(words: Token[]): boolean {
   return complements.some((word) => hasType(word, 'modifier', 'condition') || isEponym(word));
 }
 
-/** "epidural haematoma", "biopsy-proven", "pacing wire insertion" */
+/** "epidural haematoma", "shunt infection", "pacing wire insertion" */
 function isEnglishModifier(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || next?.kind !== 'word' || next.startsBlock) return false;
@@ -40,12 +40,7 @@ function isEnglishModifier(tokens: Token[], index: number): boolean {
     /(?:ing|al)$/.test(token.key) &&
     isProcedureHead(tokens[index + 2]) &&
     !hasType(next, 'conjunction', 'preposition');
-  return (
-    isParticiple ||
-    next.key === 'proven' ||
-    hasType(next, 'complication') ||
-    (!isNoun && isConditionHead(next))
-  );
+  return isParticiple || hasType(next, 'complication') || (!isNoun && isConditionHead(next));
 }
 
 /** Returns whether a complication governs the head at `index`: "luxace TEP", "leak anastomózy". */
@@ -60,10 +55,7 @@ function followsComplication(context: PhraseContext, index: number): boolean {
 
 function namesProcedure(context: PhraseContext, index: number): boolean {
   const { tokens, language } = context;
-  const next = tokens[index + 1];
-  // "EUS-guided"
-  const isCompound = next?.separator === '-' && /(?:ed|ná|ný)$/.test(next.text);
-  if (!isProcedureHead(tokens[index]) || isCompound) return false;
+  if (!isProcedureHead(tokens[index])) return false;
   return language === 'en'
     ? !isEnglishModifier(tokens, index)
     : !followsComplication(context, index);

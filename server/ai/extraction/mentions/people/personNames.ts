@@ -67,7 +67,7 @@ export function isAcronym(token: Token): boolean {
   return /^(?!I+$)[A-Z]{2,3}$/.test(token.text);
 }
 
-/** Returns whether the word at `index` is a degree or the next field: "Ann Reed ACCS", "Reed Theatre 4". */
+/** Returns whether the word at `index` is a degree or the next field: "Ann Reed ACCS", "Ann Reed Ward 4". */
 export function followsCompleteName(tokens: Token[], index: number): boolean {
   const [first, previous, token, next] = [-2, -1, 0, 1].map((offset) => tokens[index + offset]);
   if (!previous || !token || token.separator === '-' || isGivenName(token)) return false;
@@ -81,14 +81,7 @@ export function followsCompleteName(tokens: Token[], index: number): boolean {
   const hasSurname =
     previous.key.endsWith('ova') ||
     (isFullWord(first) && isFullWord(previous) && !isGivenName(previous));
-  if (isLabelKeyword(token) || hasType(token, 'urgency'))
-    return (
-      hasSurname ||
-      (next?.kind === 'number' &&
-        !next.startsCell &&
-        isFullWord(previous) &&
-        !isGivenName(previous))
-    );
+  if (isLabelKeyword(token) || hasType(token, 'urgency')) return hasSurname;
   return isAcronym(token) && !isUpperCase(previous) && (hasSurname || !isUnknownWord(token));
 }
 

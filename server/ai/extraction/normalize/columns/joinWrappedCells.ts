@@ -1,6 +1,8 @@
 import type { Lexicon } from '../../lexicon/lexicon';
 import { alignSequences } from '../../pairs/alignSequences';
-import { isAligned, MAX_COLUMN_COUNT, splitLabelledLines } from '../../pairs/tables';
+import { findLabels } from '../../pairs/findLabels';
+import { splitLines } from '../../pairs/lines';
+import { isAligned, MAX_COLUMN_COUNT } from '../../pairs/tables';
 import { hasType, isLowerCase, MID_LINE, type Token } from '../../token';
 import { continuesLabel, isDateOrTime, isFieldValue, scoreContinuation } from './scoreContinuation';
 import { splitSegments, type Segment } from './segments';
@@ -87,23 +89,16 @@ function markWrappedLabels({ upperRow, lowerRow }: Rows): void {
 function findOwners(rows: Rows): (Segment | undefined)[] {
   const { upperRow, lowerRow } = rows;
   markWrappedLabels(rows);
-  const isInWrappedRow =
-    isWrappedRow(rows) ||
-    upperRow.some((upper) => lowerRow[0] && continuesLabel(upper, lowerRow[0]));
-  const scoreContent = (upper: Segment, lower: Segment): number =>
-    scoreContinuation(upper, lower, {
-      isInWrappedRow,
-      isInSameColumn:
-        upperRow.length > 1 && scorePosition(upper, lower, rows) === POSITION_SCORES.sameColumn,
-    });
+  const isInWrappedRow = isWrappedRow(rows);
   const matches = alignSequences(
     upperRow,
     lowerRow,
-    (upper, lower) => scoreContent(upper, lower) + scorePosition(upper, lower, rows),
+    (upper, lower) =>
+      scoreContinuation(upper, lower, isInWrappedRow) + scorePosition(upper, lower, rows),
   );
   const owners = lowerRow.map((lower) => {
     const upper = upperRow[matches.indexOf(lower)];
-    return upper && scoreContent(upper, lower) > 0 ? upper : undefined;
+    return upper && scoreContinuation(upper, lower, isInWrappedRow) > 0 ? upper : undefined;
   });
   const hasFieldValue = lowerRow.some(
     (lower, index) => owners[index] && isFieldValue(owners[index], lower),
@@ -148,7 +143,7 @@ function createLine(segments: Segment[], isSideColumn: boolean): Token[] {
 
 /** Moves the wrapped text of each table cell and page column to the end of its first line. */
 export function joinWrappedCells(tokens: Token[], lexicon: Lexicon): Token[] {
-  const lines = splitLabelledLines(tokens);
+  const lines = splitLines(tokens, findLabels(tokens));
   let upperRow: Segment[] = [];
   let followsColumns = false;
   const remainders = lines.map(({ start, cells }, rowIndex) => {

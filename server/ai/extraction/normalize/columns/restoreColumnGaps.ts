@@ -46,7 +46,7 @@ function splitHeadings(tokens: Token[], line: Span): Span[] {
   return labelCount >= Math.max(minCount, MIN_LABELLED_SHARE * headings.length) ? headings : [];
 }
 
-function startsValue(token: Token, previous: Token | undefined, next: Token | undefined): boolean {
+function startsValue(token: Token, previous: Token | undefined): boolean {
   if (
     !previous ||
     token.separator !== ' ' ||
@@ -62,8 +62,7 @@ function startsValue(token: Token, previous: Token | undefined, next: Token | un
   return (
     hasType(token, 'title') ||
     (isLowerCase(previous) &&
-      (/^\p{Lu}\p{Ll}/u.test(token.text) ||
-        (isUpperCase(token) && isLowerCase(next) && hasType(next, 'procedureName'))) &&
+      /^\p{Lu}\p{Ll}/u.test(token.text) &&
       !hasType(previous, 'preposition')) ||
     (token.kind === 'number' && isCapitalized(previous))
   );
@@ -77,9 +76,7 @@ export function restoreColumnGaps(tokens: Token[]): Token[] {
       const [headings, row] = [splitHeadings(tokens, line), lines[lineIndex + 1]];
       if (headings.length === 0 || !row || sliceSpan(tokens, row).some(({ key }) => key === ':'))
         return [];
-      const cells = splitSpan(tokens, row, (token, index) =>
-        startsValue(token, tokens[index - 1], tokens[index + 1]),
-      );
+      const cells = splitSpan(tokens, row, (token, index) => startsValue(token, tokens[index - 1]));
       // `splitMergedColumns` can divide the row below "Diagnóza Výkon" by its words.
       const categories = new Set(headings.map((span) => createLabel(tokens, span, true).category));
       const isDivisible =

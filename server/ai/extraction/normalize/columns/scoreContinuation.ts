@@ -1,15 +1,10 @@
 import { isGivenName } from '@shared/redaction';
 import { isNameWord } from '../../mentions/people/personNames';
 import { isAdjective } from '../../morphology/adjectives';
-import { isLabelWord, MAX_LABEL_LENGTH } from '../../pairs/label';
+import { isClinicalCategory, isLabelWord, MAX_LABEL_LENGTH } from '../../pairs/label';
 import { isClinicalWord, isIncomplete, isListMarker, namesTerm } from '../../pairs/valueItems';
 import { hasType, isCapitalized, isLowerCase, type Token } from '../../token';
 import type { Segment } from './segments';
-
-interface LayoutClues {
-  isInWrappedRow: boolean;
-  isInSameColumn: boolean;
-}
 
 /** A text continues another when the scores of its clues add up to more than 0. */
 const SCORES = {
@@ -32,7 +27,6 @@ const LENGTH_BONUS = 0.01;
 /** Bounds the scans of a cell that continues on every line. */
 const MAX_VALUE_LENGTH = 60;
 const MIN_COLUMN_WIDTH = 12;
-const MAX_COLUMN_WIDTH = 75;
 
 export function isDateOrTime(token: Token | undefined): boolean {
   return /^\d+(?:[./-]\d+[./-]|[:.]\d\d)/.test(token?.text ?? '');
@@ -46,11 +40,7 @@ function hasClinicalWord({ value }: Segment): boolean {
 export function isFieldValue(upper: Segment, lower: Segment): boolean {
   if (upper.category)
     return upper.category !== 'other' || hasClinicalWord(upper) || continuesLabel(upper, lower);
-  return (
-    hasType(upper.value[0], 'title') ||
-    hasClinicalWord(upper) ||
-    (isAdjective(upper.value.at(-1)?.text ?? '') && hasClinicalWord(lower))
-  );
+  return hasType(upper.value[0], 'title') || hasClinicalWord(upper);
 }
 
 /** "diagnóza" below "Pooperačná". */
@@ -69,15 +59,6 @@ export function continuesLabel(upper: Segment, lower: Segment): boolean {
   );
 }
 
-function canBeValue({ label, category }: Segment, { value, partner }: Segment): boolean {
-  const isName = hasType(value[0], 'title') || label.at(-1)?.key === ':';
-  return (
-    !partner &&
-    isCapitalized(label[0]) &&
-    (category === 'procedure' || category === 'diagnosis' || (category === 'staff' && isName))
-  );
-}
-
 function scoreName(value: Token[], fragment: Token[]): number {
   const [first] = fragment;
   const names = value.filter((word) => !hasType(word, 'title'));
@@ -88,8 +69,7 @@ function scoreName(value: Token[], fragment: Token[]): number {
       first.types.every((type) => type === 'modifier' || type === 'nameParticle') &&
       !isLowerCase(fragment[1]));
   if (isName && names.every((name) => isGivenName(name))) return SCORES.certain;
-  const isRemark = first?.key === '(' || (hasType(first, 'degree') && fragment.length === 1);
-  return isRemark || isIncomplete(value) || (isName && names.length === 1 && fragment.length === 1)
+  return isIncomplete(value) || (isName && names.length === 1 && fragment.length === 1)
     ? SCORES.possible
     : SCORES.impossible;
 }
@@ -104,7 +84,6 @@ function scoreText(upper: Segment, lower: Segment, isInWrappedRow: boolean): num
   const lacksTerm = (kind: 'procedure' | 'diagnosis'): boolean =>
     category === kind && !namesTerm(value, kind) && namesTerm(lower.value, kind);
   const lineLength = lineLengths.at(-1) ?? 0;
-  if (lineLength > MAX_COLUMN_WIDTH) return SCORES.impossible;
   const width = Math.max(MIN_COLUMN_WIDTH, ...lineLengths, ...lower.lineLengths);
   const clues: Partial<Record<keyof typeof SCORES, boolean>> = {
     base: true,
@@ -127,15 +106,11 @@ function scoreText(upper: Segment, lower: Segment, isInWrappedRow: boolean): num
 }
 
 /** Scores the evidence that `lower` is the wrapped rest of `upper`. */
-export function scoreContinuation(
-  upper: Segment,
-  lower: Segment,
-  { isInWrappedRow, isInSameColumn }: LayoutClues,
-): number {
+export function scoreContinuation(upper: Segment, lower: Segment, isInWrappedRow: boolean): number {
   if (continuesLabel(upper, lower)) return SCORES.certain;
   if (lower.label.length > 0 || lower.partner) return 0;
   const { value, category } = upper;
-  if (value.length === 0 && upper.partner === 'below' && isInSameColumn && canBeValue(upper, lower))
+  if (value.length === 0 && upper.partner === 'below' && isClinicalCategory(category))
     return SCORES.possible;
   if (value.length === 0 || value.length > MAX_VALUE_LENGTH || upper.partner === 'tableRow')
     return SCORES.impossible;
@@ -146,10 +121,9 @@ export function scoreContinuation(
     return scoreName(value, lower.value);
   const isQuantity =
     value.length <= 2 && !/^[\p{L}[]/u.test(value[0]?.key ?? '') && !hasClinicalWord(upper);
-  if (category === 'timing' || isQuantity) {
-    const isRest =
-      (value.length > 1 && value.at(-1)?.key === '-') || /^20\d\d$/.test(lower.value[0]?.key ?? '');
-    return isRest && (upper.isInTable || isInWrappedRow) ? SCORES.incomplete : SCORES.impossible;
-  }
+  // A quantity wraps only inside a range: "23:25-" above "00:40".
+  const isOpenRange = value.length > 1 && value.at(-1)?.key === '-';
+  if (category === 'timing' || isQuantity)
+    return isOpenRange ? SCORES.incomplete : SCORES.impossible;
   return scoreText(upper, lower, isInWrappedRow);
 }

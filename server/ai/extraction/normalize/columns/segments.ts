@@ -1,6 +1,6 @@
 import { createLabel, isLabelWord, type Label, type LabelCategory } from '../../pairs/label';
 import type { Line } from '../../pairs/lines';
-import { hasValueBelow, isHeaderRow, readHeaderRow } from '../../pairs/tables';
+import { isHeaderRow, readHeaderRow } from '../../pairs/tables';
 import { sliceSpan, splitSpan, type Span } from '../../span';
 import { getEndColumn, isCapitalized, isLowerCase, joinTokens, type Token } from '../../token';
 
@@ -47,7 +47,7 @@ export function splitSegments(tokens: Token[], lines: Line[], rowIndex: number):
     if (!label) return previous?.partner === 'right' ? 'left' : undefined;
     if (label.end !== span.end) return undefined;
     const hasNoNeighbour = label.end === line.end || labelsByStart.has(label.end);
-    return hasNoNeighbour || hasValueBelow(tokens, lines, rowIndex, label) ? 'below' : 'right';
+    return hasNoNeighbour ? 'below' : 'right';
   };
   const segments: Segment[] = [];
   const spans = splitSpan(

@@ -8,12 +8,10 @@ type Row = [left: string, right: string];
 
 const FIELD = /^[^:]{0,30}\p{L}\.?:./u;
 const TIMESTAMP = /^\d[\d.:/ ]{3,18}(?:[AP]M|[ap]m|h)?$/;
-const MIN_PROSE_CELL_LENGTH = 40;
 const MAX_LABEL_WORD_COUNT = 4;
 const MIN_CONTENT_WORD_LENGTH = 5;
 const MIN_WRAPPED_CELL_LENGTH = 14;
 const MAX_LEFT_CELL_LENGTH = 36;
-const MAX_WRAPPED_ROW_COUNT = 4;
 
 export function isBareLabel(cell: string): boolean {
   const words = splitWords(cell.replace(/\(.{0,30}\)$/, ''));
@@ -54,9 +52,8 @@ function continuesCell(above: string, cell: string): boolean {
   return (
     above.length >= MIN_WRAPPED_CELL_LENGTH &&
     !above.endsWith('.') &&
-    (/^\p{Ll}/u.test(cell) || (above.length >= MIN_PROSE_CELL_LENGTH && above.includes('. '))) &&
+    /^\p{Ll}/u.test(cell) &&
     !/\d[:.]\d\d/.test(cell.slice(0, MIN_WRAPPED_CELL_LENGTH)) &&
-    !above.endsWith(']') &&
     !startsField(cell)
   );
 }
@@ -81,14 +78,6 @@ function readsDownward(rows: Row[]): boolean {
   return downwardRows.length > rows.filter(isLabelAndValue).length;
 }
 
-function isWrappedTableRow(lineAbove: string, rows: Row[]): boolean {
-  return (
-    lineAbove.trim().split(CELL_GAP).length > 2 &&
-    !rows.flat().some(startsField) &&
-    rows.length <= MAX_WRAPPED_ROW_COUNT
-  );
-}
-
 /** Puts the right column of each two-column passage below its left column. */
 export function separateColumns(text: string): string {
   const lines = text.split('\n');
@@ -101,7 +90,7 @@ export function separateColumns(text: string): string {
     rows.length = rows.findLastIndex(([, right]) => right !== '') + 1;
     const end = start + Math.max(1, rows.length);
     passages.push(
-      readsDownward(rows) && !isWrappedTableRow(lines[start - 1] ?? '', rows)
+      readsDownward(rows)
         ? [...rows.map(([left]) => left), ...rows.map(([, right]) => right)].filter(Boolean)
         : lines.slice(start, end),
     );

@@ -16,7 +16,6 @@ const MAX_LINE_LENGTH = 20;
 const MIN_UPPER_CASE_LENGTH = 4;
 const POSSESSIVE = /(?:'s|ov(?:[aouyě]|ho|ej|ou|ým))$/;
 const GRADE = /^(?:[a-d]\d?|[ivx]+[a-c]?)$/;
-const SERIAL_NUMBER = /^(?!(?:19|20)\d\d$)\d{4}|^\[ID\]/;
 
 /** Returns whether a field can end before `line[index]`. */
 function followsValue(line: Token[], index: number): boolean {
@@ -34,8 +33,6 @@ function followsValue(line: Token[], index: number): boolean {
 function startsKnownLabel(line: Token[], index: number): boolean {
   const [previous, token] = [line[index - 1], line[index]];
   if (!token || !previous) return false;
-  if (isUpperCase(token) && isLowerCase(previous) && SERIAL_NUMBER.test(line[index + 1]?.key ?? ''))
-    return true;
   // A table cell that fills its column leaves no gap.
   if (countCells(line) > 3 && isTitleCase(token) && hasType(token, 'procedureName'))
     return isLowerCase(previous) && !isIncomplete([previous]);

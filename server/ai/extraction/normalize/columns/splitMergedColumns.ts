@@ -1,9 +1,8 @@
-import { isTitle } from '../../mentions/people/personNames';
 import { isAdjective } from '../../morphology/adjectives';
 import { isClinicalCategory } from '../../pairs/label';
 import { isIncomplete, namesTerm } from '../../pairs/valueItems';
 import { skipBackward } from '../../span';
-import { hasType, isLowerCase, isTitleCase, type Token } from '../../token';
+import { hasType, isLowerCase, type Token } from '../../token';
 import type { Segment } from './segments';
 
 const MAX_WORD_COUNT = 8;
@@ -27,11 +26,7 @@ function endsValue(token: Token, isClinical: boolean): boolean {
 /** Returns the index in `words` at which the text of the column `right` begins, or 0 or less. */
 function findColumnStart(words: Token[], right: Segment, isLeftClinical: boolean): number {
   const { value, category = 'other' } = right;
-  if (category === 'staff' && value.length === 0)
-    return words.findLastIndex((word, index) => isTitle(word) && !isTitle(words[index - 1]));
   if (!isClinicalCategory(category)) return -1;
-  const capitalIndex = words.findIndex((word, index) => index > 0 && isTitleCase(word));
-  if (value.length === 0 && capitalIndex > 0) return capitalIndex;
   const termIndex = words.findIndex((word) => namesTerm([word], category));
   const ownsTerm = !namesTerm(value, category) || (isLeftClinical && category === 'procedure');
   if (termIndex !== -1 && ownsTerm)
@@ -49,9 +44,7 @@ export function splitMergedColumns(upperRow: Segment[], lowerRow: Segment[]): Se
   if (!left || !right || !line || third || second || right.followsGap) return lowerRow;
   const words = line.value;
   const isSentence = words.some((word) => word.key === '.' || hasType(word, 'narrative'));
-  // "P: Výkon: …" is one field.
-  const isSectionLabel = left.value.length === 0 && left.category === 'other';
-  if (words.length > MAX_WORD_COUNT || isSentence || isSectionLabel) return lowerRow;
+  if (words.length > MAX_WORD_COUNT || isSentence) return lowerRow;
   const { category } = line.label.length > 0 ? line : left;
   const index = findColumnStart(words, right, isClinicalCategory(category));
   if (index <= 0 || (category === right.category && right.value.length > 0)) return lowerRow;

@@ -31,7 +31,6 @@ export interface SearchState {
 }
 
 const MAX_LINK_COUNT = 5;
-const MAX_ACRONYM_LENGTH = 4;
 const MAX_AUXILIARY_DISTANCE = 9;
 
 /** Matches the words that may stand between a duty and its subject, on either side. */
@@ -83,7 +82,7 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
     isCapitalized(token) &&
     !isUpperCase(token) &&
     !state.mentions.reservedIndexes.has(index);
-  if (isBareName && isAgent(state, index, cueIndex))
+  if (isBareName && isAgent(state.document, index, cueIndex))
     return createPerson(state.document, { start: index, end: index + 1 });
   // "Lim was first assistant" is not about the speaker, whoever Lim is.
   const isStatement = tokens[index + 1]?.key === 'was' && hasType(tokens[cueIndex], 'assistant');
@@ -91,8 +90,7 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
 }
 
 /** Returns whether the untitled name at `index` has the duty at `cueIndex`. */
-function isAgent(state: SearchState, index: number, cueIndex: number): boolean {
-  const { tokens, kind } = state.document;
+function isAgent({ tokens, kind }: SourceDocument, index: number, cueIndex: number): boolean {
   const isPerformed = getDuty(tokens[cueIndex]) === 'performed';
   if (kind === 'scan') return !isPerformed && isApposition(tokens, cueIndex);
   if (isSentenceStart(tokens, index)) return false;
@@ -103,14 +101,8 @@ function isAgent(state: SearchState, index: number, cueIndex: number): boolean {
       (isClauseSeparator(tokens[index - 1]) ||
         hasType(tokens[index - 1], 'stopWord', 'conjunction'))
     );
-  // Without a comma before it, the name may be the patient's, unless the verb has no other subject.
-  return (
-    isClauseSeparator(tokens[index - 1]) ||
-    (/ovala?$/.test(tokens[cueIndex]?.key ?? '') &&
-      !hasType(tokens[index - 1], 'patient') &&
-      !findSubjectAfter(state, cueIndex) &&
-      !findBareName(state, cueIndex))
-  );
+  // Without a comma before it, the name may be the patient's.
+  return isClauseSeparator(tokens[index - 1]);
 }
 
 /** Returns the index of the first token after the cue that can be its subject. */
@@ -162,20 +154,12 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
     hasType(cue, 'transitiveVerb') ||
     (hasType(cue, 'actionVerb') && state.document.language === 'en');
   if (takesObject && !isPassive) return undefined;
-  // "by my registrar Dr Cho", "provedl 8. dubna MUDr. Vlk"
-  const isGrade = (token: Token): boolean =>
-    token.key === 'my' || (hasType(token, 'thirdPerson') && !isTitle(token));
-  const isDateOfVerb = (tokenIndex: number): boolean =>
-    state.document.kind === 'scan' &&
+  // "provedl 8. dubna MUDr. Vlk"
+  const isDateOfVerb = (_: Token, dateIndex: number): boolean =>
     isPastVerb(cue) &&
-    state.mentions.reservedIndexes.get(tokenIndex) === 'date' &&
-    !tokens[tokenIndex + 1]?.startsBlock;
-  const personIndex = skipForward(
-    tokens,
-    index,
-    MAX_LINK_COUNT,
-    (token, tokenIndex) => isGrade(token) || isDateOfVerb(tokenIndex),
-  );
+    state.mentions.reservedIndexes.get(dateIndex) === 'date' &&
+    !tokens[dateIndex + 1]?.startsBlock;
+  const personIndex = skipForward(tokens, index, MAX_LINK_COUNT, isDateOfVerb);
   const [token, person] = [tokens[index], state.peopleByIndex.get(personIndex)];
   if (person) {
     // "asistoval doktorovi" names the object; "pod dohľadom docenta" and "operováno doktorem" do not.
@@ -216,19 +200,14 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
     start,
     3,
     (token, index) =>
-      isName(token, index) &&
-      isNameWord(token) &&
-      (!isUpperCase(token) ||
-        token.key.length === 1 ||
-        (isUpperCase(cue) && token.key.length > MAX_ACRONYM_LENGTH && isThirdPerson)),
+      isName(token, index) && isNameWord(token) && (!isUpperCase(token) || token.key.length === 1),
   );
   const isLowerCaseName =
     kind === 'voice' &&
     (hasType(cue, 'operator') || /(?:sk[ýá]|ová)$/.test(tokens[start]?.text ?? '')) &&
     skipForward(tokens, start, 2, isName) === start + 1;
   if (end === start && !isLowerCaseName) return undefined;
-  const person = createPerson(document, { start, end: Math.max(end, start + 1) });
-  return person.isOblique && hasType(cue, 'assistant') ? undefined : person;
+  return createPerson(document, { start, end: Math.max(end, start + 1) });
 }
 
 export function findSubject(state: SearchState, cueIndex: number): Subject | undefined {

@@ -1,5 +1,4 @@
 import { PLACEHOLDERS } from '@shared/redaction';
-import { isProcedureHead } from '../../../mentions/clinical/phraseWords';
 import {
   isAcronym,
   isNameWord,
@@ -75,8 +74,6 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
     sliceSpan(document.tokens, label).some(isSeparator);
   const duty = isCombined ? 'operator' : getDuty(label);
   if (!duty && hasType(document.tokens[label.start], 'agentMarker')) return 'doctor';
-  // "I operated on" introduces the patient.
-  if (document.tokens[label.end - 1]?.key === 'on') return undefined;
   if (duty !== 'operator') return duty;
   // "Sedaci vedla"
   if (hasType(label, 'otherEvent')) return 'anaesthetist';
@@ -132,17 +129,14 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
     value.length,
     (token, index) => token.kind !== 'placeholder' && (token.key !== '.' || index <= 1),
   );
-  // "Anaesthesia: General", "Operating microscope: Zeiss" and "Provedeno: ERCP" name nobody.
+  // "Anaesthesia: General" and "Operating microscope: Zeiss" name nobody.
   const needsTitle =
     label.hasUnknownWord ||
-    hasType(label, 'institution') ||
     value.some(
       (token) => hasType(token, 'institution') || (!label.isDelimited && hasType(token, 'reason')),
     ) ||
     (label.start === 0 && !label.isDelimited) ||
-    hasType(label, 'otherEvent') ||
-    (labelDuty === 'performed' &&
-      (language === 'en' ? !hasType(label, 'agentMarker') : value.some(isProcedureHead)));
+    hasType(label, 'otherEvent');
   const entries = splitEntries(value.slice(0, end), language === 'en').filter(
     (entry) =>
       (hasTitle(entry) ||
@@ -165,7 +159,7 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   });
 }
 
-/** Returns the staff that a printed document lists under labels, or with duties beside or below them. */
+/** Returns the staff that a printed document lists under labels, or with duties beside them. */
 export function findLabelledStaff(document: SourceDocument, people: PersonMention[]): Assignment[] {
   return [
     ...document.pairs.flatMap((pair) => readPair(document, pair)),

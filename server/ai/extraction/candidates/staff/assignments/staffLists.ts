@@ -9,7 +9,6 @@ import { isLabelWord } from '../../../pairs/label';
 import { skipForward, sliceSpan, splitSpan, type Span } from '../../../span';
 import {
   hasType,
-  isCapitalized,
   isLowerCase,
   isUnknownWord,
   isUpperCase,
@@ -90,11 +89,6 @@ function parseEntry(segment: Token[]): StaffEntry {
     (token, index) =>
       (isNameWord(token) && !(index > nameStart && followsCompleteName(segment, index))) ||
       (index > nameStart && token.separator === '-') ||
-      // "Zd. Kopřiva"
-      (index === nameStart + 1 &&
-        token.key === '.' &&
-        /^\p{Lu}\p{Ll}{1,2}$/u.test(segment[nameStart]?.text ?? '') &&
-        index + 2 === segment.length) ||
       (startsName(token) && hasType(segment[index - 1], 'title')),
   );
   const ownEnd = skipForward(
@@ -120,20 +114,13 @@ function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean
   const hasGivenNameCase =
     isEnglish || (isUpperCase(previous.name[0]) && !isUpperCase(entry.name[0]));
   return (
-    isSurname &&
-    hasGivenNameCase &&
-    (entry.titles.length === 0 ||
-      (isUpperCase(previous.name[0]) && entry.name.length === 1 && !isUpperCase(entry.name[0]))) &&
-    entry.remarks[0]?.key === ','
+    isSurname && hasGivenNameCase && entry.titles.length === 0 && entry.remarks[0]?.key === ','
   );
 }
 
 function appendRemarks(entry: StaffEntry, remarks: Token[]): void {
   entry.remarks.push(...remarks);
-  // The name after ", as." or ", pomáhal" is on the next line.
-  const startsNextEntry =
-    ['/', ';'].includes(remarks[0]?.key ?? '') ||
-    (remarks[0]?.key === ',' && /^as$|[ai]la?$/.test(remarks.at(-1)?.key ?? ''));
+  const startsNextEntry = ['/', ';'].includes(remarks[0]?.key ?? '');
   if (
     !startsNextEntry &&
     !remarks.some((token) => isUnknownWord(token) || token.kind === 'placeholder')
@@ -149,12 +136,6 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
     const next = value[index + 1];
     const precedesName =
       isTitle(next) ||
-      (hasType(token, 'otherStaff', 'anaesthetist') &&
-        isCapitalized(token) &&
-        isCapitalized(value[index - 1]) &&
-        isCapitalized(next) &&
-        !isLabelWord(next) &&
-        !hasType(value[index - 1], 'seniorDoctor')) ||
       (!isEnglish &&
         hasType(token, 'assistant', 'doctor', 'operator') &&
         next !== undefined &&
