@@ -6,7 +6,7 @@ import {
   type DraftField,
   type StructuredDraft,
 } from '@shared/draft';
-import type { FieldCandidates } from './candidates/collectCandidates';
+import type { FieldCandidates } from './candidates/types';
 import type { Candidate } from './types';
 
 const UNRELIABLE_CONFIDENCE = 0.4;

@@ -1,4 +1,5 @@
-import { joinTokens, type Token } from './token';
+import { hasKey, hasType, joinTokens, type Token } from './token';
+import type { TermType } from './vocabulary/types';
 
 /** A range of token indexes; `end` is exclusive. */
 export interface Span {
@@ -37,6 +38,25 @@ export function skipBackward(
     const token = tokens[index - 1];
     if (!token || end - index >= maxCount || !matches(token, index - 1)) return index;
   }
+}
+
+/** Returns `index`, or the next index when the token at `index` has one of `keys`. */
+export function skipKey(tokens: Token[], index: number, ...keys: string[]): number {
+  return hasKey(tokens[index], ...keys) ? index + 1 : index;
+}
+
+/** Returns the index before `index`, passing over one token that has `keyOrType`. */
+export function findIndexBefore(
+  tokens: Token[],
+  index: number,
+  keyOrType: ',' | ':' | TermType,
+): number {
+  const previous = tokens[index - 1];
+  const isSkipped =
+    keyOrType === ',' || keyOrType === ':'
+      ? hasKey(previous, keyOrType)
+      : hasType(previous, keyOrType);
+  return index - (isSkipped ? 2 : 1);
 }
 
 export function sliceSpan(tokens: Token[], span: Span): Token[] {
@@ -103,9 +123,13 @@ export function mergeSpans(
   return merged.filter((token) => token !== undefined);
 }
 
-export function groupLines(tokens: Token[]): Token[][] {
-  const lines = splitSpan(tokens, { start: 0, end: tokens.length }, ({ startsLine }) => startsLine);
-  return lines.map((line) => sliceSpan(tokens, line));
+export function findLines(tokens: Token[]): Span[] {
+  return splitSpan(tokens, { start: 0, end: tokens.length }, ({ startsLine }) => startsLine);
+}
+
+/** Returns the start of the line that holds `index`, going back at most `maxCount` tokens. */
+export function findLineStart(tokens: Token[], index: number, maxCount: number): number {
+  return skipBackward(tokens, index, maxCount, (_, previous) => !tokens[previous + 1]?.startsLine);
 }
 
 export function containsSpan(outer: Span | undefined, inner: Span): boolean {
@@ -136,4 +160,9 @@ export function findSentence(tokens: Token[], span: Span): Span {
       (_, index) => !startsSentence(tokens, index),
     ),
   };
+}
+
+/** Returns whether a sentence or the value of a label starts at `index`. */
+export function startsSentenceOrValue(tokens: Token[], index: number): boolean {
+  return index === 0 || startsSentence(tokens, index) || tokens[index - 1]?.key === ':';
 }

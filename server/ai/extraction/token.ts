@@ -30,8 +30,6 @@ export interface Token {
 /** The layout properties of a token that continues its cell. */
 export const MID_LINE = { startsLine: false, startsCell: false, startsBlock: false };
 
-const CLAUSE_SEPARATORS = ['.', ',', ';', '!', '?'];
-
 export function hasType(
   subject: { types: readonly TermType[] } | undefined,
   ...types: readonly TermType[]
@@ -39,8 +37,16 @@ export function hasType(
   return subject?.types.some((type) => types.includes(type)) ?? false;
 }
 
-export function includesType(words: Token[], ...types: readonly TermType[]): boolean {
+export function includesType(words: (Token | undefined)[], ...types: readonly TermType[]): boolean {
   return words.some((word) => hasType(word, ...types));
+}
+
+export function hasKey(token: Token | undefined, ...keys: string[]): boolean {
+  return token !== undefined && keys.includes(token.key);
+}
+
+export function includesKey(words: Token[], ...keys: string[]): boolean {
+  return words.some(({ key }) => keys.includes(key));
 }
 
 export function isUnknownWord(token: Token | undefined): boolean {
@@ -63,8 +69,30 @@ export function isTitleCase(token: Token | undefined): boolean {
   return /^\p{Lu}\p{Ll}/u.test(token?.text ?? '');
 }
 
+export function isCapitalizedUnknownWord(token: Token | undefined): boolean {
+  return isUnknownWord(token) && isCapitalized(token);
+}
+
+/** Matches "third" and "3rd", but not "3.", whose period may end a sentence. */
+export function isOrdinalWord(token: Token | undefined): boolean {
+  return token?.isOrdinal === true && !/^\d+$/.test(token.key);
+}
+
+export function isRomanOrdinal(token: Token | undefined): boolean {
+  return /^[IVX]+\.$/.test(token?.text ?? '');
+}
+
+/** Matches digits around a separator: a date, a time, a decimal number or a ratio. */
+export function isCompoundNumber(token: Token | undefined): boolean {
+  return /^\d+[.:/-]\d/.test(token?.key ?? '');
+}
+
 export function isNumericDate(token: Token | undefined): boolean {
   return /^\d+[./]\d+[./]\d/.test(token?.key ?? '');
+}
+
+export function isDateOrTime(token: Token | undefined): boolean {
+  return /^\d+(?:[./-]\d+[./-]|[:.]\d\d)/.test(token?.text ?? '');
 }
 
 export function getEndColumn(token: Token | undefined): number {
@@ -72,28 +100,17 @@ export function getEndColumn(token: Token | undefined): number {
 }
 
 export function isClauseSeparator(token: Token | undefined): boolean {
-  return CLAUSE_SEPARATORS.includes(token?.key ?? '');
+  return hasKey(token, '.', ',', ';', '!', '?');
 }
 
 export function hasOpenParenthesis(tokens: Token[]): boolean {
   return tokens.findLast(({ key }) => key === '(' || key === ')')?.key === '(';
 }
 
-/** Excludes the "no" with which a speaker corrects the value before it. */
-export function isDenial(token: Token | undefined): boolean {
-  return hasType(token, 'negation') && !hasType(token, 'weakCorrection');
-}
-
-export function isSentenceStart(tokens: Token[], index: number): boolean {
-  return tokens[index]?.startsBlock === true || ['.', ':'].includes(tokens[index - 1]?.key ?? '.');
-}
-
-/** Returns whether the token at `index` starts a line in the middle of a sentence. */
-export function isWrappedLineStart(tokens: Token[], index: number): boolean {
-  const token = tokens[index];
-  return token?.startsLine === true && !token.startsBlock && isLowerCase(tokens[index - 1]);
-}
-
 export function joinTokens(tokens: Token[]): string {
   return tokens.map((token, index) => (index > 0 ? token.separator : '') + token.text).join('');
+}
+
+export function isIcdCode(token: Token | undefined): boolean {
+  return /^[a-z]\d\d\b/.test(token?.key ?? '');
 }

@@ -1,33 +1,31 @@
-import type { DraftField, DraftValues } from '@shared/draft';
-import { isProcedureHead } from '../mentions/clinical/phraseWords';
-import { findMentions } from '../mentions/findMentions';
-import type { SourceDocument } from '../pairs/findPairs';
+import type { AnnotatedDocument } from '../mentions/findMentions';
 import { selectBest, selectConfident } from '../rankCandidates';
 import { sliceSpan } from '../span';
 import { hasType, includesType } from '../token';
-import type { Candidate } from '../types';
+import { isProcedureHead } from '../wordClasses';
 import { collectDiagnoses } from './clinical/collectDiagnoses';
 import { collectProcedures } from './clinical/collectProcedures';
 import { collectDates } from './date/collectDates';
 import { collectDurations } from './duration/collectDurations';
 import { collectIntervals } from './duration/collectIntervals';
 import { isProcedureRecord } from './procedureRecord';
+import { findAnnotatedStaff } from './staff/assignments/annotatedStaff';
 import { findLabelledStaff } from './staff/assignments/labelledStaff';
 import { findStatedDuties } from './staff/assignments/statedDuties';
 import { collectAssistants } from './staff/collectAssistants';
 import { collectOperators } from './staff/collectOperators';
 import { collectRoles } from './staff/collectRoles';
-
-export type FieldCandidates = { [Field in DraftField]?: Candidate<DraftValues[Field]>[] };
+import type { FieldCandidates } from './types';
 
 /** Returns the candidates of each field, or none when the text records no procedure. */
-export function collectCandidates(document: SourceDocument): FieldCandidates {
-  const mentions = findMentions(document);
-  const procedures = collectProcedures(document, mentions);
+export function collectCandidates(document: AnnotatedDocument): FieldCandidates {
+  const procedures = collectProcedures(document);
   const procedure = selectConfident(procedures);
   const assignments = [
-    ...(document.kind === 'scan' ? findLabelledStaff(document, mentions.people) : []),
-    ...findStatedDuties(document, mentions),
+    ...(document.kind === 'scan'
+      ? [...findLabelledStaff(document), ...findAnnotatedStaff(document)]
+      : []),
+    ...findStatedDuties(document),
   ];
   const roles = collectRoles(document, assignments);
   const role = selectBest(roles)?.value;
@@ -43,17 +41,17 @@ export function collectCandidates(document: SourceDocument): FieldCandidates {
       (token) => isProcedureHead(token) && !hasType(token, 'procedure'),
     );
   const isAnaesthetic = hasType(head, 'anaestheticProcedure');
-  const timingScope = { document, mentions, procedure };
-  const intervals = collectIntervals(timingScope);
+  const procedureDocument = { ...document, procedure };
+  const intervals = collectIntervals(procedureDocument);
   const intervalStart = selectConfident(intervals)?.start;
-  const startTime = mentions.times.find(({ start }) => start === intervalStart);
+  const startTime = document.times.find(({ start }) => start === intervalStart);
   return {
-    date: collectDates(timingScope, startTime),
+    date: collectDates(procedureDocument, startTime),
     procedure: procedures,
-    diagnosis: collectDiagnoses(document, mentions, procedure),
-    operator: collectOperators(document, mentions, { assignments, role, procedure, isAnaesthetic }),
+    diagnosis: collectDiagnoses(procedureDocument),
+    operator: collectOperators(document, { assignments, role, procedure, isAnaesthetic }),
     assistants: collectAssistants(assignments),
-    durationMin: collectDurations(timingScope, intervals),
+    durationMin: collectDurations(procedureDocument, intervals),
     role: roles,
   };
 }

@@ -1,14 +1,15 @@
 import { MIN_CONFIDENCE } from '@shared/draft';
-import type { SourceDocument } from '../pairs/findPairs';
-import { isListMarker, isNarrative } from '../pairs/valueItems';
+import type { Pair, SourceDocument } from '../pairs/findPairs';
+import { isListMarker } from '../pairs/valueItems';
 import { sliceSpan } from '../span';
-import { hasType, isUpperCase } from '../token';
+import { hasKey, hasType, isUpperCase, type Token } from '../token';
 import type { TermType } from '../vocabulary/types';
+import { hasEnding, isNarrative } from '../wordClasses';
 import type { Assignment } from './staff/duty';
 
 const TITLE_LINE_COUNT = 5;
-const MIN_DOUBTFUL_SCORE = 0.56;
-const MIN_WEAK_SIGN_COUNT = 2;
+const MIN_WEAK_PROCEDURE_SCORE = 0.56;
+const MIN_WEAK_CUE_COUNT = 2;
 
 export function hasTitleTerm({ tokens }: SourceDocument, type: TermType): boolean {
   return tokens.some((token) => token.lineIndex < TITLE_LINE_COUNT && hasType(token, type));
@@ -26,21 +27,22 @@ function hasOtherDocumentTitle({ tokens, lines }: SourceDocument): boolean {
       !isField &&
       !isListMarker(words, 0) &&
       !isNarrative(words) &&
-      !words.some((word) => [':', '.'].includes(word.key) || word.kind === 'number');
+      !words.some((word) => hasKey(word, ':', '.') || word.kind === 'number');
     return isHeading && words.slice(0, 3).some((word) => hasType(word, 'otherDocument'));
   });
 }
 
-/** Returns whether a field is filled in that only a finished procedure has: its end, or who did it. */
-function hasOutcomeField({ tokens, pairs }: SourceDocument): boolean {
-  return pairs.some(
-    ({ label, valueSpans: [value] }) =>
-      !hasType(label, 'planned') &&
-      (hasType(label, 'duration', 'end') && !label.hasUnknownWord
-        ? hasType(label, 'procedure') && tokens[value?.start ?? -1]?.kind === 'number'
-        : sliceSpan(tokens, label).some(
-            (word) => hasType(word, 'performed', 'operator') && /la?$/.test(word.key),
-          ) && hasType(tokens[value?.start ?? -1], 'title')),
+/** Returns whether `pair` is a field that only a finished procedure has: its end, or who did it. */
+function isOutcomeField(tokens: Token[], { label, valueSpans: [value] }: Pair): boolean {
+  const first = value && tokens[value.start];
+  if (hasType(label, 'planned')) return false;
+  if (hasType(label, 'duration', 'end') && !label.hasUnknownWord)
+    return hasType(label, 'procedure') && first?.kind === 'number';
+  return (
+    hasType(first, 'title') &&
+    sliceSpan(tokens, label).some(
+      (word) => hasType(word, 'performed', 'operator') && hasEnding(word, 'pastTense'),
+    )
   );
 }
 
@@ -53,22 +55,22 @@ export function isProcedureRecord(
   procedureScore: number,
   assignments: Assignment[],
 ): boolean {
+  const hasOutcomeField = document.pairs.some((pair) => isOutcomeField(document.tokens, pair));
   const accompaniesSpecimen = hasTitleTerm(document, 'pathology');
-  if (hasOtherDocumentTitle(document) && !hasOutcomeField(document) && !accompaniesSpecimen)
-    return false;
+  if (hasOtherDocumentTitle(document) && !hasOutcomeField && !accompaniesSpecimen) return false;
   const hasLabel = (...types: TermType[]): boolean =>
     document.pairs.some(
       ({ label }) => hasType(label, ...types) && !hasType(label, 'planned', 'past'),
     );
-  const weakSigns = [
-    procedureScore >= MIN_DOUBTFUL_SCORE,
+  const weakCues = [
+    procedureScore >= MIN_WEAK_PROCEDURE_SCORE,
     assignments.some(({ duty }) => duty === 'operator' || duty === 'performed'),
     hasLabel('diagnosis', 'indication'),
   ];
   return (
     procedureScore >= MIN_CONFIDENCE ||
     hasLabel('procedure', 'operator', 'postoperative') ||
-    (weakSigns.filter(Boolean).length >= MIN_WEAK_SIGN_COUNT &&
+    (weakCues.filter(Boolean).length >= MIN_WEAK_CUE_COUNT &&
       !hasTitleTerm(document, 'otherDocument'))
   );
 }

@@ -1,5 +1,5 @@
 import { skipBackward, sliceSpan, type Span } from '../span';
-import { hasType, isUnknownWord, type Token } from '../token';
+import { hasType, includesType, isUnknownWord, type Token } from '../token';
 import type { Candidate, NormalizedText } from '../types';
 
 const MAX_CORRECTION_LENGTH = 10;
@@ -26,7 +26,7 @@ export function isCorrection(
     (token) => !isContentWord(token) || repeatedKeys.includes(token.key),
   );
   const words = tokens.slice(start, next.start).filter((token) => token.kind !== 'punctuation');
-  if (words.some((word) => hasType(word, 'correction'))) return true;
+  if (includesType(words, 'correction')) return true;
   return (
     start === previous.end && words.slice(0, 3).some((word) => hasType(word, 'weakCorrection'))
   );

@@ -1,9 +1,10 @@
-import type { Mentions } from '../mentions/findMentions';
-import { hasCue } from '../mentions/timingCues';
-import type { SourceDocument } from '../pairs/findPairs';
+import { hasCue } from '../lexicon/cues';
+import type { AnnotatedDocument } from '../mentions/findMentions';
+import { listStems } from '../morphology/stems';
 import { isLabelKeyword, isLabelWord, type Label } from '../pairs/label';
-import { skipBackward, sliceSpan, type Span } from '../span';
+import { findLineStart, skipBackward, sliceSpan, type Span } from '../span';
 import {
+  hasKey,
   hasType,
   isCapitalized,
   isClauseSeparator,
@@ -14,16 +15,8 @@ import {
 } from '../token';
 import type { TermType } from '../vocabulary/types';
 
-/** The input of the date and duration collectors. */
-export interface TimingScope {
-  document: SourceDocument;
-  mentions: Mentions;
-  /** The chosen procedure. */
-  procedure: Span | undefined;
-}
-
 /** The words that say what a date, time or duration refers to. */
-export interface Context {
+export interface TimingContext {
   /** The clause or the cell before the mention, without the label. */
   words: Token[];
   /** The types of the label and of `words`. */
@@ -37,7 +30,6 @@ export interface Context {
 
 const MAX_CONTEXT_LENGTH = 6;
 const MAX_CLAUSE_LENGTH = 14;
-const STEM_LENGTH = 6;
 const SUBJECT_TYPES: TermType[] = [
   'procedure',
   'performed',
@@ -57,7 +49,7 @@ function startsInlineLabel(tokens: Token[], index: number): boolean {
   return tokens[index - 2]?.kind === 'number' || (isLowerCase(previous) && !isUpperCase(token));
 }
 
-export function createContext(words: Token[], label?: Label): Context {
+export function createTimingContext(words: Token[], label?: Label): TimingContext {
   return {
     words,
     label,
@@ -69,19 +61,14 @@ export function createContext(words: Token[], label?: Label): Context {
 
 /** In a table whose column has the `label` "Start", the row's first word says what started. */
 function findRowHeading(tokens: Token[], span: Span, label: Span): Token[] {
-  const start = skipBackward(
-    tokens,
-    span.start,
-    MAX_CONTEXT_LENGTH,
-    (_, index) => !tokens[index + 1]?.startsLine,
-  );
+  const start = findLineStart(tokens, span.start, MAX_CONTEXT_LENGTH);
   return tokens
     .slice(start, Math.min(start + 1, span.start))
     .filter((token) => start >= label.end && token.startsLine && hasType(token, 'otherEvent'));
 }
 
 /** Returns whether `gap` holds a mention of the same kind as the one after it, and then other words. */
-function followsOwnValue(tokens: Token[], { reservedIndexes }: Mentions, gap: Span): boolean {
+function followsOwnValue({ tokens, reservedIndexes }: AnnotatedDocument, gap: Span): boolean {
   const words = sliceSpan(tokens, gap);
   const offset = words.findLastIndex(
     (_, index) => reservedIndexes.get(gap.start + index) === reservedIndexes.get(gap.end),
@@ -89,12 +76,12 @@ function followsOwnValue(tokens: Token[], { reservedIndexes }: Mentions, gap: Sp
   return (
     (words.some(({ kind }) => kind === 'placeholder') && words.at(-1)?.kind === 'word') ||
     (offset !== -1 &&
-      !words.slice(offset + 1).every((word) => word.kind === 'number' || isLinkToken(word)))
+      !words.slice(offset + 1).every((word) => word.kind === 'number' || isTimingLink(word)))
   );
 }
 
 /** Returns whether `token` only links a quantity to its cue or to another quantity. */
-export function isLinkToken(token: Token): boolean {
+export function isTimingLink(token: Token): boolean {
   return (
     token.kind === 'punctuation' ||
     hasType(token, 'from', 'until', 'at', 'article') ||
@@ -104,8 +91,7 @@ export function isLinkToken(token: Token): boolean {
 
 /** Returns the start of the clause that ends at `end`. A date is skipped only next to `end`. */
 function findContextStart(
-  { tokens, labelsByIndex, language }: SourceDocument,
-  { reservedIndexes }: Mentions,
+  { tokens, labelsByIndex, language, reservedIndexes }: AnnotatedDocument,
   end: number,
 ): number {
   const valueStart = labelsByIndex.get(end)?.start;
@@ -124,7 +110,7 @@ function findContextStart(
       startsInlineLabel(tokens, index + 1) ||
       hasType(token, 'conjunction') ||
       index + 1 === valueStart;
-    hasContentWord ||= mentionKind !== 'date' && !isLinkToken(token);
+    hasContentWord ||= mentionKind !== 'date' && !isTimingLink(token);
     return !isBoundary && !isOtherValue && !endsSentence && !isClauseSeparator(token);
   });
 }
@@ -141,14 +127,14 @@ function findLeftCaption(tokens: Token[], start: number): Token[] {
     : [];
 }
 
-export function isDelimiter(token: Token | undefined): boolean {
-  return /^[.,;()]$/.test(token?.key ?? '');
+export function isClauseBoundary(token: Token | undefined): boolean {
+  return hasKey(token, '.', ',', ';', '(', ')');
 }
 
-/** Returns the whole clause that ends at `end`, of which a `Context` holds only the last words. */
+/** Returns the whole clause that ends at `end`, of which a `TimingContext` holds only the last words. */
 export function findClause(tokens: Token[], end: number): Span {
   const isInClause = (token: Token, index: number): boolean =>
-    !isDelimiter(token) && !tokens[index + 1]?.startsBlock;
+    !isClauseBoundary(token) && !tokens[index + 1]?.startsBlock;
   return { start: skipBackward(tokens, end, MAX_CLAUSE_LENGTH, isInClause), end };
 }
 
@@ -157,11 +143,8 @@ export function namesSubject(words: Token[]): boolean {
 }
 
 /** Returns the label that describes the mention after the words of `clause`. */
-function findOwnLabel(
-  { tokens, labelsByIndex }: SourceDocument,
-  mentions: Mentions,
-  clause: Span,
-): Label | undefined {
+function findOwnLabel(document: AnnotatedDocument, clause: Span): Label | undefined {
+  const { tokens, labelsByIndex } = document;
   const value = labelsByIndex.get(clause.end);
   if (!value) return undefined;
   const headsNarrative =
@@ -173,20 +156,20 @@ function findOwnLabel(
     tokens[clause.start - 1]?.key !== '.' &&
     !namesSubject(sliceSpan(tokens, clause)) &&
     // "Duration 25 min, then 30 min in the waiting room"
-    !followsOwnValue(tokens, mentions, { start: value.start, end: clause.end });
+    !followsOwnValue(document, { start: value.start, end: clause.end });
   return !headsNarrative && (clause.start === value.start || isNearLabel) ? value.label : undefined;
 }
 
 /** Returns the words of the clause or cell before `span`, and its label. */
-export function getContext(document: SourceDocument, mentions: Mentions, span: Span): Context {
+export function findTimingContext(document: AnnotatedDocument, span: Span): TimingContext {
   const { tokens } = document;
-  const start = findContextStart(document, mentions, span.start);
-  const label = findOwnLabel(document, mentions, { start, end: span.start });
+  const start = findContextStart(document, span.start);
+  const label = findOwnLabel(document, { start, end: span.start });
   const clause = tokens
     .slice(start, span.start)
-    .filter((_, offset) => mentions.reservedIndexes.get(start + offset) !== 'date');
-  if (label) return createContext([...findRowHeading(tokens, span, label), ...clause], label);
-  return createContext(clause.length > 0 ? clause : findLeftCaption(tokens, start));
+    .filter((_, offset) => document.reservedIndexes.get(start + offset) !== 'date');
+  if (label) return createTimingContext([...findRowHeading(tokens, span, label), ...clause], label);
+  return createTimingContext(clause.length > 0 ? clause : findLeftCaption(tokens, start));
 }
 
 /** Returns whether `context` names something other than the performed procedure. */
@@ -195,7 +178,7 @@ export function isOtherEvent(context: Pick<Token, 'types'> | undefined): boolean
 }
 
 /** Like `isOtherEvent`, but ignores an opening adverbial: "After induction the operation". */
-export function namesOtherEvent({ words, label }: Context): boolean {
+export function namesOtherEvent({ words, label }: TimingContext): boolean {
   const hasAdverbial = hasType(words[0], 'offset', 'at');
   const startsMainClause = (word: Token): boolean =>
     (hasAdverbial || word.startsLine) && hasType(word, 'procedure', 'start');
@@ -210,10 +193,9 @@ export function namesOtherProcedure(
   span: Span,
   procedure: Span | undefined,
 ): boolean {
-  const [stems = [], ownStems = []] = [span, procedure].map((words) =>
-    (words ? sliceSpan(tokens, words) : [])
-      .filter((token) => hasType(token, 'procedureName'))
-      .flatMap(({ key }) => key.split(' ').map((word) => word.slice(0, STEM_LENGTH))),
+  const [stems = [], ownStems = []] = [span, procedure].map(
+    (range) =>
+      range && listStems(sliceSpan(tokens, range).filter((word) => hasType(word, 'procedureName'))),
   );
   return stems.length > 0 && !stems.some((stem) => ownStems.includes(stem));
 }

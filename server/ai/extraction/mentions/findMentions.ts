@@ -2,9 +2,9 @@ import type { SourceDocument } from '../pairs/findPairs';
 import { indexSpans, type Span } from '../span';
 import { hasType, type Token } from '../token';
 import type { MentionKind, ReservedIndexes } from '../types';
+import { isConditionHead } from '../wordClasses';
 import { findDescribedActions } from './clinical/describedActions';
 import { findPhrases, type PhraseMention } from './clinical/findPhrases';
-import { isConditionHead } from './clinical/phraseWords';
 import { findProcedurePhrases, findUnknownProcedures } from './clinical/procedurePhrases';
 import { findPeople } from './people/findPeople';
 import type { PersonMention } from './people/personNames';
@@ -13,8 +13,8 @@ import { findDates } from './timing/findDates';
 import { findDurations, type DurationMention } from './timing/findDurations';
 import { findTimes, type TimeMention } from './timing/findTimes';
 
-/** Everything in the text that has the form of a value, whatever it refers to. */
-export interface Mentions {
+/** A document with everything in it that has the form of a value, whatever it refers to. */
+export interface AnnotatedDocument extends SourceDocument {
   dates: DateMention[];
   times: TimeMention[];
   durations: DurationMention[];
@@ -37,7 +37,7 @@ function namesCondition(tokens: Token[], index: number): boolean {
 }
 
 /** Each kind of mention reserves its tokens from the kinds that are found after it. */
-export function findMentions(document: SourceDocument): Mentions {
+export function findMentions(document: SourceDocument): AnnotatedDocument {
   const { tokens, pairs } = document;
   const reservedIndexes: ReservedIndexes = new Map();
   const reserveSpans = <Item extends Span>(kind: MentionKind, spans: Item[]): Item[] => {
@@ -63,6 +63,7 @@ export function findMentions(document: SourceDocument): Mentions {
     findPhrases(context, (index) => namesCondition(tokens, index)),
   );
   return {
+    ...context,
     dates,
     times,
     durations,
@@ -74,6 +75,5 @@ export function findMentions(document: SourceDocument): Mentions {
         ? findUnknownProcedures(context, conditions)
         : [],
     conditions,
-    reservedIndexes,
   };
 }

@@ -82,10 +82,12 @@ export function isObliqueNoun(word: string, language: Locale): boolean {
  */
 export function toNominative(phrase: string, language: Locale, governedCase: GovernedCase): string {
   if (language === 'en') return phrase;
-  const prepositions = splitPhraseList(VOCABULARIES[language].grammar.preposition);
+  const { grammar } = VOCABULARIES[language];
+  const [conjunction] = splitPhraseList(grammar.conjunction);
+  const prepositions = splitPhraseList(grammar.preposition);
   let followsPreposition = false;
   return phrase
-    .split(' a ')
+    .split(` ${conjunction} `)
     .map((conjunct, index) => {
       const words = conjunct.split(' ');
       const converted = followsPreposition
@@ -94,5 +96,5 @@ export function toNominative(phrase: string, language: Locale, governedCase: Gov
       followsPreposition ||= words.some((word) => prepositions.includes(word));
       return converted.join(' ');
     })
-    .join(' a ');
+    .join(` ${conjunction} `);
 }

@@ -1,6 +1,6 @@
-import { isProcedureHead } from '../mentions/clinical/phraseWords';
 import { skipForward } from '../span';
-import { hasType, type Token } from '../token';
+import { hasType, includesType, type Token } from '../token';
+import { isProcedureHead } from '../wordClasses';
 
 const SPOKEN_PUNCTUATION = [
   ['spokenComma', ','],
@@ -20,7 +20,7 @@ function convertSpokenPunctuation(token: Token): Token {
 function removeHesitations(tokens: Token[]): Token[] {
   return tokens.filter((token, index) => {
     const neighbors = token.key === ',' ? [tokens[index - 1], tokens[index + 1]] : [token];
-    return !neighbors.some((neighbor) => hasType(neighbor, 'hesitation'));
+    return !includesType(neighbors, 'hesitation');
   });
 }
 

@@ -1,25 +1,40 @@
-import { LEXICONS } from '../lexicon/lexicon';
+import { LEXICONS, type Lexicon } from '../lexicon/lexicon';
+import type { Token } from '../token';
 import type { ExtractionInput, NormalizedText } from '../types';
 import { cleanSpeech } from './cleanSpeech';
-import { joinWrappedCells } from './columns/joinWrappedCells';
-import { restoreColumnGaps } from './columns/restoreColumnGaps';
-import { separateFields } from './columns/separateFields';
 import { detectLanguage } from './detectLanguage';
-import { joinSplitWords } from './joinSplitWords';
-import { joinWrappedLines } from './joinWrappedLines';
-import { moveCaptions } from './moveCaptions';
-import { repairText } from './repairText';
-import { repairMisreadWords, splitMergedWords } from './repairWords';
-import { restoreCroppedLabels } from './restoreCroppedLabels';
-import { restoreDictatedColons } from './restoreDictatedColons';
+import { joinWrappedCells } from './layout/joinWrappedCells';
+import { joinWrappedLines } from './layout/joinWrappedLines';
+import { moveCaptions } from './layout/moveCaptions';
+import { restoreColumnGaps } from './layout/restoreColumnGaps';
+import { restoreDictatedColons } from './layout/restoreDictatedColons';
+import { separateFields } from './layout/separateFields';
 import { tagNumbers } from './tagNumbers';
 import { tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
+import { repairText } from './text/repairText';
 import { tokenizeText } from './tokenize';
+import { joinSplitWords } from './words/joinSplitWords';
+import { repairMisreadWords, splitMergedWords } from './words/repairWords';
+import { restoreCroppedLabels } from './words/restoreCroppedLabels';
 
-const WORD_REPAIRS = [restoreCroppedLabels, joinSplitWords, repairMisreadWords, splitMergedWords];
+type Step = (tokens: Token[], lexicon: Lexicon) => Token[];
+const TAGGING_STEPS: Step[] = [tagPhrases, tagNumbers];
 
-/** These need the vocabulary types. */
-const LAYOUT_REPAIRS = [
+const SPEECH_STEPS: Step[] = [
+  ...TAGGING_STEPS,
+  (tokens, lexicon) => tagAcronyms(tokens, lexicon, { isSpeech: true }),
+  cleanSpeech,
+];
+
+/** Words are repaired before tagging, and the layout after it. */
+const SCAN_STEPS: Step[] = [
+  restoreCroppedLabels,
+  joinSplitWords,
+  repairMisreadWords,
+  splitMergedWords,
+  ...TAGGING_STEPS,
+  tagAcronyms,
+  tagUnknownLabels,
   restoreDictatedColons,
   moveCaptions,
   restoreColumnGaps,
@@ -37,15 +52,12 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
   const language = detectLanguage(text, locale);
   const lexicon = LEXICONS[language];
 
-  let tokens = tokenizeText(text, {
+  const words = tokenizeText(text, {
     abbreviations: lexicon.abbreviations,
     // Slovak and Czech notes abbreviate freely, in lower case too.
     hasSentenceCase: !isSpeech && (language !== 'en' || /\p{Lu}\p{Ll}/u.test(text)),
   });
-  if (!isSpeech) tokens = WORD_REPAIRS.reduce((words, repair) => repair(words, lexicon), tokens);
-  tokens = tagNumbers(tagPhrases(tokens, lexicon), lexicon);
-  tokens = tagAcronyms(tokens, lexicon, isSpeech);
-  tokens = isSpeech ? cleanSpeech(tokens) : tagUnknownLabels(tokens, lexicon);
-  if (!isSpeech) tokens = LAYOUT_REPAIRS.reduce((words, repair) => repair(words, lexicon), tokens);
+  const steps = isSpeech ? SPEECH_STEPS : SCAN_STEPS;
+  const tokens = steps.reduce((result, applyStep) => applyStep(result, lexicon), words);
   return { tokens, kind, language, referenceDate };
 }

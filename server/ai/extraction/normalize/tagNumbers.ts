@@ -1,6 +1,7 @@
 import type { Lexicon } from '../lexicon/lexicon';
 import { mergeSpans, scanSpans, skipForward } from '../span';
 import { hasType, type Token } from '../token';
+import { hasEnding } from '../wordClasses';
 
 const MAX_NUMBER_WORD_COUNT = 4;
 
@@ -37,7 +38,7 @@ function mergeCompounds(tokens: Token[]): Token[] {
       const next = tokens[index];
       if (!isNumberWord(next) || (isOrdinal && !next.isOrdinal)) break;
       // Two ordinals without a month after them are a day and a month: "dvacátého pátý".
-      if (isOrdinal && !/ho$/.test(next.key)) break;
+      if (isOrdinal && !hasEnding(next, 'genitiveOrdinal')) break;
       const combined = combineValues(value, next.value, index > end);
       if (combined === undefined) break;
       [value, isOrdinal, end] = [combined, next.isOrdinal, index + 1];

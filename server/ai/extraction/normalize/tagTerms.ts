@@ -1,8 +1,17 @@
 import { distance } from 'fastest-levenshtein';
+import { hasCue } from '../lexicon/cues';
 import type { Lexicon } from '../lexicon/lexicon';
 import { mergeSpans } from '../span';
-import { hasType, isCapitalized, isUnknownWord, isUpperCase, type Token } from '../token';
+import {
+  hasType,
+  isCapitalized,
+  isCompoundNumber,
+  isUnknownWord,
+  isUpperCase,
+  type Token,
+} from '../token';
 import type { TermType } from '../vocabulary/types';
+import { hasSpelling } from '../wordClasses';
 
 const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_FUZZY_LENGTH = 5;
@@ -15,15 +24,14 @@ export function tagPhrases(tokens: Token[], { phrases }: Lexicon): Token[] {
   return mergeSpans(
     tokens,
     matches.map(({ start, end, types }) => {
-      // Without accents, "zadní" (posterior) would be a form of "žádný" (none).
-      const isPosterior = end === start + 1 && /^zadn(?![ey]$)/i.test(tokens[start]?.text ?? '');
+      const isPosterior = end === start + 1 && hasSpelling(tokens[start], 'posterior');
       return { start, end, properties: { types: isPosterior ? (['modifier'] as const) : types } };
     }),
   );
 }
 
 /** Tags the catalog's acronyms. A transcript may have them in lower case. */
-export function tagAcronyms(tokens: Token[], lexicon: Lexicon, isSpeech: boolean): Token[] {
+export function tagAcronyms(tokens: Token[], lexicon: Lexicon, { isSpeech = false } = {}): Token[] {
   return tokens.map((token) => {
     if (!lexicon.procedureAcronyms.has(token.key)) return token;
     const isSpoken =
@@ -60,7 +68,7 @@ function inferLabelTypes(key: string, mayBeAbbreviated: boolean, lexicon: Lexico
   const types = mayBeAbbreviated ? findAbbreviatedLabelTypes(key, lexicon) : [];
   if (types.length > 0) return types;
   // "Chirurgie" is a department, not a misread "chirurg".
-  return /(?:urg|log)i[ae]$/.test(key) ? [] : findSimilarLabelTypes(key, lexicon);
+  return hasCue({ key }, 'specialty') ? [] : findSimilarLabelTypes(key, lexicon);
 }
 
 function isInLabelPosition(tokens: Token[], index: number): boolean {
@@ -74,7 +82,7 @@ function isInLabelPosition(tokens: Token[], index: number): boolean {
   const precedesValue =
     hasType(next, 'title') ||
     (isCapitalized(next) && !isUpperCase(tokens[index])) ||
-    /^\d+[.:/]\d/.test(next?.key ?? '');
+    isCompoundNumber(next);
   return precedesValue && !next?.startsLine;
 }
 

@@ -1,8 +1,9 @@
 import { toKey } from '../lexicon/phraseList';
-import { getEndColumn, hasOpenParenthesis, isLowerCase, type Token } from '../token';
+import { getEndColumn, hasOpenParenthesis, includesKey, isLowerCase, type Token } from '../token';
+import { insertWords } from './text/repairs';
 
 const PLACEHOLDER = /\[[A-Z]{2,12}\](?:'s)?/;
-const NUMBER = /\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:(?:st|nd|rd|th|ST|ND|RD|TH)\b)?/;
+const NUMBER = insertWords(/\d{1,4}-\d\d?-\d{2,4}\b|\d+(?:[.,:/]\d+)*(?:<ordinalSuffix>\b)?/);
 const WORD = /[A-Z]\d\d\.\d+|[A-Z][A-Za-z]:YAG|\p{L}[\p{L}\p{M}\d]*(?:'\p{L}+)?/u;
 const TOKEN = new RegExp(`(${PLACEHOLDER.source})|(${NUMBER.source})|(${WORD.source})|\\S`, 'gu');
 const PLAIN_NUMBER = /^(\d+(?:[.,]\d+)?)([a-z]{2})?$/i;
@@ -108,12 +109,12 @@ function isWrapped(previousLine: Token[], line: Token[]): boolean {
   const lowerCaseCount = tail.filter(isLowerCase).length;
   const isProse =
     lowerCaseCount * 3 > tail.filter(({ kind }) => kind === 'word').length &&
-    (tail.length === previousLine.length || tail.some(({ key }) => key === '.'));
+    (tail.length === previousLine.length || includesKey(tail, '.'));
   // A short line that ends no sentence is a heading or a signature.
   const isRunningText =
     measureLine(line) >=
       Math.min(FULL_LINE_LENGTH, measureLine(previousLine) * MIN_FULL_LINE_SHARE) ||
-    line.some(({ key }) => key === '.') ||
+    includesKey(line, '.') ||
     line.at(-1)?.text.endsWith('.') === true;
   const followsFullLine =
     line[0]?.followsFullLine === true || measureLine(previousLine) >= FULL_LINE_LENGTH;

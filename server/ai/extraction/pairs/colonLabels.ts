@@ -65,10 +65,7 @@ export function parseLabelBeforeColon(
 ): Label | undefined {
   if (tokens[colonIndex]?.key !== ':' || tokens[colonIndex].startsLine) return undefined;
   // A colon inside a remark: "(h:mm)".
-  if (
-    tokens[colonIndex + 1]?.separator === '' &&
-    (tokens[colonIndex + 2]?.key === ')' || tokens[colonIndex + 1]?.key === 'mm')
-  )
+  if (tokens[colonIndex + 1]?.separator === '' && tokens[colonIndex + 2]?.key === ')')
     return undefined;
   const end = skipRemarkBackward(tokens, colonIndex);
   const runStart = skipBackwardInCell(

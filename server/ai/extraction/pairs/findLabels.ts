@@ -1,5 +1,6 @@
-import { indexSpans, scanSpans, skipBackward, skipForward, sliceSpan } from '../span';
-import { hasType, isCapitalized, isLowerCase, type Token } from '../token';
+import { findLineStart, indexSpans, scanSpans, skipForward, skipKey, sliceSpan } from '../span';
+import { hasKey, hasType, isCapitalized, isLowerCase, type Token } from '../token';
+import { isClinicalWord, isNarrative } from '../wordClasses';
 import { parseLabelBeforeColon } from './colonLabels';
 import {
   createLabel,
@@ -13,7 +14,6 @@ import {
   skipQualifier,
   type Label,
 } from './label';
-import { isClinicalWord, isNarrative } from './valueItems';
 
 const MAX_LINE_LENGTH = 24;
 const MAX_BILINGUAL_LABEL_LENGTH = 5;
@@ -34,7 +34,7 @@ function startsValue(label: Label, first: Token, next: Token): boolean {
 }
 
 /** Returns whether the token at `index` continues a label that has no colon. */
-function continuesLabel(tokens: Token[], index: number): boolean {
+function extendsLabel(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || token.startsCell) return false;
   if (!next || next.startsCell)
@@ -59,7 +59,7 @@ function skipRemarkForward(tokens: Token[], start: number): number {
 /** "Od", "Do", "By", "For" and "Min." are labels only when they fill a cell. */
 function isPrepositionLabel(tokens: Token[], index: number): boolean {
   const [previous, token] = [tokens[index - 1], tokens[index]];
-  const end = skipForward(tokens, index + 1, 1, ({ key }) => key === '.');
+  const end = skipKey(tokens, index + 1, '.');
   if (!token?.startsCell || !tokens[end]?.startsCell) return false;
   const followsHeading =
     !token.startsLine &&
@@ -71,9 +71,10 @@ function isPrepositionLabel(tokens: Token[], index: number): boolean {
 
 /** Returns whether the line above `start` leaves a sentence open. A note in lower case has none. */
 function continuesSentence(tokens: Token[], start: number): boolean {
-  const lineStart =
-    skipBackward(tokens, start, MAX_LINE_LENGTH, ({ startsLine }) => !startsLine) - 1;
-  const line = sliceSpan(tokens, { start: lineStart, end: start });
+  const line = sliceSpan(tokens, {
+    start: findLineStart(tokens, start - 1, MAX_LINE_LENGTH),
+    end: start,
+  });
   return (
     line.at(-1)?.key !== '.' &&
     (isNarrative(line.filter(({ kind }) => kind === 'word')) ||
@@ -83,16 +84,12 @@ function continuesSentence(tokens: Token[], start: number): boolean {
 
 function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefined {
   if (isPrepositionLabel(tokens, start))
-    return createLabel(
-      tokens,
-      { start, end: skipForward(tokens, start + 1, 1, ({ key }) => key === '.') },
-      true,
-    );
+    return createLabel(tokens, { start, end: skipKey(tokens, start + 1, '.') }, true);
   const first = tokens[start];
   if (!first?.startsCell || !isLabelPart(first)) return undefined;
   if (tokens[start - 1]?.key === ':' && !first.startsLine) return undefined;
   const wordsEnd = skipForward(tokens, start + 1, MAX_LABEL_LENGTH, (_, index) =>
-    continuesLabel(tokens, index),
+    extendsLabel(tokens, index),
   );
   if (!tokens.slice(start, wordsEnd).some(isLabelKeyword)) return undefined;
   const end = skipRemarkForward(
@@ -105,7 +102,7 @@ function parseLabelWithoutColon(tokens: Token[], start: number): Label | undefin
     const isWrappedWord = first.startsLine && isLowerCase(first) && next?.startsLine !== false;
     return isWrappedWord ? undefined : createLabel(tokens, { start, end }, true);
   }
-  if (['-', ';', '='].includes(next.key)) return createLabel(tokens, { start, end: end + 1 }, true);
+  if (hasKey(next, '-', ';', '=')) return createLabel(tokens, { start, end: end + 1 }, true);
   if (isLowerCase(first) && first.followsFullLine && continuesSentence(tokens, start))
     return undefined;
   const label = createLabel(tokens, { start, end }, false);

@@ -1,13 +1,12 @@
-import { isConditionHead, isProcedureHead } from '../mentions/clinical/phraseWords';
 import { indexSpans, skipForward, sliceSpan, type Span } from '../span';
-import { hasType, type Token } from '../token';
+import { hasKey, hasType, type Token } from '../token';
 import type { NormalizedText } from '../types';
+import { isConditionHead, isNarrative, isProcedureHead } from '../wordClasses';
 import { findLabels } from './findLabels';
 import { isClinicalCategory, isLabelKeyword, type Label, type LabelCategory } from './label';
 import { endsLabelBlock, readLabelBlock } from './labelBlocks';
 import { splitLines, startsWithLabel, type Line } from './lines';
-import { readHeaderRow, type Cell } from './tables';
-import { isNarrative } from './valueItems';
+import { readHeaderRow, type LabelledCell } from './tables';
 import { collectWrappedValue } from './wrappedValues';
 
 export interface Pair {
@@ -16,7 +15,7 @@ export interface Pair {
   valueSpans: Span[];
 }
 
-/** The normalized text with its layout: what the candidate collectors read. */
+/** The normalized text with its layout. */
 export interface SourceDocument extends NormalizedText {
   lines: Line[];
   pairs: Pair[];
@@ -27,14 +26,19 @@ export interface SourceDocument extends NormalizedText {
 /** A line with more labels is running text, whose values do not wrap. */
 const MAX_WRAPPING_LABEL_COUNT = 4;
 const MAX_VALUE_LENGTH = 400;
-
 const MAX_NAME_LENGTH = 16;
-const FIELD_TYPES = ['operator', 'assistant', 'anaesthetist', 'duration', 'diagnosis'] as const;
+const NEXT_FIELD_TYPES = [
+  'operator',
+  'assistant',
+  'anaesthetist',
+  'duration',
+  'diagnosis',
+] as const;
 
 /** The second label has no colon in "Diagnóza Hematóm Sála 4" and in "Výkon: TURP, operatér Kos". */
 function startsNextField(token: Token, previous: Token | undefined, label: Label): boolean {
   if (hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier')) return false;
-  if ([',', ';', '/'].includes(previous?.key ?? '') && hasType(token, ...FIELD_TYPES)) return true;
+  if (hasKey(previous, ',', ';', '/') && hasType(token, ...NEXT_FIELD_TYPES)) return true;
 
   return !label.isDelimited && /^\p{Lu}\p{Ll}{2}/u.test(token.text) && isLabelKeyword(token);
 }
@@ -59,7 +63,7 @@ function findValueEnd(tokens: Token[], label: Label, { start, end }: Span): numb
 }
 
 /** Pairs each label of a line with the text after it, or with the next line when there is none. */
-function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell[] {
+function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): LabelledCell[] {
   const [line, nextLine] = lines.slice(rowIndex, rowIndex + 2);
   if (!line) return [];
   return line.labels.map((label, index) => {
@@ -83,7 +87,7 @@ function readInlineCells(tokens: Token[], lines: Line[], rowIndex: number): Cell
 }
 
 /** "Performed" can head a procedure, and "Condition" a diagnosis. */
-function resolveCategory(tokens: Token[], { label, value }: Cell): LabelCategory {
+function resolveCategory(tokens: Token[], { label, value }: LabelledCell): LabelCategory {
   const end = skipForward(
     tokens,
     value.start,
@@ -107,7 +111,7 @@ function resolveCategory(tokens: Token[], { label, value }: Cell): LabelCategory
 
 function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
   const pairs = new Map<Label, Pair>();
-  const addCells = (cells: Cell[], canWrap: (cell: Cell) => boolean): void => {
+  const addCells = (cells: LabelledCell[], canWrap: (cell: LabelledCell) => boolean): void => {
     for (const cell of cells.filter(({ label }) => !pairs.has(label))) {
       const label = { ...cell.label, category: resolveCategory(tokens, cell) };
       const ownsNextLine =
@@ -125,7 +129,7 @@ function pairLabels(tokens: Token[], lines: Line[]): Pair[] {
     const wrappingLabel = labels
       .slice(labels.length > MAX_WRAPPING_LABEL_COUNT ? -1 : 0)
       .findLast(({ category }) => isClinicalCategory(category));
-    const canWrap = ({ label }: Cell): boolean =>
+    const canWrap = ({ label }: LabelledCell): boolean =>
       label === wrappingLabel ||
       (!wrappingLabel && label.category === 'staff' && label === labels.at(-1));
     addCells(readLabelBlock(tokens, lines, rowIndex), () => false);

@@ -1,5 +1,5 @@
 import { skipForward, sliceSpan, type Span } from '../span';
-import { hasType, type Token } from '../token';
+import { hasKey, hasType, includesType, type Token } from '../token';
 import { en } from '../vocabulary/en';
 import type { TermType } from '../vocabulary/types';
 
@@ -25,10 +25,12 @@ export const FIELD_TYPES: TermType[] = [
   ...(['operator', 'doctor', 'assistant', 'anaesthetist', 'otherStaff'] as const),
 ];
 
+export const DIAGNOSIS_LABEL_TYPES: TermType[] = ['diagnosis', 'indication', 'conclusion'];
+
 /** The first category with a type that the label has applies. */
 const CATEGORY_TYPES: [LabelCategory, TermType[]][] = [
   ['timing', ['date', 'time', 'start', 'end', 'from', 'minuteUnit']],
-  ['diagnosis', ['diagnosis', 'indication', 'conclusion']],
+  ['diagnosis', DIAGNOSIS_LABEL_TYPES],
   ['timing', ['duration']],
   ['staff', ['assistant', 'team', 'doctor', 'seniorDoctor', 'supervisor', 'otherStaff']],
   ['staff', ['signature', 'agentMarker']],
@@ -58,9 +60,7 @@ export function isRank(token: Token): boolean {
 
 export function isLabelPart(token: Token): boolean {
   const isOrdinalRank = isRank(token) && (token.isOrdinal === true || token.kind === 'word');
-  return (
-    isLabelWord(token) || isOrdinalRank || ['/', '&'].includes(token.key) || token.separator === '-'
-  );
+  return isLabelWord(token) || isOrdinalRank || hasKey(token, '/', '&') || token.separator === '-';
 }
 
 /** Returns the index after a qualifier that ends a heading ("at operation"), or else `start`. */
@@ -75,9 +75,9 @@ export function skipQualifier(tokens: Token[], start: number): number {
 export function inferCategory(tokens: Token[], value: Span): LabelCategory | undefined {
   const words = sliceSpan(tokens, value);
   if (words.some((word) => word.kind === 'placeholder')) return 'other';
-  if (words.some((word) => hasType(word, 'title', 'degree'))) return 'staff';
-  if (words.some((word) => hasType(word, 'procedureName', 'procedureAction'))) return 'procedure';
-  if (words.some((word) => hasType(word, 'condition'))) return 'diagnosis';
+  if (includesType(words, 'title', 'degree')) return 'staff';
+  if (includesType(words, 'procedureName', 'procedureAction')) return 'procedure';
+  if (includesType(words, 'condition')) return 'diagnosis';
   return /^\d/.test(words[0]?.key ?? '') ? 'timing' : undefined;
 }
 
@@ -97,7 +97,7 @@ export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): 
         hasType(word, 'planned', 'document', 'otherLabel', 'time', 'duration', 'date'),
       );
   const [category = isReason ? 'diagnosis' : 'other'] =
-    CATEGORY_TYPES.find(([, types]) => words.some((word) => hasType(word, ...types))) ?? [];
+    CATEGORY_TYPES.find(([, types]) => includesType(words, ...types)) ?? [];
   return {
     start: span.start,
     end: span.end,
@@ -116,4 +116,14 @@ export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): 
     ),
     isDelimited,
   };
+}
+
+/** Returns whether the first clinical term of `words` suits a label of `category`. */
+export function namesTerm(words: Token[], category: LabelCategory): boolean {
+  const terms = words.filter((token) =>
+    hasType(token, 'procedureName', 'procedureAction', 'condition', 'past'),
+  );
+  return category === 'diagnosis'
+    ? hasType(terms[0], 'condition', 'past')
+    : includesType(terms, 'procedureName', 'procedureAction');
 }

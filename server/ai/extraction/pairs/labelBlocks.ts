@@ -1,7 +1,7 @@
 import { hasType, type Token } from '../token';
 import { inferCategory, type Label } from './label';
 import { startsWithLabel, type Line } from './lines';
-import type { Cell } from './tables';
+import type { LabelledCell } from './tables';
 
 const MAX_BLOCK_LENGTH = 30;
 /** A title may pass for the first label, and an unknown label for the first value. */
@@ -30,7 +30,7 @@ function listBlockLabels(tokens: Token[], lines: Line[], rowIndex: number): (Lab
 }
 
 /** Returns the number of values that suit their label, less the number that suit another. */
-function scoreAlignment(tokens: Token[], lines: Line[], cells: Cell[]): number {
+function scoreAlignment(tokens: Token[], lines: Line[], cells: LabelledCell[]): number {
   return cells.reduce((score, { label, rowIndex }) => {
     const line = lines[rowIndex];
     if (!line || (startsWithLabel(line) && line.labels[0]?.isDelimited)) return score - 1;
@@ -41,11 +41,11 @@ function scoreAlignment(tokens: Token[], lines: Line[], cells: Cell[]): number {
 }
 
 /** Pairs a block of labels that starts at `rowIndex` with the block of values that follows it. */
-export function readLabelBlock(tokens: Token[], lines: Line[], rowIndex: number): Cell[] {
+export function readLabelBlock(tokens: Token[], lines: Line[], rowIndex: number): LabelledCell[] {
   if (!getSoleLabel(lines[rowIndex]) || getSoleLabel(lines[rowIndex - 1])) return [];
   const labels = listBlockLabels(tokens, lines, rowIndex);
   if (labels.length < 2) return [];
-  let best: { cells: Cell[]; score: number } = { cells: [], score: 1 };
+  let best: { cells: LabelledCell[]; score: number } = { cells: [], score: 1 };
   for (const offset of ROW_OFFSETS) {
     const cells = labels.flatMap((label, index) => {
       const valueIndex = rowIndex + labels.length + offset + index;

@@ -1,4 +1,4 @@
-import { splitSpan, type Span } from '../span';
+import { findLines, splitSpan, type Span } from '../span';
 import type { Token } from '../token';
 import type { Label } from './label';
 
@@ -10,14 +10,12 @@ export interface Line extends Span {
 /** Returns the lines that are not blank. `labels` is in reading order. */
 export function splitLines(tokens: Token[], labels: Label[]): Line[] {
   let labelIndex = 0;
-  return splitSpan(tokens, { start: 0, end: tokens.length }, (token) => token.startsLine).map(
-    ({ start, end }) => {
-      const firstLabelIndex = labelIndex;
-      while ((labels[labelIndex]?.start ?? end) < end) labelIndex += 1;
-      const cells = splitSpan(tokens, { start, end }, (token) => token.startsCell);
-      return { start, end, cells, labels: labels.slice(firstLabelIndex, labelIndex) };
-    },
-  );
+  return findLines(tokens).map(({ start, end }) => {
+    const firstLabelIndex = labelIndex;
+    while ((labels[labelIndex]?.start ?? end) < end) labelIndex += 1;
+    const cells = splitSpan(tokens, { start, end }, (token) => token.startsCell);
+    return { start, end, cells, labels: labels.slice(firstLabelIndex, labelIndex) };
+  });
 }
 
 export function startsWithLabel(line: Line): boolean {

@@ -1,11 +1,19 @@
 import { sliceSpan, type Span } from '../span';
-import { hasType, isLowerCase, isNumericDate, type Token } from '../token';
+import {
+  hasType,
+  includesKey,
+  includesType,
+  isCompoundNumber,
+  isLowerCase,
+  isNumericDate,
+  type Token,
+} from '../token';
 import { alignSequences } from './alignSequences';
-import { inferCategory, type Label } from './label';
+import { inferCategory, isClinicalCategory, type Label } from './label';
 import { startsWithLabel, type Line } from './lines';
 
 /** A label with the first line of its value. */
-export interface Cell {
+export interface LabelledCell {
   label: Label;
   value: Span;
   /** The position of the line of `value` among the lines that are not blank. */
@@ -36,6 +44,20 @@ function hasValueBelow(tokens: Token[], lines: Line[], rowIndex: number, label: 
   return !isLabel && inferCategory(tokens, below) === label.category;
 }
 
+/** Returns whether one of `cells` directly follows `label` and is a name that suits it. */
+function hasValueBeside(tokens: Token[], cells: Span[], { end, category }: Label): boolean {
+  if (category === 'other' || category === 'timing') return false;
+  return cells.some(
+    (cell) => cell.start === end && cell.end > end + 1 && inferCategory(tokens, cell) === category,
+  );
+}
+
+/** A heading outside the vocabulary is short and looks like no value, or is one clinical term. */
+function isUnknownHeading(tokens: Token[], cell: Span): boolean {
+  const [length, category] = [cell.end - cell.start, inferCategory(tokens, cell)];
+  return category ? length === 1 && isClinicalCategory(category) : length <= MAX_HEADING_LENGTH;
+}
+
 export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): boolean {
   const [line, nextLine] = [lines[rowIndex], lines[rowIndex + 1]];
   if (!line) return false;
@@ -45,38 +67,21 @@ export function isHeaderRow(tokens: Token[], lines: Line[], rowIndex: number): b
     labels.some((label) => label.start === cell.start && label.end === cell.end),
   );
   const words = sliceSpan(tokens, line);
-  if (words.some((token) => /^\d+[.:/]\d/.test(token.key))) return false;
-  const hasValueBeside = labels.some(({ end, category }) =>
-    cells.some(
-      (cell, index) =>
-        cell.start === end &&
-        !isLabelCell[index] &&
-        category !== 'other' &&
-        category !== 'timing' &&
-        cell.end > end + 1 &&
-        inferCategory(tokens, cell) === category,
-    ),
-  );
-  if (hasValueBeside) return false;
+  if (words.some(isCompoundNumber)) return false;
+  const valueCells = cells.filter((_, index) => !isLabelCell[index]);
+  if (labels.some((label) => hasValueBeside(tokens, valueCells, label))) return false;
   if (
     nextLine?.labels.length === 0 &&
     labels.some((label) => hasValueBelow(tokens, lines, rowIndex, label))
   )
     return true;
-  // Unknown headings are short, and look like no value.
   const looksLikeHeader =
     cells.length > 2 &&
     cells.length === nextLine?.cells.length &&
-    !words.some(({ key }) => key === ':') &&
-    cells.every(
-      (cell, index) =>
-        isLabelCell[index] ||
-        (cell.end - cell.start <= MAX_HEADING_LENGTH &&
-          [undefined, 'procedure', 'diagnosis'].includes(inferCategory(tokens, cell)) &&
-          (cell.end - cell.start === 1 || !inferCategory(tokens, cell))),
-    ) &&
-    nextLine.labels.filter(({ isDelimited }) => isDelimited).length === 0;
-  const labelCount = isLabelCell.filter(Boolean).length;
+    !includesKey(words, ':') &&
+    valueCells.every((cell) => isUnknownHeading(tokens, cell)) &&
+    !nextLine.labels.some(({ isDelimited }) => isDelimited);
+  const labelCount = cells.length - valueCells.length;
   const alternatesWithValues = isLabelCell.every((isLabel, index) => index % 2 === 0 || !isLabel);
   const placeholderCount = words.filter(({ kind }) => kind === 'placeholder').length;
   return (
@@ -111,10 +116,7 @@ function findCurrentRowIndex(tokens: Token[], lines: Line[], firstIndex: number)
   );
   const currentRows = rows
     .slice(0, endOffset === -1 ? undefined : endOffset)
-    .filter(
-      (row) =>
-        !sliceSpan(tokens, row).some((token) => hasType(token, 'planned', 'past', 'otherOccasion')),
-    );
+    .filter((row) => !includesType(sliceSpan(tokens, row), 'planned', 'past', 'otherOccasion'));
   const mainRow = currentRows.findLast((row) =>
     sliceSpan(tokens, row).some(
       (token) =>
@@ -132,7 +134,7 @@ function findCurrentRowIndex(tokens: Token[], lines: Line[], firstIndex: number)
 }
 
 /** Pairs a row of column headings at `headerIndex` with a row below it. */
-export function readHeaderRow(tokens: Token[], lines: Line[], headerIndex: number): Cell[] {
+export function readHeaderRow(tokens: Token[], lines: Line[], headerIndex: number): LabelledCell[] {
   const header = lines[headerIndex];
   if (!header || !isHeaderRow(tokens, lines, headerIndex)) return [];
   const rowIndex = findCurrentRowIndex(tokens, lines, headerIndex + 1);

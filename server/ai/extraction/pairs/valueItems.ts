@@ -1,17 +1,17 @@
 import { splitSpan } from '../span';
 import {
-  hasOpenParenthesis,
+  hasKey,
   hasType,
+  includesKey,
+  isIcdCode,
   isLowerCase,
-  isUnknownWord,
-  isUpperCase,
+  isTitleCase,
   joinTokens,
   type Token,
 } from '../token';
-import type { LabelCategory } from './label';
+import { isIncomplete, isNarrative } from '../wordClasses';
 
 const BULLETS = ['-', '•', '*', '·', '>'];
-const MAX_FIELD_WORD_COUNT = 3;
 const BILLING_CODE = /^\d{4,6}$/;
 const EDGE_PUNCTUATION = /^[^()[\]%?]$/u;
 
@@ -29,65 +29,15 @@ export function isListMarker(tokens: Token[], index: number): boolean {
   if (next.key === '/') return startsLine;
   if (!token.isOrdinal) return false;
   // "2. typu" and "5. metakarpu" are ordinals unless the value is a numbered list.
-  const isInList = tokens.slice(0, 2).some(({ key }) => key === '1');
+  const isInList = includesKey(tokens.slice(0, 2), '1');
   return isInList ? followsItem || !isLowerCase(next) : followsItem && !isLowerCase(next);
-}
-
-/** Returns whether `tokens` form a sentence rather than the name of a procedure or diagnosis. */
-export function isNarrative(tokens: Token[]): boolean {
-  return tokens.some((token, index) => {
-    // "SA" in "v SA" is spinal anaesthesia, not the pronoun.
-    const isAbbreviation =
-      token.text.endsWith('.') || (isUpperCase(token) && isLowerCase(tokens[index - 1]));
-    return token.kind === 'placeholder' || (hasType(token, 'narrative') && !isAbbreviation);
-  });
-}
-
-/** Returns whether `tokens` are running text, which in a terse note may have no known verb. */
-export function isProse(tokens: Token[]): boolean {
-  return (
-    isNarrative(tokens.filter(({ kind }) => kind !== 'placeholder')) ||
-    tokens.filter((token) => isUnknownWord(token) && isLowerCase(token)).length >
-      MAX_FIELD_WORD_COUNT
-  );
-}
-
-/** Returns whether `value` ends where more must follow. */
-export function isIncomplete(value: Token[]): boolean {
-  const last = value.at(-1);
-  return (
-    hasOpenParenthesis(value) ||
-    [',', ';', '+', '-', '/', '&'].includes(last?.key ?? '') ||
-    hasType(last, 'conjunction', 'preposition', 'article', 'reason')
-  );
-}
-
-export function isClinicalWord(token: Token): boolean {
-  return hasType(token, 'procedureName', 'procedureAction', 'condition', 'modifier', 'laterality');
-}
-
-/** Returns whether the first clinical term of `words` suits a label of `category`. */
-export function namesTerm(words: Token[], category: LabelCategory): boolean {
-  const terms = words.filter((token) =>
-    hasType(token, 'procedureName', 'procedureAction', 'condition', 'past'),
-  );
-  return category === 'diagnosis'
-    ? hasType(terms[0], 'condition', 'past')
-    : terms.some((term) => hasType(term, 'procedureName', 'procedureAction'));
 }
 
 /** A list without markers has one item on each line, in sentence case or with an ICD code. */
 function startsUnmarkedItem(value: Token[], index: number): boolean {
   const token = value[index];
   if (!token?.startsLine || isIncomplete(value.slice(0, index))) return false;
-  return (
-    isIcdCode(token) ||
-    (/^\p{Lu}\p{Ll}/u.test(token.text) && !hasType(value[index - 1], 'modifier'))
-  );
-}
-
-export function isIcdCode(token: Token | undefined): boolean {
-  return /^[a-z]\d\d\b/.test(token?.key ?? '');
+  return isIcdCode(token) || (isTitleCase(token) && !hasType(value[index - 1], 'modifier'));
 }
 
 function isEdgeToken(token: Token): boolean {
@@ -129,7 +79,7 @@ function truncateItem(item: Token[], maxLength: number): string {
     (token) => (length += token.separator.length + token.text.length) <= maxLength,
   );
   const boundary = fitting.findLastIndex(
-    (token) => [',', ';', '+'].includes(token.key) || hasType(token, 'conjunction'),
+    (token) => hasKey(token, ',', ';', '+') || hasType(token, 'conjunction'),
   );
   return joinTokens(trimItem(boundary > 0 ? fitting.slice(0, boundary) : fitting));
 }

@@ -1,31 +1,25 @@
-import { isAdjective } from '../morphology/adjectives';
+import { isAdjective, isPossessive } from '../morphology/adjectives';
 import { sliceSpan, type Span } from '../span';
 import {
   hasType,
-  isCapitalized,
+  includesKey,
+  includesType,
+  isCapitalizedUnknownWord,
+  isDateOrTime,
+  isIcdCode,
   isLowerCase,
-  isNumericDate,
-  isUnknownWord,
+  isRomanOrdinal,
   isUpperCase,
   type Token,
 } from '../token';
-import type { LabelCategory } from './label';
+import { isIncomplete, isNarrative, isProse } from '../wordClasses';
+import { namesTerm, type LabelCategory } from './label';
 import { startsWithLabel, type Line } from './lines';
-import { isAligned, type Cell } from './tables';
-import {
-  isIcdCode,
-  isIncomplete,
-  isListMarker,
-  isNarrative,
-  isProse,
-  namesTerm,
-} from './valueItems';
+import { isAligned, type LabelledCell } from './tables';
+import { isListMarker } from './valueItems';
 
 const MAX_WRAPPED_LINE_COUNT = 12;
 const MAX_FRAGMENT_LENGTH = 8;
-
-/** "III. stupňa", "Meckelovho divertikula" */
-const CAPITALIZED_ATTRIBUTE = /^(?:[IV]+\.|\p{L}+ov(?:ho|ej|ou|[ay]))$/u;
 
 function continuesValue(
   value: Token[],
@@ -34,7 +28,7 @@ function continuesValue(
   precedesLabel: boolean,
 ): boolean {
   const [first, last] = [fragment[0], value.at(-1)];
-  if (!first || !last || fragment.some((token) => hasType(token, 'title'))) return false;
+  if (!first || !last || includesType(fragment, 'title')) return false;
   // A checked procedure below the diagnosis is rewritten as a bullet.
   const isProcedureOption =
     category === 'diagnosis' &&
@@ -44,21 +38,18 @@ function continuesValue(
   if (isProcedureOption && !isListMarker(value, 0)) return false;
   if (isListMarker(fragment, 0) || isIcdCode(first)) return first.lineIndex - last.lineIndex <= 2;
   const maxLineDistance = isIncomplete(value) ? 2 : 1;
-  if (
-    first.lineIndex - last.lineIndex > maxLineDistance ||
-    /^\d+[.:/]\d+[.:/]|^\d+:/.test(first.text)
-  )
-    return false;
+  if (first.lineIndex - last.lineIndex > maxLineDistance || isDateOrTime(first)) return false;
   if (isIncomplete(value) || (hasType(fragment.at(-1), 'laterality') && fragment.length <= 2))
     return true;
   const isCroppedProse = first.isCropped && fragment.length > MAX_FRAGMENT_LENGTH;
-  const isTimed = fragment.some((token) => isNumericDate(token) || /^\d\d?:\d\d$/.test(token.key));
-  if (isTimed || isCroppedProse) return false;
+  if (isCroppedProse || fragment.some(isDateOrTime)) return false;
+  // "III. stupňa", "Meckelovho divertikula"
   const startsWithAttribute =
-    CAPITALIZED_ATTRIBUTE.test(first.text) && isLowerCase(fragment[1]) && !isProse(fragment);
+    (isRomanOrdinal(first) || isPossessive(first.text)) &&
+    isLowerCase(fragment[1]) &&
+    !isProse(fragment);
   if ((isLowerCase(first) || startsWithAttribute) && last.key !== '.') return true;
-  if (isNarrative(fragment) || fragment.some((token) => hasType(token, 'document', 'institution')))
-    return false;
+  if (isNarrative(fragment) || includesType(fragment, 'document', 'institution')) return false;
   const isIndented = first.column > 0 && isAligned(first, value[0]);
   if (!value[0]?.startsLine && isIndented) return true;
   if (fragment.length > MAX_FRAGMENT_LENGTH) return false;
@@ -74,7 +65,7 @@ function continuesStaff(value: Token[], fragment: Token[]): boolean {
   const [last, [first, ...others]] = [value.at(-1), fragment];
   const isSurname =
     hasType(value.at(-2), 'title') &&
-    [last, first].every((token) => isUnknownWord(token) && isCapitalized(token)) &&
+    [last, first].every(isCapitalizedUnknownWord) &&
     others.every(
       (token) => token.key === ',' || token.separator === '-' || hasType(token, 'degree'),
     );
@@ -84,7 +75,7 @@ function continuesStaff(value: Token[], fragment: Token[]): boolean {
 }
 
 /** Returns the value of `cell` followed by the lines without columns onto which it wraps. */
-export function collectWrappedValue(tokens: Token[], lines: Line[], cell: Cell): Span[] {
+export function collectWrappedValue(tokens: Token[], lines: Line[], cell: LabelledCell): Span[] {
   const nextLines = lines.slice(cell.rowIndex + 1, cell.rowIndex + MAX_WRAPPED_LINE_COUNT);
   const spans = [cell.value];
   for (const [offset, line] of nextLines.entries()) {
@@ -106,7 +97,7 @@ export function collectWrappedValue(tokens: Token[], lines: Line[], cell: Cell):
       tokens[cell.label.start - 1]?.key === '.' &&
       !tokens[cell.label.start]?.startsCell &&
       tokens[line.start]?.followsFullLine === true &&
-      !value.some(({ key }) => key === '.') &&
+      !includesKey(value, '.') &&
       !value.at(-1)?.text.endsWith('.');
     if (
       !isUnfinishedField &&

@@ -60,33 +60,3 @@ export interface TimingGrammarTerms {
   newYearsEve: PhraseList;
   newYearsDay: PhraseList;
 }
-
-/**
- * Words that matter only beside a date, a time or a duration. `hasCue` looks them up by token and
- * they give it no type, so an entry of several words must also be a phrase of another table.
- */
-export interface TimingCues {
-  /** A `sameDay` or `nextDay` that counts from the `arrival`. */
-  arrivalReference: PhraseList;
-  singleDay: PhraseList;
-  /** Stands before a date without saying what it dates: "on". */
-  datePreposition: PhraseList;
-  /** Attaches a date to the noun before it: "CT of 3 May". */
-  dateAttribute: PhraseList;
-  approximation: PhraseList;
-  /** Stands before the time to a `completion`: "done in". */
-  withinDuration: PhraseList;
-  completion: PhraseList;
-  /** Implies the start when the time of the end is near: "inserted". */
-  insertion: PhraseList;
-  /** Implies the end when the time of the start is near: "out". */
-  removal: PhraseList;
-  /** May stand for the procedure in a caption: "Session". */
-  procedureNoun: PhraseList;
-  /** A test or a formality on an earlier day. */
-  workup: PhraseList;
-  /** Asks for the procedure, usually on its day. */
-  request: PhraseList;
-  /** Starts a later statement that overrides the fields above it. */
-  amendment: PhraseList;
-}

@@ -1,4 +1,5 @@
 import type { PhraseList } from '../lexicon/phraseList';
+import type { Cues } from './cueTypes';
 import type { StaffGrammarTerms, StaffLabelTerms } from './staffTypes';
 import type { TimingGrammarTerms, TimingLabelTerms } from './timingTypes';
 
@@ -151,6 +152,8 @@ export interface NumberWords {
 export interface ActionVerbs {
   withObject: Record<string, PhraseList>;
   withOptionalObject: Record<string, PhraseList>;
+  /** Joins the noun to the object. A colon avoids a genitive that the nominative does not determine. */
+  objectSeparator: string;
 }
 
 export type TermType = keyof LabelTerms | keyof GrammarTerms | keyof MedicalTerms | 'actionVerb';
@@ -163,6 +166,9 @@ export interface Vocabulary {
   nouns?: NounLemmas;
   verbs: ActionVerbs;
   numbers: NumberWords;
+  cues: Cues;
+  /** The one-letter labels of a terse note. */
+  dutyInitials: { operator: string; assistant: string };
   /** Words whose period does not end a sentence. */
   abbreviations: PhraseList;
 }

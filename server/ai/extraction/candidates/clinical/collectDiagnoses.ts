@@ -1,19 +1,24 @@
 import { TEXT_LIMITS } from '@shared/entry';
 import { capitalizeText } from '@shared/text';
 import type { PhraseMention } from '../../mentions/clinical/findPhrases';
-import { isConditionHead, isProcedureHead } from '../../mentions/clinical/phraseWords';
-import type { Mentions } from '../../mentions/findMentions';
-import type { SourceDocument } from '../../pairs/findPairs';
-import type { Label } from '../../pairs/label';
-import { isIcdCode, joinItems } from '../../pairs/valueItems';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
+import { DIAGNOSIS_LABEL_TYPES, type Label } from '../../pairs/label';
+import { joinItems } from '../../pairs/valueItems';
 import { sliceSpan, type Span } from '../../span';
-import { hasType, includesType, type Token } from '../../token';
+import { hasType, includesType, isIcdCode, type Token } from '../../token';
 import type { Candidate } from '../../types';
+import { isConditionHead, isProcedureHead } from '../../wordClasses';
 import { applyCorrections } from '../spokenCorrections';
+import type { ProcedureDocument } from '../types';
 import { DIAGNOSIS_CUES, listDiagnosisEvidence } from './diagnosisCues';
-import { findTreatedConditions, findUnknownConditions, isDiagnosisCue } from './impliedConditions';
+import { findTreatedConditions, findUnknownConditions } from './impliedConditions';
 import { isOtherLabel, readClinicalItems, refersToPrecedingValue } from './labelledValues';
-import { findIntroducer, isGenericPhrase, listPrecedingWords, toCandidate } from './phraseContext';
+import {
+  findPhraseIntroducer,
+  isGenericPhrase,
+  listPrecedingWords,
+  toCandidate,
+} from './phraseContext';
 import { scoreByCues } from './scoreByCues';
 
 const SCORES = {
@@ -66,7 +71,7 @@ function namesDisease(value: Token[]): boolean {
   return index !== -1 && !isReason && !includesType(preceding, 'negation');
 }
 
-function scorePair(label: Label, value: Token[]): number {
+function scoreLabelledValue(label: Label, value: Token[]): number {
   const [first] = value;
   // "dx." at the start of a wrapped line is "dexter".
   const isSide = hasType(label, 'laterality') && first?.kind === 'number';
@@ -86,13 +91,13 @@ function scorePair(label: Label, value: Token[]): number {
   return label.hasUnknownWord ? SCORES.otherLabel : scoreDiagnosisLabel(label);
 }
 
-function collectLabelled(document: SourceDocument, mentions: Mentions): Candidate<string>[] {
+function collectLabelledDiagnoses(document: AnnotatedDocument): Candidate<string>[] {
   return document.pairs
     .filter(
       (pair) => pair.label.category === 'diagnosis' && !refersToPrecedingValue(document, pair),
     )
     .flatMap((pair) => {
-      const items = readClinicalItems(document, mentions, pair, isConditionHead);
+      const items = readClinicalItems(document, pair, isConditionHead);
       const { start, end } = pair.label;
       // In a coded list, the other diseases of the patient follow the main diagnosis.
       const isCodedList = items.every(([first]) => isIcdCode(first) && first?.startsLine === true);
@@ -100,12 +105,12 @@ function collectLabelled(document: SourceDocument, mentions: Mentions): Candidat
         joinItems(isCodedList ? items.slice(0, 1) : items, TEXT_LIMITS.diagnosis),
       );
       return items.length > 0
-        ? [{ start, end, value, score: scorePair(pair.label, items.flat()) }]
+        ? [{ start, end, value, score: scoreLabelledValue(pair.label, items.flat()) }]
         : [];
     });
 }
 
-function scoreSpokenPhrase(introducer: Token | undefined, words: Token[]): number {
+function scoreSpokenDiagnosis(introducer: Token | undefined, words: Token[]): number {
   if (hasType(introducer, 'offset')) return SCORES.narrativeMention;
   if (hasType(introducer, 'reason')) return SCORES.reason;
   if (hasType(words.find(isConditionHead), 'incidental')) return SCORES.incidental;
@@ -113,65 +118,53 @@ function scoreSpokenPhrase(introducer: Token | undefined, words: Token[]): numbe
 }
 
 /** Returns the last words before `phrase`, past the comma of a transcript's "diagnosis, hernia". */
-function listCueWords(document: SourceDocument, mentions: Mentions, phrase: Span): Token[] {
-  return findIntroducer(document.tokens, phrase)?.key === ','
+function listCueWords(document: AnnotatedDocument, phrase: Span): Token[] {
+  return findPhraseIntroducer(document.tokens, phrase)?.key === ','
     ? sliceSpan(document.tokens, { start: phrase.start - 2, end: phrase.start })
-    : listPrecedingWords(document, mentions, phrase).slice(-3);
+    : listPrecedingWords(document, phrase).slice(-3);
 }
 
 /** Returns whether `phrase` is denied, past, secondary, or too general to be a diagnosis. */
-function isExcluded(document: SourceDocument, mentions: Mentions, phrase: PhraseMention): boolean {
-  const introducer = findIntroducer(document.tokens, phrase);
+function isExcluded(document: AnnotatedDocument, phrase: PhraseMention): boolean {
+  const introducer = findPhraseIntroducer(document.tokens, phrase);
   return (
     (isGenericPhrase(phrase) && !hasType(introducer, 'reason', 'diagnosis')) ||
     hasType(introducer, 'negation') ||
-    includesType(listCueWords(document, mentions, phrase), 'past') ||
+    includesType(listCueWords(document, phrase), 'past') ||
     hasType(document.labelsByIndex.get(phrase.start)?.label, 'planned', 'secondary')
   );
 }
 
 /** Scores the words that introduce `phrase`. In print, anything weaker is left to the cue table. */
-function scorePhrase(
-  document: SourceDocument,
-  mentions: Mentions,
-  phrase: PhraseMention,
-  procedure: Span | undefined,
-): number {
-  const { tokens, kind, labelsByIndex } = document;
-  if (isExcluded(document, mentions, phrase)) return SCORES.none;
-  const cueWords = listCueWords(document, mentions, phrase);
+function scorePhrase(document: ProcedureDocument, phrase: PhraseMention): number {
+  const { tokens, kind, labelsByIndex, procedure } = document;
+  if (isExcluded(document, phrase)) return SCORES.none;
+  const cueWords = listCueWords(document, phrase);
   const isLabelled = labelsByIndex.get(phrase.start)?.label.category === 'diagnosis';
-  if (cueWords.some(isDiagnosisCue) && !isLabelled) {
+  if (includesType(cueWords, ...DIAGNOSIS_LABEL_TYPES) && !isLabelled) {
     const score = scoreDiagnosisLabel({ types: cueWords.flatMap((word) => word.types) });
     return kind === 'voice' ? score : score - INLINE_LABEL_PENALTY;
   }
-  const introducer = findIntroducer(tokens, phrase);
+  const introducer = findPhraseIntroducer(tokens, phrase);
   const distance = procedure ? phrase.start - procedure.end : 0;
   if (hasType(introducer, 'reason') && distance > 0 && distance <= MAX_REASON_DISTANCE)
     return phrase.words.some(isConditionHead) ? SCORES.reasonForProcedure : SCORES.unknownReason;
   return kind === 'voice' && distance <= MAX_SPOKEN_DISTANCE
-    ? scoreSpokenPhrase(introducer, phrase.words)
+    ? scoreSpokenDiagnosis(introducer, phrase.words)
     : SCORES.narrativeMention;
 }
 
-/** `procedure` is the span of the chosen procedure: the reason given for it is its diagnosis. */
-export function collectDiagnoses(
-  document: SourceDocument,
-  mentions: Mentions,
-  procedure: Span | undefined,
-): Candidate<string>[] {
-  const phrases = [...mentions.conditions, ...findUnknownConditions(document, mentions)];
-  const introduced = phrases.map((phrase) =>
-    toCandidate(phrase, scorePhrase(document, mentions, phrase, procedure)),
-  );
-  const printed = mentions.conditions.filter(
-    (phrase) => document.kind === 'scan' && !isExcluded(document, mentions, phrase),
+export function collectDiagnoses(document: ProcedureDocument): Candidate<string>[] {
+  const phrases = [...document.conditions, ...findUnknownConditions(document)];
+  const introduced = phrases.map((phrase) => toCandidate(phrase, scorePhrase(document, phrase)));
+  const printed = document.conditions.filter(
+    (phrase) => document.kind === 'scan' && !isExcluded(document, phrase),
   );
   return [
-    ...collectLabelled(document, mentions),
+    ...collectLabelledDiagnoses(document),
     ...applyCorrections(document, introduced),
-    ...scoreByCues(DIAGNOSIS_CUES, listDiagnosisEvidence(document, mentions, printed, procedure)),
-    ...findTreatedConditions(document, mentions).map((phrase) =>
+    ...scoreByCues(DIAGNOSIS_CUES, listDiagnosisEvidence(document, printed)),
+    ...findTreatedConditions(document).map((phrase) =>
       toCandidate(phrase, SCORES.treatedCondition),
     ),
   ];

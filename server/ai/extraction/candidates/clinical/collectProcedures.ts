@@ -1,8 +1,7 @@
 import { TEXT_LIMITS } from '@shared/entry';
 import { capitalizeText } from '@shared/text';
 import { mergeListedPhrases, type PhraseMention } from '../../mentions/clinical/findPhrases';
-import { isProcedureHead } from '../../mentions/clinical/phraseWords';
-import type { Mentions } from '../../mentions/findMentions';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import type { Pair, SourceDocument } from '../../pairs/findPairs';
 import type { Label } from '../../pairs/label';
 import { joinItems } from '../../pairs/valueItems';
@@ -16,9 +15,15 @@ import {
   type Token,
 } from '../../token';
 import type { Candidate } from '../../types';
+import { hasEnding, isProcedureHead } from '../../wordClasses';
 import { applyCorrections } from '../spokenCorrections';
 import { isOtherLabel, readClinicalItems, refersToPrecedingValue } from './labelledValues';
-import { findIntroducer, isGenericPhrase, listPrecedingWords, toCandidate } from './phraseContext';
+import {
+  findPhraseIntroducer,
+  isGenericPhrase,
+  listPrecedingWords,
+  toCandidate,
+} from './phraseContext';
 import { listProcedureEvidence, PROCEDURE_CUES } from './procedureCues';
 import { isNonCurrent } from './procedureStatus';
 import { scoreByCues } from './scoreByCues';
@@ -58,11 +63,13 @@ function isUnknownName(value: Token[]): boolean {
   // One ordinary word is more often the heading of the next column.
   const isStrayWord =
     value.length === 1 && !isUpperCase(first) && (first?.key.length ?? 0) < MIN_NAME_LENGTH;
-  const hasNoun = value.some(({ kind, text }) => kind === 'word' && !/[áéý]$/.test(text));
+  const hasNoun = value.some(
+    (word) => word.kind === 'word' && !hasEnding(word, 'nominativeAdjective'),
+  );
   return hasNoun && !isQuantity && !isStrayWord && !isOtherLabel(value);
 }
 
-function scoreLabel(label: Label, value: Token[]): number {
+function scoreLabelledValue(label: Label, value: Token[]): number {
   if (hasType(label, 'planned', 'past')) return SCORES.none;
   if (hasType(label, 'otherEvent') && label.category !== 'procedure')
     return includesType(value, 'anaestheticProcedure', 'ancillary')
@@ -99,29 +106,30 @@ function canHoldProcedure({ label }: Pair, isAnaesthesiaRecord: boolean): boolea
   );
 }
 
-function collectLabelled(document: SourceDocument, mentions: Mentions): Candidate<string>[] {
+function collectLabelledProcedures(document: AnnotatedDocument): Candidate<string>[] {
   const isAnaesthesiaRecord = includesType(document.tokens, 'anaesthesiaRecord');
   const pairs = document.pairs.filter((pair) => canHoldProcedure(pair, isAnaesthesiaRecord));
   return pairs.flatMap((pair, index) => {
     const source = refersToPrecedingValue(document, pair) ? pairs[index - 1] : pair;
-    const items = source ? readClinicalItems(document, mentions, source, isProcedureHead) : [];
+    const items = source ? readClinicalItems(document, source, isProcedureHead) : [];
     const [first] = items;
     if (!first) return [];
     const valueStart = pair.valueSpans[0]?.start ?? pair.label.end;
     const span = findSentence(document.tokens, { start: valueStart, end: valueStart + 1 });
     const value = capitalizeText(joinItems(items, TEXT_LIMITS.procedure));
-    return [{ ...span, value, score: scoreLabel(pair.label, first) }];
+    return [{ ...span, value, score: scoreLabelledValue(pair.label, first) }];
   });
 }
 
-function scoreSpokenPhrase(document: SourceDocument, mentions: Mentions, phrase: Span): number {
-  const words = listPrecedingWords(document, mentions, phrase);
+function scoreSpokenProcedure(document: AnnotatedDocument, phrase: Span): number {
+  const words = listPrecedingWords(document, phrase);
   if (includesType(words, 'conversion', 'outcome')) return SCORES.conversion;
-  if (hasType(findIntroducer(document.tokens, phrase), 'procedure')) return SCORES.spokenLabel;
+  if (hasType(findPhraseIntroducer(document.tokens, phrase), 'procedure'))
+    return SCORES.spokenLabel;
   const hasVerb = includesType(words, 'performed', 'operator', 'assistant', 'observer');
   if (hasVerb && includesType(words, 'today')) return SCORES.performedToday;
   // Speakers name the procedure first, and its steps afterwards.
-  return hasVerb || phrase === mentions.procedures[0] ? SCORES.performedVerb : SCORES.spokenMention;
+  return hasVerb || phrase === document.procedures[0] ? SCORES.performedVerb : SCORES.spokenMention;
 }
 
 function calculatePenalty({ tokens }: SourceDocument, phrase: PhraseMention): number {
@@ -130,16 +138,13 @@ function calculatePenalty({ tokens }: SourceDocument, phrase: PhraseMention): nu
   if (isGenericPhrase(phrase)) return PENALTIES.genericTerm;
   if (heads.every((head) => hasType(head, 'ancillary'))) return PENALTIES.ancillary;
   if (heads.every((head) => hasType(head, 'procedure'))) return PENALTIES.unspecific;
-  if (hasType(findIntroducer(tokens, phrase), 'reason')) return PENALTIES.reason;
+  if (hasType(findPhraseIntroducer(tokens, phrase), 'reason')) return PENALTIES.reason;
   if (hasType(heads[0], 'anaestheticProcedure')) return PENALTIES.anaesthetic;
   return includesType(heads, 'procedureName') ? 0 : PENALTIES.onlyAction;
 }
 
 /** "A lap chole, but we converted to open" names no second procedure, so both parts are kept. */
-function collectConversion(
-  { tokens }: SourceDocument,
-  { procedures }: Mentions,
-): Candidate<string>[] {
+function collectConversion({ tokens, procedures }: AnnotatedDocument): Candidate<string>[] {
   const last = procedures.at(-1);
   const start = tokens.findLastIndex((token) => hasType(token, 'conversion'));
   if (!last || start < last.end || hasType(tokens[start - 1], 'negation')) return [];
@@ -152,33 +157,30 @@ function collectConversion(
   ];
 }
 
-function collectSpoken(document: SourceDocument, mentions: Mentions): Candidate<string>[] {
+function collectSpokenProcedures(document: AnnotatedDocument): Candidate<string>[] {
   const createCandidate = (phrase: PhraseMention, score: number): Candidate<string> =>
-    toCandidate(phrase, isNonCurrent(document, mentions, phrase) ? SCORES.none : score);
-  const phrases = mentions.procedures.map((phrase) =>
+    toCandidate(phrase, isNonCurrent(document, phrase) ? SCORES.none : score);
+  const phrases = document.procedures.map((phrase) =>
     createCandidate(
       phrase,
-      scoreSpokenPhrase(document, mentions, phrase) - calculatePenalty(document, phrase),
+      scoreSpokenProcedure(document, phrase) - calculatePenalty(document, phrase),
     ),
   );
   return [
     ...applyCorrections(document, phrases),
-    ...collectConversion(document, mentions),
-    ...mentions.describedActions.map((phrase) => createCandidate(phrase, SCORES.describedAction)),
-    ...mentions.unknownProcedures.map((phrase) => createCandidate(phrase, SCORES.unknownName)),
+    ...collectConversion(document),
+    ...document.describedActions.map((phrase) => createCandidate(phrase, SCORES.describedAction)),
+    ...document.unknownProcedures.map((phrase) => createCandidate(phrase, SCORES.unknownName)),
   ];
 }
 
-export function collectProcedures(
-  document: SourceDocument,
-  mentions: Mentions,
-): Candidate<string>[] {
-  if (document.kind === 'voice') return collectSpoken(document, mentions);
-  const phrases = mergeListedPhrases(document.tokens, mentions.procedures).filter(
-    (phrase) => !isGenericPhrase(phrase) && !isNonCurrent(document, mentions, phrase),
+export function collectProcedures(document: AnnotatedDocument): Candidate<string>[] {
+  if (document.kind === 'voice') return collectSpokenProcedures(document);
+  const phrases = mergeListedPhrases(document.tokens, document.procedures).filter(
+    (phrase) => !isGenericPhrase(phrase) && !isNonCurrent(document, phrase),
   );
   return [
-    ...collectLabelled(document, mentions),
-    ...scoreByCues(PROCEDURE_CUES, listProcedureEvidence(document, mentions, phrases)),
+    ...collectLabelledProcedures(document),
+    ...scoreByCues(PROCEDURE_CUES, listProcedureEvidence(document, phrases)),
   ];
 }

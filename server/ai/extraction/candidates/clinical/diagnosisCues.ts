@@ -1,11 +1,16 @@
 import type { PhraseMention } from '../../mentions/clinical/findPhrases';
-import { isConditionHead } from '../../mentions/clinical/phraseWords';
-import type { Mentions } from '../../mentions/findMentions';
-import type { SourceDocument } from '../../pairs/findPairs';
-import { isIcdCode, isProse } from '../../pairs/valueItems';
 import { containsSpan, findSentence, type Span } from '../../span';
-import { hasType, includesType, isLowerCase, isUnknownWord, type Token } from '../../token';
-import { COMMON_CUES, listEvidence, type CueTable, type PhraseEvidence } from './scoreByCues';
+import {
+  hasType,
+  includesType,
+  isIcdCode,
+  isLowerCase,
+  isUnknownWord,
+  type Token,
+} from '../../token';
+import { isConditionHead, isProse } from '../../wordClasses';
+import type { ProcedureDocument } from '../types';
+import { COMMON_CUES, listPhraseEvidence, type CueTable, type PhraseEvidence } from './scoreByCues';
 
 interface DiagnosisEvidence extends PhraseEvidence {
   heads: Token[];
@@ -70,13 +75,12 @@ export const DIAGNOSIS_CUES: CueTable<DiagnosisEvidence> = {
 };
 
 export function listDiagnosisEvidence(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: ProcedureDocument,
   phrases: PhraseMention[],
-  procedure: Span | undefined,
 ): DiagnosisEvidence[] {
+  const { procedure } = document;
   const lastBeforeProcedure = procedure && phrases.findLast(({ start }) => start < procedure.start);
-  return listEvidence(document, mentions, phrases).map((evidence) => ({
+  return listPhraseEvidence(document, phrases).map((evidence) => ({
     ...evidence,
     heads: evidence.phrase.words.filter(isConditionHead),
     procedure,

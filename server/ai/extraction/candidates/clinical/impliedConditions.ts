@@ -1,40 +1,27 @@
 import { createPhrase, type PhraseMention } from '../../mentions/clinical/findPhrases';
-import { isConditionHead, isProcedureHead } from '../../mentions/clinical/phraseWords';
-import type { Mentions } from '../../mentions/findMentions';
-import type { SourceDocument } from '../../pairs/findPairs';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
+import { DIAGNOSIS_LABEL_TYPES } from '../../pairs/label';
 import { scanSpans, skipForward, sliceSpan } from '../../span';
-import { hasType, isLowerCase, isUnknownWord, isUpperCase, type Token } from '../../token';
+import { hasKey, hasType, isLowerCase, isUnknownWord, isUpperCase } from '../../token';
+import { isConditionHead, isProcedureHead } from '../../wordClasses';
 
 const MAX_UNKNOWN_NAME_LENGTH = 4;
 const MIN_UNKNOWN_TERM_LENGTH = 6;
 
-export function isDiagnosisCue(token: Token | undefined): boolean {
-  return hasType(token, 'diagnosis', 'indication', 'conclusion');
-}
-
 /** Returns the phrases outside the vocabulary that follow "diagnosis", or a procedure and "for". */
-export function findUnknownConditions(
-  document: SourceDocument,
-  mentions: Mentions,
-): PhraseMention[] {
-  const { tokens, language } = document;
-  const { reservedIndexes } = mentions;
-  const procedureEnds = new Set(mentions.procedures.map(({ end }) => end));
+export function findUnknownConditions(document: AnnotatedDocument): PhraseMention[] {
+  const { tokens, kind, language, reservedIndexes } = document;
+  const procedureEnds = new Set(document.procedures.map(({ end }) => end));
   return scanSpans(tokens, (cueIndex) => {
     const isReason = hasType(tokens[cueIndex], 'reason') && procedureEnds.has(cueIndex);
-    if (
-      !isReason &&
-      !(
-        document.kind === 'voice' &&
-        (isDiagnosisCue(tokens[cueIndex]) || hasType(tokens[cueIndex], 'suspicion'))
-      )
-    )
-      return undefined;
+    const isSpokenCue =
+      kind === 'voice' && hasType(tokens[cueIndex], 'suspicion', ...DIAGNOSIS_LABEL_TYPES);
+    if (!isReason && !isSpokenCue) return undefined;
     const start = skipForward(
       tokens,
       cueIndex + 1,
       2,
-      (token) => [':', ','].includes(token.key) || hasType(token, 'copula', 'suspicion'),
+      (token) => hasKey(token, ':', ',') || hasType(token, 'copula', 'suspicion'),
     );
     const end = skipForward(
       tokens,
@@ -53,18 +40,15 @@ export function findUnknownConditions(
           (!isReason || isUpperCase(token) || token.key.length >= MIN_UNKNOWN_TERM_LENGTH),
       );
     return hasTerm && !isConditionHead(tokens[end])
-      ? createPhrase({ ...document, reservedIndexes }, language === 'en' ? end - 1 : start, start)
+      ? createPhrase(document, language === 'en' ? end - 1 : start, start)
       : undefined;
   });
 }
 
 /** Returns the described conditions inside spoken procedures: "drainage of a perianal abscess". */
-export function findTreatedConditions(
-  document: SourceDocument,
-  mentions: Mentions,
-): PhraseMention[] {
+export function findTreatedConditions(document: AnnotatedDocument): PhraseMention[] {
   if (document.kind !== 'voice') return [];
-  return mentions.procedures.flatMap((procedure) => {
+  return document.procedures.flatMap((procedure) => {
     const tokens = sliceSpan(document.tokens, procedure);
     const headIndex = tokens.findIndex(isConditionHead);
     const procedureIndex = tokens.findLastIndex(isProcedureHead);

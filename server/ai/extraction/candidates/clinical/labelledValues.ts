@@ -1,17 +1,15 @@
-import type { Mentions } from '../../mentions/findMentions';
+import { hasCue } from '../../lexicon/cues';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import { getValueTokens, type Pair, type SourceDocument } from '../../pairs/findPairs';
 import { isLabelWord } from '../../pairs/label';
 import { isListMarker, splitItems } from '../../pairs/valueItems';
 import { skipBackward, skipForward } from '../../span';
-import { hasType, isCapitalized, isLowerCase, isUpperCase, type Token } from '../../token';
+import { hasKey, hasType, isCapitalized, isLowerCase, isUpperCase, type Token } from '../../token';
+import { isClinicalTerm } from '../../wordClasses';
 
 const MAX_NAME_LENGTH = 8;
 const MAX_LABEL_WORD_COUNT = 3;
 const CLOCK_DIGITS = /^(?:\d\d?\.|0\d|1[0-8])\d\d$/;
-
-function isClinicalTerm(token: Token): boolean {
-  return hasType(token, 'procedureName', 'condition');
-}
 
 /** "11.20" may be a size or a code, unless it has a unit of time or is part of a range. */
 function isClockTime(tokens: Token[], index: number): boolean {
@@ -38,11 +36,7 @@ function omitTokens(value: Token[], omitted: Set<Token>): Token[] {
 }
 
 /** Returns the value of `pair` without times and names: "Appendectomy on 3 May (Dr Cho)". */
-function listClinicalTokens(
-  { tokens }: SourceDocument,
-  { reservedIndexes }: Mentions,
-  pair: Pair,
-): Token[] {
+function listClinicalTokens({ tokens, reservedIndexes }: AnnotatedDocument, pair: Pair): Token[] {
   const omitted = new Set<Token>();
   for (const span of pair.valueSpans) {
     for (let index = span.start; index < span.end; index++) {
@@ -57,7 +51,7 @@ function listClinicalTokens(
         index,
         3,
         (token) =>
-          [',', '(', '-'].includes(token.key) ||
+          hasKey(token, ',', '(', '-') ||
           hasType(token, 'date', 'performed', 'operator', 'agentMarker', 'preposition') ||
           (kind === 'time' && hasType(token, 'at', 'from', 'until')),
       );
@@ -102,7 +96,7 @@ function startsRemark(item: Token[], index: number): boolean {
   const [previous, token, next] = [item[index - 1], item[index], item[index + 1]];
   if (token?.key === ',' || (token?.key === '-' && token.separator === ' ')) {
     const deniesComplication =
-      hasType(next, 'negation') && /^[ck]ompli[ck]/.test(item[index + 2]?.key ?? '');
+      hasType(next, 'negation') && hasCue(item[index + 2], 'complicationNoun');
     const isAside = hasType(next, 'stopWord', 'offset') && item[index + 2]?.kind === 'number';
     return deniesComplication || isAside;
   }
@@ -129,12 +123,11 @@ function isFollowUp([first]: Token[]): boolean {
  * further sentence is an item only when it has a token for which `isHead` holds.
  */
 export function readClinicalItems(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: AnnotatedDocument,
   pair: Pair,
   isHead: (token: Token) => boolean,
 ): Token[][] {
-  const value = listClinicalTokens(document, mentions, pair);
+  const value = listClinicalTokens(document, pair);
   const items = splitItems(value).map(removeRemark);
   const [first = []] = items;
   const isEmpty = hasType(first[0], 'emptyValue', 'degree') && !first.some(isClinicalTerm);

@@ -1,6 +1,5 @@
 import type { PhraseMention } from '../../mentions/clinical/findPhrases';
-import type { Mentions } from '../../mentions/findMentions';
-import type { SourceDocument } from '../../pairs/findPairs';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import { findSentence, skipBackward, type Span } from '../../span';
 import { hasType, isClauseSeparator, type Token } from '../../token';
 import type { Candidate } from '../../types';
@@ -8,7 +7,7 @@ import type { Candidate } from '../../types';
 const MAX_CUE_DISTANCE = 6;
 
 /** Returns the word that introduces `span`, past articles and hedges: "for a nice big ...". */
-export function findIntroducer(tokens: Token[], span: Span): Token | undefined {
+export function findPhraseIntroducer(tokens: Token[], span: Span): Token | undefined {
   const isSkipped = (token: Token): boolean =>
     token.key === ':' ||
     (hasType(token, 'article', 'stopWord', 'copula') && !hasType(token, 'presentation'));
@@ -17,8 +16,7 @@ export function findIntroducer(tokens: Token[], span: Span): Token | undefined {
 
 /** Returns the words before `span` in its clause, back to the preceding procedure or condition. */
 export function listPrecedingWords(
-  { tokens }: SourceDocument,
-  mentions: Mentions,
+  { tokens, reservedIndexes }: AnnotatedDocument,
   span: Span,
 ): Token[] {
   const maxCount = Math.min(MAX_CUE_DISTANCE, span.start - findSentence(tokens, span).start);
@@ -26,7 +24,7 @@ export function listPrecedingWords(
     tokens,
     span.start,
     maxCount,
-    (token, index) => !isClauseSeparator(token) && mentions.reservedIndexes.get(index) !== 'phrase',
+    (token, index) => !isClauseSeparator(token) && reservedIndexes.get(index) !== 'phrase',
   );
   return tokens.slice(start, span.start);
 }

@@ -1,8 +1,8 @@
 import type { SourceDocument } from '../../pairs/findPairs';
 import { isLabelKeyword } from '../../pairs/label';
-import { isNarrative } from '../../pairs/valueItems';
-import { containsSpan, sliceSpan, type Span } from '../../span';
-import { hasType, includesType, isCapitalized, isSentenceStart, isUnknownWord } from '../../token';
+import { containsSpan, sliceSpan, startsSentenceOrValue, type Span } from '../../span';
+import { hasKey, hasType, includesType, isCapitalized, isUnknownWord } from '../../token';
+import { isNarrative } from '../../wordClasses';
 
 const MAX_HEADING_LINE_COUNT = 14;
 const MAX_CELL_COUNT = 14;
@@ -34,9 +34,9 @@ export function isHeading({ tokens, lines, labelsByIndex }: SourceDocument, phra
 export function isStandalonePhrase({ tokens }: SourceDocument, phrase: Span): boolean {
   const next = tokens[phrase.end];
   return (
-    (isSentenceStart(tokens, phrase.start) ||
+    (startsSentenceOrValue(tokens, phrase.start) ||
       (tokens[phrase.start]?.startsLine === true && isCapitalized(tokens[phrase.start]))) &&
-    (!next || next.startsCell || ['.', '(', ',', '-'].includes(next.key))
+    (!next || next.startsCell || hasKey(next, '.', '(', ',', '-'))
   );
 }
 

@@ -1,14 +1,15 @@
+import { hasCue } from '../../lexicon/cues';
 import type { PhraseMention } from '../../mentions/clinical/findPhrases';
-import { isProcedureHead } from '../../mentions/clinical/phraseWords';
-import type { Mentions } from '../../mentions/findMentions';
-import type { SourceDocument } from '../../pairs/findPairs';
-import { isProse } from '../../pairs/valueItems';
-import { hasType, includesType, isSentenceStart, type Token } from '../../token';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
+import { listStems } from '../../morphology/stems';
+import { startsSentenceOrValue } from '../../span';
+import { hasType, includesType, isTitleCase, type Token } from '../../token';
+import { isProcedureHead, isProse } from '../../wordClasses';
 import { hasTitleTerm } from '../procedureRecord';
 import { listPrecedingWords } from './phraseContext';
 import { isUnknownLabelValue } from './phrasePosition';
 import { isStatedAsPerformed } from './procedureStatus';
-import { COMMON_CUES, listEvidence, type CueTable, type PhraseEvidence } from './scoreByCues';
+import { COMMON_CUES, listPhraseEvidence, type CueTable, type PhraseEvidence } from './scoreByCues';
 
 interface ProcedureEvidence extends PhraseEvidence {
   heads: Token[];
@@ -18,12 +19,9 @@ interface ProcedureEvidence extends PhraseEvidence {
   isRepeated: boolean;
   /** A condition in the text shares a word with the phrase, usually the organ. */
   matchesCondition: boolean;
-
+  /** The title is that of a document that records no procedure. */
   hasOtherTitle: boolean;
 }
-
-const STEM_LENGTH = 6;
-const MIN_STEM_LENGTH = 3;
 
 export const PROCEDURE_CUES: CueTable<ProcedureEvidence> = {
   ...COMMON_CUES,
@@ -31,7 +29,7 @@ export const PROCEDURE_CUES: CueTable<ProcedureEvidence> = {
   statedAsPerformed: [5, ({ isPerformed }) => isPerformed],
   afterTime: [
     3,
-    ({ mentions, phrase }) => mentions.reservedIndexes.get(phrase.start - 1) === 'time',
+    ({ document, phrase }) => document.reservedIndexes.get(phrase.start - 1) === 'time',
   ],
   aboutThisCase: [
     2,
@@ -41,8 +39,8 @@ export const PROCEDURE_CUES: CueTable<ProcedureEvidence> = {
   ],
   verbInClause: [
     3,
-    ({ document, mentions, phrase }) =>
-      includesType(listPrecedingWords(document, mentions, phrase), 'performed', 'operator'),
+    ({ document, phrase }) =>
+      includesType(listPrecedingWords(document, phrase), 'performed', 'operator'),
   ],
   objectOfVerb: [
     4,
@@ -61,7 +59,7 @@ export const PROCEDURE_CUES: CueTable<ProcedureEvidence> = {
   capitalInSentence: [
     2,
     ({ document, phrase, first }) =>
-      /^\p{Lu}\p{Ll}/u.test(first?.text ?? '') && !isSentenceStart(document.tokens, phrase.start),
+      isTitleCase(first) && !startsSentenceOrValue(document.tokens, phrase.start),
   ],
   fiveWords: [3, ({ wordCount }) => wordCount >= 5],
   compoundName: [2, ({ heads }) => heads.some(({ key }) => key.includes(' '))],
@@ -77,24 +75,17 @@ export const PROCEDURE_CUES: CueTable<ProcedureEvidence> = {
   afterPreposition: [
     -5,
     ({ introducer, first }) =>
-      hasType(introducer, 'preposition', 'at') && !first?.startsBlock && introducer?.key !== 'of',
+      hasType(introducer, 'preposition', 'at') &&
+      !first?.startsBlock &&
+      !hasCue(introducer, 'genitiveMarker'),
   ],
 
   noCondition: [
     -8,
-    ({ mentions, isPerformed }) => mentions.conditions.length === 0 && !isPerformed,
+    ({ document, isPerformed }) => document.conditions.length === 0 && !isPerformed,
   ],
   otherDocument: [-5, ({ hasOtherTitle }) => hasOtherTitle],
 };
-
-/** Returns the distinct beginnings of the content `words`, which all their case forms share. */
-function listStems(words: Token[]): string[] {
-  const keys = words
-    .filter((word) => !hasType(word, 'laterality', 'preposition', 'conjunction', 'article'))
-    .flatMap(({ key }) => key.split(' '))
-    .filter((key) => key.length >= MIN_STEM_LENGTH);
-  return [...new Set(keys.map((key) => key.slice(0, STEM_LENGTH)))];
-}
 
 function countStems(phrases: PhraseMention[]): Map<string, number> {
   const counts = new Map<string, number>();
@@ -104,15 +95,14 @@ function countStems(phrases: PhraseMention[]): Map<string, number> {
 }
 
 export function listProcedureEvidence(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: AnnotatedDocument,
   phrases: PhraseMention[],
 ): ProcedureEvidence[] {
   const stemCounts = countStems(phrases);
-  const conditionStemCounts = countStems(mentions.conditions);
+  const conditionStemCounts = countStems(document.conditions);
 
   const hasOtherTitle = hasTitleTerm(document, 'otherDocument');
-  return listEvidence(document, mentions, phrases).map((evidence, index) => {
+  return listPhraseEvidence(document, phrases).map((evidence, index) => {
     const { words } = evidence.phrase;
     const heads = words.filter(isProcedureHead);
     const isRepeated = listStems(heads).some((stem) => (stemCounts.get(stem) ?? 0) > 1);
@@ -121,7 +111,7 @@ export function listProcedureEvidence(
       ...evidence,
       heads,
       isFirst: index === 0,
-      isPerformed: isStatedAsPerformed(document, mentions, evidence.phrase),
+      isPerformed: isStatedAsPerformed(document, evidence.phrase),
       isRepeated,
       matchesCondition,
       hasOtherTitle,

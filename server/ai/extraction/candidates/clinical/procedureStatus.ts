@@ -1,17 +1,16 @@
-import { isConditionHead } from '../../mentions/clinical/phraseWords';
-import type { Mentions } from '../../mentions/findMentions';
-import type { SourceDocument } from '../../pairs/findPairs';
-import { findSentence, skipForward, sliceSpan, type Span } from '../../span';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
+import { findSentence, skipForward, skipKey, sliceSpan, type Span } from '../../span';
 import { hasType, includesType, isClauseSeparator, type Token } from '../../token';
 import type { MentionKind } from '../../types';
-import { findIntroducer, listPrecedingWords } from './phraseContext';
+import { isConditionHead } from '../../wordClasses';
+import { findPhraseIntroducer, listPrecedingWords } from './phraseContext';
 
 /** A log entry needs no verb: "4.6. pro apendicitidu apendektomie". */
 function isLogEntry(words: Token[], firstMention: MentionKind | undefined): boolean {
-  const startsEntry =
+  const startsLogEntry =
     firstMention === 'date' || firstMention === 'time' || hasType(words[0], 'reason');
   return (
-    startsEntry && words.some(isConditionHead) && !includesType(words, 'narrative', 'admission')
+    startsLogEntry && words.some(isConditionHead) && !includesType(words, 'narrative', 'admission')
   );
 }
 
@@ -22,18 +21,14 @@ function precedesOperator(tokens: Token[], { end }: Span): boolean {
 }
 
 /** Returns whether the printed sentence around `phrase` says that the procedure took place. */
-export function isStatedAsPerformed(
-  document: SourceDocument,
-  mentions: Mentions,
-  phrase: Span,
-): boolean {
+export function isStatedAsPerformed(document: AnnotatedDocument, phrase: Span): boolean {
   const { tokens } = document;
   const sentence = findSentence(tokens, phrase);
   const words = sliceSpan(tokens, sentence);
   const following = tokens.slice(phrase.end, Math.min(sentence.end, phrase.end + 3));
   return (
     includesType(
-      listPrecedingWords(document, mentions, phrase),
+      listPrecedingWords(document, phrase),
       'performed',
       'operator',
       'start',
@@ -41,25 +36,22 @@ export function isStatedAsPerformed(
     ) ||
     includesType(following, 'performed', 'underAnaesthesia') ||
     precedesOperator(tokens, phrase) ||
-    isLogEntry(words, mentions.reservedIndexes.get(sentence.start))
+    isLogEntry(words, document.reservedIndexes.get(sentence.start))
   );
 }
 
 /** Returns whether the text gives the phrase at `span` as denied, planned or past. */
-export function isNonCurrent(document: SourceDocument, mentions: Mentions, span: Span): boolean {
+export function isNonCurrent(document: AnnotatedDocument, span: Span): boolean {
   const { tokens, labelsByIndex } = document;
-  const [verb, day] = tokens.slice(
-    skipForward(tokens, span.end, 1, ({ key }) => key === ','),
-    span.end + 3,
-  );
+  const [verb, day] = tokens.slice(skipKey(tokens, span.end, ','), span.end + 3);
   // "s/p hip arthroplasty, done yesterday"
   if (hasType(verb, 'performed') && hasType(day, 'today', 'yesterday')) return false;
-  const introducer = findIntroducer(tokens, span);
+  const introducer = findPhraseIntroducer(tokens, span);
   if (hasType(introducer, 'negation', 'offset') && !hasType(introducer, 'at')) return true;
   // A transcript may have no sentence boundaries.
   const words =
     document.kind === 'voice'
-      ? listPrecedingWords(document, mentions, span)
+      ? listPrecedingWords(document, span)
       : tokens.slice(findSentence(tokens, span).start, span.start);
   const label = labelsByIndex.get(span.start)?.label;
   if (document.kind === 'scan' && (hasType(words[0], 'past') || hasType(label, 'planned', 'past')))

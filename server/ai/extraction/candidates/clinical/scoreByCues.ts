@@ -1,20 +1,18 @@
 import { MIN_CONFIDENCE } from '@shared/draft';
 import type { PhraseMention } from '../../mentions/clinical/findPhrases';
-import type { Mentions } from '../../mentions/findMentions';
-import type { SourceDocument } from '../../pairs/findPairs';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import type { Label } from '../../pairs/label';
-import { isProse } from '../../pairs/valueItems';
 import { selectBest } from '../../rankCandidates';
 import { findSentence, sliceSpan } from '../../span';
 import { hasType, includesType, isUnknownWord, type Token } from '../../token';
 import type { Candidate } from '../../types';
-import { findIntroducer, toCandidate } from './phraseContext';
+import { isProse } from '../../wordClasses';
+import { findPhraseIntroducer, toCandidate } from './phraseContext';
 import { isHeading, isStandalonePhrase } from './phrasePosition';
 
 /** A printed phrase that no label identifies, with the text around it. */
 export interface PhraseEvidence {
-  document: SourceDocument;
-  mentions: Mentions;
+  document: AnnotatedDocument;
   phrase: PhraseMention;
   wordCount: number;
   isLongest: boolean;
@@ -35,8 +33,8 @@ export type CueTable<Evidence> = Record<
 const POINT_SCORE = 0.006;
 /** Below the score of a label that names its field. */
 const MAX_CUE_SCORE = 0.77;
-/** With a smaller lead in points over a different phrase, the best one is a guess. */
-const MIN_LEAD = 2;
+/** With a smaller margin over a different phrase, the best one is unreliable. */
+const MIN_POINT_MARGIN = 2;
 
 /** The cues that count alike for a procedure and for a diagnosis. */
 export const COMMON_CUES: CueTable<PhraseEvidence> = {
@@ -45,7 +43,7 @@ export const COMMON_CUES: CueTable<PhraseEvidence> = {
   standalone: [3, ({ document, phrase }) => isStandalonePhrase(document, phrase)],
   heading: [2, ({ document, phrase }) => isHeading(document, phrase)],
   longest: [2, ({ isLongest }) => isLongest],
-  cutShort: [
+  truncated: [
     -2,
     ({ next }) =>
       !next?.startsBlock && (isUnknownWord(next) || hasType(next, 'conjunction', 'offset')),
@@ -60,23 +58,21 @@ export const COMMON_CUES: CueTable<PhraseEvidence> = {
   letterhead: [-8, ({ sentence }) => includesType(sentence, 'institution') && !isProse(sentence)],
 };
 
-export function listEvidence(
-  document: SourceDocument,
-  mentions: Mentions,
+export function listPhraseEvidence(
+  document: AnnotatedDocument,
   phrases: PhraseMention[],
 ): PhraseEvidence[] {
   const { tokens, labelsByIndex } = document;
   const maxLength = phrases.reduce((max, { wording }) => Math.max(max, wording.length), 0);
   return phrases.map((phrase) => ({
     document,
-    mentions,
     phrase,
     wordCount: phrase.wording.split(' ').length,
     isLongest: phrase.wording.length === maxLength,
     first: tokens[phrase.start],
     previous: tokens[phrase.start - 1],
     next: tokens[phrase.end],
-    introducer: findIntroducer(tokens, phrase),
+    introducer: findPhraseIntroducer(tokens, phrase),
     label: labelsByIndex.get(phrase.start)?.label,
     sentence: sliceSpan(tokens, findSentence(tokens, phrase)),
   }));
@@ -87,7 +83,7 @@ function isSameName(first: string, second: string): boolean {
   return firstKey.includes(secondKey) || secondKey.includes(firstKey);
 }
 
-/** Scores each phrase by the sum of its `cues`. One with a close rival is unreliable. */
+/** Scores each phrase by the sum of its `cues`.  */
 export function scoreByCues<Evidence extends PhraseEvidence>(
   cues: CueTable<Evidence>,
   evidenceList: Evidence[],
@@ -103,7 +99,7 @@ export function scoreByCues<Evidence extends PhraseEvidence>(
   const best = selectBest(candidates);
   const isUnreliable = candidates.some(
     ({ value, points }) =>
-      best && best.points - points < MIN_LEAD && !isSameName(value, best.value),
+      best && best.points - points < MIN_POINT_MARGIN && !isSameName(value, best.value),
   );
   return candidates.map((candidate) => ({ ...candidate, isUnreliable }));
 }

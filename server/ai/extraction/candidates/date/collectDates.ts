@@ -1,10 +1,11 @@
 import { countDaysBetween, type LocalDate } from '@shared/date';
 import { EARLIEST_ENTRY_DATE } from '@shared/entry';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import type { TimeMention } from '../../mentions/timing/findTimes';
 import { sliceSpan } from '../../span';
 import { hasType } from '../../token';
 import type { Candidate } from '../../types';
-import type { TimingScope } from '../timingContext';
+import type { ProcedureDocument } from '../types';
 import { SUBJECT_SCORES, type DateSubject } from './dateSubjects';
 import {
   findDayCaseDate,
@@ -30,10 +31,10 @@ const FIELD_SUBJECTS: DateSubject[] = ['procedureLabel', 'performedLabel', 'star
 const MAX_WEAK_DATE_AGE = 14;
 
 /** No weaker date stands in for a procedure date that is printed but illegible. */
-function hasIllegibleDate({ document, mentions: { reservedIndexes } }: TimingScope): boolean {
-  return document.pairs.some(({ label, valueSpans: [span] }) => {
+function hasIllegibleDate({ tokens, pairs, reservedIndexes }: AnnotatedDocument): boolean {
+  return pairs.some(({ label, valueSpans: [span] }) => {
     if (!span || !hasType(label, 'date') || !hasType(label, 'procedure')) return false;
-    const value = sliceSpan(document.tokens, span);
+    const value = sliceSpan(tokens, span);
     const hasDate = value.some((_, offset) => reservedIndexes.get(span.start + offset) === 'date');
     return label.isDelimited && value.length > 0 && !hasDate;
   });
@@ -53,11 +54,14 @@ function scorePrintedDate(date: PrintedDate, latestDate: LocalDate, today: Local
 }
 
 /** `startTime` is the time at which the procedure began. */
-export function collectDates(scope: TimingScope, startTime?: TimeMention): Candidate<LocalDate>[] {
-  const { tokens, kind, referenceDate } = scope.document;
-  if (kind === 'voice') return collectSpokenDates(scope);
+export function collectDates(
+  document: ProcedureDocument,
+  startTime?: TimeMention,
+): Candidate<LocalDate>[] {
+  const { tokens, kind, referenceDate } = document;
+  if (kind === 'voice') return collectSpokenDates(document);
   // Only a date field makes a future date a misreading of the procedure's.
-  const dates = listPrintedDates(scope, startTime).filter(
+  const dates = listPrintedDates(document, startTime).filter(
     (date) => date.value <= referenceDate || FIELD_SUBJECTS.includes(date.subject),
   );
   const events = dates.filter(({ subject }) => !['print', 'documentEvent'].includes(subject));
@@ -66,12 +70,12 @@ export function collectDates(scope: TimingScope, startTime?: TimeMention): Candi
     EARLIEST_ENTRY_DATE,
   );
   const implied: [PrintedDate | undefined, score: number][] = [
-    [findSameDayDate(scope, dates), SCORES.relativeDay],
+    [findSameDayDate(document, dates), SCORES.relativeDay],
     [findDayCaseDate(tokens, dates), SCORES.dayCase],
     [startTime && findOnlyRecentDate(events, referenceDate), SCORES.onlyRecentDate],
   ];
-  const isLaterNote = followsPostoperativeDay(scope) && !dates.some((date) => date.isRelative);
-  const minScore = isLaterNote || hasIllegibleDate(scope) ? SUBJECT_SCORES.procedureSentence : 0;
+  const isLaterNote = followsPostoperativeDay(document) && !dates.some((date) => date.isRelative);
+  const minScore = isLaterNote || hasIllegibleDate(document) ? SUBJECT_SCORES.procedureSentence : 0;
   return [
     ...dates.map((date) => ({ ...date, score: scorePrintedDate(date, latestDate, referenceDate) })),
     ...implied.flatMap(([date, score]) => (date ? { ...date, score } : [])),

@@ -1,33 +1,32 @@
+import { hasCue, includesCue } from '../../lexicon/cues';
 import type { DateMention } from '../../mentions/timing/dateMention';
-import { hasCue } from '../../mentions/timingCues';
 import { containsSpan, findSentence, sliceSpan } from '../../span';
-import { hasType, isLowerCase, type Token } from '../../token';
+import { hasType, includesType, isLowerCase, type Token } from '../../token';
 import type { TermType } from '../../vocabulary/types';
 import {
-  createContext,
+  createTimingContext,
   findClause,
-  getContext,
-  isLinkToken,
+  findTimingContext,
   isOtherEvent,
+  isTimingLink,
   namesOtherProcedure,
   namesSubject,
-  type Context,
-  type TimingScope,
+  type TimingContext,
 } from '../timingContext';
+import type { ProcedureDocument } from '../types';
 import {
-  datesOtherWord,
   isInOperatingClause,
   isInProse,
+  modifiesOtherWord,
   precedesPerformedVerb,
   skipTimestamp,
-  startsEntry,
-  type DatePosition,
+  startsLogEntry,
 } from './datePosition';
 
 /** Everything that the rules in `dateSubjects.ts` know about one printed date. */
-export interface DateEvidence extends DatePosition, TimingScope {
+export interface DateEvidence extends ProcedureDocument {
   date: DateMention;
-  context: Context;
+  context: TimingContext;
   /** The words of the label whose value holds the date, followed by those of `context`. */
   caption: Token[];
   /** The label, or else the nearest word, that says what happened on the date. */
@@ -50,14 +49,13 @@ const EVENT_TYPES: TermType[] = [
 const MAX_PROCEDURE_DISTANCE = 12;
 const MAX_AMENDMENT_LENGTH = 25;
 
-export function collectEvidence(scope: TimingScope, date: DateMention): DateEvidence {
-  const { document, mentions, procedure } = scope;
-  const { tokens } = document;
-  const position = { tokens, mentions, date };
-  const nearContext = getContext(document, mentions, date);
+export function collectDateEvidence(document: ProcedureDocument, date: DateMention): DateEvidence {
+  const { tokens, procedure } = document;
+  const position = { ...document, date };
+  const nearContext = findTimingContext(document, date);
   // A log entry is independent of the line above it.
-  const isEntry = !nearContext.label && startsEntry(position);
-  const context = isEntry ? createContext([]) : nearContext;
+  const isEntry = !nearContext.label && startsLogEntry(position);
+  const context = isEntry ? createTimingContext([]) : nearContext;
   const label = context.label ?? document.labelsByIndex.get(date.start)?.label;
   // "Dňa 5.9. úder lakťom" is a sentence, not a field.
   const opensSentence =
@@ -72,7 +70,6 @@ export function collectEvidence(scope: TimingScope, date: DateMention): DateEvid
     ? nextWord
     : context.words.findLast((word) => hasType(word, ...EVENT_TYPES));
   return {
-    ...scope,
     ...position,
     context,
     caption: [...(label ? sliceSpan(tokens, label) : []), ...context.words],
@@ -81,7 +78,12 @@ export function collectEvidence(scope: TimingScope, date: DateMention): DateEvid
   };
 }
 
-export function datesOtherEvent(evidence: DateEvidence): boolean {
+/** Returns the content words before the date, including those of a label that describes it. */
+function listCaptionWords({ context, caption }: DateEvidence): Token[] {
+  return (context.label ? caption : context.words).filter((word) => !isTimingLink(word));
+}
+
+export function isOtherEventDate(evidence: DateEvidence): boolean {
   const { event, context } = evidence;
   // "Date of admission and surgery"
   const isAlsoProcedure = context.label
@@ -90,17 +92,18 @@ export function datesOtherEvent(evidence: DateEvidence): boolean {
   return isOtherEvent(event) && !isAlsoProcedure;
 }
 
-export function datesSameDayEvent({ event, context, isField }: DateEvidence): boolean {
+export function isSameDayEventDate({ event, context, isField }: DateEvidence): boolean {
   const isSameDay = hasType(context, 'theatre') || (isField && hasType(event, 'sameDayEvent'));
   return isSameDay && !hasType(context, 'planned', 'past');
 }
 
 /** "MDT: 3 May", "Date of diagnosis", and any date under "Past history". */
-export function datesWorkup({ document, date, caption, context, isField }: DateEvidence): boolean {
-  const label = document.labelsByIndex.get(date.start)?.label;
+export function isWorkupDate(evidence: DateEvidence): boolean {
+  const { labelsByIndex, date, context, isField } = evidence;
+  const label = labelsByIndex.get(date.start)?.label;
   if (label?.isDelimited && hasType(label, 'past', 'planned', 'secondary')) return true;
   if (!isField || hasType(context, 'procedure', 'performed', 'document')) return false;
-  return (context.label ? caption : context.words).some(
+  return listCaptionWords(evidence).some(
     (word) => hasCue(word, 'workup') || hasType(word, 'diagnosis', 'ancillary'),
   );
 }
@@ -126,30 +129,28 @@ export function hasProcedureLabel({ context, isField }: DateEvidence): boolean {
 }
 
 /** "Operovaná", "Done on", "Session". */
-export function hasPerformedCaption({ context, caption, isField }: DateEvidence): boolean {
-  const words = (context.label ? caption : context.words).filter((word) => !isLinkToken(word));
+export function hasPerformedCaption(evidence: DateEvidence): boolean {
+  const words = listCaptionWords(evidence);
   const isPerformed = (word: Token): boolean =>
     hasType(word, 'procedure', 'performed', 'operator') && !hasCue(word, 'procedureNoun');
   const isPlain = words.every(
     (word) => isPerformed(word) || hasType(word, 'method', 'date', 'labelFiller'),
   );
-  return isField && isPlain && words.some(isPerformed);
+  return evidence.isField && isPlain && words.some(isPerformed);
 }
 
 export function isInProcedureSentence(evidence: DateEvidence): boolean {
   const { tokens, date, procedure } = evidence;
   if (!procedure || date.start - procedure.end > MAX_PROCEDURE_DISTANCE) return false;
   return (
-    containsSpan(findSentence(tokens, procedure), date) && !datesOtherWord(evidence, procedure)
+    containsSpan(findSentence(tokens, procedure), date) && !modifiesOtherWord(evidence, procedure)
   );
 }
 
 /** "operated on 2 June" and "Exam 2 June", but not "a chest catheter placed on 2 June". */
 export function followsProcedureWord(evidence: DateEvidence): boolean {
-  const { tokens, date, context, caption, procedure, isField } = evidence;
-  const [noun, ...others] = (context.label ? caption : context.words).filter(
-    (word) => !isLinkToken(word),
-  );
+  const { tokens, date, context, procedure, isField } = evidence;
+  const [noun, ...others] = listCaptionWords(evidence);
   if (
     noun?.startsCell &&
     others.length === 0 &&
@@ -172,17 +173,15 @@ export function followsProcedureWord(evidence: DateEvidence): boolean {
 /** "Addendum: the surgery took place on 2 June" overrides the fields above it. */
 export function isAmendment({ tokens, date, context, isField }: DateEvidence): boolean {
   const words = sliceSpan(tokens, { start: date.start - MAX_AMENDMENT_LENGTH, end: date.start });
-  return (
-    !isField && hasType(context, 'procedure') && words.some((word) => hasCue(word, 'amendment'))
-  );
+  return !isField && hasType(context, 'procedure') && includesCue(words, 'amendment');
 }
 
 /** "attended on 3 May", "this morning, 17 July", "byla dnes operována". */
-export function datesAttendance({ tokens, date, context }: DateEvidence): boolean {
+export function isAttendanceDate({ tokens, date, context }: DateEvidence): boolean {
   if (hasType(tokens[date.start], 'today') && date.form === 'complete') return true;
   if (hasType(tokens[date.start], 'today', 'yesterday')) {
     const words = sliceSpan(tokens, findSentence(tokens, date));
-    return words.some((word) => hasType(word, 'performed', 'operator', 'theatre', 'attendance'));
+    return includesType(words, 'performed', 'operator', 'theatre', 'attendance');
   }
   return [context, ...tokens.slice(date.end, date.end + 2)].some((word) =>
     hasType(word, 'attendance'),

@@ -1,6 +1,5 @@
-import type { Mentions } from '../../mentions/findMentions';
-import { hasCue } from '../../mentions/timingCues';
-import { isProse } from '../../pairs/valueItems';
+import { hasCue } from '../../lexicon/cues';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import {
   containsSpan,
   findSentence,
@@ -9,12 +8,11 @@ import {
   sliceSpan,
   type Span,
 } from '../../span';
-import { hasOpenParenthesis, hasType, isUnknownWord, type Token } from '../../token';
-import { findClause, isLinkToken } from '../timingContext';
+import { hasOpenParenthesis, hasType, includesKey, isUnknownWord } from '../../token';
+import { isProse } from '../../wordClasses';
+import { findClause, isTimingLink } from '../timingContext';
 
-export interface DatePosition {
-  tokens: Token[];
-  mentions: Mentions;
+interface DatePosition extends Pick<AnnotatedDocument, 'tokens' | 'reservedIndexes'> {
   date: Span;
 }
 
@@ -22,26 +20,26 @@ const MAX_CUE_DISTANCE = 3;
 const MAX_TIMESTAMP_LENGTH = 6;
 
 /** Returns the index after `date` and the times and punctuation that follow it on its line. */
-export function skipTimestamp({ tokens, mentions, date }: DatePosition): number {
+export function skipTimestamp({ tokens, reservedIndexes, date }: DatePosition): number {
   return skipForward(tokens, date.end, MAX_TIMESTAMP_LENGTH, (token, index) => {
-    const isPart = isLinkToken(token) || mentions.reservedIndexes.get(index) === 'time';
+    const isPart = isTimingLink(token) || reservedIndexes.get(index) === 'time';
     return isPart && !token.startsLine && token.key !== '.';
   });
 }
 
 /** Returns whether `date` opens a line that does not continue a sentence, as in a log. */
-export function startsEntry({ tokens, mentions, date }: DatePosition): boolean {
+export function startsLogEntry({ tokens, reservedIndexes, date }: DatePosition): boolean {
   const start = skipBackward(tokens, date.start, 1, ({ key }) => key === '[');
   const first = tokens[start];
   if (!first?.startsLine || hasType(tokens[start - 1], 'preposition', 'from')) return false;
   const endsSentence = tokens[date.end]?.key === '.' && first.followsFullLine;
-  return (first.startsBlock && !endsSentence) || mentions.reservedIndexes.get(date.end) === 'time';
+  return (first.startsBlock && !endsSentence) || reservedIndexes.get(date.end) === 'time';
 }
 
 /** Returns whether `date` is a part of a sentence rather than of a heading, a field or a log. */
 export function isInProse(position: DatePosition): boolean {
   const { tokens, date } = position;
-  if (startsEntry(position) || tokens[date.end]?.key === '/') return false;
+  if (startsLogEntry(position) || tokens[date.end]?.key === '/') return false;
   // "MRCP z 28.1." dates a noun.
   if (hasCue(tokens[date.start - 1], 'dateAttribute'))
     return !hasType(tokens[date.start - 2], 'document', 'procedure', 'method');
@@ -57,14 +55,17 @@ export function isInProse(position: DatePosition): boolean {
 export function isPrintStamp(position: DatePosition): boolean {
   const { tokens, date } = position;
   const end = skipTimestamp(position);
-  const precedesField =
-    tokens[end]?.startsCell || tokens.slice(end - 1, end + 2).some(({ key }) => key === ':');
+  const precedesField = tokens[end]?.startsCell || includesKey(tokens.slice(end - 1, end + 2), ':');
   return date.start === 0 && end > date.end && !tokens[end]?.startsLine && precedesField;
 }
 
 /** "since 3 May", "1.5.2026 - 31.5.2026". */
-export function boundsPeriod({ tokens, mentions, date: { start, end } }: DatePosition): boolean {
-  const isDate = (index: number): boolean => mentions.reservedIndexes.get(index) === 'date';
+export function boundsPeriod({
+  tokens,
+  reservedIndexes,
+  date: { start, end },
+}: DatePosition): boolean {
+  const isDate = (index: number): boolean => reservedIndexes.get(index) === 'date';
   const linksDates = (index: number): boolean =>
     tokens[index]?.key === '-' && isDate(index - 1) && isDate(index + 1);
   return hasType(tokens[start - 1], 'from', 'until') || linksDates(start - 1) || linksDates(end);
@@ -95,7 +96,7 @@ export function isInOperatingClause({ tokens, date }: DatePosition): boolean {
 }
 
 /** "z biopsie 6.10.", "diagnosed on 3 May" and "(first 3.11.)" date the word before them. */
-export function datesOtherWord(position: DatePosition, procedure: Span): boolean {
+export function modifiesOtherWord(position: DatePosition, procedure: Span): boolean {
   const { tokens, date } = position;
   const end = skipBackward(tokens, date.start, 2, (token) => hasType(token, 'preposition', 'date'));
   const word = tokens[end - 1];

@@ -1,21 +1,21 @@
-import { hasCue } from '../../mentions/timingCues';
+import { hasCue } from '../../lexicon/cues';
 import { isOnSameLine } from '../../span';
 import { hasType, includesType } from '../../token';
-import { isLinkToken } from '../timingContext';
+import { isTimingLink } from '../timingContext';
 import {
-  datesAttendance,
-  datesOtherEvent,
-  datesSameDayEvent,
-  datesWorkup,
   followsProcedureWord,
   hasOtherProcedureLabel,
   hasPerformedCaption,
   hasProcedureLabel,
   isAmendment,
+  isAttendanceDate,
   isInProcedureSentence,
+  isOtherEventDate,
+  isSameDayEventDate,
+  isWorkupDate,
   type DateEvidence,
 } from './dateEvidence';
-import { boundsPeriod, isPrintStamp, startsEntry } from './datePosition';
+import { boundsPeriod, isPrintStamp, startsLogEntry } from './datePosition';
 
 /** What a printed date can date, and how strongly that indicates the day of the procedure. */
 export const SUBJECT_SCORES = {
@@ -53,8 +53,9 @@ function classifyOtherEvent(evidence: DateEvidence): DateSubject | undefined {
   const { caption, context, event } = evidence;
   if (hasCue(caption[0], 'request')) return 'request';
   if (boundsPeriod(evidence) && !hasType(context, 'procedure', 'start', 'end')) return 'period';
-  if (datesOtherEvent(evidence)) return datesSameDayEvent(evidence) ? 'sameDayEvent' : 'otherEvent';
-  if (datesWorkup(evidence) || hasOtherProcedureLabel(evidence)) return 'otherEvent';
+  if (isOtherEventDate(evidence))
+    return isSameDayEventDate(evidence) ? 'sameDayEvent' : 'otherEvent';
+  if (isWorkupDate(evidence) || hasOtherProcedureLabel(evidence)) return 'otherEvent';
   if (isPrintStamp(evidence) || hasType(event, 'printEvent')) return 'print';
   if (includesType(caption, 'performed') && includesType(caption, 'signature')) return 'signature';
   return hasType(event, 'documentEvent') ? 'documentEvent' : undefined;
@@ -75,11 +76,11 @@ function classifyProcedureDate(evidence: DateEvidence): DateSubject | undefined 
   if (followsProcedureWord(evidence)) return isAmendment(evidence) ? 'amendment' : 'procedureWord';
   if (hasType(context, 'theatre')) return 'sameDayEvent';
   if (hasType(context.label, 'attendance')) return 'dateLabel';
-  return datesAttendance(evidence) ? 'attendance' : undefined;
+  return isAttendanceDate(evidence) ? 'attendance' : undefined;
 }
 
 /** Classifies a date that names no event by its label and its position on the page. */
-function classifyDateline(evidence: DateEvidence): DateSubject {
+function classifyByPosition(evidence: DateEvidence): DateSubject {
   const { tokens, date, context, procedure, isField } = evidence;
   if (!isField) return 'narrative';
   const lineIndex = tokens[date.start]?.lineIndex ?? 0;
@@ -99,18 +100,21 @@ function classifyDateline(evidence: DateEvidence): DateSubject {
   }
   const isTitle =
     isHeading || hasType(context, 'institution', 'dischargeSummary', 'anaesthesiaRecord');
-  const hasUnknownCaption = !isTitle && (context.label || !context.words.every(isLinkToken));
+  const hasUnknownCaption = !isTitle && (context.label || !context.words.every(isTimingLink));
   if (hasUnknownCaption) return isBelowProcedure ? 'narrative' : 'unknownCaption';
   if (isBelowProcedure) return isInFooter ? 'signature' : 'unknownCaption';
-  return isHeading || startsEntry(evidence) ? 'entry' : 'header';
+  return isHeading || startsLogEntry(evidence) ? 'entry' : 'header';
 }
 
 /** A letter, unlike a note, may be dated days after the procedure. */
 export function classifyDate(evidence: DateEvidence, isLetter: boolean): DateSubject {
   const subject = classifyOtherEvent(evidence) ?? classifyProcedureDate(evidence);
   if (subject) return subject;
-  const dateline = classifyDateline(evidence);
+  const positionSubject = classifyByPosition(evidence);
   const isProcedureField =
-    dateline === 'dateLabel' && evidence.date.start > (evidence.procedure?.start ?? Infinity);
-  return isLetter && dateline !== 'narrative' && !isProcedureField ? 'letter' : dateline;
+    positionSubject === 'dateLabel' &&
+    evidence.date.start > (evidence.procedure?.start ?? Infinity);
+  return isLetter && positionSubject !== 'narrative' && !isProcedureField
+    ? 'letter'
+    : positionSubject;
 }

@@ -1,8 +1,8 @@
 import { addDays, type LocalDate } from '@shared/date';
-import { hasCue } from '../../mentions/timingCues';
+import { hasCue } from '../../lexicon/cues';
 import { findSentence, sliceSpan } from '../../span';
 import { hasType, type Token } from '../../token';
-import type { TimingScope } from '../timingContext';
+import type { ProcedureDocument } from '../types';
 import type { PrintedDate } from './printedDates';
 
 const RECENT_DAY_COUNT = 7;
@@ -12,7 +12,7 @@ export function isRecent(date: LocalDate, referenceDate: LocalDate): boolean {
 }
 
 /** Returns whether "post-op day 2" or "2. pooperačný deň" introduces the procedure. */
-export function followsPostoperativeDay({ document: { tokens }, procedure }: TimingScope): boolean {
+export function followsPostoperativeDay({ tokens, procedure }: ProcedureDocument): boolean {
   if (!procedure) return false;
   return tokens
     .slice(0, findSentence(tokens, procedure).end)
@@ -52,8 +52,10 @@ export function findDayCaseDate(tokens: Token[], dates: PrintedDate[]): PrintedD
 }
 
 /** Returns the date to which "the same night" in the sentence of `procedure` refers. */
-export function findSameDayDate(scope: TimingScope, dates: PrintedDate[]): PrintedDate | undefined {
-  const [{ tokens }, procedure] = [scope.document, scope.procedure];
+export function findSameDayDate(
+  { tokens, procedure }: ProcedureDocument,
+  dates: PrintedDate[],
+): PrintedDate | undefined {
   const sentence = procedure && findSentence(tokens, procedure);
   const cue =
     sentence && sliceSpan(tokens, sentence).find((word) => hasType(word, 'sameDay', 'nextDay'));

@@ -1,17 +1,18 @@
 import { addDays, type LocalDate } from '@shared/date';
+import { hasCue } from '../../lexicon/cues';
 import { parseDateAt } from '../../mentions/timing/findDates';
 import { MINUTES_PER_DAY, type TimeMention } from '../../mentions/timing/findTimes';
-import { hasCue } from '../../mentions/timingCues';
-import { indexSpans, skipBackward, skipForward, type Span } from '../../span';
+import { findIndexBefore, indexSpans, skipForward, type Span } from '../../span';
 import { hasType, includesType, type Token } from '../../token';
-import { isLinkToken, type Context, type TimingScope } from '../timingContext';
-import { collectEvidence } from './dateEvidence';
+import { isTimingLink, type TimingContext } from '../timingContext';
+import type { ProcedureDocument } from '../types';
+import { collectDateEvidence } from './dateEvidence';
 import { findLatestCompleteDate, inferDateOrder, readDate, type DateReading } from './dateReadings';
 import { classifyDate, type DateSubject } from './dateSubjects';
 
 export interface PrintedDate extends DateReading {
   subject: DateSubject;
-  context: Context;
+  context: TimingContext;
   /** The value is counted from the document's own date: "yesterday", "on Tuesday". */
   isRelative: boolean;
   /** The date has a time of day that is close to the start of the procedure. */
@@ -33,12 +34,12 @@ const MAX_NEAR_START_MINUTES = 150;
 const MAX_OVERNIGHT_MINUTES = 6 * 60;
 
 /** The discharge sheet of a day case, which gives the hour of the arrival, is no letter. */
-function isLetter({ document, mentions }: TimingScope): boolean {
-  const isDayCase = mentions.times.some(({ start }) =>
+function isLetter(document: ProcedureDocument): boolean {
+  const isDayCase = document.times.some(({ start }) =>
     document.tokens
       .slice(start - 2, start)
       .some(
-        (token) => hasType(token, 'arrival') && mentions.reservedIndexes.get(start - 1) !== 'date',
+        (token) => hasType(token, 'arrival') && document.reservedIndexes.get(start - 1) !== 'date',
       ),
   );
   return !isDayCase && includesType(document.tokens, 'letter', 'dischargeSummary');
@@ -50,9 +51,9 @@ function listTimeIndexes(tokens: Token[], date: Span): number[] {
     tokens,
     date.end,
     2,
-    (token) => isLinkToken(token) && token.key !== '.',
+    (token) => isTimingLink(token) && token.key !== '.',
   );
-  const cueIndex = skipBackward(tokens, date.start, 1, (token) => hasType(token, 'article')) - 1;
+  const cueIndex = findIndexBefore(tokens, date.start, 'article');
   // A date that has its own line heads the entry on the next one.
   const isSeparate = tokens[nextIndex]?.startsLine && !tokens[date.start]?.startsLine;
   return [
@@ -78,8 +79,8 @@ function selectLowest(
   subject: DateSubject,
   getRank: (date: PrintedDate) => number,
 ): PrintedDate | undefined {
-  const rivals = dates.filter((date) => date.subject === subject);
-  return rivals.sort((first, second) => getRank(first) - getRank(second))[0];
+  const subjectDates = dates.filter((date) => date.subject === subject);
+  return subjectDates.sort((first, second) => getRank(first) - getRank(second))[0];
 }
 
 /** Of a log's entries, the last before `end` holds the procedure. */
@@ -117,30 +118,33 @@ function findWritingDate(dates: PrintedDate[]): PrintedDate | undefined {
 }
 
 /** Returns the value and the subject of each date in a scanned document, in reading order. */
-export function listPrintedDates(scope: TimingScope, startTime?: TimeMention): PrintedDate[] {
-  const { document, mentions, procedure } = scope;
-  const [order, isInLetter] = [inferDateOrder(document, mentions.dates), isLetter(scope)];
+export function listPrintedDates(
+  document: ProcedureDocument,
+  startTime?: TimeMention,
+): PrintedDate[] {
+  const { procedure } = document;
+  const [order, isInLetter] = [inferDateOrder(document, document.dates), isLetter(document)];
   // The page may be scanned years later, so a missing year and "today" refer to its own dates.
   const resolveDates = (isRelative: boolean, referenceDate: LocalDate): PrintedDate[] =>
-    mentions.dates.flatMap(({ start, form }) => {
+    document.dates.flatMap(({ start, form }) => {
       if (['relative', 'weekday'].includes(form) !== isRelative) return [];
       const date = parseDateAt({ ...document, referenceDate }, start);
       const reading = date && readDate(date, order, document.referenceDate);
       if (!reading) return [];
-      const evidence = collectEvidence(scope, date);
+      const evidence = collectDateEvidence(document, date);
       const subject = classifyDate(evidence, isInLetter || isRelative);
       return { ...reading, subject, context: evidence.context, isRelative };
     });
 
   const absoluteDates = markOtherEntries(
-    resolveDates(false, findLatestCompleteDate(mentions.dates, document.referenceDate)),
+    resolveDates(false, findLatestCompleteDate(document.dates, document.referenceDate)),
     Math.min(procedure?.start ?? 0, startTime?.start ?? Infinity),
   );
   const writingDate = findWritingDate(
     absoluteDates.filter((date) => !date.isUnreliable && date.value <= document.referenceDate),
   );
   const dates = [...absoluteDates, ...(writingDate ? resolveDates(true, writingDate.value) : [])];
-  const timesByIndex = indexSpans(mentions.times);
+  const timesByIndex = indexSpans(document.times);
   return (procedure ? markSentenceDetails(dates, procedure) : dates)
     .sort((first, second) => first.start - second.start)
     .map((date) => {

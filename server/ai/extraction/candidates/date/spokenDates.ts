@@ -1,11 +1,13 @@
 import type { LocalDate } from '@shared/date';
 import type { DateMention } from '../../mentions/timing/dateMention';
 import { skipForward, type Span } from '../../span';
-import { hasType, isDenial, type Token } from '../../token';
+import { hasType, type Token } from '../../token';
 import type { Candidate } from '../../types';
+import { isDenial } from '../../wordClasses';
 import { applyCorrections } from '../spokenCorrections';
 import { isDutyWord } from '../staff/assignments/dutyCues';
-import { getContext, type Context, type TimingScope } from '../timingContext';
+import { findTimingContext, type TimingContext } from '../timingContext';
+import type { ProcedureDocument } from '../types';
 import { inferDateOrder, readDate } from './dateReadings';
 
 const SCORES = {
@@ -32,7 +34,7 @@ function precedesOwnAction(tokens: Token[], { end }: Span): boolean {
   );
 }
 
-function scoreSpokenDate(tokens: Token[], date: DateMention, { words }: Context): number {
+function scoreSpokenDate(tokens: Token[], date: DateMention, { words }: TimingContext): number {
   if (isDenial(tokens[date.start - 1])) return SCORES.none;
   const cue = words.findLast(
     (word) => hasType(word, 'otherEvent', 'planned', 'past') || isDutyWord(word),
@@ -45,11 +47,11 @@ function scoreSpokenDate(tokens: Token[], date: DateMention, { words }: Context)
   return datesAdmission ? SCORES.admission : SCORES[date.form];
 }
 
-export function collectSpokenDates({ document, mentions }: TimingScope): Candidate<LocalDate>[] {
-  const order = inferDateOrder(document, mentions.dates);
-  const candidates = mentions.dates.flatMap((date) => {
+export function collectSpokenDates(document: ProcedureDocument): Candidate<LocalDate>[] {
+  const order = inferDateOrder(document, document.dates);
+  const candidates = document.dates.flatMap((date) => {
     const reading = readDate(date, order, document.referenceDate);
-    const score = scoreSpokenDate(document.tokens, date, getContext(document, mentions, date));
+    const score = scoreSpokenDate(document.tokens, date, findTimingContext(document, date));
     return reading ? { ...reading, score } : [];
   });
   return applyCorrections(document, candidates);

@@ -1,5 +1,5 @@
 import { parseDuration } from '@shared/date';
-import type { Mentions } from '../../mentions/findMentions';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import { MINUTES_PER_DAY } from '../../mentions/timing/findTimes';
 import type { SourceDocument } from '../../pairs/findPairs';
 import type { Label } from '../../pairs/label';
@@ -8,7 +8,8 @@ import { sliceSpan, type Span } from '../../span';
 import { hasType, isCapitalized, type Token } from '../../token';
 import type { Candidate } from '../../types';
 import { applyCorrections } from '../spokenCorrections';
-import { createContext, getContext, type TimingScope } from '../timingContext';
+import { createTimingContext, findTimingContext } from '../timingContext';
+import type { ProcedureDocument } from '../types';
 import { isBareRange } from './collectIntervals';
 import {
   classifyDuration,
@@ -56,7 +57,7 @@ function isMinuteCount(label: Label, value: Span, [number, next]: Token[]): bool
 }
 
 /** Returns the values without a unit under a label: "Trvanie (min): 45", "Skin to skin 3:40". */
-function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[] {
+function collectUnitlessDurations({ tokens, pairs }: SourceDocument): Candidate<number>[] {
   return pairs.flatMap(({ label, valueSpans: [span] }) => {
     const words = span ? sliceSpan(tokens, span) : [];
     const [number] = words;
@@ -65,7 +66,7 @@ function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[]
       ? isHoursAndMinutes(label, words)
       : isMinuteCount(label, span, words);
     const value = isDuration ? parseDuration(number.key) : null;
-    const context = createContext([], { ...label, types: [...label.types, 'duration'] });
+    const context = createTimingContext([], { ...label, types: [...label.types, 'duration'] });
     return value === null
       ? []
       : { ...span, value, score: SCORES[classifyDurationLabel(context, 'scan')] };
@@ -73,12 +74,12 @@ function collectUnitless({ tokens, pairs }: SourceDocument): Candidate<number>[]
 }
 
 /** Returns the durations that running text writes like a time: "čistý čas 1:10 h". */
-function collectClockNotations(document: SourceDocument, mentions: Mentions): Candidate<number>[] {
-  return mentions.times.flatMap(({ start, end, minutes }) => {
+function collectClockNotations(document: AnnotatedDocument): Candidate<number>[] {
+  return document.times.flatMap(({ start, end, minutes }) => {
     const [previous, number] = [document.tokens[start - 1], document.tokens[start]];
     if (!hasType(previous, 'duration') || !/^[0-5]:/.test(number?.key ?? '') || end === start + 1)
       return [];
-    const subject = classifyDurationLabel(getContext(document, mentions, { start, end }), 'scan');
+    const subject = classifyDurationLabel(findTimingContext(document, { start, end }), 'scan');
     return { start, end, value: minutes, score: SCORES[subject] };
   });
 }
@@ -97,21 +98,20 @@ function isComparable(
 
 /** When the stated duration and the times disagree, every candidate is unreliable. */
 export function collectDurations(
-  scope: TimingScope,
+  document: ProcedureDocument,
   intervals: Candidate<number>[],
 ): Candidate<number>[] {
-  const { document, mentions } = scope;
-  const withUnit = mentions.durations
+  const withUnit = document.durations
     .filter(({ minutes }) => minutes > 0 && minutes < MINUTES_PER_DAY)
     .map(({ minutes, ...span }) => ({
       ...span,
       value: Math.round(minutes),
-      score: SCORES[classifyDuration(scope, span)],
+      score: SCORES[classifyDuration(document, span)],
     }));
   const stated = [
     ...applyCorrections(document, withUnit),
-    ...collectUnitless(document),
-    ...collectClockNotations(document, mentions),
+    ...collectUnitlessDurations(document),
+    ...collectClockNotations(document),
   ];
   const [duration, interval] = [stated, intervals].map(selectConfident);
   const isContradicted =

@@ -1,17 +1,18 @@
-import type { Mentions } from '../../mentions/findMentions';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import { MINUTES_PER_DAY, MINUTES_PER_HALF_DAY } from '../../mentions/timing/findTimes';
 import type { SourceDocument } from '../../pairs/findPairs';
 import { containsSpan, findSentence } from '../../span';
-import { hasType } from '../../token';
+import { hasKey, hasType } from '../../token';
 import type { Candidate } from '../../types';
-import { namesOtherEvent, type TimingScope } from '../timingContext';
+import { namesOtherEvent } from '../timingContext';
+import type { ProcedureDocument } from '../types';
 import { findBoundaries } from './timeBoundaries';
 import { listTimedEvents, type TimedEvent } from './timedEvents';
 
 const SCORES = {
   procedureTimes: 0.9,
   genericTimes: 0.8,
-  procedureClause: 0.72,
+  procedureSentence: 0.72,
   bareRange: 0.7,
   none: 0,
 };
@@ -30,13 +31,12 @@ function createInterval(start: TimedEvent, end: TimedEvent, score: number): Cand
 
 /** Returns whether nothing but their form says that the times of `interval` are the procedure's. */
 export function isBareRange(interval: Candidate<number>): boolean {
-  return interval.score <= SCORES.procedureClause;
+  return interval.score <= SCORES.procedureSentence;
 }
 
 /** "8:10 - 9:30", "od 8 do 10", or the only two times in the row of one label. */
 function isRange(
-  { tokens, labelsByIndex }: SourceDocument,
-  { reservedIndexes }: Mentions,
+  { tokens, labelsByIndex, reservedIndexes }: AnnotatedDocument,
   first: TimedEvent,
   second: TimedEvent,
 ): boolean {
@@ -65,7 +65,7 @@ function isRange(
   const isBetween = hasType(link, 'conjunction') && hasType(context, 'from');
   return (
     others.every((token) => hasType(token, 'until', 'stopWord')) &&
-    (['-', '>'].includes(link.key) || hasType(link, 'until') || isBetween)
+    (hasKey(link, '-', '>') || hasType(link, 'until') || isBetween)
   );
 }
 
@@ -78,19 +78,18 @@ function isClockPosition({ tokens, kind }: SourceDocument, ...range: TimedEvent[
   );
 }
 
-/** `isInProcedureClause`: the range stands in a sentence that tells of the procedure. */
 function scoreRange(
   { kind }: SourceDocument,
   { context }: TimedEvent,
-  isInProcedureClause: boolean,
+  isInProcedureSentence: boolean,
 ): number {
   if (namesOtherEvent(context)) return SCORES.none;
-  const unexplainedScore = isInProcedureClause ? SCORES.procedureClause : SCORES.none;
-  const timesStay =
+  const unexplainedScore = isInProcedureSentence ? SCORES.procedureSentence : SCORES.none;
+  const measuresStay =
     kind === 'scan' &&
     hasType(context, 'theatre', 'attendance') &&
     !hasType(context, 'procedure', 'performed');
-  if (timesStay) return unexplainedScore;
+  if (measuresStay) return unexplainedScore;
   if (hasType(context, 'procedure', 'start', 'duration', 'performed')) return SCORES.procedureTimes;
   if (kind === 'voice' || context.types.at(-1) === 'time') return SCORES.genericTimes;
   const hasOtherSubject =
@@ -103,20 +102,19 @@ function scoreRange(
 }
 
 /** Returns the minutes between the times at which the procedure started and ended. */
-export function collectIntervals(scope: TimingScope): Candidate<number>[] {
-  const { document, mentions, procedure } = scope;
-  const { tokens, kind } = document;
-  const events = listTimedEvents(document, mentions);
+export function collectIntervals(document: ProcedureDocument): Candidate<number>[] {
+  const { tokens, kind, procedure } = document;
+  const events = listTimedEvents(document);
   const sentence = procedure && findSentence(tokens, procedure);
-  const isInProcedureClause = (event: TimedEvent): boolean =>
+  const isInProcedureSentence = (event: TimedEvent): boolean =>
     kind === 'scan' && containsSpan(sentence, event);
   const rangeEvents = new Set<TimedEvent>();
   const ranges = events.flatMap((event, index) => {
     const next = events[index + 1];
-    if (!next || rangeEvents.has(event) || !isRange(document, mentions, event, next)) return [];
+    if (!next || rangeEvents.has(event) || !isRange(document, event, next)) return [];
     rangeEvents.add(event).add(next);
     if (isClockPosition(document, event, next)) return [];
-    return createInterval(event, next, scoreRange(document, event, isInProcedureClause(event)));
+    return createInterval(event, next, scoreRange(document, event, isInProcedureSentence(event)));
   });
 
   const singleEvents = events.filter((event) => !rangeEvents.has(event));
@@ -129,7 +127,7 @@ export function collectIntervals(scope: TimingScope): Candidate<number>[] {
       if (event.start >= (end?.start ?? 0) || namesOtherEvent(context)) return false;
       return context.label
         ? hasType(context, 'procedure') && hasType(context, 'time')
-        : isInProcedureClause(event);
+        : isInProcedureSentence(event);
     });
   return start && end ? [...ranges, createInterval(start, end, SCORES.procedureTimes)] : ranges;
 }

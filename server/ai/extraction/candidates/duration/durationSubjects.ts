@@ -1,19 +1,27 @@
-import { isProcedureHead } from '../../mentions/clinical/phraseWords';
-import { hasCue } from '../../mentions/timingCues';
+import type { CaptureKind } from '@shared/draft';
+import { hasCue, includesCue } from '../../lexicon/cues';
 import type { SourceDocument } from '../../pairs/findPairs';
-import { containsSpan, findSentence, skipBackward, sliceSpan, type Span } from '../../span';
-import { hasType, isDenial, isUnknownWord, type Token } from '../../token';
+import {
+  containsSpan,
+  findIndexBefore,
+  findSentence,
+  skipBackward,
+  sliceSpan,
+  type Span,
+} from '../../span';
+import { hasType, includesType, isUnknownWord, type Token } from '../../token';
+import { isDenial, isProcedureHead } from '../../wordClasses';
 import {
   findClause,
-  getContext,
-  isDelimiter,
-  isLinkToken,
+  findTimingContext,
+  isClauseBoundary,
   isOtherEvent,
+  isTimingLink,
   namesOtherEvent,
   namesOtherProcedure,
-  type Context,
-  type TimingScope,
+  type TimingContext,
 } from '../timingContext';
+import type { ProcedureDocument } from '../types';
 
 /** What a duration measures, as far as the words around it show. */
 export type DurationSubject =
@@ -41,7 +49,7 @@ function adjoinsOtherEvent({ tokens, kind }: SourceDocument, { start, end }: Spa
   const [next, second, third] = tokens.slice(end, end + 3);
   if (!next || next.startsCell || second?.key === ':') return false;
   if (kind === 'scan' && hasType(next, 'beforeHour', 'offset')) return true;
-  if (next.key === 'of') return !hasType(second, 'procedure', 'duration');
+  if (hasCue(next, 'genitiveMarker')) return !hasType(second, 'procedure', 'duration');
   const hasOwnValue = [second, third].some(
     (token) =>
       (token?.kind === 'number' && !tokens[start]?.startsCell) ||
@@ -76,11 +84,13 @@ export function followsOtherEventOnLine(tokens: Token[], { start }: Span): boole
 }
 
 /** Returns whether `duration` is a whole clause that starts a sentence, or is in the procedure's or operator's. */
-function isStandalone({ document, mentions, procedure }: TimingScope, duration: Span): boolean {
-  const { tokens } = document;
+function isStandalone(
+  { tokens, reservedIndexes, procedure }: ProcedureDocument,
+  duration: Span,
+): boolean {
   const sentence = findSentence(tokens, duration);
   const next = tokens[duration.end];
-  if (next && !next.startsCell && !isDelimiter(next)) return false;
+  if (next && !next.startsCell && !isClauseBoundary(next)) return false;
   const maxCount = duration.start - sentence.start;
   const start = skipBackward(
     tokens,
@@ -91,7 +101,7 @@ function isStandalone({ document, mentions, procedure }: TimingScope, duration: 
   const words = sliceSpan(tokens, sentence);
   if (start === sentence.start) {
     // The line above may be the label of another event.
-    const heading = tokens[skipBackward(tokens, start, 1, (token) => hasType(token, 'time')) - 1];
+    const heading = tokens[findIndexBefore(tokens, start, 'time')];
     return (
       ![heading, ...words].some((word) => hasType(word, 'otherEvent')) &&
       !followsOtherEventOnLine(tokens, duration)
@@ -99,9 +109,9 @@ function isStandalone({ document, mentions, procedure }: TimingScope, duration: 
   }
   const isAboutProcedure =
     (procedure !== undefined && containsSpan(sentence, procedure)) ||
-    ['person', 'time'].includes(mentions.reservedIndexes.get(start - 2) ?? '') ||
-    words.some((word) => hasType(word, 'operator'));
-  return isAboutProcedure && isDelimiter(tokens[start - 1]);
+    ['person', 'time'].includes(reservedIndexes.get(start - 2) ?? '') ||
+    includesType(words, 'operator');
+  return isAboutProcedure && isClauseBoundary(tokens[start - 1]);
 }
 
 /** "Za pol hodiny sme boli hotoví", "it was over in a quarter of an hour". */
@@ -114,20 +124,15 @@ function isTimeToFinish(tokens: Token[], { start, end }: Span): boolean {
   );
   return (
     hasCue(tokens[cueEnd - 1], 'withinDuration') &&
-    sliceSpan(tokens, { start: cueEnd - 4, end: end + 3 }).some((word) =>
-      hasCue(word, 'completion'),
-    )
+    includesCue(sliceSpan(tokens, { start: cueEnd - 4, end: end + 3 }), 'completion')
   );
 }
 
 /** Classifies a duration by the words of its label, or by those that directly precede it. */
-export function classifyDurationLabel(
-  context: Context,
-  kind: SourceDocument['kind'],
-): DurationSubject {
-  const timesTheatre =
+export function classifyDurationLabel(context: TimingContext, kind: CaptureKind): DurationSubject {
+  const measuresStay =
     kind === 'scan' && hasType(context, 'theatre', 'attendance') && !hasType(context, 'procedure');
-  if (namesOtherEvent(context) || timesTheatre) return 'otherEvent';
+  if (namesOtherEvent(context) || measuresStay) return 'otherEvent';
   const isDuration = hasType(context, 'duration');
   if (hasType(context, 'duration', 'time') && hasType(context, 'procedure', 'method'))
     return 'procedure';
@@ -136,7 +141,7 @@ export function classifyDurationLabel(
     if (hasType(context, 'end')) return 'spokenStep';
     return hasType(context, 'duration', 'time', 'procedure', 'method') ? 'whole' : 'spokenMention';
   }
-  const cue = context.words.findLast((word) => !isLinkToken(word)) ?? context.label;
+  const cue = context.words.findLast((word) => !isTimingLink(word)) ?? context.label;
   // "operovali sme dve hodiny", "the operation ended after 45 minutes"
   const isOperating = hasType(context, 'operator') && hasType(cue, 'actionVerb', 'pluralAuxiliary');
   if (isOperating || (hasType(context, 'procedure') && hasType(cue, 'offset'))) return 'whole';
@@ -153,10 +158,9 @@ export function classifyDurationLabel(
 
 /** Classifies a printed duration by its whole clause and by the word after it. */
 function classifyProse(
-  tokens: Token[],
+  { tokens, procedure }: ProcedureDocument,
   duration: Span,
-  context: Context,
-  procedure: Span | undefined,
+  context: TimingContext,
 ): DurationSubject | undefined {
   const clause = findClause(tokens, duration.start);
   const words = sliceSpan(tokens, clause);
@@ -185,18 +189,17 @@ function classifyProse(
   return spansSteps || isTimeToFinish(tokens, duration) ? 'standalone' : undefined;
 }
 
-export function classifyDuration(scope: TimingScope, duration: Span): DurationSubject {
-  const { document, mentions, procedure } = scope;
+export function classifyDuration(document: ProcedureDocument, duration: Span): DurationSubject {
   const { tokens, kind } = document;
   if (adjoinsOtherEvent(document, duration) || isOutsideProcedure(tokens, duration))
     return 'otherEvent';
-  const context = getContext(document, mentions, duration);
+  const context = findTimingContext(document, duration);
   const subject = classifyDurationLabel(context, kind);
   if (['otherEvent', 'procedure', 'whole'].includes(subject)) return subject;
   // "110 minutes in total"
   const [next, second] = tokens.slice(duration.end, duration.end + 2);
   if (hasType(next, 'duration') && !next?.startsBlock && second?.kind !== 'number') return 'whole';
   if (subject !== 'unknown') return subject;
-  const fallback = isStandalone(scope, duration) ? 'standalone' : 'unknown';
-  return classifyProse(tokens, duration, context, procedure) ?? fallback;
+  const fallback = isStandalone(document, duration) ? 'standalone' : 'unknown';
+  return classifyProse(document, duration, context) ?? fallback;
 }

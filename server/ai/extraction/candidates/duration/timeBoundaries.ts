@@ -1,7 +1,7 @@
-import { hasCue } from '../../mentions/timingCues';
+import { hasCue } from '../../lexicon/cues';
 import { isOnSameLine, skipBackward } from '../../span';
 import { hasType, type Token } from '../../token';
-import { isLinkToken, namesOtherEvent } from '../timingContext';
+import { isTimingLink, namesOtherEvent } from '../timingContext';
 import type { TimedEvent } from './timedEvents';
 
 type Side = 'start' | 'end';
@@ -36,7 +36,7 @@ function getStatedSide({ context }: TimedEvent): Side | undefined {
   const side = context.types.findLast((type) => type === 'start' || type === 'end');
   // "Od: 9:58", "Výkon od 9:58"
   const isField = context.words.every(
-    (word) => isLinkToken(word) || hasType(word, 'procedure', 'time'),
+    (word) => isTimingLink(word) || hasType(word, 'procedure', 'time'),
   );
   if (side || !isField || !(context.label || hasType(context, 'procedure', 'time'))) return side;
   const preposition = context.types.findLast((type) => type === 'from' || type === 'until');

@@ -1,15 +1,14 @@
-import type { Mentions } from '../../mentions/findMentions';
+import { includesCue } from '../../lexicon/cues';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import type { TimeMention } from '../../mentions/timing/findTimes';
-import { hasCue } from '../../mentions/timingCues';
-import type { SourceDocument } from '../../pairs/findPairs';
 import { skipBackward, skipForward, sliceSpan, splitSpan, type Span } from '../../span';
 import { hasType, isClauseSeparator, isUnknownWord, type Token } from '../../token';
 import { isCorrection } from '../spokenCorrections';
-import { createContext, getContext, type Context } from '../timingContext';
+import { createTimingContext, findTimingContext, type TimingContext } from '../timingContext';
 
 /** A time of day with the words that say what happened at it. */
 export interface TimedEvent extends TimeMention {
-  context: Context;
+  context: TimingContext;
 }
 
 const MAX_DATE_LENGTH = 5;
@@ -19,7 +18,7 @@ const MAX_LOG_LINE_LENGTH = 18;
 const MAX_BOUNDARY_CLAUSE_LENGTH = 3;
 
 /** Returns whether only a date or a preposition stands before `time` on its line. */
-function opensLine(tokens: Token[], { reservedIndexes }: Mentions, time: Span): boolean {
+function opensLine({ tokens, reservedIndexes }: AnnotatedDocument, time: Span): boolean {
   const isPrefix = (token: Token, index: number): boolean =>
     !tokens[index + 1]?.startsLine &&
     (hasType(token, 'at') || reservedIndexes.get(index) === 'date');
@@ -27,9 +26,9 @@ function opensLine(tokens: Token[], { reservedIndexes }: Mentions, time: Span): 
 }
 
 /** Returns the times that open a line of text, if there are enough of them for a log. */
-function findLogTimes(tokens: Token[], mentions: Mentions): Set<TimeMention> {
-  const times = mentions.times.filter(
-    (time) => opensLine(tokens, mentions, time) && !tokens[time.end]?.startsLine,
+function findLogTimes(document: AnnotatedDocument): Set<TimeMention> {
+  const times = document.times.filter(
+    (time) => opensLine(document, time) && !document.tokens[time.end]?.startsLine,
   );
   return new Set(times.length >= MIN_LOG_LINE_COUNT ? times : []);
 }
@@ -46,25 +45,25 @@ function listFollowingClauses(tokens: Token[], time: Span): Token[][] {
 }
 
 /** Prefers "koniec výkonu" in the log line "14:14 kanyla fixovaná, koniec výkonu". */
-function getLogContext(clauses: Token[][]): Context {
+function getLogContext(clauses: Token[][]): TimingContext {
   const boundary = clauses
-    .map((words) => createContext(words.slice(0, MAX_BOUNDARY_CLAUSE_LENGTH)))
+    .map((words) => createTimingContext(words.slice(0, MAX_BOUNDARY_CLAUSE_LENGTH)))
     .find((context) => hasType(context, 'start', 'end') && hasType(context, 'procedure'));
-  return boundary ?? createContext(clauses[0] ?? []);
+  return boundary ?? createTimingContext(clauses[0] ?? []);
 }
 
 /** A time that opens its clause is explained by what follows: "at 09:48 knife to skin". */
-function getTimeContext(document: SourceDocument, mentions: Mentions, time: TimeMention): Context {
+function getTimeContext(document: AnnotatedDocument, time: TimeMention): TimingContext {
   const { tokens, language } = document;
-  const context = getContext(document, mentions, time);
+  const context = findTimingContext(document, time);
   if (hasType(context, 'start', 'end', 'otherEvent', 'from', 'until')) return context;
   // A Slovak or Czech verb can follow its time anywhere in a sentence: "sme o 23.20 začali".
   const opensClause =
     hasType(tokens[time.start - 1], 'at') && (language !== 'en' || context.words.length === 1);
-  if (!opensClause && !opensLine(tokens, mentions, time)) return context;
+  if (!opensClause && !opensLine(document, time)) return context;
   const clauses = listFollowingClauses(tokens, time);
   const { words } = getLogContext(opensClause ? clauses.slice(0, 1) : clauses);
-  return createContext([...context.words, ...words], context.label);
+  return createTimingContext([...context.words, ...words], context.label);
 }
 
 /** In print, "at 12 o'clock" is a position, and "2019" is a year unless a cue makes it a time. */
@@ -77,20 +76,20 @@ function isPrintedTime(tokens: Token[], event: TimedEvent): boolean {
   return (
     tokens[rangeStart]?.key.startsWith('0') ||
     hasType(context, 'time', 'start', 'end', 'at', 'from', 'until', 'procedure', 'duration') ||
-    context.words.some((word) => hasCue(word, 'removal'))
+    includesCue(context.words, 'removal')
   );
 }
 
 /** Returns the times of day in reading order, without those that a speaker corrects. */
-export function listTimedEvents(document: SourceDocument, mentions: Mentions): TimedEvent[] {
+export function listTimedEvents(document: AnnotatedDocument): TimedEvent[] {
   const { tokens, kind } = document;
-  const logTimes = findLogTimes(tokens, mentions);
+  const logTimes = findLogTimes(document);
   const events: TimedEvent[] = [];
-  for (const time of mentions.times) {
+  for (const time of document.times) {
     const isLogged = logTimes.has(time);
     const context = isLogged
       ? getLogContext(listFollowingClauses(tokens, time))
-      : getTimeContext(document, mentions, time);
+      : getTimeContext(document, time);
     const event = { ...time, context };
     if (kind === 'scan' && !isPrintedTime(tokens, event)) continue;
     const previous = events.at(-1);

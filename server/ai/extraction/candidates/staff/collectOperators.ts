@@ -1,7 +1,7 @@
 import type { Role } from '@shared/entry';
 import { PLACEHOLDERS } from '@shared/redaction';
 import { splitWords } from '@shared/text';
-import type { Mentions } from '../../mentions/findMentions';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import { isTitle, type PersonMention, type PersonName } from '../../mentions/people/personNames';
 import { getValueTokens, type SourceDocument } from '../../pairs/findPairs';
 import { containsSpan, findSentence, sliceSpan, type Span } from '../../span';
@@ -13,7 +13,7 @@ import { isFirstPersonAccount, isSpeakerName } from './firstPerson';
 import { findOperatorByInitials } from './initials';
 import { completeName, countPeople, getSurname, isNonMedicalName } from './names';
 import {
-  getMaxScore,
+  calculateScoreLimit,
   scoreSpokenPerson,
   scoreWrittenPerson,
   type ProcedureContext,
@@ -90,7 +90,7 @@ function hasFilledOperatorField({ tokens, pairs }: SourceDocument): boolean {
   return pairs.some((pair) => {
     if (pair.label.category !== 'staff' || !hasType(pair.label, 'operator')) return false;
     const value = getValueTokens(tokens, pair);
-    if (value.some((word) => hasType(word, 'firstPerson', 'signatureReference'))) return false;
+    if (includesType(value, 'firstPerson', 'signatureReference')) return false;
     return tokens[pair.label.end - 1]?.key === ':'
       ? value.length > 0
       : pair.label.isDelimited && value.some(({ text }) => text === PLACEHOLDERS.name);
@@ -104,8 +104,7 @@ function calculateNamePenalty({ kind }: SourceDocument, person: PersonName, scor
 }
 
 function scoreAssignments(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: AnnotatedDocument,
   evidence: OperatorEvidence & ProcedureContext,
 ): ScoredName[] {
   const { assignments, isAnaesthetic } = evidence;
@@ -117,7 +116,7 @@ function scoreAssignments(
       (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
     if (!dutyScore) return [];
     const isWrittenSentence = document.kind === 'scan' && source === 'sentence';
-    const maxScore = isWrittenSentence ? getMaxScore(document, mentions, assignment, evidence) : 1;
+    const maxScore = isWrittenSentence ? calculateScoreLimit(document, assignment, evidence) : 1;
     const isAmendment =
       amendmentIndex !== -1 &&
       dutyScore >= SCORES.ownName &&
@@ -135,13 +134,12 @@ function scoreAssignments(
 }
 
 function scoreReportNames(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: AnnotatedDocument,
   unassigned: PersonMention[],
   evidence: OperatorEvidence & ProcedureContext,
 ): ScoredName[] {
   const { assignments, procedure, sentence } = evidence;
-  const narrator = mentions.people.find(
+  const narrator = document.people.find(
     (person) =>
       isSpeakerName(document, person) && !hasType(person.words[0], 'civilTitle', 'otherStaff'),
   );
@@ -151,15 +149,15 @@ function scoreReportNames(
   const isWardReport = isSummary && !isFirstPerson;
   const isSignedByOperator = !isWardReport && !hasFilledOperatorField(document);
   const isSoleAuthor =
-    countPeople(mentions.people) === 1 && includesType(document.tokens, 'authorship');
+    countPeople(document.people) === 1 && includesType(document.tokens, 'authorship');
   const eligible = assignments.filter(
     ({ duty }) =>
       (duty !== 'doctor' || !isWardReport) &&
       (duty !== 'documentEvent' || isFirstPerson || (isSignedByOperator && isSoleAuthor)),
   );
-  const doctors = findStandaloneDoctors(document, mentions.people, assignments);
+  const doctors = findStandaloneDoctors(document, document.people, assignments);
 
-  const author = selectSignature(document, mentions, doctors, procedure) ?? narrator;
+  const author = selectSignature(document, doctors, procedure) ?? narrator;
   const agent =
     procedure &&
     doctors.find(
@@ -169,13 +167,13 @@ function scoreReportNames(
         (isFirstPerson && doctor.start === 0),
     );
   return [
-    ...scoreAssignments(document, mentions, { ...evidence, assignments: eligible }),
+    ...scoreAssignments(document, { ...evidence, assignments: eligible }),
     ...unassigned.map((person) => ({
       ...person,
       score: scoreWrittenPerson(document, person, evidence),
     })),
     ...scoreNames(SCORES.narrator, isSummary ? undefined : narrator),
-    ...scoreNames(SCORES.initials, findOperatorByInitials(document, mentions.people, procedure)),
+    ...scoreNames(SCORES.initials, findOperatorByInitials(document, document.people, procedure)),
     ...(isSignedByOperator
       ? [...scoreNames(SCORES.signature, author), ...scoreNames(SCORES.agentVerb, agent)]
       : []),
@@ -183,8 +181,7 @@ function scoreReportNames(
 }
 
 function scoreDictatedNames(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: AnnotatedDocument,
   unassigned: PersonMention[],
   evidence: OperatorEvidence & ProcedureContext,
 ): ScoredName[][] {
@@ -196,7 +193,7 @@ function scoreDictatedNames(
       ),
     ];
   return [
-    scoreAssignments(document, mentions, evidence),
+    scoreAssignments(document, evidence),
     unassigned.map((person) => ({
       ...person,
       score: scoreSpokenPerson(document, person, evidence.role),
@@ -204,27 +201,28 @@ function scoreDictatedNames(
   ];
 }
 
-function toCandidate({ start, end, name, score, isUnreliable }: ScoredName): Candidate<string> {
+function toNameCandidate({ start, end, name, score, isUnreliable }: ScoredName): Candidate<string> {
   return { start, end, value: name, score, isUnreliable };
 }
 
 export function collectOperators(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: AnnotatedDocument,
   evidence: OperatorEvidence,
 ): Candidate<string>[] {
   const { assignments, procedure } = evidence;
   const assignedSurnames = new Set(assignments.map(({ name }) => getSurname(name)));
-  const unassigned = mentions.people.filter(({ name }) => !assignedSurnames.has(getSurname(name)));
+  const unassigned = document.people.filter(({ name }) => !assignedSurnames.has(getSurname(name)));
   const sentence =
     procedure && findSentence(document.tokens, { ...procedure, end: procedure.start + 1 });
   const context = { ...evidence, sentence };
   if (document.kind === 'voice')
-    return scoreDictatedNames(document, mentions, unassigned, context).flatMap((names) =>
-      applyCorrections(document, names.map(toCandidate)),
+    return scoreDictatedNames(document, unassigned, context).flatMap((names) =>
+      applyCorrections(document, names.map(toNameCandidate)),
     );
-  const [best, ...others] = scoreReportNames(document, mentions, unassigned, context).toSorted(
+  const [best, ...others] = scoreReportNames(document, unassigned, context).toSorted(
     (first, second) => second.score - first.score || first.start - second.start,
   );
-  return best ? [{ ...best, name: completeName(document, best) }, ...others].map(toCandidate) : [];
+  return best
+    ? [{ ...best, name: completeName(document, best) }, ...others].map(toNameCandidate)
+    : [];
 }

@@ -1,7 +1,9 @@
 import type { Role } from '@shared/entry';
+import { hasCue } from '../../lexicon/cues';
 import type { SourceDocument } from '../../pairs/findPairs';
-import { hasType, isClauseSeparator, isDenial, type Token } from '../../token';
+import { hasType, isClauseSeparator, type Token } from '../../token';
 import type { Candidate } from '../../types';
+import { isDenial } from '../../wordClasses';
 import { applyCorrections } from '../spokenCorrections';
 import type { Assignment } from './duty';
 
@@ -21,7 +23,7 @@ function isSubjectlessActiveVerb(tokens: Token[], index: number): boolean {
   const previous = tokens[index - 1];
   const startsClause =
     !previous || isClauseSeparator(previous) || hasType(previous, 'today', 'yesterday', 'stopWord');
-  return startsClause && /^(?:did|\w+ed|\w+ (?:in|out))$/.test(tokens[index]?.key ?? '');
+  return startsClause && hasCue(tokens[index], 'activePastVerb');
 }
 
 /** "Lateral canthotomy by me". */
@@ -50,7 +52,7 @@ function getOwnRole(
   }
   if (duty === 'operator' && isStated) return ['operator', score];
   // "As operator" is the speaker's role, whereas a bare "operoval" lacks its subject.
-  const isOperatorNoun = /^(?:operat[eo]r|surgeon)/.test(tokens[start]?.key ?? '');
+  const isOperatorNoun = hasCue(tokens[start], 'operatorNoun');
   if (isOperatorNoun && !hasType(tokens[start - 1], 'nameOf')) return ['operator', SCORES.indirect];
   if (duty === 'performed' && (isStated || isSubjectlessActiveVerb(tokens, start)))
     return ['operator', SCORES.performed];

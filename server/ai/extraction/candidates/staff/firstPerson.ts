@@ -1,19 +1,16 @@
+import { hasCue } from '../../lexicon/cues';
 import type { SourceDocument } from '../../pairs/findPairs';
-import { containsSpan, skipBackward, sliceSpan, type Span } from '../../span';
+import { containsSpan, findIndexBefore, sliceSpan, type Span } from '../../span';
 import { hasType, includesType, type Token } from '../../token';
+import { hasEnding, hasSpelling } from '../../wordClasses';
 
 /** Matches the subject in "I performed" and "vykonala som", and the agent in "done by me". */
 function refersToAuthor(tokens: Token[], index: number): boolean {
   const token = tokens[index];
-  if (token?.key === 'me') return hasType(tokens[index - 1], 'agentMarker');
-  // "provádím", "vykonávam"
-  const isFirstPersonVerb =
-    hasType(token, 'performed') && /(?:di|[vz]a|bi|la)m$|uj(?:i|em)$/.test(token?.key ?? '');
-  return (
-    isFirstPersonVerb ||
-    token?.text === 'I' ||
-    (hasType(token, 'firstPerson', 'firstPersonAuxiliary') && token?.key !== 'i')
-  );
+  if (hasType(token, 'performed') && hasEnding(token, 'firstPersonVerb')) return true;
+  if (!hasType(token, 'firstPerson', 'firstPersonAuxiliary')) return false;
+  if (hasType(token, 'firstPersonObject')) return hasType(tokens[index - 1], 'agentMarker');
+  return !hasCue(token, 'subjectPronoun') || hasSpelling(token, 'subjectPronoun');
 }
 
 /** Returns whether the author reports doing the procedure. */
@@ -38,20 +35,20 @@ export function hasFirstPersonSubject(
   { tokens }: SourceDocument,
   procedure: Span | undefined,
 ): boolean {
-  const verbIndex =
-    skipBackward(tokens, procedure?.start ?? 0, 1, (token) => hasType(token, 'article')) - 1;
+  const verbIndex = findIndexBefore(tokens, procedure?.start ?? 0, 'article');
   const verb = tokens[verbIndex];
   return (
     hasType(verb, 'performed') &&
     !hasType(verb, 'actionVerb') &&
-    tokens[verbIndex - 1]?.text === 'I'
+    hasSpelling(tokens[verbIndex - 1], 'subjectPronoun')
   );
 }
 
 /** "Tu doktorka Jurčová", "surgeon myself, Dr Lindgren". */
 export function isSpeakerName({ tokens }: SourceDocument, person: Span): boolean {
-  const index = skipBackward(tokens, person.start, 1, (token) => token.key === ',') - 1;
+  const index = findIndexBefore(tokens, person.start, ',');
   return (
-    hasType(tokens[index], 'selfIntroduction', 'firstPerson') || tokens[person.end]?.key === 'here'
+    hasType(tokens[index], 'selfIntroduction', 'firstPerson') ||
+    hasCue(tokens[person.end], 'trailingIntroduction')
   );
 }

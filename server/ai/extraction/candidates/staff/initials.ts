@@ -1,7 +1,7 @@
 import { isTitle, type PersonMention } from '../../mentions/people/personNames';
 import type { SourceDocument } from '../../pairs/findPairs';
 import { sliceSpan, type Span } from '../../span';
-import { hasType, isUpperCase } from '../../token';
+import { hasKey, hasType, isUpperCase } from '../../token';
 
 const MAX_INITIALS_LENGTH = 4;
 
@@ -13,7 +13,7 @@ function readLegend(
   const legend = new Map<string, PersonMention>();
   for (const person of people) {
     const { start, end } = person;
-    const isDefinition = ['=', '-'].includes(tokens[start - 1]?.key ?? '');
+    const isDefinition = hasKey(tokens[start - 1], '=', '-');
     const isRemark = tokens[end]?.key === '(' && tokens[end + 2]?.key === ')';
     if (!isDefinition && !isRemark) continue;
     const initials = tokens[isDefinition ? start - 2 : end + 1];

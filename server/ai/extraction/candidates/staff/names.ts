@@ -3,7 +3,7 @@ import { splitWords } from '@shared/text';
 import { isNameWord, isTitle, type PersonName } from '../../mentions/people/personNames';
 import type { SourceDocument } from '../../pairs/findPairs';
 import { skipForward } from '../../span';
-import { hasType, isUnknownWord, isUpperCase, joinTokens, type Token } from '../../token';
+import { hasKey, hasType, isUnknownWord, isUpperCase, joinTokens, type Token } from '../../token';
 
 const MAX_SURNAME_LENGTH = 3;
 const MAX_ACRONYM_LENGTH = 5;
@@ -43,7 +43,7 @@ function readIsolatedSurname({ tokens, labelsByIndex }: SourceDocument, start: n
     (isUnknownWord(first) && isNameWord(first) && first.key.length > 2);
   const endsText =
     next?.startsCell !== false ||
-    [',', '/', ')'].includes(next.key) ||
+    hasKey(next, ',', '/', ')') ||
     hasType(next, 'degree') ||
     isInLabel(end);
   return isSurname && endsText ? tokens.slice(start, end) : [];

@@ -1,18 +1,20 @@
 import type { Role } from '@shared/entry';
-import { isProcedureHead } from '../../mentions/clinical/phraseWords';
-import type { Mentions } from '../../mentions/findMentions';
+import { containsCueWord, hasCue } from '../../lexicon/cues';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import type { PersonMention } from '../../mentions/people/personNames';
 import type { SourceDocument } from '../../pairs/findPairs';
 import { containsSpan, findSentence, skipBackward, sliceSpan, type Span } from '../../span';
 import {
   hasOpenParenthesis,
   hasType,
+  includesType,
   isCapitalized,
   isUnknownWord,
   isUpperCase,
   type Token,
 } from '../../token';
 import type { TermType } from '../../vocabulary/types';
+import { hasEnding, isProcedureHead } from '../../wordClasses';
 import type { Assignment } from './duty';
 import { hasFirstPersonSubject, isSpeakerName } from './firstPerson';
 
@@ -50,15 +52,15 @@ const PROCEDURE_REFERENCES: TermType[] = [
 const OTHER_AGENTS: TermType[] = ['title', 'anaesthetist', 'assistedBy', 'patient', 'otherStaff'];
 
 /** Returns the word that introduces `person`: "with" in "with the Dr Cho". */
-function findIntroducer(tokens: Token[], person: Span): Token | undefined {
-  const isLink = (token: Token): boolean =>
+function findPersonIntroducer(tokens: Token[], person: Span): Token | undefined {
+  const isSkipped = (token: Token): boolean =>
     hasType(token, 'copula', 'firstPersonAuxiliary') && !hasType(token, 'seniorDoctor');
-  return tokens[skipBackward(tokens, person.start, MAX_LINK_COUNT, isLink) - 1];
+  return tokens[skipBackward(tokens, person.start, MAX_LINK_COUNT, isSkipped) - 1];
 }
 
 function isIntroducedAsColleague(tokens: Token[], person: Span): boolean {
   return (
-    hasType(findIntroducer(tokens, person), ...COLLEAGUE_CUES) ||
+    hasType(findPersonIntroducer(tokens, person), ...COLLEAGUE_CUES) ||
     hasType(tokens[person.start - 2], 'assistant')
   );
 }
@@ -87,7 +89,7 @@ function isPassiveAgent(tokens: Token[], person: Span, isInProcedureSentence: bo
       .slice(verbIndex)
       .slice(-MAX_AGENT_DISTANCE)
       .some((word) => hasType(word, 'agentMarker')) &&
-    !clause.some((word) => hasType(word, ...OTHER_AGENTS))
+    !includesType(clause, ...OTHER_AGENTS)
   );
 }
 
@@ -117,14 +119,16 @@ export function scoreWrittenPerson(
   { procedure, sentence }: ProcedureContext,
 ): number {
   const { tokens, labelsByIndex } = document;
-  const introducer = findIntroducer(tokens, person);
+  const introducer = findPersonIntroducer(tokens, person);
   const isInProcedureSentence = containsSpan(sentence, person);
   if (annotatesOtherEvent(tokens, person, procedure)) return 0;
   if (mayBePatient(tokens, person) && introducer?.key !== '(') return 0;
   // In "Once Dr Cho had given propofol I performed", the author operates.
   if (isInProcedureSentence && hasFirstPersonSubject(document, procedure)) return 0;
   const followsAbbreviation =
-    introducer?.key === 'op' && !person.isOblique && !tokens[person.start]?.startsLine;
+    hasCue(introducer, 'operatorAbbreviation') &&
+    !person.isOblique &&
+    !tokens[person.start]?.startsLine;
   if (followsAbbreviation || isPassiveAgent(tokens, person, isInProcedureSentence))
     return SCORES.agent;
 
@@ -132,7 +136,7 @@ export function scoreWrittenPerson(
   if (!isInProcedureSentence || isListed) return 0;
   // "provedena dr. Kosem"
   const isInstrumentalAgent =
-    /(?:[oe]m|ym|ou)$/.test(tokens[person.end - 1]?.key ?? '') &&
+    hasEnding(tokens[person.end - 1], 'instrumental') &&
     !hasType(tokens[person.start - 2], 'companion') &&
     !hasType(introducer, 'companion', 'doctor', 'otherStaff', 'documentEvent', 'planned');
   const isObject =
@@ -156,7 +160,8 @@ export function scoreSpokenPerson(
 
 /** Returns whether `subject` is "The cholecystectomy", after a `sentence` that names one. */
 function repeatsProcedure(tokens: Token[], subject: Token[], sentence: Span | undefined): boolean {
-  const words = sentence && subject[0]?.text === 'The' ? sliceSpan(tokens, sentence) : [];
+  const words =
+    sentence && hasCue(subject[0], 'definiteArticle') ? sliceSpan(tokens, sentence) : [];
   return subject.some(
     (head) => isProcedureHead(head) && words.some(({ key }) => key.endsWith(head.key)),
   );
@@ -166,9 +171,8 @@ function repeatsProcedure(tokens: Token[], subject: Token[], sentence: Span | un
  * Returns the upper limit of the score of a duty that a report states in a sentence. "The
  * intubation was performed by Dr Cho" does not name the operator of the whole procedure.
  */
-export function getMaxScore(
-  { tokens }: SourceDocument,
-  { reservedIndexes }: Mentions,
+export function calculateScoreLimit(
+  { tokens, reservedIndexes }: AnnotatedDocument,
   assignment: Assignment,
   { sentence }: ProcedureContext,
 ): number {
@@ -190,9 +194,8 @@ export function getMaxScore(
   const annotatesOtherProcedure =
     hasOpenParenthesis(subject) &&
     subject.some((word) => hasType(word, 'procedureName') && !hasType(word, 'ancillary'));
-  if (annotatesOtherProcedure || subject.some((word) => hasType(word, 'past', 'planned'))) return 0;
+  if (annotatesOtherProcedure || includesType(subject, 'past', 'planned')) return 0;
   if (isInProcedureSentence) return SCORES.step;
-
   const refersToProcedure =
     [...subject, ...tokens.slice(end, end + 2)].some((word) =>
       hasType(word, 'procedure', 'method'),
@@ -202,7 +205,9 @@ export function getMaxScore(
     start > clauseStart &&
     (subject.some(isUnknownWord) || !refersToProcedure);
   if (!isStep) return 1;
-  const isPassive = hasType(tokens[end], 'agentMarker') || tokens[start]?.key.endsWith(' by');
+  const isPassive = tokens
+    .slice(start, end + 1)
+    .some((word) => containsCueWord(word, 'passiveMarker'));
   const hasOtherSubject = subject.some(
     (word) =>
       isPassive || isProcedureHead(word) || hasType(word, 'otherEvent', 'ancillary', 'narrative'),

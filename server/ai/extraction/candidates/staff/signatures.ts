@@ -1,11 +1,10 @@
-import type { Mentions } from '../../mentions/findMentions';
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import {
   STAFF_TYPES,
   type PersonMention,
   type PersonName,
 } from '../../mentions/people/personNames';
 import type { SourceDocument } from '../../pairs/findPairs';
-import { isProse } from '../../pairs/valueItems';
 import {
   containsSpan,
   findSentence,
@@ -14,8 +13,16 @@ import {
   sliceSpan,
   type Span,
 } from '../../span';
-import { hasOpenParenthesis, hasType, isLowerCase, isUnknownWord, type Token } from '../../token';
+import {
+  hasOpenParenthesis,
+  hasType,
+  includesType,
+  isLowerCase,
+  isUnknownWord,
+  type Token,
+} from '../../token';
 import type { TermType } from '../../vocabulary/types';
+import { hasEnding, isProse } from '../../wordClasses';
 import { isNamed, type Assignment } from './duty';
 import { countPeople, getSurname, isNonMedicalName } from './names';
 
@@ -24,7 +31,6 @@ type Signature = PersonName & Span;
 const LETTERHEAD_LINE_COUNT = 3;
 const FOOTER_LINE_COUNT = 4;
 const MAX_SIGNATURE_LENGTH = 6;
-
 const MIN_LOG_ENTRY_COUNT = 2;
 const OTHER_DUTIES: TermType[] = [
   'otherStaff',
@@ -67,7 +73,10 @@ function isProseWord(word: Token | undefined): boolean {
 }
 
 /** Returns whether `person` is named outside a sentence, and without a duty that excludes operating. */
-function standsAlone({ tokens, labelsByIndex }: SourceDocument, person: PersonMention): boolean {
+function isStandaloneName(
+  { tokens, labelsByIndex }: SourceDocument,
+  person: PersonMention,
+): boolean {
   const [before, after] = getSurroundingWords(tokens, person);
   const words = [...before, ...after];
 
@@ -85,7 +94,7 @@ function standsAlone({ tokens, labelsByIndex }: SourceDocument, person: PersonMe
   const hasOtherDuty =
     [labelsByIndex.get(person.start)?.label, ...before].some(
       (cue) => hasType(cue, ...REFERENCE_CUES) && !hasType(cue, 'signature'),
-    ) || after.some((word) => hasType(word, ...OTHER_DUTIES, 'otherParty', 'nonMedicalDegree'));
+    ) || includesType(after, ...OTHER_DUTIES, 'otherParty', 'nonMedicalDegree');
   return !isInSentence && !isObject && !isAddressee && !hasOtherDuty;
 }
 
@@ -107,7 +116,7 @@ export function findStandaloneDoctors(
       .map(({ name }) => getSurname(name)),
   );
   const labelled = assignments.filter(isNamed).filter(({ duty }) => duty === 'signature');
-  return [...labelled, ...people.filter((person) => standsAlone(document, person))].filter(
+  return [...labelled, ...people.filter((person) => isStandaloneName(document, person))].filter(
     (doctor) => !isNonMedicalName(doctor) && !otherSurnames.has(getSurname(doctor.name)),
   );
 }
@@ -118,18 +127,16 @@ export function followsAgentVerb(tokens: Token[], doctor: Span): boolean {
   if (tokens[end]?.startsLine) return false;
   const marker = hasType(tokens[end - 1], 'agentMarker') ? tokens[end - 1] : undefined;
   const verb = tokens[marker ? end - 2 : end - 1];
-  const hasVerbEnding = /(?:ed|[aei]la?|uje)$/.test(verb?.key ?? '');
   return (
     marker?.startsCell === true ||
     hasType(verb, 'doctor', 'start', 'performed') ||
-    (isUnknownWord(verb) && hasVerbEnding)
+    (isUnknownWord(verb) && hasEnding(verb, 'thirdPersonVerb'))
   );
 }
 
 /** Returns the rest of the entry that holds `procedure`, if the document is a log of timed entries. */
 function findLogEntry(
-  { tokens, lines }: SourceDocument,
-  { reservedIndexes }: Mentions,
+  { tokens, lines, reservedIndexes }: AnnotatedDocument,
   procedure: Span,
 ): Span | undefined {
   const entries = lines.filter(({ start }) =>
@@ -145,13 +152,12 @@ function findLogEntry(
 
 /** Returns the author's signature: the only one of `doctors` that remains as the criteria narrow. */
 export function selectSignature(
-  document: SourceDocument,
-  mentions: Mentions,
+  document: AnnotatedDocument,
   doctors: Signature[],
   procedure: Span | undefined,
 ): Signature | undefined {
   const { tokens, lines } = document;
-  const logEntry = procedure && findLogEntry(document, mentions, procedure);
+  const logEntry = procedure && findLogEntry(document, procedure);
   const footer = lines[Math.max(Math.floor(lines.length / 2), lines.length - FOOTER_LINE_COUNT)];
   const bodyStart = Math.max(lines[LETTERHEAD_LINE_COUNT]?.start ?? 0, procedure?.start ?? 0);
   const isLabelled = (doctor: Signature): boolean => 'duty' in doctor;
@@ -162,7 +168,7 @@ export function selectSignature(
   const isStamp = ({ start, end }: Span): boolean =>
     start >= bodyStart && (!tokens[end]?.startsCell || tokens[end].startsLine);
   const followsClosing = ({ start }: Span): boolean =>
-    sliceSpan(tokens, { start: start - 2, end: start }).some((token) => hasType(token, 'closing'));
+    includesType(sliceSpan(tokens, { start: start - 2, end: start }), 'closing');
   const isCountersignature = (doctor: Signature): boolean =>
     [doctor.words, ...getSurroundingWords(tokens, doctor)]
       .flat()

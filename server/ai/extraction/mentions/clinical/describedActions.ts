@@ -1,5 +1,5 @@
 import { capitalizeText } from '@shared/text';
-import { LEXICONS } from '../../lexicon/lexicon';
+import { LEXICONS, VOCABULARIES } from '../../lexicon/lexicon';
 import { scanSpans, skipForward } from '../../span';
 import { hasType } from '../../token';
 import { createPhrase, type PhraseMention } from './findPhrases';
@@ -48,7 +48,6 @@ export function findDescribedActions(context: PhraseContext): PhraseMention[] {
     if (!action || (!object && action.needsObject)) return undefined;
     const noun = capitalizeText(action.noun);
     if (!object) return { start, end: start + 1, words: [verb], wording: noun };
-    // A colon avoids the genitive, which the nominative of an arbitrary noun does not determine.
     const complement = object.wording.replace(/^\p{Lu}(?=\p{Ll})/u, (initial) =>
       initial.toLowerCase(),
     );
@@ -56,7 +55,7 @@ export function findDescribedActions(context: PhraseContext): PhraseMention[] {
       start,
       end: object.end,
       words: [verb, ...object.words],
-      wording: `${noun}${language === 'en' ? ' of' : ':'} ${complement}`,
+      wording: `${noun}${VOCABULARIES[language].verbs.objectSeparator}${complement}`,
     };
   });
 }

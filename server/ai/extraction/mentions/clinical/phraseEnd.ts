@@ -2,13 +2,14 @@ import { isEnglishAdjective, isPossessive } from '../../morphology/adjectives';
 import { isObliqueNoun } from '../../morphology/nominative';
 import { skipBackward, skipForward } from '../../span';
 import { hasType, isLowerCase, isUnknownWord, isUpperCase, type Token } from '../../token';
+import { hasEnding, hasSpelling, isConditionHead, isProcedureHead } from '../../wordClasses';
 import { findPhraseStart } from './phraseStart';
-import { isConditionHead, isDescriptor, isProcedureHead, type PhraseContext } from './phraseWords';
+import { isDescriptor, type PhraseContext } from './phraseWords';
 
 const MAX_PHRASE_LENGTH = 24;
 const MAX_MODIFIER_COUNT = 4;
 
-function isLink(token: Token | undefined): boolean {
+function isPhraseLink(token: Token | undefined): boolean {
   return hasType(token, 'preposition', 'conjunction', 'article') || token?.key === '+';
 }
 
@@ -23,20 +24,16 @@ function isComplement(
   if (!head || !token) return false;
   if (!isProcedureHead(head)) return isConditionHead(token) || hasType(head, 'complication');
   // "s intubáciou repozíciu": an accusative after an instrumental is the object of the verb.
-  const isObject = head.key.endsWith('ou') && /[^o]u\b/.test(token.key);
+  const isObject =
+    hasEnding(head, 'feminineInstrumental') && hasEnding(token, 'feminineAccusative');
   if (isProcedureHead(token)) return link !== undefined || !isObject;
   if (link) return !hasType(link, 'conjunction');
   // "Excision BCC nasal tip"
   if (language === 'en') return kind === 'scan' && hasType(head, 'compoundHead');
   // Czech nouns in "-e" and "-í" have one form for the nominative and the genitive.
   const mayBeGenitive =
-    language === 'cs' &&
-    /[ei]$/.test(token.key) &&
-    index === headIndex + 1 &&
-    !/tomi|skopi| /.test(head.key);
-  return (
-    mayBeGenitive || isObliqueNoun(token.text, language) || /(?:ov|ů|ho \S+)$/.test(token.text)
-  );
+    language === 'cs' && hasEnding(token, 'softNoun') && index === headIndex + 1;
+  return mayBeGenitive || isObliqueNoun(token.text, language) || hasEnding(token, 'genitiveNoun');
 }
 
 /** A Slovak or Czech complement is in the genitive, so a nominative or a verb ends the phrase. */
@@ -45,20 +42,19 @@ function startsNextClause({ tokens, language }: PhraseContext, index: number): b
   if (language === 'en' || !token || !isLowerCase(token)) return false;
   // "šesť krúžkov", but not the genitive "šiestich zubov".
   if (token.kind === 'number')
-    return !token.isOrdinal && isUnknownWord(next) && !/(?:ch|ou|i|ho|ej|ne|yr)$/.test(token.key);
+    return !token.isOrdinal && isUnknownWord(next) && !hasEnding(token, 'genitiveNumeral');
   if (!isUnknownWord(token)) return false;
-  const isVerb = /\p{L}{2}(?:[ai]l[io]?|ila)$/u.test(token.text);
   const isNominativeAdjective =
-    /[áý]$/.test(token.text) && isUnknownWord(next) && !next?.startsBlock;
-  const isSerialNumber = /^[cč]\.$/.test(token.text) && next?.kind === 'number';
-  return isSerialNumber || isVerb || isNominativeAdjective;
+    hasEnding(token, 'nominativeAdjective') && isUnknownWord(next) && !next?.startsBlock;
+  const isSerialNumber = hasSpelling(token, 'numberSign') && next?.kind === 'number';
+  return isSerialNumber || hasEnding(token, 'finiteVerb') || isNominativeAdjective;
 }
 
 /** "varixy pri insuficiencii", "laparoscopy converted to laparotomy" */
 function introducesRelatedHead(context: PhraseContext, headIndex: number, index: number): boolean {
   const { tokens, kind } = context;
   const isConversion = kind === 'scan' && hasType(tokens[index], 'conversion');
-  if (isProcedureHead(tokens[headIndex])) return isConversion && isLink(tokens[index + 1]);
+  if (isProcedureHead(tokens[headIndex])) return isConversion && isPhraseLink(tokens[index + 1]);
   if (!hasType(tokens[index], 'cause')) return false;
   const causeIndex = skipForward(
     tokens,
@@ -76,7 +72,7 @@ function startsSite({ tokens, kind }: PhraseContext, index: number): boolean {
   const isTerse = isUpperCase(previous) || (kind === 'scan' && !token?.startsLine);
   // "bleeding duodenal ulcer"
   const followsParticiple =
-    previous?.key.endsWith('ing') === true && isEnglishAdjective(token?.key ?? '');
+    hasEnding(previous, 'participle') && isEnglishAdjective(token?.key ?? '');
   return (
     followsParticiple ||
     hasType(token, 'laterality') ||
@@ -145,14 +141,14 @@ export function findPhraseEnd(context: PhraseContext, headIndex: number): number
       )
         continue;
       const start = findPhraseStart(context, index, lastHeadEnd);
-      const link = tokens[skipBackward(tokens, start, 2, isLink)];
-      if (!isComplement(context, headIndex, index, isLink(link) ? link : undefined))
+      const link = tokens[skipBackward(tokens, start, 2, isPhraseLink)];
+      if (!isComplement(context, headIndex, index, isPhraseLink(link) ? link : undefined))
         return Math.min(end, start);
       lastHeadEnd = end = index + 1;
       continue;
     }
     if (
-      (isLink(token) && token.separator !== '-') ||
+      (isPhraseLink(token) && token.separator !== '-') ||
       introducesRelatedHead(context, headIndex, index)
     )
       continue;
@@ -164,7 +160,8 @@ export function findPhraseEnd(context: PhraseContext, headIndex: number): number
     if (followsFinalHead || !(isSiteNumber(context, index) || isDescriptor(context, index))) break;
     if (index === end && startsNextClause(context, index)) break;
     // After a conjunction, only a further head or a known modifier extends the phrase.
-    const followsConjunction = hasType(tokens[end], 'conjunction') && tokens[end]?.text !== 'a.';
+    const followsConjunction =
+      hasType(tokens[end], 'conjunction') && !hasSpelling(tokens[end], 'artery');
     if (!followsConjunction || token.types.length > 0) end = index + 1;
   }
   return end;

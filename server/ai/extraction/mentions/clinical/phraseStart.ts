@@ -14,7 +14,8 @@ import {
   isUpperCase,
   type Token,
 } from '../../token';
-import { isConditionHead, isDescriptor, isProcedureHead, type PhraseContext } from './phraseWords';
+import { hasEnding, isConditionHead, isProcedureHead } from '../../wordClasses';
+import { isDescriptor, type PhraseContext } from './phraseWords';
 
 const MAX_PREMODIFIER_COUNT = 7;
 const MAX_MODIFIER_NUMBER = 12;
@@ -30,7 +31,7 @@ function isEnglishPremodifier(context: PhraseContext, index: number, head: Token
   if (isConditionHead(token) && hasType(next, 'procedureAction', 'condition', 'compoundHead'))
     return true;
   // "pacing wire insertion", "shunt infection"
-  const isAttribute = /(?:ing|al)$/.test(token?.key ?? '') || hasType(next, 'complication');
+  const isAttribute = hasEnding(token, 'attributiveNoun') || hasType(next, 'complication');
   return (isProcedureHead(token) && isAttribute) || isDescriptor(context, index);
 }
 
@@ -39,7 +40,7 @@ function isSlavicPremodifier(context: PhraseContext, index: number, head: Token)
   if (!token || token.kind === 'number' || !isDescriptor(context, index)) return false;
   // A loanword is not declined: "tarzálna strip plastika".
   const isLoanword =
-    isUnknownWord(token) && /[^aeiouyjm]$/.test(token.key) && isProcedureHead(next);
+    isUnknownWord(token) && hasEnding(token, 'uninflected') && isProcedureHead(next);
   const adjective = (isLoanword ? previous : token)?.text ?? '';
   return (
     (isAdjective(adjective) && agreesWithNoun(adjective, head.text)) ||

@@ -1,17 +1,19 @@
+import { hasCue } from '../../lexicon/cues';
 import { isMedicalAdjective, isPossessive } from '../../morphology/adjectives';
-import { isIcdCode } from '../../pairs/valueItems';
-import { skipBackward } from '../../span';
+import { skipBackward, startsSentenceOrValue } from '../../span';
 import {
+  hasKey,
   hasType,
   isCapitalized,
+  isIcdCode,
   isLowerCase,
-  isSentenceStart,
   isUnknownWord,
   isUpperCase,
   type Token,
 } from '../../token';
 import type { NormalizedText, ReservedIndexes } from '../../types';
 import type { TermType } from '../../vocabulary/types';
+import { isConditionHead, isProcedureHead } from '../../wordClasses';
 
 export interface PhraseContext extends NormalizedText {
   reservedIndexes: ReservedIndexes;
@@ -40,21 +42,11 @@ const NEUTRAL_TYPES: TermType[] = [
   'step',
 ];
 
-export function isProcedureHead(token: Token | undefined): boolean {
-  return (
-    hasType(token, 'procedureName', 'procedureAction', 'anaestheticProcedure') &&
-    !hasType(token, 'stopWord')
-  );
-}
-
-export function isConditionHead(token: Token | undefined): boolean {
-  return hasType(token, 'condition');
-}
-
 function isEponym(tokens: Token[], index: number): boolean {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]];
   // "with Limberg rhomboid flap"
-  const namesTechnique = previous?.key === 'with' && isUnknownWord(next) && isLowerCase(next);
+  const namesTechnique =
+    hasCue(previous, 'techniqueMarker') && isUnknownWord(next) && isLowerCase(next);
   // Without a noun after it, "Kováčovej" is a woman's surname.
   const precedesNoun =
     isUnknownWord(next) || isProcedureHead(next) || hasType(next, 'modifier', 'condition');
@@ -72,9 +64,9 @@ function isPossibleName(tokens: Token[], index: number): boolean {
   if (!token || !isUnknownWord(token) || isMedicalAdjective(token.key)) return false;
   const nameStart = skipBackward(tokens, index, MAX_PATIENT_NAME_LENGTH - 1, isUnknownWord);
   if (hasType(tokens[nameStart - 1], 'patient')) return true;
-  const startsPhrase = isSentenceStart(tokens, index) || isIcdCode(tokens[index - 1]);
+  const startsPhrase = startsSentenceOrValue(tokens, index) || isIcdCode(tokens[index - 1]);
   const isAcronym =
-    /^\p{L}{1,2}\p{Lu}\p{L}{0,2}$/u.test(token.text) && !token.text.startsWith('Mc');
+    /^\p{L}{1,2}\p{Lu}\p{L}{0,2}$/u.test(token.text) && !hasCue(token, 'prefixedSurname');
   return (
     isCapitalized(token) &&
     !isUpperCase(token) &&
@@ -93,7 +85,7 @@ export function isDescriptor(
   if (!token || reservedIndexes.has(index) || token.kind === 'placeholder') return false;
   // "L5/S1", "3-vessel"
   if (token.kind === 'punctuation')
-    return ['/', '-'].includes(token.key) && token.separator === '' && next?.separator === '';
+    return hasKey(token, '/', '-') && token.separator === '' && next?.separator === '';
   const precedesTerm = isUnknownWord(next) || hasType(next, 'modifier');
   // "I. metatarzu" and "pravé kyčle" start with the keys of function words.
   if ((token.text === 'I.' && language !== 'en') || (hasType(token, 'laterality') && precedesTerm))

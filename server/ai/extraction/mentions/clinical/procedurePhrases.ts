@@ -1,24 +1,25 @@
 import { capitalizeText } from '@shared/text';
 import { isPossessive } from '../../morphology/adjectives';
-import { skipBackward } from '../../span';
+import { findIndexBefore, skipBackward, startsSentenceOrValue } from '../../span';
 import {
   hasType,
+  includesType,
   isCapitalized,
-  isSentenceStart,
   isUnknownWord,
   isUpperCase,
   joinTokens,
   type Token,
 } from '../../token';
+import { hasEnding, isConditionHead, isProcedureHead } from '../../wordClasses';
 import { findPhrases, type PhraseMention } from './findPhrases';
 import { findPhraseStart } from './phraseStart';
-import { isConditionHead, isDescriptor, isProcedureHead, type PhraseContext } from './phraseWords';
+import { isDescriptor, type PhraseContext } from './phraseWords';
 
 const MAX_NAME_LENGTH = 5;
 
 /** "Removal" and "the whole operation" name no procedure; "removal of metalwork" does. */
 function isSpecificProcedure(words: Token[]): boolean {
-  if (words.some((word) => hasType(word, 'procedureName', 'anaestheticProcedure'))) return true;
+  if (includesType(words, 'procedureName', 'anaestheticProcedure')) return true;
   const complements = words.filter((word) => !isProcedureHead(word));
   if (words.some((word) => hasType(word, 'procedureAction') && !hasType(word, 'procedure')))
     return complements.length > 0;
@@ -35,9 +36,12 @@ function isSpecificProcedure(words: Token[]): boolean {
 function isEnglishModifier(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || next?.kind !== 'word' || next.startsBlock) return false;
-  const isNoun = / |(?:my|py|ty|ion)$/.test(token.key) || hasType(token, 'procedureAction');
+  const isNoun =
+    token.key.includes(' ') ||
+    hasEnding(token, 'procedureNoun') ||
+    hasType(token, 'procedureAction');
   const isParticiple =
-    /(?:ing|al)$/.test(token.key) &&
+    hasEnding(token, 'attributiveNoun') &&
     isProcedureHead(tokens[index + 2]) &&
     !hasType(next, 'conjunction', 'preposition');
   return isParticiple || hasType(next, 'complication') || (!isNoun && isConditionHead(next));
@@ -77,14 +81,14 @@ export function findUnknownProcedures(
 ): PhraseMention[] {
   const { tokens } = context;
   return conditions.flatMap((condition) => {
-    const end = skipBackward(tokens, condition.start, 1, (token) => hasType(token, 'article')) - 1;
+    const end = findIndexBefore(tokens, condition.start, 'article');
     if (!hasType(tokens[end], 'reason')) return [];
     const start = skipBackward(tokens, end, MAX_NAME_LENGTH, (_, index) =>
       isDescriptor(context, index),
     );
     const words = tokens.slice(start, end);
     const startsClause =
-      isSentenceStart(tokens, start) || hasType(tokens[start - 1], 'today', 'yesterday');
+      startsSentenceOrValue(tokens, start) || hasType(tokens[start - 1], 'today', 'yesterday');
     const hasTerm = words.some((word) => hasType(word, 'modifier') || isUpperCase(word));
     return startsClause && hasTerm
       ? [{ start, end, words, wording: capitalizeText(joinTokens(words)) }]

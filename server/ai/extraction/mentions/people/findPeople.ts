@@ -1,22 +1,27 @@
 import { isGivenName } from '@shared/redaction';
+import { hasCue } from '../../lexicon/cues';
+import { isPossessive } from '../../morphology/adjectives';
 import { isLabelKeyword } from '../../pairs/label';
-import { scanSpans, skipBackward, skipForward, type Span } from '../../span';
+import { findIndexBefore, scanSpans, skipForward, skipKey, type Span } from '../../span';
 import {
+  hasKey,
   hasType,
   isCapitalized,
+  isCapitalizedUnknownWord,
   isClauseSeparator,
   isLowerCase,
+  isTitleCase,
   isUnknownWord,
   isUpperCase,
   type Token,
 } from '../../token';
 import type { NormalizedText, ReservedIndexes } from '../../types';
+import { hasEnding } from '../../wordClasses';
 import {
   createPerson,
   followsCompleteName,
   isInitial,
   isNameWord,
-  isPastVerb,
   isTitle,
   STAFF_TYPES,
   startsName,
@@ -44,11 +49,11 @@ function continuesName({ tokens, kind }: NormalizedText, index: number): boolean
   if (token.key.length === 1)
     return (
       isInitial(token) ||
-      (isUnknownWord(next) && isCapitalized(next) && next?.separator === ' ' && !next.startsCell)
+      (isCapitalizedUnknownWord(next) && next?.separator === ' ' && !next.startsCell)
     );
   if (previous.key.length === 1 || (lacksSurname && !isLabelKeyword(token))) return true;
   const endsName =
-    next?.startsCell !== false || [',', '.', ')'].includes(next.key) || hasType(next, 'degree');
+    next?.startsCell !== false || hasKey(next, ',', '.', ')') || hasType(next, 'degree');
   const isFinalSurname = kind === 'scan' && endsName && !token.startsLine;
   // A stamp has "MUDr. Belo KRAJČOVIČ".
   if (isUpperCase(token) && !isUpperCase(previous)) return isFinalSurname && isTitle(title);
@@ -60,14 +65,15 @@ function continuesName({ tokens, kind }: NormalizedText, index: number): boolean
 function isUntitledColleague({ tokens, kind, language }: NormalizedText, index: number): boolean {
   const token = tokens[index];
   if (kind !== 'voice' || language === 'en' || !token || !isUnknownWord(token)) return false;
-  const introducer = tokens[index - (hasType(tokens[index - 1], 'firstPersonAuxiliary') ? 2 : 1)];
-  if (hasType(introducer, 'assistant')) return /(?:ovi|ovej|ové|ému)$/.test(token.text);
+  const introducer = tokens[findIndexBefore(tokens, index, 'firstPersonAuxiliary')];
+  if (hasType(introducer, 'assistant')) return hasEnding(token, 'dativeSurname');
   const isEponym =
     hasType(tokens[index + 1], 'procedureName', 'procedureAction', 'condition', 'modifier') &&
-    token.key.endsWith('ovou');
+    isPossessive(token.text);
   return (
     hasType(introducer, 'companion') &&
-    /^\p{Lu}\p{Ll}+(?:om|em|ým|ovou)$/u.test(token.text) &&
+    isTitleCase(token) &&
+    hasEnding(token, 'instrumentalSurname') &&
     !isEponym
   );
 }
@@ -77,7 +83,7 @@ function isQualification(tokens: Token[], index: number): boolean {
   const [token, next] = [tokens[index], tokens[index + 1]];
   if (!token || token.startsCell || /^\p{L}\p{Ll}*$/u.test(token.text)) return false;
   const isTrailingTitle =
-    /^m[ud]dr$/.test(token.key) && (next?.startsCell !== false || next.kind === 'punctuation');
+    hasCue(token, 'trailingTitle') && (next?.startsCell !== false || next.kind === 'punctuation');
   return hasType(token, 'medicalDegree') || isTrailingTitle;
 }
 
@@ -92,7 +98,7 @@ function isJobTitle(tokens: Token[], start: number): boolean {
         (word) =>
           hasType(word, 'doctor', 'operator', 'medicalDegree', 'grade') &&
           !hasType(word, 'performed') &&
-          !isPastVerb(word),
+          !hasEnding(word, 'pastTense'),
       ) && !words.some((word) => word.key === ':' || isTitle(word))
   );
 }
@@ -103,7 +109,7 @@ function isUntitledDoctor(tokens: Token[], { start, end }: Span): boolean {
     (index) => tokens[index],
   );
   const isFullName = end > start + 1 && !isInitial(last);
-  const remarkIndex = [',', '('].includes(next?.key ?? '') ? end + 1 : end;
+  const remarkIndex = skipKey(tokens, end, ',', '(');
   if (isFullName && isQualification(tokens, remarkIndex)) return true;
   const startsClause =
     first?.startsCell === true || isClauseSeparator(previous) || previous?.key === '/';
@@ -111,8 +117,7 @@ function isUntitledDoctor(tokens: Token[], { start, end }: Span): boolean {
   const endsDocument = tokens.length - end <= MAX_FOOTER_LENGTH;
   const isInitialed = isFullName && isInitial(first) && !isLabelKeyword(last ?? { types: [] });
   if (next?.startsLine !== false) {
-    const closing = tokens[skipBackward(tokens, start, 1, ({ key }) => key === ',') - 1];
-
+    const closing = tokens[findIndexBefore(tokens, start, ',')];
     return (
       isInitialed ||
       (isFullName && (hasType(closing, 'closing') || (endsDocument && isJobTitle(tokens, end))))

@@ -1,6 +1,6 @@
 import { isGivenName } from '@shared/redaction';
 import { capitalizeText } from '@shared/text';
-import { toNominativeName, type NameAgreement } from '../../morphology/personalNames';
+import { toNominativeName, type NameAgreement } from '../../morphology/nominativeNames';
 import { isLabelKeyword } from '../../pairs/label';
 import { sliceSpan, type Span } from '../../span';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../token';
 import type { NormalizedText } from '../../types';
 import type { TermType } from '../../vocabulary/types';
+import { hasEnding, hasSpelling } from '../../wordClasses';
 
 export interface PersonName {
   /** In the nominative, with its written titles. */
@@ -46,8 +47,13 @@ export function isNameWord(token: Token): boolean {
     /\d/.test(token.key.replace(/(?<=\p{L}{3})\d(?=\p{L})|(?<=^[ae])1$/u, ''))
   )
     return false;
-  if (hasType(token, 'nameParticle')) return token.text !== 'ST';
+  if (hasType(token, 'nameParticle')) return !hasSpelling(token, 'degree');
   return /^(?:[dl0]')?\p{Lu}/u.test(token.text) && !hasType(token, 'degree', ...STAFF_TYPES);
+}
+
+/** An anatomical stem may match a surname: "žil*" and "Žilinčík". */
+export function hasOnlyNameTypes({ types }: Token): boolean {
+  return types.every((type) => type === 'modifier' || type === 'nameParticle');
 }
 
 export function isTitle(token: Token | undefined): boolean {
@@ -56,11 +62,6 @@ export function isTitle(token: Token | undefined): boolean {
 
 export function isInitial(token: Token | undefined): boolean {
   return /^\p{Lu}\.$/u.test(token?.text ?? '');
-}
-
-/** Returns whether `token` has the ending of a Slovak or Czech verb in the past tense. */
-export function isPastVerb(token: Token | undefined): boolean {
-  return /la?$/.test(token?.key ?? '');
 }
 
 export function isAcronym(token: Token): boolean {
@@ -79,7 +80,7 @@ export function followsCompleteName(tokens: Token[], index: number): boolean {
   const isFullWord = (word: Token | undefined): boolean =>
     word !== undefined && isNameWord(word) && word.key.length > 1 && !hasType(word, 'nameParticle');
   const hasSurname =
-    previous.key.endsWith('ova') ||
+    hasEnding(previous, 'feminineSurname') ||
     (isFullWord(first) && isFullWord(previous) && !isGivenName(previous));
   if (isLabelKeyword(token) || hasType(token, 'urgency')) return hasSurname;
   return isAcronym(token) && !isUpperCase(previous) && (hasSurname || !isUnknownWord(token));
@@ -89,7 +90,7 @@ function getAgreement(titles: Token[]): NameAgreement {
   const title = titles.findLast((token) => hasType(token, 'spokenTitle'));
   if (!title) return 'unknown';
   if (hasType(title, 'nominativeTitle')) return 'nominative';
-  return /(?:k[eouy]|kou|ce|yn\w+)$/.test(title.key) ? 'obliqueFeminine' : 'obliqueMasculine';
+  return hasEnding(title, 'obliqueFeminineTitle') ? 'obliqueFeminine' : 'obliqueMasculine';
 }
 
 /** `span` holds any titles, then the name. */
@@ -110,12 +111,7 @@ export function createPerson(
     kind === 'scan' &&
     (next?.startsCell !== false || next.key === ',') &&
     (tokens[span.start]?.startsBlock || tokens[span.start - 1]?.key === ':');
-  // So is the subject of "operoval".
-  const isSubject =
-    kind === 'scan' &&
-    hasType(tokens[span.start - 1], 'operator') &&
-    isPastVerb(tokens[span.start - 1]);
-  const agreement = language === 'en' || isField || isSubject ? 'nominative' : getAgreement(titles);
+  const agreement = language === 'en' || isField ? 'nominative' : getAgreement(titles);
   const name = toNominativeName(written.replace(/'s$/, '').split(' '), agreement).join(' ');
   const writtenTitles = titles.filter((token) => hasType(token, 'title'));
   return {
@@ -131,14 +127,9 @@ export function createPerson(
 /** Returns whether `token` can be the first word of a name after a title. */
 export function startsName(token: Token | undefined): boolean {
   if (token?.kind !== 'word') return token?.kind === 'number' && isCapitalized(token);
-  if (isCapitalized(token)) return isNameWord(token) && token.text !== 'I';
-  const isOrdinaryWord = token.types.every(
-    (type) => type === 'modifier' || type === 'nameParticle',
-  );
+  if (isCapitalized(token)) return isNameWord(token) && !hasSpelling(token, 'subjectPronoun');
   return (
-    isOrdinaryWord ||
-    (/(?:[áý]|ov[aeiou]+j?)$/.test(token.text) &&
-      token.key.length > 3 &&
-      !hasType(token, 'stopWord'))
+    hasOnlyNameTypes(token) ||
+    (hasEnding(token, 'adjectivalSurname') && token.key.length > 3 && !hasType(token, 'stopWord'))
   );
 }

@@ -12,7 +12,7 @@ export type DateParser = (text: SourceDocument, start: number) => DateMention | 
 /** A date without a year that is at most this far ahead is upcoming, not almost a year old. */
 const MAX_UPCOMING_DAY_COUNT = 90;
 
-export function createMention(
+export function createDateMention(
   span: Span,
   date: LocalDate | undefined,
   form: DateMention['form'],

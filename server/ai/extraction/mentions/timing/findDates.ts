@@ -5,12 +5,13 @@ import {
   parseMonthName,
   parseWeekdayName,
 } from '@shared/date';
+import { hasCue } from '../../lexicon/cues';
 import type { SourceDocument } from '../../pairs/findPairs';
-import { scanSpans, skipForward, type Span } from '../../span';
-import { hasType, joinTokens, type Token } from '../../token';
+import { findIndexBefore, scanSpans, skipForward, skipKey, type Span } from '../../span';
+import { hasKey, hasType, isRomanOrdinal, joinTokens, type Token } from '../../token';
 import type { NormalizedText } from '../../types';
-import { hasCue } from '../timingCues';
-import { createMention, inferYear, type DateMention, type DateParser } from './dateMention';
+import { hasSpelling } from '../../wordClasses';
+import { createDateMention, inferYear, type DateMention, type DateParser } from './dateMention';
 import { RELATIVE_DATE_PARSERS } from './relativeDates';
 
 const MAX_DATE_LENGTH = 5;
@@ -23,7 +24,8 @@ function getMonthNumber(token: Token | undefined): number | null {
 function isWeekdayName(token: Token | undefined): boolean {
   // An abbreviated name may be another word: "po" is "after", and "CT" is not "čt".
   const isOtherWord =
-    hasType(token, 'offset', 'preposition', 'stopWord', 'negation') || token?.text === 'CT';
+    hasType(token, 'offset', 'preposition', 'stopWord', 'negation') ||
+    hasSpelling(token, 'imaging');
   return !isOtherWord && parseWeekdayName(token?.key ?? '') !== null;
 }
 
@@ -31,7 +33,7 @@ function precedesTime(tokens: Token[], index: number): boolean {
   return /^(?:\d\d?[:.]|[0-2]\d)[0-5]\d$/.test(tokens[index + 1]?.key ?? '');
 }
 
-function isUnit(token: Token | undefined): boolean {
+function isTimeUnit(token: Token | undefined): boolean {
   return hasType(token, 'minuteUnit', 'hourUnit');
 }
 
@@ -40,7 +42,7 @@ const parseCompleteDate: DateParser = ({ tokens, kind }, start) => {
   if (!/^\d/.test(first?.key ?? '') && getMonthNumber(first) === null) return undefined;
   const hasMonthWord = tokens
     .slice(start, start + 3)
-    .some((token) => getMonthNumber(token) ?? /^[IVX]+\.$/.test(token.text));
+    .some((token) => getMonthNumber(token) ?? isRomanOrdinal(token));
   const maxLength = hasMonthWord ? MAX_DATE_LENGTH : 1;
   for (let end = start + 1; end <= start + maxLength; end++) {
     const last = tokens[end - 1];
@@ -49,7 +51,7 @@ const parseCompleteDate: DateParser = ({ tokens, kind }, start) => {
       (end > start + 1 && last.startsCell && (!last.startsLine || first?.key.includes('/')))
     )
       break;
-    const isShortYear = kind === 'scan' && /^\d\d$/.test(last.key) && !isUnit(tokens[end]);
+    const isShortYear = kind === 'scan' && /^\d\d$/.test(last.key) && !isTimeUnit(tokens[end]);
     const canEnd =
       end === start + 1
         ? /\d[./-]\d+[./-]\d/.test(last.key)
@@ -67,14 +69,18 @@ function createDayAndMonth(
   month: number,
   day: number,
 ): DateMention | undefined {
-  const yearIndex = skipForward(tokens, span.end, 1, ({ key }) => key === ',');
+  const yearIndex = skipKey(tokens, span.end, ',');
   const [first = 0, second = 0] = tokens.slice(yearIndex, yearIndex + 2).map(({ value }) => value);
-  const isSplit = first === 20 && second >= 10 && !isUnit(tokens[yearIndex + 2]);
+  const isSplit = first === 20 && second >= 10 && !isTimeUnit(tokens[yearIndex + 2]);
   const year = isSplit ? first * 100 + second : first;
   if (year < 1900 || year > 2099)
-    return createMention(span, inferYear(month, day, referenceDate), 'withoutYear');
+    return createDateMention(span, inferYear(month, day, referenceDate), 'withoutYear');
   const date = createLocalDate(year, month, day) ?? undefined;
-  return createMention({ start: span.start, end: yearIndex + (isSplit ? 2 : 1) }, date, 'complete');
+  return createDateMention(
+    { start: span.start, end: yearIndex + (isSplit ? 2 : 1) },
+    date,
+    'complete',
+  );
 }
 
 /** "13.10." */
@@ -107,7 +113,7 @@ function isUnderDateLabel(text: SourceDocument, index: number): boolean {
 
 /** Returns whether the number at `index` follows a word for a date, or starts the timestamp of a log line. */
 function hasDateCue(tokens: Token[], index: number): boolean {
-  const cue = tokens[index - (tokens[index - 1]?.key === ':' ? 2 : 1)];
+  const cue = tokens[findIndexBefore(tokens, index, ':')];
   const startsTimestamp = tokens[index]?.startsLine && precedesTime(tokens, index);
   return (
     startsTimestamp ||
@@ -153,8 +159,11 @@ const parseDayThenMonth: DateParser = (text, start) => {
   const { tokens, language } = text;
   const day = tokens[start];
   if (day?.value === undefined) return undefined;
-  const monthIndex = skipForward(tokens, start + 1, 2, ({ key }) =>
-    ['of', 'the', '-'].includes(key),
+  const monthIndex = skipForward(
+    tokens,
+    start + 1,
+    2,
+    (token) => token.key === '-' || hasCue(token, 'genitiveMarker', 'definiteArticle'),
   );
   const monthToken = tokens[monthIndex];
   const isOrdinalMonth =
@@ -174,22 +183,21 @@ const parseDayThenMonth: DateParser = (text, start) => {
 const parseMonthThenDay: DateParser = (text, start) => {
   const { tokens, language } = text;
   const month = language === 'en' ? getMonthNumber(tokens[start]) : null;
-  const dayIndex = tokens[start + 1]?.key === 'the' ? start + 2 : start + 1;
+  const dayIndex = hasCue(tokens[start + 1], 'definiteArticle') ? start + 2 : start + 1;
   const day = tokens[dayIndex]?.value;
-  if (!month || !day || isUnit(tokens[dayIndex + 1])) return undefined;
+  if (!month || !day || isTimeUnit(tokens[dayIndex + 1])) return undefined;
   return createDayAndMonth(text, { start, end: dayIndex + 1 }, month, day);
 };
 
 /** A night belongs to its first day: "16./17.3.2026", "zo 16. na 17.3.2026". */
 const parseNight: DateParser = (text, start) => {
-  const linkIndex = skipForward(text.tokens, start + 1, 1, ({ key }) => key === '.');
+  const linkIndex = skipKey(text.tokens, start + 1, '.');
   const [day, link] = [text.tokens[start], text.tokens[linkIndex]];
-  if (!day?.value || !(['/', '-'].includes(link?.key ?? '') || hasType(link, 'towardHour')))
-    return undefined;
+  if (!day?.value || !(hasKey(link, '/', '-') || hasType(link, 'towardHour'))) return undefined;
   const nextDay = parseCompleteDate(text, linkIndex + 1);
   const date = nextDay?.readings.dayFirst && addDays(nextDay.readings.dayFirst, -1);
   return date && Number(date.slice(8)) === day.value
-    ? createMention({ start, end: nextDay.end }, date, 'complete')
+    ? createDateMention({ start, end: nextDay.end }, date, 'complete')
     : undefined;
 };
 

@@ -1,8 +1,10 @@
 import { parseDuration } from '@shared/date';
+import { hasCue } from '../../lexicon/cues';
 import { LEXICONS } from '../../lexicon/lexicon';
-import { scanSpans, skipForward, type Span } from '../../span';
-import { hasType, isClauseSeparator, type Token } from '../../token';
+import { scanSpans, skipForward, skipKey, type Span } from '../../span';
+import { hasType, isClauseSeparator, isOrdinalWord, type Token } from '../../token';
 import type { ReservedIndexes } from '../../types';
+import { MINUTE_ADJECTIVE } from '../../vocabulary/endings';
 
 export interface DurationMention extends Span {
   minutes: number;
@@ -26,8 +28,7 @@ function parseRemainder(tokens: Token[], start: number): DurationMention | undef
   if (amount?.value === undefined || amount.value >= 60 || amount.startsCell) return undefined;
   if (isMinuteUnit(unit) || unit?.key === 'm')
     return { start, end: index + 2, minutes: amount.value };
-  const isOrdinalWord = amount.isOrdinal && !/^\d+$/.test(amount.key);
-  if (isClauseSeparator(tokens[start]) || isOrdinalWord) return undefined;
+  if (isClauseSeparator(tokens[start]) || isOrdinalWord(amount)) return undefined;
   if (amount.value < 1) return { start, end: index + 1, minutes: amount.value * 60 };
   return amount.value >= 5 ? { start, end: index + 1, minutes: amount.value } : undefined;
 }
@@ -42,7 +43,7 @@ function parseHours(tokens: Token[], start: number): DurationMention | undefined
     tokens,
     start + 1,
     maxFillerCount,
-    (token) => hasType(token, 'article') || token.key === 'of',
+    (token) => hasType(token, 'article') || hasCue(token, 'genitiveMarker'),
   );
   if (!hasType(tokens[unitIndex], 'hourUnit')) return undefined;
   const minutes = /^[\d.,]+$/.test(first.key) ? parseDuration(`${first.key} h`) : first.value * 60;
@@ -53,7 +54,7 @@ function parseDurationAt(tokens: Token[], start: number): DurationMention | unde
   const first = tokens[start];
   if (hasType(first, 'halfHour')) return { start, end: start + 1, minutes: 30 };
   if (hasType(first, 'quarterHour')) return { start, end: start + 1, minutes: 15 };
-  const unitIndex = tokens[start + 1]?.key === '-' ? start + 2 : start + 1;
+  const unitIndex = skipKey(tokens, start + 1, '-');
   // Without a label, "45m" may be a distance or a patient's age and sex.
   const isLabelled = [1, 2].some((offset) => hasType(tokens[start - offset], 'time', 'duration'));
   const hasUnit =
@@ -70,7 +71,7 @@ function parseDurationAt(tokens: Token[], start: number): DurationMention | unde
 
 /** "dvadsaťpäťminútový", "osmdesátiminutový". */
 function parseMinuteAdjective(tokens: Token[], start: number): DurationMention | undefined {
-  const [, numeral = ''] = /^(.+?)i?minutov/.exec(tokens[start]?.key ?? '') ?? [];
+  const [, numeral = ''] = MINUTE_ADJECTIVE.exec(tokens[start]?.key ?? '') ?? [];
   const minutes = LEXICONS.sk.numberWords.get(numeral)?.value;
   return minutes ? { start, end: start + 1, minutes } : undefined;
 }

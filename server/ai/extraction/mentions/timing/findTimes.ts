@@ -1,6 +1,7 @@
 import { parseClockTime } from '@shared/date';
+import { hasCue } from '../../lexicon/cues';
 import { scanSpans, skipBackward, skipForward, sliceSpan, type Span } from '../../span';
-import { hasType, type Token } from '../../token';
+import { hasType, isOrdinalWord, type Token } from '../../token';
 import type { ReservedIndexes } from '../../types';
 
 export interface TimeMention extends Span {
@@ -74,7 +75,7 @@ function parseHalfHour(tokens: Token[], start: number): ClockReading | undefined
   const hour = tokens[start]?.value === 0.5 ? getHour(tokens[start + 1]) : undefined;
   if (hour === undefined) return undefined;
   return {
-    minutes: hour * 60 + (tokens[start]?.key === 'half' ? 30 : -30),
+    minutes: hour * 60 + (hasCue(tokens[start], 'halfPast') ? 30 : -30),
     end: start + 2,
     isExplicit: true,
   };
@@ -85,10 +86,13 @@ function parseHourAndMinute(tokens: Token[], start: number): ClockReading | unde
   const hour = getHour(tokens[start]);
   if (hour === undefined) return undefined;
   const minuteIndex = skipForward(tokens, start + 1, 2, (token) => token.value === 0);
-  const { value: minute = 0, isOrdinal, startsCell, key } = tokens[minuteIndex] ?? {};
-  const isOrdinalWord = isOrdinal && !/^\d+$/.test(key ?? '');
+  const { value: minute = 0, startsCell } = tokens[minuteIndex] ?? {};
   const hasMinute =
-    Number.isInteger(minute) && minute > 0 && minute < 60 && !isOrdinalWord && !startsCell;
+    Number.isInteger(minute) &&
+    minute > 0 &&
+    minute < 60 &&
+    !isOrdinalWord(tokens[minuteIndex]) &&
+    !startsCell;
   return {
     minutes: hour * 60 + (hasMinute ? minute : 0),
     end: minuteIndex + (hasMinute ? 1 : 0),

@@ -1,7 +1,8 @@
 import { addDays, createLocalDate, getWeekdayIndex, parseWeekdayName } from '@shared/date';
+import { hasCue } from '../../lexicon/cues';
 import { hasType } from '../../token';
-import { hasCue } from '../timingCues';
-import { createMention, inferYear, type DateParser } from './dateMention';
+import { hasEnding } from '../../wordClasses';
+import { createDateMention, inferYear, type DateParser } from './dateMention';
 
 const MIN_WEEKDAY_NAME_LENGTH = 5;
 const RELATIVE_DAYS = ['today', 'yesterday', 'dayBeforeYesterday'] as const;
@@ -20,7 +21,8 @@ const parseDayOfMonth: DateParser = ({ tokens, kind, referenceDate }, start) => 
   const hasArticle = hasType(tokens[start - 1], 'article');
   const cue = tokens[start - (hasArticle ? 2 : 1)];
   const isDayForm =
-    (kind === 'voice' && day.key.endsWith('ho')) || (hasArticle && hasCue(cue, 'datePreposition'));
+    (kind === 'voice' && hasEnding(day, 'genitiveOrdinal')) ||
+    (hasArticle && hasCue(cue, 'datePreposition'));
   const endsPhrase =
     next?.kind !== 'word' ||
     hasType(next, 'firstPerson', 'narrative', 'conjunction', 'at', 'beforeNoon', 'afterNoon');
@@ -34,7 +36,7 @@ const parseDayOfMonth: DateParser = ({ tokens, kind, referenceDate }, start) => 
     Number(month.slice(5, 7)),
     day.value ?? 0,
   );
-  return createMention({ start, end: start + 1 }, date ?? undefined, 'relative');
+  return createDateMention({ start, end: start + 1 }, date ?? undefined, 'relative');
 };
 
 /** "two days ago", "pred tromi dňami", "před týdnem". */
@@ -45,20 +47,20 @@ const parseElapsedDays: DateParser = ({ tokens, referenceDate }, start) => {
   if (!hasType(tokens[unitIndex], 'dayUnit', 'weekUnit') || (count ?? 1) > 366) return undefined;
   if (countIndex === start && !hasType(tokens[unitIndex + 1], 'ago')) return undefined;
   const dayCount = (count ?? 1) * (hasType(tokens[unitIndex], 'weekUnit') ? 7 : 1);
-  const isVague = count === undefined && /(?:s|mi|ny)$/.test(tokens[unitIndex]?.key ?? '');
+  const isVague = count === undefined && hasEnding(tokens[unitIndex], 'pluralUnit');
   const end = unitIndex + (countIndex === start ? 2 : 1);
   return isVague
     ? undefined
-    : createMention({ start, end }, addDays(referenceDate, -dayCount), 'relative');
+    : createDateMention({ start, end }, addDays(referenceDate, -dayCount), 'relative');
 };
 
 const parseNamedDay: DateParser = ({ tokens, referenceDate }, start) => {
   const span = { start, end: start + 1 };
   const daysAgo = RELATIVE_DAYS.findIndex((type) => hasType(tokens[start], type));
-  if (daysAgo !== -1) return createMention(span, addDays(referenceDate, -daysAgo), 'relative');
+  if (daysAgo !== -1) return createDateMention(span, addDays(referenceDate, -daysAgo), 'relative');
   const holiday = HOLIDAYS.find(([type]) => hasType(tokens[start], type));
   return (
-    holiday && createMention(span, inferYear(holiday[1], holiday[2], referenceDate), 'relative')
+    holiday && createDateMention(span, inferYear(holiday[1], holiday[2], referenceDate), 'relative')
   );
 };
 
@@ -79,7 +81,7 @@ const parseWeekday: DateParser = ({ tokens, referenceDate }, start) => {
   const daysAgo =
     isInPreviousWeek || offset < 0 || (offset === 0 && isPrevious) ? offset + 7 : offset;
   const span = { start: isPrevious ? start - 1 : start, end: start + 1 };
-  return createMention(span, addDays(referenceDate, -daysAgo), 'weekday');
+  return createDateMention(span, addDays(referenceDate, -daysAgo), 'weekday');
 };
 
 export const RELATIVE_DATE_PARSERS = [

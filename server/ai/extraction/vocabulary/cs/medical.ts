@@ -132,6 +132,7 @@ export const medical: MedicalTerms = {
 };
 
 export const verbs: ActionVerbs = {
+  objectSeparator: ': ',
   withObject: {
     extrakce: `trhal*, vytrhl*, extrahoval*`,
     operace: `operoval*, odoperoval*, dělal*`,

@@ -1,4 +1,4 @@
-import type { TimingCues, TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
+import type { TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
 
 export const timingLabels: TimingLabelTerms = {
   date: `datum, dat, dne, den, ze dne, termín, kdy, návštěva, návštěvy, pobyt dne, pobytu dne`,
@@ -70,21 +70,4 @@ export const timingGrammar: TimingGrammarTerms = {
   christmasEve: `štědrý den|večer`,
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
-};
-
-export const timingCues: TimingCues = {
-  arrivalReference: `v den přijetí, den po přijetí`,
-  singleDay: `den`,
-  datePreposition: `dne, ze dne`,
-  dateAttribute: `z, ze`,
-  approximation: `asi, cca, přibližně, zhruba, skoro, téměř, necel*, přesně, jen, pouze`,
-  withinDuration: `za`,
-  completion: `hotovo, hotovi, hotov, hotová, hotové, zvládl*, stihl*, všem`,
-  insertion: `zavedení, zaveden, zavedena, vložení, dovnitř`,
-  removal: `vytažen*, ven, ex, fixace, fixován*, krytí, obvaz`,
-  procedureNoun: `aplikace, sezení, porod, studie, úkon, odběr, implantováno, aplikováno`,
-  request: `žádost, žádá, požadavek, dotaz`,
-  workup: `uz, mamografie, laboratoř, souhlas*, předanest*, komise, biometrie, stimulace, cytologie,
-    srovnání, srovnávací, zjištěn*, vyrobeno`,
-  amendment: `dodatek`,
 };

@@ -201,6 +201,7 @@ export const medical: MedicalTerms = {
 };
 
 export const verbs: ActionVerbs = {
+  objectSeparator: ' of ',
   withObject: {
     extraction: `extracted`,
     coiling: `coiled`,

@@ -1,4 +1,4 @@
-import type { TimingCues, TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
+import type { TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
 
 export const timingLabels: TimingLabelTerms = {
   date: `date, dated, dos, attended, date of delivery, date of service, service date, visit,
@@ -82,24 +82,4 @@ export const timingGrammar: TimingGrammarTerms = {
   boxingDay: `boxing day`,
   newYearsEve: `new year's eve`,
   newYearsDay: `new year's day`,
-};
-
-export const timingCues: TimingCues = {
-  arrivalReference: `day of|after admission`,
-  singleDay: `day`,
-  datePreposition: `on, dated`,
-  dateAttribute: `of`,
-  approximation: `about, around, roughly, approximately, approx, nearly, almost, only, just,
-    exactly`,
-  withinDuration: `in`,
-  completion: `finished, done, over, all done, complete, completed`,
-  insertion: `in, inserted, insertion, introduced, passed, access`,
-  removal: `out, off, done, removed, withdrawn, secured, sutured, dressing, dressed, complete,
-    haemostasis, hemostasis`,
-  procedureNoun: `session, delivery, implanted, injected, treated, delivered`,
-  request: `request, sent`,
-  workup: `ct, cta, mri, mrcp, pet, ecg, ekg, emg, echo, xr, xray, mammogram, duplex, imaging,
-    bloods, labs, platelets, inr, hb, mdt, consent, consented, consulted, authoris*, authoriz*,
-    preauth*, approval, trigger, effective, calibration, injured, ictus, diagnosed, lmp, mrsa`,
-  amendment: `addendum, erratum`,
 };

@@ -148,6 +148,7 @@ export const medical: MedicalTerms = {
 };
 
 export const verbs: ActionVerbs = {
+  objectSeparator: ': ',
   withObject: {
     extrakcia: `trhal*, vytrhol, vytrhla, extrahoval*`,
     operácia: `operoval*, odoperoval*, zoperoval*, robil*`,

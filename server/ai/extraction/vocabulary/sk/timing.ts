@@ -1,4 +1,4 @@
-import type { TimingCues, TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
+import type { TimingGrammarTerms, TimingLabelTerms } from '../timingTypes';
 
 export const timingLabels: TimingLabelTerms = {
   date: `dátum, dát, dňa, deň, zo dňa, termín, kedy, návšteva, návštevy, pobyt dňa, pobyte dňa`,
@@ -74,21 +74,4 @@ export const timingGrammar: TimingGrammarTerms = {
   christmasEve: `štedrý deň|večer`,
   newYearsEve: `na silvestra`,
   newYearsDay: `nový rok`,
-};
-
-export const timingCues: TimingCues = {
-  arrivalReference: `v deň prijatia, deň po prijatí`,
-  singleDay: `deň`,
-  datePreposition: `dňa, zo dňa`,
-  dateAttribute: `z, zo`,
-  approximation: `asi, cca, približne, zhruba, skoro, takmer, necel*, vyše, presne, len, iba`,
-  withinDuration: `za`,
-  completion: `hotovo, hotoví, hotová, hotové, zvládl*, stihl*, všetkom`,
-  insertion: `zavedenie, zavedenia, zavedený, zavedená, vloženie, vloženia, dnu`,
-  removal: `vytiahnut*, von, ex, fixácia, fixovan*, krytie, obväz`,
-  procedureNoun: `aplikácia, sedenie, pôrod, štúdia, úkon, odber, implantované, aplikované`,
-  request: `žiadosť, žiada, požiadavka`,
-  workup: `mr, usg, sono, mmg, mamografia, opg, lab, laboratórium, súhlas*, pm, tp, predanest*,
-    indikačn*, komisi*, biometria, ovitrelle, hcg, tia, stimuláci*, cytológia, zisten*, predoper*`,
-  amendment: `dodatok`,
 };

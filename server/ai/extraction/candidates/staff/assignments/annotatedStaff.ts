@@ -1,15 +1,16 @@
-import { isProcedureHead } from '../../../mentions/clinical/phraseWords';
-import { isInitial, isPastVerb, type PersonMention } from '../../../mentions/people/personNames';
+import type { AnnotatedDocument } from '../../../mentions/findMentions';
+import { isInitial } from '../../../mentions/people/personNames';
 import type { SourceDocument } from '../../../pairs/findPairs';
 import { indexSpans, sliceSpan, type Span } from '../../../span';
 import {
   hasType,
+  includesType,
   isCapitalized,
   isLowerCase,
   isUnknownWord,
-  isWrappedLineStart,
   type Token,
 } from '../../../token';
+import { hasEnding, isProcedureHead } from '../../../wordClasses';
 import type { Assignment, Duty } from '../duty';
 import {
   createAssignment,
@@ -25,10 +26,12 @@ const MAX_REMARK_LENGTH = 5;
 
 function isRunningText({ tokens }: SourceDocument, cell: Span): boolean {
   const words = sliceSpan(tokens, cell);
+  const continuesSentence =
+    words[0]?.startsLine === true && !words[0].startsBlock && isLowerCase(tokens[cell.start - 1]);
   return (
     words.length > MAX_CELL_LENGTH ||
-    (words.length > MAX_WRAPPED_CELL_LENGTH && isWrappedLineStart(tokens, cell.start)) ||
-    words.some((word) => hasType(word, 'narrative', 'letter')) ||
+    (words.length > MAX_WRAPPED_CELL_LENGTH && continuesSentence) ||
+    includesType(words, 'narrative', 'letter') ||
     words.some(
       ({ key }, index) =>
         key === '.' &&
@@ -43,11 +46,11 @@ function isRunningText({ tokens }: SourceDocument, cell: Span): boolean {
 function isClause({ remarks }: StaffEntry, duty: Duty, firstOfCell: Token | undefined): boolean {
   const words = remarks.filter(isLowerCase);
   const followsObject =
-    remarks[0] !== firstOfCell && isLowerCase(remarks[0]) && isPastVerb(remarks[0]);
+    remarks[0] !== firstOfCell && isLowerCase(remarks[0]) && hasEnding(remarks[0], 'pastTense');
   const hasObject =
     (duty !== 'operator' && words.some(isProcedureHead)) ||
     (duty === 'performed' && words.some(isUnknownWord));
-  return followsObject || hasObject || remarks.some((word) => hasType(word, 'assistedBy'));
+  return followsObject || hasObject || includesType(remarks, 'assistedBy');
 }
 
 /** Reads the names of `cell` that have a duty beside them: "MUDr. Novák (operatér)". */
@@ -69,11 +72,8 @@ function readAnnotatedNames(document: SourceDocument, cell: Span): Assignment[] 
 }
 
 /** Returns the staff that no label introduces, but whose duty is written beside them. */
-export function findAnnotatedStaff(
-  document: SourceDocument,
-  people: PersonMention[],
-): Assignment[] {
-  const { lines, labelsByIndex } = document;
+export function findAnnotatedStaff(document: AnnotatedDocument): Assignment[] {
+  const { lines, labelsByIndex, people } = document;
   const peopleByIndex = indexSpans(people);
   const cells = lines.flatMap((line) => line.cells);
   return cells.flatMap(({ start, end }) => {

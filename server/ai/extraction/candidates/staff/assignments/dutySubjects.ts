@@ -1,30 +1,38 @@
-import type { Mentions } from '../../../mentions/findMentions';
+import { containsCueWord, hasCue } from '../../../lexicon/cues';
+import type { AnnotatedDocument } from '../../../mentions/findMentions';
 import {
   createPerson,
   isNameWord,
-  isPastVerb,
   isTitle,
   type PersonMention,
 } from '../../../mentions/people/personNames';
 import type { SourceDocument } from '../../../pairs/findPairs';
-import { skipBackward, skipForward } from '../../../span';
+import { skipBackward, skipForward, startsSentenceOrValue } from '../../../span';
 import {
+  hasKey,
   hasType,
-  isCapitalized,
+  isCapitalizedUnknownWord,
   isClauseSeparator,
-  isSentenceStart,
   isUnknownWord,
   isUpperCase,
   type Token,
 } from '../../../token';
+import { hasEnding } from '../../../wordClasses';
 import { getDuty } from '../duty';
-import { isActiveWithObject, isApposition, isDegreePart, isDutyWord, isLink } from './dutyCues';
+import {
+  findComplementIndex,
+  isActiveWithObject,
+  isApposition,
+  isDegreePart,
+  isDutyLink,
+  isDutyWord,
+  isTrailingFirstPerson,
+} from './dutyCues';
 
 export type Subject = PersonMention | 'speaker' | 'unnamed';
 
 export interface SearchState {
-  document: SourceDocument;
-  mentions: Mentions;
+  document: AnnotatedDocument;
   peopleByIndex: Map<number, PersonMention>;
   /** Tokens before this index are the subject or object of an earlier duty. */
   consumedEnd: number;
@@ -36,7 +44,7 @@ const MAX_AUXILIARY_DISTANCE = 9;
 /** Matches the words that may stand between a duty and its subject, on either side. */
 function isSubjectLink(token: Token): boolean {
   const isObjectPronoun = hasType(token, 'firstPersonObject') && !hasType(token, 'firstPerson');
-  return isLink(token) || getDuty(token) === 'performed' || isObjectPronoun;
+  return isDutyLink(token) || getDuty(token) === 'performed' || isObjectPronoun;
 }
 
 /** Returns the index of the last token before the cue that can be its subject. */
@@ -50,7 +58,7 @@ function skipLinksBefore({ tokens, kind }: SourceDocument, cueIndex: number): nu
     !hasType(next, 'agentMarker', 'preposition');
   const isRemarkPart = (token: Token, index: number): boolean =>
     isWrittenActiveVerb
-      ? [',', ')'].includes(token.key) || hasType(token, 'degree')
+      ? hasKey(token, ',', ')') || hasType(token, 'degree')
       : isApposition(tokens, cueIndex) && isDegreePart(tokens, index);
   return (
     skipBackward(
@@ -78,14 +86,14 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
   if (tokens.slice(index, cueIndex).some((word) => hasType(word, 'thirdPerson', 'nominativeTitle')))
     return 'unnamed';
   const isBareName =
-    isUnknownWord(token) &&
-    isCapitalized(token) &&
+    isCapitalizedUnknownWord(token) &&
     !isUpperCase(token) &&
-    !state.mentions.reservedIndexes.has(index);
+    !state.document.reservedIndexes.has(index);
   if (isBareName && isAgent(state.document, index, cueIndex))
     return createPerson(state.document, { start: index, end: index + 1 });
   // "Lim was first assistant" is not about the speaker, whoever Lim is.
-  const isStatement = tokens[index + 1]?.key === 'was' && hasType(tokens[cueIndex], 'assistant');
+  const isStatement =
+    hasCue(tokens[index + 1], 'pastCopula') && hasType(tokens[cueIndex], 'assistant');
   return isBareName && isStatement ? 'unnamed' : undefined;
 }
 
@@ -93,7 +101,7 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
 function isAgent({ tokens, kind }: SourceDocument, index: number, cueIndex: number): boolean {
   const isPerformed = getDuty(tokens[cueIndex]) === 'performed';
   if (kind === 'scan') return !isPerformed && isApposition(tokens, cueIndex);
-  if (isSentenceStart(tokens, index)) return false;
+  if (startsSentenceOrValue(tokens, index)) return false;
   if (isPerformed)
     return (
       index + 1 === cueIndex &&
@@ -124,12 +132,7 @@ function skipLinksAfter({ tokens, kind }: SourceDocument, cueIndex: number): num
 /** "me" belongs to the next duty in "operating me assisting", not in "surgeon me assistant Lee". */
 function isSubjectOfNextDuty(state: SearchState, index: number): boolean {
   const { tokens } = state.document;
-  const dutyIndex = skipForward(
-    tokens,
-    index + 1,
-    MAX_LINK_COUNT,
-    (token) => isLink(token) || hasType(token, 'firstPersonAuxiliary'),
-  );
+  const dutyIndex = findComplementIndex(tokens, index);
   if (!isDutyWord(tokens[dutyIndex])) return false;
   if (
     hasType(tokens[dutyIndex], 'transitiveVerb') ||
@@ -140,7 +143,7 @@ function isSubjectOfNextDuty(state: SearchState, index: number): boolean {
   const person = state.peopleByIndex.get(nameIndex);
   return person
     ? person.isOblique
-    : !isUnknownWord(tokens[nameIndex]) || state.mentions.reservedIndexes.has(nameIndex);
+    : !isUnknownWord(tokens[nameIndex]) || state.document.reservedIndexes.has(nameIndex);
 }
 
 function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undefined {
@@ -156,8 +159,8 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
   if (takesObject && !isPassive) return undefined;
   // "provedl 8. dubna MUDr. Vlk"
   const isDateOfVerb = (_: Token, dateIndex: number): boolean =>
-    isPastVerb(cue) &&
-    state.mentions.reservedIndexes.get(dateIndex) === 'date' &&
+    hasEnding(cue, 'pastTense') &&
+    state.document.reservedIndexes.get(dateIndex) === 'date' &&
     !tokens[dateIndex + 1]?.startsBlock;
   const personIndex = skipForward(tokens, index, MAX_LINK_COUNT, isDateOfVerb);
   const [token, person] = [tokens[index], state.peopleByIndex.get(personIndex)];
@@ -167,7 +170,7 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
     return isObject ? undefined : person;
   }
   if (isSubjectOfNextDuty(state, index)) return undefined;
-  if (hasType(token, 'firstPerson') && token?.key !== 'i') return 'speaker';
+  if (isTrailingFirstPerson(token)) return 'speaker';
   return hasType(token, 'thirdPerson', 'nominativeTitle') ? 'unnamed' : undefined;
 }
 
@@ -178,23 +181,23 @@ function findDistantAuxiliary(
 ): Subject | undefined {
   const maxCount = Math.min(MAX_AUXILIARY_DISTANCE, cueIndex - consumedEnd);
   const start = skipBackward(tokens, cueIndex, maxCount, (token) => !isClauseSeparator(token));
-  return tokens.slice(start, cueIndex).some((token) => /\b(?:som|jsem)$/.test(token.key))
+  return tokens.slice(start, cueIndex).some((token) => containsCueWord(token, 'speakerAuxiliary'))
     ? 'speaker'
     : undefined;
 }
 
 /** "Operoval Bouček", "surgeon was smith". */
-function findBareName({ document, mentions }: SearchState, cueIndex: number): Subject | undefined {
+function findBareName(document: AnnotatedDocument, cueIndex: number): Subject | undefined {
   const { tokens, kind } = document;
   const cue = tokens[cueIndex];
   const start = skipLinksAfter(document, cueIndex);
   // Without "som", a singular "robila" is in the third person.
-  const isThirdPerson = document.language !== 'en' && isPastVerb(cue);
+  const isThirdPerson = document.language !== 'en' && hasEnding(cue, 'pastTense');
   const takesObject =
     hasType(cue, 'transitiveVerb', 'observer') || (getDuty(cue) === 'performed' && !isThirdPerson);
   if (takesObject && !hasType(tokens[start - 1], 'agentMarker')) return undefined;
   const isName = (token: Token, index: number): boolean =>
-    isUnknownWord(token) && !token.startsCell && !mentions.reservedIndexes.has(index);
+    isUnknownWord(token) && !token.startsCell && !document.reservedIndexes.has(index);
   const end = skipForward(
     tokens,
     start,
@@ -204,7 +207,7 @@ function findBareName({ document, mentions }: SearchState, cueIndex: number): Su
   );
   const isLowerCaseName =
     kind === 'voice' &&
-    (hasType(cue, 'operator') || /(?:sk[ýá]|ová)$/.test(tokens[start]?.text ?? '')) &&
+    (hasType(cue, 'operator') || hasEnding(tokens[start], 'nominativeSurname')) &&
     skipForward(tokens, start, 2, isName) === start + 1;
   if (end === start && !isLowerCaseName) return undefined;
   return createPerson(document, { start, end: Math.max(end, start + 1) });
@@ -214,16 +217,16 @@ export function findSubject(state: SearchState, cueIndex: number): Subject | und
   const [cue, next] = state.document.tokens.slice(cueIndex, cueIndex + 2);
   const titledPerson = isTitle(cue) ? state.peopleByIndex.get(cueIndex) : undefined;
   if (titledPerson) return titledPerson;
-  if (hasType(next, 'firstPersonAuxiliary') || / (?:som|jsem) /.test(cue?.key ?? ''))
+  if (hasType(next, 'firstPersonAuxiliary') || containsCueWord(cue, 'speakerAuxiliary'))
     return 'speaker';
   const isPassive = hasType(cue, 'assistedBy') || hasType(next, 'agentMarker');
   if (isPassive || (hasType(next, 'firstPersonObject') && state.document.language !== 'en')) {
-    return findSubjectAfter(state, cueIndex) ?? findBareName(state, cueIndex) ?? 'unnamed';
+    return findSubjectAfter(state, cueIndex) ?? findBareName(state.document, cueIndex) ?? 'unnamed';
   }
   return (
     findSubjectBefore(state, cueIndex) ??
     findSubjectAfter(state, cueIndex) ??
     findDistantAuxiliary(state, cueIndex) ??
-    findBareName(state, cueIndex)
+    findBareName(state.document, cueIndex)
   );
 }

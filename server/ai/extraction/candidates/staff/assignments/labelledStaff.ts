@@ -1,69 +1,56 @@
 import { PLACEHOLDERS } from '@shared/redaction';
-import {
-  isAcronym,
-  isNameWord,
-  isTitle,
-  type PersonMention,
-} from '../../../mentions/people/personNames';
+import { includesCue } from '../../../lexicon/cues';
+import { VOCABULARIES } from '../../../lexicon/lexicon';
+import { isAcronym, isNameWord, isTitle } from '../../../mentions/people/personNames';
 import { getValueTokens, type Pair, type SourceDocument } from '../../../pairs/findPairs';
 import { isListMarker } from '../../../pairs/valueItems';
-import { skipBackward, skipForward, sliceSpan } from '../../../span';
-import { hasType, isCapitalized, isUpperCase, joinTokens, type Token } from '../../../token';
+import { findLineStart, skipForward, sliceSpan } from '../../../span';
+import { hasType, includesType, isUpperCase, joinTokens, type Token } from '../../../token';
 import { getDuty, getRank, type Assignment, type Duty } from '../duty';
-import { findAnnotatedStaff } from './annotatedStaff';
+import { findFirstTeamMember, isBareNameWord, skipBareName } from './dutyCues';
 import {
   createAssignment,
   getOwnDuty,
   hasTitle,
-  isSeparator,
+  isListSeparator,
   splitEntries,
   type StaffEntry,
 } from './staffLists';
 
 const MAX_NAME_CELL_LENGTH = 6;
-const MAX_BARE_NAME_LENGTH = 3;
 
-/** An anatomical stem may match a surname: "žil*" and "Žilinčík". */
-function isBareName(token: Token): boolean {
-  return isCapitalized(token) && token.types.every((type) => type === 'modifier');
-}
-
-/** "Op." abbreviates the operator as well as the operation. */
-function isAbbreviatedOperator({ tokens, labelsByIndex }: SourceDocument, pair: Pair): boolean {
-  const start = pair.valueSpans[0]?.start ?? pair.label.end;
-  const nameEnd = skipForward(tokens, start, MAX_BARE_NAME_LENGTH, isBareName);
-  const next = tokens[skipForward(tokens, nameEnd, 1, isSeparator)];
-  // Of two consecutive lines with the label "Op.", the first holds the procedure.
-  const isRepeated = labelsByIndex.get(pair.label.start - 1)?.label.category === 'procedure';
-  const precedesStaff =
-    nameEnd > start &&
-    next?.separator !== '-' &&
-    hasType(next, 'assistant', 'otherStaff') &&
-    (!next?.startsLine || isRepeated);
+/** Returns whether the value of a procedure label such as "Op." is a list of staff. */
+function holdsStaff(
+  { tokens, labelsByIndex }: SourceDocument,
+  { label, valueSpans }: Pair,
+): boolean {
+  const [value] = valueSpans;
+  if (!value || !hasType(label, 'procedure')) return false;
+  const { start, end } = value;
+  if (isTitle(tokens[start]) || findFirstTeamMember(tokens, start)) return true;
+  const nameEnd = skipBareName(tokens, start);
   const isInStaffList =
     nameEnd === start + 1 && tokens[nameEnd]?.key === '/' && !isUpperCase(tokens[start]);
-  const nextLabel = labelsByIndex.get(pair.label.end)?.label;
   const isStaffColumn =
-    nameEnd > start && nameEnd >= (pair.valueSpans[0]?.end ?? 0) && hasType(nextLabel, 'assistant');
-  return (
-    hasType(pair.label, 'procedure') &&
-    (isTitle(tokens[start]) || precedesStaff || isInStaffList || isStaffColumn)
-  );
+    nameEnd > start && nameEnd >= end && hasType(labelsByIndex.get(label.end)?.label, 'assistant');
+  return isInStaffList || isStaffColumn;
 }
 
 /** Returns the duty of a one-letter label, unless its value is a text, as in a SOAP note. */
 function getInitialDuty({ tokens, language }: SourceDocument, pair: Pair): Duty | undefined {
-  const initial = joinTokens(sliceSpan(tokens, pair.label));
+  const labelText = joinTokens(sliceSpan(tokens, pair.label));
   const words = getValueTokens(tokens, pair).filter((token) => token.kind !== 'punctuation');
-  if (!isTitle(words[0]) && (language === 'en' || !words.every(isBareName))) return undefined;
-  if (initial === (language === 'en' ? 'S:' : 'O:')) return 'operator';
-  return initial === 'A:' ? 'assistant' : undefined;
+  if (!isTitle(words[0]) && (language === 'en' || !words.every(isBareNameWord))) return undefined;
+  const { dutyInitials } = VOCABULARIES[language];
+  return (['operator', 'assistant'] as const).find(
+    (duty) => labelText === `${dutyInitials[duty]}:`,
+  );
 }
 
 function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
   const { label } = pair;
   if (label.category === 'procedure') {
-    return isAbbreviatedOperator(document, pair) ? (getDuty(label) ?? 'operator') : undefined;
+    return holdsStaff(document, pair) ? (getDuty(label) ?? 'operator') : undefined;
   }
 
   if (label.category !== 'staff') return getInitialDuty(document, pair);
@@ -71,7 +58,7 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
   const isCombined =
     hasType(label, 'operator', 'procedure', 'performed') &&
     hasType(label, 'assistant') &&
-    sliceSpan(document.tokens, label).some(isSeparator);
+    sliceSpan(document.tokens, label).some(isListSeparator);
   const duty = isCombined ? 'operator' : getDuty(label);
   if (!duty && hasType(document.tokens[label.start], 'agentMarker')) return 'doctor';
   if (duty !== 'operator') return duty;
@@ -87,12 +74,7 @@ function getLabelDuty(document: SourceDocument, pair: Pair): Duty | undefined {
 /** In a table of names and duties, the duty ends the row and the name precedes it. */
 function getStaffTokens({ tokens, labelsByIndex }: SourceDocument, pair: Pair): Token[] {
   const { start, end } = pair.label;
-  const rowStart = skipBackward(
-    tokens,
-    start,
-    MAX_NAME_CELL_LENGTH,
-    (_, index) => !tokens[index + 1]?.startsLine,
-  );
+  const rowStart = findLineStart(tokens, start, MAX_NAME_CELL_LENGTH);
   const row = tokens.slice(rowStart, start);
   const followsName =
     tokens[end]?.startsLine !== false &&
@@ -141,7 +123,7 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
     (entry) =>
       (hasTitle(entry) ||
         !(needsTitle || (isAcronymEntry(entry) && !isUpperCase(tokens[label.start])))) &&
-      !entry.ownRemarks.some(({ key }) => key === 'rn' && labelDuty !== 'performed'),
+      (labelDuty === 'performed' || !includesCue(entry.ownRemarks, 'nursingDegree')),
   );
   const rank = sliceSpan(tokens, label).map(getRank).find(Boolean);
   const unassigned = entries.filter((entry) => !getOwnDuty(entry));
@@ -149,7 +131,7 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   const primaryEntry =
     (rank ?? 1) === 1
       ? (entries.find((entry) => getOwnDuty(entry) === 'operator') ??
-        unassigned.find(({ remarks }) => remarks.some((token) => hasType(token, 'primaryRole'))) ??
+        unassigned.find(({ remarks }) => includesType(remarks, 'primaryRole')) ??
         unassigned[0])
       : undefined;
   return entries.map((entry) => {
@@ -159,10 +141,7 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   });
 }
 
-/** Returns the staff that a printed document lists under labels, or with duties beside them. */
-export function findLabelledStaff(document: SourceDocument, people: PersonMention[]): Assignment[] {
-  return [
-    ...document.pairs.flatMap((pair) => readPair(document, pair)),
-    ...findAnnotatedStaff(document, people),
-  ];
+/** Returns the staff that a printed document lists under labels. */
+export function findLabelledStaff(document: SourceDocument): Assignment[] {
+  return document.pairs.flatMap((pair) => readPair(document, pair));
 }

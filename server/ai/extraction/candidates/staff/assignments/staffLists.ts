@@ -1,4 +1,4 @@
-import { splitPhraseList, toKey } from '../../../lexicon/phraseList';
+import { hasCue } from '../../../lexicon/cues';
 import {
   followsCompleteName,
   isNameWord,
@@ -8,6 +8,7 @@ import {
 import { isLabelWord } from '../../../pairs/label';
 import { skipForward, sliceSpan, splitSpan, type Span } from '../../../span';
 import {
+  hasKey,
   hasType,
   isLowerCase,
   isUnknownWord,
@@ -15,8 +16,8 @@ import {
   joinTokens,
   type Token,
 } from '../../../token';
-import { JOB_WORDS } from '../../../vocabulary/jobWords';
 import type { TermType } from '../../../vocabulary/types';
+import { hasSpelling } from '../../../wordClasses';
 import { getDuty, type Assignment, type Duty } from '../duty';
 
 /** One person in a list of staff. */
@@ -31,7 +32,6 @@ export interface StaffEntry {
 
 const MAX_NAME_LENGTH = 5;
 
-const JOB_WORD_KEYS = new Set(Object.values(JOB_WORDS).flatMap(splitPhraseList).map(toKey));
 const COMMON_WORD_TYPES: TermType[] = [
   'emptyValue',
   'firstPerson',
@@ -45,14 +45,14 @@ function isCommonWord(token: Token): boolean {
   return (
     isLabelWord(token) ||
     hasType(token, ...COMMON_WORD_TYPES) ||
-    token.key.split(' ').every((key) => JOB_WORD_KEYS.has(key))
+    token.key.split(' ').every((key) => hasCue({ key }, 'jobWord'))
   );
 }
 
-export function isSeparator(token: Token): boolean {
+export function isListSeparator(token: Token): boolean {
   return (
-    [',', ';', '/', '+', '&'].includes(token.key) ||
-    (hasType(token, 'conjunction') && !/^A\.?$/.test(token.text))
+    hasKey(token, ',', ';', '/', '+', '&') ||
+    (hasType(token, 'conjunction') && !/^\p{Lu}\.?$/u.test(token.text))
   );
 }
 
@@ -71,7 +71,7 @@ function parseEntry(segment: Token[]): StaffEntry {
         (token) =>
           token.key !== '(' &&
           (token.kind !== 'word' ||
-            isSeparator(token) ||
+            isListSeparator(token) ||
             getDuty(token) !== undefined ||
             (hasType(token, 'degree') && token === segment[0])),
       );
@@ -81,7 +81,7 @@ function parseEntry(segment: Token[]): StaffEntry {
     MAX_NAME_LENGTH,
     (token, index) => isTitle(token) || (token.key === '.' && index > start),
   );
-  // Only a title vouches for a name in lower case: "dr zubal".
+  // A name in lower case requires a title: "dr zubal".
   const nameEnd = skipForward(
     segment,
     nameStart,
@@ -106,7 +106,11 @@ function parseEntry(segment: Token[]): StaffEntry {
 }
 
 /** "HAMILTON, Fiona" is one person; "Novák, Kováč" are two. */
-function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean): boolean {
+function completesInvertedName(
+  previous: StaffEntry,
+  entry: StaffEntry,
+  isEnglish: boolean,
+): boolean {
   const isSurname =
     previous.name.filter((token) => token.separator !== '-').length <= 1 &&
     previous.titles.length === 0 &&
@@ -120,7 +124,7 @@ function isGivenName(previous: StaffEntry, entry: StaffEntry, isEnglish: boolean
 
 function appendRemarks(entry: StaffEntry, remarks: Token[]): void {
   entry.remarks.push(...remarks);
-  const startsNextEntry = ['/', ';'].includes(remarks[0]?.key ?? '');
+  const startsNextEntry = hasKey(remarks[0], '/', ';');
   if (
     !startsNextEntry &&
     !remarks.some((token) => isUnknownWord(token) || token.kind === 'placeholder')
@@ -143,7 +147,8 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
     const introducesName = getDuty(token) !== undefined && precedesName && !isTitle(token);
     const continuesName = isTitle(value[index - 1]) || (token.startsLine && isNameWord(token));
     return (
-      depth === 0 && (isSeparator(token) || (token.startsCell && !continuesName) || introducesName)
+      depth === 0 &&
+      (isListSeparator(token) || (token.startsCell && !continuesName) || introducesName)
     );
   };
   const entries: StaffEntry[] = [];
@@ -152,7 +157,7 @@ export function splitEntries(value: Token[], isEnglish: boolean): StaffEntry[] {
     const isName = entry.name.some(
       (token) => token.key.length > 1 && (entry.titles.length > 0 || !isCommonWord(token)),
     );
-    if (previous && entry.name.length > 0 && isGivenName(previous, entry, isEnglish)) {
+    if (previous && entry.name.length > 0 && completesInvertedName(previous, entry, isEnglish)) {
       previous.name.push(...entry.remarks.slice(0, 1), ...entry.name);
       previous.remarks.push(...entry.remarks);
       previous.ownRemarks.push(...entry.ownRemarks);
@@ -175,7 +180,7 @@ function refersToOtherPerson(remarks: Token[], index: number): boolean {
     (hasType(remarks[index - 1], 'preposition') && hasType(remarks[index], 'supervisor')) ||
     hasType(remarks[index + 1], 'agentMarker') ||
     hasType(remarks[index], 'assistedBy') ||
-    remarks[index]?.key === 'supervised'
+    hasCue(remarks[index], 'supervised')
   );
 }
 
@@ -183,7 +188,7 @@ function refersToOtherPerson(remarks: Token[], index: number): boolean {
 export function getOwnDuty({ ownRemarks }: StaffEntry): Duty | undefined {
   // "DO" is an osteopath's degree, not the verb.
   const types = ownRemarks.flatMap((token, index) =>
-    token.text === 'DO' || refersToOtherPerson(ownRemarks, index) ? [] : token.types,
+    hasSpelling(token, 'degree') || refersToOtherPerson(ownRemarks, index) ? [] : token.types,
   );
   const isJobTitle = types.includes('seniorDoctor') && !types.includes('supervisor');
   const duty = isJobTitle ? undefined : getDuty({ types });

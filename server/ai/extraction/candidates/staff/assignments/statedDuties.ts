@@ -1,25 +1,21 @@
-import type { Mentions } from '../../../mentions/findMentions';
+import { containsCueWord, hasCue } from '../../../lexicon/cues';
+import type { AnnotatedDocument } from '../../../mentions/findMentions';
 import { createPerson, isTitle, type PersonMention } from '../../../mentions/people/personNames';
 import type { SourceDocument } from '../../../pairs/findPairs';
 import { indexSpans, skipBackward, skipForward } from '../../../span';
-import { hasType, isCapitalized, isUnknownWord, type Token } from '../../../token';
+import { hasType, isCapitalizedUnknownWord, isUnknownWord, type Token } from '../../../token';
 import { isCorrection } from '../../spokenCorrections';
 import { getDuty, getRank, type Assignment } from '../duty';
-import { isDutyWord, isLink } from './dutyCues';
+import {
+  findComplementIndex,
+  findFirstTeamMember,
+  isDutyWord,
+  isTrailingFirstPerson,
+} from './dutyCues';
 import { findSubject, type SearchState, type Subject } from './dutySubjects';
 
-const MAX_COMPLEMENT_DISTANCE = 5;
 const MAX_RETRACTION_LENGTH = 8;
 const MAX_OBJECT_DISTANCE = 14;
-
-function findComplementIndex(tokens: Token[], cueIndex: number): number {
-  return skipForward(
-    tokens,
-    cueIndex + 1,
-    MAX_COMPLEMENT_DISTANCE,
-    (token) => isLink(token) || hasType(token, 'firstPersonAuxiliary'),
-  );
-}
 
 /** The verb in "robil som prvú asistenciu" states no duty of its own, nor does "operating time". */
 function statesDuty({ tokens, labelsByIndex }: SourceDocument, index: number): boolean {
@@ -36,25 +32,17 @@ function statesDuty({ tokens, labelsByIndex }: SourceDocument, index: number): b
 
 /** "Narkózu viedol dr. Kos", but "pôrod viedla dr. Malá". */
 function leadsAnaesthesia(tokens: Token[], index: number): boolean {
-  if (!/^v(?:edl|iedo?l)a?$/.test(tokens[index]?.key ?? '')) return false;
+  if (!hasCue(tokens[index], 'leadingVerb')) return false;
   // A remark or a relative pronoun can separate the verb from its object.
-  const followsAside = /^(?:\)|kterou|ktoru)$/.test(tokens[index - 1]?.key ?? '');
+  const followsAside =
+    tokens[index - 1]?.key === ')' || hasCue(tokens[index - 1], 'relativePronoun');
   const start = skipBackward(
     tokens,
     index,
     MAX_OBJECT_DISTANCE,
     ({ key }) => key !== '.' && (key !== ',' || followsAside),
   );
-  return tokens.slice(start, index).some(({ key }) => /anest|narkoz|sedac|ventila|^ca$/.test(key));
-}
-
-/** "Op." abbreviates the operator, not the operation, in "op. Vlk, as. Malá". */
-function isAbbreviatedOperator({ tokens }: SourceDocument, index: number): boolean {
-  const next = tokens[skipForward(tokens, index + 2, 1, ({ key }) => [',', '/'].includes(key))];
-  const isSurname = isUnknownWord(tokens[index + 1]) && isCapitalized(tokens[index + 1]);
-  return (
-    tokens[index]?.key === 'op' && isSurname && hasType(next, 'assistant') && !next?.startsLine
-  );
+  return tokens.slice(start, index).some((token) => containsCueWord(token, 'anaesthesia'));
 }
 
 /** "first assistant", "asistoval som ako prvý". */
@@ -66,22 +54,21 @@ function findRank(tokens: Token[], cueIndex: number): number | undefined {
 /** Returns the index after "operoval som to ja" or "operatér ja". */
 function skipOwnPronouns(tokens: Token[], cueIndex: number, subject: Subject | undefined): number {
   const next = tokens[cueIndex + 1];
-  if (subject === 'speaker' && hasType(next, 'firstPerson') && next?.key !== 'i')
-    return cueIndex + 2;
+  if (subject === 'speaker' && isTrailingFirstPerson(next)) return cueIndex + 2;
   if (!hasType(next, 'firstPersonAuxiliary')) return cueIndex + 1;
   return skipForward(
     tokens,
     cueIndex + 2,
     2,
     (token, index) =>
-      token.key === 'to' ||
+      hasCue(token, 'objectPronoun') ||
       (hasType(token, 'firstPerson') && !hasType(tokens[index + 1], 'firstPersonAuxiliary')),
   );
 }
 
 /** Follows "Dr Dawson, no, not Dawson, Dr Rahman" to the name that the speaker means. */
 function resolveCorrectedName(
-  { document, peopleByIndex, mentions }: SearchState,
+  { document, peopleByIndex }: SearchState,
   person: PersonMention,
 ): PersonMention {
   const { tokens } = document;
@@ -94,9 +81,7 @@ function resolveCorrectedName(
       token.key === surname || !(isTitle(token) || isUnknownWord(token) || isDutyWord(token)),
   );
   const isBareName =
-    isUnknownWord(tokens[index]) &&
-    isCapitalized(tokens[index]) &&
-    !mentions.reservedIndexes.has(index);
+    isCapitalizedUnknownWord(tokens[index]) && !document.reservedIndexes.has(index);
   const next = isBareName
     ? createPerson(document, { start: index, end: index + 1 })
     : peopleByIndex.get(index);
@@ -126,23 +111,18 @@ function describeSubject(
 }
 
 /** Returns who each duty word in running text refers to: "operoval primár Vlk", "I assisted". */
-export function findStatedDuties(document: SourceDocument, mentions: Mentions): Assignment[] {
+export function findStatedDuties(document: AnnotatedDocument): Assignment[] {
   const { tokens } = document;
   const state: SearchState = {
     document,
-    mentions,
-    peopleByIndex: indexSpans(mentions.people),
+    peopleByIndex: indexSpans(document.people),
     consumedEnd: 0,
   };
   const assignments = tokens.flatMap((token, start): Assignment[] => {
-    if (isAbbreviatedOperator(document, start))
-      return [
-        {
-          ...createPerson(document, { start: start + 1, end: start + 2 }),
-          duty: 'operator',
-          source: 'sentence',
-        },
-      ];
+    const operator =
+      hasCue(token, 'operatorAbbreviation') && findFirstTeamMember(tokens, start + 1);
+    if (operator)
+      return [{ ...createPerson(document, operator), duty: 'operator', source: 'sentence' }];
     const duty = leadsAnaesthesia(tokens, start) ? 'anaesthetist' : getDuty(token);
     if (!duty || start < state.consumedEnd || !statesDuty(document, start)) return [];
     const found = findSubject(state, start);

@@ -1,20 +1,16 @@
-import { isAdjective } from '../../morphology/adjectives';
-import { isClinicalCategory } from '../../pairs/label';
-import { isIncomplete, namesTerm } from '../../pairs/valueItems';
+import { hasCue } from '../../lexicon/cues';
+import { isAdjective, isEnglishAdjective } from '../../morphology/adjectives';
+import { isClinicalCategory, namesTerm } from '../../pairs/label';
 import { skipBackward } from '../../span';
 import { hasType, isLowerCase, type Token } from '../../token';
+import { isConnective } from '../../wordClasses';
 import type { Segment } from './segments';
 
 const MAX_WORD_COUNT = 8;
 const MAX_UNIT_LENGTH = 3;
-const ENGLISH_ADJECTIVE = /(?:al|ic|ar|ed|ous|ive|^left|^right)$/;
 
 function isAttribute(token: Token): boolean {
-  return isAdjective(token.text) || ENGLISH_ADJECTIVE.test(token.key);
-}
-
-function isLink(token: Token | undefined): boolean {
-  return token !== undefined && isIncomplete([token]);
+  return isAdjective(token.text) || isEnglishAdjective(token.key) || hasCue(token, 'leadingSide');
 }
 
 /** A side ends a Slovak or Czech clinical phrase. A name or a number ends any other value. */
@@ -30,10 +26,15 @@ function findColumnStart(words: Token[], right: Segment, isLeftClinical: boolean
   const termIndex = words.findIndex((word) => namesTerm([word], category));
   const ownsTerm = !namesTerm(value, category) || (isLeftClinical && category === 'procedure');
   if (termIndex !== -1 && ownsTerm)
-    return skipBackward(words, termIndex, termIndex, (word) => isAttribute(word) || isLink(word));
+    return skipBackward(
+      words,
+      termIndex,
+      termIndex,
+      (word) => isAttribute(word) || isConnective(word),
+    );
   return words.findIndex((word, index) => {
     const previous = words[index - 1];
-    const isUnit = word.key.length <= MAX_UNIT_LENGTH && !isLink(word);
+    const isUnit = word.key.length <= MAX_UNIT_LENGTH && !isConnective(word);
     return previous && endsValue(previous, isLeftClinical) && isLowerCase(word) && !isUnit;
   });
 }

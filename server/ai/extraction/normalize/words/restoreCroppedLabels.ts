@@ -1,30 +1,28 @@
 import { calculateMedian } from '@shared/statistics';
 import { capitalizeText } from '@shared/text';
-import type { Lexicon } from '../lexicon/lexicon';
-import { isLabelKeyword } from '../pairs/label';
-import { isUpperCase, type Token } from '../token';
+import type { Lexicon } from '../../lexicon/lexicon';
+import { isLabelKeyword } from '../../pairs/label';
+import { isCompoundNumber, isTitleCase, isUpperCase, type Token } from '../../token';
 
 const MIN_FRAGMENT_LENGTH = 2;
 const MIN_EVIDENCE_LENGTH = 3;
 const MAX_CROPPED_LETTER_COUNT = 5;
 const MIN_CROPPED_LABEL_COUNT = 2;
-
 const MAX_LABEL_LENGTH = 4;
 
 /** Returns the label words that end with the fragment at `index`, if it starts a line. */
 function listCompletions(tokens: Token[], index: number, { labelWords }: Lexicon): string[] {
   const token = tokens[index];
-  if (!token?.startsLine || token.kind !== 'word' || /^\p{Lu}\p{Ll}/u.test(token.text)) return [];
+  if (!token?.startsLine || token.kind !== 'word' || isTitleCase(token)) return [];
   const precedesValue = tokens
     .slice(index + 1, index + 1 + MAX_LABEL_LENGTH)
     .some(
-      ({ lineIndex, key, startsCell }) =>
-        lineIndex === token.lineIndex && (startsCell || /^(?::|\d+[.:/]\d)/.test(key)),
+      (next) =>
+        next.lineIndex === token.lineIndex &&
+        (next.startsCell || next.key === ':' || isCompoundNumber(next)),
     );
   const isHeading =
-    (isUpperCase(token) &&
-      tokens.slice(index + 1, index + 3).some(({ startsLine }) => startsLine)) ||
-    /^m[ud]dr$/.test(tokens[index + 1]?.key ?? '');
+    isUpperCase(token) && tokens.slice(index + 1, index + 3).some(({ startsLine }) => startsLine);
   if (!(precedesValue || isHeading) || token.key.length < MIN_FRAGMENT_LENGTH) return [];
   return [...labelWords].flatMap(([word, types]) =>
     word !== token.key &&

@@ -3,8 +3,8 @@ import { alignSequences } from '../../pairs/alignSequences';
 import { findLabels } from '../../pairs/findLabels';
 import { splitLines } from '../../pairs/lines';
 import { isAligned, MAX_COLUMN_COUNT } from '../../pairs/tables';
-import { hasType, isLowerCase, MID_LINE, type Token } from '../../token';
-import { continuesLabel, isDateOrTime, isFieldValue, scoreContinuation } from './scoreContinuation';
+import { hasType, isDateOrTime, isLowerCase, MID_LINE, type Token } from '../../token';
+import { continuesLabel, isFieldValue, scoreContinuation } from './scoreContinuation';
 import { splitSegments, type Segment } from './segments';
 import { splitMergedColumns } from './splitMergedColumns';
 
@@ -86,7 +86,7 @@ function markWrappedLabels({ upperRow, lowerRow }: Rows): void {
 }
 
 /** Returns the segment of `upperRow` that each segment of `lowerRow` continues, if any. */
-function findOwners(rows: Rows): (Segment | undefined)[] {
+function findContinuedSegments(rows: Rows): (Segment | undefined)[] {
   const { upperRow, lowerRow } = rows;
   markWrappedLabels(rows);
   const isInWrappedRow = isWrappedRow(rows);
@@ -159,7 +159,7 @@ export function joinWrappedCells(tokens: Token[], lexicon: Lexicon): Token[] {
       tokens[start]?.lineIndex === (tokens[start - 1]?.lineIndex ?? 0) + 1 &&
       Math.max(lowerRow.length, upperRow.length) <= MAX_COLUMN_COUNT &&
       !isDateOrTime(tokens[start]);
-    const owners = canContinue ? findOwners({ upperRow, lowerRow }) : [];
+    const owners = canContinue ? findContinuedSegments({ upperRow, lowerRow }) : [];
     lowerRow.forEach(
       (lower, index) => owners[index] && appendSegment(owners[index], lower, lexicon),
     );

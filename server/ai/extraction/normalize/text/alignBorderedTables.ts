@@ -1,4 +1,4 @@
-import { COLUMN_GAP } from '../repairs';
+import { COLUMN_GAP } from './repairs';
 
 const BORDERED_ROWS = /^[^|\n]*\|.*(?:\n[^|\n]*\|.*)+/gm;
 /** A border, or a letter that OCR read for one. */

@@ -1,11 +1,12 @@
 import { splitWords } from '@shared/text';
 import { LEXICONS } from '../../lexicon/lexicon';
 import { isLabelWord } from '../../pairs/label';
-import { CELL_GAP } from '../repairs';
 
 /** A line as its left and right cell. Either may be empty. */
 type Row = [left: string, right: string];
 
+/** Two spaces after punctuation are a typist's, not a gap. */
+const CELL_GAP = /(?<![.,: ]) {2,}| {3,}/;
 const FIELD = /^[^:]{0,30}\p{L}\.?:./u;
 const TIMESTAMP = /^\d[\d.:/ ]{3,18}(?:[AP]M|[ap]m|h)?$/;
 const MAX_LABEL_WORD_COUNT = 4;
@@ -67,7 +68,7 @@ function parseRow(line: string): Row | undefined {
 }
 
 /** Returns whether more cells of `rows` belong to the cell above them than to the one beside them. */
-function readsDownward(rows: Row[]): boolean {
+function hasColumnOrder(rows: Row[]): boolean {
   const downwardRows = rows.filter(([left, right], index) => {
     const [leftAbove = '', rightAbove = ''] = rows[index - 1] ?? [];
     if (right === '' || rightAbove === '' || isLabelAndValue([left, right], index, rows))
@@ -90,7 +91,7 @@ export function separateColumns(text: string): string {
     rows.length = rows.findLastIndex(([, right]) => right !== '') + 1;
     const end = start + Math.max(1, rows.length);
     passages.push(
-      readsDownward(rows)
+      hasColumnOrder(rows)
         ? [...rows.map(([left]) => left), ...rows.map(([, right]) => right)].filter(Boolean)
         : lines.slice(start, end),
     );

@@ -43,7 +43,7 @@ function convertMasculineNoun(word: string, caseEnding: RegExp): string | undefi
   return SURNAMES_BY_STEM.get(toKey(stem)) ?? applyRules(stem, STEM_RULES) ?? stem;
 }
 
-function convertNoun(
+function convertNameWord(
   word: string,
   agreement: NameAgreement,
   isSurname: boolean,
@@ -64,7 +64,7 @@ export function toNominativeName(words: string[], titleAgreement: NameAgreement)
   const converted = words.map(
     (word, index) =>
       applyRules(word, ADJECTIVAL_RULES) ??
-      convertNoun(word, agreement, index === words.length - 1) ??
+      convertNameWord(word, agreement, index === words.length - 1) ??
       word,
   );
   // The words of a name agree, so "Vilem Jeřábek" is in the nominative despite its first ending.

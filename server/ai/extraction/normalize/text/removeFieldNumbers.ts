@@ -1,11 +1,11 @@
 import { parseMonthName } from '@shared/date';
-import { isBareLabel } from './columns/separateColumns';
+import { isBareLabel } from './separateColumns';
 
 /** "4.", "(4)", "04", "B4" or "5.4", with the first word after it. */
 const FIELD_NUMBER =
   /(?<!\S)([([]?)([A-HQ]|\d\.|)(\d\d?)([.)\]] {0,3}| {1,3})(?=(\p{L}[\p{L}-]{1,24}))/gu;
 const MIN_NUMBERED_LABEL_COUNT = 4;
-const MIN_CLUE_COUNT = 3;
+const MIN_CUE_COUNT = 3;
 /** Redaction may have removed a number. */
 const MAX_STEP = 2;
 
@@ -50,9 +50,9 @@ export function removeFieldNumbers(text: string): string {
     const preceding = text.slice(Math.max(0, index - 2), index);
     const startsCell = /(?:^|\n ?| {2})$/.test(preceding);
     const hasNeighbours = [-1, 1].map((step) => keys.has(getKey(number, step)));
-    const clues = [isBareLabel(word), /^\p{Lu}/u.test(word), startsCell, ...hasNeighbours];
+    const cues = [isBareLabel(word), /^\p{Lu}/u.test(word), startsCell, ...hasNeighbours];
     const isListItem = preceding === ': ' && !isBareLabel(word);
-    if (isListItem || clues.filter(Boolean).length < MIN_CLUE_COUNT) continue;
+    if (isListItem || cues.filter(Boolean).length < MIN_CUE_COUNT) continue;
     const isInSecondColumn = value - previousValue > MAX_STEP;
     replacements.set(index, startsCell || isInSecondColumn ? '' : '\n');
     previousValue = value;

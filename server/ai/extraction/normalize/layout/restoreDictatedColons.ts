@@ -1,6 +1,6 @@
 import { capitalizeText } from '@shared/text';
-import { indexSpans, scanSpans } from '../span';
-import { hasType, isLowerCase, MID_LINE, type Token } from '../token';
+import { indexSpans, scanSpans } from '../../span';
+import { hasType, isLowerCase, MID_LINE, type Token } from '../../token';
 
 const MAX_DICTATED_VALUE_LENGTH = 14;
 

@@ -1,11 +1,14 @@
 import { parseMonthName } from '@shared/date';
-import type { Lexicon } from '../lexicon/lexicon';
-import { toKey } from '../lexicon/phraseList';
-import { isLabelKeyword } from '../pairs/label';
-import { hasType, MID_LINE, type Token } from '../token';
+import { hasCue } from '../../lexicon/cues';
+import type { Lexicon } from '../../lexicon/lexicon';
+import { toKey } from '../../lexicon/phraseList';
+import { isLabelKeyword } from '../../pairs/label';
+import { hasType, MID_LINE, type Token } from '../../token';
+import { PREFIXED_WORD } from '../../vocabulary/endings';
 
 const MAX_WORD_LENGTH = 30;
 const MIN_PART_LENGTH = 3;
+const LINK_LENGTH = 2;
 const MIN_TERM_LENGTH = 5;
 const MISREAD_GLYPHS: [misread: RegExp, glyph: string][] = [
   // "Pokorná" and "odborná" are not tumours in "-oma".
@@ -55,14 +58,17 @@ function segmentKey(key: string, lexicon: Lexicon): string[] {
     key.length > MAX_WORD_LENGTH ||
     key.length <= 2 * MIN_PART_LENGTH ||
     phrases.getListedTypes(key).length > 0 ||
-    /^p(?:re|ost)(?!.*diagnosis)/.test(key)
+    PREFIXED_WORD.test(key)
   )
     return [];
   const isKeyword = (part: string): boolean =>
     part.length >= MIN_PART_LENGTH && isLabelKeyword({ types: phrases.getListedTypes(part) });
   for (let length = MIN_PART_LENGTH; length <= key.length - MIN_PART_LENGTH; length++) {
     const [first, rest] = [key.slice(0, length), key.slice(length)];
-    const [, link = '', last = ''] = /^(of|to)?(.*)$/.exec(rest) ?? [];
+    const link = hasCue({ key: rest.slice(0, LINK_LENGTH) }, 'labelLink')
+      ? rest.slice(0, LINK_LENGTH)
+      : '';
+    const last = rest.slice(link.length);
     const parts = [first, link, last].filter(Boolean);
     if (
       (isKeyword(first) && isKeyword(last)) ||

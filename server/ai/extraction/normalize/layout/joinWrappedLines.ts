@@ -1,8 +1,8 @@
 import { isGivenName } from '@shared/redaction';
-import { isNameWord, isTitle } from '../mentions/people/personNames';
-import { isLabelKeyword } from '../pairs/label';
-import { skipForward, sliceSpan } from '../span';
-import { hasType, isLowerCase, isUnknownWord, MID_LINE, type Token } from '../token';
+import { isNameWord, isTitle } from '../../mentions/people/personNames';
+import { isLabelKeyword } from '../../pairs/label';
+import { skipForward, sliceSpan } from '../../span';
+import { hasType, isLowerCase, isUnknownWord, MID_LINE, type Token } from '../../token';
 
 /** The tokens around a line break. `before` ends with the last token of the upper line. */
 interface LineBreak {
@@ -42,13 +42,13 @@ function splitsName(lineBreak: LineBreak): boolean {
   const hasDegree = hasType(next?.key === ',' ? second : next, 'degree');
   if (!isTitle(introducer)) return hasDegree;
   const endsName = !next || next.kind === 'punctuation';
-  const clues = [
+  const cues = [
     endsName,
     isGivenName(last),
     first.followsFullLine,
     isUnknownWord(first) && (next ? hasType(second, 'assistant', 'supervisor') : first.column > 0),
   ];
-  return hasDegree || clues.filter(Boolean).length >= 2;
+  return hasDegree || cues.filter(Boolean).length >= 2;
 }
 
 /** "1 h" above "15 min", or "74" above "minutes". */

@@ -1,6 +1,6 @@
-import type { Lexicon } from '../lexicon/lexicon';
-import { mergeSpans, scanSpans } from '../span';
-import { hasType, type Token } from '../token';
+import type { Lexicon } from '../../lexicon/lexicon';
+import { mergeSpans, scanSpans } from '../../span';
+import { hasType, type Token } from '../../token';
 
 const MIN_WORD_LENGTH = 6;
 const ONE_WORD = /^(?:\p{L}\p{Ll}+|\p{Lu}+)$/u;

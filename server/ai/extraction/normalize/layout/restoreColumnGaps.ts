@@ -1,12 +1,20 @@
 import { createLabel, isLabelKeyword } from '../../pairs/label';
-import { sliceSpan, splitSpan, type Span } from '../../span';
-import { hasType, isCapitalized, isLowerCase, isUpperCase, type Token } from '../../token';
+import { findLines, sliceSpan, splitSpan, type Span } from '../../span';
+import {
+  hasType,
+  includesKey,
+  isCapitalized,
+  isCompoundNumber,
+  isLowerCase,
+  isTitleCase,
+  isUpperCase,
+  type Token,
+} from '../../token';
 
 const MAX_HEADER_LENGTH = 18;
 const MIN_LABELLED_SHARE = 0.66;
-const QUANTITY = /^\d+[.:/-]\d/;
 
-/** "Procedure Date" and "Start Time" are one heading each. */
+/** A capital starts a heading, except in "Date of Surgery" or "Preoperative Diagnosis". */
 function startsHeading(token: Token, previous: Token | undefined): boolean {
   const continuesHeading =
     hasType(previous, 'labelFiller') ||
@@ -31,7 +39,7 @@ function splitHeadings(tokens: Token[], line: Span): Span[] {
     (word, index) =>
       word.kind === 'placeholder' ||
       word.key === ':' ||
-      QUANTITY.test(word.key) ||
+      isCompoundNumber(word) ||
       hasType(word, 'title', 'institution') ||
       (index > 0 && word.startsCell),
   );
@@ -46,7 +54,7 @@ function splitHeadings(tokens: Token[], line: Span): Span[] {
   return labelCount >= Math.max(minCount, MIN_LABELLED_SHARE * headings.length) ? headings : [];
 }
 
-function startsValue(token: Token, previous: Token | undefined): boolean {
+function startsTableCell(token: Token, previous: Token | undefined): boolean {
   if (
     !previous ||
     token.separator !== ' ' ||
@@ -54,29 +62,28 @@ function startsValue(token: Token, previous: Token | undefined): boolean {
     token.kind === 'punctuation'
   )
     return false;
-  const isSelfContained = ({ kind, key }: Token): boolean =>
-    kind === 'placeholder' || QUANTITY.test(key);
+  const isSelfContained = (word: Token): boolean =>
+    word.kind === 'placeholder' || isCompoundNumber(word);
   if (isSelfContained(token) || isSelfContained(previous))
     return !isLowerCase(token) || token.key.length > 3;
   if (hasType(previous, 'title')) return false;
   return (
     hasType(token, 'title') ||
-    (isLowerCase(previous) &&
-      /^\p{Lu}\p{Ll}/u.test(token.text) &&
-      !hasType(previous, 'preposition')) ||
+    (isLowerCase(previous) && isTitleCase(token) && !hasType(previous, 'preposition')) ||
     (token.kind === 'number' && isCapitalized(previous))
   );
 }
 
 /** Marks the cells of each table whose column gaps were read as single spaces. */
 export function restoreColumnGaps(tokens: Token[]): Token[] {
-  const lines = splitSpan(tokens, { start: 0, end: tokens.length }, ({ startsLine }) => startsLine);
+  const lines = findLines(tokens);
   const cellStarts = new Set(
     lines.flatMap((line, lineIndex) => {
       const [headings, row] = [splitHeadings(tokens, line), lines[lineIndex + 1]];
-      if (headings.length === 0 || !row || sliceSpan(tokens, row).some(({ key }) => key === ':'))
-        return [];
-      const cells = splitSpan(tokens, row, (token, index) => startsValue(token, tokens[index - 1]));
+      if (headings.length === 0 || !row || includesKey(sliceSpan(tokens, row), ':')) return [];
+      const cells = splitSpan(tokens, row, (token, index) =>
+        startsTableCell(token, tokens[index - 1]),
+      );
       // `splitMergedColumns` can divide the row below "Diagnóza Výkon" by its words.
       const categories = new Set(headings.map((span) => createLabel(tokens, span, true).category));
       const isDivisible =

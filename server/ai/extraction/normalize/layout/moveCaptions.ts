@@ -1,8 +1,8 @@
 import { capitalizeText } from '@shared/text';
-import { createLabel, inferCategory, isLabelKeyword } from '../pairs/label';
-import { splitLines, type Line } from '../pairs/lines';
-import { sliceSpan, type Span } from '../span';
-import { hasType, MID_LINE, type Token } from '../token';
+import { createLabel, inferCategory, isLabelKeyword } from '../../pairs/label';
+import { splitLines, type Line } from '../../pairs/lines';
+import { sliceSpan, type Span } from '../../span';
+import { hasType, includesKey, MID_LINE, type Token } from '../../token';
 import { createColon } from './restoreDictatedColons';
 
 const MAX_CAPTION_LENGTH = 7;
@@ -73,7 +73,7 @@ export function moveCaptions(tokens: Token[]): Token[] {
       !areCaptions[index] &&
       areCaptions[index + 1] &&
       line.cells.length === lines[index + 1]?.cells.length &&
-      !sliceSpan(tokens, line).some(({ key }) => key === ':'),
+      !includesKey(sliceSpan(tokens, line), ':'),
   );
   return lines.flatMap((line, index) => {
     if (areCaptioned[index - 1]) return [];

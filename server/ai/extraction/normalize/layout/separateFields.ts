@@ -1,20 +1,22 @@
+import { isPossessive } from '../../morphology/adjectives';
 import { FIELD_TYPES, isLabelKeyword, isLabelWord } from '../../pairs/label';
-import { isClinicalWord, isIncomplete, isNarrative } from '../../pairs/valueItems';
-import { groupLines } from '../../span';
+import { findLines, sliceSpan } from '../../span';
 import {
+  hasKey,
   hasOpenParenthesis,
   hasType,
+  includesKey,
   isLowerCase,
   isTitleCase,
   isUpperCase,
   type Token,
 } from '../../token';
+import { isClinicalWord, isConnective, isNarrative } from '../../wordClasses';
 
 /** On a page with this many lines of several fields, OCR has lost the gap between two columns. */
 const MIN_MERGED_LINE_COUNT = 3;
 const MAX_LINE_LENGTH = 20;
 const MIN_UPPER_CASE_LENGTH = 4;
-const POSSESSIVE = /(?:'s|ov(?:[aouyě]|ho|ej|ou|ým))$/;
 const GRADE = /^(?:[a-d]\d?|[ivx]+[a-c]?)$/;
 
 /** Returns whether a field can end before `line[index]`. */
@@ -22,7 +24,7 @@ function followsValue(line: Token[], index: number): boolean {
   const [before, previous, token] = [line.slice(0, index), line[index - 1], line[index]];
   if (!previous || token?.separator !== ' ' || token.startsCell) return false;
   const isAttached =
-    ['.', ':', '-', '/'].includes(previous.key) ||
+    hasKey(previous, '.', ':', '-', '/') ||
     previous.isOrdinal ||
     hasType(previous, 'title', 'attribution');
   const cell = before.slice(before.findLastIndex(({ startsCell }) => startsCell));
@@ -35,16 +37,15 @@ function startsKnownLabel(line: Token[], index: number): boolean {
   if (!token || !previous) return false;
   // A table cell that fills its column leaves no gap.
   if (countCells(line) > 3 && isTitleCase(token) && hasType(token, 'procedureName'))
-    return isLowerCase(previous) && !isIncomplete([previous]);
+    return isLowerCase(previous) && !isConnective(previous);
   if (hasType(token, 'stickerLabel')) return !isLowerCase(token);
   const hasLabel =
-    isLabelWord(line[0]) ||
-    (isLowerCase(line[0]) && !line.slice(0, index).some(({ key }) => key === '.'));
+    isLabelWord(line[0]) || (isLowerCase(line[0]) && !includesKey(line.slice(0, index), '.'));
   const isClinical =
     isClinicalWord(token) &&
     !hasType(token, 'diagnosis') &&
     !(hasType(token, 'procedure') && !isTitleCase(previous));
-  const standsOut = isUpperCase(token)
+  const hasDistinctCase = isUpperCase(token)
     ? !isUpperCase(previous) && token.key.length >= MIN_UPPER_CASE_LENGTH
     : isTitleCase(token) &&
       (!isTitleCase(previous) ||
@@ -52,11 +53,11 @@ function startsKnownLabel(line: Token[], index: number): boolean {
   const hasValue = line[index + 1]?.startsCell === false;
   const isPlausible = hasLabel
     ? hasValue || hasType(token, 'diagnosis', 'procedure')
-    : hasValue && !isIncomplete([previous]);
+    : hasValue && !isConnective(previous);
   return (
     isLabelKeyword(token) &&
     !isClinical &&
-    standsOut &&
+    hasDistinctCase &&
     isPlausible &&
     !(isLabelWord(previous) && !isLowerCase(previous))
   );
@@ -67,7 +68,7 @@ function startsUnknownField(line: Token[], index: number): boolean {
   const [previous, token, next] = [line[index - 1], line[index], line[index + 1]];
   const isEponym =
     hasType(token, 'modifier', 'procedureName', 'title') ||
-    POSSESSIVE.test(token?.text ?? '') ||
+    isPossessive(token?.text ?? '') ||
     hasType(next, 'eponymHead', 'procedureName', 'procedureAction', 'condition') ||
     GRADE.test(next?.key ?? '');
   return isTitleCase(token) && isLowerCase(previous) && next?.separator === ' ' && !isEponym;
@@ -94,14 +95,14 @@ function hasSecondField(line: Token[]): boolean {
 
 /** Starts a cell at each field that follows another one after a single space. */
 export function separateFields(tokens: Token[]): Token[] {
-  const lines = groupLines(tokens);
+  const lines = findLines(tokens).map((line) => sliceSpan(tokens, line));
   const marked = lines.map((line) => markFields(line, startsKnownLabel));
   const mergedLines = marked.filter(
     (line, index) => countCells(lines[index]) === 1 && hasSecondField(line),
   );
   if (mergedLines.length < MIN_MERGED_LINE_COUNT) return marked.flat();
   return marked.flatMap((line) => {
-    const isProse = line.slice(0, -1).some(({ key }) => key === '.');
+    const isProse = includesKey(line.slice(0, -1), '.');
     return isProse || hasSecondField(line) ? line : markFields(line, startsUnknownField);
   });
 }

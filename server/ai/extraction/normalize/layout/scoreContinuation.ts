@@ -1,12 +1,20 @@
 import { isGivenName } from '@shared/redaction';
-import { isNameWord } from '../../mentions/people/personNames';
+import { hasOnlyNameTypes, isNameWord } from '../../mentions/people/personNames';
 import { isAdjective } from '../../morphology/adjectives';
-import { isClinicalCategory, isLabelWord, MAX_LABEL_LENGTH } from '../../pairs/label';
-import { isClinicalWord, isIncomplete, isListMarker, namesTerm } from '../../pairs/valueItems';
-import { hasType, isCapitalized, isLowerCase, type Token } from '../../token';
+import { isClinicalCategory, isLabelWord, MAX_LABEL_LENGTH, namesTerm } from '../../pairs/label';
+import { isListMarker } from '../../pairs/valueItems';
+import {
+  hasType,
+  isCapitalized,
+  isDateOrTime,
+  isLowerCase,
+  isRomanOrdinal,
+  type Token,
+} from '../../token';
+import { isClinicalWord, isIncomplete } from '../../wordClasses';
 import type { Segment } from './segments';
 
-/** A text continues another when the scores of its clues add up to more than 0. */
+/** A text continues another when the scores of its cues add up to more than 0. */
 const SCORES = {
   certain: 6,
   incomplete: 4,
@@ -22,15 +30,11 @@ const SCORES = {
   sentenceEnd: -2,
   impossible: -3,
 };
-/** For each character of the upper line: of two cells with equal clues, the longer one wrapped. */
+/** For each character of the upper line: of two cells with equal cues, the longer one wrapped. */
 const LENGTH_BONUS = 0.01;
 /** Bounds the scans of a cell that continues on every line. */
 const MAX_VALUE_LENGTH = 60;
 const MIN_COLUMN_WIDTH = 12;
-
-export function isDateOrTime(token: Token | undefined): boolean {
-  return /^\d+(?:[./-]\d+[./-]|[:.]\d\d)/.test(token?.text ?? '');
-}
 
 function hasClinicalWord({ value }: Segment): boolean {
   return value.some(isClinicalWord);
@@ -66,7 +70,7 @@ function scoreName(value: Token[], fragment: Token[]): number {
     first?.kind === 'placeholder' ||
     (first !== undefined &&
       isNameWord(first) &&
-      first.types.every((type) => type === 'modifier' || type === 'nameParticle') &&
+      hasOnlyNameTypes(first) &&
       !isLowerCase(fragment[1]));
   if (isName && names.every((name) => isGivenName(name))) return SCORES.certain;
   return isIncomplete(value) || (isName && names.length === 1 && fragment.length === 1)
@@ -85,12 +89,12 @@ function scoreText(upper: Segment, lower: Segment, isInWrappedRow: boolean): num
     category === kind && !namesTerm(value, kind) && namesTerm(lower.value, kind);
   const lineLength = lineLengths.at(-1) ?? 0;
   const width = Math.max(MIN_COLUMN_WIDTH, ...lineLengths, ...lower.lineLengths);
-  const clues: Partial<Record<keyof typeof SCORES, boolean>> = {
+  const cues: Partial<Record<keyof typeof SCORES, boolean>> = {
     base: true,
     incomplete: isIncomplete(value),
     suppliesTerm: lacksTerm('procedure') || lacksTerm('diagnosis'),
     endsWithModifier: isAdjective(last.text) || hasType(last, 'modifier', 'urgency', 'attribution'),
-    startsWithModifier: hasType(first, 'modifier', 'laterality') || /^[IV]+\.$/.test(first.text),
+    startsWithModifier: hasType(first, 'modifier', 'laterality') || isRomanOrdinal(first),
     lowerCase:
       isLowerCase(first) && !first.isCropped && (category !== undefined || !isLowerCase(value[0])),
     wrappedRow: isInWrappedRow,
@@ -99,7 +103,7 @@ function scoreText(upper: Segment, lower: Segment, isInWrappedRow: boolean): num
     sentenceEnd: last.key === '.' || isListMarker(lower.value, 0),
   };
   const score = Object.entries(SCORES).reduce(
-    (sum, [clue, weight]) => sum + (clues[clue as keyof typeof SCORES] ? weight : 0),
+    (sum, [cue, weight]) => sum + (cues[cue as keyof typeof SCORES] ? weight : 0),
     0,
   );
   return score > 0 ? score + LENGTH_BONUS * lineLength : score;
