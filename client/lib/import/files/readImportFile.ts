@@ -49,7 +49,7 @@ function createSpreadsheetFile(workbook: Workbook): ImportFile {
 async function parseFile(bytes: Uint8Array, assertActive?: () => void): Promise<ImportFile> {
   const signature = String.fromCharCode(...bytes.subarray(0, 4));
   if (signature === ZIP_SIGNATURE) {
-    return createSpreadsheetFile(await readXlsx(bytes));
+    return createSpreadsheetFile(await readXlsx(bytes, assertActive));
   }
   if (signature === COMPOUND_FILE_SIGNATURE) {
     const isEncrypted = strFromU8(bytes, true).includes(ENCRYPTED_STREAM_NAME_UTF16);

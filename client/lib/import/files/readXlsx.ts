@@ -1,5 +1,6 @@
 import readXlsxFile from 'read-excel-file/universal';
 import { mapInSlices } from '@/lib/mapInSlices';
+import { waitForDelay } from '@/lib/waitForDelay';
 import type { LocalDate } from '@shared/date';
 import { calculateSum } from '@shared/statistics';
 import { ImportFileError } from '../ImportFileError';
@@ -43,13 +44,21 @@ async function createRows(
   return [...rowsByNumber.values()];
 }
 
-/** Reads the visible sheets. */
-export async function readXlsx(bytes: Uint8Array): Promise<Workbook> {
-  const parts = unpackArchive(bytes);
-  const layouts = readSheetLayouts(parts);
+/** Reads the visible sheets. `assertActive` is called between the steps, and throws to cancel. */
+export async function readXlsx(bytes: Uint8Array, assertActive?: () => void): Promise<Workbook> {
+  async function runStep<Result>(step: () => Result | Promise<Result>): Promise<Result> {
+    const result = await step();
+    await waitForDelay(0);
+    assertActive?.();
+    return result;
+  }
+
+  const parts = await runStep(() => unpackArchive(bytes));
+  const layouts = await runStep(() => readSheetLayouts(parts));
   assertWorkbookSize(layouts);
   const dateEpoch = hasDateSystem1904(parts) ? DATE_EPOCH_1904 : DATE_EPOCH_1900;
-  const parsedSheets = await readXlsxFile(repackArchive(parts));
+  const archive = await runStep(() => repackArchive(parts));
+  const parsedSheets = await runStep(() => readXlsxFile(archive));
   const sheets: Sheet[] = [];
   for (const [sheetIndex, { isHidden, mergedRanges }] of layouts.entries()) {
     const parsedSheet = parsedSheets[sheetIndex];

@@ -7,6 +7,7 @@ export const WORKBOOK_PATH = 'xl/workbook.xml';
 
 const XML_PATH = /\.xml(\.rels)?$/;
 const CDATA_SECTION = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
+const EXCLAMATION_MARK_BYTE = 0x21;
 const DATE_1904_ATTRIBUTE = /\sdate1904=["'](1|true)["']/;
 
 /** Returns the XML parts. No part grows past its declared size, so that sum bounds the memory. */
@@ -35,6 +36,8 @@ export function hasDateSystem1904(parts: Unzipped): boolean {
 
 /** Rewrites each CDATA section of a part as text, because read-excel-file skips them. */
 function unwrapCdata(parts: Unzipped, path: string): Uint8Array | undefined {
+  // Searching the bytes is much faster than decoding them.
+  if (!parts[path]?.includes(EXCLAMATION_MARK_BYTE)) return undefined;
   const markup = readMarkup(parts, path);
   const unwrapped = markup.replace(CDATA_SECTION, (_, text: string) => escapeHtml(text));
   return unwrapped === markup ? undefined : strToU8(unwrapped, true);
