@@ -1,3 +1,4 @@
+import type { Point } from '@/lib/ocr';
 import { launchChromium } from '@dev/testing/chromium';
 import { REPORT_CSS, formatReportHtml } from './reportHtml';
 
@@ -14,7 +15,10 @@ export interface PhotoConditions {
   yawDegrees: number;
   shadowDirectionDegrees: number;
   shadowOpacity: number;
+  /** The standard deviation of the focus blur. */
   blurPixels: number;
+  /** How far the image moves during the exposure. */
+  motionPixels?: Point;
 }
 
 export interface PhotoRenderer {
@@ -38,7 +42,18 @@ export function getPhotoConditions(photoIndex: number): PhotoConditions {
   };
 }
 
+/** Returns SVG filter primitives that average 16 copies of the image, spread along `motion`. */
+function formatMotionBlur(motion: Point): string {
+  const primitives = [2, 4, 8, 16].map(
+    (divisor) => `<feOffset result="previous"/>
+      <feOffset dx="${motion.x / divisor}" dy="${motion.y / divisor}"/>
+      <feComposite in2="previous" operator="arithmetic" k2="0.5" k3="0.5"/>`,
+  );
+  return primitives.join('');
+}
+
 function formatPhotoHtml(text: string, conditions: PhotoConditions): string {
+  const { motionPixels } = conditions;
   return `<!doctype html><meta charset="utf-8"><style>
     ${REPORT_CSS}
     body { margin: 0; height: 100vh; overflow: hidden; background: linear-gradient(#8b7a68, #6f6152); }
@@ -46,7 +61,7 @@ function formatPhotoHtml(text: string, conditions: PhotoConditions): string {
       position: absolute; left: 115px; top: 102px; width: 1270px; height: 1796px;
       box-sizing: border-box; padding: 100px 85px; background: #f6f3ec; color: #23242a;
       font: 26px/1.35 ${conditions.fontFamily}; box-shadow: 8px 14px 30px #0006;
-      filter: blur(${conditions.blurPixels}px);
+      filter: blur(${conditions.blurPixels}px) ${motionPixels ? 'url(#motion)' : ''};
       transform: perspective(3000px) rotateX(${conditions.pitchDegrees}deg)
         rotateY(${conditions.yawDegrees}deg) rotate(${conditions.skewDegrees}deg);
     }
@@ -59,6 +74,7 @@ function formatPhotoHtml(text: string, conditions: PhotoConditions): string {
     </style><main>${formatReportHtml(text)}</main><aside></aside>
     <svg opacity="0.1">
       <filter id="noise"><feTurbulence type="fractalNoise" baseFrequency="0.7"/></filter>
+      ${motionPixels ? `<filter id="motion">${formatMotionBlur(motionPixels)}</filter>` : ''}
       <rect width="100%" height="100%" filter="url(#noise)"/>
     </svg>`;
 }

@@ -60,3 +60,15 @@ for (const [name, { text, conditions, transform }] of Object.entries(PHOTOS)) {
     ]);
   });
 }
+
+test('a shaken photo with a legible heading is not uploaded', async ({ page, openAccount }) => {
+  const photo = await renderPhoto(formatReport(), { motionPixels: { x: 6, y: 0 } });
+  await openAccount();
+  const uploads = collectUploads(page);
+
+  await page.getByTestId('button-add-scan').click();
+  await pickPhotos(page, photo);
+  await expect(page.getByTestId('state-unreadable')).toContainText('hold still', OCR_TIMEOUT);
+  await expect(page.getByTestId('button-retake')).toBeVisible();
+  expect(uploads).toEqual([]);
+});

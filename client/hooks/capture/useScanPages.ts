@@ -39,7 +39,6 @@ export function useScanPages(onSubmit: (content: CaptureContent) => Promise<void
   const [isMultiPage, setIsMultiPage] = useState(false);
   const { getSignal, cancelTasks } = useCancellation();
   const pageCount = pageTexts.length;
-  const maxPhotoCount = MAX_SCAN_PAGE_COUNT - pageCount;
 
   function showCamera(): void {
     cancelTasks();
@@ -59,7 +58,7 @@ export function useScanPages(onSubmit: (content: CaptureContent) => Promise<void
       textRecognizer,
       cacheStorage,
       resizePhoto,
-      maxPhotoCount,
+      pageCount,
       signal,
       onPhotoStart: (photoIndex) =>
         setState({
@@ -81,7 +80,7 @@ export function useScanPages(onSubmit: (content: CaptureContent) => Promise<void
   }
 
   async function addGalleryPhotos(): Promise<void> {
-    const photos = await pickPhotos(maxPhotoCount).catch(() => null);
+    const photos = await pickPhotos(MAX_SCAN_PAGE_COUNT - pageCount).catch(() => null);
     if (photos === null) setState({ step: 'problem', problem: 'unsupported' });
     else if (photos.length > 0) await addPhotos(photos);
   }

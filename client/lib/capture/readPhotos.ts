@@ -1,5 +1,6 @@
-import { isReadablePage, rebuildPageText } from '@/lib/ocr';
+import { readPageText } from '@/lib/ocr';
 import type { AppServices, WordBox } from '@/services/types';
+import { MAX_SCAN_PAGE_COUNT } from '@shared/api';
 import { redactPatientIdentifiers } from '@shared/redaction';
 import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 import type { CaptureContent } from './types';
@@ -14,13 +15,14 @@ export interface Photo {
   height: number;
 }
 
-/** `unsupported`: the file cannot be decoded. `unreadable`: no text was recognized. */
+/** `unsupported`: the file cannot be decoded. `unreadable`: too little was recognized. */
 export type PhotoProblem = 'unsupported' | 'unreadable' | 'too_many_pages';
 
 interface PhotoReaderOptions extends Pick<AppServices, 'textRecognizer' | 'cacheStorage'> {
   /** Writes a rotated copy that is sized for recognition, and returns its URI. */
   resizePhoto: (photo: Photo, rotationDegrees: number) => Promise<string>;
-  maxPhotoCount: number;
+  /** The number of pages that the scan already has. */
+  pageCount: number;
   onPhotoStart: (photoIndex: number) => void;
   signal: AbortSignal;
 }
@@ -53,15 +55,16 @@ async function recognizeCopy(uri: string, options: PhotoReaderOptions): Promise<
 
 async function readPhoto(
   photo: Photo,
+  pageIndex: number,
   options: PhotoReaderOptions,
 ): Promise<{ text: string } | { problem: PhotoProblem }> {
   for (const rotationDegrees of ROTATIONS_DEGREES) {
     const copyUri = await options.resizePhoto(photo, rotationDegrees).catch(() => null);
     if (copyUri === null) return { problem: 'unsupported' };
     const words = await recognizeCopy(copyUri, options);
-    const isReadable = isReadablePage(words);
-    if (isReadable && hasHorizontalText(words)) return { text: rebuildPageText(words) };
-    if (isReadable || options.signal.aborted) break;
+    const text = readPageText(words, pageIndex);
+    if (text !== null && hasHorizontalText(words)) return { text };
+    if (text !== null || options.signal.aborted) break;
   }
   return { problem: 'unreadable' };
 }
@@ -73,11 +76,13 @@ export async function readPhotos(
 ): Promise<PhotoReadResult> {
   try {
     const result: PhotoReadResult = { pageTexts: [], problem: null, skippedPhotoNumbers: [] };
-    if (photos.length > options.maxPhotoCount) return { ...result, problem: 'too_many_pages' };
+    if (options.pageCount + photos.length > MAX_SCAN_PAGE_COUNT) {
+      return { ...result, problem: 'too_many_pages' };
+    }
     for (const [photoIndex, photo] of photos.entries()) {
       if (options.signal.aborted) break;
       options.onPhotoStart(photoIndex);
-      const page = await readPhoto(photo, options);
+      const page = await readPhoto(photo, options.pageCount + photoIndex, options);
       if ('text' in page) {
         result.pageTexts.push(page.text);
       } else {

@@ -1,4 +1,3 @@
 export { rotateWordsUpright } from './orientation';
-export { isReadablePage } from './readability';
-export { rebuildPageText } from './pageText';
+export { readPageText } from './readability';
 export { estimateRowAngle, rotatePoint, type Point } from './rotation';

@@ -1,16 +1,11 @@
-import type { WordBox } from '@/services/types';
-import { calculateMedian } from '@shared/statistics';
-import { groupRows, type TextRow } from './rows';
+import { hasColumnGap, type PageLayout } from './pageLayout';
+import type { TextRow } from './rows';
 
 const COLUMN_GAP = '    ';
 
 // Distances in text heights.
-const MIN_COLUMN_GAP = 1.4;
 const MIN_INDENT = 4;
 const MIN_PARAGRAPH_DISTANCE = 2.9;
-
-/** Table borders, rules and specks. */
-const RULING = /^[|_—=~¦\s]*$/;
 
 /** Returns the lower quartile of the rows' left edges. The minimum can be a speck beside the sheet. */
 function estimateMargin(rows: TextRow[]): number {
@@ -23,8 +18,7 @@ function formatRow({ words }: TextRow, textHeight: number): string {
     .map((word, index) => {
       const previous = words[index - 1];
       if (!previous) return word.text;
-      const height = Math.max(textHeight, Math.min(word.height, previous.height));
-      return (word.left - previous.right >= MIN_COLUMN_GAP * height ? COLUMN_GAP : ' ') + word.text;
+      return (hasColumnGap(previous, word, textHeight) ? COLUMN_GAP : ' ') + word.text;
     })
     .join('');
 }
@@ -33,11 +27,7 @@ function formatRow({ words }: TextRow, textHeight: number): string {
  * Returns the text of a page in reading order, one printed row per line. A gap between columns
  * and a deep indent become four spaces, and a gap between paragraphs an empty line.
  */
-export function rebuildPageText(words: readonly WordBox[]): string {
-  const textWords = words.filter(({ text }) => !RULING.test(text));
-  if (textWords.length === 0) return '';
-  const rows = groupRows(textWords);
-  const textHeight = calculateMedian(rows.flatMap((row) => row.words.map(({ height }) => height)));
+export function rebuildPageText({ rows, textHeight }: PageLayout): string {
   const margin = estimateMargin(rows);
   return rows
     .map((row, index) => {

@@ -77,7 +77,7 @@ export const capture = {
       unreadable: {
         title: 'Fotka je nečitelná',
         message:
-          'Vyfoťte celou stranu rovně a za dobrého světla, telefon držte pevně. Nic se neodeslalo.',
+          'Vyfoťte celou stranu rovně a za dobrého světla. Počkejte na zaostření a nehýbejte telefonem. Nic se neodeslalo.',
       },
       unsupported: {
         title: 'Fotku se nepodařilo otevřít',

@@ -74,7 +74,7 @@ export const capture = {
       unreadable: {
         title: 'Couldn’t read this photo',
         message:
-          'Fill the frame with the page, right way up and in good light, and hold still. Nothing was sent.',
+          'Fill the frame with the page in good light. Wait for it to focus and hold still. Nothing was sent.',
       },
       unsupported: {
         title: 'Couldn’t open this photo',

@@ -77,7 +77,7 @@ export const capture = {
       unreadable: {
         title: 'Fotka je nečitateľná',
         message:
-          'Odfoťte celú stranu rovno a pri dobrom svetle, telefón držte pevne. Nič sa neodoslalo.',
+          'Odfoťte celú stranu rovno a pri dobrom svetle. Počkajte na zaostrenie a nehýbte telefónom. Nič sa neodoslalo.',
       },
       unsupported: {
         title: 'Fotku sa nepodarilo otvoriť',

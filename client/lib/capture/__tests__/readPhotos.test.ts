@@ -4,6 +4,7 @@ import { createMemoryCache } from './memoryCache';
 
 const FIRST_PAGE = 'Procedure: Laparoscopic appendectomy';
 const SECOND_PAGE = 'Diagnosis: Acute appendicitis';
+const SIGNATURE = 'Dr Emma Carter';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -24,7 +25,7 @@ function createReader(photoTexts, overrides = {}) {
       cacheStorage.uris.add(`resized/${uri}`);
       return `resized/${uri}`;
     },
-    maxPhotoCount: 5,
+    pageCount: 0,
     onPhotoStart() {},
     signal: controller.signal,
     ...overrides,
@@ -37,6 +38,8 @@ describe('readPhotos', () => {
   it.each([
     ['readable photos', [FIRST_PAGE, SECOND_PAGE], [FIRST_PAGE, SECOND_PAGE], null, []],
     ['a blurred photo', ['i~ ,l', SECOND_PAGE], [SECOND_PAGE], 'unreadable', [1]],
+    ['a signature page', [FIRST_PAGE, SIGNATURE], [FIRST_PAGE, SIGNATURE], null, []],
+    ['a signature alone', [SIGNATURE], [], 'unreadable', [1]],
     ['a corrupt file', [FIRST_PAGE, 'corrupt'], [FIRST_PAGE], 'unsupported', [2]],
     ['six photos', ['1', '2', '3', '4', '5', '6'], [], 'too_many_pages', []],
   ])(
@@ -47,6 +50,11 @@ describe('readPhotos', () => {
       expect([...cacheStorage.uris]).toEqual([]);
     },
   );
+
+  it('accepts a signature page that is added to an earlier page', async () => {
+    const { readAll } = createReader([SIGNATURE], { pageCount: 1 });
+    expect((await readAll()).pageTexts).toEqual([SIGNATURE]);
+  });
 
   it('stops and leaves no file after an abort', async () => {
     const { cacheStorage, controller, readAll } = createReader([FIRST_PAGE, SECOND_PAGE]);
