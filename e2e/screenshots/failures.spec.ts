@@ -11,6 +11,9 @@ test('read errors and a crash', async ({ page, device, openAccount, captureScree
   }
 
   await openAccount({ entries: [{}] });
+  // The reads that follow the first sync must finish before the fault begins.
+  await page.getByTestId('input-search').fill('app');
+  await expect(page.getByTestId('text-match-count')).toBeVisible();
   await device.setFake('fault', 'databaseRead');
   await page.getByTestId('row-entry').click();
   await captureAndRetry('state-read-error', 'read-error');

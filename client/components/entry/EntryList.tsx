@@ -99,7 +99,9 @@ export function EntryList({
       }
       ListEmptyComponent={
         <Stack style={styles.inset}>
-          <QueryView query={query}>{() => emptyState}</QueryView>
+          <QueryView query={query} isInline>
+            {() => emptyState}
+          </QueryView>
         </Stack>
       }
       onEndReached={loadNextPage}

@@ -29,8 +29,8 @@ export function LogbookScreen(): ReactNode {
   return (
     <Screen
       header={<LogbookHeader currentStreak={currentStreak} />}
-      floatingAction={!isEmpty && <SpeedDial />}
-      isScrollable={entryCount === 0}
+      floatingAction={!isEmpty && !query.isError && <SpeedDial />}
+      isScrollable={entryCount === 0 || query.isError}
       testID="screen-logbook"
     >
       <QueryView query={query}>
