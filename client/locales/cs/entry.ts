@@ -76,6 +76,7 @@ export const entry = {
       show: 'Text',
       title: 'Odeslaný text',
       note: 'Rozpoznané údaje pacienta byly ještě v telefonu nahrazeny značkami, například [NAME] (jméno) či [ID] (číslo). Tento text se neukládá.',
+      valueNote: 'Návrh vychází z tučných slov.',
     },
     notFound: {
       title: 'Tento návrh už neexistuje',

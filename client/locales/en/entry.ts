@@ -72,6 +72,7 @@ export const entry = {
       show: 'Text',
       title: 'Text that was sent',
       note: 'Patient details found on this phone were replaced, as in [NAME]. This text isn’t saved.',
+      valueNote: 'The draft uses the bold words.',
     },
     notFound: {
       title: 'This draft is gone',

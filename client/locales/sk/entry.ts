@@ -76,6 +76,7 @@ export const entry = {
       show: 'Text',
       title: 'Odoslaný text',
       note: 'Rozpoznané údaje pacienta sa ešte v telefóne nahradili značkami, napríklad [NAME] (meno) či [ID] (číslo). Tento text sa neukladá.',
+      valueNote: 'Návrh vychádza z tučných slov.',
     },
     notFound: {
       title: 'Tento návrh už neexistuje',

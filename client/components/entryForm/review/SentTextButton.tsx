@@ -1,4 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkle from 'lucide-react-native/icons/sparkle';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Text } from 'react-native';
@@ -10,21 +11,29 @@ import { splitSentText } from '@/lib/capture';
 import type { EntryDraft } from '@/lib/entry';
 
 function MarkedText({ sentText, draft }: { sentText: string; draft: EntryDraft }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const { procedure = '', diagnosis, operatorName } = draft.fields;
   const segments = splitSentText(sentText, [procedure, diagnosis ?? '', operatorName ?? '']);
   return (
-    <AppText variant="small" selectable testID="text-sent">
-      {segments.map(({ text, kind }, index) =>
-        kind === 'plain' ? (
-          text
-        ) : (
-          <Text key={index} style={styles[kind]} testID={`text-sent-${kind}`}>
-            {text}
-          </Text>
-        ),
+    <>
+      {segments.some(({ kind }) => kind === 'value') && (
+        <Note icon={Sparkle} iconColor="warning" text={t('entry.review.sentText.valueNote')} />
       )}
-    </AppText>
+      <Card>
+        <AppText variant="small" selectable testID="text-sent">
+          {segments.map(({ text, kind }, index) =>
+            kind === 'plain' ? (
+              text
+            ) : (
+              <Text key={index} style={styles[kind]} testID={`text-sent-${kind}`}>
+                {text}
+              </Text>
+            ),
+          )}
+        </AppText>
+      </Card>
+    </>
   );
 }
 
@@ -57,9 +66,7 @@ export function SentTextButton({ captureId, draft }: SentTextButtonProps): React
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)} testID="sheet-sent-text">
           <Note icon={ShieldCheck} iconColor="success" text={t('entry.review.sentText.note')} />
-          <Card>
-            <MarkedText sentText={sentText} draft={draft} />
-          </Card>
+          <MarkedText sentText={sentText} draft={draft} />
         </Sheet>
       )}
     </>

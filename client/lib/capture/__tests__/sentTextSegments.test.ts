@@ -11,3 +11,8 @@ it('marks placeholders and wrapped values, and keeps all the text', () => {
     { text: 'Hernia', kind: 'value' },
   ]);
 });
+
+it('moves a labelled column to its own line, and keeps a value beside its label', () => {
+  const [{ text }] = splitSentText('Start:    10:15    Date of operation: 3.1.2026', []);
+  expect(text).toBe('Start:    10:15\nDate of operation: 3.1.2026');
+});
