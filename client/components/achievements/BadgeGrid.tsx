@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.md,
   },
   text: { alignSelf: 'stretch', gap: 2 },

@@ -77,7 +77,7 @@ export function Field({
           {label}
         </AppText>
         {highlightLabel ? (
-          <Row gap="xs" testID={testID && `${testID}-highlight`}>
+          <Row gap="xs" style={styles.highlightLabel} testID={testID && `${testID}-highlight`}>
             <Icon icon={Sparkle} color="warning" size={12} />
             <AppText variant="captionStrong" color="warning">
               {highlightLabel}
@@ -117,6 +117,8 @@ export function useInputBoxStyle(
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.xs },
   labelLine: { columnGap: SPACING.sm },
+  // Keeps it apart from the label of a field in the next column.
+  highlightLabel: { paddingRight: SPACING.sm },
   shrinkable: { flexShrink: 1 },
   box: {
     minHeight: TOUCH_TARGET + 2,

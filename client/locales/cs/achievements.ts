@@ -7,7 +7,7 @@ export const achievements = {
   currentStreak: 'Aktuální série',
   bestStreak: 'Nejdelší série',
   badgesTitle: 'Odznaky · {{earnedCount}} {{totalCount, outOf}}',
-  locked: 'Zatím nezískán',
+  locked: 'Nezískán',
   earned: 'Získán {{date}}',
   milestoneDescription: 'Dosáhněte cíle tohoto milníku.',
   celebration: {

@@ -22,7 +22,7 @@ export const logbook = {
     },
     manual: {
       title: 'Přidat ručně',
-      description: 'Zapište výkon i bez signálu',
+      description: 'Funguje i bez signálu',
     },
   },
   empty: {

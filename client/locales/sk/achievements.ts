@@ -7,7 +7,7 @@ export const achievements = {
   currentStreak: 'Aktuálna séria',
   bestStreak: 'Najdlhšia séria',
   badgesTitle: 'Odznaky · {{earnedCount}} {{totalCount, outOf}}',
-  locked: 'Zatiaľ nezískaný',
+  locked: 'Nezískaný',
   earned: 'Získaný {{date}}',
   milestoneDescription: 'Dosiahnite cieľ tohto míľnika.',
   celebration: {

@@ -22,7 +22,7 @@ export const logbook = {
     },
     manual: {
       title: 'Pridať ručne',
-      description: 'Zapíšte výkon aj bez signálu',
+      description: 'Funguje aj bez signálu',
     },
   },
   empty: {
