@@ -75,3 +75,7 @@ export function hasEnding(token: Token | undefined, type: keyof typeof ENDINGS):
   const [property, pattern] = ENDINGS[type];
   return token !== undefined && pattern.test(token[property]);
 }
+
+export function isTimeUnit(token: Token | undefined): boolean {
+  return hasType(token, 'minuteUnit', 'hourUnit');
+}

@@ -2,7 +2,7 @@ import { MIN_CONFIDENCE } from '@shared/draft';
 import type { Pair, SourceDocument } from '../pairs/findPairs';
 import { isListMarker } from '../pairs/valueItems';
 import { sliceSpan } from '../span';
-import { hasKey, hasType, isUpperCase, type Token } from '../token';
+import { hasKey, hasType, includesType, isUpperCase, type Token } from '../token';
 import type { TermType } from '../vocabulary/types';
 import { hasEnding, isNarrative } from '../wordClasses';
 import type { Assignment } from './staff/duty';
@@ -28,7 +28,7 @@ function hasOtherDocumentTitle({ tokens, lines }: SourceDocument): boolean {
       !isListMarker(words, 0) &&
       !isNarrative(words) &&
       !words.some((word) => hasKey(word, ':', '.') || word.kind === 'number');
-    return isHeading && words.slice(0, 3).some((word) => hasType(word, 'otherDocument'));
+    return isHeading && includesType(words.slice(0, 3), 'otherDocument');
   });
 }
 

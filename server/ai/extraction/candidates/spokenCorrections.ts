@@ -27,9 +27,7 @@ export function isCorrection(
   );
   const words = tokens.slice(start, next.start).filter((token) => token.kind !== 'punctuation');
   if (includesType(words, 'correction')) return true;
-  return (
-    start === previous.end && words.slice(0, 3).some((word) => hasType(word, 'weakCorrection'))
-  );
+  return start === previous.end && includesType(words.slice(0, 3), 'weakCorrection');
 }
 
 /** Removes each candidate that the speaker corrects. Its replacement inherits its score. */

@@ -1,7 +1,8 @@
+import { splitCommaList } from '@shared/text';
 import type { Token } from '../token';
 import type { Cues } from '../vocabulary/cueTypes';
 import { VOCABULARIES } from './lexicon';
-import { splitKeys, splitPhraseList } from './phraseList';
+import { splitKeys } from './phraseList';
 
 type CueType = keyof Cues;
 type Word = Pick<Token, 'key'> | undefined;
@@ -10,7 +11,7 @@ const CUE_TABLES = Object.values(VOCABULARIES).map(({ cues }) => cues);
 const CUE_TYPES = new Set(CUE_TABLES.flatMap(Object.keys) as CueType[]);
 
 function compilePattern(type: CueType): RegExp {
-  const phrases = CUE_TABLES.flatMap((cues) => cues[type] ?? []).flatMap(splitPhraseList);
+  const phrases = CUE_TABLES.flatMap((cues) => cues[type] ?? []).flatMap(splitCommaList);
   const sources = phrases.map((phrase) => `(?:${splitKeys(phrase).join(') (?:')})`);
   return new RegExp(`^(?:${sources.join('|').replaceAll('*', '\\S*')})$`);
 }

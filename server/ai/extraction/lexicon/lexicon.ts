@@ -1,5 +1,6 @@
 import { listProcedures } from '@shared/catalog';
 import type { Locale } from '@shared/profile';
+import { splitCommaList } from '@shared/text';
 import { listNounForms } from '../morphology/declension';
 import { cs } from '../vocabulary/cs';
 import { en } from '../vocabulary/en';
@@ -7,7 +8,7 @@ import { latinAbbreviations, latinTerms } from '../vocabulary/latin';
 import { sk } from '../vocabulary/sk';
 import type { TermTable, TermType, Vocabulary } from '../vocabulary/types';
 import { indexNumberWords, type NumberWord } from './numberWords';
-import { splitKeys, splitPhraseList, toKey } from './phraseList';
+import { splitKeys, toKey } from './phraseList';
 import { PhraseTrie } from './PhraseTrie';
 
 /** The vocabulary tables and the catalog, compiled for look-up. */
@@ -45,7 +46,7 @@ const SUPERTYPES: Partial<Record<TermType, TermType>> = {
 
 export function listTerms(table: TermTable): [phrase: string, type: TermType][] {
   return Object.entries(table).flatMap(([type, list]) =>
-    splitPhraseList(list).map((phrase): [string, TermType] => [phrase, type as TermType]),
+    splitCommaList(list).map((phrase): [string, TermType] => [phrase, type as TermType]),
   );
 }
 
@@ -77,7 +78,7 @@ function listActions({ verbs }: Vocabulary): Action[] {
   return Object.entries({ ...verbs.withObject, ...verbs.withOptionalObject }).map(
     ([noun, list]) => ({
       noun,
-      stems: splitPhraseList(list).map((verb) => toKey(verb).replace(/[* ].*/, '')),
+      stems: splitCommaList(list).map((verb) => toKey(verb).replace(/[* ].*/, '')),
       needsObject: noun in verbs.withObject,
     }),
   );
@@ -88,7 +89,7 @@ function createLexicon(ownVocabularies: Vocabulary[]): Omit<Lexicon, 'actions'> 
   const vocabularies = [...new Set([...ownVocabularies, en])];
   // The English verb "do" is a Slovak and Czech preposition.
   const prepositions = ownVocabularies.flatMap(({ grammar }) =>
-    splitPhraseList(grammar.preposition),
+    splitCommaList(grammar.preposition),
   );
   const labelTerms = vocabularies
     .flatMap(({ labels }) => listTerms(labels))
@@ -126,7 +127,7 @@ function createLexicon(ownVocabularies: Vocabulary[]): Omit<Lexicon, 'actions'> 
     phrases,
     labelWords,
     numberWords: indexNumberWords(ownVocabularies.map(({ numbers }) => numbers)),
-    abbreviations: new Set(abbreviations.flatMap(splitPhraseList).map(toKey)),
+    abbreviations: new Set(abbreviations.flatMap(splitCommaList).map(toKey)),
     procedureAcronyms: new Set(acronyms.map(toKey)),
   };
 }

@@ -1,6 +1,7 @@
 import type { Locale } from '@shared/profile';
+import { splitCommaList } from '@shared/text';
 import { listTerms, VOCABULARIES } from '../lexicon/lexicon';
-import { splitPhraseList, toKey } from '../lexicon/phraseList';
+import { toKey } from '../lexicon/phraseList';
 import { isAdjective, toNominativeAdjective } from './adjectives';
 import { listNounForms, replaceEnding, type NounForm } from './declension';
 
@@ -83,8 +84,8 @@ export function isObliqueNoun(word: string, language: Locale): boolean {
 export function toNominative(phrase: string, language: Locale, governedCase: GovernedCase): string {
   if (language === 'en') return phrase;
   const { grammar } = VOCABULARIES[language];
-  const [conjunction] = splitPhraseList(grammar.conjunction);
-  const prepositions = splitPhraseList(grammar.preposition);
+  const [conjunction] = splitCommaList(grammar.conjunction);
+  const prepositions = splitCommaList(grammar.preposition);
   let followsPreposition = false;
   return phrase
     .split(` ${conjunction} `)

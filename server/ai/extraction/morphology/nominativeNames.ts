@@ -1,4 +1,5 @@
-import { splitPhraseList, toKey } from '../lexicon/phraseList';
+import { splitCommaList } from '@shared/text';
+import { toKey } from '../lexicon/phraseList';
 import { IRREGULAR_SURNAMES } from '../vocabulary/surnames';
 
 type EndingRule = [ending: RegExp, nominative: string];
@@ -26,7 +27,7 @@ const STEM_RULES: EndingRule[] = [
 ];
 
 const SURNAMES_BY_STEM = new Map(
-  splitPhraseList(IRREGULAR_SURNAMES).map((surname) => [
+  splitCommaList(IRREGULAR_SURNAMES).map((surname) => [
     toKey(surname).replace(/[ao]$|[eo](?=[lr]$)/, ''),
     surname,
   ]),

@@ -81,21 +81,18 @@ export function inferCategory(tokens: Token[], value: Span): LabelCategory | und
   return /^\d/.test(words[0]?.key ?? '') ? 'timing' : undefined;
 }
 
+/** "For:" and "Léčena pro:", but not "Planned again for:". */
+function isReasonLabel(words: Token[]): boolean {
+  const last = words.findLast(({ key }) => key !== ':');
+  const otherTypes = ['planned', 'document', 'otherLabel', 'time', 'duration', 'date'] as const;
+  return hasType(last, 'reason') && !includesType(words.slice(0, -2), ...otherTypes);
+}
+
 export function createLabel(tokens: Token[], span: Span, isDelimited: boolean): Label {
   const allWords = sliceSpan(tokens, span);
   const remarkIndex = allWords.findIndex((token) => token.key === '(');
   const words = remarkIndex > 0 ? allWords.slice(0, remarkIndex) : allWords;
-  // "For:", "Léčena pro:"
-  const isReason =
-    hasType(
-      words.findLast(({ key }) => key !== ':'),
-      'reason',
-    ) &&
-    !words
-      .slice(0, -2)
-      .some((word) =>
-        hasType(word, 'planned', 'document', 'otherLabel', 'time', 'duration', 'date'),
-      );
+  const isReason = isReasonLabel(words);
   const [category = isReason ? 'diagnosis' : 'other'] =
     CATEGORY_TYPES.find(([, types]) => includesType(words, ...types)) ?? [];
   return {

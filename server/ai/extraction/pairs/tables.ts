@@ -124,13 +124,8 @@ function findCurrentRowIndex(tokens: Token[], lines: Line[], firstIndex: number)
         !hasType(token, 'ancillary', 'anaestheticProcedure'),
     ),
   );
-  return (
-    firstIndex +
-    Math.max(
-      0,
-      rows.findIndex((row) => row === (mainRow ?? currentRows.at(-1))),
-    )
-  );
+  const selectedRow = mainRow ?? currentRows.at(-1);
+  return firstIndex + (selectedRow ? rows.indexOf(selectedRow) : 0);
 }
 
 /** Pairs a row of column headings at `headerIndex` with a row below it. */

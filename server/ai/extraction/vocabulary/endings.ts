@@ -6,7 +6,6 @@ const SLAVIC_ENDINGS = {
   firstPersonVerb: ['key', /(?:di|[vz]a|bi|la)m$|uj(?:i|em)$/],
   finiteVerb: ['text', /\p{L}{2}(?:[ai]l[io]?|ila)$/u],
   nominativeAdjective: ['text', /[áý]$/],
-  uninflected: ['key', /[^aeiouyjm]$/],
   softNoun: ['key', /[ei]$/],
   genitiveNoun: ['text', /(?:ov|ů|ho \S+)$/],
   genitiveNumeral: ['key', /(?:ch|ou|i|ho|ej|ne|yr)$/],

@@ -1,9 +1,15 @@
 import type { AnnotatedDocument } from '../../mentions/findMentions';
+import { YEAR } from '../../mentions/timing/findDates';
+import type { SourceDocument } from '../../pairs/findPairs';
 import { findSentence, skipForward, skipKey, sliceSpan, type Span } from '../../span';
 import { hasType, includesType, isClauseSeparator, type Token } from '../../token';
 import type { MentionKind } from '../../types';
+import type { TermType } from '../../vocabulary/types';
 import { isConditionHead } from '../../wordClasses';
 import { findPhraseIntroducer, listPrecedingWords } from './phraseContext';
+
+const CURRENT_TYPES: TermType[] = ['performed', 'conversion', 'outcome', 'operator', 'assistant'];
+const MONTH_AND_YEAR = /^\d\d?\/(?:20)?[12]\d$/;
 
 /** A log entry needs no verb: "4.6. pro apendicitidu apendektomie". */
 function isLogEntry(words: Token[], firstMention: MentionKind | undefined): boolean {
@@ -40,52 +46,42 @@ export function isStatedAsPerformed(document: AnnotatedDocument, phrase: Span): 
   );
 }
 
+/** Returns whether the last of `words` that dates a procedure marks it as planned or past. */
+function endsWithOtherOccasion(words: Token[]): boolean {
+  const cueIndex = words.findLastIndex(
+    (word, index) =>
+      // "Měl být včera Whipple" dates the plan.
+      (hasType(word, 'today', 'yesterday') && !hasType(words[index - 1], 'planned')) ||
+      hasType(word, 'planned', 'past', ...CURRENT_TYPES),
+  );
+  return hasType(words[cueIndex], 'planned', 'past') || hasType(words[cueIndex - 1], 'past');
+}
+
+/** "next week", "was cancelled", "(2019)", "PEG 2/25". */
+function precedesOtherOccasion({ tokens, language }: SourceDocument, { end }: Span): boolean {
+  const isSkipped = (token: Token): boolean =>
+    token.key === '(' ||
+    hasType(token, 'preposition', 'copula', 'firstPersonAuxiliary', 'pluralAuxiliary');
+  const next = tokens[skipForward(tokens, end, 2, isSkipped)];
+  if (!next || next.startsLine) return false;
+  const isPastDate = YEAR.test(next.key) || (language !== 'en' && MONTH_AND_YEAR.test(next.key));
+  return isPastDate || hasType(next, 'otherOccasion');
+}
+
 /** Returns whether the text gives the phrase at `span` as denied, planned or past. */
 export function isNonCurrent(document: AnnotatedDocument, span: Span): boolean {
-  const { tokens, labelsByIndex } = document;
+  const { tokens, kind, labelsByIndex } = document;
   const [verb, day] = tokens.slice(skipKey(tokens, span.end, ','), span.end + 3);
   // "s/p hip arthroplasty, done yesterday"
   if (hasType(verb, 'performed') && hasType(day, 'today', 'yesterday')) return false;
   const introducer = findPhraseIntroducer(tokens, span);
   if (hasType(introducer, 'negation', 'offset') && !hasType(introducer, 'at')) return true;
+  if (hasType(labelsByIndex.get(span.start)?.label, 'planned', 'past')) return true;
   // A transcript may have no sentence boundaries.
   const words =
-    document.kind === 'voice'
+    kind === 'voice'
       ? listPrecedingWords(document, span)
       : tokens.slice(findSentence(tokens, span).start, span.start);
-  const label = labelsByIndex.get(span.start)?.label;
-  if (document.kind === 'scan' && (hasType(words[0], 'past') || hasType(label, 'planned', 'past')))
-    return true;
-  const cue = words.findLast(
-    (word, index) =>
-      // "Měl být včera Whipple" dates the plan.
-      (hasType(word, 'today', 'yesterday') && !hasType(words[index - 1], 'planned')) ||
-      hasType(
-        word,
-        'planned',
-        'past',
-        'performed',
-        'conversion',
-        'outcome',
-        'operator',
-        'assistant',
-      ),
-  );
-  // "v minulosti podstúpila"
-  if (hasType(cue, 'planned', 'past') || (cue && hasType(words[words.indexOf(cue) - 1], 'past')))
-    return true;
-  const nextIndex = skipForward(
-    tokens,
-    span.end,
-    2,
-    (token) =>
-      token.key === '(' ||
-      hasType(token, 'preposition', 'copula', 'firstPersonAuxiliary', 'pluralAuxiliary'),
-  );
-  if (tokens[nextIndex]?.startsLine) return false;
-  // "PEG 2/25"
-  const isYear =
-    /^(?:(?:19|20)\d\d|\d\d?\/(?:20)?[12]\d)$/.test(tokens[nextIndex]?.key ?? '') &&
-    (document.language !== 'en' || !tokens[nextIndex]?.key.includes('/'));
-  return isYear || hasType(tokens[nextIndex], 'otherOccasion');
+  if (kind === 'scan' && hasType(words[0], 'past')) return true;
+  return endsWithOtherOccasion(words) || precedesOtherOccasion(document, span);
 }

@@ -95,7 +95,7 @@ function classifyByPosition(evidence: DateEvidence): DateSubject {
     context.words.length > 1 && (hasPreposition || tokens[date.start - 1]?.key === '(');
   if (hasType(context, 'date') && !isPhrase) {
     // "Date of report"
-    if (hasType(context, 'document')) return 'signature';
+    if (isHeading) return 'signature';
     return context.hasUnknownWord ? 'unknownDateLabel' : 'dateLabel';
   }
   const isTitle =

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '@shared/date';
 import { hasCue } from '../../lexicon/cues';
 import { findSentence, sliceSpan } from '../../span';
-import { hasType, type Token } from '../../token';
+import { hasType, includesType, type Token } from '../../token';
 import type { ProcedureDocument } from '../types';
 import type { PrintedDate } from './printedDates';
 
@@ -45,8 +45,7 @@ export function findDayCaseDate(tokens: Token[], dates: PrintedDate[]): PrintedD
   );
   const leftSameDay = tokens.some(
     (token, index) =>
-      hasType(token, 'departure') &&
-      tokens.slice(index, index + 4).some((word) => hasType(word, 'sameDay')),
+      hasType(token, 'departure') && includesType(tokens.slice(index, index + 4), 'sameDay'),
   );
   return leftSameDay || arrival?.value === departure?.value ? arrival : undefined;
 }

@@ -1,7 +1,7 @@
 import type { LocalDate } from '@shared/date';
 import type { DateMention } from '../../mentions/timing/dateMention';
 import { skipForward, type Span } from '../../span';
-import { hasType, type Token } from '../../token';
+import { hasType, includesType, type Token } from '../../token';
 import type { Candidate } from '../../types';
 import { isDenial } from '../../wordClasses';
 import { applyCorrections } from '../spokenCorrections';
@@ -29,8 +29,7 @@ function precedesOwnAction(tokens: Token[], { end }: Span): boolean {
     skipForward(tokens, end, MAX_VERB_DISTANCE, ({ kind }) => kind === 'word'),
   );
   return (
-    words.some(isDutyWord) &&
-    words.slice(0, 2).some((word) => hasType(word, 'firstPerson', 'firstPersonAuxiliary'))
+    words.some(isDutyWord) && includesType(words.slice(0, 2), 'firstPerson', 'firstPersonAuxiliary')
   );
 }
 
@@ -43,7 +42,7 @@ function scoreSpokenDate(tokens: Token[], date: DateMention, { words }: TimingCo
   if (hasType(cue, 'planned') && hasType(tokens[date.start], 'yesterday')) return SCORES.pastPlan;
   if (hasType(cue, 'otherEvent', 'planned', 'past')) return SCORES.none;
   if (precedesOwnAction(tokens, date)) return SCORES.ownAction;
-  const datesAdmission = !cue && words.slice(-2).some((word) => hasType(word, 'admission'));
+  const datesAdmission = !cue && includesType(words.slice(-2), 'admission');
   return datesAdmission ? SCORES.admission : SCORES[date.form];
 }
 

@@ -80,7 +80,7 @@ export function followsOtherEventOnLine(tokens: Token[], { start }: Span): boole
     MAX_LINE_LENGTH,
     (token, index) => token.key !== '.' && !tokens[index + 1]?.startsLine,
   );
-  return tokens.slice(lineStart, start).some((token) => hasType(token, 'otherEvent'));
+  return includesType(tokens.slice(lineStart, start), 'otherEvent');
 }
 
 /** Returns whether `duration` is a whole clause that starts a sentence, or is in the procedure's or operator's. */

@@ -1,32 +1,20 @@
 import type { Role } from '@shared/entry';
 import { PLACEHOLDERS } from '@shared/redaction';
 import { splitWords } from '@shared/text';
-import type { AnnotatedDocument } from '../../mentions/findMentions';
 import { isTitle, type PersonMention, type PersonName } from '../../mentions/people/personNames';
 import { getValueTokens, type SourceDocument } from '../../pairs/findPairs';
 import { containsSpan, findSentence, sliceSpan, type Span } from '../../span';
 import { hasType, includesType } from '../../token';
 import type { Candidate } from '../../types';
+import { isProcedureHead } from '../../wordClasses';
 import { applyCorrections } from '../spokenCorrections';
-import { isNamed, type Assignment, type Duty } from './duty';
+import type { ProcedureDocument } from '../types';
+import { isNamed, type Assignment, type Duty, type StaffDocument } from './duty';
 import { isFirstPersonAccount, isSpeakerName } from './firstPerson';
 import { findOperatorByInitials } from './initials';
 import { completeName, countPeople, getSurname, isNonMedicalName } from './names';
-import {
-  calculateScoreLimit,
-  scoreSpokenPerson,
-  scoreWrittenPerson,
-  type ProcedureContext,
-} from './proseOperators';
+import { calculateScoreLimit, scoreSpokenPerson, scoreWrittenPerson } from './proseOperators';
 import { findStandaloneDoctors, followsAgentVerb, selectSignature } from './signatures';
-
-/** What the other fields say about who operated. */
-interface OperatorEvidence {
-  assignments: Assignment[];
-  role: Role | undefined;
-  procedure: Span | undefined;
-  isAnaesthetic: boolean;
-}
 
 const STATED_OPERATOR_SCORE = 0.85;
 const DUTY_SCORES: Record<Assignment['source'], Partial<Record<Duty, number>>> = {
@@ -103,11 +91,14 @@ function calculateNamePenalty({ kind }: SourceDocument, person: PersonName, scor
   return kind === 'scan' && score > STATED_OPERATOR_SCORE && isBareName ? BARE_NAME_PENALTY : 0;
 }
 
-function scoreAssignments(
-  document: AnnotatedDocument,
-  evidence: OperatorEvidence & ProcedureContext,
-): ScoredName[] {
-  const { assignments, isAnaesthetic } = evidence;
+function isAnaestheticProcedure({ tokens, procedure }: ProcedureDocument): boolean {
+  const words = procedure ? sliceSpan(tokens, procedure) : [];
+  const head = words.find((word) => isProcedureHead(word) && !hasType(word, 'procedure'));
+  return hasType(head, 'anaestheticProcedure');
+}
+
+function scoreAssignments(document: StaffDocument, assignments: Assignment[]): ScoredName[] {
+  const isAnaesthetic = isAnaestheticProcedure(document);
   const isUnreliable = hasConflictingOperators(document, assignments);
   const amendmentIndex = document.tokens.findIndex((token) => hasType(token, 'clericalError'));
   return assignments.filter(isNamed).flatMap((assignment) => {
@@ -116,7 +107,7 @@ function scoreAssignments(
       (isAnaesthetic ? ANAESTHETIC_DUTY_SCORES[duty] : undefined) ?? DUTY_SCORES[source][duty];
     if (!dutyScore) return [];
     const isWrittenSentence = document.kind === 'scan' && source === 'sentence';
-    const maxScore = isWrittenSentence ? calculateScoreLimit(document, assignment, evidence) : 1;
+    const maxScore = isWrittenSentence ? calculateScoreLimit(document, assignment) : 1;
     const isAmendment =
       amendmentIndex !== -1 &&
       dutyScore >= SCORES.ownName &&
@@ -133,17 +124,18 @@ function scoreAssignments(
   });
 }
 
-function scoreReportNames(
-  document: AnnotatedDocument,
-  unassigned: PersonMention[],
-  evidence: OperatorEvidence & ProcedureContext,
-): ScoredName[] {
-  const { assignments, procedure, sentence } = evidence;
+function listUnassignedPeople({ people, assignments }: StaffDocument): PersonMention[] {
+  const assignedSurnames = new Set(assignments.map(({ name }) => getSurname(name)));
+  return people.filter(({ name }) => !assignedSurnames.has(getSurname(name)));
+}
+
+function scoreReportNames(document: StaffDocument): ScoredName[] {
+  const { assignments, procedure } = document;
   const narrator = document.people.find(
     (person) =>
       isSpeakerName(document, person) && !hasType(person.words[0], 'civilTitle', 'otherStaff'),
   );
-  const isFirstPerson = isFirstPersonAccount(document, sentence);
+  const isFirstPerson = isFirstPersonAccount(document);
   // The ward doctor writes and signs a discharge summary.
   const isSummary = includesType(document.tokens, 'dischargeSummary');
   const isWardReport = isSummary && !isFirstPerson;
@@ -155,9 +147,9 @@ function scoreReportNames(
       (duty !== 'doctor' || !isWardReport) &&
       (duty !== 'documentEvent' || isFirstPerson || (isSignedByOperator && isSoleAuthor)),
   );
-  const doctors = findStandaloneDoctors(document, document.people, assignments);
+  const doctors = findStandaloneDoctors(document);
 
-  const author = selectSignature(document, doctors, procedure) ?? narrator;
+  const author = selectSignature(document, doctors) ?? narrator;
   const agent =
     procedure &&
     doctors.find(
@@ -167,37 +159,29 @@ function scoreReportNames(
         (isFirstPerson && doctor.start === 0),
     );
   return [
-    ...scoreAssignments(document, { ...evidence, assignments: eligible }),
-    ...unassigned.map((person) => ({
+    ...scoreAssignments(document, eligible),
+    ...listUnassignedPeople(document).map((person) => ({
       ...person,
-      score: scoreWrittenPerson(document, person, evidence),
+      score: scoreWrittenPerson(document, person),
     })),
     ...scoreNames(SCORES.narrator, isSummary ? undefined : narrator),
-    ...scoreNames(SCORES.initials, findOperatorByInitials(document, document.people, procedure)),
+    ...scoreNames(SCORES.initials, findOperatorByInitials(document)),
     ...(isSignedByOperator
       ? [...scoreNames(SCORES.signature, author), ...scoreNames(SCORES.agentVerb, agent)]
       : []),
   ];
 }
 
-function scoreDictatedNames(
-  document: AnnotatedDocument,
-  unassigned: PersonMention[],
-  evidence: OperatorEvidence & ProcedureContext,
-): ScoredName[][] {
-  if (evidence.role === 'operator')
-    return [
-      scoreNames(
-        SCORES.ownName,
-        unassigned.find((person) => isSpeakerName(document, person)),
-      ),
-    ];
+/** Returns separate lists, because a spoken correction replaces only a name of its own list. */
+function scoreDictatedNames(document: StaffDocument, role: Role | undefined): ScoredName[][] {
+  const unassigned = listUnassignedPeople(document);
+  if (role === 'operator') {
+    const speaker = unassigned.find((person) => isSpeakerName(document, person));
+    return [scoreNames(SCORES.ownName, speaker)];
+  }
   return [
-    scoreAssignments(document, evidence),
-    unassigned.map((person) => ({
-      ...person,
-      score: scoreSpokenPerson(document, person, evidence.role),
-    })),
+    scoreAssignments(document, document.assignments),
+    unassigned.map((person) => ({ ...person, score: scoreSpokenPerson(document, person, role) })),
   ];
 }
 
@@ -206,20 +190,19 @@ function toNameCandidate({ start, end, name, score, isUnreliable }: ScoredName):
 }
 
 export function collectOperators(
-  document: AnnotatedDocument,
-  evidence: OperatorEvidence,
+  procedureDocument: ProcedureDocument,
+  assignments: Assignment[],
+  role: Role | undefined,
 ): Candidate<string>[] {
-  const { assignments, procedure } = evidence;
-  const assignedSurnames = new Set(assignments.map(({ name }) => getSurname(name)));
-  const unassigned = document.people.filter(({ name }) => !assignedSurnames.has(getSurname(name)));
-  const sentence =
-    procedure && findSentence(document.tokens, { ...procedure, end: procedure.start + 1 });
-  const context = { ...evidence, sentence };
+  const { tokens, procedure } = procedureDocument;
+  const procedureSentence =
+    procedure && findSentence(tokens, { ...procedure, end: procedure.start + 1 });
+  const document = { ...procedureDocument, assignments, procedureSentence };
   if (document.kind === 'voice')
-    return scoreDictatedNames(document, unassigned, context).flatMap((names) =>
+    return scoreDictatedNames(document, role).flatMap((names) =>
       applyCorrections(document, names.map(toNameCandidate)),
     );
-  const [best, ...others] = scoreReportNames(document, unassigned, context).toSorted(
+  const [best, ...others] = scoreReportNames(document).toSorted(
     (first, second) => second.score - first.score || first.start - second.start,
   );
   return best

@@ -1,6 +1,7 @@
 import type { Role } from '@shared/entry';
 import { hasCue } from '../../lexicon/cues';
 import type { SourceDocument } from '../../pairs/findPairs';
+import { sliceSpan } from '../../span';
 import { hasType, isClauseSeparator, type Token } from '../../token';
 import type { Candidate } from '../../types';
 import { isDenial } from '../../wordClasses';
@@ -61,9 +62,9 @@ function getOwnRole(
 
 /** Whoever is supervised or assisted is the operator. */
 function getIndirectRole(tokens: Token[], { duty, start }: Assignment): RoleEvidence | undefined {
-  const helpsSpeaker = tokens
-    .slice(Math.max(0, start - 2), start + 2)
-    .some((token) => hasType(token, 'firstPersonObject', 'assistedBy'));
+  const helpsSpeaker = sliceSpan(tokens, { start: start - 2, end: start + 2 }).some((token) =>
+    hasType(token, 'firstPersonObject', 'assistedBy'),
+  );
   return duty === 'supervisor' || (duty === 'assistant' && helpsSpeaker)
     ? ['operator', SCORES.indirect]
     : undefined;

@@ -2,6 +2,7 @@ import type { PersonName } from '../../mentions/people/personNames';
 import type { Span } from '../../span';
 import { hasType, type Token } from '../../token';
 import type { TermType } from '../../vocabulary/types';
+import type { ProcedureDocument } from '../types';
 
 /** In order of precedence: an "assistant surgeon" assists, and a "nurse assisting" is other staff. */
 const DUTIES = [
@@ -30,6 +31,13 @@ export interface Assignment extends Span, Partial<PersonName> {
   source: 'label' | 'sentence';
   /** Set when the duty is the speaker's. It is implied when the sentence has no subject. */
   speaker?: 'stated' | 'implied';
+}
+
+/** The input of the rules that select the operator. */
+export interface StaffDocument extends ProcedureDocument {
+  assignments: Assignment[];
+  /** The sentence in which `procedure` starts. */
+  procedureSentence: Span | undefined;
 }
 
 export function isNamed(assignment: Assignment): assignment is Assignment & PersonName {

@@ -3,6 +3,8 @@ import type { SourceDocument } from '../../pairs/findPairs';
 import { containsSpan, findIndexBefore, sliceSpan, type Span } from '../../span';
 import { hasType, includesType, type Token } from '../../token';
 import { hasEnding, hasSpelling } from '../../wordClasses';
+import type { ProcedureDocument } from '../types';
+import type { StaffDocument } from './duty';
 
 /** Matches the subject in "I performed" and "vykonala som", and the agent in "done by me". */
 function refersToAuthor(tokens: Token[], index: number): boolean {
@@ -14,10 +16,7 @@ function refersToAuthor(tokens: Token[], index: number): boolean {
 }
 
 /** Returns whether the author reports doing the procedure. */
-export function isFirstPersonAccount(
-  { tokens }: SourceDocument,
-  procedureSentence: Span | undefined,
-): boolean {
+export function isFirstPersonAccount({ tokens, procedureSentence }: StaffDocument): boolean {
   return tokens.some(
     (_, start) =>
       refersToAuthor(tokens, start) &&
@@ -31,10 +30,7 @@ export function isFirstPersonAccount(
 }
 
 /** Returns whether `procedure` is the object of "I performed". */
-export function hasFirstPersonSubject(
-  { tokens }: SourceDocument,
-  procedure: Span | undefined,
-): boolean {
+export function hasFirstPersonSubject({ tokens, procedure }: ProcedureDocument): boolean {
   const verbIndex = findIndexBefore(tokens, procedure?.start ?? 0, 'article');
   const verb = tokens[verbIndex];
   return (

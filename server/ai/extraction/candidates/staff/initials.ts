@@ -1,15 +1,13 @@
+import type { AnnotatedDocument } from '../../mentions/findMentions';
 import { isTitle, type PersonMention } from '../../mentions/people/personNames';
-import type { SourceDocument } from '../../pairs/findPairs';
-import { sliceSpan, type Span } from '../../span';
+import { sliceSpan } from '../../span';
 import { hasKey, hasType, isUpperCase } from '../../token';
+import type { ProcedureDocument } from '../types';
 
 const MAX_INITIALS_LENGTH = 4;
 
 /** Maps the initials that a legend defines, as in "EM = Dr E. Moss" or "Dr E. Moss (EM)", to people. */
-function readLegend(
-  { tokens }: SourceDocument,
-  people: PersonMention[],
-): Map<string, PersonMention> {
+function readLegend({ tokens, people }: AnnotatedDocument): Map<string, PersonMention> {
   const legend = new Map<string, PersonMention>();
   for (const person of people) {
     const { start, end } = person;
@@ -32,13 +30,9 @@ function readLegend(
 }
 
 /** Returns the person whose initials follow an operator label, or else mark the log line of `procedure`. */
-export function findOperatorByInitials(
-  document: SourceDocument,
-  people: PersonMention[],
-  procedure: Span | undefined,
-): PersonMention | undefined {
-  const { tokens, lines, pairs } = document;
-  const legend = readLegend(document, people);
+export function findOperatorByInitials(document: ProcedureDocument): PersonMention | undefined {
+  const { tokens, lines, pairs, procedure } = document;
+  const legend = readLegend(document);
   const lineIndex = lines.findIndex(({ end }) => end > (procedure?.start ?? tokens.length));
   const spans = [
     ...pairs.flatMap(({ label, valueSpans }) =>

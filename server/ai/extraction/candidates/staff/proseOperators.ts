@@ -1,6 +1,5 @@
 import type { Role } from '@shared/entry';
 import { containsCueWord, hasCue } from '../../lexicon/cues';
-import type { AnnotatedDocument } from '../../mentions/findMentions';
 import type { PersonMention } from '../../mentions/people/personNames';
 import type { SourceDocument } from '../../pairs/findPairs';
 import { containsSpan, findSentence, skipBackward, sliceSpan, type Span } from '../../span';
@@ -8,21 +7,14 @@ import {
   hasOpenParenthesis,
   hasType,
   includesType,
-  isCapitalized,
+  isTitleCase,
   isUnknownWord,
-  isUpperCase,
   type Token,
 } from '../../token';
 import type { TermType } from '../../vocabulary/types';
 import { hasEnding, isProcedureHead } from '../../wordClasses';
-import type { Assignment } from './duty';
+import type { Assignment, StaffDocument } from './duty';
 import { hasFirstPersonSubject, isSpeakerName } from './firstPerson';
-
-/** The selected procedure, and the sentence in which it starts. */
-export interface ProcedureContext {
-  procedure: Span | undefined;
-  sentence: Span | undefined;
-}
 
 const SCORES = {
   agent: 0.8,
@@ -113,18 +105,14 @@ function annotatesOtherEvent(
 }
 
 /** Scores a `person` whom a report names in a sentence, but without a duty. */
-export function scoreWrittenPerson(
-  document: SourceDocument,
-  person: PersonMention,
-  { procedure, sentence }: ProcedureContext,
-): number {
-  const { tokens, labelsByIndex } = document;
+export function scoreWrittenPerson(document: StaffDocument, person: PersonMention): number {
+  const { tokens, labelsByIndex, procedure, procedureSentence } = document;
   const introducer = findPersonIntroducer(tokens, person);
-  const isInProcedureSentence = containsSpan(sentence, person);
+  const isInProcedureSentence = containsSpan(procedureSentence, person);
   if (annotatesOtherEvent(tokens, person, procedure)) return 0;
   if (mayBePatient(tokens, person) && introducer?.key !== '(') return 0;
   // In "Once Dr Cho had given propofol I performed", the author operates.
-  if (isInProcedureSentence && hasFirstPersonSubject(document, procedure)) return 0;
+  if (isInProcedureSentence && hasFirstPersonSubject(document)) return 0;
   const followsAbbreviation =
     hasCue(introducer, 'operatorAbbreviation') &&
     !person.isOblique &&
@@ -167,25 +155,25 @@ function repeatsProcedure(tokens: Token[], subject: Token[], sentence: Span | un
   );
 }
 
+/** Returns the start of the words that can be the subject of `verb`. */
+function findSubjectStart(tokens: Token[], verb: Span): number {
+  // In merged columns, only its capital marks the start of "Done by".
+  if (isTitleCase(tokens[verb.start])) return verb.start;
+  const maxCount = verb.start - findSentence(tokens, verb).start;
+  return skipBackward(tokens, verb.start, maxCount, ({ key }) => key !== ';');
+}
+
 /**
  * Returns the upper limit of the score of a duty that a report states in a sentence. "The
  * intubation was performed by Dr Cho" does not name the operator of the whole procedure.
  */
-export function calculateScoreLimit(
-  { tokens, reservedIndexes }: AnnotatedDocument,
-  assignment: Assignment,
-  { sentence }: ProcedureContext,
-): number {
+export function calculateScoreLimit(document: StaffDocument, assignment: Assignment): number {
+  const { tokens, reservedIndexes, procedureSentence } = document;
   const { start, end, duty } = assignment;
-  const isInProcedureSentence = containsSpan(sentence, assignment);
+  const isInProcedureSentence = containsSpan(procedureSentence, assignment);
   if (isInProcedureSentence && (duty === 'operator' || !hasType(tokens[start], 'actionVerb')))
     return 1;
-  const maxCount = start - findSentence(tokens, assignment).start;
-  // In merged columns, only its capital marks the start of "Done by".
-  const startsField = isCapitalized(tokens[start]) && !isUpperCase(tokens[start]);
-  const clauseStart = startsField
-    ? start
-    : skipBackward(tokens, start, maxCount, ({ key }) => key !== ';');
+  const clauseStart = findSubjectStart(tokens, assignment);
   const subject = tokens
     .slice(clauseStart, start)
     .filter(
@@ -199,7 +187,7 @@ export function calculateScoreLimit(
   const refersToProcedure =
     [...subject, ...tokens.slice(end, end + 2)].some((word) =>
       hasType(word, 'procedure', 'method'),
-    ) || repeatsProcedure(tokens, subject, sentence);
+    ) || repeatsProcedure(tokens, subject, procedureSentence);
   const isStep =
     duty === 'performed' &&
     start > clauseStart &&

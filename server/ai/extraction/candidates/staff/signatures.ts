@@ -13,17 +13,11 @@ import {
   sliceSpan,
   type Span,
 } from '../../span';
-import {
-  hasOpenParenthesis,
-  hasType,
-  includesType,
-  isLowerCase,
-  isUnknownWord,
-  type Token,
-} from '../../token';
+import { hasType, includesType, isLowerCase, isUnknownWord, type Token } from '../../token';
 import type { TermType } from '../../vocabulary/types';
 import { hasEnding, isProse } from '../../wordClasses';
-import { isNamed, type Assignment } from './duty';
+import type { ProcedureDocument } from '../types';
+import { isNamed, type Assignment, type StaffDocument } from './duty';
 import { countPeople, getSurname, isNonMedicalName } from './names';
 
 type Signature = PersonName & Span;
@@ -80,16 +74,8 @@ function isStandaloneName(
   const [before, after] = getSurroundingWords(tokens, person);
   const words = [...before, ...after];
 
-  const isInSentence =
-    isProse(words) ||
-    hasOpenParenthesis(before) ||
-    (after.at(-1)?.key === '.' && words.some(isProseWord));
-  const isObject =
-    person.isOblique ||
-    (isProseWord(before.at(-1)) &&
-      isUnknownWord(before.at(-1)) &&
-      !followsAgentVerb(tokens, person)) ||
-    hasType(tokens[person.start - 1], 'preposition', 'reason');
+  const isInSentence = isProse(words) || (after.at(-1)?.key === '.' && words.some(isProseWord));
+  const isObject = person.isOblique || hasType(tokens[person.start - 1], 'preposition', 'reason');
   const isAddressee = before.some((word) => hasType(word, 'letter') && !hasType(word, 'closing'));
   const hasOtherDuty =
     [labelsByIndex.get(person.start)?.label, ...before].some(
@@ -99,12 +85,8 @@ function isStandaloneName(
 }
 
 /** Returns the doctors that a report names on their own, as in a signature or a stamp. */
-export function findStandaloneDoctors(
-  document: SourceDocument,
-  people: PersonMention[],
-  assignments: Assignment[],
-): Signature[] {
-  const { tokens } = document;
+export function findStandaloneDoctors(document: StaffDocument): Signature[] {
+  const { tokens, people, assignments } = document;
   // The job title below a signature says nothing about this procedure.
   const isJobTitle = ({ start, name }: Assignment): boolean =>
     tokens[start]?.startsCell === true &&
@@ -152,11 +134,10 @@ function findLogEntry(
 
 /** Returns the author's signature: the only one of `doctors` that remains as the criteria narrow. */
 export function selectSignature(
-  document: AnnotatedDocument,
+  document: ProcedureDocument,
   doctors: Signature[],
-  procedure: Span | undefined,
 ): Signature | undefined {
-  const { tokens, lines } = document;
+  const { tokens, lines, procedure } = document;
   const logEntry = procedure && findLogEntry(document, procedure);
   const footer = lines[Math.max(Math.floor(lines.length / 2), lines.length - FOOTER_LINE_COUNT)];
   const bodyStart = Math.max(lines[LETTERHEAD_LINE_COUNT]?.start ?? 0, procedure?.start ?? 0);

@@ -119,6 +119,15 @@ function startsOtherField({ tokens, reservedIndexes }: PhraseContext, index: num
   return isCommonWord && isLowerCase(previous);
 }
 
+/** The head of "stone extraction" is its second word. */
+function isCompoundModifier({ tokens, language }: PhraseContext, index: number): boolean {
+  return (
+    language === 'en' &&
+    isConditionHead(tokens[index]) &&
+    hasType(tokens[index + 1], 'procedureAction')
+  );
+}
+
 /** Returns the end of the noun phrase whose head is at `headIndex`. */
 export function findPhraseEnd(context: PhraseContext, headIndex: number): number {
   const { tokens, language, reservedIndexes } = context;
@@ -132,14 +141,7 @@ export function findPhraseEnd(context: PhraseContext, headIndex: number): number
     if (token.key === ',' && index === end && precedesSite(context, index)) continue;
     const isCompound = language === 'en' && tokens[index + 1]?.separator === '-';
     if ((isProcedureHead(token) && !isCompound) || isConditionHead(token)) {
-      // The head of "stone extraction" is its second word.
-      if (
-        language === 'en' &&
-        hasType(tokens[index + 1], 'procedureAction') &&
-        isConditionHead(token) &&
-        isProcedureHead(tokens[headIndex])
-      )
-        continue;
+      if (isProcedureHead(tokens[headIndex]) && isCompoundModifier(context, index)) continue;
       const start = findPhraseStart(context, index, lastHeadEnd);
       const link = tokens[skipBackward(tokens, start, 2, isPhraseLink)];
       if (!isComplement(context, headIndex, index, isPhraseLink(link) ? link : undefined))

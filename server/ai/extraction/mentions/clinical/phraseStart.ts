@@ -36,14 +36,10 @@ function isEnglishPremodifier(context: PhraseContext, index: number, head: Token
 }
 
 function isSlavicPremodifier(context: PhraseContext, index: number, head: Token): boolean {
-  const [previous, token, next] = [-1, 0, 1].map((offset) => context.tokens[index + offset]);
+  const [token, next] = [context.tokens[index], context.tokens[index + 1]];
   if (!token || token.kind === 'number' || !isDescriptor(context, index)) return false;
-  // A loanword is not declined: "tarzálna strip plastika".
-  const isLoanword =
-    isUnknownWord(token) && hasEnding(token, 'uninflected') && isProcedureHead(next);
-  const adjective = (isLoanword ? previous : token)?.text ?? '';
   return (
-    (isAdjective(adjective) && agreesWithNoun(adjective, head.text)) ||
+    (isAdjective(token.text) && agreesWithNoun(token.text, head.text)) ||
     (isCapitalized(token) && isPossessive(token.text)) ||
     (hasType(token, 'laterality') && isAdjective(token.text)) ||
     isUpperCase(token) ||

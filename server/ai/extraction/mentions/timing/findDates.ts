@@ -10,10 +10,11 @@ import type { SourceDocument } from '../../pairs/findPairs';
 import { findIndexBefore, scanSpans, skipForward, skipKey, type Span } from '../../span';
 import { hasKey, hasType, isRomanOrdinal, joinTokens, type Token } from '../../token';
 import type { NormalizedText } from '../../types';
-import { hasSpelling } from '../../wordClasses';
+import { hasSpelling, isTimeUnit } from '../../wordClasses';
 import { createDateMention, inferYear, type DateMention, type DateParser } from './dateMention';
 import { RELATIVE_DATE_PARSERS } from './relativeDates';
 
+export const YEAR = /^(?:19|20)\d\d$/;
 const MAX_DATE_LENGTH = 5;
 const MAX_TABLE_LENGTH = 60;
 /** Excludes an abbreviation that is also a word: the Czech "pro". */
@@ -33,10 +34,6 @@ function precedesTime(tokens: Token[], index: number): boolean {
   return /^(?:\d\d?[:.]|[0-2]\d)[0-5]\d$/.test(tokens[index + 1]?.key ?? '');
 }
 
-function isTimeUnit(token: Token | undefined): boolean {
-  return hasType(token, 'minuteUnit', 'hourUnit');
-}
-
 const parseCompleteDate: DateParser = ({ tokens, kind }, start) => {
   const first = tokens[start];
   if (!/^\d/.test(first?.key ?? '') && getMonthNumber(first) === null) return undefined;
@@ -53,9 +50,7 @@ const parseCompleteDate: DateParser = ({ tokens, kind }, start) => {
       break;
     const isShortYear = kind === 'scan' && /^\d\d$/.test(last.key) && !isTimeUnit(tokens[end]);
     const canEnd =
-      end === start + 1
-        ? /\d[./-]\d+[./-]\d/.test(last.key)
-        : isShortYear || /^(?:19|20)\d\d$/.test(last.key);
+      end === start + 1 ? /\d[./-]\d+[./-]\d/.test(last.key) : isShortYear || YEAR.test(last.key);
     const readings = canEnd && parseDate(joinTokens(tokens.slice(start, end)));
     if (readings) return { start, end, readings, form: 'complete' };
   }

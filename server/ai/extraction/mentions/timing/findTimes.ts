@@ -3,6 +3,7 @@ import { hasCue } from '../../lexicon/cues';
 import { scanSpans, skipBackward, skipForward, sliceSpan, type Span } from '../../span';
 import { hasType, isOrdinalWord, type Token } from '../../token';
 import type { ReservedIndexes } from '../../types';
+import { isTimeUnit } from '../../wordClasses';
 
 export interface TimeMention extends Span {
   /** Minutes since midnight. */
@@ -121,9 +122,7 @@ function hasClockContext(tokens: Token[], { start, end }: Span): boolean {
   if (hasType(previous, 'at', 'from', 'until', 'start', 'end')) return true;
   if (isCommaRange(tokens, start) || isCommaRange(tokens, start - 2)) return true;
   if (hasType(next, 'until'))
-    return (
-      tokens[end + 1]?.kind === 'number' && !hasType(tokens[end + 2], 'minuteUnit', 'hourUnit')
-    );
+    return tokens[end + 1]?.kind === 'number' && !isTimeUnit(tokens[end + 2]);
   // "between nine and ten"
   const rangeStart = skipBackward(
     tokens,

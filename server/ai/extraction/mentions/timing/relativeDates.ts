@@ -1,5 +1,6 @@
 import { addDays, createLocalDate, getWeekdayIndex, parseWeekdayName } from '@shared/date';
 import { hasCue } from '../../lexicon/cues';
+import { sliceSpan } from '../../span';
 import { hasType } from '../../token';
 import { hasEnding } from '../../wordClasses';
 import { createDateMention, inferYear, type DateParser } from './dateMention';
@@ -71,12 +72,9 @@ const parseWeekday: DateParser = ({ tokens, referenceDate }, start) => {
     key.length >= MIN_WEEKDAY_NAME_LENGTH ? parseWeekdayName(key.replace(/ys$/, 'y')) : null;
   if (weekday === null) return undefined;
   const offset = getWeekdayIndex(referenceDate) - weekday;
-  const isInPreviousWeek = tokens
-    .slice(Math.max(0, start - 4), start + 4)
-    .some(
-      (token, index, nearby) =>
-        hasType(token, 'previous') && hasType(nearby[index + 1], 'weekUnit'),
-    );
+  const isInPreviousWeek = sliceSpan(tokens, { start: start - 4, end: start + 4 }).some(
+    (token, index, nearby) => hasType(token, 'previous') && hasType(nearby[index + 1], 'weekUnit'),
+  );
   const isPrevious = hasType(tokens[start - 1], 'previous');
   const daysAgo =
     isInPreviousWeek || offset < 0 || (offset === 0 && isPrevious) ? offset + 7 : offset;

@@ -2,7 +2,15 @@ import { isGivenName } from '@shared/redaction';
 import { isNameWord, isTitle } from '../../mentions/people/personNames';
 import { isLabelKeyword } from '../../pairs/label';
 import { skipForward, sliceSpan } from '../../span';
-import { hasType, isLowerCase, isUnknownWord, MID_LINE, type Token } from '../../token';
+import {
+  hasType,
+  includesType,
+  isLowerCase,
+  isUnknownWord,
+  MID_LINE,
+  type Token,
+} from '../../token';
+import { isTimeUnit } from '../../wordClasses';
 
 /** The tokens around a line break. `before` ends with the last token of the upper line. */
 interface LineBreak {
@@ -12,7 +20,7 @@ interface LineBreak {
 
 const CONTEXT_LENGTH = 5;
 
-function startsField({ after }: LineBreak): boolean {
+function precedesField({ after }: LineBreak): boolean {
   const end = after.findIndex(
     ({ key, startsCell }, index) => [':', '.', ','].includes(key) || (index > 0 && startsCell),
   );
@@ -24,14 +32,9 @@ function splitsName(lineBreak: LineBreak): boolean {
   const { before, after } = lineBreak;
   const [introducer, last] = [before.at(-2), before.at(-1)];
   const [first] = after;
-  if (!first || !last || !isNameWord(first) || isLabelKeyword(first) || startsField(lineBreak))
-    return false;
-
-  if (
-    !isNameWord(last) ||
-    !(isTitle(introducer) || introducer?.key === ':' || last.key.length === 1)
-  )
-    return false;
+  if (!first || !last || !isNameWord(last) || !isNameWord(first)) return false;
+  const isOpenName = isTitle(introducer) || introducer?.key === ':' || last.key.length === 1;
+  if (!isOpenName || isLabelKeyword(first) || precedesField(lineBreak)) return false;
   const nameEnd = skipForward(
     after,
     1,
@@ -53,13 +56,13 @@ function splitsName(lineBreak: LineBreak): boolean {
 
 /** "1 h" above "15 min", or "74" above "minutes". */
 function splitsDuration({ before, after: [first, second] }: LineBreak): boolean {
-  return hasType(before.at(-1), 'hourUnit') ||
-    (hasType(before.at(-1), 'time') && before.length > 2) ||
-    (before.slice(-2).some((word) => hasType(word, 'duration')) && isLowerCase(before.at(-1)))
-    ? first?.kind === 'number' && hasType(second, 'minuteUnit')
-    : before.at(-1)?.kind === 'number' &&
-        isLowerCase(first) &&
-        hasType(first, 'minuteUnit', 'hourUnit');
+  const last = before.at(-1);
+  if (last?.kind === 'number') return isLowerCase(first) && isTimeUnit(first);
+  const expectsMinutes =
+    hasType(last, 'hourUnit') ||
+    (hasType(last, 'time') && before.length > 2) ||
+    (includesType(before.slice(-2), 'duration') && isLowerCase(last));
+  return expectsMinutes && first?.kind === 'number' && hasType(second, 'minuteUnit');
 }
 
 /** The upper line ends with a word that cannot end a sentence. */
@@ -69,7 +72,7 @@ function splitsSentence(lineBreak: LineBreak): boolean {
     isLowerCase(last) &&
     !last?.text.endsWith('.') &&
     hasType(last, 'preposition', 'conjunction', 'article', 'reason', 'agentMarker') &&
-    !startsField(lineBreak)
+    !precedesField(lineBreak)
   );
 }
 

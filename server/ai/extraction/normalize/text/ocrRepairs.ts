@@ -1,10 +1,12 @@
+import { repairDigits } from '@shared/text';
 import { applyRepairs, COLUMN_GAP, insertWords, type Repair } from './repairs';
 
 const ICD_CODE = /^[OI]\d\d(?:\.\d{1,2})?\.?$/;
 
-function repairDigits(run: string): string {
-  if (!/\d/.test(run) || ICD_CODE.test(run) || /^\d+\.l\.?$|\.I+\./.test(run)) return run;
-  return run.replace(/[Oo]/g, '0').replace(/[lI]/g, '1');
+/** An ICD code, a Roman month and the "l." of a side are not misread digits. */
+function repairNumber(run: string): string {
+  const hasOwnLetters = ICD_CODE.test(run) || /^\d+\.l\.?$|\.I+\./.test(run);
+  return /\d/.test(run) && !hasOwnLetters ? repairDigits(run) : run;
 }
 
 /** "V ý k o n", or "D o b a   3 4   m i n" with its wider gaps between words. */
@@ -68,14 +70,14 @@ const OCR_REPAIRS: Repair[] = [
   // The letter of an ICD code: "l63.4".
   [/(?<= )l(?=\d\d\.\d\d? \p{L}{4})/gu, () => 'I'],
   // Letters read for digits: "2O26", "l5".
-  [/(?:(?<![\p{L}\d.:/])|(?<=\p{Ll}{2}\.))[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairDigits],
+  [/(?:(?<![\p{L}\d.:/])|(?<=\p{Ll}{2}\.))[\dOolI][\dOolI.:/]{1,18}(?![\p{L}\d])/gu, repairNumber],
   [
     insertWords(
       /(?<![\p{L}\d])(?:[\dSB]{1,2}:[\dSB]{2}|[\dSB]{1,2}([./])[\dSB]{1,2}\1(?:20)?2[\dSB]|[\dSB]{2,3}(?= ?<minuteUnit>))(?![\dSB])/gu,
     ),
-    (run) => run.replaceAll('S', '5').replaceAll('B', '8'),
+    repairDigits,
   ],
-  [insertWords(/(?<=\d)[Ol](?= ?<minuteUnit>)/g), (letter) => (letter === 'O' ? '0' : '1')],
+  [insertWords(/(?<=\d)[Ol](?= ?<minuteUnit>)/g), repairDigits],
   [/(?<=\b[A-Z]\d\d\.\d?)O\b|(?<=\b[A-Z]\d)O(?=\.\d)/g, () => '0'],
   // Digits read for letters: "k1inika", "Hospita1", "1.dx.", "0peratér".
   [/(?<=\p{L}[cčdmnrsštzž])1(?=[cčdkmnrsštvzž])/gu, () => 'i'],

@@ -1,3 +1,4 @@
+import { normalizeTypography } from '@shared/text';
 import { alignBorderedTables } from './alignBorderedTables';
 import { flattenLayout } from './flattenLayout';
 import { labelAssessment } from './labelAssessment';
@@ -7,17 +8,13 @@ import { applyRepairs, COLUMN_GAP, insertWords, type Repair } from './repairs';
 import { separateColumns } from './separateColumns';
 
 const TYPOGRAPHY_REPAIRS: Repair[] = [
-  [/\r\n?|[\f\v\u2028\u2029]/g, () => '\n'],
   [
     insertWords(/(?<= )\|(?=\. ?<side>\b)|(?<= \p{Ll}{1,12})\|(?=\p{Ll}{1,12}[ ,.\n])/gu),
     () => 'l',
   ],
   [/[│¦]/g, () => '|'],
   [/\t/g, () => COLUMN_GAP],
-  [/[^\S\n]/g, () => ' '],
-  [/(?!\n)\p{C}/gu, () => ''],
-  [/[‘’´`]/g, () => "'"],
-  [/[‐‑‒–—−→]|--?>/g, () => '-'],
+  [/[–—→]|--?>/g, () => '-'],
   [/\(s\)|(?<=\p{L}l)\/a\b/giu, () => ''],
   [/(?<=\d)h(?=\d)/g, () => ' h '],
   [insertWords(/\[(<minuteUnit>)\.?\]/g), (_, unit) => `(${unit})`],
@@ -54,8 +51,9 @@ const WRAP_REPAIRS: Repair[] = [
 
 /** "11. 3. 2026", "2. 5, 2024" and "17 / 11 / 26" become one token. */
 const DATE_REPAIRS: Repair[] = [
-  // The formats of exported records: "2026-03-16T08:35", "20260316", "16MAR2026".
+  // "16 March '26"
   [insertWords(/(?<=\d<ordinalSuffix>? [A-Z][a-z]{2,8} )'(?=\d\d\b)/g), () => '20'],
+  // The formats of exported records: "2026-03-16T08:35", "20260316", "16MAR2026".
   [/(?<=\d{4}-\d\d-\d\d)T(?=\d\d:)/g, () => ' '],
   [/\b(20[1-3]\d)(0[1-9]|1[0-2])([0-3]\d)\b/g, (_, year, month, day) => `${year}-${month}-${day}`],
   [
@@ -81,10 +79,7 @@ const DATE_REPAIRS: Repair[] = [
 
 /** Returns `text` with uniform typography and, when `isOcrOutput`, without typical OCR damage. */
 export function repairText(text: string, isOcrOutput: boolean): string {
-  const composed = text
-    .normalize('NFC')
-    .replace(/[ﬀ-ﬆ]/g, (ligature) => ligature.normalize('NFKC'));
-  const uniform = applyRepairs(composed, TYPOGRAPHY_REPAIRS);
+  const uniform = applyRepairs(normalizeTypography(text), TYPOGRAPHY_REPAIRS);
   if (!isOcrOutput) return applyRepairs(uniform, DATE_REPAIRS);
   const lines = applyRepairs(flattenLayout(alignBorderedTables(uniform)), LINE_BREAK_REPAIRS);
   const labelled = labelAssessment(removeFieldNumbers(repairOcrDamage(lines)));

@@ -54,27 +54,17 @@ function isTermBoundary(first: string, second: string, { phrases }: Lexicon): bo
 /** Returns the known words that form `key`, or nothing. A label may have a short word between two. */
 function segmentKey(key: string, lexicon: Lexicon): string[] {
   const { phrases } = lexicon;
-  if (
-    key.length > MAX_WORD_LENGTH ||
-    key.length <= 2 * MIN_PART_LENGTH ||
-    phrases.getListedTypes(key).length > 0 ||
-    PREFIXED_WORD.test(key)
-  )
-    return [];
-  const isKeyword = (part: string): boolean =>
-    part.length >= MIN_PART_LENGTH && isLabelKeyword({ types: phrases.getListedTypes(part) });
+  if (key.length > MAX_WORD_LENGTH || key.length <= 2 * MIN_PART_LENGTH) return [];
+  if (phrases.getListedTypes(key).length > 0 || PREFIXED_WORD.test(key)) return [];
+  const isKeyword = (...keys: string[]): boolean =>
+    isLabelKeyword({ types: phrases.getListedTypes(...keys) });
   for (let length = MIN_PART_LENGTH; length <= key.length - MIN_PART_LENGTH; length++) {
     const [first, rest] = [key.slice(0, length), key.slice(length)];
-    const link = hasCue({ key: rest.slice(0, LINK_LENGTH) }, 'labelLink')
-      ? rest.slice(0, LINK_LENGTH)
-      : '';
-    const last = rest.slice(link.length);
-    const parts = [first, link, last].filter(Boolean);
-    if (
-      (isKeyword(first) && isKeyword(last)) ||
-      isLabelKeyword({ types: phrases.getListedTypes(...parts) })
-    )
-      return parts;
+    const linkLength = hasCue({ key: rest.slice(0, LINK_LENGTH) }, 'labelLink') ? LINK_LENGTH : 0;
+    const last = rest.slice(linkLength);
+    const parts = [first, rest.slice(0, linkLength), last].filter(Boolean);
+    const joinsKeywords = last.length >= MIN_PART_LENGTH && isKeyword(first) && isKeyword(last);
+    if (joinsKeywords || isKeyword(...parts)) return parts;
     if (isTermBoundary(first, rest, lexicon)) return [first, rest];
   }
   return [];

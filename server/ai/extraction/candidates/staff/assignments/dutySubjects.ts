@@ -11,6 +11,7 @@ import { skipBackward, skipForward, startsSentenceOrValue } from '../../../span'
 import {
   hasKey,
   hasType,
+  includesType,
   isCapitalizedUnknownWord,
   isClauseSeparator,
   isUnknownWord,
@@ -83,7 +84,7 @@ function findSubjectBefore(state: SearchState, cueIndex: number): Subject | unde
   }
   if (person) return person.isOblique ? undefined : person;
   if (hasType(token, 'firstPerson', 'firstPersonAuxiliary')) return 'speaker';
-  if (tokens.slice(index, cueIndex).some((word) => hasType(word, 'thirdPerson', 'nominativeTitle')))
+  if (includesType(tokens.slice(index, cueIndex), 'thirdPerson', 'nominativeTitle'))
     return 'unnamed';
   const isBareName =
     isCapitalizedUnknownWord(token) &&
@@ -150,9 +151,7 @@ function findSubjectAfter(state: SearchState, cueIndex: number): Subject | undef
   const { tokens } = state.document;
   const cue = tokens[cueIndex];
   const index = skipLinksAfter(state.document, cueIndex);
-  const isPassive = tokens
-    .slice(cueIndex, index)
-    .some((token) => hasType(token, 'agentMarker', 'assistedBy'));
+  const isPassive = includesType(tokens.slice(cueIndex, index), 'agentMarker', 'assistedBy');
   const takesObject =
     hasType(cue, 'transitiveVerb') ||
     (hasType(cue, 'actionVerb') && state.document.language === 'en');

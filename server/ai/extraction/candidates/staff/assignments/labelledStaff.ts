@@ -3,6 +3,7 @@ import { includesCue } from '../../../lexicon/cues';
 import { VOCABULARIES } from '../../../lexicon/lexicon';
 import { isAcronym, isNameWord, isTitle } from '../../../mentions/people/personNames';
 import { getValueTokens, type Pair, type SourceDocument } from '../../../pairs/findPairs';
+import type { Label } from '../../../pairs/label';
 import { isListMarker } from '../../../pairs/valueItems';
 import { findLineStart, skipForward, sliceSpan } from '../../../span';
 import { hasType, includesType, isUpperCase, joinTokens, type Token } from '../../../token';
@@ -98,6 +99,22 @@ function isAcronymEntry({ name }: StaffEntry): boolean {
   return name.length === 1 && name.every(isAcronym);
 }
 
+/** "Anaesthesia: General" and "Operating microscope: Zeiss" name nobody. */
+function requiresTitle(label: Label, value: Token[]): boolean {
+  if (!label.isDelimited && (label.start === 0 || includesType(value, 'reason'))) return true;
+  return label.hasUnknownWord || hasType(label, 'otherEvent') || includesType(value, 'institution');
+}
+
+/** Of several surgeons, the primary or else the first operates and the others assist. */
+function findPrimaryEntry(entries: StaffEntry[]): StaffEntry | undefined {
+  const unassigned = entries.filter((entry) => !getOwnDuty(entry));
+  return (
+    entries.find((entry) => getOwnDuty(entry) === 'operator') ??
+    unassigned.find(({ remarks }) => includesType(remarks, 'primaryRole')) ??
+    unassigned[0]
+  );
+}
+
 function readPair(document: SourceDocument, pair: Pair): Assignment[] {
   const { tokens, language } = document;
   const { label } = pair;
@@ -111,14 +128,7 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
     value.length,
     (token, index) => token.kind !== 'placeholder' && (token.key !== '.' || index <= 1),
   );
-  // "Anaesthesia: General" and "Operating microscope: Zeiss" name nobody.
-  const needsTitle =
-    label.hasUnknownWord ||
-    value.some(
-      (token) => hasType(token, 'institution') || (!label.isDelimited && hasType(token, 'reason')),
-    ) ||
-    (label.start === 0 && !label.isDelimited) ||
-    hasType(label, 'otherEvent');
+  const needsTitle = requiresTitle(label, value);
   const entries = splitEntries(value.slice(0, end), language === 'en').filter(
     (entry) =>
       (hasTitle(entry) ||
@@ -126,14 +136,7 @@ function readPair(document: SourceDocument, pair: Pair): Assignment[] {
       (labelDuty === 'performed' || !includesCue(entry.ownRemarks, 'nursingDegree')),
   );
   const rank = sliceSpan(tokens, label).map(getRank).find(Boolean);
-  const unassigned = entries.filter((entry) => !getOwnDuty(entry));
-  // Of several surgeons, the primary or else the first operates and the others assist.
-  const primaryEntry =
-    (rank ?? 1) === 1
-      ? (entries.find((entry) => getOwnDuty(entry) === 'operator') ??
-        unassigned.find(({ remarks }) => includesType(remarks, 'primaryRole')) ??
-        unassigned[0])
-      : undefined;
+  const primaryEntry = (rank ?? 1) === 1 ? findPrimaryEntry(entries) : undefined;
   return entries.map((entry) => {
     const assists = (labelDuty === 'operator' || labelDuty === 'team') && entry !== primaryEntry;
     const duty = getOwnDuty(entry) ?? (assists ? 'assistant' : labelDuty);

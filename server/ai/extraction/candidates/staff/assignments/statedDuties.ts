@@ -2,7 +2,7 @@ import { containsCueWord, hasCue } from '../../../lexicon/cues';
 import type { AnnotatedDocument } from '../../../mentions/findMentions';
 import { createPerson, isTitle, type PersonMention } from '../../../mentions/people/personNames';
 import type { SourceDocument } from '../../../pairs/findPairs';
-import { indexSpans, skipBackward, skipForward } from '../../../span';
+import { indexSpans, skipBackward, skipForward, sliceSpan } from '../../../span';
 import { hasType, isCapitalizedUnknownWord, isUnknownWord, type Token } from '../../../token';
 import { isCorrection } from '../../spokenCorrections';
 import { getDuty, getRank, type Assignment } from '../duty';
@@ -47,7 +47,10 @@ function leadsAnaesthesia(tokens: Token[], index: number): boolean {
 
 /** "first assistant", "asistoval som ako prvý". */
 function findRank(tokens: Token[], cueIndex: number): number | undefined {
-  const nearby = tokens.slice(Math.max(0, cueIndex - 1), findComplementIndex(tokens, cueIndex));
+  const nearby = sliceSpan(tokens, {
+    start: cueIndex - 1,
+    end: findComplementIndex(tokens, cueIndex),
+  });
   return getRank(nearby.find((token) => token.isOrdinal));
 }
 
