@@ -80,7 +80,7 @@ export function DateField({
         <AppText color={value ? 'text' : 'textSecondary'} style={styles.text}>
           {text}
         </AppText>
-        <Icon icon={Calendar} color="textSecondary" size={18} />
+        <Icon icon={Calendar} color="textSecondary" size={16} />
       </Touchable>
       {isOpen && (
         <DatePrompt
@@ -95,6 +95,6 @@ export function DateField({
 }
 
 const styles = StyleSheet.create({
-  box: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
+  box: { paddingLeft: SPACING.md, paddingRight: SPACING.sm },
   text: { flex: 1 },
 });

@@ -72,7 +72,7 @@ export function Field({
   useImperativeHandle(ref, () => ({ focus: () => scrollToView(viewRef.current) }));
   return (
     <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
-      <Row justify="space-between" canWrap style={styles.labelLine}>
+      <Row justify="space-between" canWrap>
         <AppText variant="label" color="textSecondary" style={styles.shrinkable}>
           {label}
         </AppText>
@@ -116,9 +116,8 @@ export function useInputBoxStyle(
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: SPACING.xs },
-  labelLine: { columnGap: SPACING.sm },
   // Keeps it apart from the label of a field in the next column.
-  highlightLabel: { paddingRight: SPACING.sm },
+  highlightLabel: { paddingRight: SPACING.xs },
   shrinkable: { flexShrink: 1 },
   box: {
     minHeight: TOUCH_TARGET + 2,
