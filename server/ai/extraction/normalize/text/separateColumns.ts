@@ -67,6 +67,11 @@ function parseRow(line: string): Row | undefined {
   return others.length === 0 && (right !== '' || isLeftCell) ? [left.trim(), right] : undefined;
 }
 
+/** A wrapped line cannot continue the right column when the row above has no right cell. */
+function isHangingIndent([left, right]: Row, rowAbove: Row | undefined): boolean {
+  return left === '' && rowAbove?.[1] === '' && /^\p{Ll}/u.test(right);
+}
+
 /** Returns whether more cells of `rows` belong to the cell above them than to the one beside them. */
 function hasColumnOrder(rows: Row[]): boolean {
   const downwardRows = rows.filter(([left, right], index) => {
@@ -87,7 +92,10 @@ export function separateColumns(text: string): string {
   for (let start = 0; start < lines.length;) {
     const rows: Row[] = [];
     let row = parsedRows[start]?.[1] ? parsedRows[start] : undefined;
-    for (; row; row = parsedRows[start + rows.length]) rows.push(row);
+    while (row && !isHangingIndent(row, rows.at(-1))) {
+      rows.push(row);
+      row = parsedRows[start + rows.length];
+    }
     rows.length = rows.findLastIndex(([, right]) => right !== '') + 1;
     const end = start + Math.max(1, rows.length);
     passages.push(
