@@ -1,3 +1,4 @@
 export * from './normalizeText';
 export * from './ocrConfusions';
+export * from './spacing';
 export * from './typography';

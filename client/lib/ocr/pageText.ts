@@ -1,3 +1,4 @@
+import { normalizeSpacing } from '@shared/text';
 import { hasColumnGap, type PageLayout } from './pageLayout';
 import type { TextRow } from './rows';
 
@@ -29,12 +30,11 @@ function formatRow({ words }: TextRow, textHeight: number): string {
  */
 export function rebuildPageText({ rows, textHeight }: PageLayout): string {
   const margin = estimateMargin(rows);
-  return rows
-    .map((row, index) => {
-      const distance = row.centerY - (rows[index - 1] ?? row).centerY;
-      const separator = distance >= MIN_PARAGRAPH_DISTANCE * textHeight ? '\n' : '';
-      const indent = row.left - margin >= MIN_INDENT * textHeight ? COLUMN_GAP : '';
-      return separator + indent + formatRow(row, textHeight);
-    })
-    .join('\n');
+  const lines = rows.map((row, index) => {
+    const distance = row.centerY - (rows[index - 1] ?? row).centerY;
+    const separator = distance >= MIN_PARAGRAPH_DISTANCE * textHeight ? '\n' : '';
+    const indent = row.left - margin >= MIN_INDENT * textHeight ? COLUMN_GAP : '';
+    return separator + indent + formatRow(row, textHeight);
+  });
+  return normalizeSpacing(lines.join('\n'));
 }

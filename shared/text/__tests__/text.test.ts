@@ -1,6 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { normalizeTypography, repairDigits, splitCommaList } from '..';
+import { normalizeSpacing, normalizeTypography, repairDigits, splitCommaList } from '..';
+
+describe('normalizeSpacing', () => {
+  it.each([
+    ['\n  a \n    b\n\n  c\n\n', 'a\n  b\n\nc'],
+    ['a\n\nb\n\nc\n \nd', 'a\nb\nc\nd'],
+    ['a\nb\n\nc\nd\n\ne', 'a\nb\n\nc\nd\n\ne'],
+    [' \n', ''],
+  ])('turns %j into %j', (text, expected) => {
+    expect(normalizeSpacing(text)).toBe(expected);
+  });
+});
 
 describe('normalizeTypography', () => {
   it.each([

@@ -50,6 +50,11 @@ describe('rebuildPageText', () => {
     expect(rebuildText(createWordBoxes(column))).toBe(column);
   });
 
+  it('does not take double spacing for paragraphs', () => {
+    const words = createWordBoxes(PAGE.replace(/\n+/g, '\n\n'));
+    expect(rebuildText(words)).toBe(EXPECTED_TEXT.replace(/\n+/g, '\n'));
+  });
+
   it('turns table borders into column gaps', () => {
     expect(rebuildText(createWordBoxes('| Dátum | Sála |'))).toBe('Dátum    Sála');
   });

@@ -97,3 +97,22 @@ it.each([
 ])('reads %s', (_, text, expected) => {
   expect(extractValues('scan', text, expected)).toEqual(expected);
 });
+
+it.each([
+  ['double spacing', '\n\n'],
+  ['margins', '  \n      '],
+])('reads a table and a wrapped value with %s', (_name, lineBreak) => {
+  const lines = [
+    '',
+    'Dátum          Operatér',
+    '16. 3. 2026    MUDr. Kováčová',
+    'Výkon: Laparoskopická apendektómia a',
+    '       drenáž malej panvy',
+  ];
+  const expected = {
+    date: '2026-03-16',
+    operator: 'MUDr. Kováčová',
+    procedure: 'Laparoskopická apendektómia a drenáž malej panvy',
+  };
+  expect(extractValues('scan', lines.join(lineBreak), expected)).toEqual(expected);
+});

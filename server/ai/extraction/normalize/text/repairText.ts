@@ -1,4 +1,4 @@
-import { normalizeTypography } from '@shared/text';
+import { normalizeSpacing, normalizeTypography } from '@shared/text';
 import { alignBorderedTables } from './alignBorderedTables';
 import { flattenLayout } from './flattenLayout';
 import { labelAssessment } from './labelAssessment';
@@ -81,7 +81,8 @@ const DATE_REPAIRS: Repair[] = [
 export function repairText(text: string, isOcrOutput: boolean): string {
   const uniform = applyRepairs(normalizeTypography(text), TYPOGRAPHY_REPAIRS);
   if (!isOcrOutput) return applyRepairs(uniform, DATE_REPAIRS);
-  const lines = applyRepairs(flattenLayout(alignBorderedTables(uniform)), LINE_BREAK_REPAIRS);
+  const page = alignBorderedTables(normalizeSpacing(uniform));
+  const lines = applyRepairs(flattenLayout(page), LINE_BREAK_REPAIRS);
   const labelled = labelAssessment(removeFieldNumbers(repairOcrDamage(lines)));
   return applyRepairs(separateColumns(labelled), [...WRAP_REPAIRS, ...DATE_REPAIRS]);
 }
