@@ -59,7 +59,10 @@ test('a page without a procedure costs no scan, and a queued last scan brings th
   device.allowNetworkFailure('/ai/scan');
   await pressAddAction(page, 'scan');
 
-  await pickPhotos(page, await renderPhoto('CANTEEN MENU\nTomato soup with bread\nAll meals come with a drink.'));
+  await pickPhotos(
+    page,
+    await renderPhoto('CANTEEN MENU\nTomato soup with bread\nAll meals come with a drink.'),
+  );
   await expect(page.getByTestId('state-failed')).toContainText('No procedure found', OCR_TIMEOUT);
   await page.getByTestId('button-retake').click();
   await expect(page.getByText('1 of 10 free scans left this month')).toBeVisible();
