@@ -14,7 +14,7 @@ export const AFTERCARE_LIST = `
  * A procedure that was not completed, or that is named only as an earlier event. Not for keywords
  * that name an injury or a body part: "ortéza po distorzi" must count.
  */
-export const NOT_PERFORMED_LIST = [FAILURE_LIST, ...HISTORY_KEYWORDS].join('; ');
+const NOT_PERFORMED_LIST = [FAILURE_LIST, ...HISTORY_KEYWORDS].join('; ');
 
 export const OPERATION_LIST = `${AFTERCARE_LIST}; ${NOT_PERFORMED_LIST}`;
 
