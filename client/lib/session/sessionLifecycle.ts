@@ -1,4 +1,4 @@
-import { createApiClient, type ApiClient } from '@/lib/api';
+import { ApiError, createApiClient, type ApiClient } from '@/lib/api';
 import { CaptureQueue } from '@/lib/capture';
 import type { Account, LocalDatabase } from '@/lib/db';
 import { createSyncEngine } from '@/lib/sync';
@@ -84,7 +84,9 @@ function createSessionClient(
     tokens: initialTokens,
     saveTokens: (tokens) =>
       context.mutex.runExclusive(async () => {
-        if (!isCurrentClient(context, api)) return;
+        if (!isCurrentClient(context, api)) {
+          throw new ApiError('unauthorized', 'The session ended during the token refresh.');
+        }
         await writeStoredSession(context.secretStore, { status: 'active', user, tokens });
       }),
     onSessionEnd: (reason) =>

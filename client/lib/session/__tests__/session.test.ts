@@ -206,9 +206,11 @@ describe('signing out', () => {
     await expect(refresh).rejects.toMatchObject({ code: 'unauthorized' });
   });
 
-  it('stores nothing from a refresh that was in flight', async () => {
+  it('neither stores nor uses the tokens of a refresh that was in flight', async () => {
     const app = await TestApp.createSignedIn(server);
     server.advanceClock(ACCESS_TOKEN_EXPIRY_MS);
+    // Without the revocation, the server would accept the rotated tokens.
+    app.proxy.handlers['/auth/logout'] = dropConnection;
     app.proxy.handlers['/auth/refresh'] = async (response, forwardRequest) => {
       const reply = await forwardRequest();
       await app.manager.signOut();
