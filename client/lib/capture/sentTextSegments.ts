@@ -10,9 +10,12 @@ const PLACEHOLDER_TEXTS: string[] = Object.values(PLACEHOLDERS);
 
 const GAP_BEFORE_LABEL = /(\S) {4}(?=(?:\S+ ){0,3}\S+:\s)/g;
 
-/** A value can be wrapped over lines in the report. */
+/** In the report, a value can wrap, lack a space or have a period misread as a comma. */
 function createPattern(phrase: string): string {
-  return phrase.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&').replace(/\s+/g, '\\s+');
+  return phrase
+    .replace(/[$()*+?[\\\]^{|}]/g, '\\$&')
+    .replace(/[.,]/g, '[.,]')
+    .replace(/\s+/g, '\\s*');
 }
 
 /**

@@ -16,3 +16,10 @@ it('moves a labelled column to its own line, and keeps a value beside its label'
   const [{ text }] = splitSentText('Start:    10:15    Date of operation: 3.1.2026', []);
   expect(text).toBe('Start:    10:15\nDate of operation: 3.1.2026');
 });
+
+it.each(['MUDr, Kováčová', 'MUDr.Kováčová'])('marks a value that OCR read as %j', (text) => {
+  expect(splitSentText(`Operatér: ${text}`, ['MUDr. Kováčová']).at(-1)).toEqual({
+    text,
+    kind: 'value',
+  });
+});
