@@ -8,10 +8,8 @@ import { DURATION_MS } from '@/constants/theme';
 import type { MilestoneControl } from '@/hooks/milestone/useMilestoneEditor';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useLocale';
-import { previewExcludedEntries, previewRules, type RulePreview } from '@/lib/db';
+import { previewRules, type EntryPreview } from '@/lib/db';
 import { listKeywords, toMilestoneFields, type MilestoneFormValues } from '@/lib/milestone';
-import type { SqlConnection } from '@/services/types';
-import { ROLES } from '@shared/entry';
 import type { MilestoneRules } from '@shared/milestone';
 
 function selectRules(values: MilestoneFormValues): MilestoneRules {
@@ -20,20 +18,7 @@ function selectRules(values: MilestoneFormValues): MilestoneRules {
   return { keywords, wholeWordKeywords, excludedKeywords, matchesAnyProcedure, roles };
 }
 
-async function readPreview(
-  connection: SqlConnection,
-  rules: MilestoneRules & { id?: string },
-): Promise<RulePreview & { otherRoleCount: number; excluded: RulePreview }> {
-  const preview = await previewRules(connection, rules);
-  const allRolesPreview = await previewRules(connection, { ...rules, roles: [...ROLES] });
-  return {
-    ...preview,
-    otherRoleCount: allRolesPreview.entryCount - preview.entryCount,
-    excluded: await previewExcludedEntries(connection, rules),
-  };
-}
-
-function ExampleRows({ examples }: Pick<RulePreview, 'examples'>): ReactNode {
+function ExampleRows({ examples }: Pick<EntryPreview, 'examples'>): ReactNode {
   const { formatNumber } = useFormatters();
   return examples.map((example) => (
     <Row key={example.text} gap="md" accessible>
@@ -61,7 +46,7 @@ export function MatchPreview({ control, milestoneId }: MatchPreviewProps): React
   const [rules] = useDebounce(useWatch({ control, compute: selectRules }), DURATION_MS.debounce);
   const query = useDatabaseQuery(
     ['rulePreview', milestoneId, rules],
-    (connection) => readPreview(connection, { ...rules, id: milestoneId }),
+    (connection) => previewRules(connection, { ...rules, id: milestoneId }),
     { keepsPreviousData: true },
   );
   const isManualOnly = !rules.matchesAnyProcedure && listKeywords(rules).length === 0;

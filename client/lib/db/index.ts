@@ -6,12 +6,8 @@ export * from './entries/entryWrites';
 export * from './entries/suggestions';
 export * from './keyValues';
 export * from './milestones/milestoneProgress';
-export {
-  listMilestones,
-  previewExcludedEntries,
-  previewRules,
-} from './milestones/milestoneQueries';
-export type { CountedMilestone, RulePreview } from './milestones/milestoneQueries';
+export { listMilestones, previewRules } from './milestones/milestoneQueries';
+export type { CountedMilestone, EntryPreview } from './milestones/milestoneQueries';
 export * from './milestones/milestoneWrites';
 export * from './profile';
 export { SELECT_BADGES, awardBadges, getAchievements, listBadges } from './progress/badges';

@@ -6,7 +6,6 @@ import {
   createTombstone,
   listMilestones,
   openLocalDatabase,
-  previewExcludedEntries,
   previewRules,
   setMilestoneMembership,
   updateMilestone,
@@ -48,7 +47,7 @@ test('applies excludedKeywords to stored and new entries, but not to a tagged on
   const change = { milestoneId: milestone.id, entryIds: [entry.id], shouldCount: true };
   await setMilestoneMembership(connection, change);
   expect(await getCount()).toBe(5);
-  expect(await previewExcludedEntries(connection, fields)).toEqual({
+  expect((await previewRules(connection, fields)).excluded).toEqual({
     entryCount: 2,
     examples: [{ text: 'Chest drain removal', entryCount: 2 }],
   });

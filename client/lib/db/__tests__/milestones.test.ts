@@ -102,6 +102,8 @@ test('recounts after a rule change, as its preview said, keeping tags and exclus
       { text: 'APPE', entryCount: 2 },
       { text: 'Ileocaecal resection', entryCount: 1 },
     ],
+    otherRoleCount: 0,
+    excluded: { entryCount: 0, examples: [] },
   });
   expect(await updateMilestone(connection, milestone, fields, NOW)).toMatchObject({
     xpGained: 100,

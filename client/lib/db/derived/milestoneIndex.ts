@@ -30,7 +30,7 @@ async function findProcedureKeys(
 }
 
 /** Each distinct procedure is judged once, and leaves SQLite only if it contains a keyword. */
-async function createProcedureCondition(
+export async function createProcedureCondition(
   connection: SqlConnection,
   rules: NormalizedRules,
 ): Promise<SqlFragment> {
@@ -51,14 +51,11 @@ async function createProcedureCondition(
 }
 
 /** Returns `matchesNormalizedRules` as a condition on `entry_index`. */
-export async function createMatchCondition(
-  connection: SqlConnection,
+export function createMatchCondition(
   rules: NormalizedRules,
-): Promise<SqlFragment> {
-  const conditions = [
-    createInCondition('role', rules.roles),
-    await createProcedureCondition(connection, rules),
-  ];
+  procedureCondition: SqlFragment,
+): SqlFragment {
+  const conditions = [createInCondition('role', rules.roles), procedureCondition];
   if (rules.milestoneId === null) return joinConditions(conditions, 'AND');
   conditions.push(createFragment('instr(excluded_milestone_ids, ?) = 0', rules.milestoneId));
   const tagCondition = createContainsCondition('tagged_milestone_ids', rules.milestoneId);
@@ -99,7 +96,10 @@ export async function updateMilestoneTables(
     ruleSets,
   );
   for (const rules of ruleSets) {
-    const condition = await createMatchCondition(connection, rules);
+    const condition = createMatchCondition(
+      rules,
+      await createProcedureCondition(connection, rules),
+    );
     await connection.runStatement(
       `INSERT INTO milestone_matches
        SELECT ?, date, created_time, entry_id FROM entry_index WHERE ${condition.sql}`,

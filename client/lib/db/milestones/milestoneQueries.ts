@@ -1,7 +1,13 @@
 import type { SqlConnection } from '@/services/types';
+import { ROLES } from '@shared/entry';
 import type { Milestone, MilestoneRules } from '@shared/milestone';
-import { MILESTONE_BADGE_CODE, normalizeRules, type MilestoneCount } from '@shared/progress';
-import { createMatchCondition } from '../derived/milestoneIndex';
+import {
+  MILESTONE_BADGE_CODE,
+  normalizeRules,
+  type NormalizedRules,
+  type MilestoneCount,
+} from '@shared/progress';
+import { createMatchCondition, createProcedureCondition } from '../derived/milestoneIndex';
 import type { TermCount } from '../entries/suggestions';
 import { parseRecord } from '../records/recordTypes';
 import { joinConditions, negateCondition, type SqlFragment } from '../sql';
@@ -25,11 +31,18 @@ export interface MilestoneRow {
 
 export type CountedMilestone = Milestone & MilestoneCount;
 
-export interface RulePreview {
+export interface EntryPreview {
   /** Matching entries, without any `initialCount`. */
   entryCount: number;
   /** The most frequent matching procedures. */
   examples: TermCount[];
+}
+
+interface RulePreview extends EntryPreview {
+  /** The number of entries that only their role keeps from counting. */
+  otherRoleCount: number;
+  /** The entries that only `excludedKeywords` keep from counting. */
+  excluded: EntryPreview;
 }
 
 /** Derives `completedAt`: the time of the badge, for as long as the count meets the target. */
@@ -63,7 +76,7 @@ export function listMilestoneCounts(connection: SqlConnection): Promise<Mileston
 async function previewCondition(
   connection: SqlConnection,
   condition: SqlFragment,
-): Promise<RulePreview> {
+): Promise<EntryPreview> {
   const rows = await connection.queryRows<TermCount & { totalCount: number }>(
     `SELECT text, entryCount, totalCount FROM (
        SELECT procedure_key, count(*) AS entryCount, sum(count(*)) OVER () AS totalCount
@@ -79,25 +92,40 @@ async function previewCondition(
   };
 }
 
+async function previewExcludedEntries(
+  connection: SqlConnection,
+  rules: NormalizedRules,
+  matchCondition: SqlFragment,
+): Promise<EntryPreview> {
+  if (rules.excludedPatterns.length === 0) return { entryCount: 0, examples: [] };
+  const keywordCondition = await createProcedureCondition(connection, {
+    ...rules,
+    excludedPatterns: [],
+  });
+  const conditions = [
+    createMatchCondition(rules, keywordCondition),
+    negateCondition(matchCondition),
+  ];
+  return previewCondition(connection, joinConditions(conditions, 'AND'));
+}
+
 /** With the `id` of an existing milestone, its manual tags and exclusions apply too. */
 export async function previewRules(
   connection: SqlConnection,
-  rules: MilestoneRules & { id?: string },
+  milestoneRules: MilestoneRules & { id?: string },
 ): Promise<RulePreview> {
-  const condition = await createMatchCondition(connection, normalizeRules(rules));
-  return previewCondition(connection, condition);
-}
-
-/** Previews the entries that would count if `rules` had no `excludedKeywords`, and now do not. */
-export async function previewExcludedEntries(
-  connection: SqlConnection,
-  rules: MilestoneRules & { id?: string },
-): Promise<RulePreview> {
-  if (rules.excludedKeywords.length === 0) return { entryCount: 0, examples: [] };
-  const normalizedRules = normalizeRules(rules);
-  const conditions = [
-    await createMatchCondition(connection, { ...normalizedRules, excludedPatterns: [] }),
-    negateCondition(await createMatchCondition(connection, normalizedRules)),
-  ];
-  return previewCondition(connection, joinConditions(conditions, 'AND'));
+  const rules = normalizeRules(milestoneRules);
+  const procedureCondition = await createProcedureCondition(connection, rules);
+  const matchCondition = createMatchCondition(rules, procedureCondition);
+  const anyRoleCondition = createMatchCondition(
+    { ...rules, roles: [...ROLES] },
+    procedureCondition,
+  );
+  const preview = await previewCondition(connection, matchCondition);
+  const anyRolePreview = await previewCondition(connection, anyRoleCondition);
+  return {
+    ...preview,
+    otherRoleCount: anyRolePreview.entryCount - preview.entryCount,
+    excluded: await previewExcludedEntries(connection, rules, matchCondition),
+  };
 }
