@@ -1,11 +1,16 @@
 import { findCellIdentifier } from '../parsing/neighbours';
 import { markTokens, type Token } from '../parsing/tokens';
+import { isUnknownFullWord } from '../parsing/wordClasses';
+import { ADDRESS_CONNECTORS } from '../vocabulary/addresses';
 
 const HYPHENATED_LINE_BREAK = '-\n';
 
-/** Matches the rest of a hyphenated word, or the last digit group of a number. */
-function continuesPreviousLine({ gap, text, previous, next }: Token): boolean {
+/** Matches the rest of a hyphenated word or of a street, or the last digit group of a number. */
+function continuesPreviousLine(token: Token): boolean {
+  const { gap, text, previous, next } = token;
   if (gap === HYPHENATED_LINE_BREAK) return /^[\p{Ll}\d]/u.test(text);
+  if (gap === '\n' && previous?.identifier === 'address')
+    return ADDRESS_CONNECTORS.hasWord(previous) && isUnknownFullWord(token);
   const followsNumber = previous?.identifier === 'id' || previous?.identifier === 'phone';
   const endsClause = next?.isLineStart || /^([,;)]|\.?$|\. )/.test(next?.gap ?? '');
   return followsNumber && /^\n\n?$/.test(gap) && /^\d{3,4}$/.test(text) && endsClause;

@@ -75,12 +75,14 @@ function isProcedureAfterSurname(token: Token): boolean {
   return followsSurname && isUpperCase(token) && isProcedureAbbreviation(token);
 }
 
-/** Matches `Do` and `An` in `Do Bao An`. */
+/** Matches `Do` and `An` in `Do Bao An`, and the last word of `VANG, MAI`. */
 function isShortName(token: Token): boolean {
   if (!token.isCapitalized || !SHORT_NAMES.hasWord(token)) return false;
-  if (token.field?.kind === 'name') return true;
-  const neighbour = token.gap === ' ' ? token.previous : token.next;
-  return !isUpperCase(token) && token.gap !== '/' && neighbour?.isCapitalized === true;
+  const { field, gap, previous } = token;
+  const followsSurname = gap === ', ' && previous?.isLineStart && isUnknownWord(previous);
+  if (field?.kind === 'name' || followsSurname) return true;
+  const neighbour = gap === ' ' ? previous : token.next;
+  return !isUpperCase(token) && gap !== '/' && neighbour?.isCapitalized === true;
 }
 
 /** In the value of a name label, any short word between capitalized ones is a particle. */

@@ -1,6 +1,6 @@
-import { readTokens, type NameRole } from '../parsing/tokens';
+import { isTitleCase, readTokens, type NameRole } from '../parsing/tokens';
 import { isInitial, isUnknownWord } from '../parsing/wordClasses';
-import { isInPatientBlock } from './identifierEvidence';
+import { isInPatientBlock, precedesIdentifier } from './identifierEvidence';
 import type { NameCandidate } from './nameCandidates';
 import { hasHonorific, hasNameShape, isFullName, isPlausibleFullName } from './nameShapes';
 import { followsSalutation } from './patientEvidence';
@@ -39,7 +39,9 @@ function applyEvidenceRules(name: NameCandidate, known: KnownNames): void {
   // A heading or a label beside a number must not pass for the patient.
   if (role !== 'patient' || !(words.some(isUnknownWord) || name.titles.length > 0)) return;
   const isComplete =
-    predicate === isLabelledPatient || hasNameShape(name) || isPlausibleFullName(name);
+    predicate === isLabelledPatient ||
+    hasNameShape(name) ||
+    (isPlausibleFullName(name) && (words.some(isTitleCase) || precedesIdentifier(name)));
   const isOwnName = OWN_NAME_PREDICATES.includes(predicate);
   known.isLayPersonFound ||= isComplete || !isOwnName;
   known.isPatientFound ||= isComplete && isOwnName;

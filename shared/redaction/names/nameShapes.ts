@@ -102,7 +102,12 @@ export function isPlausibleFullName({ start, tokens }: NameCandidate): boolean {
 /** Matches `SHERIDAN, Packie`, the form in which a hospital system prints a patient. */
 export function hasRegistryFormat(name: NameCandidate): boolean {
   const { first, last, titles } = name;
+  if (titles.length > 0 || !isUpperCase(first)) return false;
+  if (isTitleCase(last)) return isPlausibleFullName(name);
+  const hasShortGivenName = SHORT_NAMES.hasWord(last) && isUnknownWord(first);
   return (
-    titles.length === 0 && isUpperCase(first) && isTitleCase(last) && isPlausibleFullName(name)
+    first.isLineStart &&
+    first.next?.gap === ', ' &&
+    (hasShortGivenName || isPlausibleFullName(name))
   );
 }

@@ -37,7 +37,7 @@ import {
   INSTITUTION_QUALIFIERS,
 } from '../vocabulary/eponyms';
 import { isMedicalTerm } from '../vocabulary/medicalTerms';
-import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
+import { ORDINARY_WORDS, RELATIONAL_ADJECTIVES } from '../vocabulary/ordinaryWords';
 import { AUXILIARY_WORDS, PATIENT_PREFIXES, PERSONAL_PREDICATES } from '../vocabulary/people';
 import type { NameCandidate } from './nameCandidates';
 import { hasNameShape } from './nameShapes';
@@ -94,6 +94,11 @@ export function isClinicalTerm(name: NameCandidate): boolean {
   const { titles, first, tokens } = name;
   if (titles.length > 0) return false;
   if (first.field?.kind === 'clinical') return !isPersonInClinicalField(name);
+  if (
+    RELATIONAL_ADJECTIVES.hasWord(first) &&
+    readAdjacentWords(first, 'next', 1).some(isClinicalWord)
+  )
+    return true;
   return tokens.every((token) => isMedicalTerm(token) && !isUnambiguousGivenName(token));
 }
 

@@ -57,14 +57,14 @@ function parseYear(text: string): number | undefined {
   return year + (year < CENTURY_PIVOT ? 2000 : 1900);
 }
 
-/** Tells `641108/1925 2.9.`, `Flat 2/1 86`, `9.18-10.00` and `1 03.03.2026` from one date. */
+/** Tells `641108/1925 2.9.`, `L4/5, 40`, `9.18-10.00` and `1 03.03.2026` from one date. */
 function hasMismatchedSeparators(middle: Token, last: Token, isYearFirst: boolean): boolean {
   const [firstSeparator, secondSeparator] = [middle.gap.trim(), last.gap.trim()];
   if (firstSeparator === '') {
     return isYearFirst || (last.gap === '.' && last.next?.gap === '.' && hasDigit(last.next));
   }
   if (/^([.,]-|-[.,])$/.test(middle.gap + secondSeparator)) return last.text.length < 4;
-  return /[/-]/.test(firstSeparator) && secondSeparator === '' && last.text.length === 2;
+  return /[/-]/.test(firstSeparator) && /^,?\s+$/.test(last.gap) && last.text.length === 2;
 }
 
 /** Reads `22NOV95`. */

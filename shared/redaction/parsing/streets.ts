@@ -1,6 +1,7 @@
 import { repairDigits } from '@shared/text';
 import {
   ADDRESS_CONNECTORS,
+  HOUSE_NUMBER_PREFIXES,
   LOCALITY_QUALIFIERS,
   STREET_PREPOSITIONS,
 } from '../vocabulary/addresses';
@@ -10,7 +11,14 @@ import { ORDINARY_WORDS } from '../vocabulary/ordinaryWords';
 import { isMonthName, readDate } from './dates';
 import { isGivenName } from './inflection';
 import { endsItem, startsItem } from './phrases';
-import { isLowerCase, isTitleCase, isUnredacted, takeTokens, type Token } from './tokens';
+import {
+  isLowerCase,
+  isTitleCase,
+  isUnredacted,
+  isUpperCase,
+  takeTokens,
+  type Token,
+} from './tokens';
 import {
   MAX_TOPONYM_WORD_COUNT,
   appendLocalities,
@@ -28,7 +36,9 @@ import {
   isPossibleProperNoun,
   isTitle,
   isUnassignedWord,
+  isUnknownFullWord,
   isUnknownWord,
+  isUnlistedWord,
 } from './wordClasses';
 
 /** Slovak and Czech streets are mostly possessives and adjectives: `Štúrova`, `Libušská`. */
@@ -138,6 +148,8 @@ function hasStreetForm(first: Token, last: Token, numberEnd: Token): boolean {
   const hasPreposition =
     first !== last && first.isCapitalized && STREET_PREPOSITIONS.hasWord(first);
   if (hasPreposition && isTitleCase(last) && !isOrdinaryWord(last)) return true;
+  const isDelimited = (hasPreposition || first.gap === ' (') && endsItem(numberEnd);
+  if (isDelimited && isUpperCase(last) && isUnknownFullWord(last)) return true;
   if (!hasStreetEnding(last)) return false;
   const isCapitalizedInProse = isTitleCase(last) && isLowerCase(last.previous);
   return startsItem(last) || (isCapitalizedInProse && endsItem(numberEnd) && isUnknownWord(last));
@@ -178,12 +190,17 @@ function readNumberAndName(first: Token): Street | undefined {
   const words = isCertain
     ? run.slice(0, suffixIndex + 1)
     : trimLowerCaseEnd(readToponym(start, isStreetNameWord));
-  const isPossible =
-    number.length === 1 &&
-    hasProperNoun(words) &&
-    words.some(isUnknownWord) &&
-    words.slice(-1).some(endsClause);
-  return isCertain || isPossible ? createStreet([...number, ...words], isCertain) : undefined;
+  if (isCertain) return createStreet([...number, ...words], true);
+  if (number.length > 1 || !words.some(isUnknownWord) || !words.slice(-1).some(endsClause))
+    return undefined;
+  const isIntroduced =
+    HOUSE_NUMBER_PREFIXES.hasPhraseEndingAt(first.previous) &&
+    words.length > 1 &&
+    words.every((word) => word.gap === ' ' && canBeInToponym(word)) &&
+    isUnknownWord(start);
+  return isIntroduced || hasProperNoun(words)
+    ? createStreet([...number, ...words], isIntroduced)
+    : undefined;
 }
 
 /** Reads `Cloonbrack House, Ballymahon`. */
@@ -192,7 +209,9 @@ function readHouseName(first: Token): Street | undefined {
   const isHouse =
     isCapitalized && next?.gap === ' ' && isStreetSuffix(next) && next.next?.gap === ', ';
   if (!isHouse || isGivenName(first) || isTitle(first.previous)) return undefined;
-  return isUnknownWord(first) ? createStreet([first, next], false) : undefined;
+  return isUnlistedWord(first) && !isOrdinaryWord(first)
+    ? createStreet([first, next], false)
+    : undefined;
 }
 
 /** Reads a proper noun with a house number, in either order, or the name of a house. */

@@ -34,3 +34,6 @@ export const ORIGIN_PHRASES = createVocabulary(`
   DSS, Co., county, resident of, lives near`);
 
 export const LOCATION_PREPOSITIONS = createVocabulary('v, vo, ve, in, of');
+
+/** Phrases before an English address in a sentence. */
+export const HOUSE_NUMBER_PREFIXES = createVocabulary('at, to, from, address as');

@@ -34,6 +34,7 @@ export const LABELS: Record<FieldKind, string> = {
     zákonný zástupca, kontaktná osoba, matka, otec, manžel, manželka, príbuzný, sprievod, darca,
     údaje o pacientovi, identifikácia pacienta, osobné údaje, vec, identifikácia, príjemca,
     identifikace, příjemce, dárce, jm., příjm., recipient, donor, subject, pt last, pt first,
+    vlastník účtu, majiteľ účtu, account holder,
     meno a, priezvisko a, jméno a, příjmení a, zák. zástupca, zák. zástupce,
     jméno, příjmení, jméno a příjmení, příjmení a jméno, jméno pacienta, jméno pacientky,
     jméno a příjmení pacienta, příjmení a jméno pacienta, rodné příjmení, nemocný, nemocná,

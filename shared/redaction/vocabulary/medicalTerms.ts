@@ -16,6 +16,7 @@ export const CLINICAL_WORDS = createVocabulary(`
   sivý, slepé, ľav*, levá, levé, levý, levého, levou, levostran*, pravá, pravé, pravý, pravého, pravej,
   pravou, pravú, pravostran*, obojstran*, oboustran*, prietrž*, kýl*, apend*, chole*, absces*,
   ileus, zápal*, zánět*, krvác*, bolest*, úraz*, vred*, cyst*, polyp*, varix*, recidiv*, diabet*,
+  bubien*, inkontin*, obezit*, *pénia, *penie, *glosia, *glosie, *mastia, *mastie,
   obézn*, polymorbid*, mimod*, mimom*, tehot*, potrat*, torz*, rakovin*, infarkt*, výpot*, *ický, *ická,
   *ické, *ickú, *ickou, *óza, *ózu, *ózou, *óm,
   abdom*, ankle, append*, arter*, bladder, bowel, breast, cancer, carpal, cataract, chest, colon,

@@ -108,3 +108,16 @@ export const ORDINARY_AFFIXES = createVocabulary(`
   supra*, trans*, ultra*, uro*, video*,
   *eno, *áno, *ené, *ito, *ovaný, *ovaná, *ované, *ováno, *ujeme, *ujúci, *ující, *áme, *íme, *oval, *ovala, *ovali, *ovať,
   *álne, *álnej, *árne, *ívne, *ívny, *ally, *ously, *ively, *mycin, *cillin, *azole, *caine, *cyty`);
+
+/** Adjectives of a procedure, a diagnosis or a body part that decline like a woman's surname. */
+export const RELATIONAL_ADJECTIVES = createVocabulary(`
+  argónov*, balónikov*, balonkov*, balónov*, bodov*, celkov*, dlahov*, dlaňov*, dreňov*, dychov*,
+  dechov*, facetov*, fazetov*, hiátov*, hlasov*, hlavov*, hodinov*, hotov*, ihlov*, jehlov*, jednodňov*,
+  jednorazov*, jícnov*, kliešťov*, klešťov*, klinov*, kličkov*, komorov*, končatinov*, končetinov*,
+  koreňov*, krčkov*, krížov*, lakťov*, lalokov*, laserov*, lôžkov*, lůžkov*, lýtkov*, malíkov*,
+  nádorov*, nechtov*, nehtov*, obličejov*, obličkov*, okrajov*, panvov*, pažerákov*, plastov*, plodov*,
+  podkľúčkov*, podklíčkov*, pošvov*, poúrazov*, povrchov*, predsieňov*, priebojníkov*, průbojníkov*,
+  rázov*, rizikov*, rohovkov*, rukávov*, sadrov*, sentinelov*, sieťkov*, síťkov*, silikónov*, síňov*,
+  skríningov*, screeningov*, slučkov*, spánkov*, spojivkov*, spojovkov*, staplerov*, stehov*,
+  tenkoihlov*, tenkojehlov*, titánov*, tkanivov*, tkáňov*, tvárov*, vákuov*, vazivov*,
+  kmeňov*, námahov*, penov*, stresov*`);

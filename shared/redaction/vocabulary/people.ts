@@ -157,6 +157,8 @@ export const AUXILIARY_WORDS = createVocabulary(`
 export const NAME_CONJUNCTIONS = createVocabulary(`
   a, nie, ne, teda, pardon, oprava, vlastne, and, or, no, not, sorry, actually, wait, I, mean, it, was`);
 
+export const FIRST_PERSON_AUXILIARIES = createVocabulary('som, jsem');
+
 export const SPEAKER_CONJUNCTIONS = createVocabulary('a ja, and I, and me, and myself');
 
 /** A full stop after these, or after a title or an initial, does not end a sentence. */
