@@ -2,6 +2,7 @@ import type { StructuredDraft } from '@shared/draft';
 import { collectCandidates } from './candidates/collectCandidates';
 import type { FieldCandidates } from './candidates/types';
 import { findMentions } from './mentions/findMentions';
+import { applySourceCase } from './normalize/letterCase/upperCaseText';
 import { normalizeInput } from './normalize/normalizeInput';
 import { findPairs } from './pairs/findPairs';
 import { rankCandidates } from './rankCandidates';
@@ -14,5 +15,5 @@ export function findCandidates(input: ExtractionInput): FieldCandidates {
 
 /** Returns the draft that a report or a transcript states, in time linear in its length. */
 export function extractDraft(input: ExtractionInput): StructuredDraft {
-  return rankCandidates(findCandidates(input));
+  return applySourceCase(rankCandidates(findCandidates(input)), input.text);
 }

@@ -9,6 +9,8 @@ import { moveCaptions } from './layout/moveCaptions';
 import { restoreColumnGaps } from './layout/restoreColumnGaps';
 import { restoreDictatedColons } from './layout/restoreDictatedColons';
 import { separateFields } from './layout/separateFields';
+import { restoreLetterCase } from './letterCase/restoreLetterCase';
+import { isUpperCaseText } from './letterCase/upperCaseText';
 import { tagNumbers } from './tagNumbers';
 import { tagAcronyms, tagPhrases, tagUnknownLabels } from './tagTerms';
 import { repairText } from './text/repairText';
@@ -48,9 +50,11 @@ export function normalizeInput(input: ExtractionInput): NormalizedText {
   const { kind, locale, referenceDate } = input;
   const isSpeech = kind === 'voice';
   // The line breaks of a transcript are segment boundaries, not layout.
-  const text = repairText(isSpeech ? input.text.replace(/\s+/g, ' ') : input.text, !isSpeech);
-  const language = detectLanguage(text, locale);
+  const repaired = repairText(isSpeech ? input.text.replace(/\s+/g, ' ') : input.text, !isSpeech);
+  const language = detectLanguage(repaired, locale);
   const lexicon = LEXICONS[language];
+  const text =
+    !isSpeech && isUpperCaseText(repaired) ? restoreLetterCase(repaired, lexicon) : repaired;
 
   const words = tokenizeText(text, {
     abbreviations: lexicon.abbreviations,

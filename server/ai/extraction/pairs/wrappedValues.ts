@@ -53,12 +53,14 @@ function continuesValue(
   const isIndented = first.column > 0 && isAligned(first, value[0]);
   if (!value[0]?.startsLine && isIndented) return true;
   if (fragment.length > MAX_FRAGMENT_LENGTH) return false;
+  const isUpperCaseWrap = isUpperCase(last) && isUpperCase(first);
+  if (isUpperCaseWrap && (isAdjective(last.text) || hasType(first, 'conjunction'))) return true;
   if ((fragment.at(-1)?.key === '.') !== (last.key === '.')) return false;
 
-  const isUpperCaseWrap = isUpperCase(last) && isUpperCase(first);
-  return precedesLabel
-    ? namesTerm(fragment, category) || isUpperCaseWrap || hasType(fragment.at(-1), 'laterality')
-    : isUpperCaseWrap && isAdjective(last.text);
+  return (
+    precedesLabel &&
+    (namesTerm(fragment, category) || isUpperCaseWrap || hasType(fragment.at(-1), 'laterality'))
+  );
 }
 
 function continuesStaff(value: Token[], fragment: Token[]): boolean {

@@ -21,9 +21,9 @@ export const RAW_WORDS = {
   /** Forms a degree with `doctorTitle`. */
   degreeSuffix: 'Sc',
   surnamePrefix: 'Mc|Mac|Fitz|Van|Del',
-  side: 'dx|sin',
-  hourUnit: 'hod|h\\b|hour|hr',
-  minuteUnit: 'min|rnin',
+  side: 'dx|sin|DX|SIN',
+  hourUnit: 'hod|h\\b|hour|hr|HOD|H\\b|HOUR|HR',
+  minuteUnit: 'min|rnin|MIN',
   ordinalSuffix: 'st|nd|rd|th|ST|ND|RD|TH',
   weekday: '\\b(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun)|day',
   transcribedHeading: 'DIAGNOS[EI]S|PROCEDURES?|OPERATIONS?|PERFORMED|ANESTHESIA',

@@ -23,6 +23,8 @@ import {
   isInitial,
   isNameWord,
   isTitle,
+  MAX_NAME_LENGTH,
+  MAX_TITLE_COUNT,
   STAFF_TYPES,
   startsName,
   type PersonMention,
@@ -30,8 +32,6 @@ import {
 
 const MAX_JOB_TITLE_LENGTH = 4;
 const MAX_FOOTER_LENGTH = 20;
-const MAX_TITLE_COUNT = 4;
-const MAX_NAME_LENGTH = 4;
 
 function continuesName({ tokens, kind }: NormalizedText, index: number): boolean {
   const [title, previous, token, next] = [-2, -1, 0, 1].map((offset) => tokens[index + offset]);
@@ -113,7 +113,7 @@ function isUntitledDoctor(tokens: Token[], { start, end }: Span): boolean {
   if (isFullName && isQualification(tokens, remarkIndex)) return true;
   const startsClause =
     first?.startsCell === true || isClauseSeparator(previous) || previous?.key === '/';
-  if (!startsClause || isUpperCase(last)) return false;
+  if (!startsClause || (isUpperCase(last) && !isFullName)) return false;
   const endsDocument = tokens.length - end <= MAX_FOOTER_LENGTH;
   const isInitialed = isFullName && isInitial(first) && !isLabelKeyword(last ?? { types: [] });
   if (next?.startsLine !== false) {

@@ -27,6 +27,8 @@ export interface PersonMention extends Span, PersonName {
   isOblique: boolean;
 }
 
+export const MAX_TITLE_COUNT = 4;
+export const MAX_NAME_LENGTH = 4;
 const MAX_WRAP_OFFSET = 30;
 export const STAFF_TYPES: TermType[] = [
   'title',

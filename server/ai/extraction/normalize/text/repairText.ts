@@ -16,7 +16,7 @@ const TYPOGRAPHY_REPAIRS: Repair[] = [
   [/\t/g, () => COLUMN_GAP],
   [/[–—→]|--?>/g, () => '-'],
   [/\(s\)|(?<=\p{L}l)\/a\b/giu, () => ''],
-  [/(?<=\d)h(?=\d)/g, () => ' h '],
+  [/(?<=\d)h(?=\d)|(?<=\b\d)H(?=\d\d)/g, () => ' h '],
   [insertWords(/\[(<minuteUnit>)\.?\]/g), (_, unit) => `(${unit})`],
   [/(?<=\d\.\d{2,4})\/(?=\d\d?:\d\d)/g, () => ' '],
   [
@@ -46,13 +46,13 @@ const WRAP_REPAIRS: Repair[] = [
   ],
   [/(?<=\p{Ll}{2}-)\n {0,40}(?=\p{Lu}\p{Ll}{1,20}(?![\p{L}:]))/gu, () => ''],
   // A date that wraps after its day or month.
-  [/(?<=[ .]\d\d?\.)\n(?=(?:\p{Ll}{3,9} |\d\d?\. ?)?20\d\d[ ,.)])/gu, () => ' '],
+  [/(?<=[ .]\d\d?\.)\n(?=(?:(?:\p{Ll}{3,9}|\p{Lu}{3,9}) |\d\d?\. ?)?20\d\d[ ,.)])/gu, () => ' '],
 ];
 
 /** "11. 3. 2026", "2. 5, 2024" and "17 / 11 / 26" become one token. */
 const DATE_REPAIRS: Repair[] = [
   // "16 March '26"
-  [insertWords(/(?<=\d<ordinalSuffix>? [A-Z][a-z]{2,8} )'(?=\d\d\b)/g), () => '20'],
+  [insertWords(/(?<=\d<ordinalSuffix>? [A-Z][A-Za-z]{2,8} )'(?=\d\d\b)/g), () => '20'],
   // The formats of exported records: "2026-03-16T08:35", "20260316", "16MAR2026".
   [/(?<=\d{4}-\d\d-\d\d)T(?=\d\d:)/g, () => ' '],
   [/\b(20[1-3]\d)(0[1-9]|1[0-2])([0-3]\d)\b/g, (_, year, month, day) => `${year}-${month}-${day}`],
