@@ -2,7 +2,7 @@ import { findMentions } from '../names/mentions';
 import { findNameCandidates } from '../names/nameCandidates';
 import { markNameParts } from '../names/nameParts';
 import { assignNameRoles } from '../names/nameRoles';
-import { findSurnamesBesideTerms } from '../names/surnamesBesideTerms';
+import { findNamesBesideTerms } from '../names/namesBesideTerms';
 import { hasNonPatientLabel } from '../parsing/fields';
 import { isLowerCase, isUnredacted, markTokens, type Token } from '../parsing/tokens';
 import { isAbbreviation, isUnknownWord } from '../parsing/wordClasses';
@@ -20,7 +20,7 @@ const CODE = /[2-46-9]|\d\d|^(?=.{3,4}$).+[\p{Lu}\d]/u;
 export function markNames(tokens: Token[]): void {
   const isPatientFound = tokens.some(({ text }) => text === PLACEHOLDERS.name);
   assignNameRoles(findNameCandidates(tokens), isPatientFound);
-  for (const surname of findSurnamesBesideTerms(tokens)) surname.nameRole = 'patient';
+  for (const word of findNamesBesideTerms(tokens)) word.nameRole = 'patient';
   const patientTokens = tokens.filter(({ nameRole }) => nameRole === 'patient');
   markTokens(patientTokens, 'name');
   markNameParts(tokens);

@@ -47,13 +47,8 @@ function isProseLine(line: Token[]): boolean {
 /** Matches the short last line of a paragraph. */
 function completesSentence(line: Token[], previousLine: Token[]): boolean {
   const isOpen = isProseLine(previousLine) && !hasKey(previousLine.at(-1), '.');
-  return (
-    isOpen &&
-    hasKey(
-      line.find((token) => hasKey(token, '.', ':')),
-      '.',
-    )
-  );
+  const firstDelimiter = line.find((token) => hasKey(token, '.', ':'));
+  return isOpen && hasKey(firstDelimiter, '.');
 }
 
 function listProseTokens(tokens: Token[]): Token[] {

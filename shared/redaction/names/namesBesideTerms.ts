@@ -51,8 +51,7 @@ function isFeminineNominative({ isCapitalized, text }: Token): boolean {
 }
 
 function hasSurnameEnding(word: Token): boolean {
-  if (isUpperCase(word) || GENITIVE_PHRASE.test(`${word.previous?.text} ${word.text}`))
-    return false;
+  if (isUpperCase(word)) return false;
   if (MASCULINE_SURNAME_SHAPES.hasWord(word)) return true;
   if (word.isCapitalized) return FEMININE_ENDING.test(word.text);
   return (
@@ -61,11 +60,16 @@ function hasSurnameEnding(word: Token): boolean {
   );
 }
 
+function endsGenitivePhrase({ previous, text }: Token): boolean {
+  return previous !== undefined && GENITIVE_PHRASE.test(`${previous.text} ${text}`);
+}
+
 /** `Weberová` is a woman, whereas `Weberova` and `Weber` are eponyms. */
 function isSlavicSurname(word: Token): boolean {
   if (word.text.length < MIN_SURNAME_LENGTH) return false;
   if (isFeminineNominative(word)) return EPONYMS.hasWord(word) || isUnknownWord(word);
-  return (hasSurnameEnding(word) || isDerivedSurname(word)) && isUnknownWord(word);
+  const hasSurnameForm = hasSurnameEnding(word) && !endsGenitivePhrase(word);
+  return (hasSurnameForm || isDerivedSurname(word)) && isUnknownWord(word);
 }
 
 /** A department or an institute is named after its town: `Ústav pľúcnych chorôb Vyšná Poľana`. */
@@ -116,9 +120,17 @@ function endsPhrase(word: Token, nextWord: Token | undefined): boolean {
   return word.gap === ' ' && isListedIn(nextWord, FUNCTION_WORDS, NUMBER_WORDS, STAFF_ROLES);
 }
 
+/** Returns the given name before `surname`, or else `surname`. */
+function findNameStart(surname: Token): Token {
+  const { gap, previous } = surname;
+  if (gap !== ' ' || !previous) return surname;
+  const isName = previous.isCapitalized ? isGivenName(previous) : isUnambiguousGivenName(previous);
+  return isName ? previous : surname;
+}
+
 /** Before a noun, most such words are adjectives: `Klinová resekcia`, `Akinova osteotómia`. */
 function isSurnameBesideTerm(word: Token, isPatientFound: boolean): boolean {
-  const { gap, nameRole, previous } = word;
+  const { gap, nameRole } = word;
   // In upper or lower case, only the ending tells a surname from `BIOPSIA PRIEBOJNÍKOVÁ`.
   if (nameRole === 'staff' || (isPatientFound && !isTitleCase(word))) return false;
   const isSurname = isSlavicSurname(word) || (!isPatientFound && isUnlabelledProperNoun(word));
@@ -133,20 +145,14 @@ function isSurnameBesideTerm(word: Token, isPatientFound: boolean): boolean {
     );
   const isUnambiguous =
     isDerivedSurname(word) || (gap === ' ' && isTitleCase(word) && isFeminineNominative(word));
-  const followsGivenName =
-    gap === ' ' &&
-    previous &&
-    (previous.isCapitalized ? isGivenName : isUnambiguousGivenName)(previous);
-  return (
-    (endsPhrase(word, nextWord) || isUnambiguous) && followsTerm(followsGivenName ? previous : word)
-  );
+  return (endsPhrase(word, nextWord) || isUnambiguous) && followsTerm(findNameStart(word));
 }
 
 /**
  * Returns the names that the role rules take for a part of a clinical phrase, as in
  * `Apendektómia Nováková`. Eponyms are rarely Slovak or Czech, and those follow `podľa` or `sec.`.
  */
-export function findSurnamesBesideTerms(tokens: Token[]): Token[] {
+export function findNamesBesideTerms(tokens: Token[]): Token[] {
   const isPatientFound = tokens.some(
     ({ nameRole, text }) => nameRole === 'patient' || text === PLACEHOLDERS.name,
   );
